@@ -1,0 +1,31 @@
+export { SealingError, type SealingFault } from './errors';
+export { CHUNK_BYTES, openFile, plainSize, sealedSize, sealFile, type FileBinding } from './files';
+export { fromText as keyFromText, toText as keyToText } from './format';
+export { KEY_CARD_WORD_COUNT, keyCard, keyCardWords, parseKeyCard } from './key-cards';
+export { newId, randomKey, type Bytes, type Key } from './keys';
+export {
+  openLinkName,
+  parseFragment,
+  recipientSecret,
+  sealLinkName,
+  toFragment,
+  unwrapPackageKey,
+  wrapPackageKey,
+} from './links';
+export { nobleArgon2id } from './noble-argon2id';
+export { isLongEnough, MIN_PASSPHRASE_LENGTH, normalisePassphrase } from './passphrase';
+export { joinPieces, type Pieces } from './pieces';
+export { webCryptoAes, type Aes, type Argon2id, type KdfParams, type Platform } from './platform';
+export { openRecord, sealRecord, unwrapKey, wrapKey, type RecordPurpose, type WrapPurpose } from './records';
+export {
+  createVaultKeys,
+  KDF_PARAMS,
+  keyProof,
+  openWithPassphrase,
+  openWithRecoveryWords,
+  RECOVERY_WORD_COUNT,
+  showRecoveryWords,
+  wrapUnderPassphrase,
+  type PassphraseWrap,
+  type StoredKeys,
+} from './vault-keys';
