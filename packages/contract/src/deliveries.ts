@@ -1,0 +1,78 @@
+import * as z from 'zod';
+import { byId, idSchema, instantSchema } from './fields';
+import type { Route } from './route';
+
+export const DELIVERY_STATUSES = ['pending', 'sent', 'opened', 'failed', 'expired', 'revoked'] as const;
+export type DeliveryStatus = (typeof DELIVERY_STATUSES)[number];
+
+export const FAIL_REASONS = [
+  'address_refused',
+  'address_deferred',
+  'mail_server_down',
+  'mail_stopped',
+] as const;
+export type FailReason = (typeof FAIL_REASONS)[number];
+
+const deliverySchema = z.object({
+  id: idSchema,
+  packageId: idSchema,
+  /** Null once that person has been deleted. */
+  recipientId: idSchema.nullable(),
+  address: z.string(),
+  occurrence: z.int(),
+  status: z.enum(DELIVERY_STATUSES),
+  failReason: z.enum(FAIL_REASONS).nullable(),
+  itemCount: z.int(),
+  createdAt: instantSchema,
+  sentAt: instantSchema.nullable(),
+  openedAt: instantSchema.nullable(),
+  /** Null until the mail has gone. */
+  expiresAt: instantSchema.nullable(),
+});
+
+const deliveryFilterSchema = z
+  .object({
+    packageId: idSchema,
+    recipientId: idSchema,
+    status: z.enum(DELIVERY_STATUSES),
+    cursor: z.string().max(200),
+  })
+  .partial();
+
+export type Delivery = z.infer<typeof deliverySchema>;
+export type DeliveryFilter = z.infer<typeof deliveryFilterSchema>;
+
+export const deliveryRoutes = {
+  listDeliveries: {
+    method: 'GET',
+    path: '/deliveries',
+    access: 'signedIn',
+    summary: 'The delivery log, newest first, 50 a page.',
+    query: deliveryFilterSchema,
+    response: z.object({ deliveries: z.array(deliverySchema), nextCursor: z.string().nullable() }),
+  },
+  listLinkHolders: {
+    method: 'GET',
+    path: '/deliveries/holders',
+    access: 'signedIn',
+    summary: 'The people who can still reach an item, a package or (with no filter) anything through a link.',
+    query: z.object({ itemId: idSchema, packageId: idSchema }).partial(),
+    response: z.object({ recipientIds: z.array(idSchema) }),
+  },
+  resendDelivery: {
+    method: 'POST',
+    path: '/deliveries/:id/resend',
+    access: 'owner',
+    summary: 'Mail a new link to the person’s present address, and end the old links.',
+    params: byId,
+    response: deliverySchema,
+  },
+  revokeDelivery: {
+    method: 'POST',
+    path: '/deliveries/:id/revoke',
+    access: 'owner',
+    summary: 'End every link of a delivery.',
+    params: byId,
+    response: deliverySchema,
+  },
+} as const satisfies Record<string, Route>;

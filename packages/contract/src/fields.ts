@@ -1,0 +1,47 @@
+import * as z from 'zod';
+
+export const idSchema = z.uuid();
+export const instantSchema = z.iso.datetime();
+export const byId = z.object({ id: idSchema });
+
+/** Counts the owner's changes to a row, so that an edit made from an older copy is refused. */
+export const revisionSchema = z.int32().min(0);
+
+/** A wrap, record or envelope. The server stores it and cannot read it. */
+export const sealedSchema = (maxLength = 8192) =>
+  z
+    .string()
+    .max(maxLength)
+    .regex(/^[\w-]+$/, 'Expected base64url.');
+
+export const distinctIds = (max: number) =>
+  z
+    .array(idSchema)
+    .max(max)
+    .refine((ids) => new Set(ids).size === ids.length, 'An id is listed twice.');
+
+export const ITEM_TYPES = ['photo', 'video', 'document', 'file', 'message'] as const;
+export type ItemType = (typeof ITEM_TYPES)[number];
+
+/** Zero-width and direction marks, which come along when text is copied from mail or contacts. */
+const INVISIBLE = /[\u200B-\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
+const ADDRESS =
+  /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@([a-z\d]([a-z\d-]*[a-z\d])?\.)+[a-z][a-z\d-]+$/;
+
+function tidyAddress(typed: string): string {
+  const text = typed.normalize('NFKC').replace(INVISIBLE, '').replaceAll('’', "'").trim().toLowerCase();
+  return (/^[^<>]*<([^<>]+)>$/.exec(text)?.[1] ?? text).replace(/^mailto:/, '').trim();
+}
+
+/** Takes an address as people paste it, such as `Ann <Ann@Example.com>`, and gives its one spelling. */
+export const emailSchema = z
+  .string()
+  .max(254, { error: 'That address is too long.', abort: true })
+  .overwrite(tidyAddress)
+  .regex(ADDRESS, 'Enter one email address, like name@example.com.');
+
+export const codeSchema = z
+  .string()
+  .max(40)
+  .overwrite((typed) => typed.normalize('NFKC').replace(INVISIBLE, '').replace(/[\s-]/g, ''))
+  .regex(/^\d{6}$/, 'Enter the 6 digits from the email.');

@@ -1,0 +1,32 @@
+import { accountRoutes } from './accounts';
+import { deliveryRoutes } from './deliveries';
+import { itemRoutes } from './items';
+import { linkRoutes } from './links';
+import { packageRoutes } from './packages';
+import { peopleRoutes } from './people';
+import { vaultRoutes } from './vault';
+import { verificationRoutes } from './verification';
+
+export * from './accounts';
+export * from './deliveries';
+export * from './fields';
+export * from './items';
+export * from './limits';
+export * from './links';
+export * from './package-states';
+export * from './packages';
+export * from './people';
+export * from './text';
+export * from './vault';
+export * from './verification';
+
+export const routes = {
+  ...vaultRoutes,
+  ...accountRoutes,
+  ...itemRoutes,
+  ...peopleRoutes,
+  ...packageRoutes,
+  ...deliveryRoutes,
+  ...verificationRoutes,
+  ...linkRoutes,
+};

@@ -1,0 +1,161 @@
+import { conditionTreeSchema } from '@sealpost/conditions';
+import * as z from 'zod';
+import {
+  byId,
+  distinctIds,
+  emailSchema,
+  idSchema,
+  instantSchema,
+  revisionSchema,
+  sealedSchema,
+} from './fields';
+import { MAX_PACKAGE_ITEMS, MAX_PACKAGE_RECIPIENTS, PACKAGE_BODY_BYTES } from './limits';
+import { PACKAGE_STATES } from './package-states';
+import type { Route } from './route';
+import { sealedLengthOf, TEXT_LIMITS } from './text';
+
+/** What each send of a repeating package holds. */
+export const REPEAT_CONTENTS = ['everything', 'new', 'next'] as const;
+export type RepeatContents = (typeof REPEAT_CONTENTS)[number];
+
+const packageFieldsSchema = z.object({
+  /** The owner's own record: name, note, greeting, and the lists below where the server cannot add to them. */
+  encRecord: sealedSchema(512 * 1024),
+  conditionTree: conditionTreeSchema,
+  /** In the order in which recipients see them. */
+  itemIds: distinctIds(MAX_PACKAGE_ITEMS),
+  recipientIds: distinctIds(MAX_PACKAGE_RECIPIENTS),
+  repeatContents: z.enum(REPEAT_CONTENTS),
+  keyCards: z.boolean(),
+});
+
+const recipientSealingSchema = z.object({
+  recipientId: idSchema,
+  /** Where the envelope sends the link. If the server has another address for the person, the edit is stale. */
+  address: emailSchema,
+  wrappedPackageKey: sealedSchema(),
+  encName: sealedSchema(sealedLengthOf(TEXT_LIMITS.title)),
+  envelope: sealedSchema(sealedLengthOf(TEXT_LIMITS.greeting + 2 * TEXT_LIMITS.name)),
+});
+
+/** All that a send needs while the owner is away. It lists exactly the package's items and recipients. */
+export const sealingSchema = z.object({
+  courierKeyId: z.string().max(128),
+  /** The package key and link secret, under the master key. */
+  wrappedKeys: sealedSchema(),
+  encNote: sealedSchema(sealedLengthOf(TEXT_LIMITS.note)),
+  items: z.array(z.object({ itemId: idSchema, wrappedItemKey: sealedSchema() })).max(MAX_PACKAGE_ITEMS),
+  recipients: z.array(recipientSealingSchema).max(MAX_PACKAGE_RECIPIENTS),
+});
+
+export const packageRowSchema = packageFieldsSchema.extend({
+  id: idSchema,
+  revision: revisionSchema,
+  state: z.enum(PACKAGE_STATES),
+  /** From the latest sealing; null for a draft. */
+  wrappedKeys: sealedSchema().nullable(),
+  courierKeyId: z.string().nullable(),
+  activatedAt: instantSchema.nullable(),
+  evaluatedUntil: instantSchema.nullable(),
+  onceSent: z.boolean(),
+  manualAt: instantSchema.nullable(),
+  /** When the wait after a confirmed death began, moved later by any outage. */
+  quorumAt: instantSchema.nullable(),
+  /** How many times it has been sent. */
+  occurrence: z.int(),
+  /** The items that have gone out at least once. */
+  sentItemIds: z.array(idSchema),
+  /** A deleted package keeps only its record, so that Activity can still name it. */
+  deleted: z.boolean(),
+  createdAt: instantSchema,
+  updatedAt: instantSchema,
+});
+
+/** The owner has been told that this change sends at once, and to whom. */
+export const consentSchema = z.boolean().default(false);
+
+const atRevision = z.object({ revision: revisionSchema });
+
+export type PackageFields = z.infer<typeof packageFieldsSchema>;
+export type PackageRow = z.infer<typeof packageRowSchema>;
+export type Sealing = z.infer<typeof sealingSchema>;
+
+const change = { access: 'owner', params: byId, response: packageRowSchema } as const;
+
+export const packageRoutes = {
+  savePackage: {
+    ...change,
+    method: 'PUT',
+    path: '/packages/:id',
+    summary:
+      'Create a draft (revision 0) or edit a package. Once activated, every edit brings a new sealing.',
+    body: atRevision.extend({
+      fields: packageFieldsSchema,
+      sealing: sealingSchema.optional(),
+      sendAtOnce: consentSchema,
+    }),
+    maxBodyBytes: PACKAGE_BODY_BYTES,
+  },
+  activatePackage: {
+    ...change,
+    method: 'POST',
+    path: '/packages/:id/activate',
+    summary: 'Activate a draft.',
+    body: atRevision.extend({ sealing: sealingSchema, sendAtOnce: consentSchema }),
+    maxBodyBytes: PACKAGE_BODY_BYTES,
+  },
+  pausePackage: {
+    ...change,
+    method: 'POST',
+    path: '/packages/:id/pause',
+    summary: 'Hold back every send.',
+    body: atRevision,
+  },
+  resumePackage: {
+    ...change,
+    method: 'POST',
+    path: '/packages/:id/resume',
+    summary:
+      'Resume. Repeats that fell in the pause are skipped; a one-time send that fell due needs consent.',
+    body: atRevision.extend({ sendAtOnce: consentSchema }),
+  },
+  approvePackage: {
+    ...change,
+    method: 'POST',
+    path: '/packages/:id/approval',
+    summary: 'Make the Manual condition true.',
+    body: atRevision.extend({ sendAtOnce: consentSchema }),
+  },
+  withdrawApproval: {
+    ...change,
+    method: 'POST',
+    path: '/packages/:id/approval/withdraw',
+    summary: 'Take back an early tap on Send now.',
+    body: atRevision,
+  },
+  sendPackageToday: {
+    ...change,
+    method: 'POST',
+    path: '/packages/:id/send',
+    summary: 'Send now instead of waiting. On a repeating package this is one extra send.',
+    body: atRevision,
+  },
+  previewPackage: {
+    method: 'POST',
+    path: '/packages/:id/preview',
+    access: 'owner',
+    summary:
+      'Mail the owner what one recipient will get, sealed under throwaway keys. The package is unchanged.',
+    params: byId,
+    body: atRevision.extend({
+      sealing: sealingSchema.extend({ recipients: z.array(recipientSealingSchema).length(1) }),
+    }),
+    maxBodyBytes: PACKAGE_BODY_BYTES,
+  },
+  deletePackage: {
+    ...change,
+    method: 'DELETE',
+    path: '/packages/:id',
+    summary: 'Cancel a package, drop its sealing and end its links.',
+  },
+} as const satisfies Record<string, Route>;

@@ -1,0 +1,69 @@
+import { calendarDateSchema, timeZoneSchema } from '@sealpost/conditions';
+import * as z from 'zod';
+import { byId, emailSchema, idSchema, instantSchema, revisionSchema, sealedSchema } from './fields';
+import { MAX_PACKAGES, RESEAL_BODY_BYTES } from './limits';
+import { consentSchema, packageRowSchema, sealingSchema } from './packages';
+import type { Route } from './route';
+import { sealedLengthOf, TEXT_LIMITS } from './text';
+
+const personFieldsSchema = z.object({
+  /** The name, and the address that envelopes are made from. */
+  encRecord: sealedSchema(sealedLengthOf(TEXT_LIMITS.name)),
+  /** A person has either an address or someone, with an address, whom their mail goes care of. */
+  email: emailSchema.nullable(),
+  careOfId: idSchema.nullable(),
+  birthDate: calendarDateSchema.nullable(),
+  timeZone: timeZoneSchema,
+  isVerifier: z.boolean(),
+});
+
+export const personRowSchema = personFieldsSchema.extend({
+  id: idSchema,
+  revision: revisionSchema,
+  /** The email that tells a verifier they were named. */
+  invitation: z.enum(['none', 'pending', 'sent', 'failed']),
+  /** They have asked for no more mail from this sender. */
+  mailStopped: z.boolean(),
+  createdAt: instantSchema,
+});
+
+export type PersonFields = z.infer<typeof personFieldsSchema>;
+export type PersonRow = z.infer<typeof personRowSchema>;
+
+/** Where a person's mail goes. */
+export function addressOf(
+  person: Pick<PersonFields, 'email' | 'careOfId'>,
+  find: (id: string) => Pick<PersonFields, 'email'> | undefined,
+): string | null {
+  return person.email ?? (person.careOfId === null ? null : (find(person.careOfId)?.email ?? null));
+}
+
+export const peopleRoutes = {
+  savePerson: {
+    method: 'PUT',
+    path: '/people/:id',
+    access: 'owner',
+    summary:
+      'Create (revision 0) or edit a person. A changed address must bring a new sealing of every activated package ' +
+      'that goes to them or to someone in their care, and revokes the links sent to the old one.',
+    params: byId,
+    body: z.object({
+      revision: revisionSchema,
+      fields: personFieldsSchema,
+      reseals: z
+        .array(z.object({ packageId: idSchema, revision: revisionSchema, sealing: sealingSchema }))
+        .max(MAX_PACKAGES),
+      sendAtOnce: consentSchema,
+    }),
+    maxBodyBytes: RESEAL_BODY_BYTES,
+    response: z.object({ person: personRowSchema, packages: z.array(packageRowSchema) }),
+  },
+  deletePerson: {
+    method: 'DELETE',
+    path: '/people/:id',
+    access: 'owner',
+    summary:
+      'Delete a person and end their links. Refused while a live package, or someone in their care, needs them.',
+    params: byId,
+  },
+} as const satisfies Record<string, Route>;

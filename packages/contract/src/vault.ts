@@ -1,0 +1,48 @@
+import * as z from 'zod';
+import { userSchema } from './accounts';
+import { instantSchema } from './fields';
+import { itemRowSchema } from './items';
+import { packageRowSchema } from './packages';
+import { personRowSchema } from './people';
+import type { Route } from './route';
+import { verificationSchema } from './verification';
+
+const serverInfoSchema = z.object({
+  now: instantSchema,
+  /** The public key that envelopes are sealed to; null while the courier cannot be reached. */
+  courierKey: z.string().nullable(),
+  /** Set when mail goes to the local mailbox page instead of to people. */
+  mailboxUrl: z.string().nullable(),
+  /** Whether an owner may grant themselves a paid plan. */
+  selfServePlans: z.boolean(),
+});
+
+/** Everything that the server holds for one owner, apart from blobs and deliveries. */
+export const snapshotSchema = z.object({
+  server: serverInfoSchema,
+  user: userSchema,
+  items: z.array(itemRowSchema),
+  people: z.array(personRowSchema),
+  packages: z.array(packageRowSchema),
+  verifications: z.array(verificationSchema),
+});
+
+export type ServerInfo = z.infer<typeof serverInfoSchema>;
+export type Snapshot = z.infer<typeof snapshotSchema>;
+
+export const vaultRoutes = {
+  getServerInfo: {
+    method: 'GET',
+    path: '/server',
+    access: 'public',
+    summary: 'The server’s time, courier key and settings.',
+    response: serverInfoSchema,
+  },
+  sync: {
+    method: 'GET',
+    path: '/sync',
+    access: 'signedIn',
+    summary: 'The whole encrypted vault. Reading it changes nothing.',
+    response: snapshotSchema,
+  },
+} as const satisfies Record<string, Route>;

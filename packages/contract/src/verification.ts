@@ -1,0 +1,59 @@
+import * as z from 'zod';
+import { idSchema, instantSchema } from './fields';
+import type { Route } from './route';
+
+export const VERIFICATION_STATES = ['open', 'confirmed', 'rejected', 'cancelled'] as const;
+
+/** A report of the owner's death, as it stands for one package. */
+export const verificationSchema = z.object({
+  id: idSchema,
+  packageId: idSchema,
+  /** `open` while it gathers answers or waits; `confirmed` once the wait is over. */
+  state: z.enum(VERIFICATION_STATES),
+  quorum: z.int(),
+  /** Person ids, the first reporter first. */
+  confirmedBy: z.array(idSchema),
+  deniedBy: z.array(idSchema),
+  startedAt: instantSchema,
+  /** Null until the wait has begun. */
+  waitingUntil: instantSchema.nullable(),
+  /** The report can still lead to a send, so the owner must be shown it and can cancel it. */
+  cancellable: z.boolean(),
+});
+
+export const NOTICE_KINDS = [
+  'death_reported',
+  'death_denied',
+  'death_wait_began',
+  'death_reminder',
+  'delivery_failed',
+  'send_skipped',
+] as const;
+
+const noticeSchema = z.object({
+  /** Rises with each notice. */
+  sequence: z.int(),
+  kind: z.enum(NOTICE_KINDS),
+  packageId: idSchema.nullable(),
+  createdAt: instantSchema,
+});
+
+export type Verification = z.infer<typeof verificationSchema>;
+export type OwnerNotice = z.infer<typeof noticeSchema>;
+
+export const verificationRoutes = {
+  cancelDeathReports: {
+    method: 'POST',
+    path: '/verifications/cancel',
+    access: 'owner',
+    summary: '“I’m alive”: cancel every report, clear all votes and tell the verifiers.',
+  },
+  listNotices: {
+    method: 'GET',
+    path: '/notices',
+    access: 'signedIn',
+    summary: 'The latest notices after a sequence number, oldest first. The local push service reads these.',
+    query: z.object({ after: z.coerce.number<number>().int().min(0) }),
+    response: z.object({ notices: z.array(noticeSchema) }),
+  },
+} as const satisfies Record<string, Route>;
