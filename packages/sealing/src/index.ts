@@ -1,5 +1,13 @@
 export { SealingError, type SealingFault } from './errors';
-export { CHUNK_BYTES, openFile, plainSize, sealedSize, sealFile, type FileBinding } from './files';
+export {
+  CHUNK_BYTES,
+  openFile,
+  openFileRange,
+  plainSize,
+  sealedSize,
+  sealFile,
+  type FileBinding,
+} from './files';
 export { fromText as keyFromText, toText as keyToText } from './format';
 export { KEY_CARD_WORD_COUNT, keyCard, keyCardWords, parseKeyCard } from './key-cards';
 export { newId, randomKey, type Bytes, type Key } from './keys';
@@ -15,7 +23,7 @@ export {
 export { nobleArgon2id } from './noble-argon2id';
 export { isLongEnough, MIN_PASSPHRASE_LENGTH, normalisePassphrase } from './passphrase';
 export { joinPieces, type Pieces } from './pieces';
-export { webCryptoAes, type Aes, type Argon2id, type KdfParams, type Platform } from './platform';
+export { nobleAes, webCryptoAes, type Aes, type Argon2id, type KdfParams, type Platform } from './platform';
 export { openRecord, sealRecord, unwrapKey, wrapKey, type RecordPurpose, type WrapPurpose } from './records';
 export {
   createVaultKeys,

@@ -1,3 +1,4 @@
+import { gcm } from '@noble/ciphers/aes.js';
 import type { Bytes, Key } from './keys';
 
 export interface KdfParams {
@@ -32,3 +33,9 @@ export const webCryptoAes: Aes = async (key) => {
     open: async (iv, sealed) => new Uint8Array(await subtle.decrypt({ name, iv }, imported, sealed)),
   };
 };
+
+/** For a page served over plain HTTP on a home network, where browsers withhold WebCrypto. */
+export const nobleAes: Aes = async (key) => ({
+  seal: async (nonce, plain) => gcm(key, nonce).encrypt(plain),
+  open: async (nonce, sealed) => gcm(key, nonce).decrypt(sealed),
+});
