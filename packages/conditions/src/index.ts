@@ -1,0 +1,93 @@
+export { findProblems } from './problems/find';
+export {
+  type ConditionPerson,
+  factsOf,
+  type Problem,
+  PROBLEM_CODES,
+  type ProblemCode,
+  type ProblemContext,
+} from './problems/problem';
+export type { Facts } from './schedule/facts';
+export {
+  canSendAgain,
+  dueSend,
+  type Send,
+  sendsAtOnce,
+  upcomingDeliveries,
+  upcomingSends,
+} from './schedule/sends';
+export { sendNowEffect, type SendNowEffect, type Standing, standingOf } from './schedule/standing';
+export {
+  ageOn,
+  dateFrom,
+  dateParts,
+  daysAfter,
+  endOfMonth,
+  FIRST_DATE,
+  type Instant,
+  isCalendarDate,
+  isClockTime,
+  LAST_DATE,
+  monthsAfter,
+  timeFrom,
+  timeParts,
+  yearsAfter,
+} from './time/calendar';
+export { clockAt, instantOf, isTimeZone, ZONE_DATA_VERSION } from './time/zones';
+export {
+  combineWith,
+  duplicateCondition,
+  moveToGroup,
+  removeNode,
+  replacePerson,
+  setGroupKind,
+  shiftNode,
+  updateCondition,
+} from './tree/edits';
+export {
+  ageCondition,
+  allOf,
+  anyOf,
+  dateCondition,
+  deathCondition,
+  emptyTree,
+  manualCondition,
+  nowCondition,
+  recurringCondition,
+} from './tree/nodes';
+export {
+  calendarDateSchema,
+  type Condition,
+  CONDITION_LIMITS,
+  type ConditionGroup,
+  type ConditionKind,
+  type ConditionNode,
+  type ConditionOf,
+  type ConditionTree,
+  conditionTreeSchema,
+  type GroupKind,
+  timeZoneSchema,
+} from './tree/schema';
+export {
+  conditionsIn,
+  conditionsOfKind,
+  findNode,
+  groupsAround,
+  groupsIn,
+  isGroup,
+  peopleIn,
+  sameConditions,
+} from './tree/walk';
+export {
+  formatBothClocks,
+  formatCountdown,
+  formatDate,
+  formatDay,
+  formatMoment,
+  formatOwnClock,
+  formatTime,
+  formatZone,
+  formatZoneGap,
+  type Reader,
+  zoneCity,
+} from './wording/dates';

@@ -1,0 +1,92 @@
+import type { Facts } from '../schedule/facts';
+import type { Instant } from '../time/calendar';
+import type { ConditionNode, ConditionTree } from '../tree/schema';
+
+const ERROR_CODES = [
+  'empty-group',
+  'too-deep',
+  'too-many',
+  'unknown-zone',
+  'no-such-date',
+  'no-such-time',
+  'age-out-of-range',
+  'no-verifiers',
+  'quorum-out-of-range',
+  'waiting-days-out-of-range',
+  'repeat-ends-before-start',
+  'now-with-others',
+  'two-repeats',
+  'second-death',
+  'second-manual',
+  'unknown-person',
+  'no-birth-date',
+  'shared-address',
+  'time-passed',
+  'already-that-age',
+  'repeat-never-falls',
+  'already-sent',
+] as const;
+
+const WARNING_CODES = [
+  'other-birthday',
+  'manual-with-death',
+  'never-matters',
+  'lone-verifier',
+  'skipped-time',
+  'repeated-time',
+  'night-arrival',
+] as const;
+
+export const PROBLEM_CODES = [...ERROR_CODES, ...WARNING_CODES] as const;
+export type ProblemCode = (typeof PROBLEM_CODES)[number];
+
+/** Codes and ids only, so the server can return one. `explainProblem` puts it into words. */
+export interface Problem {
+  severity: 'error' | 'warning';
+  code: ProblemCode;
+  nodeId: string;
+  personId?: string;
+  /** The other condition involved, such as the one that always comes first. */
+  otherNodeId?: string;
+  /** The calendar date concerned, such as the night on which the clocks change. */
+  date?: string;
+}
+
+export interface ConditionPerson {
+  id: string;
+  /** The server knows no names. */
+  name?: string;
+  email: string;
+  birthDate?: string | null;
+  timeZone?: string | null;
+}
+
+export interface ProblemContext {
+  people: readonly ConditionPerson[];
+  recipientIds: readonly string[];
+  now: Instant;
+  /** What an active or paused package holds now. Leave it out for a draft: all of a draft is new. */
+  saved?: { tree: ConditionTree; facts: Facts };
+}
+
+const warningCodes: readonly ProblemCode[] = WARNING_CODES;
+
+export const problemAt = (
+  node: ConditionNode,
+  code: ProblemCode,
+  details?: Pick<Problem, 'personId' | 'otherNodeId' | 'date'>,
+): Problem => ({
+  severity: warningCodes.includes(code) ? 'warning' : 'error',
+  code,
+  nodeId: node.id,
+  ...details,
+});
+
+export const personIn = (context: Pick<ProblemContext, 'people'>, id: string | undefined) =>
+  context.people.find((person) => person.id === id);
+
+/** The facts to plan with: a draft is treated as if it were activated now. */
+export function factsOf({ people, now, saved }: Omit<ProblemContext, 'recipientIds'>): Facts {
+  const birthDates = Object.fromEntries(people.map((person) => [person.id, person.birthDate]));
+  return { activatedAt: now, ...saved?.facts, birthDates };
+}

@@ -1,0 +1,101 @@
+import { birthdayOf, BIRTHDAY_TIME, type Facts, NEVER, trueFrom, withAllGranted } from '../schedule/facts';
+import { type Occurrence, occurrencesFrom } from '../schedule/repeats';
+import { millisOf } from '../time/calendar';
+import { clockAt, isTimeZone, offsetAt, resolveWallTime } from '../time/zones';
+import type { Condition, ConditionGroup, ConditionTree } from '../tree/schema';
+import { conditionsIn, conditionsOfKind, groupsIn, hasRepeat, needs } from '../tree/walk';
+import { isSound } from './flaws';
+import { personIn, type Problem, problemAt, type ProblemContext } from './problem';
+
+const NIGHT_ENDS = '06:00';
+/** Clocks are only ever changed between these hours. */
+const CLOCK_CHANGES = { from: '22:00', until: '04:00' };
+const YEAR_OF = { weekly: 53, monthly: 12, yearly: 1 };
+
+function otherBirthdays(tree: ConditionTree, { recipientIds }: ProblemContext): Problem[] {
+  const ages = conditionsOfKind(tree, 'age').filter(({ params }) => params.recipientId !== '');
+  return ages.flatMap((age) => {
+    const subject = age.params.recipientId;
+    const isFirst = ages.find(({ params }) => params.recipientId === subject) === age;
+    const personId = recipientIds.find((id) => id !== subject);
+    return isFirst && personId ? [problemAt(age, 'other-birthday', { personId })] : [];
+  });
+}
+
+function manualWithDeath(group: ConditionGroup): Problem[] {
+  const manual = group.children.find((child) => needs(child, 'manual'));
+  const death = group.children.find((child) => needs(child, 'death'));
+  return group.kind === 'and' && manual && death && manual !== death
+    ? [problemAt(group, 'manual-with-death')]
+    : [];
+}
+
+/** Members of an OR that, at their very soonest, come after another member is sure to be true. */
+function overtaken(group: ConditionGroup, facts: Facts, now: number): Problem[] {
+  if (group.kind !== 'or') return [];
+  // Confirmations and taps can be taken back, so they make nothing sure.
+  const certain = { ...facts, manualAt: null, quorumAt: null };
+  const sure = group.children.map((child) => trueFrom(child, certain));
+  const firstAt = Math.min(...sure);
+  const first = group.children[sure.indexOf(firstAt)];
+  if (!first || firstAt < now) return [];
+  return group.children.flatMap((child) => {
+    if (child === first || hasRepeat(child)) return [];
+    const soonest = trueFrom(child, withAllGranted(facts, now));
+    return soonest !== NEVER && soonest >= firstAt
+      ? [problemAt(child, 'never-matters', { otherNodeId: first.id })]
+      : [];
+  });
+}
+
+/** The coming moments of a condition that are worth a look. */
+function momentsOf(condition: Condition, facts: Facts, now: number): Occurrence[] {
+  const single = (date: string | undefined, time: string, timeZone: string) =>
+    date ? [{ date, ...resolveWallTime(date, time, timeZone) }].filter(({ millis }) => millis > now) : [];
+  switch (condition.kind) {
+    case 'date':
+      return single(condition.params.date, condition.params.time, condition.params.timeZone);
+    case 'age':
+      return single(birthdayOf(condition, facts), BIRTHDAY_TIME, condition.params.timeZone);
+    case 'recurring': {
+      const { time, frequency } = condition.params;
+      const nearChange = time >= CLOCK_CHANGES.from || time < CLOCK_CHANGES.until;
+      return occurrencesFrom(condition.params, now, nearChange ? YEAR_OF[frequency] : 1);
+    }
+    default:
+      return [];
+  }
+}
+
+function clockWarnings(condition: Condition, facts: Facts, context: ProblemContext): Problem[] {
+  const moments = momentsOf(condition, facts, millisOf(context.now));
+  const [next] = moments;
+  if (!next || !('timeZone' in condition.params)) return [];
+
+  // A night hour that was chosen on the recipient's own clock was meant.
+  const chosenOffset = offsetAt(next.millis, condition.params.timeZone);
+  const sleeper = context.recipientIds.find((id) => {
+    const zone = personIn(context, id)?.timeZone;
+    if (!zone || !isTimeZone(zone) || offsetAt(next.millis, zone) === chosenOffset) return false;
+    return clockAt(next.millis, zone).time < NIGHT_ENDS;
+  });
+  const odd = moments.find(({ oddity }) => oddity);
+  return [
+    ...(odd?.oddity ? [problemAt(condition, `${odd.oddity}-time`, { date: odd.date })] : []),
+    ...(sleeper ? [problemAt(condition, 'night-arrival', { personId: sleeper, date: next.date })] : []),
+  ];
+}
+
+export function findWarnings(tree: ConditionTree, facts: Facts, context: ProblemContext): Problem[] {
+  const sound = conditionsIn(tree).filter(isSound);
+  const lone = sound.filter((condition) => condition.kind === 'death' && condition.params.quorum === 1);
+  return [
+    ...otherBirthdays(tree, context),
+    ...groupsIn(tree).flatMap((group) => [
+      ...manualWithDeath(group),
+      ...overtaken(group, facts, millisOf(context.now)),
+    ]),
+    ...lone.map((condition) => problemAt(condition, 'lone-verifier')),
+    ...sound.flatMap((condition) => clockWarnings(condition, facts, context)),
+  ];
+}

@@ -1,0 +1,59 @@
+import { findFlaws } from '../problems/flaws';
+import { type Instant, millisOf } from '../time/calendar';
+import type { ConditionTree } from '../tree/schema';
+import { conditionsOfKind, requiredWith } from '../tree/walk';
+import { type Facts, NEVER, trueFrom, withAllGranted } from './facts';
+import { occurrencesFrom } from './repeats';
+
+export interface Send {
+  at: Date;
+  /** Whether this is, or coincides with, the one-time send. */
+  once: boolean;
+}
+
+/** The moment from which a repeat's occurrences send: all that it waits for is true, and it is not yet settled. */
+export function repeatOpensAt(tree: ConditionTree, id: string, facts: Facts): number {
+  const settled = facts.evaluatedUntil ?? undefined;
+  return Math.max(
+    millisOf(facts.activatedAt),
+    settled === undefined ? -Infinity : millisOf(settled) + 1,
+    ...requiredWith(tree, id).map((node) => trueFrom(node, facts)),
+  );
+}
+
+/**
+ * The first `limit` sends that have not gone, in order. The one-time send stays in the list until
+ * `onceSent`, even when its moment is behind `evaluatedUntil`: a pause delays it but never loses it.
+ */
+export function upcomingSends(tree: ConditionTree, facts: Facts, limit: number): Send[] {
+  if (findFlaws(tree).length > 0) return [];
+  const once = facts.onceSent ? NEVER : Math.max(millisOf(facts.activatedAt), trueFrom(tree, facts));
+  const repeats = conditionsOfKind(tree, 'recurring').flatMap(({ id, params }) =>
+    occurrencesFrom(params, repeatOpensAt(tree, id, facts), limit).map(({ millis }) => millis),
+  );
+  return [...new Set([once, ...repeats])]
+    .filter(Number.isFinite)
+    .sort((a, b) => a - b)
+    .slice(0, Math.max(0, limit))
+    .map((millis) => ({ at: new Date(millis), once: millis === once }));
+}
+
+export const upcomingDeliveries = (tree: ConditionTree, facts: Facts, limit: number): Date[] =>
+  upcomingSends(tree, facts, limit).map(({ at }) => at);
+
+/** What should go out by `now`. However many moments were missed, they make one send. */
+export function dueSend(tree: ConditionTree, facts: Facts, now: Instant): { once: boolean } | null {
+  const isDue = ({ at }: Send) => at.getTime() <= millisOf(now);
+  if (!upcomingSends(tree, facts, 1).some(isDue)) return null;
+  return { once: !facts.onceSent && trueFrom(tree, facts) <= millisOf(now) };
+}
+
+/** Whether activating, resuming or saving with these facts would send straight away. */
+export const sendsAtOnce = (tree: ConditionTree, facts: Facts, now: Instant): boolean =>
+  dueSend(tree, facts, now) !== null;
+
+/** Whether any send is left, counting a tap or a confirmed death that may yet come. */
+export function canSendAgain(tree: ConditionTree, facts: Facts): boolean {
+  const hopeful = withAllGranted(facts, facts.evaluatedUntil ?? facts.activatedAt);
+  return upcomingSends(tree, hopeful, 1).length > 0;
+}

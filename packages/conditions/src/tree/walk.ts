@@ -1,0 +1,78 @@
+import type {
+  Condition,
+  ConditionGroup,
+  ConditionKind,
+  ConditionNode,
+  ConditionOf,
+  ConditionTree,
+} from './schema';
+
+export const isGroup = (node: ConditionNode): node is ConditionGroup =>
+  node.kind === 'and' || node.kind === 'or';
+
+/** Every node, parents first, in the order shown. */
+export const nodesIn = (node: ConditionNode): ConditionNode[] => [node, ...node.children.flatMap(nodesIn)];
+
+export const conditionsIn = (node: ConditionNode): Condition[] =>
+  isGroup(node) ? node.children.flatMap(conditionsIn) : [node];
+
+export const groupsIn = (node: ConditionNode): ConditionGroup[] => nodesIn(node).filter(isGroup);
+
+export const conditionsOfKind = <Kind extends ConditionKind>(node: ConditionNode, kind: Kind) =>
+  conditionsIn(node).filter((condition): condition is ConditionOf<Kind> => condition.kind === kind);
+
+export const findNode = (tree: ConditionTree, id: string): ConditionNode | undefined =>
+  nodesIn(tree).find((node) => node.id === id);
+
+export const contains = (node: ConditionNode, id: string): boolean =>
+  node.id === id || node.children.some((child) => contains(child, id));
+
+/** The groups around a node, from the root inward. */
+export function groupsAround(group: ConditionGroup, id: string): ConditionGroup[] {
+  const branch = group.children.find((child) => contains(child, id));
+  if (!branch) return [];
+  return isGroup(branch) ? [group, ...groupsAround(branch, id)] : [group];
+}
+
+/** All that must also be true for a node to count: its siblings under AND, at every level. */
+export const requiredWith = (tree: ConditionTree, id: string): ConditionNode[] =>
+  groupsAround(tree, id).flatMap((group) =>
+    group.kind === 'and' ? group.children.filter((child) => !contains(child, id)) : [],
+  );
+
+/** Levels of groups; a lone condition has none. */
+export const depthOf = (node: ConditionNode): number =>
+  isGroup(node) ? 1 + Math.max(0, ...node.children.map(depthOf)) : 0;
+
+export const hasRepeat = (node: ConditionNode): boolean =>
+  node.kind === 'recurring' || node.children.some(hasRepeat);
+
+/** Whether a node cannot be true without a condition of this kind. */
+export function needs(node: ConditionNode, kind: ConditionKind): boolean {
+  if (!isGroup(node)) return node.kind === kind;
+  const needing = node.children.filter((child) => needs(child, kind)).length;
+  return needing > 0 && (node.kind === 'and' || needing === node.children.length);
+}
+
+export function peopleOf(condition: Condition): string[] {
+  if (condition.kind === 'age') return [condition.params.recipientId];
+  return condition.kind === 'death' ? condition.params.verifierIds : [];
+}
+
+/** The ids of age subjects and verifiers, each once. A draft's age condition may not name anyone yet. */
+export const peopleIn = (tree: ConditionTree): string[] =>
+  [...new Set(conditionsIn(tree).flatMap(peopleOf))].filter((id) => id !== '');
+
+const sortedParams = ({ params }: ConditionNode) =>
+  JSON.stringify(
+    Object.entries(params)
+      .filter(([, value]) => value !== undefined && value !== false)
+      .sort(([a], [b]) => (a < b ? -1 : 1)),
+  );
+
+/** Whether two nodes say the same, whatever their ids and the order of their keys (a database reorders them). */
+export const sameConditions = (a: ConditionNode, b: ConditionNode): boolean =>
+  a.kind === b.kind &&
+  sortedParams(a) === sortedParams(b) &&
+  a.children.length === b.children.length &&
+  a.children.every((child, index) => sameConditions(child, b.children[index] ?? b));
