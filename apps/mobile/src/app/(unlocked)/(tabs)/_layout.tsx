@@ -1,0 +1,26 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { useContext } from 'react';
+import { enableScreens } from 'react-native-screens';
+import { ScreenSurroundings } from '@/components/kit/Screen';
+import { TabBar, tabs } from '@/components/navigation/TabBar';
+import { useWideWindow } from '@/hooks/useWideWindow';
+
+// Off by default on the web, where hidden tabs would then stay in the keyboard's tab order.
+enableScreens();
+
+export default function TabsLayout() {
+  const wide = useWideWindow();
+  const surroundings = useContext(ScreenSurroundings);
+  return (
+    <ScreenSurroundings value={{ ...surroundings, aboveTabBar: !wide }}>
+      <Tabs
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
+      >
+        {tabs.map(({ name }) => (
+          <Tabs.Screen key={name} name={name} />
+        ))}
+      </Tabs>
+    </ScreenSurroundings>
+  );
+}

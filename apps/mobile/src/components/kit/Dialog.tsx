@@ -1,0 +1,140 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { Animated, Easing, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, size, space } from '@/constants/theme';
+import { useTheme } from '@/contexts/theme';
+import { useWideWindow } from '@/hooks/useWideWindow';
+import { IconButton } from './Button';
+import { Text } from './Text';
+
+export interface DialogProps {
+  title: string;
+  onClose: () => void;
+  /** Stays at the foot: the main action. */
+  footer?: ReactNode;
+  /** `false` gives the children a tall, fixed area, for a search field above a FlatList. */
+  scroll?: boolean;
+  children?: ReactNode;
+}
+
+export function DialogHeader({ title, onClose }: Pick<DialogProps, 'title' | 'onClose'>) {
+  return (
+    <View style={styles.header}>
+      <Text level={2} variant="header" numberOfLines={3} style={styles.fill}>
+        {title}
+      </Text>
+      <IconButton icon="close" label="Close" colour="muted" onPress={onClose} />
+    </View>
+  );
+}
+
+/**
+ * The panel behind Sheet and `confirm`. The system's own animation is off, because iOS refuses to
+ * present a picker or another dialog while one is still sliding away.
+ */
+export function Dialog({
+  title,
+  onClose,
+  footer,
+  scroll = true,
+  children,
+  above,
+}: DialogProps & { above?: ReactNode }) {
+  const { colours } = useTheme();
+  const insets = useSafeAreaInsets();
+  const wide = useWideWindow();
+  const still = useReducedMotion();
+  const [rise] = useState(() => new Animated.Value(still ? 0 : 48));
+  useEffect(() => {
+    const entrance = Animated.timing(rise, {
+      toValue: 0,
+      duration: 180,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: false,
+    });
+    entrance.start();
+    return () => entrance.stop();
+  }, [rise]);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+      supportedOrientations={['portrait', 'landscape']}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colours.scrim }]}>
+        <View
+          style={[styles.fill, wide ? styles.centre : styles.foot, { paddingTop: insets.top + space.xl }]}
+        >
+          <View
+            aria-hidden
+            style={StyleSheet.absoluteFill}
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={onClose}
+          />
+          <Animated.View
+            onAccessibilityEscape={onClose}
+            style={[
+              styles.panel,
+              wide ? styles.floating : { paddingBottom: insets.bottom },
+              !scroll && styles.tall,
+              {
+                backgroundColor: colours.background,
+                borderColor: colours.border,
+                transform: [{ translateY: rise }],
+              },
+            ]}
+          >
+            <DialogHeader title={title} onClose={onClose} />
+            {scroll ? (
+              <ScrollView
+                tabIndex={0}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.body}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={[styles.body, styles.fill]}>{children}</View>
+            )}
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </Animated.View>
+        </View>
+      </KeyboardAvoidingView>
+      {above}
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  foot: { justifyContent: 'flex-end' },
+  centre: { justifyContent: 'center', paddingBottom: space.xl },
+  panel: {
+    width: '100%',
+    maxWidth: size.column,
+    flexShrink: 1,
+    alignSelf: 'center',
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  floating: { maxWidth: 520, borderWidth: 1, borderRadius: radius.sheet },
+  tall: { height: 720 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: size.header,
+    paddingTop: space.sm,
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+  },
+  body: { gap: space.lg, padding: space.lg, paddingTop: space.xs },
+  footer: { gap: space.sm, padding: space.lg, paddingTop: space.sm },
+});

@@ -1,0 +1,189 @@
+import { router, useIsFocused } from 'expo-router';
+import { createContext, useContext, useState, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { size, space } from '@/constants/theme';
+import { useTheme } from '@/contexts/theme';
+import { IconButton } from './Button';
+import { Text } from './Text';
+
+/** What the layouts around a screen add to it: a strip under the header, and whether a tab bar covers the home bar. */
+export const ScreenSurroundings = createContext<{ banner?: ReactNode; aboveTabBar?: boolean }>({});
+
+interface FrameProps {
+  /** Without a title or `back` there is no header. */
+  title?: string;
+  /** `true` goes back, or to the first tab if the screen was opened directly. */
+  back?: boolean | (() => void);
+  /** IconButtons or a text Button at the end of the header. */
+  actions?: ReactNode;
+  /** Stays at the foot, above the keyboard: the screen's main action. */
+  footer?: ReactNode;
+  /** The narrower column and wider gutter of the screens before unlock. */
+  narrow?: boolean;
+}
+
+export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
+
+function useBottomInset() {
+  const { bottom } = useSafeAreaInsets();
+  return useContext(ScreenSurroundings).aboveTabBar ? 0 : bottom;
+}
+
+function useBodyStyle({ narrow, footer }: FrameProps) {
+  const bottom = useBottomInset();
+  return [
+    styles.column,
+    styles.body,
+    narrow && styles.narrow,
+    { paddingBottom: space.xl + (footer ? 0 : bottom) },
+  ];
+}
+
+function Frame({
+  title,
+  back,
+  actions,
+  footer,
+  narrow,
+  children,
+  onFooterHeight,
+}: FrameProps & { children: ReactNode; onFooterHeight?: (height: number) => void }) {
+  const { colours } = useTheme();
+  const { top, left, right } = useSafeAreaInsets();
+  const bottom = useBottomInset();
+  const { banner } = useContext(ScreenSurroundings);
+  const focused = useIsFocused();
+  const column = [styles.column, narrow && styles.narrow];
+  return (
+    <View
+      role="main"
+      style={[
+        styles.fill,
+        { backgroundColor: colours.background, paddingTop: top, paddingLeft: left, paddingRight: right },
+      ]}
+    >
+      {(title !== undefined || Boolean(back)) && (
+        <View style={!narrow && [styles.ruleBelow, { borderColor: colours.border }]}>
+          <View style={[column, styles.header]}>
+            {back ? (
+              <IconButton
+                icon="arrow-back"
+                label="Back"
+                onPress={back === true ? goBack : back}
+                style={styles.back}
+              />
+            ) : null}
+            <View style={styles.fill}>
+              {title ? (
+                <Text level={1} variant="header" numberOfLines={1}>
+                  {title}
+                </Text>
+              ) : null}
+            </View>
+            {actions ? <View style={styles.actions}>{actions}</View> : null}
+          </View>
+        </View>
+      )}
+      {focused && banner}
+      {children}
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: bottom }}>
+          <View
+            onLayout={(event) => onFooterHeight?.(event.nativeEvent.layout.height)}
+            style={[
+              styles.ruleAbove,
+              { borderColor: colours.border, backgroundColor: colours.background, paddingBottom: bottom },
+            ]}
+          >
+            <View style={[column, styles.footer]}>{footer}</View>
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+/** A screen whose children stand 16 apart in a scrolling column. With `scroll={false}` they fill it instead. */
+export function Screen({
+  scroll = true,
+  children,
+  ...frame
+}: FrameProps & { scroll?: boolean; children: ReactNode }) {
+  const body = useBodyStyle(frame);
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <Frame {...frame} onFooterHeight={setFooterHeight}>
+      {scroll ? (
+        <KeyboardAwareScrollView
+          tabIndex={0}
+          bottomOffset={footerHeight + space.xxl}
+          keyboardShouldPersistTaps="handled"
+          style={styles.fill}
+          contentContainerStyle={styles.grow}
+        >
+          <View style={[body, styles.spaced]}>{children}</View>
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={[body, styles.spaced, styles.fill]}>{children}</View>
+      )}
+    </Frame>
+  );
+}
+
+interface ListScreenProps<Item> extends FrameProps, Omit<FlatListProps<Item>, 'children'> {
+  /** Scrolls with the list, above it; its children stand 16 apart. */
+  header?: ReactNode;
+  empty?: ReactNode;
+}
+
+/** A screen that draws only the rows in view. Takes FlatList's props. */
+export function ListScreen<Item>({
+  title,
+  back,
+  actions,
+  footer,
+  narrow,
+  header,
+  empty,
+  ...list
+}: ListScreenProps<Item>) {
+  const frame = { title, back, actions, footer, narrow };
+  const body = useBodyStyle(frame);
+  return (
+    <Frame {...frame}>
+      <FlatList
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        automaticallyAdjustKeyboardInsets
+        initialNumToRender={12}
+        contentContainerStyle={body}
+        ItemSeparatorComponent={ListGap}
+        ListHeaderComponent={header ? <View style={[styles.spaced, styles.listHeader]}>{header}</View> : null}
+        ListEmptyComponent={<View>{empty}</View>}
+        {...list}
+      />
+    </Frame>
+  );
+}
+
+const ListGap = () => <View style={styles.listGap} />;
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  column: { width: '100%', maxWidth: size.column, alignSelf: 'center', paddingHorizontal: space.lg },
+  narrow: { maxWidth: size.narrowColumn, paddingHorizontal: space.xl },
+  ruleBelow: { borderBottomWidth: 1 },
+  ruleAbove: { borderTopWidth: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: space.xs, minHeight: size.header - 1 },
+  back: { marginLeft: -space.md },
+  actions: { flexDirection: 'row', alignItems: 'center', marginRight: -space.sm },
+  body: { flexGrow: 1, paddingTop: space.lg },
+  spaced: { gap: space.lg },
+  footer: { gap: space.sm, paddingVertical: space.md },
+  listHeader: { marginBottom: space.md },
+  listGap: { height: space.sm },
+});

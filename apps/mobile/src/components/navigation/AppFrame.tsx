@@ -1,0 +1,37 @@
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { Prompts } from '@/components/kit/Prompts';
+import { fontAssets } from '@/constants/fonts';
+import { useTheme } from '@/contexts/theme';
+
+void SplashScreen.preventAutoHideAsync();
+
+/** Everything that surrounds the routes. The splash screen stays until the fonts are in and `ready` is true. */
+export function AppFrame({ ready, children }: { ready: boolean; children: ReactNode }) {
+  const { colours, scheme } = useTheme();
+  const [fontsLoaded, fontFailure] = useFonts(fontAssets);
+  const shown = ready && (fontsLoaded || fontFailure !== null);
+
+  useEffect(() => void setBackgroundColorAsync(colours.background), [colours]);
+  useEffect(() => {
+    if (shown) SplashScreen.hide();
+  }, [shown]);
+
+  return (
+    <GestureHandlerRootView style={[styles.fill, { backgroundColor: colours.background }]}>
+      <KeyboardProvider>
+        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+        {shown && children}
+        <Prompts />
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

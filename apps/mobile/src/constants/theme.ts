@@ -1,0 +1,38 @@
+import type { TextStyle } from 'react-native';
+
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const radius = { control: 8, card: 12, sheet: 20, pill: 999 } as const;
+export const size = {
+  target: 44,
+  input: 52,
+  header: 60,
+  narrowColumn: 480,
+  column: 720,
+  wideWindow: 840,
+} as const;
+
+export const font = {
+  regular: 'Inter_400Regular',
+  semibold: 'Inter_600SemiBold',
+  heavy: 'Inter_800ExtraBold',
+} as const;
+
+export const typeScale = {
+  display: { fontFamily: font.heavy, fontSize: 36, lineHeight: 42, letterSpacing: -1 },
+  heading: { fontFamily: font.heavy, fontSize: 22, lineHeight: 28, letterSpacing: -0.4 },
+  header: { fontFamily: font.heavy, fontSize: 20, lineHeight: 26, letterSpacing: -0.3 },
+  section: { fontFamily: font.semibold, fontSize: 18, lineHeight: 24, letterSpacing: -0.2 },
+  strong: { fontFamily: font.semibold, fontSize: 16, lineHeight: 22 },
+  body: { fontFamily: font.regular, fontSize: 16, lineHeight: 24 },
+  label: { fontFamily: font.semibold, fontSize: 14, lineHeight: 20 },
+  small: { fontFamily: font.regular, fontSize: 14, lineHeight: 20 },
+  caption: { fontFamily: font.regular, fontSize: 12, lineHeight: 16 },
+  badge: { fontFamily: font.semibold, fontSize: 12, lineHeight: 16 },
+  overline: {
+    fontFamily: font.semibold,
+    fontSize: 12,
+    lineHeight: 16,
+    letterSpacing: 0.8,
+    textTransform: 'uppercase',
+  },
+} as const satisfies Record<string, TextStyle>;

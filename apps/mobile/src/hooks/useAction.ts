@@ -1,0 +1,49 @@
+import { isRefusal } from '@sealpost/contract';
+import { useRef, useState } from 'react';
+import { promptUpgrade, toast } from '@/store/prompts';
+
+/** The client's errors carry a sentence written for the owner. */
+export const describeFailure = (failure: unknown) =>
+  failure instanceof Error && failure.message ? failure.message : 'Something went wrong. Please try again.';
+
+/** Shows a plan limit as the upgrade prompt, and anything else as a toast, with Retry where that could help. */
+export function reportFailure(failure: unknown, retry?: () => void) {
+  if (isRefusal(failure) && failure.status === 402) return void promptUpgrade(failure.message);
+  const final = isRefusal(failure) && failure.status < 500;
+  toast.error(describeFailure(failure), retry && !final ? { label: 'Retry', onPress: retry } : undefined);
+}
+
+interface ActionOptions {
+  /** A toast for when the action finishes. */
+  success?: string;
+  /** Return true if you showed the failure yourself, such as beside a field. */
+  onError?: (failure: unknown) => boolean | void;
+}
+
+/** Runs one async action at a time. `run` never rejects: it gives undefined after a failure or a double tap. */
+export function useAction<Args extends unknown[], Result>(
+  action: (...args: Args) => Result | Promise<Result>,
+  { success, onError }: ActionOptions = {},
+) {
+  const running = useRef(false);
+  const [busy, setBusy] = useState(false);
+
+  async function run(...args: Args): Promise<Result | undefined> {
+    if (running.current) return undefined;
+    running.current = true;
+    setBusy(true);
+    try {
+      const result = await action(...args);
+      if (success) toast.success(success);
+      return result;
+    } catch (failure) {
+      if (!onError?.(failure)) reportFailure(failure, () => void run(...args));
+      return undefined;
+    } finally {
+      running.current = false;
+      setBusy(false);
+    }
+  }
+
+  return { run, busy };
+}

@@ -1,0 +1,74 @@
+import { create } from 'zustand';
+
+export interface Question {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  danger?: boolean;
+}
+
+export interface ToastMessage {
+  kind: 'success' | 'info' | 'error';
+  text: string;
+  action?: { label: string; onPress: () => void };
+}
+
+interface Prompts {
+  questions: (Question & { answer: (yes: boolean) => void })[];
+  toast: ToastMessage | null;
+  /** Open sheets, oldest first. Questions and toasts are drawn in the last, where they can be seen and reached. */
+  layers: string[];
+  plansOpen: boolean;
+}
+
+export const usePrompts = create<Prompts>(() => ({
+  questions: [],
+  toast: null,
+  layers: [],
+  plansOpen: false,
+}));
+
+/** Asks a yes-or-no question above whatever is on screen. Closing it, or a lock, answers no. */
+export function confirm(question: Question): Promise<boolean> {
+  return new Promise((resolve) => {
+    const asked = {
+      ...question,
+      answer(yes: boolean) {
+        usePrompts.setState(({ questions }) => ({ questions: questions.filter((other) => other !== asked) }));
+        resolve(yes);
+      },
+    };
+    usePrompts.setState(({ questions }) => ({ questions: [...questions, asked] }));
+  });
+}
+
+const show = (kind: ToastMessage['kind']) => (text: string, action?: ToastMessage['action']) =>
+  usePrompts.setState({ toast: { kind, text, action } });
+
+export const toast = {
+  success: show('success'),
+  info: show('info'),
+  error: show('error'),
+  hide: () => usePrompts.setState({ toast: null }),
+};
+
+export const showPlans = () => usePrompts.setState({ plansOpen: true });
+
+/** Says which limit was reached and offers the Plans sheet. Resolves to whether that was opened. */
+export async function promptUpgrade(reason: string): Promise<boolean> {
+  const wanted = await confirm({
+    title: 'Upgrade to add more',
+    message: reason,
+    confirmLabel: 'See plans',
+    cancelLabel: 'Not now',
+  });
+  if (wanted) showPlans();
+  return wanted;
+}
+
+/** Prompts can name items and people, so none outlives a lock. */
+export function dismissPrompts() {
+  for (const question of usePrompts.getState().questions) question.answer(false);
+  usePrompts.setState({ toast: null, plansOpen: false });
+}
