@@ -1,0 +1,39 @@
+import type { OwnerNotice } from '@sealpost/contract';
+import { and, desc, eq, gt, lt } from 'drizzle-orm';
+import type { Context, Database } from '../context';
+import type { Chore } from '../feature';
+import { notices } from './tables';
+
+const LISTED = 50;
+const KEPT_MS = 120 * 86_400_000;
+
+/** Leaves a push notice for the owner, if and only if the transaction commits. */
+export async function notifyOwner(
+  context: Context,
+  tx: Database,
+  notice: { ownerId: string; kind: OwnerNotice['kind']; packageId?: string },
+): Promise<void> {
+  await tx.insert(notices).values({ ...notice, createdAt: context.clock.now() });
+}
+
+export async function noticesAfter(db: Database, ownerId: string, after: number): Promise<OwnerNotice[]> {
+  const latest = await db
+    .select()
+    .from(notices)
+    .where(and(eq(notices.ownerId, ownerId), gt(notices.sequence, Math.min(after, 2 ** 31 - 1))))
+    .orderBy(desc(notices.sequence))
+    .limit(LISTED);
+  return latest.reverse().map(({ sequence, kind, packageId, createdAt }) => ({
+    sequence,
+    kind,
+    packageId,
+    createdAt: createdAt.toISOString(),
+  }));
+}
+
+export const forgetOldNotices: Chore = {
+  name: 'forget-old-notices',
+  async run({ db, clock }) {
+    await db.delete(notices).where(lt(notices.createdAt, new Date(clock.now().getTime() - KEPT_MS)));
+  },
+};
