@@ -1,0 +1,31 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { createFileOnce, unlessMissing } from '../adapters/disk';
+import type { Mailer } from '../adapters/mail/mailer';
+import { OperatorError } from '../operator-error';
+import type { Settings } from '../settings';
+import { localCourier, newCourierKeyFile } from './local-courier';
+
+export const courierKeyPath = (settings: Settings) => join(settings.keysDir, 'courier.key');
+
+export const createCourierKey = (settings: Settings) =>
+  createFileOnce(courierKeyPath(settings), `${newCourierKeyFile()}\n`);
+
+export const courierWithKey = (keyFile: string | null, mail: Mailer, settings: Settings) =>
+  localCourier({
+    keyFile,
+    mail,
+    // A server on a free port learns its address only once it is listening.
+    get publicUrl() {
+      return settings.publicUrl;
+    },
+  });
+
+/** Without its key file the courier still answers, and holds every delivery. */
+export async function courierFromKeyFile(mail: Mailer, settings: Settings) {
+  const path = courierKeyPath(settings);
+  const keyFile = await unlessMissing(readFile(path, 'utf8'));
+  return courierWithKey(keyFile ?? null, mail, settings).catch(() => {
+    throw new OperatorError(`${path} is not a courier key. Put back the copy from your backup.`);
+  });
+}

@@ -1,0 +1,62 @@
+import { formatDay } from '@sealpost/conditions';
+import type { EnvelopeContent } from '@sealpost/sealing/envelopes';
+import type { Block, LetterContent } from '../mail/layout';
+import type { Order } from './courier';
+
+function subjectOf({ occasion, senderName }: Order, forWhom: string | undefined): string {
+  const sent = forWhom ? `${senderName} has sent something for ${forWhom}` : `${senderName} has sent you something`;
+  const subjects = {
+    delivery: sent,
+    resend: `New link: ${sent}`,
+    renewal: `Your new link: ${sent}`,
+    reminder: `Reminder: ${sent}`,
+    last_reminder: `Last reminder: ${sent}`,
+    preview: `Preview: ${sent}`,
+  };
+  return subjects[occasion];
+}
+
+const OPENINGS: Partial<Record<Order['occasion'], string>> = {
+  resend: 'This is a new link, in place of any that you were sent before.',
+  renewal: 'Here is the new link that you asked for.',
+  reminder: 'We wrote to you about this before, and it has not been opened yet.',
+  last_reminder: 'This has not been opened yet, and its link will end soon.',
+};
+
+/** It may come unannounced after 18 years, so it says who, when and what next, and asks for nothing. */
+export function linkLetter(order: Order, content: EnvelopeContent, publicUrl: string): LetterContent {
+  const { senderName, occasion, timeZone } = order;
+  const { name, careOfName, greeting } = content;
+  const child = careOfName ? name : undefined;
+  const isPreview = occasion === 'preview';
+
+  const blocks: (Block | false | undefined)[] = [
+    `Dear ${careOfName ?? name},`,
+    OPENINGS[occasion],
+    `On ${formatDay(order.preparedAt, timeZone)}, ${senderName} prepared a private package for ${child ?? 'you'} ` +
+      'and asked Sealpost to keep it until the time came.',
+    child && `It comes to you because ${senderName} gave your address for ${child}. Please open it together.`,
+    greeting !== '' && { quote: greeting },
+    { button: 'Open the package', url: `${publicUrl}/r/${order.token}#${content.secret}` },
+    'What happens next:',
+    {
+      list: [
+        'The page emails a 6-digit code to this address, to be sure that it is you.',
+        ...(order.keyCard ? [`It then asks for the 12 words on the key card from ${senderName}.`] : []),
+        'The package opens in your browser, where you can read and save everything. You need no app and no account.',
+      ],
+    },
+    { small: `The link works until ${formatDay(order.expiresAt, timeZone)}. Please don’t forward this email.` },
+  ];
+
+  return {
+    to: content.address,
+    subject: subjectOf(order, child),
+    banner: isPreview ? `This is your preview. Nothing has been sent to ${name}.` : undefined,
+    heading: `A package ${child ? `for ${child} ` : ''}from ${senderName}`,
+    blocks: blocks.filter((block): block is Block => Boolean(block)),
+    senderName,
+    stopUrl: isPreview ? undefined : `${publicUrl}/stop/${order.stopToken}`,
+    messageId: order.messageId,
+  };
+}

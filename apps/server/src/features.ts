@@ -1,0 +1,4 @@
+import type { Feature } from './feature';
+import { operations } from './operations/feature';
+
+export const features: Feature[] = [operations];

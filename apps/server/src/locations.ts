@@ -1,0 +1,10 @@
+import { fileURLToPath } from 'node:url';
+
+// The bundle is written to apps/server/dist, beside src, so these hold in the checkout and in the published package.
+const beside = (path: string) => fileURLToPath(new URL(path, import.meta.url));
+
+export const locations = {
+  migrations: beside('../migrations'),
+  webApp: beside('../../mobile/dist'),
+  publicPages: beside('../../recipient/dist'),
+};

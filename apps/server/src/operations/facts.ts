@@ -1,0 +1,17 @@
+import { eq } from 'drizzle-orm';
+import type { Database } from '../context';
+import { serverFacts } from './tables';
+
+type Fact = 'courier_key_id' | 'held_since' | 'zone_data';
+
+export async function readFact(db: Database, name: Fact): Promise<string | undefined> {
+  const [row] = await db.select().from(serverFacts).where(eq(serverFacts.name, name));
+  return row?.value;
+}
+
+export async function writeFact(db: Database, name: Fact, value: string): Promise<void> {
+  await db
+    .insert(serverFacts)
+    .values({ name, value })
+    .onConflictDoUpdate({ target: serverFacts.name, set: { value } });
+}

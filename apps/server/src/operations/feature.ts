@@ -1,0 +1,10 @@
+import { routes } from '@sealpost/contract';
+import type { Feature } from '../feature';
+import { serve } from '../http/serve';
+import { forgetRateCounts } from './rate-counts';
+import { serverInfo } from './server-info';
+
+export const operations: Feature = {
+  routes: [serve(routes.getServerInfo, serverInfo)],
+  chores: [forgetRateCounts],
+};

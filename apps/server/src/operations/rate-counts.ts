@@ -1,0 +1,40 @@
+import { lte, sql } from 'drizzle-orm';
+import { createHmac } from 'node:crypto';
+import type { Context, Database } from '../context';
+import type { Chore } from '../feature';
+import { rateCounts } from './tables';
+
+/**
+ * Counts one use of `subject` in a window that opens with its first use, and gives the count so far.
+ * All processes share the count. Subjects are stored as an HMAC, because they hold IP and email addresses.
+ */
+export async function countUse(
+  context: Context,
+  subject: string,
+  windowMs: number,
+  db: Database = context.db,
+) {
+  const now = context.clock.now();
+  const key = createHmac('sha256', context.codeKey).update(`rate:${subject}`).digest('base64url');
+  const over = lte(rateCounts.resetsAt, now);
+  const fresh = { count: 1, resetsAt: new Date(now.getTime() + windowMs) };
+  const [row = fresh] = await db
+    .insert(rateCounts)
+    .values({ key, ...fresh })
+    .onConflictDoUpdate({
+      target: rateCounts.key,
+      set: {
+        count: sql`case when ${over} then 1 else ${rateCounts.count} + 1 end`,
+        resetsAt: sql`case when ${over} then excluded.resets_at else ${rateCounts.resetsAt} end`,
+      },
+    })
+    .returning({ count: rateCounts.count, resetsAt: rateCounts.resetsAt });
+  return row;
+}
+
+export const forgetRateCounts: Chore = {
+  name: 'forget-rate-counts',
+  async run({ db, clock }) {
+    await db.delete(rateCounts).where(lte(rateCounts.resetsAt, clock.now()));
+  },
+};

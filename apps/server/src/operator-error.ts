@@ -1,0 +1,2 @@
+/** A fault that whoever runs the server can put right. The command line prints its message and no stack. */
+export class OperatorError extends Error {}

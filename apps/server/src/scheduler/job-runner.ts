@@ -1,0 +1,91 @@
+import { sql } from 'drizzle-orm';
+import type { Job as Entry, PgBoss } from 'pg-boss';
+import type { Context } from '../context';
+import type { Duty, Job } from '../feature';
+import { HEARTBEAT_SECONDS } from './job-queue';
+
+interface Listener {
+  finished(): void;
+  failed(name: string, error: unknown): void;
+}
+
+async function earliest(
+  context: Context,
+  moment: string,
+  where: ReturnType<typeof sql>,
+): Promise<Date | null> {
+  const [row] = await context.db
+    .select({ at: sql<number | null>`ceil(extract(epoch from min(${sql.raw(moment)})) * 1000)::float8` })
+    .from(sql`pgboss.job`)
+    .where(where);
+  return row?.at == null ? null : new Date(row.at);
+}
+
+/** The duty of starting one kind of job when it is due and this process has room for it. */
+export class JobRunner implements Duty {
+  readonly name: string;
+  readonly underWay = new Set<Promise<void>>();
+  readonly #boss: PgBoss;
+  readonly #job: Job;
+  readonly #listener: Listener;
+
+  constructor(boss: PgBoss, job: Job, listener: Listener) {
+    this.name = job.name;
+    this.#boss = boss;
+    this.#job = job;
+    this.#listener = listener;
+  }
+
+  async nextDueAt(context: Context): Promise<Date | null> {
+    if (this.underWay.size >= this.#job.concurrency) return null;
+    return earliest(context, 'start_after', sql`name = ${this.name} and state < 'active' and not blocked`);
+  }
+
+  async run(context: Context): Promise<void> {
+    const { batchSize, concurrency } = this.#job;
+    const room = concurrency - this.underWay.size;
+    if (room <= 0) return;
+    const entries = await this.#boss.fetch<object>(this.name, { batchSize: room * batchSize });
+    for (let from = 0; from < entries.length; from += batchSize) {
+      const work = this.#work(context, entries.slice(from, from + batchSize))
+        .catch((error) => this.#listener.failed(this.name, error))
+        .finally(() => {
+          this.underWay.delete(work);
+          this.#listener.finished();
+        });
+      this.underWay.add(work);
+    }
+  }
+
+  async #work(context: Context, entries: Entry<object>[]): Promise<void> {
+    // Naming the attempt keeps a process that was thought dead from settling a job that another has taken over.
+    const attempts = entries.map(({ id, retryCount }) => ({ id, retryCount }));
+    const heartbeat = setInterval(
+      () => this.#boss.touch(this.name, attempts).catch((err) => context.log.warn({ err }, 'heartbeat lost')),
+      (HEARTBEAT_SECONDS * 1000) / 4,
+    );
+    try {
+      await this.#job.run(
+        context,
+        entries.map((entry) => entry.data),
+      );
+    } catch (error) {
+      // If this fails too, the missing heartbeat has the job retried.
+      await this.#boss.fail(this.name, attempts).catch(() => undefined);
+      throw error;
+    } finally {
+      clearInterval(heartbeat);
+    }
+    await this.#boss.deleteJob(this.name, attempts);
+  }
+}
+
+/** The duty of putting back in the queue the jobs of a process that died. */
+export function rescueJobs(boss: PgBoss): Duty {
+  return {
+    name: 'rescue-jobs',
+    nextDueAt: (context) =>
+      earliest(context, `heartbeat_on + interval '${HEARTBEAT_SECONDS + 1} seconds'`, sql`state = 'active'`),
+    run: () => boss.supervise(),
+  };
+}

@@ -1,0 +1,44 @@
+import type { AddressInfo } from 'node:net';
+import type { OpenDatabase } from './adapters/database/database';
+import type { Context } from './context';
+import type { Feature } from './feature';
+import { createApp } from './http/app';
+import { jobQueue, startBoss } from './scheduler/job-queue';
+import { Scheduler } from './scheduler/scheduler';
+
+/** The adapters that a server is put together from. The database has been migrated. */
+export interface Parts extends Omit<Context, 'db' | 'jobs'> {
+  database: OpenDatabase;
+}
+
+/** A context with a job queue and nothing running, as a one-off command needs it. */
+export async function openContext({ database, ...parts }: Parts, features: Feature[]) {
+  const jobs = features.flatMap((feature) => feature.jobs ?? []);
+  const boss = await startBoss(database, jobs, parts.clock, parts.log);
+  const context: Context = { ...parts, db: database.db, jobs: jobQueue(boss, parts.clock) };
+  return { context, boss };
+}
+
+export async function startServer(parts: Parts, features: Feature[]) {
+  const { settings } = parts;
+  const { context, boss } = await openContext(parts, features);
+  const scheduler = new Scheduler(context, boss, features);
+  const app = await createApp(context, features, scheduler);
+  await app.listen({ port: settings.port, host: settings.host });
+  const { port } = app.server.address() as AddressInfo;
+  settings.publicUrl = settings.publicUrl.replace(/^http:\/\/localhost:0$/, `http://127.0.0.1:${port}`);
+  scheduler.start();
+
+  return {
+    context,
+    scheduler,
+    port,
+    /** Finishes the requests and the work that are under way. The caller closes the parts. */
+    async stop(graceMs: number) {
+      const cutOff = setTimeout(() => app.server.closeAllConnections(), graceMs);
+      await Promise.all([app.close(), scheduler.stop()]);
+      clearTimeout(cutOff);
+      await boss.stop({ graceful: false });
+    },
+  };
+}
