@@ -1,0 +1,2 @@
+import './src/security/runtime';
+import 'expo-router/entry';

@@ -1,0 +1,1 @@
+export { webCryptoAes as aes } from '@sealpost/sealing';

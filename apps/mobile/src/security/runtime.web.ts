@@ -1,0 +1,2 @@
+// A browser already has all that the phone's twin installs.
+export {};

@@ -1,0 +1,40 @@
+// Puts stand-ins behind the native modules, so that the libraries' own JavaScript runs as on a phone.
+import 'react-native-gesture-handler/jestSetup';
+import { disk } from './device/disk';
+import { ExpoCrypto, ExpoCryptoAES } from './device/crypto';
+import { ExpoLocalAuthentication, ExpoSecureStore } from './device/keychain';
+import { ExpoNetwork, FileSystemUploadTask } from './device/network';
+import './device/app-state';
+
+// expo-file-system ships a working disk in memory, but its uploads go nowhere.
+const FileSystem = { ...disk, FileSystemUploadTask };
+
+const standIns = {
+  FileSystem,
+  ExpoCrypto,
+  ExpoCryptoAES,
+  ExpoLocalAuthentication,
+  ExpoNetwork,
+  ExpoSecureStore,
+};
+
+const core = require('expo-modules-core');
+const presetModule = core.requireNativeModule;
+core.requireNativeModule = (name) => standIns[name] ?? presetModule(name);
+
+jest.mock('react-native-quick-crypto', () => require('./device/crypto').quickCrypto);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
+
+// Node's Web Crypto is removed, since a phone has only what the app installs.
+delete globalThis.crypto;
+require('../src/security/runtime');
