@@ -34,7 +34,7 @@ export type RequestOf<R extends Route> = Part<R, 'params'> & Part<R, 'query'> & 
 export type ResponseOf<R extends Route> = R extends { response: infer Schema }
   ? Schema extends z.ZodType
     ? z.output<Schema>
-    : Uint8Array
+    : Uint8Array<ArrayBuffer>
   : void;
 
 /** A route's path with its `:name` parts filled in. */

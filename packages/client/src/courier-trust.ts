@@ -1,0 +1,36 @@
+import { Refusal, routes } from '@sealpost/contract';
+import { sealRecord } from '@sealpost/sealing';
+import { courierKeyId } from '@sealpost/sealing/envelopes';
+import { openTrusted, type Trusted } from './owner-records';
+import { storedKeysOf, type VaultSession } from './vault-session';
+
+export const trustedOf = ({ masterKey, snapshot }: VaultSession): Trusted =>
+  openTrusted(masterKey, snapshot.user.id, storedKeysOf(snapshot).encTrusted);
+
+function offeredKey({ snapshot }: VaultSession): string {
+  if (snapshot.server.courierKey === null) {
+    throw new Refusal(
+      'unavailable',
+      {},
+      'The server’s courier can’t be reached, so nothing can be sealed just now.',
+    );
+  }
+  return snapshot.server.courierKey;
+}
+
+/** Pins the key that the server offers now. */
+export async function pinCourierKey(session: VaultSession): Promise<void> {
+  const trusted: Trusted = { ...trustedOf(session), courierKeyId: courierKeyId(offeredKey(session)) };
+  const encTrusted = sealRecord(session.masterKey, 'trusted', session.snapshot.user.id, trusted);
+  const user = await session.call(routes.updateAccount, { body: { encTrusted } });
+  session.apply((snapshot) => ({ ...snapshot, user }));
+}
+
+/** The key to seal envelopes to. A server could read them by offering its own, so only the pinned one will do. */
+export async function pinnedCourierKey(session: VaultSession): Promise<string> {
+  if (session.snapshot.server.courierKey === null) await session.refresh();
+  if (trustedOf(session).courierKeyId === null) await pinCourierKey(session);
+  const key = offeredKey(session);
+  if (courierKeyId(key) !== trustedOf(session).courierKeyId) throw new Refusal('courier_changed');
+  return key;
+}

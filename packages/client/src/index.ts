@@ -1,0 +1,24 @@
+export { createApi, failureOf, Unreachable, type Api } from './api';
+export {
+  mailAddressOf,
+  type Contents,
+  type Item,
+  type ItemDetails,
+  type Package,
+  type Person,
+} from './contents';
+export {
+  createVault,
+  fetchSnapshot,
+  requestSignInCode,
+  signInWithCode,
+  signInWithPassword,
+  signOut,
+  unlockVault,
+  type VaultSecret,
+} from './entry';
+export { UPLOAD_CHUNK_BYTES, uploadSchema, type NewItemDetails, type SendFrom, type Upload } from './items';
+export type { OpenVault } from './open-vault';
+export { packageDraftSchema, type PackageDraft, type SaveOptions } from './packages';
+export { packagesSealedFor, personDraftSchema, type PersonDraft } from './people';
+export type { Connection } from './vault-session';

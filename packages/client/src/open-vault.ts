@@ -1,0 +1,40 @@
+import { keyToText, openRecord, sealRecord } from '@sealpost/sealing';
+import type * as z from 'zod';
+import { accountActions } from './account';
+import { deliveryActions } from './deliveries';
+import { itemActions } from './items';
+import { packageActions } from './packages';
+import { peopleActions } from './people';
+import type { VaultSession } from './vault-session';
+
+export type OpenVault = ReturnType<typeof openVault>;
+
+/** An unlocked vault. Locking is letting go of this object. */
+export function openVault(session: VaultSession) {
+  const { masterKey } = session;
+  return {
+    get contents() {
+      return session.contents;
+    },
+    /** The encrypted form of `contents`, to keep for offline use. */
+    get snapshot() {
+      return session.snapshot;
+    },
+    api: session.api,
+    subscribe: session.subscribe,
+    refresh: session.refresh,
+    now: session.now,
+
+    account: accountActions(session),
+    items: itemActions(session),
+    people: peopleActions(session),
+    packages: packageActions(session),
+    deliveries: deliveryActions(session),
+
+    /** The master key, for the device's biometric store and nowhere else. */
+    deviceKey: () => keyToText(masterKey),
+    sealDraft: (name: string, draft: unknown) => sealRecord(masterKey, 'draft', name, draft),
+    openDraft: <T>(name: string, sealed: string, schema: z.ZodType<T>) =>
+      openRecord(masterKey, 'draft', name, sealed, schema),
+  };
+}

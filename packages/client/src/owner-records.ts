@@ -1,0 +1,40 @@
+// The records that only the owner can open. They are part of the stored format.
+import { keyFromText, openRecord, type Key } from '@sealpost/sealing';
+import * as z from 'zod';
+
+const personRecordSchema = z.object({
+  name: z.string(),
+  email: z.string().nullable(),
+  careOfId: z.string().nullable(),
+});
+
+const packageRecordSchema = z.object({
+  name: z.string(),
+  note: z.string(),
+  greeting: z.string(),
+  itemIds: z.array(z.string()),
+  recipientIds: z.array(z.string()),
+  keyCards: z.boolean(),
+});
+
+const keySchema = z.string().transform((text) => keyFromText(text));
+const packageKeysSchema = z.object({ packageKey: keySchema, linkSecret: keySchema });
+
+const trustedSchema = z.object({ email: z.string(), courierKeyId: z.string().nullable() });
+
+export type PersonRecord = z.infer<typeof personRecordSchema>;
+export type PackageRecord = z.infer<typeof packageRecordSchema>;
+export type PackageKeys = z.infer<typeof packageKeysSchema>;
+export type Trusted = z.infer<typeof trustedSchema>;
+
+export const openPersonRecord = (masterKey: Key, id: string, sealed: string): PersonRecord =>
+  openRecord(masterKey, 'person', id, sealed, personRecordSchema);
+
+export const openPackageRecord = (masterKey: Key, id: string, sealed: string): PackageRecord =>
+  openRecord(masterKey, 'package', id, sealed, packageRecordSchema);
+
+export const openPackageKeys = (masterKey: Key, id: string, sealed: string): PackageKeys =>
+  openRecord(masterKey, 'package-keys', id, sealed, packageKeysSchema);
+
+export const openTrusted = (masterKey: Key, accountId: string, sealed: string): Trusted =>
+  openRecord(masterKey, 'trusted', accountId, sealed, trustedSchema);

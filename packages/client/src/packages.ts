@@ -1,0 +1,122 @@
+import { conditionTreeSchema } from '@sealpost/conditions';
+import {
+  greetingSchema,
+  isLive,
+  noteSchema,
+  packageNameSchema,
+  REPEAT_CONTENTS,
+  routes,
+  type PackageFields,
+  type PackageRow,
+} from '@sealpost/contract';
+import { newId, sealRecord } from '@sealpost/sealing';
+import * as z from 'zod';
+import type { Package } from './contents';
+import { pinCourierKey, trustedOf } from './courier-trust';
+import type { PackageRecord } from './owner-records';
+import { sealPackage, type OnProgress } from './package-sealing';
+import { withRows } from './snapshot-changes';
+import { checked } from './typed-input';
+import type { VaultSession } from './vault-session';
+
+/** All that an owner chooses about a package. */
+export const packageDraftSchema = z.object({
+  name: packageNameSchema,
+  note: noteSchema,
+  /** Goes in the email, so it is not private. */
+  greeting: greetingSchema,
+  conditionTree: conditionTreeSchema,
+  itemIds: z.array(z.string()),
+  recipientIds: z.array(z.string()),
+  repeatContents: z.enum(REPEAT_CONTENTS),
+  keyCards: z.boolean(),
+});
+
+export type PackageDraft = z.infer<typeof packageDraftSchema>;
+
+export interface SaveOptions {
+  /** The owner has agreed that this sends at once. Without it, such a change is refused with `consent_needed`. */
+  sendAtOnce?: boolean;
+  onProgress?: OnProgress;
+}
+
+/** Each action takes the package as the owner saw it: if it has changed since, the action is refused as `stale`. */
+export function packageActions(session: VaultSession) {
+  async function keep(saving: Promise<PackageRow>): Promise<Package> {
+    const row = await saving;
+    session.apply(withRows('packages', [row]));
+    return session.contents.packagesById.get(row.id) as Package;
+  }
+
+  function fieldsOf(id: string, { conditionTree, repeatContents, ...record }: PackageDraft): PackageFields {
+    const { itemIds, recipientIds, keyCards } = record satisfies PackageRecord;
+    const encRecord = sealRecord(session.masterKey, 'package', id, record);
+    return { encRecord, conditionTree, itemIds, recipientIds, repeatContents, keyCards };
+  }
+
+  const at = <Extra>({ id, revision }: Pick<Package, 'id' | 'revision'>, extra?: Extra) => ({
+    params: { id },
+    body: { revision, ...(extra as Extra) },
+  });
+
+  async function update(seen: Package, changes: Partial<PackageDraft>, options: SaveOptions = {}) {
+    const draft = checked(packageDraftSchema, { ...seen, ...changes });
+    const staying = new Set(draft.recipientIds);
+    const rotate = draft.keyCards !== seen.keyCards || seen.recipientIds.some((id) => !staying.has(id));
+    const { sendAtOnce, onProgress } = options;
+    const sealing =
+      seen.state === 'draft'
+        ? undefined
+        : await sealPackage(session, { ...seen, ...draft }, { rotate, onProgress });
+    return keep(
+      session.call(routes.savePackage, at(seen, { fields: fieldsOf(seen.id, draft), sealing, sendAtOnce })),
+    );
+  }
+
+  return {
+    update,
+
+    async create(draft: PackageDraft, id: string = newId()) {
+      const fields = fieldsOf(id, checked(packageDraftSchema, draft));
+      return keep(session.call(routes.savePackage, at({ id, revision: 0 }, { fields })));
+    },
+
+    async activate(seen: Package, { sendAtOnce, onProgress }: SaveOptions = {}) {
+      const sealing = await sealPackage(session, seen, { onProgress });
+      return keep(session.call(routes.activatePackage, at(seen, { sealing, sendAtOnce })));
+    },
+
+    pause: (seen: Package) => keep(session.call(routes.pausePackage, at(seen))),
+
+    resume: (seen: Package, { sendAtOnce }: SaveOptions = {}) =>
+      keep(session.call(routes.resumePackage, at(seen, { sendAtOnce }))),
+
+    /** Makes the Manual condition true. */
+    approve: (seen: Package, { sendAtOnce }: SaveOptions = {}) =>
+      keep(session.call(routes.approvePackage, at(seen, { sendAtOnce }))),
+
+    withdrawApproval: (seen: Package) => keep(session.call(routes.withdrawApproval, at(seen))),
+
+    sendToday: (seen: Package) => keep(session.call(routes.sendPackageToday, at(seen))),
+
+    /** Mails the owner what this recipient will get. Its keys open nothing else. */
+    async preview(seen: Package, recipientId: string) {
+      const options = { rotate: true, address: trustedOf(session).email };
+      const sealing = await sealPackage(session, { ...seen, recipientIds: [recipientId] }, options);
+      await session.call(routes.previewPackage, at(seen, { sealing }));
+    },
+
+    async remove({ id }: Pick<Package, 'id'>) {
+      await keep(session.call(routes.deletePackage, { params: { id } }));
+    },
+
+    /** Accepts the courier key that the server now offers, and seals every live package to it. */
+    async trustCourier() {
+      await pinCourierKey(session);
+      const { courierKeyId } = trustedOf(session);
+      for (const live of session.contents.packages.filter(({ state }) => isLive(state))) {
+        if (live.courierKeyId !== courierKeyId) await update(live, {});
+      }
+    },
+  };
+}

@@ -1,0 +1,102 @@
+import { calendarDateSchema, timeZoneSchema } from '@sealpost/conditions';
+import { emailSchema, limitPassed, nameSchema, Refusal, routes } from '@sealpost/contract';
+import { keyCardWords, newId, sealRecord } from '@sealpost/sealing';
+import * as z from 'zod';
+import { mailAddressOf, type Contents, type Person } from './contents';
+import type { PersonRecord } from './owner-records';
+import { sealPackage } from './package-sealing';
+import type { SaveOptions } from './packages';
+import { withRows } from './snapshot-changes';
+import { checked } from './typed-input';
+import type { VaultSession } from './vault-session';
+
+export const personDraftSchema = z
+  .object({
+    name: nameSchema,
+    email: emailSchema.nullable(),
+    careOfId: z.string().nullable(),
+    birthDate: calendarDateSchema.nullable(),
+    timeZone: timeZoneSchema,
+    isVerifier: z.boolean(),
+  })
+  .refine(({ email, careOfId }) => (email === null) !== (careOfId === null), {
+    path: ['careOfId'],
+    error: 'Give an email address, or choose an adult to receive their mail.',
+  });
+
+export type PersonDraft = z.infer<typeof personDraftSchema>;
+
+/** The activated packages whose envelopes name this person, or someone in their care. */
+export function packagesSealedFor(personId: string, { packages, people }: Contents) {
+  const named = new Set([
+    personId,
+    ...people.filter(({ careOfId }) => careOfId === personId).map(({ id }) => id),
+  ]);
+  return packages.filter(
+    ({ state, recipientIds }) => state !== 'draft' && recipientIds.some((id) => named.has(id)),
+  );
+}
+
+export function peopleActions(session: VaultSession) {
+  async function resealsFor(seen: Person, changed: Person, { onProgress }: SaveOptions) {
+    const { contents } = session;
+    const people = new Map(contents.peopleById).set(seen.id, changed);
+    const rotate = mailAddressOf(seen, contents.peopleById) !== mailAddressOf(changed, people);
+    if (!rotate && seen.name === changed.name && seen.careOfId === changed.careOfId) return [];
+
+    const packages = packagesSealedFor(seen.id, contents);
+    const reseals = [];
+    for (const [index, sealed] of packages.entries()) {
+      const sealing = await sealPackage(session, sealed, {
+        rotate,
+        people,
+        onProgress: (share) => onProgress?.((index + share) / packages.length),
+      });
+      reseals.push({ packageId: sealed.id, revision: sealed.revision, sealing });
+    }
+    return reseals;
+  }
+
+  async function save(id: string, seen: Person | null, typed: PersonDraft, options: SaveOptions = {}) {
+    const { name, ...open } = checked(personDraftSchema, typed);
+    const record: PersonRecord = { name, email: open.email, careOfId: open.careOfId };
+    const { person, packages } = await session.call(routes.savePerson, {
+      params: { id },
+      body: {
+        revision: seen?.revision ?? 0,
+        fields: { ...open, encRecord: sealRecord(session.masterKey, 'person', id, record) },
+        reseals: seen ? await resealsFor(seen, { ...seen, ...record }, options) : [],
+        sendAtOnce: options.sendAtOnce,
+      },
+    });
+    session.apply((snapshot) => withRows('packages', packages)(withRows('people', [person])(snapshot)));
+    return session.contents.peopleById.get(id) as Person;
+  }
+
+  /** Throws the refusal that adding one more person would meet. */
+  function checkRoom() {
+    const { account, usage } = session.contents;
+    const limit = limitPassed(account.plan, usage, { people: 1 });
+    if (limit) throw new Refusal(limit);
+  }
+
+  return {
+    checkRoom,
+
+    async add(draft: PersonDraft) {
+      checkRoom();
+      return save(newId(), null, draft);
+    },
+
+    /** A changed name or address seals their packages again, in the same transaction. */
+    update: (seen: Person, changes: Partial<PersonDraft>, options?: SaveOptions) =>
+      save(seen.id, seen, { ...seen, ...changes }, options),
+
+    async remove({ id }: Pick<Person, 'id'>) {
+      await session.call(routes.deletePerson, { params: { id } });
+      await session.refresh();
+    },
+
+    keyCardWords: ({ id }: Pick<Person, 'id'>) => keyCardWords(session.masterKey, id),
+  };
+}

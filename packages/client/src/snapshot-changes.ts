@@ -1,0 +1,32 @@
+import type { Snapshot } from '@sealpost/contract';
+
+export type Change = (snapshot: Snapshot) => Snapshot;
+type Table = 'items' | 'people' | 'packages';
+
+/** Adds rows to a table, or replaces those with the same ids. */
+export const withRows =
+  <Name extends Table>(table: Name, rows: Snapshot[Name]): Change =>
+  (snapshot) => {
+    if (rows.length === 0) return snapshot;
+    const byId = new Map([...snapshot[table], ...rows].map((row) => [row.id, row]));
+    return { ...snapshot, [table]: [...byId.values()] };
+  };
+
+const same = <T>(old: T | undefined, fresh: T): T =>
+  old !== undefined && JSON.stringify(old) === JSON.stringify(fresh) ? old : fresh;
+
+function sameRows<Row extends { id: string }>(old: Row[], fresh: Row[]): Row[] {
+  const oldById = new Map(old.map((row) => [row.id, row]));
+  const rows = fresh.map((row) => same(oldById.get(row.id), row));
+  return rows.length === old.length && rows.every((row) => row === oldById.get(row.id)) ? old : rows;
+}
+
+/** Keeps the old object for whatever is unchanged, so that it is not decrypted, drawn or cached again. */
+export const reusing = (old: Snapshot, fresh: Snapshot): Snapshot => ({
+  server: fresh.server,
+  user: same(old.user, fresh.user),
+  items: sameRows(old.items, fresh.items),
+  people: sameRows(old.people, fresh.people),
+  packages: sameRows(old.packages, fresh.packages),
+  verifications: sameRows(old.verifications, fresh.verifications),
+});
