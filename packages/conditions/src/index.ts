@@ -1,4 +1,5 @@
 export { findProblems } from './problems/find';
+export { explainProblem, type Fix } from './problems/fixes';
 export {
   type ConditionPerson,
   factsOf,
@@ -91,3 +92,6 @@ export {
   type Reader,
   zoneCity,
 } from './wording/dates';
+export { formatList, nameOf, type WordingContext } from './wording/names';
+export { cardWords, CONDITION_NAMES, describeNode } from './wording/phrases';
+export { type Clause, summarize, type Summary, summaryText } from './wording/summary';

@@ -1,0 +1,146 @@
+import { groupTogether, removeNode, setGroupKind, updateCondition } from '../tree/edits';
+import {
+  CONDITION_LIMITS,
+  type ConditionGroup,
+  type ConditionNode,
+  type ConditionOf,
+  type ConditionTree,
+} from '../tree/schema';
+import { findNode, groupsAround, hasRepeat, isGroup, needs } from '../tree/walk';
+import { formatZone } from '../wording/dates';
+import { countOf, nameOf, type WordingContext } from '../wording/names';
+import { problemMessage } from '../wording/problem-message';
+import { personIn, type Problem } from './problem';
+
+export type Fix = { label: string } & (
+  | { action: 'edit'; tree: ConditionTree }
+  /** Open the editor of the problem's condition. */
+  | { action: 'open' }
+  | { action: 'add-birth-date'; personId: string }
+  /** Make one package for each recipient, on their own birthday. */
+  | { action: 'split' }
+  /** Carry on in a copy of the package. */
+  | { action: 'duplicate' }
+);
+
+const edit = (label: string, tree: ConditionTree): Fix => ({ label, action: 'edit', tree });
+const open = (label: string): Fix => ({ label, action: 'open' });
+
+function deathFixes(
+  problem: Problem,
+  node: ConditionOf<'death'>,
+  tree: ConditionTree,
+  context: WordingContext,
+) {
+  const withParams = (params: Partial<typeof node.params>) =>
+    updateCondition(tree, { ...node, params: { ...node.params, ...params } });
+  const clamp = (value: number, min: number, max: number) => Math.max(min, Math.min(value, max));
+  const verifierIds = [...new Set(node.params.verifierIds)];
+  const requiring = (quorum: number) => edit(`Require ${quorum}`, withParams({ quorum }));
+
+  switch (problem.code) {
+    case 'quorum-out-of-range':
+      return [requiring(clamp(node.params.quorum, 1, verifierIds.length)), open('Add a verifier')];
+    case 'lone-verifier':
+      return [verifierIds.length > 1 ? requiring(2) : open('Add a verifier')];
+    case 'waiting-days-out-of-range': {
+      const { min, max } = CONDITION_LIMITS.waitingDays;
+      const waitingDays = clamp(node.params.waitingDays, min, max);
+      return [edit(`Wait ${countOf(waitingDays, 'day')}`, withParams({ waitingDays }))];
+    }
+    case 'shared-address':
+    case 'unknown-person': {
+      // The quorum stays: lowering it unasked would make a release easier.
+      const others = verifierIds.filter((id) => id !== problem.personId);
+      const who = problem.code === 'shared-address' ? nameOf(problem.personId, context) : 'them';
+      return [edit(`Remove ${who}`, withParams({ verifierIds: others }))];
+    }
+    default:
+      return [open('Choose verifiers')];
+  }
+}
+
+/** Lets any one of some members of an AND do, and keeps the rest required. There may be no level left for that. */
+function either(label: string, tree: ConditionTree, group: ConditionGroup, members: ConditionNode[]): Fix[] {
+  const ids = members.map(({ id }) => id);
+  const isWhole = members.length === group.children.length;
+  const fixed = isWhole ? setGroupKind(tree, group.id, 'or') : groupTogether(tree, group.id, ids, 'or');
+  return fixed === tree ? [] : [edit(label, fixed)];
+}
+
+function fixesFor(
+  problem: Problem,
+  node: ConditionNode,
+  tree: ConditionTree,
+  context: WordingContext,
+): Fix[] {
+  const remove = () => edit('Remove it', removeNode(tree, node.id));
+  switch (problem.code) {
+    case 'empty-group':
+      return node === tree ? [] : [remove()];
+    case 'too-deep':
+    case 'too-many':
+    case 'second-death':
+    case 'second-manual':
+    case 'never-matters':
+      return [remove()];
+    case 'now-with-others': {
+      const freed = groupsAround(tree, node.id).reduce(
+        (sofar, { id }) => setGroupKind(sofar, id, 'or'),
+        tree,
+      );
+      return [remove(), edit('Whichever comes first', freed)];
+    }
+    case 'two-repeats':
+      return isGroup(node) ? either('Send on either', tree, node, node.children.filter(hasRepeat)) : [];
+    case 'manual-with-death': {
+      const members = node.children.filter((child) => needs(child, 'manual') || needs(child, 'death'));
+      return isGroup(node) ? either('Whichever comes first', tree, node, members) : [];
+    }
+    case 'already-sent':
+      return [{ label: 'Use it in a copy of this package', action: 'duplicate' }, remove()];
+    case 'no-birth-date':
+      return problem.personId
+        ? [{ label: 'Add it here', action: 'add-birth-date', personId: problem.personId }]
+        : [];
+    case 'other-birthday':
+      return [
+        context.recipientIds.length > 1 ? { label: 'One package each', action: 'split' } : open('Change it'),
+      ];
+    case 'night-arrival': {
+      const timeZone = personIn(context, problem.personId)?.timeZone;
+      if (!timeZone || isGroup(node)) return [];
+      return [edit(`Use ${formatZone(timeZone)}`, updateCondition(tree, inZone(node, timeZone)))];
+    }
+    case 'repeat-ends-before-start':
+    case 'repeat-never-falls':
+      return [open('Change the end')];
+    case 'time-passed':
+    case 'already-that-age':
+    case 'skipped-time':
+    case 'repeated-time':
+      return [
+        open(node.kind === 'recurring' && problem.code === 'time-passed' ? 'Change the end' : 'Pick another'),
+      ];
+    default:
+      return node.kind === 'death' ? deathFixes(problem, node, tree, context) : [open('Change it')];
+  }
+}
+
+const inZone = <Node extends ConditionNode>(node: Node, timeZone: string): Node => ({
+  ...node,
+  params: { ...node.params, timeZone },
+});
+
+/** A problem in words, with the fixes to offer, the best first. */
+export function explainProblem(
+  problem: Problem,
+  tree: ConditionTree,
+  context: WordingContext,
+): { message: string; fixes: Fix[] } {
+  const node = findNode(tree, problem.nodeId);
+  return {
+    message: problemMessage(problem, tree, context),
+    fixes: node ? fixesFor(problem, node, tree, context) : [],
+  };
+}

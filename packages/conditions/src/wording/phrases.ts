@@ -1,0 +1,148 @@
+/** The words for one condition, shared by the summary, the cards and the problems. */
+import { isSound } from '../problems/flaws';
+import { factsOf } from '../problems/problem';
+import { NEVER, trueFrom } from '../schedule/facts';
+import { occurrencesFrom } from '../schedule/repeats';
+import { dateParts, millisOf } from '../time/calendar';
+import { clockAt, instantOf } from '../time/zones';
+import type { Condition, ConditionKind, ConditionNode, ConditionOf } from '../tree/schema';
+import { isGroup } from '../tree/walk';
+import { formatBothClocks, formatDate, formatOwnClock, formatTime, formatZone, zoneCity } from './dates';
+import { capitalised, countOf, formatList, nameOf, type WordingContext } from './names';
+
+type Repeat = ConditionOf<'recurring'>['params'];
+
+export const CONDITION_NAMES: Record<ConditionKind, string> = {
+  now: 'Right away',
+  date: 'On a date',
+  age: 'At an age',
+  recurring: 'On repeat',
+  manual: 'When I say so',
+  death: 'After my death',
+};
+
+const inBrackets = (words: string | undefined) => (words ? ` (${words})` : '');
+
+/** "1 June 2035, 09:00 Toronto time (14:00 for you)"; nothing for an age without a birth date. */
+function momentWords(condition: ConditionOf<'date' | 'age'>, context: WordingContext): string | undefined {
+  const millis = trueFrom(condition, factsOf(context));
+  return millis === NEVER ? undefined : formatBothClocks(millis, condition.params.timeZone, context.reader);
+}
+
+const turns = ({ params }: ConditionOf<'age'>, context: WordingContext) =>
+  `${nameOf(params.recipientId, context)} turns ${params.years}`;
+
+function repeatDay({ frequency, startDate, lastDayOfMonth }: Repeat): string {
+  if (frequency === 'weekly') return `every ${formatDate(startDate, 'dayName')}`;
+  if (frequency === 'yearly') return `every ${formatDate(startDate, 'dayMonth')}`;
+  const isLast = lastDayOfMonth || dateParts(startDate).day === 31;
+  return `on the ${isLast ? 'last day' : formatDate(startDate, 'ordinal')} of every month`;
+}
+
+const repeatTime = ({ time, timeZone }: Repeat, { reader }: WordingContext) =>
+  `${formatTime(time, reader.hour12)} ${formatZone(timeZone)}`;
+
+/** "every 14 June at 09:00 Toronto time". */
+export const repeatPattern = (repeat: Repeat, context: WordingContext): string =>
+  `${repeatDay(repeat)} at ${repeatTime(repeat, context)}`;
+
+/** "from 31 January 2027 until you stop it". It starts at the next occurrence, since past ones are never sent. */
+export function repeatRange(repeat: Repeat, { now }: WordingContext): string {
+  const [next] = occurrencesFrom(repeat, millisOf(now), 1);
+  const end = repeat.endDate ? formatDate(repeat.endDate) : 'you stop it';
+  return `from ${formatDate(next?.date ?? repeat.startDate)} until ${end}`;
+}
+
+/** "2 of Ana, Raj and Sam confirm it". */
+export function confirmers({ params }: ConditionOf<'death'>, context: WordingContext): string {
+  const names = params.verifierIds.map((id) => nameOf(id, context));
+  const confirm = params.quorum === 1 ? 'confirms it' : 'confirm it';
+  if (params.quorum !== names.length) return `${params.quorum} of ${formatList(names)} ${confirm}`;
+  if (names.length === 1) return `${formatList(names)} ${confirm}`;
+  return `${formatList(names)} ${names.length === 2 ? 'both' : 'all'} ${confirm}`;
+}
+
+export const waitPasses = ({ params }: ConditionOf<'death'>): string =>
+  `${countOf(params.waitingDays, 'day')} ${params.waitingDays === 1 ? 'passes' : 'pass'}`;
+
+/** A condition as something that happens: "Maya turns 25 (17 May 2045, 09:00 Toronto time)". */
+export function eventPhrase(condition: Condition, context: WordingContext): string {
+  switch (condition.kind) {
+    case 'now':
+      return 'you activate';
+    case 'manual':
+      return 'you tap Send now';
+    case 'death':
+      return 'your death is confirmed';
+    case 'date':
+      return momentWords(condition, context) ?? 'a date';
+    case 'age': {
+      const moment = momentWords(condition, context)?.replace(/ \((.*)\)$/, '; $1');
+      return turns(condition, context) + inBrackets(moment ?? 'birth date needed');
+    }
+    case 'recurring':
+      return isSound(condition) ? repeatPattern(condition.params, context) : 'a repeat';
+  }
+}
+
+function onDate(
+  { params: { date, time, timeZone } }: ConditionOf<'date'>,
+  { reader }: WordingContext,
+): string {
+  const instant = instantOf(date, time, timeZone);
+  const there = clockAt(instant, timeZone);
+  const own = inBrackets(formatOwnClock(instant, timeZone, reader));
+  if (there.time === '00:00') return `as ${formatDate(there.date)} begins in ${zoneCity(timeZone)}${own}`;
+  return `on ${formatDate(there.date)} at ${formatTime(there.time, reader.hour12)} ${formatZone(timeZone)}${own}`;
+}
+
+/** The end of "Sends to Leo once, …". */
+export function whenPhrase(condition: Condition, context: WordingContext): string {
+  if (condition.kind === 'now') return 'as soon as you activate';
+  if (condition.kind === 'date') return onDate(condition, context);
+  const moment = condition.kind === 'age' && momentWords(condition, context);
+  return moment ? `when ${turns(condition, context)}: ${moment}` : `when ${eventPhrase(condition, context)}`;
+}
+
+/** A node in one line, such as what a tap on Send now still waits for. */
+export function describeNode(node: ConditionNode, context: WordingContext): string {
+  if (!isGroup(node)) return eventPhrase(node, context);
+  const members = node.children.map((child) => describeNode(child, context)).join('; ');
+  return `${node.kind === 'or' ? 'the first' : 'all'} of [${members}]`;
+}
+
+/** A heading and the particulars, for a condition's card. */
+export function cardWords(condition: Condition, context: WordingContext): { title: string; detail: string } {
+  if (!isSound(condition)) return { title: CONDITION_NAMES[condition.kind], detail: 'Not finished' };
+  switch (condition.kind) {
+    case 'now':
+      return { title: CONDITION_NAMES.now, detail: 'As soon as you activate' };
+    case 'manual':
+      return { title: 'You tap Send now', detail: 'Whenever you choose' };
+    case 'death':
+      return {
+        title: 'Your death is confirmed',
+        detail: `${confirmers(condition, context)}, then ${waitPasses(condition)}`,
+      };
+    case 'age':
+      return {
+        title: turns(condition, context),
+        detail: momentWords(condition, context) ?? 'Birth date needed',
+      };
+    case 'date': {
+      const { date, time, timeZone } = condition.params;
+      const instant = instantOf(date, time, timeZone);
+      const there = clockAt(instant, timeZone);
+      const own = inBrackets(formatOwnClock(instant, timeZone, context.reader));
+      return {
+        title: formatDate(there.date),
+        detail: `${formatTime(there.time, context.reader.hour12)} ${formatZone(timeZone)}${own}`,
+      };
+    }
+    case 'recurring':
+      return {
+        title: capitalised(repeatDay(condition.params)),
+        detail: `${repeatTime(condition.params, context)}, ${repeatRange(condition.params, context)}`,
+      };
+  }
+}

@@ -1,0 +1,123 @@
+import { personIn, type Problem } from '../problems/problem';
+import { BIRTHDAY_TIME } from '../schedule/facts';
+import { ageOn, isCalendarDate } from '../time/calendar';
+import { clockAt, instantOf } from '../time/zones';
+import { CONDITION_LIMITS, type ConditionNode, type ConditionOf, type ConditionTree } from '../tree/schema';
+import { findNode, isGroup } from '../tree/walk';
+import { formatDate, formatTime, zoneCity } from './dates';
+import { capitalised, countOf, nameOf, type WordingContext } from './names';
+
+const { age, conditions, depth, waitingDays } = CONDITION_LIMITS;
+
+const FIXED_MESSAGES: Partial<Record<Problem['code'], string>> = {
+  'too-deep': `Groups can go ${depth} levels deep, and this one is deeper.`,
+  'too-many': `A package can have ${conditions} conditions, and this one is beyond that.`,
+  'unknown-zone': 'This needs a time zone from the list.',
+  'no-such-date': 'That date doesn’t exist.',
+  'no-such-time': 'That time doesn’t exist.',
+  'age-out-of-range': `The age must be from ${age.min} to ${age.max}.`,
+  'no-verifiers': 'Nobody is named to confirm your death.',
+  'waiting-days-out-of-range': `The wait must be from ${waitingDays.min} to ${waitingDays.max} days.`,
+  'now-with-others': '“Right away” can’t also wait for something else.',
+  'two-repeats': 'Two repeats are both required, so each would wait for the other for ever.',
+  'second-death': 'Your death is already a condition of this package.',
+  'second-manual': 'Your tap on Send now is already a condition of this package.',
+  'already-sent': 'This package has made its one-time send, so this condition could never send it.',
+  'manual-with-death':
+    'You can’t tap Send now after you die. Unless you tap it beforehand, this never sends.',
+};
+
+/** A node as the subject of a sentence. */
+function subject(node: ConditionNode | undefined, group: string, context: WordingContext): string {
+  if (!node || isGroup(node)) return group;
+  switch (node.kind) {
+    case 'date':
+      return formatDate(node.params.date);
+    case 'age':
+      return `${nameOf(node.params.recipientId, context)} turning ${node.params.years}`;
+    case 'now':
+      return '“Right away”';
+    case 'death':
+      return 'your death';
+    default:
+      return 'your tap on Send now';
+  }
+}
+
+function deathMessage(
+  { code, personId }: Problem,
+  { params }: ConditionOf<'death'>,
+  context: WordingContext,
+) {
+  if (code === 'lone-verifier') return 'One person alone could release this.';
+  if (code === 'unknown-person') return 'One of these verifiers is no longer among your people.';
+  if (code === 'shared-address') {
+    return `${nameOf(personId, context)} shares an email address with another verifier, and one address is one vote.`;
+  }
+  if (params.quorum < 1) return 'At least 1 confirmation is needed.';
+  const verifiers = countOf(new Set(params.verifierIds).size, 'verifier');
+  return `This needs ${params.quorum} confirmations but has ${verifiers}.`;
+}
+
+function ageMessage({ code, personId }: Problem, { params }: ConditionOf<'age'>, context: WordingContext) {
+  const name = nameOf(params.recipientId, context);
+  if (code === 'no-birth-date') return `${name} has no birth date.`;
+  if (code === 'other-birthday') return `${nameOf(personId, context)} would get this on ${name}’s birthday.`;
+  if (code === 'unknown-person') return 'Choose whose birthday this is.';
+  const birthDate = personIn(context, params.recipientId)?.birthDate;
+  const years = birthDate ? ageOn(birthDate, clockAt(context.now, params.timeZone).date) : params.years;
+  return `${name} is already ${years}.`;
+}
+
+function repeatMessage({ code }: Problem, { params }: ConditionOf<'recurring'>) {
+  const end = params.endDate && isCalendarDate(params.endDate) ? ` on ${formatDate(params.endDate)}` : '';
+  if (code === 'repeat-ends-before-start') return `This repeat ends${end}, before it starts.`;
+  if (code === 'repeat-never-falls')
+    return `This repeat ends${end}, too soon to fall after what it waits for.`;
+  return `This repeat ends${end}, so none of its dates is still to come.`;
+}
+
+function clockMessage(
+  problem: Problem,
+  node: ConditionOf<'date' | 'age' | 'recurring'>,
+  context: WordingContext,
+) {
+  const { timeZone } = node.params;
+  const time = node.kind === 'age' ? BIRTHDAY_TIME : node.params.time;
+  const date = problem.date ?? clockAt(context.now, timeZone).date;
+  const words = (clockTime: string) => formatTime(clockTime, context.reader.hour12);
+  const timeIn = (zone: string) => words(clockAt(instantOf(date, time, timeZone), zone).time);
+  const where = `in ${zoneCity(timeZone)} on ${formatDate(date)}`;
+  if (problem.code === 'skipped-time') {
+    return `${words(time)} doesn’t exist ${where}, when the clocks go forward. It sends at ${timeIn(timeZone)}.`;
+  }
+  if (problem.code === 'repeated-time') {
+    return `${words(time)} happens twice ${where}, when the clocks go back. It sends the first time.`;
+  }
+  const theirZone = personIn(context, problem.personId)?.timeZone ?? timeZone;
+  return `It arrives at ${timeIn(theirZone)} for ${nameOf(problem.personId, context)}.`;
+}
+
+export function problemMessage(problem: Problem, tree: ConditionTree, context: WordingContext): string {
+  const { code } = problem;
+  const node = findNode(tree, problem.nodeId);
+  const fixed = FIXED_MESSAGES[code];
+  if (fixed) return fixed;
+  if (code === 'empty-group')
+    return node === tree ? 'Add a condition to say when this sends.' : 'This group is empty.';
+  if (code === 'never-matters') {
+    const first = subject(findNode(tree, problem.otherNodeId ?? ''), 'another group', context);
+    return `${capitalised(first)} always comes first, so ${subject(node, 'this group', context)} never matters.`;
+  }
+  if (node?.kind === 'death') return deathMessage(problem, node, context);
+  if (node?.kind !== 'date' && node?.kind !== 'age' && node?.kind !== 'recurring') {
+    return 'The conditions have changed. Check them again.';
+  }
+  if (code === 'skipped-time' || code === 'repeated-time' || code === 'night-arrival') {
+    return clockMessage(problem, node, context);
+  }
+  if (node.kind === 'age') return ageMessage(problem, node, context);
+  if (node.kind === 'recurring') return repeatMessage(problem, node);
+  const { date, time, timeZone } = node.params;
+  return `${formatTime(time, context.reader.hour12)} on ${formatDate(date)} has already passed in ${zoneCity(timeZone)}.`;
+}

@@ -1,0 +1,126 @@
+import { findFlaws } from '../problems/flaws';
+import { daysAfter, monthsAfter } from '../time/calendar';
+import { clockAt } from '../time/zones';
+import type { ConditionGroup, ConditionNode, ConditionOf, ConditionTree } from '../tree/schema';
+import { conditionsOfKind, isGroup, requiredWith } from '../tree/walk';
+import { countOf, formatList, nameOf, type WordingContext } from './names';
+import { notesFor } from './notes';
+import { eventPhrase, repeatPattern, repeatRange, whenPhrase } from './phrases';
+
+export interface Clause {
+  text: string;
+  /** The list that the text introduces. */
+  clauses: Clause[];
+}
+
+export interface Summary {
+  lead: string;
+  clauses: Clause[];
+  notes: string[];
+}
+
+const MOST_NAMES = 4;
+
+/**
+ * A node as it reads with every repeat counted false, and with no group that says nothing.
+ * Undefined when it then could never be true.
+ */
+function withoutRepeats(node: ConditionNode): ConditionNode | undefined {
+  if (!isGroup(node)) return node.kind === 'recurring' ? undefined : node;
+  const members = node.children.map(withoutRepeats);
+  if (node.kind === 'and' && members.includes(undefined)) return undefined;
+  const children = members.flatMap((member) => {
+    if (!member) return [];
+    return isGroup(member) && member.kind === node.kind ? member.children : [member];
+  });
+  return children.length > 1 ? { ...node, children } : children[0];
+}
+
+const allHappened = ({ children }: ConditionGroup) =>
+  children.length === 2 ? 'both have happened:' : `all ${children.length} have happened:`;
+
+function listed(group: ConditionGroup, text: string, context: WordingContext): Clause {
+  const clauses = group.children.map((child) =>
+    isGroup(child)
+      ? listed(child, child.kind === 'or' ? 'the first of these:' : allHappened(child), context)
+      : { text: eventPhrase(child, context), clauses: [] },
+  );
+  return { text, clauses };
+}
+
+function onceClause(node: ConditionNode, context: WordingContext): Clause {
+  if (!isGroup(node)) return { text: `once, ${whenPhrase(node, context)}`, clauses: [] };
+  const when = node.kind === 'or' ? 'at whichever comes first:' : `when ${allHappened(node)}`;
+  return listed(node, `once, ${when}`, context);
+}
+
+/** Whether its dates say anything beyond "from now on". */
+function isBounded({ params }: ConditionOf<'recurring'>, { now }: WordingContext): boolean {
+  const { frequency, startDate, timeZone } = params;
+  const day = params.lastDayOfMonth && frequency === 'monthly' ? 31 : undefined;
+  const previous =
+    frequency === 'weekly'
+      ? daysAfter(startDate, -7)
+      : monthsAfter(startDate, frequency === 'yearly' ? -12 : -1, day);
+  return params.endDate !== undefined || previous >= clockAt(now, timeZone).date;
+}
+
+function repeatClause(
+  tree: ConditionTree,
+  repeat: ConditionOf<'recurring'>,
+  context: WordingContext,
+): Clause {
+  const awaited = withoutRepeats({ ...tree, kind: 'and', children: requiredWith(tree, repeat.id) });
+  const range = !awaited || isBounded(repeat, context) ? `, ${repeatRange(repeat.params, context)}` : '';
+  const text = repeatPattern(repeat.params, context) + range;
+  if (!awaited) return { text, clauses: [] };
+  if (isGroup(awaited)) {
+    const happened = awaited.kind === 'or' ? 'any one of these has happened:' : allHappened(awaited);
+    return listed(awaited, `${text}, once ${happened}`, context);
+  }
+  const event = eventPhrase(awaited, context);
+  return { text: `${text}, once ${awaited.kind === 'date' ? `it is ${event}` : event}`, clauses: [] };
+}
+
+function toRecipients(context: WordingContext): string {
+  const { recipientIds } = context;
+  if (recipientIds.length === 0) return '';
+  const named = recipientIds.length > MOST_NAMES ? MOST_NAMES - 1 : recipientIds.length;
+  const names = recipientIds.slice(0, named).map((id) => nameOf(id, context));
+  if (named < recipientIds.length) names.push(countOf(recipientIds.length - named, 'other'));
+  return ` to ${formatList(names)}`;
+}
+
+/** What the tree will do, in plain words. Groups become nested lists, so no sentence mixes "and" with "or". */
+export function summarize(tree: ConditionTree, context: WordingContext): Summary {
+  const only = (lead: string) => ({ lead, clauses: [], notes: [] });
+  if (tree.children.length === 0) return only('No conditions yet, so nothing is sent.');
+  if (findFlaws(tree).length > 0) return only('Nothing is sent until the conditions are put right.');
+
+  const onceSent = context.saved?.facts.onceSent === true;
+  const once = withoutRepeats(tree);
+  const repeats = conditionsOfKind(tree, 'recurring').map((repeat) => repeatClause(tree, repeat, context));
+  // With no repeat left to describe, the one-time send is still told, as something past.
+  const isPast = onceSent && repeats.length === 0;
+  const sends = [...(once && (!onceSent || isPast) ? [onceClause(once, context)] : []), ...repeats];
+  const notes = notesFor(tree, context);
+  if (once && onceSent) notes.push('The one-time send has gone, and will not go again.');
+
+  const opening = `${isPast ? 'Was set to send' : 'Sends'}${toRecipients(context)}`;
+  const [first, ...others] = sends;
+  if (!first || others.length > 0)
+    return { lead: `${opening} at each of these times:`, clauses: sends, notes };
+  return {
+    lead: `${opening} ${first.text}${first.clauses.length > 0 ? '' : '.'}`,
+    clauses: first.clauses,
+    notes,
+  };
+}
+
+const bullets = (clauses: Clause[], indent = ''): string[] =>
+  clauses.flatMap((clause) => [`${indent}- ${clause.text}`, ...bullets(clause.clauses, `${indent}  `)]);
+
+/** A summary as plain text: one paragraph, or an indented list. */
+export function summaryText({ lead, clauses, notes }: Summary): string {
+  return [lead, ...bullets(clauses), ...notes].join(clauses.length > 0 ? '\n' : ' ');
+}
