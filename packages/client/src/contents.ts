@@ -13,6 +13,7 @@ import {
 import { plainSize, SealingError, unwrapKey, type Key } from '@sealpost/sealing';
 import { openItemMeta, openItemTitle, type ItemMeta } from './item-records';
 import { openPackageRecord, openPersonRecord, type PackageRecord, type PersonRecord } from './owner-records';
+import { remembered } from './remembered';
 
 export interface ItemDetails {
   readonly title: string;
@@ -52,15 +53,6 @@ function orIfDamaged<T>(open: () => T, damaged: T): T {
     if (error instanceof SealingError) return damaged;
     throw error;
   }
-}
-
-function remembered<From extends object, To>(make: (from: From) => To): (from: From) => To {
-  const made = new WeakMap<From, To>();
-  return (from) => {
-    const value = made.get(from) ?? make(from);
-    made.set(from, value);
-    return value;
-  };
 }
 
 export const itemKeyOf = (masterKey: Key, item: Pick<NewItem, 'id' | 'wrappedItemKey'>): Key =>

@@ -19,6 +19,7 @@ export {
 } from './entry';
 export { UPLOAD_CHUNK_BYTES, uploadSchema, type NewItemDetails, type SendFrom, type Upload } from './items';
 export type { OpenVault } from './open-vault';
+export { blockersOf, conditionContext, conditionPeople, nextSends, type Blocker } from './package-outlook';
 export { packageDraftSchema, type PackageDraft, type SaveOptions } from './packages';
 export { packagesSealedFor, personDraftSchema, type PersonDraft } from './people';
 export type { Connection } from './vault-session';
