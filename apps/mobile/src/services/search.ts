@@ -1,0 +1,16 @@
+const fold = (text: string) =>
+  text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036F]/g, '')
+    .replaceAll('’', "'")
+    .toLowerCase();
+
+/** Keeps the entries whose text holds every word of the query, whatever its case and accents. */
+export function search<Entry>(entries: Entry[], query: string, textOf: (entry: Entry) => string): Entry[] {
+  const words = fold(query).split(/\s+/).filter(Boolean);
+  if (words.length === 0) return entries;
+  return entries.filter((entry) => {
+    const text = fold(textOf(entry));
+    return words.every((word) => text.includes(word));
+  });
+}

@@ -1,0 +1,124 @@
+import {
+  createApi,
+  createVault,
+  fetchSnapshot,
+  requestSignInCode,
+  signInWithCode,
+  signInWithPassword,
+  unlockVault,
+  type OpenVault,
+  type PackageDraft,
+  type PersonDraft,
+} from '@sealpost/client';
+import { allOf, nowCondition } from '@sealpost/conditions';
+import type { Plan } from '@sealpost/contract';
+import { randomUUID } from 'node:crypto';
+import type { Inbox } from './mail';
+import { nodePlatform } from './platform';
+
+export interface OwnerOptions {
+  name?: string;
+  email?: string;
+  password?: string;
+  passphrase?: string;
+  plan?: Plan;
+}
+
+export type Owner = Awaited<ReturnType<typeof signUp>>;
+
+/** Tests may share a server, so nobody shares an address. */
+export const addressFor = (name: string) =>
+  `${name.toLowerCase().replace(/[^a-z]/g, '') || 'someone'}.${randomUUID().slice(0, 8)}@example.com`;
+
+/** A new account with an unlocked vault, made through the real client, with short ways to fill it. */
+export async function signUp(baseUrl: string, mail: Inbox, options: OwnerOptions = {}) {
+  const {
+    name = 'Elena Rossi',
+    email = addressFor(name),
+    password = 'a password for tests',
+    passphrase = 'seven herons wait by the weir',
+    plan,
+  } = options;
+  const visitor = createApi({ baseUrl });
+  const connect = (token: string) => ({ api: createApi({ baseUrl, token }), platform: nodePlatform });
+
+  const code = await mail.codeAfter(email, () => requestSignInCode(visitor, email));
+  const session = await signInWithCode(visitor, { email, code, password });
+  const { recoveryWords, finish } = await createVault(connect(session.token), session.user, passphrase);
+
+  const owner = {
+    name,
+    email,
+    password,
+    passphrase,
+    recoveryWords,
+    token: session.token,
+    vault: await finish(name),
+
+    /** A second session, as from another device. */
+    async openOnAnotherDevice(): Promise<OpenVault> {
+      const connection = connect((await signInWithPassword(visitor, email, password)).token);
+      const vault = await unlockVault(connection, await fetchSnapshot(connection.api), { passphrase });
+      await vault.refresh();
+      return vault;
+    },
+
+    /** A session ends after 90 days unused, so a test that moves the clock further needs this. */
+    async signInAgain(): Promise<OpenVault> {
+      owner.vault = await owner.openOnAnotherDevice();
+      return owner.vault;
+    },
+
+    addPerson: (personName: string, draft: Partial<PersonDraft> = {}) =>
+      owner.vault.people.add({
+        name: personName,
+        email: draft.careOfId ? null : addressFor(personName),
+        careOfId: null,
+        birthDate: null,
+        timeZone: 'America/Toronto',
+        isVerifier: false,
+        ...draft,
+      }),
+
+    addMessage: (title = 'A letter', text = 'With all my love.') =>
+      owner.vault.items.saveMessage({ title, text }),
+
+    addFile(fileName: string, bytes: Uint8Array, mimeType = 'application/octet-stream') {
+      const types = { image: 'photo', video: 'video' } as const;
+      const kind = mimeType.split('/')[0] ?? '';
+      const type =
+        kind === 'image' || kind === 'video' ? types[kind] : mimeType.endsWith('/pdf') ? 'document' : 'file';
+      return owner.vault.items.addFile({ type, title: fileName, fileName, mimeType }, new Uint8Array(bytes));
+    },
+
+    /** A draft. Unless told otherwise it holds one new message, for one new person, to be sent right away. */
+    async addPackage(draft: Partial<PackageDraft> = {}) {
+      return owner.vault.packages.create({
+        name: 'For you',
+        note: '',
+        greeting: '',
+        conditionTree: allOf(nowCondition()),
+        repeatContents: 'everything',
+        keyCards: false,
+        ...draft,
+        itemIds: draft.itemIds ?? [(await owner.addMessage()).id],
+        recipientIds: draft.recipientIds ?? [(await owner.addPerson('Ana')).id],
+      });
+    },
+
+    /** Like `addPackage`, and activates it, agreeing if that sends at once. */
+    activatePackage: async (draft: Partial<PackageDraft> = {}) =>
+      owner.vault.packages.activate(await owner.addPackage(draft), { sendAtOnce: true }),
+
+    /** A package as the server has it now. */
+    async latest({ id }: { id: string }) {
+      await owner.vault.refresh();
+      const found = owner.vault.contents.packagesById.get(id);
+      if (!found) throw new Error('The vault has no such package.');
+      return found;
+    },
+  };
+
+  if (plan) await owner.vault.account.setPlan(plan);
+  return owner;
+}
