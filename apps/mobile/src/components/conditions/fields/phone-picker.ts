@@ -1,0 +1,53 @@
+import {
+  clockAt,
+  formatDate,
+  formatTime,
+  instantOf,
+  isCalendarDate,
+  isClockTime,
+} from '@sealpost/conditions';
+import { useReader } from '@/hooks/useReader';
+
+export interface DateTimeInputProps {
+  mode: 'date' | 'time';
+  label: string;
+  /** "2035-06-01" or "09:00"; empty when nothing is chosen. */
+  value: string;
+  onChange: (value: string) => void;
+  min?: string;
+  max?: string;
+  invalid?: boolean;
+  /** The id of the hint or error, for browsers. */
+  noteId?: string;
+}
+
+/** The pickers deal in moments. Showing them in a zone without clock changes keeps every date and time pickable. */
+const ZONE = 'GMT';
+
+/** What the iOS and Android pickers share: their props, their button, and the way back from a moment to a value. */
+export function usePhonePicker({ mode, label, value, onChange, min, max, invalid }: DateTimeInputProps) {
+  const { timeZone, hour12 } = useReader();
+  const isDate = mode === 'date';
+  const isChosen = isDate ? isCalendarDate(value) : isClockTime(value);
+  const today = clockAt(new Date(), timeZone).date;
+  const chosen = isChosen ? (isDate ? formatDate(value) : formatTime(value, hour12)) : '';
+  const at = (date: string | undefined, time: string) => (date ? instantOf(date, time, ZONE) : undefined);
+  return {
+    hour12,
+    button: {
+      label,
+      invalid,
+      value: chosen,
+      placeholder: `Choose a ${mode}`,
+      icon: isDate ? 'calendar-outline' : 'time-outline',
+    } as const,
+    picker: {
+      mode,
+      timeZoneName: ZONE,
+      value: instantOf(isDate && isChosen ? value : today, !isDate && isChosen ? value : '12:00', ZONE),
+      minimumDate: at(min, '00:00'),
+      maximumDate: at(max, '23:59'),
+    },
+    pick: (moment: Date) => onChange(clockAt(moment, ZONE)[mode]),
+  };
+}

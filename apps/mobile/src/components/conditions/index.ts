@@ -1,0 +1,2 @@
+export { DateField, TimeField } from './fields/DateTimeFields';
+export { ZoneField } from './fields/ZoneField';
