@@ -1,3 +1,4 @@
+export { likelyMeant } from './address-typos';
 export { createApi, failureOf, Unreachable, type Api } from './api';
 export {
   mailAddressOf,
@@ -21,5 +22,12 @@ export { UPLOAD_CHUNK_BYTES, uploadSchema, type NewItemDetails, type SendFrom, t
 export type { OpenVault } from './open-vault';
 export { blockersOf, conditionContext, conditionPeople, nextSends, type Blocker } from './package-outlook';
 export { packageDraftSchema, type PackageDraft, type SaveOptions } from './packages';
-export { packagesSealedFor, personDraftSchema, type PersonDraft } from './people';
+export { personDraftSchema, type PersonDraft } from './people';
+export {
+  inCareOf,
+  movedByBirthDate,
+  packagesNeeding,
+  packagesSealedFor,
+  type MovedDelivery,
+} from './person-outlook';
 export type { Connection } from './vault-session';

@@ -2,10 +2,11 @@ import { calendarDateSchema, timeZoneSchema } from '@sealpost/conditions';
 import { emailSchema, limitPassed, nameSchema, Refusal, routes } from '@sealpost/contract';
 import { keyCardWords, newId, sealRecord } from '@sealpost/sealing';
 import * as z from 'zod';
-import { mailAddressOf, type Contents, type Person } from './contents';
+import { mailAddressOf, type Person } from './contents';
 import type { PersonRecord } from './owner-records';
 import { sealPackage } from './package-sealing';
 import type { SaveOptions } from './packages';
+import { packagesSealedFor } from './person-outlook';
 import { withRows } from './snapshot-changes';
 import { checked } from './typed-input';
 import type { VaultSession } from './vault-session';
@@ -25,17 +26,6 @@ export const personDraftSchema = z
   });
 
 export type PersonDraft = z.infer<typeof personDraftSchema>;
-
-/** The activated packages whose envelopes name this person, or someone in their care. */
-export function packagesSealedFor(personId: string, { packages, people }: Contents) {
-  const named = new Set([
-    personId,
-    ...people.filter(({ careOfId }) => careOfId === personId).map(({ id }) => id),
-  ]);
-  return packages.filter(
-    ({ state, recipientIds }) => state !== 'draft' && recipientIds.some((id) => named.has(id)),
-  );
-}
 
 export function peopleActions(session: VaultSession) {
   async function resealsFor(seen: Person, changed: Person, { onProgress }: SaveOptions) {
