@@ -30,4 +30,5 @@ export {
   packagesSealedFor,
   type MovedDelivery,
 } from './person-outlook';
+export * from './planning';
 export type { Connection } from './vault-session';

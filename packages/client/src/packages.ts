@@ -15,6 +15,8 @@ import type { Package } from './contents';
 import { pinCourierKey, trustedOf } from './courier-trust';
 import type { PackageRecord } from './owner-records';
 import { sealPackage, type OnProgress } from './package-sealing';
+import { splitByRecipient } from './planning/handover';
+import { peopleWith } from './planning/names';
 import { withRows } from './snapshot-changes';
 import { checked } from './typed-input';
 import type { VaultSession } from './vault-session';
@@ -73,12 +75,26 @@ export function packageActions(session: VaultSession) {
     );
   }
 
+  async function create(draft: PackageDraft, id: string = newId()) {
+    const fields = fieldsOf(id, checked(packageDraftSchema, draft));
+    return keep(session.call(routes.savePackage, at({ id, revision: 0 }, { fields })));
+  }
+
   return {
+    create,
     update,
 
-    async create(draft: PackageDraft, id: string = newId()) {
-      const fields = fieldsOf(id, checked(packageDraftSchema, draft));
-      return keep(session.call(routes.savePackage, at({ id, revision: 0 }, { fields })));
+    /** One package a recipient, each on their own birthday. The first is `seen` itself; the others are drafts. */
+    async split(seen: Package, changes: Partial<PackageDraft> = {}): Promise<Package[]> {
+      const whole = checked(packageDraftSchema, { ...seen, ...changes });
+      const [kept, ...others] = splitByRecipient(
+        whole,
+        peopleWith(whole.recipientIds, session.contents.peopleById),
+      );
+      // The copies come first: if anything fails, nobody has been left without a package.
+      const copies: Package[] = [];
+      for (const draft of others) copies.push(await create(draft));
+      return [await update(seen, kept ?? whole), ...copies];
     },
 
     async activate(seen: Package, { sendAtOnce, onProgress }: SaveOptions = {}) {

@@ -92,6 +92,6 @@ export {
   type Reader,
   zoneCity,
 } from './wording/dates';
-export { formatList, nameOf, type WordingContext } from './wording/names';
+export { countOf, formatList, nameOf, type WordingContext } from './wording/names';
 export { cardWords, CONDITION_NAMES, describeNode } from './wording/phrases';
 export { type Clause, summarize, type Summary, summaryText } from './wording/summary';

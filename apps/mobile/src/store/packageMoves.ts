@@ -1,0 +1,96 @@
+// Each move asks its question first, and gives undefined if the owner says no.
+import {
+  beforeDeleting,
+  beforePausing,
+  beforeRequiringCards,
+  beforeSendingAtOnce,
+  beforeSendNow,
+  sendsOnActivation,
+  type MoveQuestion,
+  type OpenVault,
+  type Package,
+  type PackageDraft,
+  type SaveOptions,
+} from '@sealpost/client';
+import type { Reader } from '@sealpost/conditions';
+import { isLive, isRefusal } from '@sealpost/contract';
+import { confirm } from './prompts';
+
+type OnProgress = SaveOptions['onProgress'];
+
+/** The server has the last word on what sends at once, so its refusal is what raises the question. */
+async function withConsent(question: MoveQuestion, move: (sendAtOnce: boolean) => Promise<Package>) {
+  try {
+    return await move(false);
+  } catch (failure) {
+    if (!isRefusal(failure, 'consent_needed')) throw failure;
+    return (await confirm(question)) ? move(true) : undefined;
+  }
+}
+
+export async function savePackageEdit(
+  vault: OpenVault,
+  seen: Package,
+  changes: Partial<PackageDraft>,
+  onProgress?: OnProgress,
+) {
+  const edited = { ...seen, ...changes };
+  const { peopleById } = vault.contents;
+  const needCards = edited.recipientIds.filter((id) => !seen.keyCards || !seen.recipientIds.includes(id));
+  if (isLive(seen.state) && edited.keyCards && needCards.length > 0) {
+    if (!(await confirm(beforeRequiringCards([{ ...edited, recipientIds: needCards }], peopleById)))) return;
+  }
+  return withConsent(beforeSendingAtOnce('edit', [edited], peopleById), (sendAtOnce) =>
+    vault.packages.update(seen, changes, { sendAtOnce, onProgress }),
+  );
+}
+
+/** Asks once for all the drafts, then has them saved and seals them one by one. Says whether all are active. */
+export async function activatePackages(
+  vault: OpenVault,
+  drafts: (PackageDraft & { id: string })[],
+  save: () => Promise<Package[]>,
+  onProgress: OnProgress,
+): Promise<boolean> {
+  const { peopleById } = vault.contents;
+  const carded = drafts.filter(({ keyCards }) => keyCards);
+  const immediate = drafts.filter((draft) => sendsOnActivation(draft, peopleById, vault.now()));
+  if (carded.length > 0 && !(await confirm(beforeRequiringCards(carded, peopleById)))) return false;
+  if (immediate.length > 0 && !(await confirm(beforeSendingAtOnce('activate', immediate, peopleById)))) {
+    return false;
+  }
+
+  onProgress?.(0);
+  const saved = (await save()).filter(({ state }) => state === 'draft');
+  for (const [index, seen] of saved.entries()) {
+    await vault.packages.activate(seen, {
+      sendAtOnce: immediate.some(({ id }) => id === seen.id),
+      onProgress: (share) => onProgress?.((index + share) / saved.length),
+    });
+    onProgress?.((index + 1) / saved.length);
+  }
+  return true;
+}
+
+export const pausePackage = async (vault: OpenVault, seen: Package) =>
+  (await confirm(beforePausing(seen))) ? vault.packages.pause(seen) : undefined;
+
+export const resumePackage = (vault: OpenVault, seen: Package) =>
+  withConsent(beforeSendingAtOnce('resume', [seen], vault.contents.peopleById), (sendAtOnce) =>
+    vault.packages.resume(seen, { sendAtOnce }),
+  );
+
+export async function sendPackageNow(vault: OpenVault, seen: Package, reader: Reader) {
+  const { move, question } = beforeSendNow(seen, vault.contents.peopleById, vault.now(), reader);
+  if (!(await confirm(question))) return undefined;
+  if (move === 'send-today') await vault.packages.sendToday(seen);
+  else await vault.packages.approve(seen, { sendAtOnce: move === 'send' });
+  return move;
+}
+
+export async function deletePackage(vault: OpenVault, seen: Package): Promise<boolean> {
+  const holders = seen.occurrence > 0 ? await vault.deliveries.linkHolders({ packageId: seen.id }) : [];
+  if (!(await confirm(beforeDeleting(seen, holders, vault.contents.peopleById)))) return false;
+  await vault.packages.remove(seen);
+  return true;
+}

@@ -1,0 +1,134 @@
+import {
+  ageCondition,
+  ageOn,
+  allOf,
+  clockAt,
+  CONDITION_LIMITS,
+  dateCondition,
+  deathCondition,
+  emptyTree,
+  instantOf,
+  manualCondition,
+  monthsAfter,
+  recurringCondition,
+  yearsAfter,
+  type ConditionTree,
+} from '@sealpost/conditions';
+import type { RepeatContents } from '@sealpost/contract';
+import type { Person } from '../contents';
+import { namesOf } from './names';
+
+export const TEMPLATE_IDS = [
+  'grow-up',
+  'death',
+  'anniversaries',
+  'birthday',
+  'monthly',
+  'manual',
+  'blank',
+] as const;
+export type TemplateId = (typeof TEMPLATE_IDS)[number];
+
+/** What a template is filled in from. */
+export interface Occasion {
+  recipients: [Person, ...Person[]];
+  /** Everyone the owner has, among whom are the verifiers. */
+  people: readonly Person[];
+  age: number;
+  now: Date;
+}
+
+interface Template {
+  title: string;
+  hint: string;
+  /** Each person gets a package of their own, on their own birthday. */
+  onBirthdays?: boolean;
+  /** Who is chosen settles the conditions, so there is nothing more to ask. */
+  settled?: boolean;
+  repeatContents?: RepeatContents;
+  name: (occasion: Occasion) => string;
+  tree: (occasion: Occasion) => ConditionTree;
+}
+
+const MORNING = '09:00';
+
+const forThem = ({ recipients }: Occasion) => `For ${namesOf(recipients)}`;
+
+const theirToday = ({ recipients: [first], now }: Occasion) => clockAt(now, first.timeZone).date;
+
+const turning = ({ id, timeZone }: Person, years: number) =>
+  allOf(ageCondition({ recipientId: id, years, timeZone }));
+
+function afterDeath({ people }: Occasion) {
+  const verifiers = people.filter(({ isVerifier }) => isVerifier).slice(0, CONDITION_LIMITS.verifiers);
+  return deathCondition({
+    verifierIds: verifiers.map(({ id }) => id),
+    // Two, unless there is only one to ask: no single person should be able to release it by default.
+    quorum: verifiers.length === 1 ? 1 : 2,
+    waitingDays: CONDITION_LIMITS.waitingDays.usual,
+  });
+}
+
+function nextBirthday(occasion: Occasion): ConditionTree {
+  const [person] = occasion.recipients;
+  const { birthDate, timeZone } = person;
+  if (!birthDate) return allOf(dateCondition({ date: '', time: MORNING, timeZone }));
+  const age = ageOn(birthDate, theirToday(occasion));
+  const isLaterToday = age > 0 && instantOf(yearsAfter(birthDate, age), MORNING, timeZone) > occasion.now;
+  return turning(person, isLaterToday ? age : age + 1);
+}
+
+const repeating = (frequency: 'monthly' | 'yearly', startDate: string, { recipients }: Occasion) =>
+  recurringCondition({ frequency, startDate, time: MORNING, timeZone: recipients[0].timeZone });
+
+export const TEMPLATES: Record<TemplateId, Template> = {
+  'grow-up': {
+    title: 'When they grow up',
+    hint: 'Letters and photos for the day each child comes of age.',
+    onBirthdays: true,
+    settled: true,
+    name: (occasion) => `${forThem(occasion)} at ${occasion.age}`,
+    tree: ({ recipients, age }) => turning(recipients[0], age),
+  },
+  death: {
+    title: 'If I die',
+    hint: 'Papers and last words, once people you trust confirm it.',
+    name: (occasion) => `${forThem(occasion)}, when I’m gone`,
+    tree: (occasion) => allOf(afterDeath(occasion)),
+  },
+  anniversaries: {
+    title: 'Anniversaries after I’m gone',
+    hint: 'One letter a year, on a day that was yours together.',
+    repeatContents: 'next',
+    name: (occasion) => `${forThem(occasion)}, each year`,
+    tree: (occasion) => allOf(afterDeath(occasion), repeating('yearly', theirToday(occasion), occasion)),
+  },
+  birthday: {
+    title: 'Birthday surprise',
+    hint: 'On the morning of their next birthday, wherever they live.',
+    onBirthdays: true,
+    settled: true,
+    name: ({ recipients }) => `Happy birthday, ${namesOf(recipients)}`,
+    tree: nextBirthday,
+  },
+  monthly: {
+    title: 'Every month',
+    hint: 'Whatever is new, such as photos for grandparents far away.',
+    repeatContents: 'new',
+    name: (occasion) => `${forThem(occasion)}, every month`,
+    tree: (occasion) => allOf(repeating('monthly', monthsAfter(theirToday(occasion), 1, 1), occasion)),
+  },
+  manual: {
+    title: 'When I say',
+    hint: 'Sealed and ready. It goes when you tap Send now.',
+    settled: true,
+    name: forThem,
+    tree: () => allOf(manualCondition()),
+  },
+  blank: {
+    title: 'Start from blank',
+    hint: 'Any date, age, repeat or mix of conditions.',
+    name: forThem,
+    tree: emptyTree,
+  },
+};
