@@ -32,3 +32,4 @@ export {
 } from './person-outlook';
 export * from './planning';
 export type { Connection } from './vault-session';
+export { savedNameOf } from './file-names';

@@ -1,4 +1,4 @@
-import { Refusal } from '@sealpost/contract';
+import { Refusal } from '@sealpost/contract/links';
 import type * as z from 'zod';
 
 /** The server cannot check what it cannot read, so encrypted fields are checked here, with the same kind of refusal. */

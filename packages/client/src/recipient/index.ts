@@ -1,0 +1,13 @@
+export { Unreachable } from '../api';
+export { savedNameOf } from '../file-names';
+export type { DeliveredItem, ReadOptions } from './delivered-items';
+export { IncompleteLink, renewDelivery, visitDelivery, type Delivery, type OpenDelivery } from './delivery';
+export { pathOfLink, readDeliveryLink } from './link-text';
+export {
+  requestVerifierLinks,
+  visitAliveLink,
+  visitStopLink,
+  visitVerifier,
+  type Verifier,
+  type VerifierAnswer,
+} from './visits';
