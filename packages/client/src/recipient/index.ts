@@ -1,5 +1,5 @@
 export { Unreachable } from '../api';
-export { savedNameOf } from '../file-names';
+export { distinctNames, savedNameOf } from '../file-names';
 export type { DeliveredItem, ReadOptions } from './delivered-items';
 export { IncompleteLink, renewDelivery, visitDelivery, type Delivery, type OpenDelivery } from './delivery';
 export { pathOfLink, readDeliveryLink } from './link-text';

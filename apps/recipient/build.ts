@@ -1,0 +1,71 @@
+import { colours, type Colours } from '@sealpost/contract/colours';
+import { build, type BuildOptions } from 'esbuild';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { basename, dirname, join } from 'node:path';
+import { gzipSync } from 'node:zlib';
+
+const root = import.meta.dirname;
+const dist = join(root, 'dist');
+
+const variables = ({ tones, ...plain }: Colours) =>
+  [
+    ...Object.entries(plain).map(([name, value]) => `--${name}:${value};`),
+    ...Object.entries(tones).map(([name, { soft, ink }]) => `--${name}Soft:${soft};--${name}Ink:${ink};`),
+  ].join('');
+
+// Paper is always light.
+const theme = `:root{${variables(colours.light)}}@media screen and (prefers-color-scheme:dark){:root{${variables(colours.dark)}}}`;
+
+const shared = {
+  absWorkingDir: root,
+  bundle: true,
+  minify: true,
+  write: false,
+  target: ['chrome100', 'firefox104', 'safari15.4'],
+} satisfies BuildOptions;
+
+const page = await build({
+  ...shared,
+  entryPoints: ['src/main.tsx', 'src/styles/main.css'],
+  outdir: join(dist, 'assets'),
+  publicPath: '/pages/assets',
+  entryNames: '[name]-[hash]',
+  format: 'esm',
+  splitting: true,
+  loader: { '.woff2': 'file' },
+  banner: { css: theme },
+});
+const relay = await build({ ...shared, entryPoints: ['relay/relay.ts'], outdir: dist });
+
+const addressOf = (pattern: RegExp) =>
+  page.outputFiles
+    .filter(({ path }) => pattern.test(path))
+    .map(({ path }) => `/pages/assets/${basename(path)}`)[0];
+
+const html = `<!doctype html>
+<html lang="en">
+<head>
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<meta name="color-scheme" content="light dark">
+<meta name="referrer" content="no-referrer">
+<meta name="robots" content="noindex">
+<title>Sealpost</title>
+<link rel="icon" href="data:,">
+<link rel="stylesheet" href="${addressOf(/main-\w+\.css$/)}">
+<script type="module" src="${addressOf(/main-\w+\.js$/)}"></script>
+</head>
+<body>
+<header class="masthead"><span>Sealpost</span></header>
+<main><noscript><p>This page needs JavaScript. Please switch it on, or open the link in another browser.</p></noscript></main>
+</body>
+</html>
+`;
+
+await rm(dist, { recursive: true, force: true });
+const index = { path: join(dist, 'index.html'), contents: html };
+for (const { path, contents } of [...page.outputFiles, ...relay.outputFiles, index]) {
+  await mkdir(dirname(path), { recursive: true });
+  await writeFile(path, contents);
+  if (/\.(js|css)$/.test(path)) await writeFile(`${path}.gz`, gzipSync(contents, { level: 9 }));
+}

@@ -1,0 +1,53 @@
+import type { Delivery, OpenDelivery } from '@sealpost/client/recipient';
+import { useMemo } from 'preact/hooks';
+import { Button } from '../parts/controls';
+import { Screen } from '../parts/layout';
+import { forgetEverything } from '../parts/use-remembered';
+import { counted, day, size } from '../parts/wording';
+import { zipOf } from '../saving/zip';
+import { FileCard } from './FileCard';
+import { Letter, Paper } from './Letter';
+import { SaveButton } from './SaveButton';
+
+export function Contents({ delivery, note, items }: OpenDelivery & { delivery: Delivery }) {
+  const { senderName, packageName } = delivery;
+  const noteTitle = `A note from ${senderName}`;
+  const everything = useMemo(() => zipOf(packageName, items, { title: noteTitle, text: note }), [items]);
+
+  return (
+    <Screen
+      icon="letter"
+      lead={
+        <>
+          From <bdi>{senderName}</bdi>
+        </>
+      }
+      title={<bdi>{packageName}</bdi>}
+    >
+      {note && <Paper title={noteTitle} text={note} />}
+      {items.length === 0 ? (
+        <p>The sender has since removed what was in this package.</p>
+      ) : (
+        <section class="card stack keeping">
+          <p>
+            This link works until <strong>{day(delivery.expiresAt)}</strong>. Save what you want to keep.
+          </p>
+          <SaveButton file={everything} />
+          <p class="muted">
+            {counted(items.length, 'item')} in one ZIP file, {size(everything.sizeBytes)}
+          </p>
+        </section>
+      )}
+      {items.map((item) =>
+        item.type === 'message' ? (
+          <Letter key={item.id} item={item} />
+        ) : (
+          <FileCard key={item.id} item={item} />
+        ),
+      )}
+      <Button look="quiet" onPress={forgetEverything}>
+        Lock this page again
+      </Button>
+    </Screen>
+  );
+}

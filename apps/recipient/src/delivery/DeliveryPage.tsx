@@ -1,0 +1,50 @@
+import { IncompleteLink, visitDelivery, type Delivery } from '@sealpost/client/recipient';
+import { CodeGate } from '../parts/CodeGate';
+import { Loaded, Notice, Screen } from '../parts/layout';
+import { day } from '../parts/wording';
+import { Contents } from './Contents';
+import { KeyCardGate } from './KeyCardGate';
+import { CutLink, InvalidLink } from './link-trouble';
+
+function Arrival({ delivery }: { delivery: Delivery }) {
+  const sender = <bdi>{delivery.senderName}</bdi>;
+  return (
+    <CodeGate
+      visit={delivery}
+      before={(steps) => (
+        <Screen icon="letter" lead={<>{sender} has sent you</>} title={<bdi>{delivery.packageName}</bdi>}>
+          <p class="muted">Prepared on {day(delivery.preparedAt)}</p>
+          {delivery.isPreview && (
+            <Notice tone="info">This is a preview. Nothing has gone to your recipient.</Notice>
+          )}
+          {steps}
+          {delivery.keyCard && <p>You will also need the key card that {sender} gave you.</p>}
+          <p class="muted">
+            You need no account or app. We never ask for a password or payment. This link works until{' '}
+            {day(delivery.expiresAt)}.
+          </p>
+        </Screen>
+      )}
+    >
+      {(pass) =>
+        delivery.keyCard ? (
+          <KeyCardGate delivery={delivery} pass={pass} />
+        ) : (
+          <Loaded load={() => delivery.open(pass)}>
+            {(opened) => <Contents delivery={delivery} {...opened} />}
+          </Loaded>
+        )
+      }
+    </CodeGate>
+  );
+}
+
+export const DeliveryPage = () => (
+  <Loaded
+    load={() => visitDelivery(location.href)}
+    whenInvalid={(canRenew) => <InvalidLink canRenew={canRenew} />}
+    explain={(error) => error instanceof IncompleteLink && <CutLink />}
+  >
+    {(delivery) => <Arrival delivery={delivery} />}
+  </Loaded>
+);

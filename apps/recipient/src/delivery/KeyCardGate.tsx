@@ -1,0 +1,66 @@
+import type { Delivery, OpenDelivery } from '@sealpost/client/recipient';
+import { KEY_CARD_WORD_COUNT } from '@sealpost/sealing';
+import { useEffect, useRef } from 'preact/hooks';
+import { Button, Field, Form } from '../parts/controls';
+import { Screen } from '../parts/layout';
+import { useRemembered } from '../parts/use-remembered';
+import { useTask } from '../parts/use-task';
+import { Contents } from './Contents';
+
+async function wordsInPhoto(photo: File): Promise<string> {
+  const { readQr } = await import('./read-qr');
+  const words = await readQr(photo).catch(() => undefined);
+  if (!words) throw new Error('We could not read the square code. Try a closer photo, or type the words.');
+  return words;
+}
+
+export function KeyCardGate({ delivery, pass }: { delivery: Delivery; pass: string }) {
+  const [words, setWords] = useRemembered('key-card');
+  const opening = useTask<OpenDelivery>();
+  const camera = useRef<HTMLInputElement>(null);
+  const open = () => opening.run(() => delivery.open(pass, words));
+
+  // After a reload, with the words already typed.
+  useEffect(() => {
+    if (words) void open();
+  }, []);
+
+  function openFromPhoto({ currentTarget: input }: { currentTarget: HTMLInputElement }) {
+    const photo = input.files?.[0];
+    input.value = '';
+    if (!photo) return;
+    void opening.run(async () => {
+      const read = await wordsInPhoto(photo);
+      setWords(read);
+      return delivery.open(pass, read);
+    });
+  }
+
+  if (opening.result) return <Contents delivery={delivery} {...opening.result} />;
+  return (
+    <Screen icon="key" title="Now your key card">
+      <p>
+        <bdi>{delivery.senderName}</bdi> gave you a card with {KEY_CARD_WORD_COUNT} words and a square code.
+        What is on it stays on this device.
+      </p>
+      <Form onSubmit={open}>
+        <Field
+          label={`The ${KEY_CARD_WORD_COUNT} words, in order`}
+          kind="lines"
+          value={words}
+          onInput={setWords}
+          error={opening.error}
+        />
+        <Button busy={opening.busy}>Open the package</Button>
+        <Button look="plain" icon="photo" onPress={() => camera.current?.click()}>
+          Use a photo of the card
+        </Button>
+        <input ref={camera} type="file" accept="image/*" hidden onChange={openFromPhoto} />
+      </Form>
+      <p class="muted">
+        Can’t find it? It may be with family papers, or with a solicitor. Only the sender can print another;
+        nobody can open this package without it.
+      </p>
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { useState } from 'preact/hooks';
+import { Notice } from '../parts/layout';
+import type { View } from '../saving/viewing';
+
+export function Viewer({ kind, src, title }: { kind: View['kind']; src: string; title: string }) {
+  const [unsupported, setUnsupported] = useState(false);
+  const onError = () => setUnsupported(true);
+  if (unsupported) {
+    return (
+      <Notice tone="info">
+        This browser can’t {kind === 'photo' ? 'show' : 'play'} this kind of {kind}. Save it, then open it
+        from your downloads.
+      </Notice>
+    );
+  }
+
+  const player = { src, controls: true, autoplay: true, 'aria-label': title, onError };
+  switch (kind) {
+    case 'photo':
+      return (
+        <a class="picture" href={src} target="_blank" rel="noopener" aria-label={`See ${title} at full size`}>
+          <img src={src} alt={title} onError={onError} />
+        </a>
+      );
+    case 'video':
+      // A browser without HEVC reports no error: it plays the sound over a picture of no width.
+      return (
+        <video
+          {...player}
+          playsInline
+          onLoadedMetadata={({ currentTarget }) => setUnsupported(!currentTarget.videoWidth)}
+        />
+      );
+    case 'audio':
+      return <audio {...player} />;
+    case 'pdf':
+      // Phones draw one page of a framed PDF, or none, but have a reader of their own.
+      return (
+        <>
+          {navigator.pdfViewerEnabled && matchMedia('(pointer: fine)').matches && (
+            <iframe src={src} title={title} />
+          )}
+          <a class="button primary" href={src} target="_blank" rel="noopener">
+            Read it full screen
+          </a>
+        </>
+      );
+  }
+}

@@ -1,0 +1,91 @@
+import { isRefusal } from '@sealpost/contract/links';
+import type { ComponentChildren } from 'preact';
+import { useLayoutEffect, useRef } from 'preact/hooks';
+import { Button } from './controls';
+import { Icon, type IconName } from './Icon';
+import { useLoaded } from './use-task';
+import { messageOf } from './wording';
+
+interface ScreenProps {
+  icon: IconName;
+  /** A line above the title. */
+  lead?: ComponentChildren;
+  title: ComponentChildren;
+  children?: ComponentChildren;
+}
+
+/** A step of a visit. It starts at its top, and a screen reader starts at its title. */
+export function Screen({ icon, lead, title, children }: ScreenProps) {
+  const heading = useRef<HTMLHeadingElement>(null);
+  useLayoutEffect(() => {
+    heading.current?.focus({ preventScroll: true });
+    scrollTo(0, 0);
+  }, []);
+  return (
+    <div class="screen">
+      <header class="opening">
+        <span class="tile">
+          <Icon name={icon} />
+        </span>
+        {lead && <p class="lead">{lead}</p>}
+        <h1 ref={heading} tabIndex={-1}>
+          {title}
+        </h1>
+      </header>
+      {children}
+    </div>
+  );
+}
+
+export const Notice = ({
+  tone,
+  children,
+}: {
+  tone: 'info' | 'success' | 'error';
+  children: ComponentChildren;
+}) => (
+  <div class={`notice ${tone}`} role={tone === 'error' ? 'alert' : 'status'}>
+    <Icon name={tone === 'success' ? 'done' : 'alert'} />
+    <p>{children}</p>
+  </div>
+);
+
+export const Failure = ({ error }: { error: unknown }) =>
+  error ? <Notice tone="error">{messageOf(error)}</Notice> : null;
+
+export const Waiting = () => (
+  <p class="waiting" role="status">
+    <span class="spinner" /> One moment…
+  </p>
+);
+
+interface LoadedProps<Result> {
+  load: () => Promise<Result>;
+  /** What to do about a link that is no longer valid. */
+  whenInvalid?: (canRenew: boolean) => ComponentChildren;
+  /** A screen for a failure that trying again won't cure. */
+  explain?: (error: unknown) => ComponentChildren;
+  children: (result: Result) => ComponentChildren;
+}
+
+/** Waits for what a screen needs, and says what to do when it doesn't come. */
+export function Loaded<Result>({ load, whenInvalid, explain, children }: LoadedProps<Result>) {
+  const { result, error, retry } = useLoaded(load);
+  if (result !== undefined) return children(result);
+  if (!error) return <Waiting />;
+  if (isRefusal(error, 'link_invalid')) {
+    return (
+      <Screen icon="alert" title={error.message}>
+        {whenInvalid?.(error.details.canRenew === true)}
+      </Screen>
+    );
+  }
+  return (
+    explain?.(error) || (
+      <Screen icon="alert" title="This page could not be loaded">
+        <p>{messageOf(error)}</p>
+        <Button onPress={retry}>Try again</Button>
+      </Screen>
+    )
+  );
+}

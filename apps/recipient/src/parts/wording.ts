@@ -1,0 +1,28 @@
+import { isRefusal } from '@sealpost/contract/links';
+
+/** The page is in English, so dates are too, in the reader's own order where we know it. */
+const locales = [...navigator.languages.filter((tag) => /^en(-[A-Z]{2})?$/.test(tag)), 'en-GB'];
+
+export const day = (instant: string) => new Date(instant).toLocaleDateString(locales, { dateStyle: 'long' });
+
+export const dayAndTime = (instant: string) =>
+  new Date(instant).toLocaleString(locales, { dateStyle: 'long', timeStyle: 'short' });
+
+export const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+const UNITS = ['KB', 'MB', 'GB'];
+
+export function size(bytes: number): string {
+  if (bytes < 1024) return counted(bytes, 'byte');
+  const power = Math.min(Math.floor(Math.log2(bytes) / 10), UNITS.length);
+  const amount = bytes / 1024 ** power;
+  return `${amount.toLocaleString(locales, { maximumFractionDigits: amount < 10 ? 1 : 0 })} ${UNITS[power - 1]}`;
+}
+
+export function messageOf(error: unknown): string {
+  if (isRefusal(error, 'wrong_code') && error.details.triesLeft) {
+    const { triesLeft } = error.details;
+    return `That code is not right. You have ${triesLeft} more ${triesLeft === 1 ? 'try' : 'tries'}.`;
+  }
+  return error instanceof Error ? error.message : 'Something went wrong. Please try again.';
+}

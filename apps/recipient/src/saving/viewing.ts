@@ -1,0 +1,52 @@
+import type { DeliveredItem } from '@sealpost/client/recipient';
+import { IN_MEMORY_BYTES, toBlob, type Transfer } from './outgoing';
+import { offer, startRelay } from './relayed';
+
+export interface View {
+  kind: 'photo' | 'video' | 'audio' | 'pdf';
+  mimeType: string;
+}
+
+/** The sender chose the type, so only types that cannot carry script get through: no HTML, SVG or other XML. */
+export function viewOf({ type, mimeType }: Pick<DeliveredItem, 'type' | 'mimeType'>): View | undefined {
+  if (/^image\/(jpeg|png|gif|webp|avif|bmp|heic|heif)$/.test(mimeType)) return { kind: 'photo', mimeType };
+  if (/^video\/[\w.-]+$/.test(mimeType)) return { kind: 'video', mimeType };
+  if (/^audio\/[\w.-]+$/.test(mimeType)) return { kind: 'audio', mimeType };
+  if (mimeType === 'application/pdf') return { kind: 'pdf', mimeType };
+  // Pickers often give no type, and browsers tell one picture or video format from another by its content.
+  if (type === 'photo') return { kind: 'photo', mimeType: 'image/jpeg' };
+  return type === 'video' ? { kind: 'video', mimeType: 'video/mp4' } : undefined;
+}
+
+/** The part of a file that a media element asks for. */
+export function rangeOf(header: string | null, size: number) {
+  const [, first, last] = /^bytes=(\d*)-(\d*)$/.exec(header ?? '') ?? [];
+  if (!first) return { start: last ? Math.max(0, size - Number(last)) : 0, end: size };
+  return { start: Number(first), end: last ? Math.min(Number(last) + 1, size) : size };
+}
+
+/** An address for the decrypted item, good until the transfer's signal aborts. A long recording is fetched as it plays. */
+export async function addressOf(
+  item: DeliveredItem,
+  { kind, mimeType }: View,
+  transfer: Transfer,
+  onFailure: (error: unknown) => void,
+): Promise<string> {
+  const { signal } = transfer;
+  const playable = kind === 'video' || kind === 'audio';
+  if (playable && item.sizeBytes > IN_MEMORY_BYTES && (await startRelay())) {
+    return offer((header) => {
+      const range = rangeOf(header, item.sizeBytes);
+      const headers = {
+        'content-type': mimeType,
+        'accept-ranges': 'bytes',
+        'content-length': String(range.end - range.start),
+        'content-range': `bytes ${range.start}-${range.end - 1}/${item.sizeBytes}`,
+      };
+      return { status: header ? 206 : 200, headers, body: item.read({ signal, range }), onFailure };
+    }, signal);
+  }
+  const address = URL.createObjectURL(await toBlob(item, mimeType, transfer));
+  signal.addEventListener('abort', () => URL.revokeObjectURL(address));
+  return address;
+}
