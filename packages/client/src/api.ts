@@ -6,7 +6,7 @@ import {
   type ResponseOf,
   type Route,
 } from '@sealpost/contract/links';
-import axios, { type AxiosResponse } from 'axios';
+import axios from 'axios';
 
 const TIMEOUT_MS = 60_000;
 
@@ -34,6 +34,14 @@ export interface CallOptions {
   range?: { start: number; end: number };
 }
 
+export interface Answer {
+  status: number;
+  data: string | ArrayBuffer;
+}
+
+/** Posts a body that the platform holds itself, such as a file on disk. */
+export type Post = (url: string, headers: Record<string, string>) => Promise<Answer>;
+
 type Request = { params?: Record<string, string>; query?: object; body?: unknown };
 
 export type Api = ReturnType<typeof createApi>;
@@ -48,7 +56,7 @@ export function failureOf(text: string): Refusal | Unreachable {
   }
 }
 
-function read(route: Route, { status, data }: AxiosResponse<string | ArrayBuffer>): unknown {
+function read(route: Route, { status, data }: Answer): unknown {
   if (status >= 300) throw failureOf(typeof data === 'string' ? data : new TextDecoder().decode(data));
   if (typeof data !== 'string') return new Uint8Array(data);
   if (route.response === undefined || route.response === 'bytes') {
@@ -70,6 +78,24 @@ export function createApi({ baseUrl, token, onOutcome }: ApiOptions) {
     return axios.getUri({ url: baseUrl + pathOf(route, params), params: query });
   }
 
+  async function answered<R extends Route>(
+    route: R,
+    signal: AbortSignal | undefined,
+    answer: Promise<Answer>,
+  ) {
+    try {
+      const result = read(route, await answer) as ResponseOf<R>;
+      onOutcome?.(null);
+      return result;
+    } catch (error) {
+      if (signal?.aborted) throw error;
+      const failure =
+        error instanceof Refusal || error instanceof Unreachable ? error : new Unreachable(error);
+      onOutcome?.(failure);
+      throw failure;
+    }
+  }
+
   async function call<R extends Route>(
     route: R,
     request: RequestOf<R>,
@@ -77,8 +103,10 @@ export function createApi({ baseUrl, token, onOutcome }: ApiOptions) {
   ): Promise<ResponseOf<R>> {
     const { body } = request as Request;
     const movesBytes = route.body === 'bytes' || route.response === 'bytes';
-    try {
-      const response = await axios.request<string | ArrayBuffer>({
+    return answered(
+      route,
+      signal,
+      axios.request<string | ArrayBuffer>({
         method: route.method,
         url: urlOf(route, request),
         data: body instanceof Uint8Array ? wholeBuffer(body) : body,
@@ -94,19 +122,22 @@ export function createApi({ baseUrl, token, onOutcome }: ApiOptions) {
         maxRedirects: 0,
         validateStatus: null,
         signal,
-      });
-      const result = read(route, response) as ResponseOf<R>;
-      onOutcome?.(null);
-      return result;
-    } catch (error) {
-      if (signal?.aborted) throw error;
-      const failure =
-        error instanceof Refusal || error instanceof Unreachable ? error : new Unreachable(error);
-      onOutcome?.(failure);
-      throw failure;
-    }
+      }),
+    );
   }
 
+  const postWith = <R extends Route>(
+    route: R,
+    request: Omit<RequestOf<R>, 'body'>,
+    post: Post,
+    signal?: AbortSignal,
+  ) =>
+    answered(
+      route,
+      signal,
+      post(urlOf(route, request), { ...headers, 'Content-Type': 'application/octet-stream' }),
+    );
+
   /** `urlOf` and `headers` serve transfers that the platform makes itself. */
-  return { call, urlOf, headers };
+  return { call, postWith, urlOf, headers };
 }

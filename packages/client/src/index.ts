@@ -1,5 +1,5 @@
 export { likelyMeant } from './address-typos';
-export { createApi, failureOf, Unreachable, type Api } from './api';
+export { createApi, Unreachable, type Api, type Post } from './api';
 export {
   mailAddressOf,
   type Contents,
@@ -18,7 +18,7 @@ export {
   unlockVault,
   type VaultSecret,
 } from './entry';
-export { UPLOAD_CHUNK_BYTES, uploadSchema, type NewItemDetails, type SendFrom, type Upload } from './items';
+export type { ItemMeta } from './item-records';
 export type { OpenVault } from './open-vault';
 export { blockersOf, conditionContext, conditionPeople, nextSends, type Blocker } from './package-outlook';
 export { packageDraftSchema, type PackageDraft, type SaveOptions } from './packages';
@@ -31,5 +31,13 @@ export {
   type MovedDelivery,
 } from './person-outlook';
 export * from './planning';
+export {
+  chunkRequest,
+  reserveUpload,
+  sendUpload,
+  UPLOAD_CHUNK_BYTES,
+  uploadSchema,
+  type Upload,
+} from './uploads';
 export type { Connection } from './vault-session';
 export { savedNameOf } from './file-names';

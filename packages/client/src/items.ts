@@ -1,5 +1,4 @@
 import {
-  isRefusal,
   limitPassed,
   MAX_FILE_BYTES,
   messageSchema,
@@ -22,29 +21,21 @@ import {
   type Bytes,
   type Pieces,
 } from '@sealpost/sealing';
-import * as z from 'zod';
 import { itemKeyOf, openItem, type Item } from './contents';
 import { inRanges } from './download';
 import type { ItemMeta } from './item-records';
 import { withRows } from './snapshot-changes';
 import { checked } from './typed-input';
+import { chunkRequest, reserveUpload, sendUpload, UPLOAD_CHUNK_BYTES, type Upload } from './uploads';
 import type { VaultSession } from './vault-session';
 
-export const UPLOAD_CHUNK_BYTES = 8 * 1024 * 1024;
 const MESSAGE_META: ItemMeta = { fileName: '', mimeType: 'text/plain' };
-
-/** Content on its way to the server. It holds only ciphertext, so it can wait on disk. */
-export const uploadSchema = z.object({ item: newItemSchema, isNewVersion: z.boolean() });
-export type Upload = z.infer<typeof uploadSchema>;
 
 export interface NewItemDetails extends ItemMeta {
   type: ItemType;
   title: string;
   plainBytes: number;
 }
-
-/** Sends the next stretch of an upload's ciphertext, from the server's offset. */
-export type SendFrom = (offset: number) => Promise<UploadState>;
 
 export function itemActions(session: VaultSession) {
   const { masterKey } = session;
@@ -54,28 +45,31 @@ export function itemActions(session: VaultSession) {
     versionId: item.versionId,
   });
 
-  /** Makes the keys and records of a new item, offline too. `queued` are uploads that also wait for room. */
-  function prepare(
-    { type, title, fileName, mimeType, plainBytes }: NewItemDetails,
-    queued: Upload[] = [],
-  ): Upload {
-    if (plainBytes > MAX_FILE_BYTES) throw new Refusal('too_large', {}, 'A file can be at most 2 GB.');
+  /** Refuses new items of these sizes if they would not fit beside the `queued` ones. Needs no server. */
+  function requireRoom(plainSizes: number[], queued: Upload[] = []): void {
+    if (plainSizes.some((bytes) => bytes > MAX_FILE_BYTES)) {
+      throw new Refusal('too_large', {}, 'A file can be at most 2 GB.');
+    }
     const { account, usage, itemsById } = session.contents;
     const waiting = queued.filter(({ item }) => !itemsById.has(item.id));
-    const sizeBytes = sealedSize(plainBytes);
+    const sizes = [...waiting.map(({ item }) => item.sizeBytes), ...plainSizes.map(sealedSize)];
     const limit = limitPassed(account.plan, usage, {
-      items: waiting.length + 1,
-      storageBytes: waiting.reduce((sum, { item }) => sum + item.sizeBytes, sizeBytes),
+      items: sizes.length,
+      storageBytes: sizes.reduce((sum, bytes) => sum + bytes, 0),
     });
     if (limit) throw new Refusal(limit);
+  }
 
+  /** Makes the keys and records of a new item, offline too. */
+  function prepare({ type, title, fileName, mimeType, plainBytes }: NewItemDetails): Upload {
+    requireRoom([plainBytes]);
     const id = newId();
     const itemKey = randomKey();
     const item = {
       id,
       type,
       versionId: newId(),
-      sizeBytes,
+      sizeBytes: sealedSize(plainBytes),
       encTitle: sealRecord(itemKey, 'item-title', id, checked(titleSchema, title)),
       encMeta: sealRecord(itemKey, 'item-meta', id, { fileName, mimeType } satisfies ItemMeta),
       wrappedItemKey: wrapKey(masterKey, 'item-key', id, itemKey),
@@ -84,7 +78,7 @@ export function itemActions(session: VaultSession) {
   }
 
   /** A new message, or new content for `replacing`. */
-  function prepareMessage(message: { title: string; text: string; replacing?: Item }, queued: Upload[] = []) {
+  function prepareMessage(message: { title: string; text: string; replacing?: Item }) {
     const plain = new TextEncoder().encode(checked(messageSchema, message.text));
     const { title, replacing } = message;
     const upload: Upload = replacing
@@ -96,77 +90,64 @@ export function itemActions(session: VaultSession) {
           }),
           isNewVersion: true,
         }
-      : prepare({ ...MESSAGE_META, type: 'message', title, plainBytes: plain.length }, queued);
+      : prepare({ ...MESSAGE_META, type: 'message', title, plainBytes: plain.length });
     return { upload, plain };
   }
 
   /** Call this once an upload and keep the output: each call draws a new salt. */
   const seal = ({ item }: Upload, plain: Pieces) => sealFile(session.platform.aes, bindingOf(item), plain);
 
-  const sendChunk = ({ item }: Upload, offset: number, body: Bytes, signal?: AbortSignal) =>
-    session.call(
-      routes.uploadChunk,
-      { params: { id: item.id }, query: { versionId: item.versionId, offset }, body },
-      { signal },
-    );
+  /** Undoes `seal`. The bytes are whole only if this ends without throwing. */
+  const open = (item: Upload['item'], sealed: Pieces) =>
+    openFile(session.platform.aes, bindingOf(item), sealed);
 
-  function remember({ item }: UploadState) {
+  /** Puts the server's answer about an upload into `contents`. */
+  function remember(state: UploadState): UploadState {
+    const { item } = state;
     session.apply((snapshot) => {
       const before = snapshot.items.find(({ id }) => id === item.id)?.sizeBytes ?? 0;
       const storageUsedBytes = snapshot.user.storageUsedBytes + item.sizeBytes - before;
       return withRows('items', [item])({ ...snapshot, user: { ...snapshot.user, storageUsedBytes } });
     });
+    return state;
   }
 
-  /** Begins an upload, or resumes it from what the server has. */
-  async function send(
-    { item, isNewVersion }: Upload,
-    sendFrom: SendFrom,
-    onProgress?: (bytes: number) => void,
-  ) {
-    const askServer = () =>
-      isNewVersion
-        ? session.call(routes.createItemVersion, { params: { id: item.id }, body: item })
-        : session.call(routes.createItem, { body: item });
-    let state = await askServer();
-    remember(state);
-    while (state.receivedBytes < item.sizeBytes) {
-      onProgress?.(state.receivedBytes);
-      state = await sendFrom(state.receivedBytes).catch((error: unknown) =>
-        isRefusal(error, 'wrong_offset') ? askServer() : Promise.reject(error),
-      );
-    }
-    remember(state);
-    return openItem(masterKey, state.item);
-  }
+  const reserve = async (upload: Upload) => remember(await reserveUpload(session, upload));
 
   async function sendFromMemory(upload: Upload, plain: Bytes): Promise<Item> {
     const sealed = await joinPieces(seal(upload, [plain]));
-    return send(upload, (offset) =>
-      sendChunk(upload, offset, sealed.subarray(offset, offset + UPLOAD_CHUNK_BYTES)),
-    );
+    const sendFrom = (offset: number) =>
+      session.call(routes.uploadChunk, {
+        ...chunkRequest(upload, offset),
+        body: sealed.subarray(offset, offset + UPLOAD_CHUNK_BYTES),
+      });
+    const transport = { reserve: () => reserve(upload), sendFrom };
+    const { item } = remember(await sendUpload(await reserve(upload), upload, transport));
+    return openItem(masterKey, item);
   }
 
-  /** Yields the original bytes. They are whole only if this ends without throwing. */
+  /** Downloads and opens an item. */
   const read = (item: Item, signal?: AbortSignal) =>
-    openFile(
-      session.platform.aes,
-      bindingOf(item),
+    open(
+      item,
       inRanges(item.sizeBytes, (range) =>
         session.call(routes.getItemBlob, { params: { id: item.id } }, { range, signal }),
       ),
     );
 
   return {
+    requireRoom,
     prepare,
     prepareMessage,
     seal,
-    send,
-    sendChunk,
+    open,
+    reserve,
+    remember,
     read,
 
-    /** The title and size of an upload that the server may not know of yet. */
-    describe: ({ item }: Upload) => openItem(masterKey, item),
+    /** An upload as the item that it will become. */
+    describe: ({ item }: Upload, queuedAt: string): Item =>
+      openItem(masterKey, { ...item, uploaded: false, createdAt: queuedAt, updatedAt: queuedAt }),
 
     /** For content that fits in memory. */
     addFile: async (details: Omit<NewItemDetails, 'plainBytes'>, plain: Bytes) =>

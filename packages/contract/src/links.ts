@@ -7,6 +7,7 @@ export { codeSchema, emailSchema, type ItemType } from './fields';
 export { CODE_MINUTES, CODE_TRIES, LINK_DAYS } from './limits';
 export * from './refusal';
 export * from './route';
+export * from './sizes';
 
 /** What a verifier types to confirm a death. */
 export const DEATH_CONFIRMATION = 'I confirm';
