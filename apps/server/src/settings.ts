@@ -109,6 +109,7 @@ export function readSettings(variables: Record<string, string | undefined>) {
     host: env.HOST,
     /** The origin that mailed links start with. It has no trailing slash. */
     publicUrl: env.PUBLIC_URL ?? `http://localhost:${env.PORT}`,
+    hasPublicUrl: env.PUBLIC_URL !== undefined,
     dataDir,
     keysDir: resolve(env.KEYS_DIR ?? `${dataDir}-keys`),
     databaseUrl: env.DATABASE_URL,

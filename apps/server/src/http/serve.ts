@@ -4,6 +4,7 @@ import type * as z from 'zod';
 import { findSession } from '../accounts/sessions';
 import type { Context } from '../context';
 import { sendBlob, type BlobReply } from './blob-reply';
+import { limitRate } from './rate-limit';
 
 type Part<R, Name extends 'params' | 'query' | 'body'> =
   R extends Record<Name, infer Schema>
@@ -75,9 +76,11 @@ export function serve<R extends Route>(
         url: route.path,
         bodyLimit: route.maxBodyBytes,
         exposeHeadRoute: false,
-        config: { rateLimit: route.access === 'public' && route.method !== 'GET' ? {} : false },
         // Before the body is read, so that a stranger cannot make the server hold a large one.
-        onRequest: async (request) => void callers.set(request, await identify(context, route, request)),
+        async onRequest(request, reply) {
+          if (route.access === 'public' && route.method !== 'GET') await limitRate(context, request, reply);
+          callers.set(request, await identify(context, route, request));
+        },
         async handler(request, reply) {
           const call: unknown = {
             params: parsePart(route.params, request.params),

@@ -1,8 +1,11 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { createTransport } from 'nodemailer';
 import { isLoopback } from '../../settings';
-import type { Mailer, MailResult } from './mailer';
+import { hasCode } from '../disk';
+import type { Mail, Mailer, MailResult } from './mailer';
 
 const CONNECTIONS = 16;
+const STALL_MS = 5000;
 
 interface SmtpFailure {
   code?: string;
@@ -37,14 +40,17 @@ export function smtpMailer(smtp: { url: string; timeoutSeconds: number }, from: 
     port: Number(url.port) || (secure ? 465 : 587),
     secure,
     // Mail carries links and codes, so it leaves this machine only under TLS.
-    requireTLS: !local,
-    ignoreTLS: local,
+    requireTLS: !local && url.searchParams.get('tls') !== 'optional',
+    // A relay on this machine commonly offers STARTTLS with a certificate that it signed itself.
+    tls: { rejectUnauthorized: secure || !local },
     auth: url.username
       ? { user: decodeURIComponent(url.username), pass: decodeURIComponent(url.password) }
       : undefined,
     pool: true,
     maxConnections: CONNECTIONS,
     maxMessages: Infinity,
+    // The queue retries, and knows when to stop.
+    maxRequeues: 1,
     connectionTimeout: timeout,
     greetingTimeout: timeout,
     socketTimeout: timeout,
@@ -52,19 +58,33 @@ export function smtpMailer(smtp: { url: string; timeoutSeconds: number }, from: 
     disableUrlAccess: true,
   });
 
+  async function deliver({ to, fromName = 'Sealpost', messageId, ...content }: Mail): Promise<MailResult> {
+    try {
+      await transport.sendMail({
+        ...content,
+        from: { name: fromName, address: from },
+        to: { name: '', address: to },
+        messageId: messageId && `<${messageId}@${from.split('@')[1]}>`,
+      });
+      return { outcome: 'accepted' };
+    } catch (error) {
+      // A timeout does not say at which step it came. If the server answers now, it stalled on this address.
+      const stalled = hasCode(error, 'ETIMEDOUT') && (await transport.verify().catch(() => false));
+      return stalled ? { outcome: 'deferred', reason: 'ETIMEDOUT' } : classify(error as SmtpFailure);
+    }
+  }
+
+  // An address gets one connection at a time, so one that hangs cannot take them all.
+  const underWay = new Map<string, { sending: Promise<unknown>; stalls: Promise<true> }>();
   return {
-    async send({ to, fromName = 'Sealpost', messageId, ...content }) {
-      try {
-        await transport.sendMail({
-          ...content,
-          from: { name: fromName, address: from },
-          to: { name: '', address: to },
-          messageId: messageId && `<${messageId}@${from.split('@')[1]}>`,
-        });
-        return { outcome: 'accepted' };
-      } catch (error) {
-        return classify(error as SmtpFailure);
+    async send(mail) {
+      for (let ahead = underWay.get(mail.to); ahead; ahead = underWay.get(mail.to)) {
+        const stalled = await Promise.race([ahead.sending.then(() => false), ahead.stalls]);
+        if (stalled) return { outcome: 'unreachable', reason: 'an earlier mail to this address has stalled' };
       }
+      const sending = deliver(mail).finally(() => underWay.delete(mail.to));
+      underWay.set(mail.to, { sending, stalls: sleep(STALL_MS, true, { ref: false }) });
+      return sending;
     },
     verify: () => transport.verify(),
     close: () => transport.close(),

@@ -1,0 +1,39 @@
+import { createHash } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import type { Database } from '../context';
+import { courierKeyPath, createCourierKey } from '../courier/key-file';
+import { readFact, writeFact } from '../operations/facts';
+import type { Settings } from '../settings';
+import { createCodeKey, readCodeKey } from './parts';
+
+export const backUpKeysAdvice = ({ keysDir }: Settings) =>
+  `Keep a copy of ${keysDir}, apart from the data and its backups. Without the courier’s key, no scheduled delivery can be sent.`;
+
+export const fingerprint = (key: Uint8Array) => createHash('sha256').update(key).digest('hex').slice(0, 16);
+
+/** A new key over old data would look healthy while every stored envelope stayed shut, so only a new vault gets one. */
+export async function prepareCourierKey(db: Database, settings: Settings): Promise<string[]> {
+  const isNewVault = !(await readFact(db, 'courier_key_made'));
+  const isMissing = !settings.courierUrl && !existsSync(courierKeyPath(settings));
+  if (isMissing && isNewVault) await createCourierKey(settings);
+  if (isNewVault) await writeFact(db, 'courier_key_made', 'yes');
+  if (!isMissing) return [];
+  if (isNewVault) return [`Made the courier’s key. ${backUpKeysAdvice(settings)}`];
+  return [
+    `The courier’s key is missing, so deliveries are held. Put it back at ${courierKeyPath(settings)} and restart.`,
+  ];
+}
+
+/** Owners must be able to sign in whatever was lost, so a missing code key is replaced, and the loss reported. */
+export async function prepareCodeKey(
+  db: Database,
+  settings: Settings,
+): Promise<{ codeKey: Uint8Array; notes: string[] }> {
+  const codeKey = await readCodeKey(settings);
+  if (!codeKey) return createCodeKey(settings).then(() => prepareCodeKey(db, settings));
+  const known = await readFact(db, 'code_key');
+  if (known === fingerprint(codeKey)) return { codeKey, notes: [] };
+  await writeFact(db, 'code_key', fingerprint(codeKey));
+  const changed = `code.key in ${settings.keysDir} is not the one last used with this database. Codes and stop links already mailed no longer work, and all processes need the same file.`;
+  return { codeKey, notes: known ? [changed] : [] };
+}

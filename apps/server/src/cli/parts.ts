@@ -1,0 +1,57 @@
+import { randomBytes } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { BlobStore } from '../adapters/blobs/blob-store';
+import { folderBlobs } from '../adapters/blobs/folder';
+import { realClock } from '../adapters/clock';
+import type { OpenDatabase } from '../adapters/database/database';
+import { openOnDisk } from '../adapters/database/on-disk';
+import { openPostgres } from '../adapters/database/postgres';
+import { createFileOnce, unlessMissing } from '../adapters/disk';
+import { lockFolder } from '../adapters/folder-lock';
+import { smtpMailer } from '../adapters/mail/smtp';
+import { courierFromKeyFile } from '../courier/key-file';
+import { remoteCourier } from '../courier/remote';
+import type { Log } from '../log';
+import { folderMailbox } from '../mailbox/mailbox';
+import { OperatorError } from '../operator-error';
+import type { Settings } from '../settings';
+
+// Which adapter each setting stands for.
+
+export async function openDatabase(settings: Settings, log: Log): Promise<OpenDatabase> {
+  if (settings.databaseUrl) return openPostgres(settings.databaseUrl, log);
+  const unlock = await lockFolder(settings.dataDir);
+  const database = await openOnDisk(join(settings.dataDir, 'database'));
+  return { ...database, close: () => database.close().finally(unlock) };
+}
+
+export async function openBlobs(settings: Settings): Promise<BlobStore> {
+  if (!settings.s3) return folderBlobs(join(settings.dataDir, 'blobs'));
+  // The SDK takes a noticeable part of a second to load.
+  return (await import('../adapters/blobs/s3')).s3Blobs(settings.s3);
+}
+
+export const openMail = (settings: Settings) =>
+  settings.smtp
+    ? smtpMailer(settings.smtp, settings.mailFrom)
+    : folderMailbox(settings.mailbox.dir, realClock);
+
+export async function openCourier(settings: Settings, mail: ReturnType<typeof openMail>, log: Log) {
+  const { courierUrl, courierToken } = settings;
+  return courierUrl && courierToken
+    ? remoteCourier(courierUrl, courierToken, log)
+    : courierFromKeyFile(mail, settings);
+}
+
+const codeKeyPath = (settings: Settings) => join(settings.keysDir, 'code.key');
+
+export const createCodeKey = (settings: Settings) =>
+  createFileOnce(codeKeyPath(settings), `${randomBytes(32).toString('hex')}\n`);
+
+export async function readCodeKey(settings: Settings): Promise<Uint8Array | undefined> {
+  const text = (await unlessMissing(readFile(codeKeyPath(settings), 'utf8')))?.trim();
+  if (text === undefined) return undefined;
+  if (/^[\da-f]{64}$/.test(text)) return Buffer.from(text, 'hex');
+  throw new OperatorError(`${codeKeyPath(settings)} is not a code key. Put back the copy from your backup.`);
+}

@@ -1,0 +1,43 @@
+import { realClock } from '../adapters/clock';
+import { vacuum } from '../adapters/database/on-disk';
+import { features } from '../features';
+import { locations } from '../locations';
+import { createLog } from '../log';
+import { startMailboxSite } from '../mailbox/site';
+import { startServer } from '../server';
+import type { Settings } from '../settings';
+import { prepareCodeKey, prepareCourierKey } from './keys';
+import { explainListenFailure, GRACE_MS, stopOnSignal } from './lifetime';
+import { openBlobs, openCourier, openDatabase, openMail } from './parts';
+
+export async function serveVault(settings: Settings): Promise<void> {
+  const log = createLog(settings.logLevel);
+  const database = await openDatabase(settings, log);
+  await database.migrate(locations.migrations);
+  const { codeKey, notes } = await prepareCodeKey(database.db, settings);
+  notes.push(...(await prepareCourierKey(database.db, settings)));
+  for (const note of notes) console.error(note);
+
+  const mail = openMail(settings);
+  const { port } = settings.mailbox;
+  const mailbox =
+    'newest' in mail
+      ? await startMailboxSite(mail, port).catch(explainListenFailure('MAILBOX_PORT', port))
+      : undefined;
+  settings.mailboxUrl = mailbox?.url;
+
+  const [blobs, courier] = await Promise.all([openBlobs(settings), openCourier(settings, mail, log)]);
+  const parts = { database, clock: realClock, blobs, mail, courier, settings, log, codeKey };
+  const upkeep = settings.databaseUrl ? [] : [{ chores: [vacuum] }];
+  const server = await startServer(parts, [...features, ...upkeep]).catch(
+    explainListenFailure('PORT', settings.port),
+  );
+  stopOnSignal(async () => {
+    await Promise.all([server.stop(GRACE_MS), mailbox?.close()]);
+    await database.close();
+  }, log);
+
+  log.info({ port: server.port }, 'listening');
+  console.log(`\n  Sealpost  ${settings.publicUrl}`);
+  console.log(mailbox ? `  Mailbox   ${mailbox.url}  (no real mail is sent; set SMTP_URL for that)\n` : '');
+}

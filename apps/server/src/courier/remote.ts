@@ -1,0 +1,76 @@
+import { Refusal } from '@sealpost/contract';
+import { createHash, timingSafeEqual } from 'node:crypto';
+import * as z from 'zod';
+import { createHttpServer } from '../http/app';
+import type { Log } from '../log';
+import type { Settings } from '../settings';
+import { orderSchema, resultSchema, type Courier } from './courier';
+
+const keySchema = z.object({ publicKey: z.string().nullable() });
+const KEY_TIMEOUT_MS = 3000;
+const KEY_FRESH_MS = 2000;
+/** Longer than the courier waits for a mail server, so that its answer is heard. */
+const POST_TIMEOUT_MS = 25 * 60_000;
+
+const digest = (text: string) => createHash('sha256').update(text).digest();
+
+/** The courier as a server of its own. It is given no database and no blobs. */
+export async function courierSite(courier: Courier, token: string, settings: Settings, log: Log) {
+  const site = await createHttpServer(settings, log);
+  const onRequest = async ({ headers }: { headers: { authorization?: string } }) => {
+    if (!timingSafeEqual(digest(headers.authorization ?? ''), digest(`Bearer ${token}`))) {
+      throw new Refusal('signed_out', {}, 'The courier’s token is wrong.');
+    }
+  };
+  site.get('/health', async (_request, reply) => {
+    const ok = (await courier.publicKey()) !== null;
+    return reply.code(ok ? 200 : 503).send({ ok });
+  });
+  site.get('/key', { onRequest }, async () => ({ publicKey: await courier.publicKey() }));
+  site.post('/orders', { onRequest }, async ({ body }) => {
+    const order = orderSchema.safeParse(body);
+    if (!order.success) throw new Refusal('invalid_request');
+    return courier.post(order.data);
+  });
+  return site;
+}
+
+/** The vault's side of `courierSite`. A courier that cannot be reached holds deliveries and fails none. */
+export function remoteCourier(url: string, token: string, log: Log): Courier {
+  async function call<T>(
+    path: string,
+    schema: z.ZodType<T>,
+    timeout: number,
+    body?: object,
+  ): Promise<T | null> {
+    try {
+      const response = await fetch(url + path, {
+        method: body ? 'POST' : 'GET',
+        headers: { authorization: `Bearer ${token}`, ...(body && { 'content-type': 'application/json' }) },
+        body: body && JSON.stringify(body),
+        redirect: 'error',
+        signal: AbortSignal.timeout(timeout),
+      });
+      const answer: unknown = await response.json();
+      if (!response.ok) throw new Error(`The courier answered ${response.status}.`);
+      return schema.parse(answer);
+    } catch (err) {
+      log.warn({ err }, 'courier not reached');
+      return null;
+    }
+  }
+
+  // Every sync asks for the key, and must not become a call to the courier.
+  let asked: { at: number; key: Promise<string | null> } | undefined;
+  return {
+    publicKey() {
+      if (!asked || performance.now() - asked.at > KEY_FRESH_MS) {
+        const key = call('/key', keySchema, KEY_TIMEOUT_MS).then((answer) => answer?.publicKey ?? null);
+        asked = { at: performance.now(), key };
+      }
+      return asked.key;
+    },
+    post: async (order) =>
+      (await call('/orders', resultSchema, POST_TIMEOUT_MS, order)) ?? { outcome: 'held' },
+  };
+}
