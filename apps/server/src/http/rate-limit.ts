@@ -1,4 +1,4 @@
-import rateLimit from '@fastify/rate-limit';
+import { normalizeIP } from '@fastify/rate-limit';
 import { Refusal } from '@sealpost/contract';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
@@ -10,7 +10,7 @@ export async function limitRate(
   request: FastifyRequest,
   reply: FastifyReply,
 ): Promise<void> {
-  const subject = `${request.routeOptions.url} ${rateLimit.normalizeIP(request.ip ?? '')}`;
+  const subject = `${request.routeOptions.url} ${normalizeIP(request.ip ?? '')}`;
   const { count, resetsAt } = await countUse(context, subject, 60_000);
   if (count <= context.settings.requestsPerMinute) return;
   reply.header('retry-after', Math.ceil((resetsAt.getTime() - context.clock.now().getTime()) / 1000));

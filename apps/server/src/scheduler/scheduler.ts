@@ -41,7 +41,7 @@ export class Scheduler {
 
   start(): void {
     this.#wakeAll();
-    this.#tidy();
+    void this.#tidy();
     this.#choreTimer = setInterval(() => this.#tidy(), CHORE_MS);
   }
 
