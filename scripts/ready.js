@@ -45,6 +45,7 @@ export const install = () =>
         '--ignore-scripts',
         '--no-audit',
         '--no-fund',
+        '--loglevel=error',
       );
     },
   });
