@@ -1,0 +1,101 @@
+import { mailAddressOf } from '@sealpost/client';
+import { countOf } from '@sealpost/conditions';
+import type { Delivery, DeliveryStatus } from '@sealpost/contract';
+import type { Tone } from '@sealpost/contract/colours';
+import { router } from 'expo-router';
+import {
+  Card,
+  confirm,
+  Inline,
+  Menu,
+  Row,
+  StateChip,
+  Text,
+  toast,
+  useAction,
+  type IconName,
+} from '@/components/kit';
+import { useContents } from '@/hooks/useContents';
+import { useReader } from '@/hooks/useReader';
+import { useVault } from '@/hooks/useVault';
+import { deliveryLine } from '@/services/deliveryWords';
+
+export const STATUS_LOOKS: Record<DeliveryStatus, { label: string; tone: Tone; icon: IconName }> = {
+  pending: { label: 'Sending', tone: 'warning', icon: 'hourglass-outline' },
+  sent: { label: 'Sent', tone: 'primary', icon: 'paper-plane-outline' },
+  opened: { label: 'Opened', tone: 'success', icon: 'mail-open-outline' },
+  failed: { label: 'Failed', tone: 'error', icon: 'alert-circle-outline' },
+  expired: { label: 'Expired', tone: 'neutral', icon: 'time-outline' },
+  revoked: { label: 'Revoked', tone: 'neutral', icon: 'close-circle-outline' },
+};
+
+interface DeliveryCardProps {
+  delivery: Delivery;
+  /** On the package's own screen, the card names only the person and leads nowhere. */
+  inPackage?: boolean;
+  onChange: (delivery: Delivery) => void;
+}
+
+export function DeliveryCard({ delivery, inPackage, onChange }: DeliveryCardProps) {
+  const vault = useVault();
+  const reader = useReader();
+  const sent = useContents(({ packagesById }) => packagesById.get(delivery.packageId));
+  const person = useContents(({ peopleById }) => peopleById.get(delivery.recipientId ?? ''));
+  const { label, tone, icon } = STATUS_LOOKS[delivery.status];
+  const name = person?.name ?? delivery.address;
+  const packageName = sent?.name ?? 'A package';
+  const exists = sent !== undefined && !sent.deleted;
+
+  const resend = useAction(async () => {
+    const address = person && mailAddressOf(person, vault.contents.peopleById);
+    const message = `A new link goes to ${address}, and the earlier ones stop working.`;
+    if (!(await confirm({ title: `Resend to ${name}?`, message, confirmLabel: 'Resend' }))) return;
+    onChange(await vault.deliveries.resend(delivery));
+    toast.success(`A new link is on its way to ${name}.`);
+  });
+  const revoke = useAction(async () => {
+    const message = 'Their link stops working at once. Whatever they have already saved stays with them.';
+    if (!(await confirm({ title: `Revoke ${name}’s link?`, message, confirmLabel: 'Revoke', danger: true })))
+      return;
+    onChange(await vault.deliveries.revoke(delivery));
+  });
+
+  const menu = exists && person && (
+    <Menu
+      label={`Options for ${packageName} to ${name}`}
+      title={`${packageName} to ${name}`}
+      items={[
+        { label: 'Resend', icon: 'refresh-outline', onPress: () => void resend.run() },
+        delivery.status !== 'revoked' && {
+          label: 'Revoke',
+          icon: 'close-circle-outline',
+          danger: true,
+          onPress: () => void revoke.run(),
+        },
+      ]}
+    />
+  );
+
+  return (
+    <Card rows testID="delivery">
+      <Row
+        icon={icon}
+        tone={tone}
+        title={inPackage ? name : packageName}
+        action={menu}
+        onPress={exists && !inPackage ? () => router.push(`/package/${delivery.packageId}`) : undefined}
+      >
+        <Inline>
+          <StateChip label={label} tone={tone} />
+          <Text variant="small">
+            {countOf(delivery.itemCount, 'item')}
+            {inPackage ? '' : ` to ${name}`}
+          </Text>
+        </Inline>
+        <Text variant="small" colour="muted">
+          {deliveryLine(delivery, reader)}
+        </Text>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,32 @@
+import type { Person } from '@sealpost/client';
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { Avatar, Card, Inline, Row, StateChip, Text } from '@/components/kit';
+import { useContents } from '@/hooks/useContents';
+import { useNow } from '@/hooks/useNow';
+import { useReader } from '@/hooks/useReader';
+import { ageLine, mailLine, timeLine } from '@/services/personWords';
+
+export const PersonCard = memo(function PersonCard({ person }: { person: Person }) {
+  const mail = useContents(({ peopleById }) => mailLine(person, peopleById));
+  const now = useNow();
+  const reader = useReader();
+  return (
+    <Card rows>
+      <Row
+        leading={<Avatar name={person.name} />}
+        title={person.name}
+        subtitle={mail}
+        onPress={() => router.push(`/person/${person.id}`)}
+      >
+        <Inline>
+          <Text variant="small" colour="muted">
+            {[ageLine(person, now), timeLine(person, now, reader)].filter(Boolean).join(' · ')}
+          </Text>
+          {person.isVerifier && <StateChip label="Verifier" tone="accent" icon="shield-checkmark-outline" />}
+          {person.mailStopped && <StateChip label="Stopped your mail" tone="error" />}
+        </Inline>
+      </Row>
+    </Card>
+  );
+});

@@ -1,0 +1,50 @@
+import { inCareOf, type Person } from '@sealpost/client';
+import { formatDate, formatList, formatZoneGap } from '@sealpost/conditions';
+import { Card, Row } from '@/components/kit';
+import { useContents } from '@/hooks/useContents';
+import { useNow } from '@/hooks/useNow';
+import { useReader } from '@/hooks/useReader';
+import { ageLine, mailLine, timeLine } from '@/services/personWords';
+
+const INVITATIONS: Record<Person['invitation'], string> = {
+  none: 'They are emailed once an active package names them.',
+  pending: 'The email that tells them so is on its way.',
+  sent: 'They have been emailed what to do.',
+  failed: 'The email that tells them so could not be sent. Check their address.',
+};
+
+export function PersonFacts({ person }: { person: Person }) {
+  const contents = useContents((all) => all);
+  const now = useNow();
+  const reader = useReader();
+  const children = inCareOf(person.id, contents).map(({ name }) => name);
+  const mailNote = person.careOfId
+    ? 'Until they have an address of their own'
+    : children.length > 0
+      ? `Also takes mail for ${formatList(children)}`
+      : 'Links and codes go here';
+
+  return (
+    <Card rows>
+      <Row icon="mail-outline" title={mailLine(person, contents.peopleById)} subtitle={mailNote} />
+      <Row
+        icon="gift-outline"
+        title={person.birthDate ? `Born ${formatDate(person.birthDate)}` : 'No birth date'}
+        subtitle={ageLine(person, now) ?? 'Add one to send something at a certain age'}
+      />
+      <Row
+        icon="time-outline"
+        title={timeLine(person, now, reader)}
+        subtitle={`Their time now, ${formatZoneGap(person.timeZone, reader, now)}`}
+      />
+      {(person.isVerifier || person.invitation !== 'none') && (
+        <Row
+          icon="shield-checkmark-outline"
+          tone={person.invitation === 'failed' ? 'error' : 'accent'}
+          title="Verifier"
+          subtitle={INVITATIONS[person.invitation]}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,26 @@
+import type { Contents, MovedDelivery, Person } from '@sealpost/client';
+import { ageOn, clockAt, formatDay, formatTime, zoneCity, type Reader } from '@sealpost/conditions';
+import { search } from './search';
+
+export const searchPeople = (people: Person[], query: string) =>
+  search(people, query, ({ name, email }) => `${name} ${email ?? ''}`);
+
+export function mailLine({ email, careOfId }: Person, people: Contents['peopleById']): string {
+  return email ?? `Care of ${people.get(careOfId ?? '')?.name ?? 'nobody yet'}`;
+}
+
+export const timeLine = ({ timeZone }: Person, now: Date, reader: Reader) =>
+  `${formatTime(clockAt(now, timeZone).time, reader.hour12)} in ${zoneCity(timeZone)}`;
+
+export function ageLine({ birthDate, timeZone }: Person, now: Date): string | undefined {
+  if (birthDate === null) return undefined;
+  const age = ageOn(birthDate, clockAt(now, timeZone).date);
+  return age < 1 ? 'Under 1' : `Age ${age}`;
+}
+
+export function movedLine({ moved, from, to }: MovedDelivery, timeZone: string, now: Date): string {
+  const name = `“${moved.name}”`;
+  if (!to) return `${name} will wait for the new birthday.`;
+  const instead = from ? ` instead of ${formatDay(from, timeZone)}` : '';
+  return `${name} will be sent ${to <= now ? 'at once' : `on ${formatDay(to, timeZone)}`}${instead}.`;
+}

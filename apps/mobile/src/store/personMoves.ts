@@ -1,0 +1,98 @@
+// Saving and deleting a person, each with the questions that come first.
+import {
+  inCareOf,
+  likelyMeant,
+  mailAddressOf,
+  packagesNeeding,
+  packagesSealedFor,
+  type OpenVault,
+  type Person,
+  type PersonDraft,
+  type SaveOptions,
+} from '@sealpost/client';
+import { formatList } from '@sealpost/conditions';
+import { isRefusal } from '@sealpost/contract';
+import { confirm } from '@/store/prompts';
+
+const quoted = (named: { name: string }[]) => formatList(named.map(({ name }) => `“${name}”`));
+
+const keepsOddAddress = (email: string, meant: string) =>
+  confirm({
+    title: 'Is this address right?',
+    message: `You typed ${email}, which is one letter away from ${meant}.`,
+    confirmLabel: 'It is right',
+    cancelLabel: 'Change it',
+  });
+
+function agreesToNewAddress(vault: OpenVault, seen: Person, draft: PersonDraft) {
+  const { contents } = vault;
+  const before = mailAddressOf(seen, contents.peopleById);
+  const after = mailAddressOf({ ...seen, ...draft }, contents.peopleById);
+  const sealed = packagesSealedFor(seen.id, contents);
+  if (before === after || sealed.length === 0) return true;
+  return confirm({
+    title: `Send to ${after} from now on?`,
+    message:
+      `${quoted(sealed)} will be sealed again for this address. Links already sent to ${before} stop working; ` +
+      'you can resend them from Activity.',
+    confirmLabel: 'Change address',
+  });
+}
+
+function agreesToSendAtOnce({ contents }: OpenVault, packageIds: string[]) {
+  const due = packageIds.flatMap((id) => contents.packagesById.get(id) ?? []);
+  const recipientIds = new Set(due.flatMap((one) => one.recipientIds));
+  const names = [...recipientIds].flatMap((id) => contents.peopleById.get(id)?.name ?? []);
+  return confirm({
+    title: 'This sends at once',
+    message: `With this birth date the day has already come, so ${quoted(due)} goes to ${formatList(names)} now. A sent email can’t be taken back.`,
+    confirmLabel: 'Save and send',
+    danger: true,
+  });
+}
+
+/** Gives undefined if the owner thought better of it. */
+export async function savePerson(
+  vault: OpenVault,
+  seen: Person | undefined,
+  draft: PersonDraft,
+  onProgress: SaveOptions['onProgress'],
+): Promise<Person | undefined> {
+  const { email } = draft;
+  const meant = email !== null && email !== seen?.email && likelyMeant(email);
+  if (meant && !(await keepsOddAddress(email, meant))) return undefined;
+  if (!seen) return vault.people.add(draft);
+  if (!(await agreesToNewAddress(vault, seen, draft))) return undefined;
+  try {
+    return await vault.people.update(seen, draft, { onProgress });
+  } catch (failure) {
+    if (!isRefusal(failure, 'consent_needed')) throw failure;
+    if (!(await agreesToSendAtOnce(vault, failure.details.packageIds ?? []))) return undefined;
+    return vault.people.update(seen, draft, { onProgress, sendAtOnce: true });
+  }
+}
+
+/** Why a person can't be deleted just now, if so. */
+export function whatKeeps({ id, name }: Person, contents: OpenVault['contents']): string | undefined {
+  const packages = packagesNeeding(id, contents);
+  const children = inCareOf(id, contents).map((child) => child.name);
+  if (packages.length > 0) {
+    return `${name} is part of ${quoted(packages)}. Take ${name} out of ${packages.length > 1 ? 'those packages' : 'that package'} first.`;
+  }
+  if (children.length > 0)
+    return `Mail for ${formatList(children)} goes care of ${name}. Give another address first.`;
+  return undefined;
+}
+
+/** Resolves to whether the person was deleted. */
+export async function deletePerson(vault: OpenVault, person: Person): Promise<boolean> {
+  const holdsLinks = (await vault.deliveries.linkHolders()).some(({ id }) => id === person.id);
+  const agreed = await confirm({
+    title: `Delete ${person.name}?`,
+    message: `They are taken out of your drafts${holdsLinks ? ', and the links that they were sent stop working' : ''}. Your items stay in the vault.`,
+    confirmLabel: 'Delete',
+    danger: true,
+  });
+  if (agreed) await vault.people.remove(person);
+  return agreed;
+}
