@@ -10,6 +10,8 @@ export const FAIL_REASONS = [
   'address_deferred',
   'mail_server_down',
   'mail_stopped',
+  /** The courier found the envelope damaged, or made out to another address. */
+  'envelope_unusable',
 ] as const;
 export type FailReason = (typeof FAIL_REASONS)[number];
 

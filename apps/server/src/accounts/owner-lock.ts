@@ -1,5 +1,5 @@
 import { Refusal } from '@sealpost/contract';
-import { eq } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import type { Context, Transaction } from '../context';
 import { users, type Owner } from './tables';
 
@@ -23,4 +23,15 @@ export function withOwner<Result>(
     if (!owner) throw new Refusal('not_found');
     return change(tx, owner);
   });
+}
+
+/** For work on many accounts at once. The locks are taken in one order, so two batches cannot deadlock. */
+export async function lockOwners(tx: Transaction, rows: { ownerId: string }[]): Promise<void> {
+  const ids = [...new Set(rows.map((row) => row.ownerId))];
+  await tx
+    .select({ id: users.id })
+    .from(users)
+    .where(inArray(users.id, ids))
+    .orderBy(users.id)
+    .for('no key update');
 }

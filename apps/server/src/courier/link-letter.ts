@@ -1,10 +1,12 @@
 import { formatDay } from '@sealpost/conditions';
 import type { EnvelopeContent } from '@sealpost/sealing/envelopes';
-import type { Block, LetterContent } from '../mail/layout';
+import { type Block, type LetterContent, stopUrl } from '../mail/layout';
 import type { Order } from './courier';
 
 function subjectOf({ occasion, senderName }: Order, forWhom: string | undefined): string {
-  const sent = forWhom ? `${senderName} has sent something for ${forWhom}` : `${senderName} has sent you something`;
+  const sent = forWhom
+    ? `${senderName} has sent something for ${forWhom}`
+    : `${senderName} has sent you something`;
   const subjects = {
     delivery: sent,
     resend: `New link: ${sent}`,
@@ -34,7 +36,7 @@ export function linkLetter(order: Order, content: EnvelopeContent, publicUrl: st
     `Dear ${careOfName ?? name},`,
     OPENINGS[occasion],
     `On ${formatDay(order.preparedAt, timeZone)}, ${senderName} prepared a private package for ${child ?? 'you'} ` +
-      'and asked Sealpost to keep it until the time came.',
+      'and asked Sealpost to deliver it when the time came.',
     child && `It comes to you because ${senderName} gave your address for ${child}. Please open it together.`,
     greeting !== '' && { quote: greeting },
     { button: 'Open the package', url: `${publicUrl}/r/${order.token}#${content.secret}` },
@@ -46,7 +48,9 @@ export function linkLetter(order: Order, content: EnvelopeContent, publicUrl: st
         'The package opens in your browser, where you can read and save everything. You need no app and no account.',
       ],
     },
-    { small: `The link works until ${formatDay(order.expiresAt, timeZone)}. Please don’t forward this email.` },
+    {
+      small: `The link works until ${formatDay(order.expiresAt, timeZone)}. Please don’t forward this email.`,
+    },
   ];
 
   return {
@@ -56,7 +60,7 @@ export function linkLetter(order: Order, content: EnvelopeContent, publicUrl: st
     heading: `A package ${child ? `for ${child} ` : ''}from ${senderName}`,
     blocks: blocks.filter((block): block is Block => Boolean(block)),
     senderName,
-    stopUrl: isPreview ? undefined : `${publicUrl}/stop/${order.stopToken}`,
+    stopUrl: isPreview ? undefined : stopUrl(publicUrl, order.stopToken),
     messageId: order.messageId,
   };
 }

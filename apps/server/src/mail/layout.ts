@@ -1,3 +1,4 @@
+import { colours } from '@sealpost/contract/colours';
 import type { Mail } from '../adapters/mail/mailer';
 
 /** One part of a letter. A bare string is a paragraph. Every string is text: none is ever read as HTML. */
@@ -23,21 +24,22 @@ export interface LetterContent {
   messageId?: string;
 }
 
+export const stopUrl = (publicUrl: string, token: string) => `${publicUrl}/stop/${token}`;
+
 const PROMISE = 'Sealpost never asks for a password or a payment by email.';
 
-const LIGHT = { page: '#F5F5F7', card: '#FFFFFF', line: '#E5E5EA', text: '#1C1C1E', muted: '#68686D', link: '#006CE3' };
-const DARK = { page: '#121212', card: '#1E1E1E', line: '#2C2C2E', text: '#F2F2F7', muted: '#A1A1A6', link: '#409CFF' };
+const { light, dark } = colours;
 const FONT = "-apple-system,BlinkMacSystemFont,'Segoe UI',Roboto,Helvetica,Arial,sans-serif";
 
 // Mail programs drop style sheets, so the light look is inline and the sheet only adds the dark one.
 const DARK_SHEET =
   `@media (prefers-color-scheme:dark){` +
-  `.page,.inset{background:${DARK.page}!important;color:${DARK.text}!important}` +
-  `.card{background:${DARK.card}!important;border-color:${DARK.line}!important}` +
-  `.muted{color:${DARK.muted}!important}.link{color:${DARK.link}!important}}`;
+  `.page,.inset{background:${dark.background}!important;color:${dark.text}!important}` +
+  `.card{background:${dark.surface}!important;border-color:${dark.border}!important}` +
+  `.muted{color:${dark.muted}!important}.link{color:${dark.primary}!important}}`;
 const SPACED = 'margin:0 0 16px';
-const SMALL = `class="muted" style="${SPACED};font-size:14px;line-height:1.5;color:${LIGHT.muted}"`;
-const INSET = `${SPACED};padding:16px;border-radius:8px;background:${LIGHT.page}`;
+const SMALL = `class="muted" style="${SPACED};font-size:14px;line-height:1.5;color:${light.muted}"`;
+const INSET = `${SPACED};padding:16px;border-radius:8px;background:${light.surface}`;
 
 const escaped = (text: string) => text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 
@@ -47,16 +49,17 @@ const oneLine = (text: string) => text.replace(/[\s\p{Cc}\u202A-\u202E\u2066-\u2
 const linesOf = (text: string) => text.split(/\r\n?|\n/).map(oneLine);
 const inline = (text: string) => escaped(oneLine(text));
 const anchor = (url: string, label: string) =>
-  `<a class="link" href="${escaped(url)}" style="color:${LIGHT.link}">${inline(label)}</a>`;
+  `<a class="link" href="${escaped(url)}" style="color:${light.primary}">${inline(label)}</a>`;
 
 function written(block: Block): { text: string; html: string } {
-  if (typeof block === 'string') return { text: oneLine(block), html: `<p style="${SPACED}">${inline(block)}</p>` };
+  if (typeof block === 'string')
+    return { text: oneLine(block), html: `<p style="${SPACED}">${inline(block)}</p>` };
   if ('button' in block) {
     return {
       text: `${oneLine(block.button)}:\n${block.url}`,
       html:
         `<p style="margin:24px 0 16px"><a href="${escaped(block.url)}" style="display:inline-block;padding:14px 24px;` +
-        `border-radius:8px;background:${LIGHT.link};color:#FFFFFF;font-weight:600;text-decoration:none">` +
+        `border-radius:8px;background:${light.primaryFill};color:${light.onFill};font-weight:600;text-decoration:none">` +
         `${inline(block.button)}</a></p><p ${SMALL}>Or copy this whole address into your browser:<br>` +
         `<span style="word-break:break-all">${escaped(block.url)}</span></p>`,
     };
@@ -102,11 +105,11 @@ export function layOut(letter: LetterContent): Mail {
     '<!doctype html><html lang="en"><head><meta charset="utf-8">',
     '<meta name="viewport" content="width=device-width,initial-scale=1"><meta name="color-scheme" content="light dark">',
     `<title>${escaped(subject)}</title><style>${DARK_SHEET}</style></head>`,
-    `<body class="page" style="margin:0;padding:24px 16px;background:${LIGHT.page};color:${LIGHT.text}">`,
+    `<body class="page" style="margin:0;padding:24px 16px;background:${light.surface};color:${light.text}">`,
     `<div role="main" style="max-width:560px;margin:0 auto;font:17px/1.5 ${FONT};overflow-wrap:anywhere">`,
-    `<p class="link" style="${SPACED};font-size:20px;font-weight:800;color:${LIGHT.link}">Sealpost</p>`,
+    `<p class="link" style="${SPACED};font-size:20px;font-weight:800;color:${light.primary}">Sealpost</p>`,
     banner && `<p style="${SPACED};font-size:15px;font-weight:600">${inline(banner)}</p>`,
-    `<div class="card" style="${SPACED};padding:24px 24px 8px;border:1px solid ${LIGHT.line};border-radius:12px;background:${LIGHT.card}">`,
+    `<div class="card" style="${SPACED};padding:24px 24px 8px;border:1px solid ${light.border};border-radius:12px;background:${light.background}">`,
     `<h1 style="${SPACED};font-size:24px;line-height:1.25">${inline(heading)}</h1>`,
     ...blocks.map((block) => block.html),
     `</div><p ${SMALL}>${PROMISE}${stopUrl ? `<br>${anchor(stopUrl, stopLabel)}` : ''}</p></div></body></html>`,

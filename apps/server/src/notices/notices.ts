@@ -11,9 +11,10 @@ const KEPT_MS = 120 * 86_400_000;
 export async function notifyOwner(
   context: Context,
   tx: Database,
-  notice: { ownerId: string; kind: OwnerNotice['kind']; packageId?: string },
+  ...told: { ownerId: string; kind: OwnerNotice['kind']; packageId?: string }[]
 ): Promise<void> {
-  await tx.insert(notices).values({ ...notice, createdAt: context.clock.now() });
+  if (told.length === 0) return;
+  await tx.insert(notices).values(told.map((notice) => ({ ...notice, createdAt: context.clock.now() })));
 }
 
 export async function noticesAfter(db: Database, ownerId: string, after: number): Promise<OwnerNotice[]> {

@@ -1,0 +1,55 @@
+// A statement takes only so many parameters, so these send any number of rows or ids as one.
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import type { Database } from './database';
+
+/** True where a UUID column holds one of `ids`. */
+export const among = (column: PgColumn, ids: string[]): SQL =>
+  sql`${column} = any(${`{${ids.join(',')}}`}::text::uuid[])`;
+
+/** The rows as a table called `given`, typed like `table`, and the SQL names of the chosen columns. */
+function givenAs(table: PgTable, keys: string[], rows: Record<string, unknown>[]) {
+  const columns = Object.entries(getTableColumns(table)).filter(([key]) => keys.includes(key));
+  const json = JSON.stringify(
+    rows.map((row) => Object.fromEntries(columns.map(([key, { name }]) => [name, row[key]]))),
+  );
+  return {
+    given: sql`json_populate_recordset(null::${table}, ${json}::text::json) as given`,
+    names: columns.map(([, { name }]) => sql.identifier(name)),
+  };
+}
+
+/** A column that no row names takes its default; one that only some name is null in the others. */
+export async function insertRows<Table extends PgTable>(
+  db: Database,
+  table: Table,
+  rows: Table['$inferInsert'][],
+): Promise<void> {
+  if (rows.length === 0) return;
+  const { given, names } = givenAs(table, [...new Set(rows.flatMap((row) => Object.keys(row)))], rows);
+  const list = sql.join(names, sql`, `);
+  await db.execute(sql`insert into ${table} (${list}) select ${list} from ${given}`);
+}
+
+/** Sets `keys` on each row, found by its id, to that row's own values. A missing value is null. */
+export async function updateRows<
+  Table extends PgTable & { id: PgColumn },
+  Key extends keyof Table['$inferSelect'] & string,
+>(
+  db: Database,
+  table: Table,
+  keys: Key[],
+  rows: ({ id: string } & Partial<Pick<Table['$inferSelect'], Key>>)[],
+): Promise<void> {
+  if (rows.length === 0) return;
+  const { given, names } = givenAs(table, ['id', ...keys], rows);
+  const changes = names.filter(({ value }) => value !== 'id').map((name) => sql`${name} = given.${name}`);
+  // The planner cannot tell how few rows are given; naming them keeps it on the primary key.
+  const named = among(
+    table.id,
+    rows.map(({ id }) => id),
+  );
+  await db.execute(
+    sql`update ${table} set ${sql.join(changes, sql`, `)} from ${given} where ${named} and ${table.id} = given.id`,
+  );
+}

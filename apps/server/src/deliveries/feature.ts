@@ -1,0 +1,44 @@
+import { routes } from '@sealpost/contract';
+import type { Feature } from '../feature';
+import { serve } from '../http/serve';
+import { lanes } from '../mail/outbox';
+import { listDeliveries, listLinkHolders, resendDelivery, revokeDelivery } from './activity';
+import { followUpDeliveries } from './follow-ups';
+import { postLinks } from './posting';
+import { dropUnusedSnapshots } from './snapshots';
+import { readerOfStopLink, setMailStopped } from './stop-link';
+import { enterLinkCode, linkBlob, linkContents, renewLink, requestLinkCode, summariseLink } from './visits';
+
+export const deliveriesFeature: Feature = {
+  routes: [
+    serve(routes.listDeliveries, ({ db }, { session, query }) => listDeliveries(db, session.ownerId, query)),
+    serve(routes.listLinkHolders, ({ db }, { session, query }) =>
+      listLinkHolders(db, session.ownerId, query),
+    ),
+    serve(routes.resendDelivery, (context, { session, params }) =>
+      resendDelivery(context, session.ownerId, params.id),
+    ),
+    serve(routes.revokeDelivery, (context, { session, params }) =>
+      revokeDelivery(context, session.ownerId, params.id),
+    ),
+
+    serve(routes.getLink, (context, { params }) => summariseLink(context, params.token)),
+    serve(routes.requestLinkCode, (context, { params }) => requestLinkCode(context, params.token)),
+    serve(routes.enterLinkCode, (context, { params, body }) =>
+      enterLinkCode(context, params.token, body.code),
+    ),
+    serve(routes.getLinkContents, (context, { params, pass }) => linkContents(context, params.token, pass)),
+    serve(routes.getLinkBlob, (context, { params, pass }) =>
+      linkBlob(context, params.token, pass, params.itemId),
+    ),
+    serve(routes.renewLink, (context, { params }) => renewLink(context, params.token)),
+
+    serve(routes.getStopLink, ({ db }, { params }) => readerOfStopLink(db, params.token)),
+    serve(routes.setMailStopped, (context, { params, body }) =>
+      setMailStopped(context, params.token, body.stopped),
+    ),
+  ],
+  duties: [followUpDeliveries],
+  jobs: [postLinks, lanes.urgent, lanes.ordinary],
+  chores: [dropUnusedSnapshots],
+};

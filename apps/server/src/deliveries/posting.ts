@@ -1,0 +1,73 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import pLimit from 'p-limit';
+import type { Context, Database } from '../context';
+import type { Occasion } from '../courier/courier';
+import { presentCourierKeyId } from '../courier/key-check';
+import type { Job } from '../feature';
+import { groupedBy } from '../grouped';
+import type { LinkMail } from './link-mail';
+import { prepareOrders } from './orders';
+import { type Attempt, recordAttempts } from './outcomes';
+import type { StoredDelivery } from './tables';
+
+/** Enough to keep every mail connection busy, and few enough that a code never queues behind a rush. */
+const inTurn = pLimit(32);
+const RECORD_EVERY_MS = 500;
+
+async function record(context: Context, attempts: Attempt[]): Promise<void> {
+  if (attempts.length === 0) return;
+  await context.db.transaction(async (tx) => {
+    const retries = await recordAttempts(context, tx, attempts);
+    for (const [at, group] of groupedBy(retries, (retry) => retry.at.getTime())) {
+      await context.jobs.add(
+        tx,
+        postLinks,
+        group.map(({ mail }) => mail),
+        new Date(at),
+      );
+    }
+  });
+}
+
+export const postLinks: Job<LinkMail> = {
+  name: 'post-links',
+  batchSize: 50,
+  concurrency: 16,
+  async run(context, batch) {
+    const courierKeyId = await presentCourierKeyId(context);
+    const { orders, withheld } = await context.db.transaction((tx) =>
+      prepareOrders(context, tx, batch, courierKeyId),
+    );
+    const ended = [...withheld];
+    const posting = Promise.all(
+      orders.map(async ({ mail, order }) => {
+        const { outcome } = await inTurn(() => context.courier.post(order));
+        if (outcome !== 'accepted')
+          context.log.warn({ deliveryId: mail.deliveryId, outcome }, 'link not mailed');
+        ended.push({ mail, outcome });
+      }),
+    ).then(() => true);
+
+    // Outcomes are written in groups as they come, so an address that stalls keeps nobody else pending.
+    for (let done = false; !done;) {
+      done = await Promise.race([posting, sleep(RECORD_EVERY_MS, false, { ref: false })]);
+      await record(context, ended.splice(0));
+    }
+  },
+};
+
+export function queueLinkMail(
+  context: Context,
+  tx: Database,
+  rows: Pick<StoredDelivery, 'id' | 'ownerId' | 'round'>[],
+  occasion: Occasion,
+): Promise<void> {
+  const batch = rows.map(({ id, ownerId, round }) => ({
+    ownerId,
+    deliveryId: id,
+    round,
+    occasion,
+    failures: 0,
+  }));
+  return context.jobs.add(tx, postLinks, batch);
+}

@@ -1,0 +1,53 @@
+import { and, eq } from 'drizzle-orm';
+import { among } from '../adapters/database/many-rows';
+import type { Database } from '../context';
+import { groupedBy } from '../grouped';
+import { items } from '../items/tables';
+import { packageItems, packageRecipients, type StoredPackage } from '../packages/tables';
+
+/** Rows of a draft have no wraps, and nothing may be delivered from them. */
+function sealed<Value>(value: Value | null): Value {
+  if (value === null) throw new Error('A package that was never sealed cannot be delivered.');
+  return value;
+}
+
+/** The present sealing of some activated packages, for all of their recipients or `onlyFor` some, as a look-up. */
+export async function presentSealingOf(db: Database, rows: StoredPackage[], onlyFor?: string[]) {
+  const ids = rows.map(({ id }) => id);
+  const { packageId, itemId, wrappedItemKey } = packageItems;
+  const itemRows = await db
+    .select({ packageId, itemId, wrappedItemKey, versionId: items.versionId, encTitle: items.encTitle })
+    .from(packageItems)
+    .innerJoin(items, eq(items.id, itemId))
+    .where(among(packageId, ids));
+  const recipientRows = await db
+    .select()
+    .from(packageRecipients)
+    .where(
+      and(among(packageRecipients.packageId, ids), onlyFor && among(packageRecipients.recipientId, onlyFor)),
+    );
+  const itemsOf = groupedBy(itemRows, (row) => row.packageId);
+  const recipientsOf = groupedBy(recipientRows, (row) => row.packageId);
+
+  return (row: StoredPackage) => ({
+    heading: {
+      packageId: row.id,
+      courierKeyId: sealed(row.courierKeyId),
+      encNote: sealed(row.encNote),
+      keyCards: row.keyCards,
+      preparedAt: sealed(row.activatedAt),
+    },
+    items: new Map(
+      itemsOf
+        .get(row.id)
+        ?.map((item) => [item.itemId, { ...item, wrappedItemKey: sealed(item.wrappedItemKey) }]),
+    ),
+    recipients: (recipientsOf.get(row.id) ?? []).map((recipient) => ({
+      recipientId: recipient.recipientId,
+      address: sealed(recipient.address),
+      wrappedPackageKey: sealed(recipient.wrappedPackageKey),
+      encName: sealed(recipient.encName),
+      envelope: sealed(recipient.envelope),
+    })),
+  });
+}

@@ -1,0 +1,2 @@
+/** Enough for its reader to know which mailbox to open, and too little to tell a stranger who they are. */
+export const maskedAddress = (address: string) => address.replace(/^(.)[^@]*/, '$1•••');

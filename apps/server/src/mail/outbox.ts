@@ -1,0 +1,114 @@
+import { randomUUID } from 'node:crypto';
+import { lockOwner } from '../accounts/owner-lock';
+import type { MailResult } from '../adapters/mail/mailer';
+import type { Context, Database } from '../context';
+import type { Job } from '../feature';
+import { later, MINUTE } from '../time';
+import { capLiftsAt, overDailyCap } from './daily-cap';
+import { layOut, type LetterContent, stopUrl } from './layout';
+import { type MailFailure, usualRetryMinutes } from './retries';
+import { stoppedAmong, stopTokenFor } from './stops';
+
+export interface Letter extends Pick<LetterContent, 'to' | 'subject' | 'heading' | 'blocks'> {
+  /** Set for mail to someone else on an owner's behalf. Its reader can stop it. */
+  sender?: { id: string; name: string };
+}
+
+export interface MailTry {
+  outcome: MailResult['outcome'] | 'stopped';
+  /** No further try will be made. */
+  last: boolean;
+}
+
+/** `Data` is stored in the queue, so it holds ids and never a token or code. */
+export interface MailKind<Data> {
+  /** Queued mail refers to its kind by this, so it must not change between releases. */
+  name: string;
+  /** Urgent mail never waits behind other mail, nor for the daily cap. */
+  lane: keyof typeof lanes;
+  /** Called at each try, which is when tokens and codes are made. Null if the mail is no longer needed. */
+  write(context: Context, data: Data): Promise<Letter | null>;
+  /** Minutes until the next try, or null to give up. */
+  retryMinutes?(failures: number, outcome: MailFailure): number | null;
+  /** Called after each try. If it throws, the mail is sent again. */
+  tried?(context: Context, data: Data, result: MailTry): Promise<void>;
+}
+
+interface QueuedMail {
+  kind: string;
+  data: unknown;
+  messageId: string;
+  failures: number;
+}
+
+const kinds = new Map<string, MailKind<unknown>>();
+
+async function clearanceFor(context: Context, ownerId: string, address: string, counts: boolean) {
+  const reader = { ownerId, address };
+  return context.db.transaction(async (tx) => {
+    if (!(await lockOwner(tx, ownerId))) return 'erased';
+    if ((await stoppedAmong(context, tx, [reader])).has(reader)) return 'stopped';
+    return counts && (await overDailyCap(context, tx, [reader])).has(reader) ? 'capped' : 'clear';
+  });
+}
+
+async function send(context: Context, queued: QueuedMail): Promise<void> {
+  const kind = kinds.get(queued.kind);
+  if (!kind) throw new Error(`No mail is called ${queued.kind}.`);
+  const letter = await kind.write(context, queued.data);
+  if (!letter) return;
+  const { sender, to } = letter;
+  const queueAgain = (failures: number, at: Date) =>
+    context.jobs.add(context.db, lanes[kind.lane], [{ ...queued, failures }], at);
+
+  if (sender) {
+    const clearance = await clearanceFor(
+      context,
+      sender.id,
+      to,
+      kind.lane === 'ordinary' && queued.failures === 0,
+    );
+    if (clearance === 'erased') return;
+    if (clearance === 'stopped')
+      return kind.tried?.(context, queued.data, { outcome: 'stopped', last: true });
+    if (clearance === 'capped') return queueAgain(0, capLiftsAt(context.clock.now()));
+  }
+
+  const stopToken = sender && stopTokenFor(context, { ownerId: sender.id, address: to });
+  const { outcome } = await context.mail.send(
+    layOut({
+      ...letter,
+      messageId: queued.messageId,
+      senderName: sender?.name,
+      stopUrl: stopToken && stopUrl(context.settings.publicUrl, stopToken),
+    }),
+  );
+  const failures = queued.failures + 1;
+  const minutes = outcome === 'accepted' ? null : (kind.retryMinutes ?? usualRetryMinutes)(failures, outcome);
+  if (outcome !== 'accepted') context.log.warn({ mail: kind.name, outcome, failures }, 'mail not sent');
+  await kind.tried?.(context, queued.data, { outcome, last: minutes === null });
+  if (minutes !== null) await queueAgain(failures, later(context.clock.now(), minutes * MINUTE));
+}
+
+// One mail a job, so that one that throws or stalls is never repeated or waited for with another.
+const lane = (name: string): Job<QueuedMail> => ({
+  name,
+  batchSize: 1,
+  concurrency: 16,
+  async run(context, batch) {
+    for (const queued of batch) await send(context, queued);
+  },
+});
+
+export const lanes = { urgent: lane('urgent-mail'), ordinary: lane('ordinary-mail') };
+
+/** Declares a kind of mail. What is queued is sent at least once, if and only if the transaction commits. */
+export function defineMail<Data>(kind: MailKind<Data>) {
+  kinds.set(kind.name, kind);
+  return {
+    queue(context: Context, tx: Database, batch: Data[], startAfter?: Date): Promise<void> {
+      const queued = batch.map((data) => ({ kind: kind.name, data, messageId: randomUUID(), failures: 0 }));
+      return context.jobs.add(tx, lanes[kind.lane], queued, startAfter);
+    },
+  };
+}

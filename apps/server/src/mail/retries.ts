@@ -1,0 +1,19 @@
+import type { MailResult } from '../adapters/mail/mailer';
+
+export type MailFailure = Exclude<MailResult['outcome'], 'accepted'>;
+
+/** Minutes before each of the three retries that fall within the first hour. */
+const QUICK_RETRIES = [5, 15, 35];
+const DAILY_RETRIES = 30;
+
+/** Whether a mail that has failed this often counts as failed, though it may still be tried daily. */
+export const isPastQuickRetries = (failures: number) => failures > QUICK_RETRIES.length;
+
+/** Minutes until the next try of a mail that has now failed this often, or null to give up. */
+export function usualRetryMinutes(failures: number, outcome: MailFailure): number | null {
+  const quick = QUICK_RETRIES[failures - 1];
+  if (quick !== undefined) return quick;
+  if (outcome === 'refused') return null;
+  // Our own mail server being down says nothing of the address, and the owner may not be there to resend.
+  return outcome === 'unreachable' || failures <= QUICK_RETRIES.length + DAILY_RETRIES ? 24 * 60 : null;
+}

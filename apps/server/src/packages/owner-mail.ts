@@ -1,0 +1,88 @@
+import { LIVE_STATES } from '@sealpost/contract';
+import { and, eq, inArray, lte, min, notInArray } from 'drizzle-orm';
+import { lockOwners } from '../accounts/owner-lock';
+import { among } from '../adapters/database/many-rows';
+import type { Context, Transaction } from '../context';
+import type { Duty } from '../feature';
+import { defineOwnerMail } from '../mail/owner-mail';
+import { notifyOwner } from '../notices/notices';
+import { DAY, later } from '../time';
+import { BATCH } from './schedule';
+import { addressChecks, packageRecipients, packages, type StoredPackage } from './tables';
+
+const skippedMail = defineOwnerMail('send-skipped', async () => ({
+  subject: 'A package had nothing new to send',
+  blocks: [
+    'One of your repeating packages was due, but everything in it has already gone out. So nothing was sent this time, and its recipients were not told.',
+    'Add something to it and that will go with the next send.',
+  ],
+}));
+
+export async function tellOfSkippedSends(
+  context: Context,
+  tx: Transaction,
+  rows: StoredPackage[],
+): Promise<void> {
+  await notifyOwner(
+    context,
+    tx,
+    ...rows.map(({ id, ownerId }) => ({ ownerId, packageId: id, kind: 'send_skipped' as const })),
+  );
+  await skippedMail.queue(context, tx, rows);
+}
+
+const isLivePackage = inArray(packages.state, LIVE_STATES);
+const aYearAfter = (now: Date) => later(now, 365 * DAY);
+
+const addressCheckMail = defineOwnerMail('address-check', async ({ db }, ownerId) => {
+  const found = await db
+    .selectDistinct({ address: packageRecipients.address })
+    .from(packageRecipients)
+    .innerJoin(packages, eq(packages.id, packageRecipients.packageId))
+    .where(and(eq(packages.ownerId, ownerId), isLivePackage));
+  if (found.length === 0) return null;
+  return {
+    subject: 'Are these addresses still right?',
+    blocks: [
+      'You have packages waiting to be sent, and addresses change over the years. They will go to:',
+      { list: found.flatMap(({ address }) => address ?? []).sort() },
+      'If one is out of date, change it under People, and check your verifiers’ addresses there too. If all are right, there is nothing to do.',
+    ],
+  };
+});
+
+/** Starts the yearly check of an owner's addresses, unless it is already running. */
+export async function watchAddresses(tx: Transaction, ownerId: string, now: Date): Promise<void> {
+  await tx
+    .insert(addressChecks)
+    .values({ ownerId, dueAt: aYearAfter(now) })
+    .onConflictDoNothing();
+}
+
+export const askToCheckAddresses: Duty = {
+  name: 'check-addresses',
+  async nextDueAt({ db }) {
+    const [row] = await db.select({ at: min(addressChecks.dueAt) }).from(addressChecks);
+    return row?.at ?? null;
+  },
+  run: (context) =>
+    context.db.transaction(async (tx) => {
+      const now = context.clock.now();
+      const isDue = lte(addressChecks.dueAt, now);
+      const found = await tx.select().from(addressChecks).where(isDue).limit(BATCH);
+      await lockOwners(tx, found);
+      const ids = found.map(({ ownerId }) => ownerId);
+      const inBatch = and(isDue, among(addressChecks.ownerId, ids));
+      const waiting = tx
+        .select({ ownerId: packages.ownerId })
+        .from(packages)
+        .where(and(isLivePackage, among(packages.ownerId, ids)));
+      await tx.delete(addressChecks).where(and(inBatch, notInArray(addressChecks.ownerId, waiting)));
+      const due = await tx
+        .update(addressChecks)
+        .set({ dueAt: aYearAfter(now) })
+        .where(inBatch)
+        .returning();
+      await addressCheckMail.queue(context, tx, due);
+    }),
+};

@@ -1,0 +1,111 @@
+import { conditionsOfKind, dueSend, type Facts } from '@sealpost/conditions';
+import { lte, min } from 'drizzle-orm';
+import { lockOwners } from '../accounts/owner-lock';
+import { among, updateRows } from '../adapters/database/many-rows';
+import type { Context, Transaction } from '../context';
+import { createDeliveries, type Send } from '../deliveries/create';
+import type { Duty } from '../feature';
+import { HOUR, later } from '../time';
+import { packageChanged } from '../verification/review';
+import { contentsOf, itemsToSend } from './contents';
+import { tellOfSkippedSends } from './owner-mail';
+import { BATCH, birthDatesFor, factsFor, isFinished, scheduled } from './schedule';
+import { packages, type StoredPackage } from './tables';
+
+interface Step {
+  before: StoredPackage;
+  after: StoredPackage;
+  /** Undefined if nothing is due; empty if a send is due with nothing to hold. */
+  itemIds?: string[];
+}
+
+interface Circumstances {
+  now: Date;
+  birthDates: Facts['birthDates'];
+  /** A send that the owner asks for, whatever the tree says. */
+  demanded?: { once: boolean };
+}
+
+function stepOf(before: StoredPackage, held: string[], { now, birthDates, demanded }: Circumstances): Step {
+  if (before.state !== 'active') return { before, after: scheduled(before, birthDates, now) };
+  const due = dueSend(before.conditionTree, factsFor(before, birthDates, now), now);
+  const itemIds = due || demanded ? itemsToSend(before, held) : undefined;
+  const after = itemIds
+    ? {
+        ...before,
+        evaluatedUntil: now,
+        onceSent: before.onceSent || due?.once === true || demanded?.once === true,
+        occurrence: before.occurrence + (itemIds.length > 0 ? 1 : 0),
+        sentItemIds: [...new Set([...before.sentItemIds, ...itemIds])],
+      }
+    : before;
+  const state = isFinished(after, factsFor(after, birthDates, now)) ? 'delivered' : after.state;
+  return { before, itemIds, after: scheduled({ ...after, state }, birthDates, now) };
+}
+
+/**
+ * Sends whatever these packages have due, and stores when each is next due. The caller holds their owners' locks.
+ * Deliveries, their queued mail and the packages' progress commit together, so a send is never lost or doubled.
+ */
+export async function releasePackages(
+  context: Context,
+  tx: Transaction,
+  rows: StoredPackage[],
+  now: Date,
+  demanded?: { once: boolean },
+): Promise<void> {
+  const birthDates = await birthDatesFor(tx, rows);
+  const contents = await contentsOf(tx, rows);
+  const steps = rows.map((before): Step => {
+    try {
+      return stepOf(before, contents(before.id).itemIds, { now, birthDates, demanded });
+    } catch (err) {
+      // One package that cannot be worked out must not hold up those that are due with it.
+      context.log.error({ err, packageId: before.id }, 'package could not be scheduled');
+      return { before, after: { ...before, nextDueAt: later(now, HOUR) } };
+    }
+  });
+
+  await updateRows(
+    tx,
+    packages,
+    ['state', 'evaluatedUntil', 'onceSent', 'occurrence', 'sentItemIds', 'nextDueAt', 'zoneData'],
+    steps.map(({ after }) => after),
+  );
+  const sends = steps.flatMap(({ after, itemIds }): Send[] =>
+    itemIds?.length ? [{ of: after, itemIds }] : [],
+  );
+  await createDeliveries(context, tx, sends);
+  await tellOfSkippedSends(
+    context,
+    tx,
+    steps.filter(({ itemIds }) => itemIds?.length === 0).map(({ after }) => after),
+  );
+  for (const { before, after } of steps) {
+    const hadVerifiers = conditionsOfKind(after.conditionTree, 'death').length > 0;
+    if (hadVerifiers && after.state !== before.state) await packageChanged(context, tx, { before, after });
+  }
+}
+
+export const releaseDuePackages: Duty = {
+  name: 'release-packages',
+  async nextDueAt({ db }) {
+    const [row] = await db.select({ at: min(packages.nextDueAt) }).from(packages);
+    return row?.at ?? null;
+  },
+  run: (context) =>
+    context.db.transaction(async (tx) => {
+      const due = await tx
+        .select({ id: packages.id, ownerId: packages.ownerId })
+        .from(packages)
+        .where(lte(packages.nextDueAt, context.clock.now()))
+        .orderBy(packages.nextDueAt)
+        .limit(BATCH);
+      if (due.length === 0) return;
+      await lockOwners(tx, due);
+      // Read again under the locks: an edit, a cancel or another server may have come first.
+      const ids = due.map(({ id }) => id);
+      const rows = await tx.select().from(packages).where(among(packages.id, ids));
+      await releasePackages(context, tx, rows, context.clock.now());
+    }),
+};

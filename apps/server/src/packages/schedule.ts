@@ -1,0 +1,119 @@
+import {
+  canSendAgain,
+  conditionsOfKind,
+  type Facts,
+  upcomingDeliveries,
+  ZONE_DATA_VERSION,
+} from '@sealpost/conditions';
+import { and, eq, ne } from 'drizzle-orm';
+import { lockOwners } from '../accounts/owner-lock';
+import { among, updateRows } from '../adapters/database/many-rows';
+import type { Context, Database, Transaction } from '../context';
+import type { Chore } from '../feature';
+import { people } from '../people/tables';
+import { later } from '../time';
+import { repeats } from './contents';
+import { packages, type StoredPackage } from './tables';
+
+export const BATCH = 200;
+
+export const ageSubjectsOf = ({ conditionTree }: StoredPackage) =>
+  conditionsOfKind(conditionTree, 'age').map(({ params }) => params.recipientId);
+
+/** Only for activated packages, whose trees are known to name their owner's own people. */
+export async function birthDatesFor(db: Database, rows: StoredPackage[]): Promise<Facts['birthDates']> {
+  const ids = rows.flatMap(ageSubjectsOf);
+  if (ids.length === 0) return {};
+  const found = await db
+    .select({ id: people.id, birthDate: people.birthDate })
+    .from(people)
+    .where(among(people.id, ids));
+  return Object.fromEntries(found.map(({ id, birthDate }) => [id, birthDate]));
+}
+
+export const factsFor = (row: StoredPackage, birthDates: Facts['birthDates'], now: Date): Facts => ({
+  birthDates,
+  activatedAt: row.activatedAt ?? now,
+  evaluatedUntil: row.evaluatedUntil,
+  onceSent: row.onceSent,
+  manualAt: row.manualAt,
+  quorumAt: row.deathConfirmed ? row.quorumAt : null,
+});
+
+/** A package that does not repeat is finished only by its send, whatever its tree seems to say. */
+export const isFinished = (row: StoredPackage, facts: Facts) =>
+  (row.onceSent || repeats(row)) && !canSendAgain(row.conditionTree, facts);
+
+/** The package with the moment at which the scheduler must next look at it. */
+export function scheduled(row: StoredPackage, birthDates: Facts['birthDates'], now: Date): StoredPackage {
+  if (row.state !== 'active') return { ...row, nextDueAt: null };
+  const facts = factsFor(row, birthDates, now);
+  const [next = isFinished(row, facts) ? now : null] = upcomingDeliveries(row.conditionTree, facts, 1);
+  return { ...row, nextDueAt: next, zoneData: ZONE_DATA_VERSION };
+}
+
+/**
+ * The `evaluatedUntil` for an owner's change, which looks only forward. A send that has fallen due but not yet
+ * gone stays in view, so that a change made in that instant cannot lose it.
+ */
+export const lookingForward = ({ nextDueAt }: StoredPackage, now: Date): Date =>
+  nextDueAt && nextDueAt <= now ? later(nextDueAt, -1) : now;
+
+async function reschedule(context: Context, tx: Transaction, rows: StoredPackage[]): Promise<void> {
+  const birthDates = await birthDatesFor(
+    tx,
+    rows.filter(({ state }) => state === 'active'),
+  );
+  const now = context.clock.now();
+  await updateRows(
+    tx,
+    packages,
+    ['nextDueAt', 'zoneData'],
+    rows.map((row) => scheduled(row, birthDates, now)),
+  );
+}
+
+/** Records where the wait after a reported death stands. The death condition counts only once `confirmed`. */
+export async function recordDeathWait(
+  context: Context,
+  tx: Transaction,
+  packageIds: string[],
+  { quorumAt, confirmed }: { quorumAt: Date | null; confirmed: boolean },
+): Promise<void> {
+  if (packageIds.length === 0) return;
+  const rows = await tx
+    .update(packages)
+    .set({ quorumAt, deathConfirmed: confirmed })
+    .where(among(packages.id, packageIds))
+    .returning();
+  await reschedule(context, tx, rows);
+}
+
+/** Works due times out again after a release brought new time zone rules. Chores run at start-up. */
+export const followZoneRules: Chore = {
+  name: 'follow-zone-rules',
+  async run(context) {
+    const outdated = and(eq(packages.state, 'active'), ne(packages.zoneData, ZONE_DATA_VERSION));
+    for (let more = true; more;) {
+      more = await context.db.transaction(async (tx) => {
+        const found = await tx
+          .select({ id: packages.id, ownerId: packages.ownerId })
+          .from(packages)
+          .where(outdated)
+          .limit(BATCH);
+        if (found.length === 0) return false;
+        await lockOwners(tx, found);
+        const ids = found.map(({ id }) => id);
+        await reschedule(
+          context,
+          tx,
+          await tx
+            .select()
+            .from(packages)
+            .where(and(outdated, among(packages.id, ids))),
+        );
+        return true;
+      });
+    }
+  },
+};
