@@ -1,0 +1,43 @@
+import { deviceRecords } from './deviceRecords';
+
+let lastTurn: Promise<unknown> = Promise.resolve();
+
+/** One after another, so that a slow save never lands on top of a later one or of a sign-out. */
+function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+  const result = lastTurn.then(work, work);
+  lastTurn = result;
+  return result;
+}
+
+/** A named set of rows on the device, belonging to one account. */
+export function shelf(name: string, accountId: string) {
+  const prefix = `sealpost.${name}.v1.${accountId}.`;
+
+  async function read() {
+    const rows = await deviceRecords.read(prefix);
+    return new Map([...rows].map(([key, text]) => [key.slice(prefix.length), text]));
+  }
+
+  async function change(rows: [string, string | undefined][]) {
+    const gone = rows.flatMap(([key, text]) => (text === undefined ? [prefix + key] : []));
+    const fresh = rows.flatMap<[string, string]>(([key, text]) => (text === undefined ? [] : [[prefix + key, text]]));
+    if (gone.length > 0) await deviceRecords.remove(gone);
+    if (fresh.length > 0) await deviceRecords.write(fresh);
+  }
+
+  /** Makes the shelf hold exactly `rows`, writing only what differs. */
+  const replace = (rows: Map<string, string>) =>
+    inTurn(async () => {
+      const held = await read();
+      const keys = [...new Set([...held.keys(), ...rows.keys()])];
+      await change(keys.filter((key) => held.get(key) !== rows.get(key)).map((key) => [key, rows.get(key)]));
+    });
+
+  return {
+    read: () => inTurn(read),
+    /** A row given as undefined is removed. */
+    change: (rows: [string, string | undefined][]) => inTurn(() => change(rows)),
+    replace,
+    clear: () => replace(new Map()),
+  };
+}
