@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { codeSchema, emailSchema, idSchema, instantSchema, ITEM_TYPES } from './fields';
 import type { Route } from './route';
 
+export { requestedRange } from './byte-range';
 export { codeSchema, emailSchema, type ItemType } from './fields';
 export { CODE_MINUTES, CODE_TRIES, LINK_DAYS } from './limits';
 export * from './refusal';

@@ -1,4 +1,5 @@
 import type { DeliveredItem } from '@sealpost/client/recipient';
+import { requestedRange } from '@sealpost/contract/links';
 import { IN_MEMORY_BYTES, toBlob, type Transfer } from './outgoing';
 import { offer, startRelay } from './relayed';
 
@@ -18,13 +19,6 @@ export function viewOf({ type, mimeType }: Pick<DeliveredItem, 'type' | 'mimeTyp
   return type === 'video' ? { kind: 'video', mimeType: 'video/mp4' } : undefined;
 }
 
-/** The part of a file that a media element asks for. */
-export function rangeOf(header: string | null, size: number) {
-  const [, first, last] = /^bytes=(\d*)-(\d*)$/.exec(header ?? '') ?? [];
-  if (!first) return { start: last ? Math.max(0, size - Number(last)) : 0, end: size };
-  return { start: Number(first), end: last ? Math.min(Number(last) + 1, size) : size };
-}
-
 /** An address for the decrypted item, good until the transfer's signal aborts. A long recording is fetched as it plays. */
 export async function addressOf(
   item: DeliveredItem,
@@ -36,7 +30,7 @@ export async function addressOf(
   const playable = kind === 'video' || kind === 'audio';
   if (playable && item.sizeBytes > IN_MEMORY_BYTES && (await startRelay())) {
     return offer((header) => {
-      const range = rangeOf(header, item.sizeBytes);
+      const range = requestedRange(header, item.sizeBytes) ?? { start: 0, end: item.sizeBytes };
       const headers = {
         'content-type': mimeType,
         'accept-ranges': 'bytes',

@@ -1,4 +1,4 @@
-import { Refusal } from '@sealpost/contract';
+import { Refusal, requestedRange } from '@sealpost/contract';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 
@@ -8,13 +8,6 @@ export interface BlobReply {
   sizeBytes: number;
   /** Called once a response that holds the blob's last byte has been sent in full. */
   onLastByte?: () => Promise<unknown>;
-}
-
-/** A header that cannot be read, or that asks for several ranges, is ignored (RFC 9110, 14.2). */
-function requestedRange(header: string | undefined, size: number) {
-  const [, first, last] = /^bytes=(\d*)-(\d*)$/.exec(header ?? '') ?? [];
-  if (first) return { start: Number(first), end: last ? Math.min(Number(last) + 1, size) : size };
-  return last ? { start: Math.max(size - Number(last), 0), end: size } : undefined;
 }
 
 export async function sendBlob(
