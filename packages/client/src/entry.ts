@@ -29,7 +29,11 @@ export const signOut = (api: Api) => api.call(routes.logout, {});
 export const fetchSnapshot = (api: Api) => api.call(routes.sync, {});
 
 /** Makes a vault's keys. Nothing is stored until `finish`, once the owner has shown that they kept the words. */
-export async function createVault(connection: Connection, user: User, passphrase: string) {
+export async function createVault(
+  connection: Connection,
+  user: Pick<User, 'id' | 'email'>,
+  passphrase: string,
+) {
   const { api, platform } = connection;
   const { masterKey, recoveryWords, stored } = await createVaultKeys(platform, user.id, passphrase);
 

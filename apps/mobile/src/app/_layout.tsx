@@ -1,11 +1,20 @@
 import { Slot } from 'expo-router';
+import { useEffect } from 'react';
 import { AppFrame } from '@/components/navigation/AppFrame';
 import { Themed } from '@/contexts/theme';
+import { hideFromAppSwitcher } from '@/security/screenPrivacy';
+import { restoreSession, useSession } from '@/store/session';
 
 export default function RootLayout() {
+  const ready = useSession((session) => session.ready);
+  useEffect(() => {
+    void restoreSession();
+    // Where the system refuses, the cover that the app draws on leaving still hides the vault.
+    hideFromAppSwitcher().catch(() => undefined);
+  }, []);
   return (
     <Themed>
-      <AppFrame ready>
+      <AppFrame ready={ready}>
         <Slot />
       </AppFrame>
     </Themed>

@@ -1,13 +1,36 @@
 import { isRefusal } from '@sealpost/contract';
 import { useRef, useState } from 'react';
-import { promptUpgrade, toast } from '@/store/prompts';
+import { confirm, promptUpgrade, toast } from '@/store/prompts';
+import { useSession } from '@/store/session';
 
 /** The client's errors carry a sentence written for the owner. */
 export const describeFailure = (failure: unknown) =>
   failure instanceof Error && failure.message ? failure.message : 'Something went wrong. Please try again.';
 
+async function askAboutCourier() {
+  const trusted = await confirm({
+    title: 'This server has a new courier key',
+    message:
+      'The courier holds the key to the links in your deliveries, and this is not the key that your vault knows. ' +
+      'Whoever holds it could open packages sent by link only. Go on only if the person who runs your server has told you of the change.',
+    confirmLabel: 'Trust the new key',
+    danger: true,
+  });
+  if (!trusted) return;
+  try {
+    await useSession.getState().vault?.packages.trustCourier();
+    // Resealing changed every live package, so the owner repeats the action on the fresh ones.
+    toast.success('Your packages are now sealed to the new key. You can try again.');
+  } catch (failure) {
+    reportFailure(failure, askAboutCourier);
+  }
+}
+
 /** Shows a plan limit as the upgrade prompt, and anything else as a toast, with Retry where that could help. */
 export function reportFailure(failure: unknown, retry?: () => void) {
+  // Welcome says so itself.
+  if (isRefusal(failure, 'signed_out')) return;
+  if (isRefusal(failure, 'courier_changed')) return void askAboutCourier();
   if (isRefusal(failure) && failure.status === 402) return void promptUpgrade(failure.message);
   const final = isRefusal(failure) && failure.status < 500;
   toast.error(describeFailure(failure), retry && !final ? { label: 'Retry', onPress: retry } : undefined);

@@ -1,4 +1,3 @@
-import { keyFromText, keyToText, type Key } from '@sealpost/sealing';
 import * as LocalAuthentication from 'expo-local-authentication';
 import * as SecureStore from 'expo-secure-store';
 
@@ -20,7 +19,7 @@ export const biometrics = {
   },
 
   /** False if the owner backed out of the prompt. */
-  async keep(key: Key): Promise<boolean> {
+  async keep(key: string): Promise<boolean> {
     // Android prompts for the write itself; iOS would store it without ever seeing the owner's face or finger.
     if (process.env.EXPO_OS === 'ios') {
       const { success } = await LocalAuthentication.authenticateAsync({
@@ -31,19 +30,21 @@ export const biometrics = {
     }
     await SecureStore.deleteItemAsync(ENTRY, guarded);
     try {
-      await SecureStore.setItemAsync(ENTRY, keyToText(key), guarded);
+      await SecureStore.setItemAsync(ENTRY, key, guarded);
       return true;
     } catch (cause) {
       if (cause instanceof Error && /cancel/i.test(cause.message)) return false;
-      throw new Error('This device could not set up biometric unlock. Your passphrase still works.', { cause });
+      throw new Error('This device could not set up biometric unlock. Your passphrase still works.', {
+        cause,
+      });
     }
   },
 
   /** `changed` when the system has destroyed the entry because a fingerprint or face was added. */
-  async recall(): Promise<Key | 'changed' | 'declined'> {
+  async recall(): Promise<{ deviceKey: string } | 'changed' | 'declined'> {
     try {
-      const text = await SecureStore.getItemAsync(ENTRY, guarded);
-      return text === null ? 'changed' : keyFromText(text);
+      const deviceKey = await SecureStore.getItemAsync(ENTRY, guarded);
+      return deviceKey === null ? 'changed' : { deviceKey };
     } catch {
       return 'declined';
     }

@@ -19,14 +19,18 @@ interface Prompts {
   toast: ToastMessage | null;
   /** Open sheets, oldest first. Questions and toasts are drawn in the last, where they can be seen and reached. */
   layers: string[];
-  plansOpen: boolean;
+  /** Set while the Plans sheet is open, with the sheet that it was opened over. */
+  plans: { over?: string } | null;
+  /** Hides everything while the app is out of sight. */
+  covered: boolean;
 }
 
 export const usePrompts = create<Prompts>(() => ({
   questions: [],
   toast: null,
   layers: [],
-  plansOpen: false,
+  plans: null,
+  covered: false,
 }));
 
 /** Asks a yes-or-no question above whatever is on screen. Closing it, or a lock, answers no. */
@@ -53,7 +57,8 @@ export const toast = {
   hide: () => usePrompts.setState({ toast: null }),
 };
 
-export const showPlans = () => usePrompts.setState({ plansOpen: true });
+export const showPlans = () => usePrompts.setState(({ layers }) => ({ plans: { over: layers.at(-1) } }));
+export const hidePlans = () => usePrompts.setState({ plans: null });
 
 /** Says which limit was reached and offers the Plans sheet. Resolves to whether that was opened. */
 export async function promptUpgrade(reason: string): Promise<boolean> {
@@ -70,5 +75,5 @@ export async function promptUpgrade(reason: string): Promise<boolean> {
 /** Prompts can name items and people, so none outlives a lock. */
 export function dismissPrompts() {
   for (const question of usePrompts.getState().questions) question.answer(false);
-  usePrompts.setState({ toast: null, plansOpen: false });
+  usePrompts.setState({ toast: null, plans: null });
 }

@@ -1,7 +1,22 @@
-import { ScreenStack } from '@/components/navigation/ScreenStack';
+import { Redirect, useUnstableGlobalHref } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { UnlockedFrame } from '@/components/navigation/UnlockedFrame';
+import { stageOf, useSession } from '@/store/session';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
+const entrances = { 'signed-out': '/welcome', new: '/new-vault', locked: '/unlock' } as const;
+
+function SendToEntrance({ stage }: { stage: keyof typeof entrances }) {
+  const [wanted] = useState(useUnstableGlobalHref());
+  useEffect(() => {
+    if (stage === 'locked') useSession.setState({ returnTo: wanted });
+  }, [stage, wanted]);
+  return <Redirect href={entrances[stage]} />;
+}
+
+/** The route guard. Locking unmounts every screen below, and with them all that they had decrypted. */
 export default function UnlockedLayout() {
-  return <ScreenStack />;
+  const stage = useSession(stageOf);
+  return stage === 'unlocked' ? <UnlockedFrame /> : <SendToEntrance stage={stage} />;
 }

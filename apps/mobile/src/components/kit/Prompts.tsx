@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { createContext, useContext, useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
@@ -57,22 +57,38 @@ function VisibleToast({ message }: { message: ToastMessage }) {
   return <Toast config={config} type="card" topOffset={top + size.header + space.sm} />;
 }
 
-/** Draws the current question and toast if `layer` is the topmost one: iOS shows a dialog only from inside the one before it. */
+function Cover() {
+  const { colours } = useTheme();
+  return (
+    <View
+      testID="privacy-cover"
+      style={[StyleSheet.absoluteFill, styles.cover, { backgroundColor: colours.background }]}
+    >
+      <Icon name="lock-closed" size={48} colour="muted" />
+    </View>
+  );
+}
+
+/** The Plans sheet, which the upgrade prompt can open over any other. */
+export const PlansSlot = createContext<ReactNode>(null);
+
+/** What is drawn above a layer. iOS shows a dialog only from inside the one before it, so the topmost draws them. */
 export function Prompts({ layer }: { layer?: string }) {
-  const {
-    questions: [question],
-    toast: message,
-    layers,
-  } = usePrompts();
-  if (layers.at(-1) !== layer) return null;
+  const { questions, toast: latest, layers, plans, covered } = usePrompts();
+  const plansSheet = useContext(PlansSlot);
+  const topmost = layers.at(-1) === layer;
+  const question = topmost && questions[0];
   return (
     <>
-      {message && <VisibleToast message={message} />}
+      {plans && layers.find((open) => open === plans.over) === layer && plansSheet}
+      {topmost && latest && <VisibleToast message={latest} />}
+      {covered && <Cover />}
       {question && (
         <Dialog
           key={question.title}
           title={question.title}
           onClose={() => question.answer(false)}
+          above={covered && <Cover />}
           footer={
             <>
               <Button
@@ -107,5 +123,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.card,
   },
+  cover: { alignItems: 'center', justifyContent: 'center' },
   toastText: { flex: 1, paddingVertical: space.md },
 });

@@ -9,6 +9,8 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Prompts } from '@/components/kit/Prompts';
 import { fontAssets } from '@/constants/fonts';
 import { useTheme } from '@/contexts/theme';
+import { applySystemTheme } from '@/services/systemTheme';
+import { useAppearance } from '@/store/appearance';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -18,6 +20,8 @@ export function AppFrame({ ready, children }: { ready: boolean; children: ReactN
   const [fontsLoaded, fontFailure] = useFonts(fontAssets);
   const shown = ready && (fontsLoaded || fontFailure !== null);
 
+  const choice = useAppearance((appearance) => appearance.theme);
+  useEffect(() => applySystemTheme(choice), [choice]);
   useEffect(() => void setBackgroundColorAsync(colours.background), [colours]);
   useEffect(() => {
     if (shown) SplashScreen.hide();

@@ -1,7 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
-import { useContext } from 'react';
 import { enableScreens } from 'react-native-screens';
 import { ScreenSurroundings } from '@/components/kit/Screen';
+import { StatusStrip } from '@/components/navigation/StatusStrip';
 import { TabBar, tabs } from '@/components/navigation/TabBar';
 import { useWideWindow } from '@/hooks/useWideWindow';
 
@@ -10,9 +10,8 @@ enableScreens();
 
 export default function TabsLayout() {
   const wide = useWideWindow();
-  const surroundings = useContext(ScreenSurroundings);
   return (
-    <ScreenSurroundings value={{ ...surroundings, aboveTabBar: !wide }}>
+    <ScreenSurroundings value={{ banner: <StatusStrip withMailbox />, aboveTabBar: !wide }}>
       <Tabs
         tabBar={(props) => <TabBar {...props} />}
         screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}

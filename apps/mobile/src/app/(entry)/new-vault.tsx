@@ -1,0 +1,1 @@
+export { NewVault as default } from '@/components/entry/NewVault';

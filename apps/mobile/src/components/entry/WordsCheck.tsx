@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import * as z from 'zod';
+import { Button, FormField } from '@/components/kit';
+import { useSubmit } from '@/hooks/useSubmit';
+import { EntryStep } from './EntryStep';
+
+const ASKED = 3;
+
+/** One place from each third of the list, so that a list copied only in part does not pass. */
+const choosePlaces = (count: number) =>
+  Array.from({ length: ASKED }, (_, third) => Math.floor(((third + Math.random()) * count) / ASKED));
+
+interface WordsCheckProps {
+  words: string[];
+  onBack: () => void;
+  onPassed: () => Promise<void>;
+}
+
+export function WordsCheck({ words, onBack, onPassed }: WordsCheckProps) {
+  const [places] = useState(() => choosePlaces(words.length));
+  const wordAt = (place: number) =>
+    z
+      .string()
+      .refine(
+        (typed) => typed.toLowerCase().replace(/[^a-z]/g, '') === words[place],
+        `That isn’t word ${place + 1}. Check what you wrote down.`,
+      );
+  const { form, control, submit, busy } = useSubmit(
+    z.object(Object.fromEntries(places.map((place) => [`word${place}`, wordAt(place)]))),
+    Object.fromEntries(places.map((place) => [`word${place}`, ''])),
+    onPassed,
+  );
+  return (
+    <EntryStep
+      icon="checkmark-done-outline"
+      title="Check your copy"
+      lead="Type three of the words from what you wrote down."
+      onBack={onBack}
+      footer={<Button label="Open my vault" busy={busy} onPress={submit} />}
+    >
+      {places.map((place, index) => (
+        <FormField
+          key={place}
+          control={control}
+          name={`word${place}`}
+          label={`Word ${place + 1}`}
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoComplete="off"
+          spellCheck={false}
+          submitBehavior="submit"
+          onSubmitEditing={index === ASKED - 1 ? submit : () => form.setFocus(`word${places[index + 1]}`)}
+        />
+      ))}
+    </EntryStep>
+  );
+}

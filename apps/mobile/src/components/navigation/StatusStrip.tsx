@@ -1,0 +1,80 @@
+import type { Tone } from '@sealpost/contract/colours';
+import { Linking, StyleSheet, View } from 'react-native';
+import { Icon, size, space, Tappable, Text, useAction, useTheme, type IconName } from '@/components/kit';
+import { serverChoice } from '@/constants/server';
+import { useContents } from '@/hooks/useContents';
+import { useOnline } from '@/hooks/useOnline';
+import { useVault } from '@/hooks/useVault';
+
+interface StripProps {
+  tone: Tone;
+  icon: IconName;
+  text: string;
+  action?: { label: string; onPress: () => void };
+}
+
+function Strip({ tone, icon, text, action }: StripProps) {
+  const { soft, ink } = useTheme().colours.tones[tone];
+  return (
+    <View role="status" style={{ backgroundColor: soft }}>
+      <View style={styles.strip}>
+        <Icon name={icon} size={18} tint={ink} />
+        <Text variant="caption" maxFontSizeMultiplier={1.4} style={styles.text}>
+          {text}
+        </Text>
+        {action && (
+          <Tappable onPress={action.onPress} style={styles.action}>
+            <Text variant="label" maxFontSizeMultiplier={1.4} style={{ color: ink }}>
+              {action.label}
+            </Text>
+          </Tappable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+/** The mailbox listens only on the server's own computer, so a phone cannot open it. */
+export const openMailboxAction = (url: string) =>
+  serverChoice.open ? undefined : { label: 'Open mailbox', onPress: () => void Linking.openURL(url) };
+
+/** Says when the server is out of reach and, on the tabs, when its mail reaches nobody. */
+export function StatusStrip({ withMailbox }: { withMailbox?: boolean }) {
+  const online = useOnline();
+  const retry = useAction(useVault().refresh);
+  const mailboxUrl = useContents(({ server }) => server.mailboxUrl);
+  if (!online) {
+    return (
+      <Strip
+        tone="neutral"
+        icon="cloud-offline-outline"
+        text="You’re offline. This is your vault as it was last seen."
+        action={{ label: retry.busy ? 'Trying…' : 'Reconnect', onPress: retry.run }}
+      />
+    );
+  }
+  if (!withMailbox || !mailboxUrl) return null;
+  return (
+    <Strip
+      tone="warning"
+      icon="mail-outline"
+      text="No real email is sent. It goes to this server’s local mailbox."
+      action={openMailboxAction(mailboxUrl)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    width: '100%',
+    maxWidth: size.column,
+    minHeight: size.target,
+    alignSelf: 'center',
+    paddingHorizontal: space.lg,
+  },
+  text: { flex: 1, paddingVertical: space.xs },
+  action: { justifyContent: 'center', alignItems: 'flex-end' },
+});

@@ -1,0 +1,20 @@
+import { ScreenSurroundings } from '@/components/kit/Screen';
+import { useAutoLock } from '@/hooks/useAutoLock';
+import { useBiometricOffer } from '@/hooks/useBiometricOffer';
+import { useFreshVault } from '@/hooks/useFreshVault';
+import { ScreenStack } from './ScreenStack';
+import { StatusStrip } from './StatusStrip';
+
+const surroundings = { banner: <StatusStrip /> };
+
+/** Mounted from unlock to lock: the place for whatever runs while the vault is open. */
+export function UnlockedFrame() {
+  useAutoLock();
+  useFreshVault();
+  useBiometricOffer();
+  return (
+    <ScreenSurroundings value={surroundings}>
+      <ScreenStack />
+    </ScreenSurroundings>
+  );
+}

@@ -1,0 +1,23 @@
+import { useEffect, useState } from 'react';
+import { useVault } from './useVault';
+
+const TICK_MS = 15_000;
+
+/** The server's time, to within a quarter of a minute. For the exact moment of an action, call `vault.now()`. */
+export function useNow(): Date {
+  const vault = useVault();
+  const [now, setNow] = useState(vault.now);
+  useEffect(() => {
+    const tick = setInterval(() => setNow(vault.now()), TICK_MS);
+    // A refresh may correct the clock by much more than a tick.
+    const stop = vault.subscribe(() => {
+      const corrected = vault.now();
+      setNow((shown) => (Math.abs(corrected.getTime() - shown.getTime()) > TICK_MS ? corrected : shown));
+    });
+    return () => {
+      clearInterval(tick);
+      stop();
+    };
+  }, [vault]);
+  return now;
+}

@@ -1,0 +1,3 @@
+import { useConnection } from '@/store/connection';
+
+export const useOnline = () => useConnection((connection) => connection.online);

@@ -1,0 +1,80 @@
+import type { OpenVault } from '@sealpost/client';
+import { AppState } from 'react-native';
+import * as z from 'zod';
+import { shelf } from '@/services/shelf';
+import { vaultCache } from '@/services/vaultCache';
+import { useDrafts } from './drafts';
+import { toast } from './prompts';
+import { onForget, onLock, useSession } from './session';
+
+const SAVE_EVERY_MS = 250;
+
+const draftShelf = (accountId: string) => shelf('drafts', accountId);
+
+onForget((accountId) => draftShelf(accountId).clear());
+
+export async function openDrafts(vault: OpenVault): Promise<Record<string, unknown>> {
+  const sealed = [...(await draftShelf(vault.contents.account.id).read())];
+  return Object.fromEntries(
+    sealed.flatMap(([name, text]) => {
+      try {
+        return [[name, vault.openDraft(name, text, z.unknown())]];
+      } catch {
+        return [];
+      }
+    }),
+  );
+}
+
+/** Keeps the encrypted snapshot and the sealed drafts on the device up to date, until the vault locks. */
+export function keepDeviceCopy(vault: OpenVault, drafts: Record<string, unknown>) {
+  const { id } = vault.contents.account;
+  const cache = vaultCache(id);
+  const unsaved = new Set<string>();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let warned = false;
+
+  async function save() {
+    clearTimeout(timer);
+    timer = undefined;
+    const current = useDrafts.getState();
+    const changed = [...unsaved].map((name) => [name, current[name]] as const);
+    unsaved.clear();
+    try {
+      await Promise.all([
+        draftShelf(id).change(
+          changed.map(([name, draft]) => [
+            name,
+            draft === undefined ? undefined : vault.sealDraft(name, draft),
+          ]),
+        ),
+        useSession.getState().account && cache.save(vault.snapshot),
+      ]);
+    } catch {
+      changed.forEach(([name]) => unsaved.add(name));
+      if (!warned)
+        toast.error('This device is out of space, so drafts and the offline copy are not being kept.');
+      warned = true;
+    }
+  }
+
+  const saveSoon = () => void (timer ??= setTimeout(save, SAVE_EVERY_MS));
+
+  useDrafts.setState(drafts, true);
+  const leaving = AppState.addEventListener('change', (state) => state !== 'active' && void save());
+  const stops: (() => void)[] = [
+    vault.subscribe(saveSoon),
+    useDrafts.subscribe((now, before) => {
+      for (const name in now) if (now[name] !== before[name]) unsaved.add(name);
+      saveSoon();
+    }),
+    () => leaving.remove(),
+    onLock(() => {
+      stops.forEach((stop) => stop());
+      const saving = save();
+      useDrafts.setState({}, true);
+      return saving;
+    }),
+  ];
+  void save();
+}

@@ -1,0 +1,19 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createApi } from '@sealpost/client';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { serverChoice } from '@/constants/server';
+
+/** The address that the owner set at Welcome, if any. */
+export const useChosenServer = create<{ address?: string }>()(
+  persist(() => ({}), {
+    name: 'sealpost.server',
+    version: 1,
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);
+
+export const serverAddress = ({ address } = useChosenServer.getState()) => address ?? serverChoice.suggested;
+
+/** For the calls made before anyone is signed in. */
+export const publicApi = (baseUrl = serverAddress()) => createApi({ baseUrl });
