@@ -2,7 +2,7 @@ import { inCareOf, movedByBirthDate, type Person } from '@sealpost/client';
 import { clockAt } from '@sealpost/conditions';
 import { isRefusal } from '@sealpost/contract';
 import { useMemo, useState } from 'react';
-import { DateField } from '@/components/conditions/fields/DateField';
+import { DateField } from '@/components/conditions/fields/DateTimeFields';
 import { ZoneField } from '@/components/conditions/fields/ZoneField';
 import {
   Button,
