@@ -1,8 +1,10 @@
 export { findProblems } from './problems/find';
 export { explainProblem, type Fix } from './problems/fixes';
+export { isSound } from './problems/flaws';
 export {
   type ConditionPerson,
   factsOf,
+  personIn,
   type Problem,
   PROBLEM_CODES,
   type ProblemCode,
@@ -75,7 +77,9 @@ export {
   findNode,
   groupsAround,
   groupsIn,
+  hasRepeat,
   isGroup,
+  needs,
   peopleIn,
   sameConditions,
 } from './tree/walk';
@@ -92,6 +96,7 @@ export {
   type Reader,
   zoneCity,
 } from './wording/dates';
-export { countOf, formatList, nameOf, type WordingContext } from './wording/names';
+export { capitalised, countOf, formatList, nameOf, type WordingContext } from './wording/names';
 export { cardWords, CONDITION_NAMES, describeNode } from './wording/phrases';
 export { type Clause, summarize, type Summary, summaryText } from './wording/summary';
+export { buildTimeline, type Timeline, type TimelineSend, type WhatIf } from './wording/timeline';

@@ -104,11 +104,12 @@ let places: Entry[] | undefined;
 const matchers = (query: string): Array<(entry: Entry) => boolean> => [
   ({ names }) => names[0] === query,
   ({ names }) => names.includes(query),
-  ({ names }) => names.some((name) => name.startsWith(query)),
+  ({ names }) => names[0]?.startsWith(query) === true,
   ({ names, around }) => {
     const words = ` ${names[0]} ${around}`;
     return query.split(' ').every((word) => words.includes(` ${word}`));
   },
+  ({ names }) => names.some((name) => name.startsWith(query)),
 ];
 
 /** Finds zones by city, former name, province or country, whatever the case and accents. */

@@ -17,6 +17,8 @@ const PATTERNS = {
   weekday: 'EEEE d MMMM yyyy',
   /** 17 May */
   dayMonth: 'd MMMM',
+  /** May */
+  month: 'MMM',
   /** Wednesday */
   dayName: 'EEEE',
   /** 17th */
