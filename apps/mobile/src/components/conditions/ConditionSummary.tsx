@@ -1,0 +1,56 @@
+import { type Clause, summarize, type Summary } from '@sealpost/conditions';
+import { StyleSheet, View } from 'react-native';
+import { Column, Icon, radius, space, Text, useTheme } from '@/components/kit';
+import { useConditionContext } from '@/hooks/useConditionContext';
+import type { PlanProps } from './plan';
+
+function Clauses({ clauses, nested }: { clauses: Clause[]; nested?: boolean }) {
+  const { ink } = useTheme().colours.tones.primary;
+  return (
+    <Column role="list" gap="xs">
+      {clauses.map((clause, index) => (
+        <View key={index} role="listitem" style={styles.clause}>
+          <Text aria-hidden style={{ color: ink }}>
+            {nested ? '–' : '•'}
+          </Text>
+          <Column gap="xs" style={styles.fill}>
+            <Text>{clause.text}</Text>
+            {clause.clauses.length > 0 && <Clauses clauses={clause.clauses} nested={!nested} />}
+          </Column>
+        </View>
+      ))}
+    </Column>
+  );
+}
+
+export function SummaryCard({ title, summary }: { title: string; summary: Summary }) {
+  const { soft, ink } = useTheme().colours.tones.primary;
+  return (
+    <Column gap="sm" style={[styles.card, { backgroundColor: soft }]}>
+      <View style={styles.title}>
+        <Icon name="paper-plane-outline" size={16} tint={ink} />
+        <Text variant="overline" style={[styles.fill, { color: ink }]}>
+          {title}
+        </Text>
+      </View>
+      <Column role="status" aria-label={title} aria-live="polite" gap="sm">
+        <Text variant={summary.lead.length > 90 ? 'strong' : 'section'}>{summary.lead}</Text>
+        {summary.clauses.length > 0 && <Clauses clauses={summary.clauses} />}
+        {summary.notes.length > 0 && <Text variant="small">{summary.notes.join(' ')}</Text>}
+      </Column>
+    </Column>
+  );
+}
+
+/** What a tree will do, in plain words. */
+export function ConditionSummary({ tree, recipientIds, saved }: PlanProps) {
+  const context = useConditionContext(recipientIds, saved);
+  return <SummaryCard title="What will happen" summary={summarize(tree, context)} />;
+}
+
+const styles = StyleSheet.create({
+  card: { padding: space.lg, borderRadius: radius.card },
+  title: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  clause: { flexDirection: 'row', gap: space.sm },
+  fill: { flex: 1 },
+});

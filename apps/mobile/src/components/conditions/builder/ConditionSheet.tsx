@@ -1,0 +1,138 @@
+import {
+  type Condition,
+  CONDITION_NAMES,
+  type ConditionKind,
+  type ConditionTree,
+  combineWith,
+  findNode,
+  isGroup,
+  isSound,
+  sameConditions,
+  summarize,
+  updateCondition,
+  type WordingContext,
+} from '@sealpost/conditions';
+import { useState } from 'react';
+import { Button, Card, Choice, confirmDiscard, Sheet, Text } from '@/components/kit';
+import { useVault } from '@/hooks/useVault';
+import { SummaryCard } from '../ConditionSummary';
+import { ConditionEditor } from '../editors/ConditionEditor';
+import { startCondition } from '../editors/editor';
+import { joinsFor, titleOf } from './joins';
+import { KindList } from './KindList';
+
+export type SheetTask =
+  | { edit: Condition }
+  /** A new condition joins the node with this id: as one more `member` of a group, or in a way still to be asked. */
+  | { joinId: string; member?: boolean; kind?: ConditionKind };
+
+interface ConditionSheetProps {
+  task: SheetTask;
+  tree: ConditionTree;
+  context: WordingContext;
+  onDone: (tree: ConditionTree) => void;
+  onClose: () => void;
+}
+
+/** More marked verifiers than this, and the owner will want to choose among them. */
+const MOST_PRESELECTED = 5;
+
+/** Up to three steps: which kind, its details, and how it fits with the rest. */
+export function ConditionSheet({ task, tree, context, onDone, onClose }: ConditionSheetProps) {
+  const vault = useVault();
+  const start = (kind: ConditionKind) => {
+    const marked = vault.contents.people.filter(({ isVerifier }) => isVerifier).map(({ id }) => id);
+    return startCondition(kind, tree, context, marked.length > MOST_PRESELECTED ? [] : marked);
+  };
+  const [initial, setInitial] = useState(() => ('edit' in task ? task.edit : task.kind && start(task.kind)));
+  const [condition, setCondition] = useState(initial);
+  const [joining, setJoining] = useState(false);
+  const [joinKey, setJoinKey] = useState<string>();
+  const [insists, setInsists] = useState(false);
+
+  const target = 'joinId' in task ? findNode(tree, task.joinId) : undefined;
+  const isMember =
+    target && isGroup(target) && (target.children.length === 0 || ('member' in task && task.member));
+
+  const close = async () => {
+    const isChanged = condition && initial && !sameConditions(condition, initial);
+    if (!isChanged || (await confirmDiscard())) onClose();
+  };
+  const finish = (finished: Condition) => {
+    if (!isSound(finished)) setInsists(true);
+    else if (!target) onDone(updateCondition(tree, finished));
+    else if (isMember) onDone(combineWith(tree, target.id, target.kind, finished));
+    else setJoining(true);
+  };
+  const choose = (kind: ConditionKind | undefined) => {
+    const started = kind && start(kind);
+    setInitial(started);
+    setCondition(started);
+    setJoining(false);
+    setJoinKey(undefined);
+    if (started && !hasDetails(started)) finish(started);
+  };
+
+  if (!condition) {
+    const title =
+      target && target !== tree && !isMember ? `Combine with ${titleOf(target, context)}` : 'Add a condition';
+    return (
+      <Sheet title={title} onClose={onClose}>
+        <KindList tree={tree} onChoose={choose} />
+      </Sheet>
+    );
+  }
+
+  if (joining && target) {
+    const joins = joinsFor(tree, target.id, condition, context);
+    const chosen = joins.find(({ key }) => key === joinKey);
+    const footer = (
+      <>
+        <Button label="Add" disabled={!chosen} onPress={() => chosen && onDone(chosen.tree)} />
+        <Button
+          variant="text"
+          compact
+          label="Back"
+          onPress={() => (hasDetails(condition) ? setJoining(false) : choose(undefined))}
+        />
+      </>
+    );
+    return (
+      <Sheet title="How does it fit in?" onClose={close} footer={footer}>
+        <Text colour="muted">{`You are adding ${titleOf(condition, context)}.`}</Text>
+        <Card rows role="radiogroup" aria-label="How it fits in">
+          {joins.map(({ key, label, hint }) => (
+            <Choice
+              key={key}
+              kind="radio"
+              label={label}
+              hint={hint}
+              checked={key === joinKey}
+              onChange={() => setJoinKey(key)}
+            />
+          ))}
+        </Card>
+        {chosen && <SummaryCard title="What would happen" summary={summarize(chosen.tree, context)} />}
+      </Sheet>
+    );
+  }
+
+  const label = !target ? 'Done' : isMember ? 'Add' : 'Next';
+  return (
+    <Sheet
+      title={CONDITION_NAMES[condition.kind]}
+      onClose={close}
+      footer={<Button label={label} onPress={() => finish(condition)} />}
+    >
+      <ConditionEditor
+        condition={condition}
+        onChange={setCondition}
+        tree={tree}
+        context={context}
+        insists={insists}
+      />
+    </Sheet>
+  );
+}
+
+const hasDetails = ({ kind }: Condition) => kind !== 'now' && kind !== 'manual';

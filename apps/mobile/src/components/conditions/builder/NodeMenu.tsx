@@ -1,0 +1,77 @@
+import {
+  CONDITION_LIMITS,
+  type ConditionNode,
+  conditionsIn,
+  duplicateCondition,
+  groupsAround,
+  groupsIn,
+  isGroup,
+  moveToGroup,
+  removeNode,
+  shiftNode,
+  capitalised,
+} from '@sealpost/conditions';
+import { useState } from 'react';
+import { type IconName, Menu, type MenuItem, MenuSheet } from '@/components/kit';
+import { groupMeaning } from '../kinds';
+import { titleOf } from './joins';
+import type { Workbench } from './workbench';
+
+export function NodeMenu({ node, bench }: { node: ConditionNode; bench: Workbench }) {
+  const { tree, context, change, open } = bench;
+  const [moving, setMoving] = useState(false);
+  const title = titleOf(node, context);
+  const isFull = conditionsIn(tree).length >= CONDITION_LIMITS.conditions;
+  const fullHint = isFull ? `A package can have ${CONDITION_LIMITS.conditions} conditions` : undefined;
+
+  const edit = (label: string, icon: IconName, edited: typeof tree, hint?: string): MenuItem | false =>
+    edited !== tree && { label, icon, hint, onPress: () => change(edited) };
+  const moves = () => [
+    edit('Move up', 'arrow-up-outline', shiftNode(tree, node.id, -1)),
+    edit('Move down', 'arrow-down-outline', shiftNode(tree, node.id, 1)),
+    ...groupsIn(tree).map((group) => {
+      const label = group === tree ? 'Out to the main list' : `Into ${titleOf(group, context)}`;
+      const isOutward = groupsAround(tree, node.id).includes(group);
+      const icon = isOutward ? 'return-up-back-outline' : 'return-down-forward-outline';
+      return edit(label, icon, moveToGroup(tree, node.id, group.id), groupMeaning(group));
+    }),
+  ];
+
+  const items: Array<MenuItem | false> = [
+    isGroup(node) && {
+      label: 'Add to this group',
+      icon: 'add-outline',
+      hint: fullHint,
+      disabled: isFull,
+      onPress: () => open({ joinId: node.id, member: true }),
+    },
+    {
+      label: 'Combine with…',
+      icon: 'git-merge-outline',
+      hint: fullHint ?? 'Tie a new condition to this one alone',
+      disabled: isFull,
+      onPress: () => open({ joinId: node.id }),
+    },
+    conditionsIn(tree).length > 1 && {
+      label: 'Move…',
+      icon: 'swap-vertical-outline',
+      onPress: () => setMoving(true),
+    },
+    edit('Duplicate', 'copy-outline', duplicateCondition(tree, node.id)),
+    {
+      label: 'Remove',
+      icon: 'trash-outline',
+      danger: true,
+      onPress: () => change(removeNode(tree, node.id)),
+    },
+  ];
+
+  return (
+    <>
+      <Menu label={`Options for ${title}`} title={capitalised(title)} items={items} />
+      {moving && (
+        <MenuSheet visible title={`Move ${title}`} items={moves()} onClose={() => setMoving(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { clockAt, isCalendarDate } from '@sealpost/conditions';
+import { useState } from 'react';
+import { Button, Column, useAction } from '@/components/kit';
+import { useContents } from '@/hooks/useContents';
+import { useNow } from '@/hooks/useNow';
+import { useVault } from '@/hooks/useVault';
+import { DateField } from '../fields/DateTimeFields';
+
+/** Adds a missing birth date without leaving the builder. */
+export function BirthDateForm({ personId, onSaved }: { personId: string; onSaved?: () => void }) {
+  const vault = useVault();
+  const now = useNow();
+  const person = useContents(({ peopleById }) => peopleById.get(personId));
+  const [birthDate, setBirthDate] = useState('');
+  const [error, setError] = useState<string>();
+  const today = clockAt(now, person?.timeZone ?? 'UTC').date;
+
+  const { run, busy } = useAction(async () => {
+    if (!isCalendarDate(birthDate)) return setError('Enter the day, month and year.');
+    if (birthDate > today) return setError('A birth date can’t be in the future.');
+    if (person) await vault.people.update(person, { birthDate });
+    onSaved?.();
+  });
+
+  return (
+    person && (
+      <Column gap="sm">
+        <DateField
+          label={`${person.name}’s birth date`}
+          hint="It is kept with them under People."
+          value={birthDate}
+          max={today}
+          error={error}
+          onChange={(date) => {
+            setError(undefined);
+            setBirthDate(date);
+          }}
+        />
+        <Button variant="secondary" compact label="Save birth date" busy={busy} onPress={run} />
+      </Column>
+    )
+  );
+}

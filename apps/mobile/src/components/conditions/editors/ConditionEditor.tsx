@@ -1,0 +1,111 @@
+import {
+  allOf,
+  type Condition,
+  type ConditionTree,
+  explainProblem,
+  findNode,
+  findProblems,
+  isSound,
+  type ProblemCode,
+  summarize,
+  updateCondition,
+  type WordingContext,
+} from '@sealpost/conditions';
+import { Notice, Text } from '@/components/kit';
+import { SummaryCard } from '../ConditionSummary';
+import { AgeEditor } from './AgeEditor';
+import { DateEditor } from './DateEditor';
+import { DeathEditor } from './DeathEditor';
+import { RepeatEditor } from './RepeatEditor';
+
+interface ConditionEditorProps {
+  condition: Condition;
+  onChange: (condition: Condition) => void;
+  /** The tree that the condition is in, or is about to join. */
+  tree: ConditionTree;
+  context: WordingContext;
+  /** After a refused tap on Done, what is still missing is named too. */
+  insists: boolean;
+}
+
+/** Advice that this sheet's own fields can act on. */
+const OWN_WARNINGS: ProblemCode[] = ['skipped-time', 'repeated-time', 'night-arrival', 'lone-verifier'];
+
+export function ConditionEditor({ condition, onChange, tree, context, insists }: ConditionEditorProps) {
+  const alone = allOf(condition);
+  const asNew = { ...context, saved: undefined };
+  const [whole, within] = findNode(tree, condition.id)
+    ? [updateCondition(tree, condition), context]
+    : [alone, asNew];
+  const problems = findProblems(whole, within)
+    .filter(({ nodeId, code }) => nodeId === condition.id && (insists || code !== 'no-verifiers'))
+    .map((problem) => ({ code: problem.code, message: explainProblem(problem, whole, within).message }));
+  const shared = {
+    context,
+    errorOf: (...codes: ProblemCode[]) => problems.find(({ code }) => codes.includes(code))?.message,
+  };
+
+  const fields = () => {
+    switch (condition.kind) {
+      case 'date':
+        return (
+          <DateEditor
+            {...shared}
+            params={condition.params}
+            onChange={(params) => onChange({ ...condition, params })}
+          />
+        );
+      case 'age':
+        return (
+          <AgeEditor
+            {...shared}
+            params={condition.params}
+            onChange={(params) => onChange({ ...condition, params })}
+          />
+        );
+      case 'recurring':
+        return (
+          <RepeatEditor
+            {...shared}
+            params={condition.params}
+            onChange={(params) => onChange({ ...condition, params })}
+          />
+        );
+      case 'death':
+        return (
+          <DeathEditor
+            {...shared}
+            params={condition.params}
+            onChange={(params) => onChange({ ...condition, params })}
+          />
+        );
+      case 'manual':
+        return (
+          <Text>
+            This is met when you tap Send now on the package. If it also waits for something else, an early
+            tap is kept as your approval, and you can take it back.
+          </Text>
+        );
+      case 'now':
+        return (
+          <Text>
+            This is met the moment you activate the package. You are asked once more before it goes.
+          </Text>
+        );
+    }
+  };
+
+  return (
+    <>
+      {fields()}
+      {problems
+        .filter(({ code }) => OWN_WARNINGS.includes(code))
+        .map(({ code, message }) => (
+          <Notice key={code} kind="warning">
+            {message}
+          </Notice>
+        ))}
+      {isSound(condition) && <SummaryCard title="On its own" summary={summarize(alone, asNew)} />}
+    </>
+  );
+}

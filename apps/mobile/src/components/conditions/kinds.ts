@@ -1,0 +1,21 @@
+import { type ConditionGroup, type ConditionKind, type GroupKind, hasRepeat } from '@sealpost/conditions';
+import type { Tone } from '@sealpost/contract/colours';
+import type { IconName } from '@/components/kit';
+
+export const CONDITION_LOOKS: Record<ConditionKind, { icon: IconName; tone: Tone; hint: string }> = {
+  date: { icon: 'calendar-outline', tone: 'primary', hint: 'A day and time, in any time zone' },
+  age: { icon: 'gift-outline', tone: 'accent', hint: 'On a birthday, such as the 18th' },
+  recurring: { icon: 'repeat-outline', tone: 'success', hint: 'Every week, month or year' },
+  death: { icon: 'leaf-outline', tone: 'neutral', hint: 'Once people you trust confirm it' },
+  manual: { icon: 'hand-left-outline', tone: 'warning', hint: 'It waits until you tap Send now' },
+  now: { icon: 'flash-outline', tone: 'warning', hint: 'As soon as you activate' },
+};
+
+export const GROUP_TONES: Record<GroupKind, Tone> = { or: 'primary', and: 'accent' };
+
+/** What a group means. A repeat is not used up by coming first, so a group with one is worded for that. */
+export function groupMeaning(group: ConditionGroup): string {
+  if (group.kind === 'or') return hasRepeat(group) ? 'Any of these is enough' : 'Whichever comes first';
+  if (hasRepeat(group)) return `Repeats only after the ${group.children.length === 2 ? 'other' : 'others'}`;
+  return `Only when ${group.children.length === 2 ? 'both' : 'all'} have happened`;
+}

@@ -1,0 +1,49 @@
+import { type WhatIf, yearsAfter } from '@sealpost/conditions';
+import { View } from 'react-native';
+import { Column, Text, Toggle } from '@/components/kit';
+import { DateField } from '../fields/DateTimeFields';
+import { DateJumps } from '../fields/DateJumps';
+
+const QUESTIONS = {
+  death: { toggle: 'My death is confirmed', field: 'Day my verifiers confirm it' },
+  manual: { toggle: 'I tap Send now', field: 'Day I tap it' },
+};
+
+interface WhatIfsProps {
+  kinds: Array<keyof WhatIf>;
+  today: string;
+  whatIf: WhatIf;
+  onChange: (whatIf: WhatIf) => void;
+}
+
+export function WhatIfs({ kinds, today, whatIf, onChange }: WhatIfsProps) {
+  return (
+    <View>
+      <Text variant="strong" level={3}>
+        What if…
+      </Text>
+      <Text variant="small" colour="muted">
+        Try a day and watch the line. Nothing is saved or sent.
+      </Text>
+      {kinds.map((kind) => {
+        const day = whatIf[kind];
+        const suppose = (supposed?: string) => onChange({ ...whatIf, [kind]: supposed });
+        return (
+          <View key={kind}>
+            <Toggle
+              label={QUESTIONS[kind].toggle}
+              checked={day !== undefined}
+              onChange={(on) => suppose(on ? yearsAfter(today, 1) : undefined)}
+            />
+            {day !== undefined && (
+              <Column gap="sm">
+                <DateField label={QUESTIONS[kind].field} value={day} min={today} onChange={suppose} />
+                <DateJumps today={today} value={day} onChange={suppose} />
+              </Column>
+            )}
+          </View>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,92 @@
+import {
+  buildTimeline,
+  clockAt,
+  conditionsOfKind,
+  findProblems,
+  type TimelineSend,
+  type WhatIf,
+} from '@sealpost/conditions';
+import { useState } from 'react';
+import { Button, Card, Column, Divider, Inline, StateChip, Text } from '@/components/kit';
+import { useConditionContext } from '@/hooks/useConditionContext';
+import type { PlanProps } from '../plan';
+import { Line } from './Line';
+import { WhatIfs } from './WhatIfs';
+
+const SHOWN_AT_FIRST = 3;
+
+function SendRow({ send, isNext }: { send: TimelineSend; isNext: boolean }) {
+  return (
+    <Column role="listitem" gap="xs">
+      <Inline spread>
+        <Text variant="strong">{send.day}</Text>
+        <StateChip label={send.countdown} tone={isNext ? 'primary' : 'neutral'} />
+      </Inline>
+      <Text variant="small" colour="muted">
+        {send.clocks.join('\n')}
+      </Text>
+    </Column>
+  );
+}
+
+/** The next sends on a line of years, with "What if…" for whatever has no date. */
+export function YearLine({ tree, recipientIds, saved }: PlanProps) {
+  const context = useConditionContext(recipientIds, saved);
+  const [whatIf, setWhatIf] = useState<WhatIf>({});
+  const [showsAll, setShowsAll] = useState(false);
+
+  const timeline = buildTimeline(tree, context, whatIf);
+  const { sends, continues } = timeline;
+  const undated = (['death', 'manual'] as const).filter(
+    (kind) => conditionsOfKind(tree, kind).length > 0 && !saved?.[kind === 'death' ? 'quorumAt' : 'manualAt'],
+  );
+  const whyEmpty = () => {
+    if (findProblems(tree, context).some(({ severity }) => severity === 'error')) {
+      return 'Dates appear here once the problems are fixed.';
+    }
+    if (saved?.onceSent && conditionsOfKind(tree, 'recurring').length === 0)
+      return 'Nothing is left to send.';
+    return undated.length > 0
+      ? 'No date yet: it waits for something that has not happened.'
+      : 'Nothing is left to send.';
+  };
+
+  return (
+    <Card>
+      {(sends.length > 0 || timeline.supposed.length > 0) && <Line {...timeline} />}
+      {sends.length === 0 ? (
+        <Text colour="muted">{whyEmpty()}</Text>
+      ) : (
+        <Column role="list" aria-label="Next sends">
+          {sends.slice(0, showsAll ? undefined : SHOWN_AT_FIRST).map((send, index) => (
+            <SendRow key={send.at.getTime()} send={send} isNext={index === 0} />
+          ))}
+        </Column>
+      )}
+      {showsAll && continues && (
+        <Text variant="small" colour="muted">
+          More follow after these.
+        </Text>
+      )}
+      {sends.length > SHOWN_AT_FIRST && (
+        <Button
+          variant="text"
+          compact
+          label={showsAll ? 'Show fewer' : `Show the next ${sends.length}`}
+          onPress={() => setShowsAll(!showsAll)}
+        />
+      )}
+      {undated.length > 0 && (
+        <>
+          <Divider />
+          <WhatIfs
+            kinds={undated}
+            today={clockAt(context.now, context.reader.timeZone).date}
+            whatIf={whatIf}
+            onChange={setWhatIf}
+          />
+        </>
+      )}
+    </Card>
+  );
+}
