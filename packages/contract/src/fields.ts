@@ -30,7 +30,7 @@ const ADDRESS =
 
 function tidyAddress(typed: string): string {
   const text = typed.normalize('NFKC').replace(INVISIBLE, '').replaceAll('’', "'").trim().toLowerCase();
-  return (/^[^<>]*<([^<>]+)>$/.exec(text)?.[1] ?? text).replace(/^mailto:/, '').trim();
+  return (/^[^<>@]*<([^<>]+)>$/.exec(text)?.[1] ?? text).replace(/^mailto:/, '').trim();
 }
 
 /** Takes an address as people paste it, such as `Ann <Ann@Example.com>`, and gives its one spelling. */

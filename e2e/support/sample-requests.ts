@@ -1,0 +1,131 @@
+import { anyOf, deathCondition, manualCondition, nowCondition } from '@sealpost/conditions';
+import { pathOf, type Route, type routes } from '@sealpost/contract';
+import { randomUUID } from 'node:crypto';
+import type { Owner } from './owner';
+import type { World } from './world';
+
+export interface SampleRequest {
+  params?: Record<string, string>;
+  query?: Record<string, string>;
+  body?: unknown;
+}
+
+/** Fills a vault, and gives a well-formed request against it for every route in the contract. */
+export async function sampleRequests(
+  world: World,
+  owner: Owner,
+): Promise<Record<keyof typeof routes, SampleRequest>> {
+  const person = await owner.addPerson('Ana', { isVerifier: true });
+  const address = person.email ?? '';
+  const item = await owner.addMessage();
+  const holding = { itemIds: [item.id], recipientIds: [person.id] };
+  await owner.activatePackage({ ...holding, conditionTree: anyOf(nowCondition()) });
+  const death = deathCondition({ verifierIds: [person.id], quorum: 1, waitingDays: 14 });
+  const active = await owner.activatePackage({ ...holding, conditionTree: anyOf(manualCondition(), death) });
+  const draft = await owner.addPackage(holding);
+  const tokenOf = async (kind: 'r' | 'v') =>
+    new URL(await world.linkTo(address, kind)).pathname.split('/')[2] ?? '';
+  const link = { params: { token: await tokenOf('r') } };
+  const verifier = { params: { token: await tokenOf('v') } };
+  const guessed = { params: { token: randomUUID() } };
+  const [delivery] = (await owner.vault.deliveries.list()).deliveries;
+
+  const { snapshot } = owner.vault;
+  const { keys } = snapshot.user;
+  const sealed = item.encTitle;
+  const version = { versionId: randomUUID(), sizeBytes: 100, encMeta: sealed };
+  const sealing = {
+    courierKeyId: active.courierKeyId,
+    wrappedKeys: sealed,
+    encNote: sealed,
+    items: [{ itemId: item.id, wrappedItemKey: sealed }],
+    recipients: [
+      { recipientId: person.id, address, wrappedPackageKey: sealed, encName: sealed, envelope: sealed },
+    ],
+  };
+  const row = ({ id }: { id: string }) => ({ params: { id } });
+  const change = (of: { id: string; revision: number }, body = {}) => ({
+    ...row(of),
+    body: { revision: of.revision, sendAtOnce: true, ...body },
+  });
+  const wrongCode = { body: { code: '000000' } };
+
+  return {
+    getServerInfo: {},
+    sync: {},
+    requestSignInCode: { body: { email: owner.email } },
+    verifySignInCode: { body: { email: owner.email, code: '000000', password: 'another password' } },
+    login: { body: { email: owner.email, password: 'another password' } },
+    proveKey: { body: { keyProof: sealed } },
+    getAccount: {},
+    createKeys: { body: { keys, keyProof: sealed, displayName: 'Someone' } },
+    changePassphrase: { body: keys },
+    updateAccount: { body: { displayName: 'Someone' } },
+    setPlan: { body: { plan: 'personal' } },
+    createItem: { body: snapshot.items[0] },
+    createItemVersion: { ...row(item), body: version },
+    uploadChunk: {
+      ...row(item),
+      query: { versionId: item.versionId, offset: '0' },
+      body: new Uint8Array(16),
+    },
+    getItemBlob: row(item),
+    renameItem: { ...row(item), body: { encTitle: item.encMeta } },
+    deleteItem: row(item),
+    savePerson: change(person, { fields: { ...person, email: 'someone@example.com' }, reseals: [] }),
+    deletePerson: row(person),
+    savePackage: change(draft, { fields: { ...draft, keyCards: true } }),
+    activatePackage: change(draft, { sealing }),
+    pausePackage: change(active),
+    resumePackage: change(active),
+    approvePackage: change(active),
+    withdrawApproval: change(active),
+    sendPackageToday: change(active),
+    previewPackage: change(draft, { sealing }),
+    deletePackage: row(active),
+    listDeliveries: { query: { recipientId: person.id } },
+    listLinkHolders: { query: { itemId: item.id } },
+    resendDelivery: row(delivery ?? item),
+    revokeDelivery: row(delivery ?? item),
+    cancelDeathReports: {},
+    listNotices: { query: { after: '0' } },
+    getLink: guessed,
+    requestLinkCode: guessed,
+    enterLinkCode: { ...link, ...wrongCode },
+    getLinkContents: link,
+    getLinkBlob: { params: { ...link.params, itemId: item.id } },
+    renewLink: guessed,
+    getVerifierLink: guessed,
+    requestVerifierCode: guessed,
+    enterVerifierCode: { ...verifier, ...wrongCode },
+    getVerifierStatus: verifier,
+    answerAsVerifier: { ...verifier, body: { answer: 'died', typed: 'I confirm' } },
+    requestVerifierLinks: { body: { email: 'someone@example.com' } },
+    getAliveLink: guessed,
+    cancelByAliveLink: guessed,
+    getStopLink: guessed,
+    setMailStopped: { ...guessed, body: { stopped: true } },
+    // Last, because they end the session that calls them.
+    deleteAccount: {},
+    logout: {},
+  };
+}
+
+/** Sends a request as it is, past the client's checks. A string body goes as JSON text. */
+export async function sendRaw(
+  baseUrl: string,
+  route: Route,
+  { params, query, body }: SampleRequest,
+  token?: string,
+) {
+  const headers = new Headers(token ? { Authorization: `Bearer ${token}` } : {});
+  const isBytes = body instanceof Uint8Array;
+  if (body !== undefined)
+    headers.set('Content-Type', isBytes ? 'application/octet-stream' : 'application/json');
+  const response = await fetch(`${baseUrl}${pathOf(route, params)}?${new URLSearchParams(query)}`, {
+    method: route.method,
+    headers,
+    body: isBytes ? new Uint8Array(body) : typeof body === 'string' ? body : JSON.stringify(body),
+  });
+  return { status: response.status, text: await response.text() };
+}

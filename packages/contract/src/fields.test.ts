@@ -1,0 +1,53 @@
+import { expect, test } from 'vitest';
+import { codeSchema, emailSchema } from './fields';
+import { isDeathConfirmation } from './links';
+import { messageSchema, nameSchema, titleSchema } from './text';
+
+test.each([
+  ' Ann@Example.com ',
+  'Ann Lee <ann@example.com>',
+  'mailto:ann@example.com',
+  '\u202Aann@example.com\u202C',
+  'ann＠example.com',
+])('the address %j is ann@example.com', (typed) => {
+  expect(emailSchema.parse(typed)).toBe('ann@example.com');
+});
+
+test('an address may hold an apostrophe and a plus, typed on a phone too', () => {
+  expect(emailSchema.parse('o’neil+vault@example.co.uk')).toBe("o'neil+vault@example.co.uk");
+});
+
+test.each([
+  'ann',
+  'ann@example',
+  'ann@example.com, bo@example.com',
+  'ann@example.com\nBcc: bo@example.com',
+  'bo@example.com, Ann <ann@example.com>',
+])('%j is not one address', (typed) => {
+  expect(emailSchema.safeParse(typed).error.issues[0].message).toMatch(/one email address/);
+});
+
+test.each(['012 345', ' 012-345\n', '０１２３４５'])('the code %j keeps its leading zero', (typed) => {
+  expect(codeSchema.parse(typed)).toBe('012345');
+});
+
+test('a title is counted as a reader counts it', () => {
+  expect(titleSchema.safeParse('👨‍👩‍👧‍👦'.repeat(120)).success).toBe(true);
+  expect(titleSchema.safeParse('🎂'.repeat(121)).error.issues[0].message).toBe('Use at most 120 characters.');
+  expect(titleSchema.safeParse('  ').error.issues[0].message).toBe('Enter a title.');
+});
+
+test('a message takes 50,000 characters in any script, and keeps its lines', () => {
+  expect(messageSchema.safeParse('कि'.repeat(50_000)).success).toBe(true);
+  expect(messageSchema.safeParse('ب'.repeat(50_001)).success).toBe(false);
+  expect(messageSchema.parse('  Dear Ana,\n\n')).toBe('  Dear Ana,\n\n');
+});
+
+test('a name is one line', () => {
+  expect(nameSchema.parse('Al\r\nBcc: bo@example.com')).toBe('Al Bcc: bo@example.com');
+});
+
+test('the typed confirmation forgives case, spaces and quotes, and nothing else', () => {
+  expect(['I confirm', ' i CONFIRM. ', '“I confirm”'].map(isDeathConfirmation)).toEqual([true, true, true]);
+  expect(['', 'confirm', 'I don’t confirm'].map(isDeathConfirmation)).toEqual([false, false, false]);
+});
