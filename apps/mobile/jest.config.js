@@ -1,4 +1,4 @@
-const ES_MODULE_PACKAGES = '@noble|@scure|@panva|hpke|@formatjs|@gorhom';
+const ES_MODULE_PACKAGES = '@noble|@scure|@panva|hpke|@formatjs|@gorhom|qr/';
 
 function project(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
