@@ -26,14 +26,3 @@ export const passes = pgTable(
   },
   (table) => [index().on(table.subject)],
 );
-
-/** Recent uses of something that is allowed only so often. */
-export const allowanceUses = pgTable(
-  'allowance_uses',
-  {
-    /** A hash, as it may be made from the address of someone with no account. */
-    key: text('key').notNull(),
-    usedAt: instant('used_at').notNull(),
-  },
-  (table) => [index().on(table.key, table.usedAt)],
-);

@@ -1,8 +1,11 @@
-import { lte, sql } from 'drizzle-orm';
+import { eq, lte, sql } from 'drizzle-orm';
 import { createHmac } from 'node:crypto';
 import type { Context, Database } from '../context';
 import type { Chore } from '../feature';
 import { rateCounts } from './tables';
+
+const keyOf = ({ codeKey }: Context, subject: string) =>
+  createHmac('sha256', codeKey).update(`rate:${subject}`).digest('base64url');
 
 /**
  * Counts one use of `subject` in a window that opens with its first use, and gives the count so far.
@@ -15,7 +18,7 @@ export async function countUse(
   db: Database = context.db,
 ) {
   const now = context.clock.now();
-  const key = createHmac('sha256', context.codeKey).update(`rate:${subject}`).digest('base64url');
+  const key = keyOf(context, subject);
   const over = lte(rateCounts.resetsAt, now);
   const fresh = { count: 1, resetsAt: new Date(now.getTime() + windowMs) };
   const [row = fresh] = await db
@@ -30,6 +33,10 @@ export async function countUse(
     })
     .returning({ count: rateCounts.count, resetsAt: rateCounts.resetsAt });
   return row;
+}
+
+export async function resetCount(context: Context, subject: string): Promise<void> {
+  await context.db.delete(rateCounts).where(eq(rateCounts.key, keyOf(context, subject)));
 }
 
 export const forgetRateCounts: Chore = {

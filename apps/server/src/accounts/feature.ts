@@ -1,0 +1,31 @@
+import { routes } from '@sealpost/contract';
+import { forgetExpiredCodes } from '../codes/passes';
+import type { Feature } from '../feature';
+import { serve } from '../http/serve';
+import { forgetOldNotices, noticesAfter } from '../notices/notices';
+import { changePassphrase, choosePlan, createKeys, findOwner, proveKey, updateAccount, userRecord } from './account';
+import { eraseAccount } from './erase';
+import { endSession, forgetUnusedSessions } from './sessions';
+import { requestSignInCode, signInByCode, signInByPassword } from './sign-in';
+import { snapshotOf } from './snapshot';
+
+export const accountsFeature: Feature = {
+  routes: [
+    serve(routes.requestSignInCode, (context, { body }) => requestSignInCode(context, body.email)),
+    serve(routes.verifySignInCode, (context, { body }) => signInByCode(context, body)),
+    serve(routes.login, (context, { body }) => signInByPassword(context, body.email, body.password)),
+    serve(routes.logout, ({ db }, { session }) => endSession(db, session)),
+    serve(routes.proveKey, (context, { session, body }) => proveKey(context, session, body.keyProof)),
+    serve(routes.getAccount, async ({ db }, { session }) => userRecord(db, await findOwner(db, session.ownerId))),
+    serve(routes.createKeys, (context, { session, body }) => createKeys(context, session, body)),
+    serve(routes.changePassphrase, (context, { session, body }) => changePassphrase(context, session, body)),
+    serve(routes.updateAccount, (context, { session, body }) => updateAccount(context, session.ownerId, body)),
+    serve(routes.setPlan, (context, { session, body }) => choosePlan(context, session.ownerId, body.plan)),
+    serve(routes.deleteAccount, (context, { session }) => eraseAccount(context, session.ownerId)),
+    serve(routes.sync, (context, { session }) => snapshotOf(context, session.ownerId)),
+    serve(routes.listNotices, async ({ db }, { session, query }) => ({
+      notices: await noticesAfter(db, session.ownerId, query.after),
+    })),
+  ],
+  chores: [forgetUnusedSessions, forgetExpiredCodes, forgetOldNotices],
+};
