@@ -1,0 +1,152 @@
+import { createApi } from '@sealpost/client';
+import { visitDelivery } from '@sealpost/client/recipient';
+import { ageCondition, allOf } from '@sealpost/conditions';
+import { routes } from '@sealpost/contract';
+import { describe, expect, test } from '../support/api-test';
+import { addressOf, arrivals, lettersAt, newestDelivery, on, refusal, sentToAna } from '../support/sending';
+import { DAY, HOUR } from '../support/world';
+
+const NEW = 'ana.new@example.org';
+const LETTER = ['A letter: With all my love.'];
+
+describe('a changed address', () => {
+  test('gets what is still to come, paused or not, and the old one gets nothing', async ({
+    world,
+    owner,
+  }) => {
+    const ana = await owner.addPerson('Ana');
+    const schedule = (date) =>
+      owner.activatePackage({ recipientIds: [ana.id], conditionTree: allOf(on(date)) });
+    await schedule('2027-01-12');
+    const paused = await owner.vault.packages.pause(await schedule('2027-01-13'));
+    const moved = await owner.vault.people.update(ana, { email: NEW });
+    await owner.vault.packages.resume(await owner.latest(paused));
+    await world.advanceTo('2027-01-14T00:00:00Z');
+    expect(await arrivals(world, moved)).toHaveLength(2);
+    expect(await lettersAt(world, await world.linkTo(NEW))).toEqual(LETTER);
+    expect(await world.mailTo(addressOf(ana))).toEqual([]);
+  });
+
+  test('ends the old links but nobody else’s, and Resend goes to the new one with a new secret', async ({
+    world,
+    owner,
+  }) => {
+    const [ana, raj] = [await owner.addPerson('Ana'), await owner.addPerson('Raj')];
+    await owner.activatePackage({ recipientIds: [ana.id, raj.id] });
+    const oldLink = await world.linkTo(addressOf(ana));
+    await owner.vault.people.update(ana, { email: NEW });
+    await expect(visitDelivery(oldLink)).rejects.toMatchObject(refusal('link_invalid', { canRenew: false }));
+    expect(await lettersAt(world, await world.linkTo(addressOf(raj)))).toEqual(LETTER);
+    expect(await world.mailTo(NEW)).toEqual([]);
+
+    await owner.vault.deliveries.resend(await newestDelivery(world, owner, ana));
+    const newLink = await world.linkTo(NEW);
+    expect(new URL(newLink).hash).not.toBe(new URL(oldLink).hash);
+    expect(await lettersAt(world, newLink)).toEqual(LETTER);
+    await world.advanceBy(10 * DAY);
+    expect(await world.mailTo(addressOf(ana))).toHaveLength(1);
+  });
+
+  test.for([
+    ['pending', 0],
+    ['failed', HOUR],
+  ])('gets a %s delivery by itself', async ([status, wait], { world, owner }) => {
+    const ana = await owner.addPerson('Ana');
+    world.mailbox.defer(addressOf(ana));
+    await owner.activatePackage({ recipientIds: [ana.id] });
+    await world.advanceBy(wait);
+    expect((await newestDelivery(world, owner)).status).toBe(status);
+    await owner.vault.people.update(ana, { email: NEW });
+    world.mailbox.accept(addressOf(ana));
+    await world.advanceBy(2 * DAY);
+    expect((await owner.vault.deliveries.list()).deliveries).toMatchObject([
+      { status: 'sent', address: NEW },
+    ]);
+    expect(await lettersAt(world, await world.linkTo(NEW))).toEqual(LETTER);
+    expect(await world.mailTo(addressOf(ana))).toEqual([]);
+  });
+
+  test('is refused unless every activated package comes sealed again', async ({ world, owner }) => {
+    const { ana, sent, link } = await sentToAna(world, owner);
+    const row = owner.vault.snapshot.people.find(({ id }) => id === ana.id);
+    const body = { revision: ana.revision, fields: { ...row, email: NEW }, reseals: [] };
+    const api = createApi({ baseUrl: world.url, token: owner.token });
+    await expect(api.call(routes.savePerson, { params: { id: ana.id }, body })).rejects.toMatchObject(
+      refusal('stale', { packageIds: [sent.id] }),
+    );
+    expect(await lettersAt(world, link)).toEqual(LETTER);
+  });
+
+  test('is not what a new name is: links stay', async ({ world, owner }) => {
+    const { ana, link } = await sentToAna(world, owner);
+    await owner.vault.people.update(ana, { name: 'Ana Maria' });
+    expect(await lettersAt(world, link)).toEqual(LETTER);
+  });
+
+  test('a child’s mail follows the adult who has it, until the child has an address', async ({
+    world,
+    owner,
+  }) => {
+    const ana = await owner.addPerson('Ana');
+    const leo = await owner.addPerson('Leo', { careOfId: ana.id });
+    for (const date of ['2027-01-12', '2027-01-14']) {
+      await owner.activatePackage({ recipientIds: [leo.id], conditionTree: allOf(on(date)) });
+    }
+    await owner.vault.people.update(ana, { email: NEW });
+    await world.advanceTo('2027-01-13T00:00:00Z');
+    expect(await world.mailTo(NEW)).toMatchObject([
+      { subject: 'Elena Rossi has sent something for Leo', text: expect.stringContaining('Dear Ana,') },
+    ]);
+    await owner.vault.refresh();
+    const grown = await owner.vault.people.update(leo, { email: 'leo@example.org', careOfId: null });
+    await world.advanceTo('2027-01-15T00:00:00Z');
+    expect(await arrivals(world, grown)).toEqual(['2027-01-14T09:00']);
+    expect(await world.mailTo(NEW)).toHaveLength(1);
+  });
+});
+
+describe('a changed birth date', () => {
+  async function forLeoAt18(owner) {
+    const leo = await owner.addPerson('Leo', { birthDate: '2009-02-01' });
+    const conditionTree = allOf(ageCondition({ recipientId: leo.id, years: 18, timeZone: 'UTC' }));
+    return { leo, active: await owner.activatePackage({ recipientIds: [leo.id], conditionTree }) };
+  }
+
+  test.for(['01-20', '02-10'])('moves the delivery to %s', async (day, { world, owner }) => {
+    const { leo } = await forLeoAt18(owner);
+    await owner.vault.people.update(leo, { birthDate: `2009-${day}` });
+    await world.advanceTo('2027-02-11T00:00:00Z');
+    expect(await arrivals(world, leo)).toEqual([`2027-${day}T09:00`]);
+  });
+
+  test('needs consent to send at once, and cannot be removed', async ({ world, owner }) => {
+    const { leo, active } = await forLeoAt18(owner);
+    const { people } = owner.vault;
+    const packageIds = [active.id];
+    await expect(people.update(leo, { birthDate: null })).rejects.toMatchObject(
+      refusal('not_ready', { packageIds, problems: [{ code: 'no-birth-date' }] }),
+    );
+    await expect(people.update(leo, { birthDate: '2008-02-01' })).rejects.toMatchObject(
+      refusal('consent_needed', { packageIds }),
+    );
+    expect(await arrivals(world, leo)).toEqual([]);
+    await people.update(leo, { birthDate: '2008-02-01' }, { sendAtOnce: true });
+    expect(await arrivals(world, leo)).toEqual(['2027-01-10T12:00']);
+  });
+});
+
+test('once a year an owner is asked to check the addresses, for as long as something waits', async ({
+  world,
+  owner,
+}) => {
+  const ana = await owner.addPerson('Ana');
+  for (const date of ['2029-06-01', '2029-07-01']) {
+    await owner.activatePackage({ recipientIds: [ana.id], conditionTree: allOf(on(date)) });
+  }
+  await world.advanceTo('2033-01-01T00:00:00Z');
+  const asked = world.mailbox
+    .to(owner.email)
+    .filter(({ subject }) => subject === 'Are these addresses still right?');
+  expect(asked.map(({ sentAt }) => sentAt.getUTCFullYear())).toEqual([2028, 2029]);
+  expect(asked[0].text).toContain(ana.email);
+});

@@ -1,0 +1,265 @@
+import {
+  ageCondition,
+  allOf,
+  anyOf,
+  dateCondition,
+  manualCondition,
+  nowCondition,
+} from '@sealpost/conditions';
+import { routes } from '@sealpost/contract';
+import { createApi } from '@sealpost/client';
+import { releaseDuePackages } from '@sealpost/server/packages/release';
+import { followZoneRules } from '@sealpost/server/packages/schedule';
+import { packages } from '@sealpost/server/packages/tables';
+import { eq } from 'drizzle-orm';
+import { describe, expect, test } from '../support/api-test';
+import { addressOf, arrivals, every, lettersAt, newestDelivery, on, refusal } from '../support/sending';
+
+async function scheduleFor(owner, conditionTree, more = {}) {
+  const ana = await owner.addPerson('Ana');
+  return { ana, active: await owner.activatePackage({ recipientIds: [ana.id], conditionTree, ...more }) };
+}
+
+describe('each kind of condition', () => {
+  test('acceptance 4: a date sends at its moment and not a millisecond before', async ({ world, owner }) => {
+    const soon = dateCondition({ date: '2027-01-10', time: '07:10', timeZone: 'America/Toronto' });
+    const { ana, active } = await scheduleFor(owner, allOf(soon));
+    await world.advanceTo('2027-01-10T12:09:59.999Z');
+    expect(await world.mailTo(addressOf(ana))).toEqual([]);
+    await world.advanceTo('2027-01-10T12:10:00Z');
+    expect(await arrivals(world, ana)).toEqual(['2027-01-10T12:10']);
+    expect(await newestDelivery(world, owner)).toMatchObject({ status: 'sent', occurrence: 1, itemCount: 1 });
+    expect((await owner.latest(active)).state).toBe('delivered');
+  });
+
+  test('a letter for an 18th birthday opens, though its owner never came back', async ({ world, owner }) => {
+    const leo = await owner.addPerson('Leo', { birthDate: '2024-02-29' });
+    const conditionTree = allOf(
+      ageCondition({ recipientId: leo.id, years: 18, timeZone: 'America/Toronto' }),
+    );
+    await owner.activatePackage({ recipientIds: [leo.id], conditionTree });
+    await world.advanceTo('2042-03-01T00:00:00Z');
+    expect(await arrivals(world, leo)).toEqual(['2042-02-28T14:00']);
+    expect(await lettersAt(world, await world.linkTo(addressOf(leo)))).toEqual([
+      'A letter: With all my love.',
+    ]);
+  });
+
+  test('acceptance 8: monthly on the 31st falls on the last day of shorter months, then ends', async ({
+    world,
+    owner,
+  }) => {
+    const monthly = every('monthly', '2027-01-31', {
+      endDate: '2027-04-30',
+      time: '08:00',
+      timeZone: 'Asia/Kolkata',
+    });
+    const { ana, active } = await scheduleFor(owner, allOf(monthly));
+    await world.advanceTo('2027-07-01T00:00:00Z');
+    expect(await arrivals(world, ana)).toEqual(
+      ['01-31', '02-28', '03-31', '04-30'].map((day) => `2027-${day}T02:30`),
+    );
+    await owner.signInAgain();
+    expect(await owner.latest(active)).toMatchObject({ state: 'delivered', occurrence: 4 });
+  });
+
+  test('right away and then every year, with sends at one moment made one', async ({ world, owner }) => {
+    const tree = anyOf(nowCondition(), every('yearly', '2027-06-14'), every('yearly', '2028-06-14'));
+    const { ana } = await scheduleFor(owner, tree);
+    await world.advanceTo('2028-07-01T00:00:00Z');
+    expect(await arrivals(world, ana)).toEqual(['2027-01-10T12:00', '2027-06-14T09:00', '2028-06-14T09:00']);
+  });
+
+  test('a repeat waits for what it is required with', async ({ world, owner }) => {
+    const { ana } = await scheduleFor(owner, allOf(on('2027-01-20'), every('weekly', '2027-01-11')));
+    await world.advanceTo('2027-02-02T00:00:00Z');
+    expect(await arrivals(world, ana)).toEqual(['2027-01-25T09:00', '2027-02-01T09:00']);
+  });
+});
+
+describe('Send now', () => {
+  test('acceptance 9: date AND manual waits for the tap, which needs consent', async ({ world, owner }) => {
+    const { ana, active } = await scheduleFor(owner, allOf(on('2027-01-15'), manualCondition()));
+    await world.advanceTo('2027-02-01T00:00:00Z');
+    await expect(owner.vault.packages.approve(active)).rejects.toMatchObject(refusal('consent_needed'));
+    expect(await arrivals(world, ana)).toEqual([]);
+    expect((await owner.vault.packages.approve(active, { sendAtOnce: true })).state).toBe('delivered');
+    expect(await arrivals(world, ana)).toEqual(['2027-02-01T00:00']);
+  });
+
+  test('an early tap stands until the date, unless it is taken back', async ({ world, owner }) => {
+    const kept = await scheduleFor(owner, allOf(on('2027-01-15'), manualCondition()));
+    const withdrawn = await scheduleFor(owner, allOf(on('2027-01-15'), manualCondition()));
+    await owner.vault.packages.approve(kept.active);
+    await owner.vault.packages.withdrawApproval(await owner.vault.packages.approve(withdrawn.active));
+    await world.advanceTo('2027-01-20T00:00:00Z');
+    expect(await arrivals(world, kept.ana)).toEqual(['2027-01-15T09:00']);
+    expect(await arrivals(world, withdrawn.ana)).toEqual([]);
+  });
+
+  test('a tap does not approve a Manual condition that is added later', async ({ world, owner }) => {
+    const { packages: actions } = owner.vault;
+    const { ana, active } = await scheduleFor(owner, allOf(on('2027-01-15'), manualCondition()));
+    const plain = await actions.update(await actions.approve(active), {
+      conditionTree: allOf(on('2027-01-15')),
+    });
+    await actions.update(plain, { conditionTree: allOf(on('2027-01-15'), manualCondition()) });
+    await world.advanceTo('2027-01-20T00:00:00Z');
+    expect(await arrivals(world, ana)).toEqual([]);
+  });
+
+  test('sending today replaces the one-time send', async ({ world, owner }) => {
+    const { ana, active } = await scheduleFor(owner, allOf(on('2027-01-15')));
+    expect((await owner.vault.packages.sendToday(active)).state).toBe('delivered');
+    await world.advanceTo('2027-01-20T00:00:00Z');
+    expect(await arrivals(world, ana)).toEqual(['2027-01-10T12:00']);
+  });
+
+  test('on a repeating package it is one extra send, even when tapped twice', async ({ world, owner }) => {
+    const { ana, active } = await scheduleFor(owner, allOf(every('monthly', '2027-01-15')));
+    const taps = await Promise.allSettled([1, 2].map(() => owner.vault.packages.sendToday(active)));
+    expect(taps.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
+    await world.advanceTo('2027-01-20T00:00:00Z');
+    expect(await arrivals(world, ana)).toEqual(['2027-01-10T12:00', '2027-01-15T09:00']);
+  });
+});
+
+describe('pausing', () => {
+  test('skips the repeats that fall inside it', async ({ world, owner }) => {
+    const { ana, active } = await scheduleFor(owner, allOf(every('weekly', '2027-01-11')));
+    const paused = await owner.vault.packages.pause(active);
+    await world.advanceTo('2027-01-20T00:00:00Z');
+    await owner.vault.packages.resume(paused);
+    await world.advanceTo('2027-01-26T00:00:00Z');
+    expect(await arrivals(world, ana)).toEqual(['2027-01-25T09:00']);
+  });
+
+  test('offers on Resume a one-time send that fell due, even after an edit', async ({ world, owner }) => {
+    const { ana, active } = await scheduleFor(owner, allOf(on('2027-01-15')));
+    const paused = await owner.vault.packages.pause(active);
+    await world.advanceTo('2027-01-20T00:00:00Z');
+    const edited = await owner.vault.packages.update(paused, { note: 'Sorry it is late.' });
+    await expect(owner.vault.packages.resume(edited)).rejects.toMatchObject(refusal('consent_needed'));
+    expect(await arrivals(world, ana)).toEqual([]);
+    await owner.vault.packages.resume(edited, { sendAtOnce: true });
+    expect(await arrivals(world, ana)).toEqual(['2027-01-20T00:00']);
+  });
+});
+
+describe('what a repeat holds', () => {
+  test('only what is new: an earlier link never shows it, and an empty turn is skipped', async ({
+    world,
+    owner,
+  }) => {
+    const january = await owner.addMessage('January', 'Snow');
+    const tree = allOf(every('monthly', '2027-01-31'));
+    const { ana, active } = await scheduleFor(owner, tree, { itemIds: [january.id], repeatContents: 'new' });
+    await world.advanceTo('2027-02-01T00:00:00Z');
+    const januaryLink = await world.linkTo(addressOf(ana));
+    const february = await owner.addMessage('February', 'Ice');
+    await owner.vault.packages.update(await owner.latest(active), { itemIds: [january.id, february.id] });
+    await world.advanceTo('2027-02-28T10:00:00Z');
+    expect(await lettersAt(world, await world.linkTo(addressOf(ana)))).toEqual(['February: Ice']);
+    expect(await lettersAt(world, januaryLink)).toEqual(['January: Snow']);
+
+    await world.advanceTo('2027-04-01T00:00:00Z');
+    expect(await arrivals(world, ana)).toHaveLength(2);
+    expect((await world.mailTo(owner.email)).at(-1)?.subject).toBe('A package had nothing new to send');
+    const api = createApi({ baseUrl: world.url, token: owner.token });
+    const { notices } = await api.call(routes.listNotices, { query: { after: 0 } });
+    expect(notices).toMatchObject([{ kind: 'send_skipped', packageId: active.id }]);
+    await expect(owner.vault.packages.sendToday(await owner.latest(active))).rejects.toMatchObject(
+      refusal('wrong_state'),
+    );
+  });
+
+  test('the next item, in the owner’s order', async ({ world, owner }) => {
+    const [six, five] = [await owner.addMessage('Six', 'b'), await owner.addMessage('Five', 'a')];
+    const more = { itemIds: [five.id, six.id], repeatContents: 'next' };
+    const { ana } = await scheduleFor(owner, allOf(every('yearly', '2027-06-01')), more);
+    for (const [year, letter] of [
+      [2027, 'Five: a'],
+      [2028, 'Six: b'],
+    ]) {
+      await world.advanceTo(`${year}-06-02T00:00:00Z`);
+      expect(await lettersAt(world, await world.linkTo(addressOf(ana)))).toEqual([letter]);
+    }
+  });
+
+  test('the choice means nothing to a package that does not repeat', async ({ world, owner }) => {
+    const itemIds = [(await owner.addMessage()).id, (await owner.addMessage()).id];
+    await owner.activatePackage({ itemIds, repeatContents: 'next' });
+    expect((await newestDelivery(world, owner)).itemCount).toBe(2);
+  });
+});
+
+describe('outages and races', () => {
+  test('after an outage all that is due goes, and missed repeats go as one', async ({ world, owner }) => {
+    const once = await scheduleFor(owner, allOf(on('2027-01-15')));
+    const weekly = await scheduleFor(owner, allOf(every('weekly', '2027-01-11')));
+    await world.outageUntil('2027-02-03T00:00:00Z');
+    await world.advanceTo('2027-02-09T00:00:00Z');
+    expect(await arrivals(world, once.ana)).toEqual(['2027-02-03T00:00']);
+    expect(await arrivals(world, weekly.ana)).toEqual(['2027-02-03T00:00', '2027-02-08T09:00']);
+  });
+
+  test('several schedulers at the due moment make one delivery a recipient', async ({ world, owner }) => {
+    const { ana } = await scheduleFor(owner, allOf(every('weekly', '2027-01-11')));
+    await world.settle();
+    await world.clock.set(new Date('2027-01-11T09:00:00Z'));
+    await Promise.all([1, 2, 3, 4].map(() => releaseDuePackages.run(world.context)));
+    expect(await arrivals(world, ana)).toEqual(['2027-01-11T09:00']);
+    expect((await owner.vault.deliveries.list()).deliveries).toHaveLength(1);
+  });
+
+  test('an edit in the instant that a repeat falls due neither loses nor doubles it', async ({
+    world,
+    owner,
+  }) => {
+    const { ana, active } = await scheduleFor(owner, allOf(every('weekly', '2027-01-11')));
+    await world.settle();
+    await world.clock.set(new Date('2027-01-11T09:00:01Z'));
+    await owner.vault.packages.update(active, { note: 'Just in time' }, { sendAtOnce: true });
+    expect(await arrivals(world, ana)).toEqual(['2027-01-11T09:00']);
+  });
+
+  test('a pause that races the release either holds it or is refused', async ({ world, owner }) => {
+    const { ana, active } = await scheduleFor(owner, allOf(on('2027-01-15')));
+    await world.settle();
+    await world.clock.set(new Date('2027-01-15T09:00:00Z'));
+    const [pause] = await Promise.allSettled([
+      owner.vault.packages.pause(active),
+      releaseDuePackages.run(world.context),
+    ]);
+    expect(await arrivals(world, ana)).toHaveLength(pause.status === 'fulfilled' ? 0 : 1);
+  });
+
+  test('due times follow new time zone rules, whether those move them earlier or later', async ({
+    world,
+    owner,
+  }) => {
+    const people = [];
+    for (const underOldRules of ['2027-01-15T08:00:00Z', '2027-01-15T10:00:00Z']) {
+      const { ana, active } = await scheduleFor(owner, allOf(on('2027-01-15')));
+      const outdated = { nextDueAt: new Date(underOldRules), zoneData: '2020a' };
+      await world.context.db.update(packages).set(outdated).where(eq(packages.id, active.id));
+      people.push(ana);
+    }
+    await followZoneRules.run(world.context);
+    await world.advanceTo('2027-01-16T00:00:00Z');
+    for (const ana of people) expect(await arrivals(world, ana)).toEqual(['2027-01-15T09:00']);
+  });
+
+  test('a lapsed plan stops no delivery', async ({ world }) => {
+    const owner = await world.newOwner({ plan: 'personal' });
+    const people = [];
+    for (const name of ['A', 'B', 'C', 'D', 'E', 'F']) people.push(await owner.addPerson(name));
+    await owner.activatePackage({
+      recipientIds: people.map(({ id }) => id),
+      conditionTree: allOf(on('2027-01-15')),
+    });
+    await owner.vault.account.setPlan('free');
+    await world.advanceTo('2027-01-16T00:00:00Z');
+    for (const person of people) expect(await arrivals(world, person)).toHaveLength(1);
+  });
+});
