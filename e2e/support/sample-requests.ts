@@ -76,6 +76,7 @@ export async function sampleRequests(
     deletePerson: row(person),
     savePackage: change(draft, { fields: { ...draft, keyCards: true } }),
     activatePackage: change(draft, { sealing }),
+    resealPackage: change(active, { sealing }),
     pausePackage: change(active),
     resumePackage: change(active),
     approvePackage: change(active),

@@ -1,7 +1,6 @@
 import { conditionTreeSchema } from '@sealpost/conditions';
 import {
   greetingSchema,
-  isLive,
   noteSchema,
   packageNameSchema,
   REPEAT_CONTENTS,
@@ -126,12 +125,15 @@ export function packageActions(session: VaultSession) {
       await keep(session.call(routes.deletePackage, { params: { id } }));
     },
 
-    /** Accepts the courier key that the server now offers, and seals every live package to it. */
+    /** Accepts the courier key that the server now offers, and seals every activated package to it: a delivered one may still be held. */
     async trustCourier() {
       await pinCourierKey(session);
       const { courierKeyId } = trustedOf(session);
-      for (const live of session.contents.packages.filter(({ state }) => isLive(state))) {
-        if (live.courierKeyId !== courierKeyId) await update(live, {});
+      for (const seen of session.contents.packages) {
+        if (seen.courierKeyId === null || seen.courierKeyId === courierKeyId) continue;
+        await keep(
+          session.call(routes.resealPackage, at(seen, { sealing: await sealPackage(session, seen, {}) })),
+        );
       }
     },
   };

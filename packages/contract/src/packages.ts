@@ -104,6 +104,15 @@ export const packageRoutes = {
     body: atRevision.extend({ sealing: sealingSchema, sendAtOnce: consentSchema }),
     maxBodyBytes: PACKAGE_BODY_BYTES,
   },
+  resealPackage: {
+    ...change,
+    method: 'PUT',
+    path: '/packages/:id/sealing',
+    summary:
+      'Seal an activated package, even a delivered one, to a new courier key. Its held deliveries then go.',
+    body: atRevision.extend({ sealing: sealingSchema }),
+    maxBodyBytes: PACKAGE_BODY_BYTES,
+  },
   pausePackage: {
     ...change,
     method: 'POST',

@@ -1,67 +1,19 @@
 // What a change to a person or an item does to the packages that depend on it. The caller holds the owner's lock.
 import { peopleIn } from '@sealpost/conditions';
-import { isLive, LIVE_STATES, type PackageRow, Refusal, type Sealing } from '@sealpost/contract';
-import { and, count, eq, inArray, isNotNull, sql } from 'drizzle-orm';
+import { isLive, LIVE_STATES, type PackageRow, Refusal } from '@sealpost/contract';
+import { and, count, eq, inArray, isNotNull } from 'drizzle-orm';
 import { among } from '../adapters/database/many-rows';
 import type { Context, Transaction } from '../context';
-import { presentCourierKeyId } from '../courier/key-check';
 import { endDeliveries, holdsOnly } from '../deliveries/ending';
-import { followAddresses, resealHeldDeliveries } from '../deliveries/reissue';
+import { followAddresses } from '../deliveries/reissue';
 import { deliveries } from '../deliveries/tables';
 import type { Person } from '../people/tables';
-import {
-  type AddressBook,
-  addressBookOf,
-  requireConsent,
-  requireCourierKey,
-  requireReady,
-  requireWholeSealing,
-  treeErrors,
-} from './checks';
-import { contentsOf, storeContents } from './contents';
+import { type AddressBook, addressBookOf, requireConsent, requireReady, treeErrors } from './checks';
 import { releasePackages } from './release';
+import { applyReseals, type Reseal } from './reseal';
 import { packageRows, storedPackages } from './rows';
 import { ageSubjectsOf, lookingForward } from './schedule';
-import { packageItems, packageRecipients, packages, type StoredPackage } from './tables';
-
-interface Reseal {
-  packageId: string;
-  revision: number;
-  sealing: Sealing;
-}
-
-async function applyReseals(
-  context: Context,
-  tx: Transaction,
-  all: StoredPackage[],
-  reseals: Reseal[],
-  book: AddressBook,
-) {
-  const ids = reseals.map(({ packageId }) => packageId);
-  if (new Set(ids).size < ids.length) throw new Refusal('invalid_request', {}, 'A package is listed twice.');
-  const courierKeyId = await presentCourierKeyId(context);
-  const byId = new Map(all.map((row) => [row.id, row]));
-  const contents = await contentsOf(
-    tx,
-    ids.map((id) => ({ id })),
-  );
-  for (const { packageId, revision, sealing } of reseals) {
-    const row = byId.get(packageId);
-    if (!row?.wrappedKeys || row.revision !== revision)
-      throw new Refusal('stale', { packageIds: [packageId] });
-    requireCourierKey(sealing, courierKeyId);
-    requireWholeSealing(packageId, sealing, contents(packageId), (id) => book.get(id)?.email);
-  }
-  await storeContents(
-    tx,
-    reseals.map(({ packageId, sealing }) => ({ ...contents(packageId), packageId, sealing })),
-  );
-  await tx
-    .update(packages)
-    .set({ revision: sql`${packages.revision} + 1`, updatedAt: context.clock.now() })
-    .where(among(packages.id, ids));
-  if (courierKeyId) await resealHeldDeliveries(context, tx, ids, courierKeyId);
-}
+import { packageItems, packageRecipients, packages } from './tables';
 
 /** An envelope left with an old address would one day take the link there. */
 async function requireNoOldAddress(tx: Transaction, personIds: string[], book: AddressBook): Promise<void> {

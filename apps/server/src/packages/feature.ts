@@ -14,6 +14,7 @@ import {
 import { askToCheckAddresses } from './owner-mail';
 import { previewPackage } from './preview';
 import { releaseDuePackages } from './release';
+import { resealPackage } from './reseal';
 import { followZoneRules } from './schedule';
 
 const target = (call: {
@@ -30,6 +31,9 @@ export const packagesFeature: Feature = {
   routes: [
     serve(routes.savePackage, (context, call) => savePackage(context, target(call), call.body)),
     serve(routes.activatePackage, (context, call) => activatePackage(context, target(call), call.body)),
+    serve(routes.resealPackage, (context, { session, params, body }) =>
+      resealPackage(context, session.ownerId, { ...body, packageId: params.id }),
+    ),
     serve(routes.pausePackage, (context, call) => pausePackage(context, target(call))),
     serve(routes.resumePackage, (context, call) =>
       resumePackage(context, target(call), call.body.sendAtOnce),
