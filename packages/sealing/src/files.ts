@@ -4,7 +4,7 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { cannotOpen } from './errors';
 import { checkVersion, FORMAT_VERSION, NONCE_BYTES, TAG_BYTES } from './format';
 import { deriveKey, randomBytes, type Bytes, type Key } from './keys';
-import { intoChunks, joinPieces, type Chunk, type Pieces } from './pieces';
+import { CHUNKS_IN_FLIGHT, intoChunks, joinPieces, type Chunk, type Pieces } from './pieces';
 import type { Aes } from './platform';
 
 /** One stored version of one item. */
@@ -19,7 +19,6 @@ const MAGIC = Uint8Array.of(0x53, 0x45, 0x41, 0x4c, 0x50, 0x53, 0x54); // "SEALP
 const SALT_BYTES = 32;
 const HEADER_BYTES = MAGIC.length + 1 + SALT_BYTES;
 const SEALED_CHUNK_BYTES = CHUNK_BYTES + TAG_BYTES;
-const CHUNKS_IN_FLIGHT = 2;
 
 export const sealedSize = (plainBytes: number): number =>
   HEADER_BYTES + plainBytes + Math.max(1, Math.ceil(plainBytes / CHUNK_BYTES)) * TAG_BYTES;

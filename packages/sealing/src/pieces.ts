@@ -9,6 +9,9 @@ export interface Chunk {
   last: boolean;
 }
 
+/** How many chunks a reader of `intoChunks` may hold at once. The bytes of older ones are overwritten. */
+export const CHUNKS_IN_FLIGHT = 2;
+
 /**
  * Cuts pieces into chunks of `size` (the first of `firstSize`), copying only those that span two pieces.
  * There is always a last chunk, and it is empty only when the whole input is.
@@ -16,7 +19,20 @@ export interface Chunk {
 export async function* intoChunks(pieces: Pieces, size: number, firstSize = size): AsyncGenerator<Chunk> {
   let held: Bytes[] = [];
   let missing = firstSize;
-  const joined = () => (held.length === 1 && held[0] ? held[0] : concatBytes(...held));
+  const spares: Bytes[] = [];
+
+  // Reusing buffers matters: a fresh one for each chunk costs about as much as the cipher.
+  function joined(): Bytes {
+    if (held.length === 1 && held[0]) return held[0];
+    const buffer = (spares.length === CHUNKS_IN_FLIGHT && spares.shift()) || new Uint8Array(size);
+    spares.push(buffer);
+    let length = 0;
+    for (const part of held) {
+      buffer.set(part, length);
+      length += part.length;
+    }
+    return buffer.subarray(0, length);
+  }
 
   for await (const piece of pieces) {
     for (let at = 0; at < piece.length;) {

@@ -7,7 +7,7 @@ export interface KdfParams {
   parallelism: number;
 }
 
-/** AES-256-GCM with 12-byte nonces and no associated data. Several calls may be in flight at once. */
+/** AES-256-GCM with 12-byte nonces and no associated data. Calls may overlap, and their input is reused afterwards. */
 export type Aes = (key: Key) => Promise<{
   /** Gives the ciphertext followed by the 16-byte tag. */
   seal(nonce: Bytes, plain: Bytes): Promise<Bytes>;
