@@ -3,11 +3,13 @@ import { setAppState } from './device/app-state';
 import { disk } from './device/disk';
 import { resetKeychain } from './device/keychain';
 import { resetNetwork } from './device/network';
+import { resetPickers } from './device/pickers';
 
 // Every test gets a new phone.
 beforeEach(async () => {
   resetKeychain();
   resetNetwork();
+  resetPickers();
   setAppState('active');
   disk.__resetMockFileSystem();
   await AsyncStorage.clear();

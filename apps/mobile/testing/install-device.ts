@@ -4,12 +4,16 @@ import { disk } from './device/disk';
 import { ExpoCrypto, ExpoCryptoAES } from './device/crypto';
 import { ExpoLocalAuthentication, ExpoSecureStore } from './device/keychain';
 import { ExpoNetwork, FileSystemUploadTask } from './device/network';
+import { ExpoDocumentPicker, ExponentImagePicker, ExpoSharing } from './device/pickers';
 import './device/app-state';
 
 // expo-file-system ships a working disk in memory, but its uploads go nowhere.
 const FileSystem = { ...disk, FileSystemUploadTask };
 
 const standIns = {
+  ExpoDocumentPicker,
+  ExponentImagePicker,
+  ExpoSharing,
   FileSystem,
   ExpoCrypto,
   ExpoCryptoAES,
@@ -26,6 +30,12 @@ jest.mock('react-native-quick-crypto', () => require('./device/crypto').quickCry
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+jest.mock('zustand', () => require('./device/stores').trackedZustand);
+jest.mock('expo-video', () => ({
+  useVideoPlayer: (source) =>
+    require('react').useState(() => Object.assign(new globalThis.expo.EventEmitter(), { source }))[0],
+  VideoView: require('react-native').View,
+}));
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));

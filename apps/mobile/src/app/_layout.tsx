@@ -3,10 +3,12 @@ import { useEffect } from 'react';
 import { AppFrame } from '@/components/navigation/AppFrame';
 import { Themed } from '@/contexts/theme';
 import { hideFromAppSwitcher } from '@/security/screenPrivacy';
+import { watchOverFiles } from '@/store/items/lifecycle';
 import { restoreSession, useSession } from '@/store/session';
 
 export default function RootLayout() {
   const ready = useSession((session) => session.ready);
+  useEffect(() => watchOverFiles(), []);
   useEffect(() => {
     void restoreSession();
     // Where the system refuses, the cover that the app draws on leaving still hides the vault.

@@ -1,0 +1,1 @@
+export { VaultTab as default } from '@/components/items/VaultTab';

@@ -1,0 +1,45 @@
+import type { Item, Package } from '@sealpost/client';
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card, Inline, Row, space, StateChip } from '@/components/kit';
+import { describeItem, itemLook } from './itemLook';
+import { UploadActions } from './UploadActions';
+import { UploadProgress } from './UploadProgress';
+
+const MOST_BADGES = 2;
+
+export const ItemCard = memo(function ItemCard({
+  item,
+  packages = [],
+}: {
+  item: Item;
+  packages?: Package[];
+}) {
+  const { icon, tone } = itemLook(item.type);
+  return (
+    <Card rows>
+      <Row
+        icon={icon}
+        tone={tone}
+        title={item.title}
+        titleLines={2}
+        subtitle={describeItem(item)}
+        onPress={() => router.push(`/item/${item.id}`)}
+        action={!item.uploaded && <UploadActions item={item} />}
+      >
+        {!item.uploaded && <UploadProgress itemId={item.id} />}
+        {packages.length > 0 && (
+          <Inline gap="xs" style={styles.badges}>
+            {packages.slice(0, MOST_BADGES).map(({ id, name }) => (
+              <StateChip key={id} icon="gift-outline" tone="primary" label={name} />
+            ))}
+            {packages.length > MOST_BADGES && <StateChip label={`+${packages.length - MOST_BADGES} more`} />}
+          </Inline>
+        )}
+      </Row>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({ badges: { marginTop: space.xs } });

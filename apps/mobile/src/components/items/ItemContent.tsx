@@ -1,0 +1,64 @@
+import type { Item } from '@sealpost/client';
+import { formatSize } from '@sealpost/contract';
+import { useState } from 'react';
+import { EmptyState, Notice } from '@/components/kit';
+import { useDecrypted } from '@/hooks/useDecrypted';
+import { isPlainText } from '@/services/items/fileKinds';
+import { asCopy, asText } from '@/services/items/receivers';
+import { DecryptionStatus } from './DecryptionStatus';
+import { itemLook } from './itemLook';
+import { PhotoViewer, TextViewer, VideoViewer } from './viewers';
+
+/** Anything larger is downloaded only when the owner asks. */
+const OPEN_AT_ONCE_BYTES = 25 * 1024 * 1024;
+const LONGEST_TEXT_BYTES = 256 * 1024;
+
+const NoPreview = ({ item, title }: { item: Item; title: string }) => (
+  <EmptyState
+    {...itemLook(item.type)}
+    title={title}
+    message="The file is intact. Save it to open it in another app."
+  />
+);
+
+function TextContent({ item }: { item: Item }) {
+  const decrypting = useDecrypted(item, asText, { atOnce: true });
+  const { state } = decrypting;
+  if (state.status !== 'done') return <DecryptionStatus decrypting={decrypting} />;
+  // The replacement character stands for bytes that are not UTF-8.
+  if (item.type !== 'message' && state.value.includes('\uFFFD'))
+    return <NoPreview item={item} title="This text can’t be shown here" />;
+  return state.value ? <TextViewer text={state.value} /> : <Notice>This file is empty.</Notice>;
+}
+
+function MediaContent({ item }: { item: Item }) {
+  const decrypting = useDecrypted(item, asCopy, { atOnce: item.plainBytes <= OPEN_AT_ONCE_BYTES });
+  const [unplayable, setUnplayable] = useState(false);
+  const { state, start } = decrypting;
+  if (unplayable) return <NoPreview item={item} title={`This ${item.type} can’t be shown on this device`} />;
+  if (state.status === 'idle') {
+    return (
+      <EmptyState
+        {...itemLook(item.type)}
+        title={`Showing this ${item.type} downloads ${formatSize(item.plainBytes)}`}
+        action={{ label: 'Show it', onPress: start }}
+      />
+    );
+  }
+  if (state.status !== 'done') return <DecryptionStatus decrypting={decrypting} cancellable />;
+  const Viewer = item.type === 'video' ? VideoViewer : PhotoViewer;
+  return <Viewer uri={state.value.uri} title={item.title} onUnplayable={() => setUnplayable(true)} />;
+}
+
+export function ItemContent({ item }: { item: Item }) {
+  if (item.type === 'photo' || item.type === 'video') return <MediaContent item={item} />;
+  if (item.type === 'message' || (isPlainText(item.meta) && item.plainBytes <= LONGEST_TEXT_BYTES))
+    return <TextContent item={item} />;
+  return (
+    <EmptyState
+      {...itemLook(item.type)}
+      title={item.meta.fileName}
+      message="Save it to open it in another app."
+    />
+  );
+}

@@ -1,0 +1,132 @@
+import type { Item, OpenVault } from '@sealpost/client';
+import { formatDay } from '@sealpost/conditions';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import {
+  Button,
+  Card,
+  Column,
+  confirm,
+  goBack,
+  IconButton,
+  Row,
+  Screen,
+  SectionHeading,
+  Text,
+  toast,
+  useAction,
+} from '@/components/kit';
+import { useDecrypted } from '@/hooks/useDecrypted';
+import { usePackagesByItem } from '@/hooks/useItems';
+import { useReader } from '@/hooks/useReader';
+import { useVault } from '@/hooks/useVault';
+import { deletionOutlook } from '@/services/items/deletion';
+import { HAND_OVER } from '@/services/items/plainCopies';
+import { asSavedFile } from '@/services/items/receivers';
+import { DecryptionStatus } from './DecryptionStatus';
+import { ItemContent } from './ItemContent';
+import { describeItem, itemLook } from './itemLook';
+import { RenameSheet } from './RenameSheet';
+import { UploadActions } from './UploadActions';
+import { UploadProgress } from './UploadProgress';
+
+async function askAndDelete(vault: OpenVault, item: Item) {
+  // Another device may have put it in a package, or one may have been sent meanwhile.
+  await vault.refresh();
+  const { blockedBy, consequences } = deletionOutlook(item, vault.contents);
+  if (blockedBy) {
+    const wanted = await confirm({
+      title: 'This can’t be deleted yet',
+      message: `It is the only item in “${blockedBy.name}”, which is still to be sent. Add another item to that package, or delete the package first.`,
+      confirmLabel: 'Open the package',
+      cancelLabel: 'Not now',
+    });
+    if (wanted) router.push(`/package/${blockedBy.id}`);
+    return;
+  }
+  if (
+    !(await confirm({
+      title: `Delete “${item.title}”?`,
+      message: consequences.join(' '),
+      confirmLabel: 'Delete',
+      danger: true,
+    }))
+  )
+    return;
+  await vault.items.remove(item);
+  toast.success('Deleted');
+  goBack();
+}
+
+function SaveButton({ item }: { item: Item }) {
+  const saving = useDecrypted(item, asSavedFile);
+  return (
+    <>
+      <DecryptionStatus decrypting={saving} cancellable />
+      {saving.state.status !== 'working' && (
+        <Button variant="secondary" {...HAND_OVER} onPress={saving.start} />
+      )}
+    </>
+  );
+}
+
+export function ItemDetail({ item }: { item: Item }) {
+  const vault = useVault();
+  const { timeZone } = useReader();
+  const packages = usePackagesByItem().get(item.id);
+  const [renaming, setRenaming] = useState(false);
+  const deletion = useAction(() => askAndDelete(vault, item));
+  const edit = () => (item.type === 'message' ? router.push(`/item/${item.id}/edit`) : setRenaming(true));
+
+  return (
+    <Screen
+      back
+      title={itemLook(item.type).label}
+      actions={
+        item.uploaded ? (
+          <>
+            <IconButton icon="create-outline" label="Edit" onPress={edit} />
+            <IconButton
+              icon="trash-outline"
+              label="Delete"
+              colour="error"
+              disabled={deletion.busy}
+              onPress={() => deletion.run()}
+            />
+          </>
+        ) : (
+          <UploadActions item={item} onCancelled={goBack} />
+        )
+      }
+      footer={item.uploaded && <SaveButton item={item} />}
+    >
+      <Column gap="xs">
+        <Text level={2} variant="heading">
+          {item.title}
+        </Text>
+        <Text
+          variant="small"
+          colour="muted"
+        >{`${describeItem(item)} · Added ${formatDay(item.createdAt, timeZone)}`}</Text>
+      </Column>
+      {item.uploaded ? (
+        <ItemContent key={item.versionId} item={item} />
+      ) : (
+        <Card>
+          <UploadProgress itemId={item.id} />
+        </Card>
+      )}
+      {packages && (
+        <>
+          <SectionHeading small title="In packages" />
+          <Card rows>
+            {packages.map(({ id, name }) => (
+              <Row key={id} icon="gift-outline" title={name} onPress={() => router.push(`/package/${id}`)} />
+            ))}
+          </Card>
+        </>
+      )}
+      {renaming && <RenameSheet item={item} onClose={() => setRenaming(false)} />}
+    </Screen>
+  );
+}

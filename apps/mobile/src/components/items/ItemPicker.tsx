@@ -1,0 +1,131 @@
+import { useIsFocused } from 'expo-router';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { FlatList } from 'react-native';
+import { Button, Choice, confirmDiscard, Divider, SearchField, Sheet, Text } from '@/components/kit';
+import { useItems } from '@/hooks/useItems';
+import { useVault } from '@/hooks/useVault';
+import { search } from '@/services/search';
+import { useDrafts } from '@/store/drafts';
+import { enqueueMessage } from '@/store/items/uploadQueue';
+import { describeItem, itemLook } from './itemLook';
+import { PickedFilesSheet, useHasPickedFiles } from './PickedFilesSheet';
+import { UploadProgress } from './UploadProgress';
+import { useAddMenu } from './useAddMenu';
+import { useMessageForm } from './useMessageForm';
+
+const DRAFT_KEY = 'message.for-package';
+
+interface ItemPickerProps {
+  visible: boolean;
+  /** In the order in which they were picked. */
+  selectedIds: string[];
+  onChange: (selectedIds: string[]) => void;
+  onClose: () => void;
+  title?: string;
+}
+
+function MessageSheet({ onSaved, onClose }: { onSaved: (itemId: string) => void; onClose: () => void }) {
+  const vault = useVault();
+  const form = useMessageForm(
+    { draftKey: DRAFT_KEY },
+    (message) => enqueueMessage(vault, message),
+    (itemId) => {
+      onSaved(itemId);
+      onClose();
+    },
+  );
+  async function close() {
+    if (form.unsaved && !(await confirmDiscard())) return;
+    form.discard();
+    onClose();
+  }
+  return (
+    <Sheet title="New message" onClose={close} footer={form.saveButton}>
+      {form.fields}
+    </Sheet>
+  );
+}
+
+function ItemChoices({ selectedIds, onChange, onClose, title = 'Choose items' }: ItemPickerProps) {
+  const { items } = useItems();
+  const [query, setQuery] = useState('');
+  const [writing, setWriting] = useState(() => useDrafts.getState()[DRAFT_KEY] !== undefined);
+  const sought = useDeferredValue(query);
+  const shown = useMemo(() => search(items, sought, (item) => item.title), [items, sought]);
+  const selected = useMemo(() => new Set(selectedIds), [selectedIds]);
+  const add = useAddMenu(() => setWriting(true));
+
+  function selectNew(itemIds: string[]) {
+    setQuery('');
+    onChange([...selectedIds, ...itemIds]);
+  }
+
+  return (
+    <Sheet
+      title={title}
+      scroll={false}
+      onClose={onClose}
+      footer={
+        <Button
+          label={selected.size > 0 ? `Done (${selected.size})` : 'Done'}
+          aria-label="Done"
+          onPress={onClose}
+        />
+      }
+    >
+      <Button variant="secondary" compact icon="add" label="New message or file" onPress={add.open} />
+      {items.length > 0 && <SearchField label="Search titles" value={query} onChangeText={setQuery} />}
+      <FlatList
+        data={shown}
+        extraData={selected}
+        keyExtractor={({ id }) => id}
+        keyboardShouldPersistTaps="handled"
+        windowSize={5}
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={
+          <Text colour="muted" centred>
+            {items.length > 0 ? 'No title matches.' : 'Your vault is empty — add a file or write a message.'}
+          </Text>
+        }
+        renderItem={({ item }) => (
+          <Choice
+            icon={itemLook(item.type).icon}
+            tone={itemLook(item.type).tone}
+            label={item.title}
+            hint={describeItem(item)}
+            checked={selected.has(item.id)}
+            onChange={(checked) =>
+              onChange(checked ? [...selectedIds, item.id] : selectedIds.filter((id) => id !== item.id))
+            }
+          >
+            {!item.uploaded && <UploadProgress itemId={item.id} />}
+          </Choice>
+        )}
+      />
+      {add.menu}
+      {writing && (
+        <MessageSheet onSaved={(itemId) => selectNew([itemId])} onClose={() => setWriting(false)} />
+      )}
+      <PickedFilesSheet onAdded={selectNew} />
+    </Sheet>
+  );
+}
+
+/** Chooses items for a package, and adds new ones in place. It reopens by itself if a lock cut an addition short. */
+export function ItemPicker(props: ItemPickerProps) {
+  const hasPickedFiles = useHasPickedFiles();
+  const hasDraft = useDrafts((drafts) => drafts[DRAFT_KEY] !== undefined);
+  const focused = useIsFocused();
+  const [resumed, setResumed] = useState(false);
+  if (!props.visible && !resumed && (hasPickedFiles || (hasDraft && focused))) setResumed(true);
+  if (!props.visible && !resumed) return null;
+  return (
+    <ItemChoices
+      {...props}
+      onClose={() => {
+        setResumed(false);
+        props.onClose();
+      }}
+    />
+  );
+}

@@ -1,0 +1,100 @@
+import { ITEM_TYPES, type ItemType } from '@sealpost/contract';
+import { router } from 'expo-router';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { ScrollView } from 'react-native';
+import { ChipGroup, EmptyState, ListScreen, SearchField, SectionHeading } from '@/components/kit';
+import { useItems, usePackagesByItem } from '@/hooks/useItems';
+import { search } from '@/services/search';
+import { ItemCard } from './ItemCard';
+import { itemLook } from './itemLook';
+import { PickedFilesSheet } from './PickedFilesSheet';
+import { UsageCard } from './UsageCard';
+import { useAddMenu } from './useAddMenu';
+
+type Filter = ItemType | 'all';
+
+const FILTERS: { value: Filter; label: string }[] = [
+  { value: 'all', label: 'All' },
+  ...ITEM_TYPES.map((type) => ({ value: type, label: `${itemLook(type).label}s` })),
+];
+
+export function VaultTab() {
+  const { items } = useItems();
+  const packagesByItem = usePackagesByItem();
+  const [filter, setFilter] = useState<Filter>('all');
+  const [query, setQuery] = useState('');
+  const sought = useDeferredValue(query);
+  const shown = useMemo(
+    () =>
+      search(
+        filter === 'all' ? items : items.filter(({ type }) => type === filter),
+        sought,
+        ({ title }) => title,
+      ),
+    [items, filter, sought],
+  );
+
+  function showAll() {
+    setFilter('all');
+    setQuery('');
+  }
+
+  const add = useAddMenu(() => {
+    showAll();
+    router.push('/item/new');
+  });
+
+  return (
+    <>
+      <ListScreen
+        title="Vault"
+        data={shown}
+        extraData={packagesByItem}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <ItemCard item={item} packages={packagesByItem.get(item.id)} />}
+        windowSize={7}
+        header={
+          <>
+            <UsageCard />
+            {items.length > 0 && (
+              <>
+                <ScrollView
+                  horizontal
+                  showsHorizontalScrollIndicator={false}
+                  keyboardShouldPersistTaps="handled"
+                >
+                  <ChipGroup label="Type of item" options={FILTERS} value={filter} onChange={setFilter} />
+                </ScrollView>
+                <SearchField label="Search titles" value={query} onChangeText={setQuery} />
+              </>
+            )}
+            <SectionHeading
+              title="Your items"
+              action={{ label: 'Add', icon: 'add', 'aria-label': 'Add item', onPress: add.open }}
+            />
+          </>
+        }
+        empty={
+          items.length === 0 ? (
+            <EmptyState
+              icon="lock-closed-outline"
+              title="Your vault is empty — add a file or write a message."
+              message="Everything is encrypted on this device before it is uploaded."
+              action={{ label: 'Add your first item', icon: 'add', onPress: add.open }}
+            />
+          ) : (
+            <EmptyState
+              icon="search-outline"
+              tone="neutral"
+              title="Nothing matches"
+              message="Try another word or type."
+              action={{ label: 'Show everything', onPress: showAll }}
+            />
+          )
+        }
+      />
+      {add.menu}
+      <PickedFilesSheet onAdded={showAll} />
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+export { describeItem, itemLook } from './itemLook';
+export { ItemPicker } from './ItemPicker';
+export { UploadProgress } from './UploadProgress';

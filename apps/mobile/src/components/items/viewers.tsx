@@ -1,0 +1,70 @@
+import { useEventListener } from 'expo';
+import { useVideoPlayer, VideoView } from 'expo-video';
+import { useState } from 'react';
+import { Image, StyleSheet } from 'react-native';
+import { Card, radius, Text, useTheme } from '@/components/kit';
+
+interface MediaViewerProps {
+  uri: string;
+  title: string;
+  /** The device has no decoder for it. */
+  onUnplayable: () => void;
+}
+
+export function PhotoViewer({ uri, title, onUnplayable }: MediaViewerProps) {
+  const [aspectRatio, setAspectRatio] = useState(4 / 3);
+  return (
+    <Image
+      accessible
+      accessibilityLabel={title}
+      source={{ uri }}
+      resizeMode="contain"
+      onLoad={() =>
+        Image.getSize(
+          uri,
+          (width, height) => setAspectRatio(width / height),
+          () => {},
+        )
+      }
+      onError={onUnplayable}
+      style={[styles.media, { aspectRatio, backgroundColor: useTheme().colours.surface }]}
+    />
+  );
+}
+
+export function VideoViewer({ uri, title, onUnplayable }: MediaViewerProps) {
+  const player = useVideoPlayer(uri);
+  useEventListener(player, 'statusChange', ({ status }) => status === 'error' && onUnplayable());
+  return (
+    <VideoView
+      aria-label={title}
+      player={player}
+      nativeControls
+      contentFit="contain"
+      playsInline
+      style={[styles.media, styles.video]}
+    />
+  );
+}
+
+const LINES_A_BLOCK = /(?:.*\n){1,40}|.+/g;
+
+/** In blocks, since iOS draws nothing for one very tall text. */
+export function TextViewer({ text }: { text: string }) {
+  const blocks = text.replace(/\r\n?|[\u2028\u2029]/g, '\n').match(LINES_A_BLOCK) ?? [];
+  return (
+    <Card style={styles.page}>
+      {blocks.map((block, index) => (
+        <Text key={index} selectable>
+          {block.replace(/\n$/, '')}
+        </Text>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  media: { width: '100%', maxHeight: 560, borderRadius: radius.card, overflow: 'hidden' },
+  video: { aspectRatio: 4 / 3, backgroundColor: 'black' },
+  page: { gap: 0 },
+});

@@ -1,0 +1,2 @@
+/** A phone app has no say in being closed. */
+export const holdPageOpen = (_needed: () => boolean) => () => {};

@@ -1,0 +1,48 @@
+import { UPLOAD_CHUNK_BYTES, type Upload } from '@sealpost/client';
+import type { Bytes } from '@sealpost/sealing';
+import { staging } from './staging';
+
+async function* intoParts(sealed: AsyncIterable<Bytes>) {
+  let part = { chunks: [] as Bytes[], start: 0, end: 0 };
+  for await (const chunk of sealed) {
+    if (part.end - part.start >= UPLOAD_CHUNK_BYTES) {
+      yield part;
+      part = { chunks: [], start: part.end, end: part.end };
+    }
+    part.chunks.push(chunk);
+    part.end += chunk.length;
+  }
+  yield part;
+}
+
+/** Writes ciphertext to the device part by part. `onStaged` hears how much can be sent, and may throw to stop. */
+export async function stage(
+  { item }: Upload,
+  sealed: AsyncIterable<Bytes>,
+  onStaged: (bytes: number) => void,
+) {
+  let writing = Promise.resolve();
+  let staged = 0;
+  try {
+    for await (const { chunks, start, end } of intoParts(sealed)) {
+      await writing;
+      staged = end;
+      if (end > item.sizeBytes) break;
+      // The next part is sealed while this one is written.
+      writing = staging.write(item.id, start, chunks).then(() => onStaged(end));
+      writing.catch(() => undefined);
+    }
+  } finally {
+    await writing;
+  }
+  if (staged !== item.sizeBytes) throw new Error('The file changed while it was being read.');
+}
+
+export async function* readStaged({ item }: Upload) {
+  for (let offset = 0; offset < item.sizeBytes;) {
+    const bytes = await (await staging.partAt(item.id, offset)).bytes();
+    if (bytes.length === 0) return;
+    offset += bytes.length;
+    yield bytes;
+  }
+}

@@ -1,0 +1,56 @@
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
+import path from 'node:path';
+import { storedAccount } from '@/services/storedAccount';
+import { useChosenServer } from '@/store/server';
+import { lock } from '@/store/session';
+import { resetStores } from './device/stores';
+
+// expo-router's `renderRouter` turns on fake timers, which the real server's answers would not wait for.
+process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
+configure({ asyncUtilTimeout: 30_000 });
+
+let app;
+
+/** Ends the app as the system would. The keychain, the disk and AsyncStorage stay. */
+export async function closeApp() {
+  app?.unmount();
+  app = undefined;
+  await lock();
+  resetStores();
+}
+
+afterEach(closeApp);
+
+/** A cold start of the app's real routes, with `world` as its server. */
+export async function launchApp(world, url = '/') {
+  await closeApp();
+  useChosenServer.setState({ address: world.url });
+  app = render(<ExpoRoot context={getMockContext(path.join(__dirname, '../src/app'))} location={url} />);
+  await act(async () => {});
+}
+
+export async function unlock({ passphrase }) {
+  const field = await screen.findByLabelText('Passphrase');
+  fireEvent.changeText(field, passphrase);
+  fireEvent(field, 'submitEditing');
+}
+
+/** Starts the app as an owner who signed in earlier, and unlocks it. It ends on the Vault tab. */
+export async function openVault(world, owner) {
+  const { id, email } = owner.vault.contents.account;
+  await storedAccount.save({
+    server: world.url,
+    token: owner.token,
+    user: { id, email },
+    hasVault: true,
+    biometrics: 'off',
+  });
+  await launchApp(world);
+  await unlock(owner);
+  await screen.findByText('Your items');
+}
+
+export const press = async (name: string | RegExp, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
