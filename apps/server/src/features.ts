@@ -1,4 +1,18 @@
+import { accountsFeature } from './accounts/feature';
+import { deliveriesFeature } from './deliveries/feature';
 import type { Feature } from './feature';
+import { itemsFeature } from './items/feature';
 import { operations } from './operations/feature';
+import { packagesFeature } from './packages/feature';
+import { peopleFeature } from './people/feature';
+import { verificationFeature } from './verification/feature';
 
-export const features: Feature[] = [operations];
+export const features: Feature[] = [
+  operations,
+  accountsFeature,
+  itemsFeature,
+  peopleFeature,
+  packagesFeature,
+  deliveriesFeature,
+  verificationFeature,
+];

@@ -16,7 +16,17 @@ export async function findOwner(db: Database, ownerId: string): Promise<Owner> {
 export async function userRecord(db: Database, owner: Owner): Promise<User> {
   const { id, email, displayName, plan, biometricEnabled, theme, keys, createdAt } = owner;
   const storageUsedBytes = await storageUsedBy(db, id);
-  return { id, email, displayName, plan, biometricEnabled, theme, keys, storageUsedBytes, createdAt: createdAt.toISOString() };
+  return {
+    id,
+    email,
+    displayName,
+    plan,
+    biometricEnabled,
+    theme,
+    keys,
+    storageUsedBytes,
+    createdAt: createdAt.toISOString(),
+  };
 }
 
 async function store(tx: Transaction, owner: Owner, changes: Partial<Owner>): Promise<User> {
@@ -46,7 +56,11 @@ export const createKeys = (context: Context, session: Session, { keys, keyProof,
     const keyProofHash = hashToken(keyProof);
     // The same proof again is a repeat after a lost reply. Any other would put a new key over sealed data.
     if (owner.keys && owner.keyProofHash !== keyProofHash) {
-      throw new Refusal('already_exists', {}, 'This account already has a vault. Sign in again to unlock it.');
+      throw new Refusal(
+        'already_exists',
+        {},
+        'This account already has a vault. Sign in again to unlock it.',
+      );
     }
     await markKeyProved(tx, session);
     return owner.keys ? userRecord(tx, owner) : store(tx, owner, { keys, keyProofHash, displayName });
@@ -60,9 +74,15 @@ export const changePassphrase = (context: Context, { ownerId, tokenHash }: Sessi
     return store(tx, owner, { keys: { ...keysOf(owner), ...wrap } });
   });
 
-type Preferences = Partial<Pick<Owner, 'displayName' | 'theme' | 'biometricEnabled'> & Pick<StoredKeys, 'encTrusted'>>;
+type Preferences = Partial<
+  Pick<Owner, 'displayName' | 'theme' | 'biometricEnabled'> & Pick<StoredKeys, 'encTrusted'>
+>;
 
-export const updateAccount = (context: Context, ownerId: string, { encTrusted, ...preferences }: Preferences) =>
+export const updateAccount = (
+  context: Context,
+  ownerId: string,
+  { encTrusted, ...preferences }: Preferences,
+) =>
   withOwner(context, ownerId, (tx, owner) => {
     const keys = keysOf(owner);
     return store(tx, owner, { ...preferences, keys: { ...keys, encTrusted: encTrusted ?? keys.encTrusted } });

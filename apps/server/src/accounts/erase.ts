@@ -1,5 +1,5 @@
 import { eq, inArray } from 'drizzle-orm';
-import { endPasses } from '../codes/passes';
+import { emailCodes } from '../codes/tables';
 import type { Context } from '../context';
 import { discardVersions } from '../items/discard';
 import { items, itemVersions } from '../items/tables';
@@ -12,6 +12,6 @@ export const eraseAccount = (context: Context, ownerId: string): Promise<void> =
   withOwner(context, ownerId, async (tx, owner) => {
     const theirItems = tx.select({ id: items.id }).from(items).where(eq(items.ownerId, ownerId));
     await discardVersions(context, tx, inArray(itemVersions.itemId, theirItems));
-    await endPasses(tx, [signInSubject(owner.email)]);
+    await tx.delete(emailCodes).where(eq(emailCodes.subject, signInSubject(owner.email)));
     await tx.delete(users).where(eq(users.id, ownerId));
   });

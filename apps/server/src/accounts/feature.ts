@@ -3,7 +3,15 @@ import { forgetExpiredCodes } from '../codes/passes';
 import type { Feature } from '../feature';
 import { serve } from '../http/serve';
 import { forgetOldNotices, noticesAfter } from '../notices/notices';
-import { changePassphrase, choosePlan, createKeys, findOwner, proveKey, updateAccount, userRecord } from './account';
+import {
+  changePassphrase,
+  choosePlan,
+  createKeys,
+  findOwner,
+  proveKey,
+  updateAccount,
+  userRecord,
+} from './account';
 import { eraseAccount } from './erase';
 import { endSession, forgetUnusedSessions } from './sessions';
 import { requestSignInCode, signInByCode, signInByPassword } from './sign-in';
@@ -16,10 +24,14 @@ export const accountsFeature: Feature = {
     serve(routes.login, (context, { body }) => signInByPassword(context, body.email, body.password)),
     serve(routes.logout, ({ db }, { session }) => endSession(db, session)),
     serve(routes.proveKey, (context, { session, body }) => proveKey(context, session, body.keyProof)),
-    serve(routes.getAccount, async ({ db }, { session }) => userRecord(db, await findOwner(db, session.ownerId))),
+    serve(routes.getAccount, async ({ db }, { session }) =>
+      userRecord(db, await findOwner(db, session.ownerId)),
+    ),
     serve(routes.createKeys, (context, { session, body }) => createKeys(context, session, body)),
     serve(routes.changePassphrase, (context, { session, body }) => changePassphrase(context, session, body)),
-    serve(routes.updateAccount, (context, { session, body }) => updateAccount(context, session.ownerId, body)),
+    serve(routes.updateAccount, (context, { session, body }) =>
+      updateAccount(context, session.ownerId, body),
+    ),
     serve(routes.setPlan, (context, { session, body }) => choosePlan(context, session.ownerId, body.plan)),
     serve(routes.deleteAccount, (context, { session }) => eraseAccount(context, session.ownerId)),
     serve(routes.sync, (context, { session }) => snapshotOf(context, session.ownerId)),

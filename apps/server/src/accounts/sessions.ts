@@ -24,7 +24,10 @@ export async function startSession({ db, clock }: Context, ownerId: string): Pro
 export async function findSession({ db, clock }: Context, token: string): Promise<Session | undefined> {
   const now = clock.now();
   const ofToken = eq(sessions.tokenHash, hashToken(token));
-  const [session] = await db.select().from(sessions).where(and(ofToken, gt(sessions.lastUsedAt, oldestUse(now))));
+  const [session] = await db
+    .select()
+    .from(sessions)
+    .where(and(ofToken, gt(sessions.lastUsedAt, oldestUse(now))));
   // Use is recorded to the hour, so that most requests write nothing.
   if (session && session.lastUsedAt <= later(now, -HOUR)) {
     await db.update(sessions).set({ lastUsedAt: now }).where(ofToken);

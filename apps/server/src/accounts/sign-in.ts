@@ -16,7 +16,8 @@ const PASSWORD_WINDOW_MS = 15 * MINUTE;
 export const signInSubject = (email: string) => `sign-in:${email}`;
 
 /** Keyboards differ in how they spell an accent, a quote or an apostrophe. */
-const asTypedAnywhere = (password: string) => password.normalize('NFKC').replace(/[‘’]/g, "'").replace(/[“”]/g, '"');
+const asTypedAnywhere = (password: string) =>
+  password.normalize('NFKC').replace(/[‘’]/g, "'").replace(/[“”]/g, '"');
 
 async function signIn(context: Context, owner: Owner): Promise<Session> {
   return { token: await startSession(context, owner.id), user: await userRecord(context.db, owner) };
@@ -50,7 +51,11 @@ export async function signInByCode(context: Context, { email, code, password, di
 export async function signInByPassword(context: Context, email: string, typed: string) {
   const { count } = await countUse(context, `password:${email}`, PASSWORD_WINDOW_MS);
   if (count > PASSWORD_TRIES) {
-    throw new Refusal('rate_limited', {}, 'Too many wrong passwords. Sign in with an email code, or wait 15 minutes.');
+    throw new Refusal(
+      'rate_limited',
+      {},
+      'Too many wrong passwords. Sign in with an email code, or wait 15 minutes.',
+    );
   }
   const password = asTypedAnywhere(typed);
   const [owner] = await context.db.select().from(users).where(eq(users.email, email));

@@ -36,7 +36,9 @@ const codeMail = defineMail<{ requestId: string }>({
       subject: signingIn ? 'Your Sealpost sign-in code' : 'Your Sealpost code',
       heading: 'Your code',
       blocks: [
-        signingIn ? 'Enter this code in Sealpost to sign in.' : 'Enter this code on the page where you asked for it.',
+        signingIn
+          ? 'Enter this code in Sealpost to sign in.'
+          : 'Enter this code on the page where you asked for it.',
         { code },
         `It works for ${CODE_MINUTES} minutes. Don’t share it with anyone.`,
         { small: 'If you didn’t ask for a code, you can ignore this email.' },
@@ -59,9 +61,16 @@ export function requestCode(context: Context, { subject, address, ownerId }: Cod
   return context.db.transaction(async (tx) => {
     for (const { most, within, wait } of ALLOWANCES) {
       const { count } = await countUse(context, `codes:${within}:${subject}`, within, tx);
-      if (count > most) throw new Refusal('rate_limited', {}, `Too many codes were asked for. Please try again ${wait}.`);
+      if (count > most)
+        throw new Refusal('rate_limited', {}, `Too many codes were asked for. Please try again ${wait}.`);
     }
-    const fresh = { id: randomUUID(), address, codeHash: null, tries: 0, expiresAt: expiryFrom(context.clock.now()) };
+    const fresh = {
+      id: randomUUID(),
+      address,
+      codeHash: null,
+      tries: 0,
+      expiresAt: expiryFrom(context.clock.now()),
+    };
     await tx
       .insert(emailCodes)
       .values({ ...fresh, subject, ownerId })
@@ -71,7 +80,11 @@ export function requestCode(context: Context, { subject, address, ownerId }: Cod
 }
 
 /** Uses up the subject's code, or refuses. Tries take the row's lock in turn, so parallel guesses gain nothing. */
-export async function redeemCode(context: Context, subject: string, code: string): Promise<{ ownerId: string | null }> {
+export async function redeemCode(
+  context: Context,
+  subject: string,
+  code: string,
+): Promise<{ ownerId: string | null }> {
   // A refusal is returned and thrown later, because throwing here would roll the counted try back.
   const outcome = await context.db.transaction(async (tx) => {
     const ofSubject = eq(emailCodes.subject, subject);
@@ -82,7 +95,10 @@ export async function redeemCode(context: Context, subject: string, code: string
       await tx.delete(emailCodes).where(ofSubject);
       return request;
     }
-    await tx.update(emailCodes).set({ tries: request.tries + 1 }).where(ofSubject);
+    await tx
+      .update(emailCodes)
+      .set({ tries: request.tries + 1 })
+      .where(ofSubject);
     const triesLeft = CODE_TRIES - request.tries - 1;
     return triesLeft > 0 ? new Refusal('wrong_code', { triesLeft }) : new Refusal('code_locked');
   });

@@ -1,7 +1,6 @@
 import { Refusal } from '@sealpost/contract';
 import { and, eq, gt, lte } from 'drizzle-orm';
-import { among } from '../adapters/database/many-rows';
-import type { Context, Database } from '../context';
+import type { Context } from '../context';
 import type { Chore } from '../feature';
 import { HOUR, later } from '../time';
 import { redeemCode } from './codes';
@@ -11,7 +10,11 @@ import { hashToken, newToken } from './tokens';
 /** Long enough to save 2 GB over a slow line. */
 const PASS_MS = 12 * HOUR;
 
-export async function exchangeCode(context: Context, subject: string, code: string): Promise<{ pass: string }> {
+export async function exchangeCode(
+  context: Context,
+  subject: string,
+  code: string,
+): Promise<{ pass: string }> {
   const { ownerId } = await redeemCode(context, subject, code);
   const pass = newToken();
   const expiresAt = later(context.clock.now(), PASS_MS);
@@ -21,13 +24,8 @@ export async function exchangeCode(context: Context, subject: string, code: stri
 
 export async function requirePass({ db, clock }: Context, subject: string, pass: string): Promise<void> {
   const held = and(eq(passes.tokenHash, hashToken(pass)), eq(passes.subject, subject));
-  if ((await db.$count(passes, and(held, gt(passes.expiresAt, clock.now())))) === 0) throw new Refusal('code_needed');
-}
-
-/** Ends the passes of these subjects, and any code that could still become one. */
-export async function endPasses(tx: Database, subjects: string[]): Promise<void> {
-  await tx.delete(emailCodes).where(among(emailCodes.subject, subjects));
-  await tx.delete(passes).where(among(passes.subject, subjects));
+  if ((await db.$count(passes, and(held, gt(passes.expiresAt, clock.now())))) === 0)
+    throw new Refusal('code_needed');
 }
 
 export const forgetExpiredCodes: Chore = {

@@ -1,4 +1,4 @@
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { ownerColumn } from '../accounts/tables';
 import { instant } from '../adapters/database/columns';
 
@@ -16,13 +16,9 @@ export const emailCodes = pgTable('email_codes', {
 });
 
 /** Given for a right code, so that a visitor can go on without entering another. */
-export const passes = pgTable(
-  'passes',
-  {
-    tokenHash: text('token_hash').primaryKey(),
-    subject: text('subject').notNull(),
-    ownerId: ownerColumn(),
-    expiresAt: instant('expires_at').notNull(),
-  },
-  (table) => [index().on(table.subject)],
-);
+export const passes = pgTable('passes', {
+  tokenHash: text('token_hash').primaryKey(),
+  subject: text('subject').notNull(),
+  ownerId: ownerColumn(),
+  expiresAt: instant('expires_at').notNull(),
+});

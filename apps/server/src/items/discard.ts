@@ -2,7 +2,7 @@ import { and, eq, inArray, lte, ne, not, or, type SQL } from 'drizzle-orm';
 import { lockOwner } from '../accounts/owner-lock';
 import { among } from '../adapters/database/many-rows';
 import type { Context, Database, Transaction } from '../context';
-import { isInSnapshot } from '../deliveries/ending';
+import { isInSnapshot } from '../deliveries/snapshots';
 import type { Chore, Job } from '../feature';
 import { DAY, HOUR, later } from '../time';
 import { isComplete } from './rows';
@@ -46,7 +46,14 @@ function unneededVersions(db: Database, now: Date, whose?: SQL) {
 export async function discardUnneeded(context: Context, tx: Transaction, ownerId: string): Promise<void> {
   const unneeded = await unneededVersions(tx, context.clock.now(), eq(items.ownerId, ownerId));
   if (unneeded.length === 0) return;
-  const gone = await discardVersions(context, tx, among(itemVersions.id, unneeded.map(({ id }) => id)));
+  const gone = await discardVersions(
+    context,
+    tx,
+    among(
+      itemVersions.id,
+      unneeded.map(({ id }) => id),
+    ),
+  );
   await tx.delete(items).where(and(eq(items.ownerId, ownerId), inArray(items.versionId, gone)));
 }
 

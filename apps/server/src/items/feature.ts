@@ -18,7 +18,9 @@ export const itemsFeature: Feature = {
     serve(routes.renameItem, (context, { session, params, body }) =>
       renameItem(context, session.ownerId, params.id, body.encTitle),
     ),
-    serve(routes.deleteItem, (context, { session, params }) => deleteItem(context, session.ownerId, params.id)),
+    serve(routes.deleteItem, (context, { session, params }) =>
+      deleteItem(context, session.ownerId, params.id),
+    ),
   ],
   jobs: [removeBlobs],
   chores: [discardUnneededVersions],

@@ -39,4 +39,5 @@ export const itemRow = ({ item, version }: StoredItem): ItemRow => ({
   updatedAt: item.updatedAt.toISOString(),
 });
 
-export const itemRows = async (db: Database, ownerId: string) => (await storedItems(db, ownerId)).map(itemRow);
+export const itemRows = async (db: Database, ownerId: string) =>
+  (await storedItems(db, ownerId)).map(itemRow);

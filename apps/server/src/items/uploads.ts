@@ -27,21 +27,42 @@ async function findVersion(db: Database, { ownerId, id }: ItemTarget, versionId:
   return found?.version;
 }
 
-const uploadState = async (db: Database, { ownerId, id }: ItemTarget, receivedBytes: number): Promise<UploadState> => ({
+const uploadState = async (
+  db: Database,
+  { ownerId, id }: ItemTarget,
+  receivedBytes: number,
+): Promise<UploadState> => ({
   receivedBytes,
   item: itemRow(await findItem(db, ownerId, id)),
 });
 
 /** Answers a repeated call. It must describe the same bytes, or a resumed upload would join two different files. */
-function resume(tx: Transaction, target: ItemTarget, begun: ItemVersion | undefined, { sizeBytes }: NewVersion) {
+function resume(
+  tx: Transaction,
+  target: ItemTarget,
+  begun: ItemVersion | undefined,
+  { sizeBytes }: NewVersion,
+) {
   if (begun?.sizeBytes !== sizeBytes) throw new Refusal('already_exists');
   return uploadState(tx, target, begun.receivedBytes);
 }
 
-async function begin({ clock }: Context, tx: Transaction, target: ItemTarget, { versionId, sizeBytes, encMeta }: NewVersion) {
+async function begin(
+  { clock }: Context,
+  tx: Transaction,
+  target: ItemTarget,
+  { versionId, sizeBytes, encMeta }: NewVersion,
+) {
   const [begun] = await tx
     .insert(itemVersions)
-    .values({ id: versionId, itemId: target.id, sizeBytes, encMeta, blobKey: randomUUID(), touchedAt: clock.now() })
+    .values({
+      id: versionId,
+      itemId: target.id,
+      sizeBytes,
+      encMeta,
+      blobKey: randomUUID(),
+      touchedAt: clock.now(),
+    })
     .onConflictDoNothing()
     .returning();
   if (!begun) throw new Refusal('already_exists');
@@ -74,14 +95,16 @@ export const createItem = (context: Context, ownerId: string, item: NewItem) =>
 export const createVersion = (context: Context, target: ItemTarget, next: NewVersion) =>
   withOwner(context, target.ownerId, async (tx, owner) => {
     const { item, version } = await findItem(tx, target.ownerId, target.id);
-    if (item.type !== 'message') throw new Refusal('invalid_request', {}, 'Only a message’s content can be edited.');
+    if (item.type !== 'message')
+      throw new Refusal('invalid_request', {}, 'Only a message’s content can be edited.');
     const begun = await findVersion(tx, target, next.versionId);
     if (begun) return resume(tx, target, begun, next);
 
     requireMessageSize(next);
     // One upload at a time for an item: the latest edit takes the place of any that never finished.
     await discardVersions(context, tx, sql`${eq(itemVersions.itemId, item.id)} and ${not(isUploaded)}`);
-    if (!isComplete(version)) await tx.update(items).set({ versionId: next.versionId }).where(eq(items.id, item.id));
+    if (!isComplete(version))
+      await tx.update(items).set({ versionId: next.versionId }).where(eq(items.id, item.id));
     const growth = next.sizeBytes - (isComplete(version) ? version.sizeBytes : 0);
     if (growth > 0) await requireRoom(tx, owner, { storageBytes: growth });
     return begin(context, tx, target, next);
@@ -106,16 +129,21 @@ async function versionAwaiting(db: Database, target: ItemTarget, { versionId, of
 
 /** The bytes are made durable first and acknowledged second. No lock is held while the store is slow. */
 export async function appendChunk(context: Context, target: ItemTarget, chunk: Chunk): Promise<UploadState> {
-  if (chunk.bytes.length === 0) throw new Refusal('invalid_request', {}, 'A chunk must hold at least one byte.');
+  if (chunk.bytes.length === 0)
+    throw new Refusal('invalid_request', {}, 'A chunk must hold at least one byte.');
   const { blobKey } = await versionAwaiting(context.db, target, chunk);
   await context.blobs.append(blobKey, chunk.offset, chunk.bytes);
 
   return withOwner(context, target.ownerId, async (tx) => {
     const version = await versionAwaiting(tx, target, chunk);
-    if (version.blobKey !== blobKey) throw new Refusal('wrong_offset', { receivedBytes: version.receivedBytes });
+    if (version.blobKey !== blobKey)
+      throw new Refusal('wrong_offset', { receivedBytes: version.receivedBytes });
     const now = context.clock.now();
     const receivedBytes = chunk.offset + chunk.bytes.length;
-    await tx.update(itemVersions).set({ receivedBytes, touchedAt: now }).where(eq(itemVersions.id, version.id));
+    await tx
+      .update(itemVersions)
+      .set({ receivedBytes, touchedAt: now })
+      .where(eq(itemVersions.id, version.id));
     if (receivedBytes === version.sizeBytes) {
       const { item } = await findItem(tx, target.ownerId, target.id);
       await tx.update(items).set({ versionId: version.id, updatedAt: now }).where(eq(items.id, item.id));

@@ -5,7 +5,11 @@ import { deletePerson, savePerson } from './people';
 
 export const peopleFeature: Feature = {
   routes: [
-    serve(routes.savePerson, (context, { session, params, body }) => savePerson(context, session.ownerId, params.id, body)),
-    serve(routes.deletePerson, (context, { session, params }) => deletePerson(context, session.ownerId, params.id)),
+    serve(routes.savePerson, (context, { session, params, body }) =>
+      savePerson(context, session.ownerId, params.id, body),
+    ),
+    serve(routes.deletePerson, (context, { session, params }) =>
+      deletePerson(context, session.ownerId, params.id),
+    ),
   ],
 };

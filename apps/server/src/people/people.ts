@@ -15,7 +15,8 @@ const invalid = (message: string) => new Refusal('invalid_request', {}, message)
 
 function requireNobodyInCare(id: string, everyone: Person[]): void {
   const personIds = everyone.filter(({ careOfId }) => careOfId === id).map((person) => person.id);
-  if (personIds.length > 0) throw new Refusal('in_use', { personIds }, 'Someone else’s mail goes care of this person.');
+  if (personIds.length > 0)
+    throw new Refusal('in_use', { personIds }, 'Someone else’s mail goes care of this person.');
 }
 
 /** Care is one step deep, so everyone's mail always has an address to go to. */
@@ -63,7 +64,11 @@ export const savePerson = (context: Context, ownerId: string, id: string, edit: 
       if (movedIds.length > 0) clearedIds = await addressesChanged(context, tx, ownerId, movedIds);
     } else {
       await requireRoom(tx, owner, { people: 1 });
-      const created = await tx.insert(people).values(after).onConflictDoNothing().returning({ id: people.id });
+      const created = await tx
+        .insert(people)
+        .values(after)
+        .onConflictDoNothing()
+        .returning({ id: people.id });
       if (created.length === 0) throw new Refusal('already_exists');
     }
 
@@ -71,7 +76,11 @@ export const savePerson = (context: Context, ownerId: string, id: string, edit: 
     const onlyCleared = clearedIds.filter((packageId) => !changed.some((row) => row.id === packageId));
     const person = (await personRows(tx, ownerId)).find((row) => row.id === id);
     if (!person) throw new Error('The person was not stored.');
-    return { person, packages: onlyCleared.length > 0 ? [...changed, ...(await packageRows(tx, ownerId, onlyCleared))] : changed };
+    return {
+      person,
+      packages:
+        onlyCleared.length > 0 ? [...changed, ...(await packageRows(tx, ownerId, onlyCleared))] : changed,
+    };
   });
 
 export const deletePerson = (context: Context, ownerId: string, id: string) =>

@@ -35,7 +35,16 @@ function answerOn({ report, personId }: Ballot): Answer {
 
 function newReport(ownerId: string, { id, terms: { quorum, waitingDays } }: Ballot, now: Date): Report {
   const votes = { confirmedBy: [], deniedBy: [] };
-  return { ...gathering(now), ...votes, id: randomUUID(), ownerId, packageId: id, quorum, waitingDays, startedAt: now };
+  return {
+    ...gathering(now),
+    ...votes,
+    id: randomUUID(),
+    ownerId,
+    packageId: id,
+    quorum,
+    waitingDays,
+    startedAt: now,
+  };
 }
 
 /** A paused package takes no new confirmation, but one that it already has can always be taken back. */
@@ -44,8 +53,15 @@ function moveFor(ownerId: string, ballot: Ballot, answer: Answer, now: Date): Re
   const counts = answer === 'died' ? state === 'active' : isLive(state) && before !== undefined;
   if (!counts || answerOn(ballot) === answer) return undefined;
   const report = before ?? newReport(ownerId, ballot, now);
-  const listed = (ids: string[], under: Answer) => [...ids.filter((id) => id !== personId), ...(answer === under ? [personId] : [])];
-  const voted = { ...report, confirmedBy: listed(report.confirmedBy, 'died'), deniedBy: listed(report.deniedBy, 'not_true') };
+  const listed = (ids: string[], under: Answer) => [
+    ...ids.filter((id) => id !== personId),
+    ...(answer === under ? [personId] : []),
+  ];
+  const voted = {
+    ...report,
+    confirmedBy: listed(report.confirmedBy, 'died'),
+    deniedBy: listed(report.deniedBy, 'not_true'),
+  };
   return { before, after: recounted(voted, state === 'active', now) };
 }
 
@@ -56,7 +72,11 @@ async function askTheOthers(context: Context, tx: Transaction, reporter: Verifie
     .set({ deniedUnasked: false })
     .where(and(eq(verifiers.ownerId, reporter.ownerId), inArray(verifiers.address, addresses)))
     .returning({ verifierId: verifiers.id });
-  await askMail.queue(context, tx, named.filter(({ verifierId }) => verifierId !== reporter.id));
+  await askMail.queue(
+    context,
+    tx,
+    named.filter(({ verifierId }) => verifierId !== reporter.id),
+  );
 }
 
 /** One answer counts for every active package that names the verifier. */
@@ -70,7 +90,11 @@ export const recordAnswer = (context: Context, { id, ownerId }: Verifier, answer
     const timesToday = async () => (await countUse(context, `${answer}:${id}`, DAY, tx)).count;
 
     if (answer === 'died' && moves.length > 0 && (await timesToday()) > CONFIRMATIONS_A_DAY) {
-      throw new Refusal('rate_limited', {}, 'You have changed your answer many times today. Please try again tomorrow.');
+      throw new Refusal(
+        'rate_limited',
+        {},
+        'You have changed your answer many times today. Please try again tomorrow.',
+      );
     }
     await moveReports(context, tx, moves, 'withdrawn');
 
@@ -82,7 +106,8 @@ export const recordAnswer = (context: Context, { id, ownerId }: Verifier, answer
       await deniedMail.queue(context, tx, [{ ownerId }]);
     }
 
-    const deniedUnasked = answer === 'not_true' && !denied && !ballots.some((ballot) => answerOn(ballot) === answer);
+    const deniedUnasked =
+      answer === 'not_true' && !denied && !ballots.some((ballot) => answerOn(ballot) === answer);
     await tx.update(verifiers).set({ deniedUnasked }).where(eq(verifiers.id, id));
     return statusFor(tx, { ...named, deniedUnasked }, now);
   });

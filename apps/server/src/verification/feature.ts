@@ -1,10 +1,10 @@
 import { routes } from '@sealpost/contract';
 import { requestCode } from '../codes/codes';
 import { exchangeCode, requirePass } from '../codes/passes';
-import { maskAddress } from '../codes/masked-address';
 import type { Context } from '../context';
 import type { Feature } from '../feature';
 import { serve } from '../http/serve';
+import { maskedAddress } from '../mail/masked-address';
 import { recordAnswer, statusFor } from './answers';
 import { aliveLinkOf, mailLinksAgain, verifierOfLink } from './links';
 import { cancelAllReports } from './reports';
@@ -20,7 +20,7 @@ export const verificationFeature: Feature = {
   routes: [
     serve(routes.getVerifierLink, async ({ db }, { params }) => {
       const { verifier, senderName } = await verifierOfLink(db, params.token);
-      return { senderName, maskedAddress: maskAddress(verifier.address) };
+      return { senderName, maskedAddress: maskedAddress(verifier.address) };
     }),
     serve(routes.requestVerifierCode, async (context, { params }) => {
       const { verifier, subject } = await verifierOfLink(context.db, params.token);

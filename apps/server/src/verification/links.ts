@@ -25,7 +25,10 @@ export async function verifierOfLink(db: Database, token: string) {
 /** Says nothing of whether the address is anyone's verifier, nor of whether a mail went. */
 export async function mailLinksAgain(context: Context, address: string): Promise<void> {
   const { count } = await countUse(context, `verifier-links:${address}`, DAY);
-  const named = await context.db.select({ id: verifiers.id }).from(verifiers).where(eq(verifiers.address, address));
+  const named = await context.db
+    .select({ id: verifiers.id })
+    .from(verifiers)
+    .where(eq(verifiers.address, address));
   if (named.length === 0 || count > LOST_LINK_MAILS_A_DAY) return;
   await lostLinksMail.queue(context, context.db, [{ verifierIds: named.map(({ id }) => id) }]);
 }
@@ -41,5 +44,9 @@ export async function aliveLinkOf(db: Database, token: string, now: Date) {
     .limit(1);
   if (!soonest) throw new Refusal('link_invalid');
   const { report, senderName } = soonest;
-  return { ownerId: report.ownerId, senderName, waitingUntil: report.waitingUntil && earliestEnd(report, now).toISOString() };
+  return {
+    ownerId: report.ownerId,
+    senderName,
+    waitingUntil: report.waitingUntil && earliestEnd(report, now).toISOString(),
+  };
 }

@@ -19,7 +19,12 @@ interface Warning {
   paragraphs: string[];
 }
 
-async function toOwner({ db }: Context, ownerId: string, subject: string, blocks: Block[]): Promise<Letter | null> {
+async function toOwner(
+  { db }: Context,
+  ownerId: string,
+  subject: string,
+  blocks: Block[],
+): Promise<Letter | null> {
   const [owner] = await db.select({ email: users.email }).from(users).where(eq(users.id, ownerId));
   return owner ? { to: owner.email, subject, heading: subject, blocks } : null;
 }
@@ -35,17 +40,27 @@ async function warn(context: Context, ownerId: string, compose: (open: Report[])
   await db.insert(aliveLinks).values(open.map(({ id }) => ({ tokenHash: hashToken(token), reportId: id })));
   // Names are sealed, so addresses are all that the server can say of who answered.
   const addresses = addressesOf(await storedPeople(db, ownerId));
-  const answers = (ids: string[], said: string) => [...new Set(ids)].map((id) => `${addresses.get(id)} ${said}`);
+  const answers = (ids: string[], said: string) =>
+    [...new Set(ids)].map((id) => `${addresses.get(id)} ${said}`);
   return toOwner(context, ownerId, warning.subject, [
     ...warning.paragraphs,
     { button: 'I’m alive: cancel this', url: `${settings.publicUrl}/alive/${token}` },
     {
       list: [
-        ...answers(open.flatMap((report) => report.confirmedBy), 'confirmed it.'),
-        ...answers(open.flatMap((report) => report.deniedBy), 'said it is not true.'),
+        ...answers(
+          open.flatMap((report) => report.confirmedBy),
+          'confirmed it.',
+        ),
+        ...answers(
+          open.flatMap((report) => report.deniedBy),
+          'said it is not true.',
+        ),
       ],
     },
-    { small: 'You can also cancel by opening Sealpost. If you are reading this for someone who has died, we are sorry. You don’t need to do anything.' },
+    {
+      small:
+        'You can also cancel by opening Sealpost. If you are reading this for someone who has died, we are sorry. You don’t need to do anything.',
+    },
   ]);
 }
 
@@ -53,13 +68,19 @@ function deadline(waiting: Report[], now: Date) {
   const end = Math.min(...waiting.map((report) => earliestEnd(report, now).getTime()));
   const left = daysInWords(end - now.getTime());
   const moment = formatMoment(new Date(end), { timeZone: 'UTC' });
-  return { left, sentence: `Unless you cancel within ${left}, by ${moment} UTC, your death counts as confirmed and what you prepared for it can be sent.` };
+  return {
+    left,
+    sentence: `Unless you cancel within ${left}, by ${moment} UTC, your death counts as confirmed and what you prepared for it can be sent.`,
+  };
 }
 
 function reminder(waiting: Report[], now: Date): Warning | null {
   if (waiting.length === 0) return null;
   const { left, sentence } = deadline(waiting, now);
-  return { subject: `${left} left to cancel the report of your death`, paragraphs: ['Your death has been reported, and nothing has been sent because of it yet.', sentence] };
+  return {
+    subject: `${left} left to cancel the report of your death`,
+    paragraphs: ['Your death has been reported, and nothing has been sent because of it yet.', sentence],
+  };
 }
 
 const defineWarning = (name: string, compose: (open: Report[], now: Date) => Warning | null) =>
@@ -83,7 +104,10 @@ export const deniedMail = defineWarning('death-denied', () => ({
 }));
 
 export const reminderMail = defineWarning('death-reminder', (open, now) =>
-  reminder(open.filter(({ stage }) => stage === 'waiting'), now),
+  reminder(
+    open.filter(({ stage }) => stage === 'waiting'),
+    now,
+  ),
 );
 
 /** The warning at quorum, and the last reminder. A report stands still until this mail is out. */
@@ -98,7 +122,10 @@ export const awaitedWarning = defineMail<{ ownerId: string; warningId: string }>
       const { left, sentence } = deadline(awaiting, now);
       return {
         subject: `Your death has been reported: ${left} to cancel`,
-        paragraphs: ['Enough of the people you named as verifiers have told Sealpost that you have died.', sentence],
+        paragraphs: [
+          'Enough of the people you named as verifiers have told Sealpost that you have died.',
+          sentence,
+        ],
       };
     }),
   // It never gives up by count: it ends when no report awaits it.

@@ -24,12 +24,17 @@ export async function moveReports(context: Context, tx: Transaction, moves: Repo
   const ownerId = moves[0]?.after.ownerId;
   if (!ownerId) return;
   const entering = (stage: Report['stage']) =>
-    moves.filter(({ before, after }) => after.stage === stage && before?.stage !== stage).map(({ after }) => after);
+    moves
+      .filter(({ before, after }) => after.stage === stage && before?.stage !== stage)
+      .map(({ after }) => after);
   const opened = moves.filter(({ before }) => !before).map(({ after }) => after);
   const warned = entering('warning');
   const lastReminded = entering('last_reminder');
   const reminded = moves
-    .filter(({ before, after }) => after.stage === 'waiting' && Number(after.nextStepAt) !== Number(before?.nextStepAt))
+    .filter(
+      ({ before, after }) =>
+        after.stage === 'waiting' && Number(after.nextStepAt) !== Number(before?.nextStepAt),
+    )
     .map(({ after }) => after);
 
   const warningIds = new Map<Report, string>();
@@ -56,15 +61,25 @@ export async function moveReports(context: Context, tx: Transaction, moves: Repo
   const over = moves.map(({ after }) => after).filter(isEnded);
   if (ending && over.length > 0) {
     await tellVerifiers(context, tx, over, ending);
-    if (ending === 'withdrawn' || ending === 'lapsed') await endedMail.queue(context, tx, [{ ownerId, ending }]);
+    if (ending === 'withdrawn' || ending === 'lapsed')
+      await endedMail.queue(context, tx, [{ ownerId, ending }]);
   }
 }
 
 export const cancelReports = (context: Context, tx: Transaction, standing: Report[], ending?: Ending) =>
-  moveReports(context, tx, standing.map((before) => ({ before, after: ended(before, 'cancelled') })), ending);
+  moveReports(
+    context,
+    tx,
+    standing.map((before) => ({ before, after: ended(before, 'cancelled') })),
+    ending,
+  );
 
 /** "I'm alive". It takes the lock that a release takes, so it comes wholly before a send or wholly after it. */
-export const cancelAllReports = (context: Context, ownerId: string, check?: (tx: Transaction) => Promise<unknown>) =>
+export const cancelAllReports = (
+  context: Context,
+  ownerId: string,
+  check?: (tx: Transaction) => Promise<unknown>,
+) =>
   withOwner(context, ownerId, async (tx) => {
     await check?.(tx);
     await cancelReports(context, tx, liveReports(await watchedPackages(tx, ownerId)), 'alive');

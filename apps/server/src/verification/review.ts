@@ -23,10 +23,19 @@ async function followNames(context: Context, tx: Transaction, ownerId: string): 
 
   const uninvited = addressesIn(watched.filter(({ state }) => isLive(state)));
   for (const { address } of known) uninvited.delete(address);
-  const added = [...uninvited].map((address) => ({ id: randomUUID(), ownerId, address, invitation: 'pending' as const }));
+  const added = [...uninvited].map((address) => ({
+    id: randomUUID(),
+    ownerId,
+    address,
+    invitation: 'pending' as const,
+  }));
   if (added.length === 0) return;
   await tx.insert(verifiers).values(added);
-  await invitationMail.queue(context, tx, added.map(({ id }) => ({ verifierId: id })));
+  await invitationMail.queue(
+    context,
+    tx,
+    added.map(({ id }) => ({ verifierId: id })),
+  );
 }
 
 /** Call it once a package's activation, edit, pause, resumption, completion or deletion is written. */
@@ -52,7 +61,12 @@ export async function packageChanged(
 }
 
 /** Call it once these people's mail goes somewhere else. Gives the packages whose votes that cleared. */
-export async function addressesChanged(context: Context, tx: Transaction, ownerId: string, personIds: string[]) {
+export async function addressesChanged(
+  context: Context,
+  tx: Transaction,
+  ownerId: string,
+  personIds: string[],
+) {
   const watched = await watchedPackages(tx, ownerId);
   const naming = watched.filter(({ terms }) => terms.verifierIds.some((id) => personIds.includes(id)));
   if (naming.length === 0) return [];

@@ -54,7 +54,9 @@ export function earliestEnd({ stage, waitingUntil, waitingDays }: Report, now: D
 }
 
 function waitingFor(report: Report, waitingUntil: Date, now: Date): Report {
-  const nextReminder = REMINDER_DAYS.map((days) => later(waitingUntil, -days * DAY)).find((moment) => moment > now);
+  const nextReminder = REMINDER_DAYS.map((days) => later(waitingUntil, -days * DAY)).find(
+    (moment) => moment > now,
+  );
   return {
     ...report,
     ...nothingAwaited,
@@ -80,11 +82,15 @@ export function stepped(report: Report, now: Date): Report {
   if (!waitingUntil || !nextStepAt) return { ...report, nextStepAt: null };
 
   const lastReminder: Report = { ...report, ...nothingAwaited, stage: 'last_reminder' };
-  if (stage === 'waiting') return later(now, DAY) >= waitingUntil ? lastReminder : waitingFor(report, waitingUntil, now);
+  if (stage === 'waiting')
+    return later(now, DAY) >= waitingUntil ? lastReminder : waitingFor(report, waitingUntil, now);
 
   // Nobody can cancel while the server is down, so that time is given back: after a long outage, with a new reminder.
   const lateBy = now.getTime() - nextStepAt.getTime();
   if (lateBy >= DAY - LOOK_MS) return lastReminder;
-  if (lateBy > LATE_MS) return waitingFor(report, earlier(later(waitingUntil, lateBy + LOOK_MS), later(now, DAY)), now);
-  return now < waitingUntil ? waitingFor(report, waitingUntil, now) : { ...report, ...nothingAwaited, stage: 'confirmed' };
+  if (lateBy > LATE_MS)
+    return waitingFor(report, earlier(later(waitingUntil, lateBy + LOOK_MS), later(now, DAY)), now);
+  return now < waitingUntil
+    ? waitingFor(report, waitingUntil, now)
+    : { ...report, ...nothingAwaited, stage: 'confirmed' };
 }

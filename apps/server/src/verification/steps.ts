@@ -14,8 +14,15 @@ const stepReportsOf = (context: Context, ownerId: string) =>
     await lockOwner(tx, ownerId);
     // Read under the lock: a cancel, a vote or another server may have come first.
     const now = context.clock.now();
-    const due = (await standingReports(tx, ownerId)).filter(({ nextStepAt }) => nextStepAt && nextStepAt <= now);
-    await moveReports(context, tx, due.map((before) => ({ before, after: stepped(before, now) })), 'lapsed');
+    const due = (await standingReports(tx, ownerId)).filter(
+      ({ nextStepAt }) => nextStepAt && nextStepAt <= now,
+    );
+    await moveReports(
+      context,
+      tx,
+      due.map((before) => ({ before, after: stepped(before, now) })),
+      'lapsed',
+    );
   });
 
 /** Reminds owners, ends waits, and closes reports that never reached their quorum. */

@@ -9,7 +9,12 @@ const waitOf = (report: Report | undefined) => ({
 });
 
 /** The one place that writes a report, so that its package never believes anything else. */
-export async function storeReport(context: Context, tx: Transaction, before: Report | undefined, after: Report) {
+export async function storeReport(
+  context: Context,
+  tx: Transaction,
+  before: Report | undefined,
+  after: Report,
+) {
   await tx.insert(reports).values(after).onConflictDoUpdate({ target: reports.id, set: after });
   const [was, is] = [waitOf(before), waitOf(after)];
   if (was.confirmed !== is.confirmed || was.quorumAt?.getTime() !== is.quorumAt?.getTime()) {

@@ -1,8 +1,18 @@
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, pgTable, primaryKey, text, unique, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { ownerColumn } from '../accounts/tables';
 import { instant } from '../adapters/database/columns';
-import { packageId } from '../packages/tables';
+import { packageColumn } from '../packages/tables';
 import type { Stage } from './stages';
 
 /** An address that an owner's packages name as a verifier. The row, and its links, last while it is named. */
@@ -38,7 +48,7 @@ export const reports = pgTable(
   {
     id: uuid('id').primaryKey(),
     ownerId: ownerColumn().notNull(),
-    packageId: packageId(),
+    packageId: packageColumn(),
     stage: text('stage').$type<Stage>().notNull(),
     quorum: integer('quorum').notNull(),
     waitingDays: integer('waiting_days').notNull(),
@@ -56,7 +66,9 @@ export const reports = pgTable(
     index().on(table.ownerId),
     index().on(table.nextStepAt),
     index().on(table.packageId),
-    uniqueIndex('one_standing_report').on(table.packageId).where(sql`stage not in ('rejected', 'cancelled')`),
+    uniqueIndex('one_standing_report')
+      .on(table.packageId)
+      .where(sql`stage not in ('rejected', 'cancelled')`),
   ],
 );
 

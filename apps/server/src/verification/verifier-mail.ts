@@ -37,7 +37,9 @@ const letterTo = ({ verifier, name }: Named, subject: string, blocks: Block[]): 
 });
 
 async function reportsBefore(db: Database, { ownerId, address }: Verifier): Promise<Report[]> {
-  return (await watchedPackages(db, ownerId)).flatMap(({ voters, report }) => (report && voters.has(address) ? report : []));
+  return (await watchedPackages(db, ownerId)).flatMap(({ voters, report }) =>
+    report && voters.has(address) ? report : [],
+  );
 }
 
 export const invitationMail = defineMail<{ verifierId: string }>({
@@ -52,12 +54,17 @@ export const invitationMail = defineMail<{ verifierId: string }>({
       `${name} keeps something in Sealpost that is to be passed on after their death, and has asked that you be one who can confirm it.`,
       `If ${name} dies, open the link below. We will email you a code and ask you one question. Opening it by itself reports nothing.`,
       { button: 'Open your verifier page', url: await newLink(context, verifierId) },
-      { small: `If you lose this email, you can have the link sent again at ${context.settings.publicUrl}/report` },
+      {
+        small: `If you lose this email, you can have the link sent again at ${context.settings.publicUrl}/report`,
+      },
     ]);
   },
   async tried({ db }, { verifierId }, { outcome, last }) {
     const invitation = outcome === 'accepted' ? 'sent' : last || outcome === 'refused' ? 'failed' : 'pending';
-    await db.update(verifiers).set({ invitation }).where(and(eq(verifiers.id, verifierId), ne(verifiers.invitation, 'sent')));
+    await db
+      .update(verifiers)
+      .set({ invitation })
+      .where(and(eq(verifiers.id, verifierId), ne(verifiers.invitation, 'sent')));
   },
 });
 
@@ -78,10 +85,13 @@ export const askMail = defineMail<{ verifierId: string }>({
 });
 
 const ENDINGS = {
-  alive: (name: string) => `${name} has told us that they are alive, so the report of their death is cancelled.`,
-  changed: (name: string) => `${name} has changed their arrangements in Sealpost, which cancels the report of their death.`,
+  alive: (name: string) =>
+    `${name} has told us that they are alive, so the report of their death is cancelled.`,
+  changed: (name: string) =>
+    `${name} has changed their arrangements in Sealpost, which cancels the report of their death.`,
   withdrawn: (name: string) => `The report that ${name} had died has been taken back.`,
-  lapsed: (name: string) => `The report that ${name} had died was not confirmed within ${GATHERING_DAYS} days, so it is closed.`,
+  lapsed: (name: string) =>
+    `The report that ${name} had died was not confirmed within ${GATHERING_DAYS} days, so it is closed.`,
 };
 export type Ending = keyof typeof ENDINGS;
 
@@ -96,27 +106,48 @@ const endingMail = defineMail<{ verifierId: string; ending: Ending }>({
     return letterTo(named, ending === 'alive' ? `${name} is alive` : `The report about ${name} is closed`, [
       ENDINGS[ending](name),
       ...(ending === 'lapsed'
-        ? ['If it was true, you can report it again.', { button: 'Open your verifier page', url: await newLink(context, verifierId) }]
-        : ['Every answer has been cleared, and there is nothing more to do. Your link still works if it is ever needed.']),
+        ? [
+            'If it was true, you can report it again.',
+            { button: 'Open your verifier page', url: await newLink(context, verifierId) },
+          ]
+        : [
+            'Every answer has been cleared, and there is nothing more to do. Your link still works if it is ever needed.',
+          ]),
     ]);
   },
 });
 
 /** Tells everyone who was asked about these reports, all of one owner, that they are over. */
-export async function tellVerifiers(context: Context, tx: Transaction, over: Report[], ending: Ending): Promise<void> {
+export async function tellVerifiers(
+  context: Context,
+  tx: Transaction,
+  over: Report[],
+  ending: Ending,
+): Promise<void> {
   const ownerId = over[0]?.ownerId;
   if (!ownerId) return;
   const trees = await tx
     .select({ tree: packages.conditionTree })
     .from(packages)
-    .where(inArray(packages.id, over.map(({ packageId }) => packageId)));
+    .where(
+      inArray(
+        packages.id,
+        over.map(({ packageId }) => packageId),
+      ),
+    );
   const addresses = addressesOf(await storedPeople(tx, ownerId));
-  const asked = trees.flatMap(({ tree }) => deathTermsOf(tree)?.verifierIds ?? []).flatMap((id) => addresses.get(id) ?? []);
+  const asked = trees
+    .flatMap(({ tree }) => deathTermsOf(tree)?.verifierIds ?? [])
+    .flatMap((id) => addresses.get(id) ?? []);
   const told = await tx
     .select({ verifierId: verifiers.id })
     .from(verifiers)
     .where(and(eq(verifiers.ownerId, ownerId), inArray(verifiers.address, [...new Set(asked)])));
-  await endingMail.queue(context, tx, told.map(({ verifierId }) => ({ verifierId, ending })));
+  await endingMail.queue(
+    context,
+    tx,
+    told.map(({ verifierId }) => ({ verifierId, ending })),
+  );
 }
 
 /** Asked for by its reader, so it is from nobody in particular and goes even where a sender's mail is stopped. */
@@ -128,7 +159,8 @@ export const lostLinksMail = defineMail<{ verifierIds: string[] }>({
     const to = named[0]?.verifier.address;
     if (!to) return null;
     const buttons: Block[] = [];
-    for (const { verifier, name } of named) buttons.push({ button: `Answer about ${name}`, url: await newLink(context, verifier.id) });
+    for (const { verifier, name } of named)
+      buttons.push({ button: `Answer about ${name}`, url: await newLink(context, verifier.id) });
     return {
       to,
       subject: 'Your Sealpost verifier link',

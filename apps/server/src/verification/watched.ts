@@ -29,7 +29,9 @@ export async function watchedPackages(db: Database, ownerId: string): Promise<Wa
   const rows = await db
     .select({ id, state, conditionTree })
     .from(packages)
-    .where(and(eq(packages.ownerId, ownerId), eq(deleted, false), or(inArray(state, LIVE_STATES), deathConfirmed)));
+    .where(
+      and(eq(packages.ownerId, ownerId), eq(deleted, false), or(inArray(state, LIVE_STATES), deathConfirmed)),
+    );
   const addresses = addressesOf(await storedPeople(db, ownerId));
   const standing = new Map((await standingReports(db, ownerId)).map((report) => [report.packageId, report]));
 
