@@ -1,0 +1,22 @@
+import { visitDelivery } from '@sealpost/client/recipient';
+import type { World } from './world';
+
+/** Opens a delivery as its recipient would: the link, the emailed code, any key card, then every item. */
+export async function openDelivery(world: World, link: string, { keyCard }: { keyCard?: string } = {}) {
+  const visit = await visitDelivery(link);
+  const { pathname } = new URL(link);
+  const address = world.mailbox.mails.find(({ text }) => text.includes(pathname))?.to;
+  if (!address) throw new Error('No mail holds that link.');
+  const pass = await visit.enterCode(await world.codeAfter(address, visit.requestCode));
+  const { note, items } = await visit.open(pass, keyCard);
+  const read = async ({ title, fileName, type, bytes: download }: (typeof items)[number]) => {
+    const bytes = await download();
+    return { title, fileName, bytes, text: type === 'message' ? new TextDecoder().decode(bytes) : undefined };
+  };
+  return {
+    senderName: visit.senderName,
+    name: visit.packageName,
+    note,
+    items: await Promise.all(items.map(read)),
+  };
+}
