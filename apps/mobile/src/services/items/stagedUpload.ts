@@ -6,13 +6,13 @@ async function* intoParts(sealed: AsyncIterable<Bytes>) {
   let part = { chunks: [] as Bytes[], start: 0, end: 0 };
   for await (const chunk of sealed) {
     if (part.end - part.start >= UPLOAD_CHUNK_BYTES) {
-      yield part;
+      yield { ...part, last: false };
       part = { chunks: [], start: part.end, end: part.end };
     }
     part.chunks.push(chunk);
     part.end += chunk.length;
   }
-  yield part;
+  yield { ...part, last: true };
 }
 
 /** Writes ciphertext to the device part by part. `onStaged` hears how much can be sent, and may throw to stop. */
@@ -22,12 +22,11 @@ export async function stage(
   onStaged: (bytes: number) => void,
 ) {
   let writing = Promise.resolve();
-  let staged = 0;
   try {
-    for await (const { chunks, start, end } of intoParts(sealed)) {
+    for await (const { chunks, start, end, last } of intoParts(sealed)) {
       await writing;
-      staged = end;
-      if (end > item.sizeBytes) break;
+      if (last ? end !== item.sizeBytes : end >= item.sizeBytes)
+        throw new Error('The file changed while it was being read.');
       // The next part is sealed while this one is written.
       writing = staging.write(item.id, start, chunks).then(() => onStaged(end));
       writing.catch(() => undefined);
@@ -35,7 +34,6 @@ export async function stage(
   } finally {
     await writing;
   }
-  if (staged !== item.sizeBytes) throw new Error('The file changed while it was being read.');
 }
 
 export async function* readStaged({ item }: Upload) {
