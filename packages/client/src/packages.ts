@@ -83,6 +83,17 @@ export function packageActions(session: VaultSession) {
     create,
     update,
 
+    /** Saves drafts whose ids were chosen beforehand, so that trying again after a failure makes none twice. */
+    async saveDrafts(drafts: (PackageDraft & { id: string })[]): Promise<Package[]> {
+      const saved: Package[] = [];
+      for (const draft of drafts) {
+        const known = session.contents.packagesById.get(draft.id);
+        if (!known) saved.push(await create(draft, draft.id));
+        else saved.push(known.state === 'draft' ? await update(known, draft) : known);
+      }
+      return saved;
+    },
+
     /** One package a recipient, each on their own birthday. The first is `seen` itself; the others are drafts. */
     async split(seen: Package, changes: Partial<PackageDraft> = {}): Promise<Package[]> {
       const whole = checked(packageDraftSchema, { ...seen, ...changes });

@@ -25,6 +25,10 @@ const partSchema = z.object({
 
 export const packagePlanSchema = z.object({
   step: z.enum(PLAN_STEPS),
+  /** A step opened from the review leads straight back to it. */
+  reviewed: z.boolean().optional(),
+  /** Whose conditions the `when` step shows, when there are several packages. */
+  whenPart: z.string().optional(),
   template: z.enum(TEMPLATE_IDS),
   /** Takes the template's place, when the plan starts from other conditions. */
   source: z
@@ -153,7 +157,11 @@ function suggestionFor({ source, template }: PackagePlan, occasion: Occasion) {
 /** The packages that a plan makes: none until someone is chosen. */
 export function packagesOf(
   plan: PackagePlan,
-  { people, peopleById }: Pick<Contents, 'people' | 'peopleById'>,
+  {
+    people,
+    peopleById,
+    itemsById,
+  }: Pick<Contents, 'people' | 'peopleById'> & { itemsById: ReadonlyMap<string, unknown> },
   now: Date,
 ): PlannedPackage[] {
   const { age, note, greeting, repeatContents, keyCards } = plan;
@@ -169,7 +177,7 @@ export function packagesOf(
       name: part.name ?? [...suggested.name].slice(0, TEXT_LIMITS.title).join(''),
       conditionTree: part.conditionTree ?? suggested.conditionTree,
       recipientIds: recipients.map(({ id }) => id),
-      itemIds: [...new Set([...part.itemIds, ...plan.itemIds])],
+      itemIds: [...new Set([...part.itemIds, ...plan.itemIds])].filter((id) => itemsById.has(id)),
       note,
       greeting,
       repeatContents,

@@ -1,0 +1,1 @@
+export { PackageList as default } from '@/components/packages/list/PackageList';

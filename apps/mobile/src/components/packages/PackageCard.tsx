@@ -1,0 +1,57 @@
+import { namesOf, nextSendOf, peopleWith, type Package } from '@sealpost/client';
+import { formatCountdown, formatDay } from '@sealpost/conditions';
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card, Divider, IconTile, Inline, space, StateChip, Text } from '@/components/kit';
+import { useContents } from '@/hooks/useContents';
+import { useNow } from '@/hooks/useNow';
+import { useReader } from '@/hooks/useReader';
+import { lookOf, STATE_LOOK } from './look';
+import { countsOf, withoutDate } from './outlook';
+
+/** A package in a list. It opens the package. */
+export const PackageCard = memo(function PackageCard({ planned }: { planned: Package }) {
+  const people = useContents(({ peopleById }) => peopleById);
+  const now = useNow();
+  const reader = useReader();
+  const recipients = peopleWith(planned.recipientIds, people);
+  const next = nextSendOf(planned, people, now);
+  const { icon, tone } = lookOf(planned.conditionTree);
+
+  return (
+    <Card onPress={() => router.push(`/package/${planned.id}`)}>
+      <View style={styles.top}>
+        <IconTile name={icon} tone={tone} />
+        <View style={styles.words}>
+          <Text variant="strong" numberOfLines={2}>
+            {planned.name}
+          </Text>
+          <Text variant="small" colour="muted" numberOfLines={2}>
+            {countsOf(planned)}
+            {recipients.length > 0 && `: ${namesOf(recipients)}`}
+          </Text>
+        </View>
+      </View>
+      <Divider />
+      <Inline spread>
+        <StateChip {...STATE_LOOK[planned.state]} />
+        {next ? (
+          <Text variant="small" colour="muted">
+            {formatDay(next, recipients[0]?.timeZone ?? reader.timeZone)} ·{' '}
+            <Text variant="label">{formatCountdown(next, now)}</Text>
+          </Text>
+        ) : (
+          <Text variant="small" colour="muted">
+            {withoutDate(planned)}
+          </Text>
+        )}
+      </Inline>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  top: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,65 @@
+import type { Package } from '@sealpost/client';
+import { canMove, isLive } from '@sealpost/contract';
+import { router } from 'expo-router';
+import { ConditionStandings, ConditionSummary } from '@/components/conditions';
+import { DeliveryHistory } from '@/components/deliveries/DeliveryHistory';
+import { Card, Column, Notice, Screen, SectionHeading } from '@/components/kit';
+import { KeyCards } from '../cards/KeyCards';
+import { Rehearsal } from '../review/Rehearsal';
+import { Approval, MainMoves, MoreMoves } from './Moves';
+import { PackageContents } from './PackageContents';
+import { Recipients } from './Recipients';
+import { Standing } from './Standing';
+
+export function PackageDetail({ planned }: { planned: Package }) {
+  const { id, state, conditionTree, recipientIds } = planned;
+  const conditions = { tree: conditionTree, recipientIds, saved: planned };
+  const edit = (label: string, page: 'edit' | 'conditions') =>
+    canMove(state, 'edit')
+      ? { label: 'Edit', 'aria-label': label, onPress: () => router.push(`/package/${id}/${page}`) }
+      : undefined;
+
+  return (
+    <Screen
+      title="Package"
+      back
+      actions={<MoreMoves planned={planned} />}
+      footer={<MainMoves planned={planned} />}
+    >
+      <Standing planned={planned} />
+      {state === 'paused' && (
+        <Notice kind="warning" icon="pause-circle">
+          While it is paused nothing is sent, not even after your death.
+        </Notice>
+      )}
+      <Approval planned={planned} />
+
+      <Column>
+        <SectionHeading title="When" action={edit('Edit conditions', 'conditions')} />
+        <Card>
+          <ConditionSummary {...conditions} />
+        </Card>
+        {isLive(state) && <ConditionStandings {...conditions} />}
+      </Column>
+
+      <Column>
+        <SectionHeading title="To" action={edit('Edit recipients', 'edit')} />
+        <Recipients planned={planned} />
+      </Column>
+
+      <Column>
+        <SectionHeading title="Inside" action={edit('Edit contents', 'edit')} />
+        <PackageContents planned={planned} />
+      </Column>
+
+      {planned.keyCards && (
+        <Column>
+          <SectionHeading title="Opens only with a key card" />
+          <KeyCards recipientIds={recipientIds} />
+        </Column>
+      )}
+      {canMove(state, 'edit') && <Rehearsal packages={[planned]} save={async () => [planned]} />}
+      {state !== 'draft' && <DeliveryHistory packageId={id} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,175 @@
+import { packageDraftSchema, peopleWith, repeats, type Package } from '@sealpost/client';
+import { canMove, isLive } from '@sealpost/contract';
+import { useState } from 'react';
+import * as z from 'zod';
+import {
+  Avatar,
+  Button,
+  Column,
+  goBack,
+  Notice,
+  Row,
+  Screen,
+  SectionHeading,
+  Sheet,
+  toast,
+  useAction,
+  useDraft,
+  useLeaveGuard,
+} from '@/components/kit';
+import { PersonPicker } from '@/components/people/PersonPicker';
+import { useConditionContext } from '@/hooks/useConditionContext';
+import { useContents } from '@/hooks/useContents';
+import { useItems } from '@/hooks/useItems';
+import { useVault } from '@/hooks/useVault';
+import { savePackageEdit } from '@/store/packageMoves';
+import { ItemOrder } from '../fields/ItemOrder';
+import { OpeningChoice } from '../fields/OpeningChoice';
+import { RepeatChoice } from '../fields/RepeatChoice';
+import { firstErrorIn, NameField, NoteFields } from '../fields/WordFields';
+import { LongCard } from '../LongCard';
+import { addressLine } from '../recipient-lines';
+import { findingsOf } from '../review/findings';
+import { Sealing } from '../review/Sealing';
+
+// The texts are plain strings here, because a draft must keep one that is not yet valid.
+const fieldsSchema = packageDraftSchema
+  .omit({ conditionTree: true })
+  .extend({ name: z.string(), note: z.string(), greeting: z.string() });
+const editSchema = z.object({ base: fieldsSchema, changes: fieldsSchema.partial() });
+type Fields = z.infer<typeof fieldsSchema>;
+
+const same = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b);
+
+/** Everything about a package but its conditions. */
+export function PackageEditor({ planned }: { planned: Package }) {
+  const vault = useVault();
+  const contents = useContents((all) => all);
+  const { itemsById } = useItems();
+  const current = fieldsSchema.parse(planned);
+  const { draft, setDraft, discard } = useDraft(`package-edit:${planned.id}`, editSchema, {
+    base: current,
+    changes: {},
+  });
+  const [choosing, setChoosing] = useState(false);
+  const [share, setShare] = useState<number>();
+
+  const typed = { ...current, ...draft.changes };
+  const recipients = peopleWith(typed.recipientIds, contents.peopleById);
+  const fields: Fields = {
+    ...typed,
+    itemIds: typed.itemIds.filter((id) => itemsById.has(id)),
+    recipientIds: recipients.map(({ id }) => id),
+  };
+  const unsaved = !same(fields, current);
+  const changedElsewhere = unsaved && !same(draft.base, current);
+  const set = (changes: Partial<Fields>) =>
+    setDraft((before) => ({
+      base: unsaved ? before.base : current,
+      changes: { ...before.changes, ...changes },
+    }));
+
+  const live = isLive(planned.state);
+  const context = useConditionContext(fields.recipientIds, planned);
+  const findings = live ? findingsOf({ ...planned, ...fields }, contents, context, planned) : [];
+  const allowLeaving = useLeaveGuard(unsaved, discard);
+
+  const save = useAction(async () => {
+    const error =
+      firstErrorIn(fields) ??
+      findings.find(({ kind }) => kind === 'error')?.message ??
+      (changedElsewhere ? 'It was changed elsewhere. Choose which version to keep first.' : undefined);
+    if (error) return toast.error(error);
+    const saved = await savePackageEdit(vault, planned, fields, setShare).finally(() => setShare(undefined));
+    if (!saved) return;
+    discard();
+    allowLeaving();
+    goBack();
+    toast.success('Saved.');
+  });
+  if (share !== undefined) return <Sealing share={share} />;
+
+  return (
+    <Screen
+      title="Edit package"
+      back
+      footer={
+        <Button
+          label="Save"
+          busy={save.busy}
+          disabled={!canMove(planned.state, 'edit')}
+          onPress={() => void save.run()}
+        />
+      }
+    >
+      {!canMove(planned.state, 'edit') && (
+        <Notice kind="warning">This package has been delivered, so it can no longer be changed.</Notice>
+      )}
+      {changedElsewhere && !save.busy && (
+        <>
+          <Notice
+            kind="warning"
+            title="This package was changed elsewhere"
+            action={{
+              label: 'Drop my changes and show it',
+              onPress: () => setDraft({ base: current, changes: {} }),
+            }}
+          >
+            That happened after you began the changes below.
+          </Notice>
+          <Button
+            variant="secondary"
+            compact
+            label="Keep my changes"
+            onPress={() => setDraft({ ...draft, base: current })}
+          />
+        </>
+      )}
+      {planned.occurrence > 0 && (
+        <Notice>Changes count from the next send. Links already sent stay as they were.</Notice>
+      )}
+      <NameField name={fields.name} onChange={(name) => set({ name })} />
+
+      <Column>
+        <SectionHeading title="To" />
+        <LongCard
+          entries={recipients}
+          renderRow={(person) => (
+            <Row
+              key={person.id}
+              leading={<Avatar name={person.name} />}
+              title={person.name}
+              subtitle={addressLine(person, contents.peopleById)}
+            />
+          )}
+        >
+          <Row icon="people-outline" title="Choose people" onPress={() => setChoosing(true)} />
+        </LongCard>
+      </Column>
+      {findings.map(({ kind, message }, index) => (
+        <Notice key={index} kind={kind}>
+          {message}
+        </Notice>
+      ))}
+      <ItemOrder title="Inside" itemIds={fields.itemIds} onChange={(itemIds) => set({ itemIds })} />
+      {repeats(planned) && (
+        <RepeatChoice value={fields.repeatContents} onChange={(repeatContents) => set({ repeatContents })} />
+      )}
+      <NoteFields note={fields.note} greeting={fields.greeting} onChange={set} />
+      <OpeningChoice
+        keyCards={fields.keyCards}
+        recipientIds={fields.recipientIds}
+        onChange={(keyCards) => set({ keyCards })}
+      />
+
+      <Sheet
+        title="Who is it for?"
+        visible={choosing}
+        onClose={() => setChoosing(false)}
+        footer={<Button label="Done" onPress={() => setChoosing(false)} />}
+      >
+        <PersonPicker selectedIds={fields.recipientIds} onChange={(recipientIds) => set({ recipientIds })} />
+      </Sheet>
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import { nextSendOf, peopleWith, type Package } from '@sealpost/client';
+import { formatBothClocks, formatCountdown } from '@sealpost/conditions';
+import { View } from 'react-native';
+import { Card, Divider, IconTile, Inline, StateChip, Text } from '@/components/kit';
+import { useContents } from '@/hooks/useContents';
+import { useNow } from '@/hooks/useNow';
+import { useReader } from '@/hooks/useReader';
+import { lookOf, STATE_LOOK } from '../look';
+import { countsOf, withoutDate } from '../outlook';
+
+/** The top of a package's page: what it is, and when it next goes. */
+export function Standing({ planned }: { planned: Package }) {
+  const people = useContents(({ peopleById }) => peopleById);
+  const now = useNow();
+  const reader = useReader();
+  const next = nextSendOf(planned, people, now);
+  const [first] = peopleWith(planned.recipientIds, people);
+  const { icon, tone } = lookOf(planned.conditionTree);
+
+  return (
+    <Card>
+      <Inline spread>
+        <IconTile name={icon} tone={tone} size={48} />
+        <StateChip {...STATE_LOOK[planned.state]} />
+      </Inline>
+      <View>
+        <Text level={2} variant="heading">
+          {planned.name}
+        </Text>
+        <Text variant="small" colour="muted">
+          {countsOf(planned)}
+        </Text>
+      </View>
+      <Divider />
+      {next ? (
+        <View>
+          <Text variant="overline" colour="muted">
+            {planned.occurrence > 0 ? 'Goes again' : 'Goes'}
+          </Text>
+          <Text variant="display">{formatCountdown(next, now)}</Text>
+          <Text colour="muted">{formatBothClocks(next, first?.timeZone ?? reader.timeZone, reader)}</Text>
+        </View>
+      ) : (
+        <Text variant="section">{withoutDate(planned)}</Text>
+      )}
+    </Card>
+  );
+}

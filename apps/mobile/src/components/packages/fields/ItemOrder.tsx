@@ -1,0 +1,104 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { describeItem, itemLook, ItemPicker, UploadProgress } from '@/components/items';
+import { Column, IconButton, Row, SectionHeading, space } from '@/components/kit';
+import { useItems } from '@/hooks/useItems';
+import { LongCard } from '../LongCard';
+
+interface ItemOrderProps {
+  title: string;
+  /** Names the button that opens the vault, where a screen has several such lists. */
+  addLabel?: string;
+  itemIds: string[];
+  onChange: (itemIds: string[]) => void;
+}
+
+/** The items of a package, in the order in which they are shown and, one at a time, sent. */
+export function ItemOrder({ title, addLabel = 'Add items', itemIds, onChange }: ItemOrderProps) {
+  const { itemsById } = useItems();
+  const [picking, setPicking] = useState(false);
+  const [ordering, setOrdering] = useState(false);
+  const items = itemIds.flatMap((id) => itemsById.get(id) ?? []);
+  const ids = items.map(({ id }) => id);
+  const canOrder = items.length > 1;
+
+  function move(from: number, step: number) {
+    const moved = [...ids];
+    moved.splice(from + step, 0, ...moved.splice(from, 1));
+    onChange(moved);
+  }
+
+  return (
+    <Column>
+      <SectionHeading
+        title={title}
+        action={
+          canOrder
+            ? { label: ordering ? 'Done' : 'Reorder', onPress: () => setOrdering(!ordering) }
+            : undefined
+        }
+      />
+      <LongCard
+        entries={items}
+        renderRow={(item, index) => (
+          <Row
+            key={item.id}
+            icon={itemLook(item.type).icon}
+            tone={itemLook(item.type).tone}
+            title={item.title}
+            titleLines={2}
+            subtitle={describeItem(item)}
+            action={
+              <View style={styles.controls}>
+                {ordering && canOrder ? (
+                  <>
+                    <IconButton
+                      icon="arrow-up"
+                      colour="primary"
+                      label={`Move ${item.title} up`}
+                      disabled={index === 0}
+                      onPress={() => move(index, -1)}
+                    />
+                    <IconButton
+                      icon="arrow-down"
+                      colour="primary"
+                      label={`Move ${item.title} down`}
+                      disabled={index === items.length - 1}
+                      onPress={() => move(index, 1)}
+                    />
+                  </>
+                ) : (
+                  <IconButton
+                    icon="close"
+                    colour="muted"
+                    label={`Remove ${item.title}`}
+                    onPress={() => onChange(ids.filter((id) => id !== item.id))}
+                  />
+                )}
+              </View>
+            }
+          >
+            <UploadProgress itemId={item.id} />
+          </Row>
+        )}
+      >
+        <Row
+          icon="add"
+          title={addLabel}
+          aria-label={addLabel}
+          subtitle={items.length === 0 ? 'Write a letter, or choose photos and files.' : undefined}
+          onPress={() => setPicking(true)}
+        />
+      </LongCard>
+      <ItemPicker
+        visible={picking}
+        title={addLabel}
+        selectedIds={ids}
+        onChange={onChange}
+        onClose={() => setPicking(false)}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ controls: { flexDirection: 'row', marginRight: -space.md } });

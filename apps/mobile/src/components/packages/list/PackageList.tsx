@@ -1,0 +1,95 @@
+import { peopleWith, soonestFirst, type Package } from '@sealpost/client';
+import { countOf } from '@sealpost/conditions';
+import { PACKAGE_STATES, type PackageState } from '@sealpost/contract';
+import { router } from 'expo-router';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { ChipGroup, EmptyState, ListScreen, SearchField, SectionHeading } from '@/components/kit';
+import { useContents } from '@/hooks/useContents';
+import { useNow } from '@/hooks/useNow';
+import { search } from '@/services/search';
+import { STATE_LOOK } from '../look';
+import { PackageCard } from '../PackageCard';
+import { UnfinishedPlans } from './UnfinishedPlans';
+import { YearsAheadCard } from './YearsAheadCard';
+
+const create = { label: 'Create package', icon: 'add', onPress: () => router.push('/package/new') } as const;
+const renderPackage = ({ item }: { item: Package }) => <PackageCard planned={item} />;
+
+export function PackageList() {
+  const packages = useContents((contents) => contents.packages);
+  const people = useContents(({ peopleById }) => peopleById);
+  const now = useNow();
+  const [query, setQuery] = useState('');
+  const [chosen, setChosen] = useState<PackageState | 'all'>('all');
+
+  const states = PACKAGE_STATES.filter((state) => packages.some((planned) => planned.state === state));
+  const filter = chosen !== 'all' && states.length > 1 && states.includes(chosen) ? chosen : 'all';
+  const sought = useDeferredValue(query);
+  const shownState = useDeferredValue(filter);
+  const sorted = useMemo(() => soonestFirst(packages, people, now), [packages, people, now]);
+  const shown = useMemo(() => {
+    const inState = sorted.filter(({ state }) => shownState === 'all' || state === shownState);
+    return search(inState, sought, ({ name, recipientIds }) =>
+      [name, ...peopleWith(recipientIds, people).map((person) => person.name)].join(' '),
+    );
+  }, [sorted, shownState, sought, people]);
+
+  function showAll() {
+    setQuery('');
+    setChosen('all');
+  }
+
+  return (
+    <ListScreen
+      title="Packages"
+      data={shown}
+      keyExtractor={({ id }) => id}
+      renderItem={renderPackage}
+      initialNumToRender={5}
+      maxToRenderPerBatch={4}
+      windowSize={5}
+      header={
+        <>
+          <UnfinishedPlans />
+          <YearsAheadCard />
+          {packages.length > 0 && (
+            <>
+              <SearchField label="Search packages and people" value={query} onChangeText={setQuery} />
+              {states.length > 1 && (
+                <ChipGroup
+                  label="State"
+                  value={filter}
+                  onChange={setChosen}
+                  options={[
+                    { value: 'all', label: 'All' },
+                    ...states.map((value) => ({ value, label: STATE_LOOK[value].label })),
+                  ]}
+                />
+              )}
+              <SectionHeading title={countOf(shown.length, 'package')} action={create} />
+            </>
+          )}
+        </>
+      }
+      empty={
+        packages.length === 0 ? (
+          <EmptyState
+            icon="gift-outline"
+            tone="accent"
+            title="Nothing on its way yet"
+            message="A package is what you want someone to have, and the day they get it: next week, at 18, or after you’re gone."
+            action={create}
+          />
+        ) : (
+          <EmptyState
+            icon="search-outline"
+            tone="neutral"
+            title="No package matches"
+            message="Search by the name of a package, or of someone who gets it."
+            action={{ label: 'Show all packages', onPress: showAll }}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import { repeats, type Contents, type Person } from '@sealpost/client';
+import { conditionsIn, formatBothClocks, type ConditionTree, type Reader } from '@sealpost/conditions';
+
+export function addressLine({ email, careOfId }: Person, people: Contents['peopleById']): string {
+  const adult = careOfId === null ? undefined : people.get(careOfId);
+  return adult ? `Care of ${adult.name}, ${adult.email}` : (email ?? '');
+}
+
+/** The next send on this person's clock and the owner's, unless the summary has already said just that. */
+export function arrivalLine(
+  person: Person,
+  conditionTree: ConditionTree,
+  at: Date | undefined,
+  reader: Reader,
+) {
+  const repeating = repeats({ conditionTree });
+  const isElsewhere = conditionsIn(conditionTree).some(
+    ({ params }) => 'timeZone' in params && params.timeZone !== person.timeZone,
+  );
+  if (!at || !(repeating || isElsewhere)) return undefined;
+  return `${repeating ? 'Next arrives' : 'Arrives'} ${formatBothClocks(at, person.timeZone, reader)}`;
+}

@@ -1,0 +1,122 @@
+import { peopleWith, repeats, type PackageDraft } from '@sealpost/client';
+import { countOf, factsOf, upcomingDeliveries } from '@sealpost/conditions';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ConditionSummary } from '@/components/conditions';
+import { itemLook } from '@/components/items';
+import { Avatar, Button, Card, Icon, space, Text } from '@/components/kit';
+import { useConditionContext } from '@/hooks/useConditionContext';
+import { useContents } from '@/hooks/useContents';
+import { useItems } from '@/hooks/useItems';
+import { REPEAT_WORDS } from '../fields/RepeatChoice';
+import { addressLine, arrivalLine } from '../recipient-lines';
+import type { Topic } from './findings';
+
+const MOST_LINES = 5;
+
+function Part({
+  label,
+  changeLabel,
+  onChange,
+  children,
+}: {
+  label: string;
+  changeLabel: string;
+  onChange: () => void;
+  children: ReactNode;
+}) {
+  return (
+    <View style={styles.part}>
+      <View style={styles.label}>
+        <Text variant="overline" colour="muted">
+          {label}
+        </Text>
+        <Button
+          variant="text"
+          compact
+          label="Change"
+          aria-label={changeLabel}
+          onPress={onChange}
+          style={styles.change}
+        />
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const Aside = ({ children }: { children: ReactNode }) => (
+  <Text variant="small" colour="muted">
+    {children}
+  </Text>
+);
+
+const More = ({ of, noun }: { of: unknown[]; noun: string }) =>
+  of.length > MOST_LINES ? <Aside>and {countOf(of.length - MOST_LINES, `more ${noun}`)}</Aside> : null;
+
+/** Who gets what, and when. */
+export function PackageReview({ draft, onEdit }: { draft: PackageDraft; onEdit: (topic: Topic) => void }) {
+  const { name, conditionTree, recipientIds, itemIds, note, greeting } = draft;
+  const people = useContents(({ peopleById }) => peopleById);
+  const { itemsById } = useItems();
+  const context = useConditionContext(recipientIds);
+  const [first] = upcomingDeliveries(conditionTree, factsOf(context), 1);
+  const items = itemIds.slice(0, MOST_LINES).flatMap((id) => itemsById.get(id) ?? []);
+
+  return (
+    <Card rows>
+      <Part label="To" changeLabel={`Change who gets ${name}`} onChange={() => onEdit('who')}>
+        {peopleWith(recipientIds.slice(0, MOST_LINES), people).map((person) => {
+          const arrival = arrivalLine(person, conditionTree, first, context.reader);
+          return (
+            <View key={person.id} style={styles.line}>
+              <Avatar name={person.name} />
+              <View style={styles.words}>
+                <Text variant="strong">{person.name}</Text>
+                <Aside>{addressLine(person, people)}</Aside>
+                {arrival ? <Text variant="small">{arrival}</Text> : null}
+              </View>
+            </View>
+          );
+        })}
+        <More of={recipientIds} noun="recipient" />
+        {recipientIds.length === 0 && <Aside>Nobody yet</Aside>}
+      </Part>
+      <Part label="When" changeLabel={`Change when ${name} goes`} onChange={() => onEdit('when')}>
+        <ConditionSummary tree={conditionTree} recipientIds={recipientIds} />
+      </Part>
+      <Part label="Inside" changeLabel={`Change what is in ${name}`} onChange={() => onEdit('what')}>
+        {items.map((item) => (
+          <View key={item.id} style={styles.line}>
+            <Icon name={itemLook(item.type).icon} colour="muted" />
+            <Text numberOfLines={2} style={styles.words}>
+              {item.title}
+            </Text>
+          </View>
+        ))}
+        <More of={itemIds} noun="item" />
+        {itemIds.length === 0 && <Aside>Nothing yet</Aside>}
+        {repeats(draft) && <Aside>{REPEAT_WORDS[draft.repeatContents].hint}</Aside>}
+        {note.trim() ? (
+          <Text variant="small" colour="muted" numberOfLines={3}>
+            Your private note: “{note.trim()}”
+          </Text>
+        ) : null}
+        {greeting.trim() ? <Aside>In the email, not private: “{greeting.trim()}”</Aside> : null}
+      </Part>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  part: { gap: space.sm, paddingBottom: space.lg },
+  label: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginBottom: -space.sm,
+  },
+  change: { marginRight: -space.sm },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1 },
+});

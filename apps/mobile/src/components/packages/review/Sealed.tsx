@@ -1,0 +1,49 @@
+import type { Package } from '@sealpost/client';
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { Button, Column, IconTile, Screen, space, Text } from '@/components/kit';
+import { KeyCards } from '../cards/KeyCards';
+import { PackageCard } from '../PackageCard';
+
+function wordsFor(packages: Package[]) {
+  if (packages.every(({ state }) => state === 'delivered')) {
+    return {
+      title: 'On its way',
+      message: 'Activity will show when the email has gone, and when it is opened.',
+    };
+  }
+  const [subject, object] = packages.length > 1 ? ['They go', 'them'] : ['It goes', 'it'];
+  return {
+    title: 'Sealed',
+    message: `${subject} when the time comes, even with the app closed. Until then you can change ${object} or pause ${object}.`,
+  };
+}
+
+export function Sealed({ packages }: { packages: Package[] }) {
+  const { title, message } = wordsFor(packages);
+  const cardHolders = packages.filter(({ keyCards }) => keyCards).flatMap(({ recipientIds }) => recipientIds);
+  return (
+    <Screen footer={<Button label="Done" onPress={() => router.dismissTo('/packages')} />}>
+      <View style={styles.seal}>
+        <IconTile name="checkmark" tone="success" size={72} />
+        <Text level={1} variant="display" centred>
+          {title}
+        </Text>
+        <Text colour="muted" centred style={styles.message}>
+          {message}
+        </Text>
+      </View>
+      <Column gap="sm">
+        {packages.map((planned) => (
+          <PackageCard key={planned.id} planned={planned} />
+        ))}
+      </Column>
+      <KeyCards recipientIds={[...new Set(cardHolders)]} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  seal: { alignItems: 'center', gap: space.md, paddingTop: space.xxl, paddingBottom: space.sm },
+  message: { maxWidth: 360 },
+});
