@@ -29,6 +29,8 @@ export const packagePlanSchema = z.object({
   reviewed: z.boolean().optional(),
   /** Whose conditions the `when` step shows, when there are several packages. */
   whenPart: z.string().optional(),
+  /** Whose items were last being chosen: a letter that a lock cut short must not go to another child. */
+  pickingPart: z.string().optional(),
   template: z.enum(TEMPLATE_IDS),
   /** Takes the template's place, when the plan starts from other conditions. */
   source: z

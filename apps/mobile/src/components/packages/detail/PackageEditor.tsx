@@ -2,6 +2,7 @@ import { packageDraftSchema, peopleWith, repeats, type Package } from '@sealpost
 import { canMove, isLive } from '@sealpost/contract';
 import { useState } from 'react';
 import * as z from 'zod';
+import { ItemPicker } from '@/components/items';
 import {
   Avatar,
   Button,
@@ -52,6 +53,7 @@ export function PackageEditor({ planned }: { planned: Package }) {
     changes: {},
   });
   const [choosing, setChoosing] = useState(false);
+  const [picking, setPicking] = useState(false);
   const [share, setShare] = useState<number>();
 
   const typed = { ...current, ...draft.changes };
@@ -151,7 +153,12 @@ export function PackageEditor({ planned }: { planned: Package }) {
           {message}
         </Notice>
       ))}
-      <ItemOrder title="Inside" itemIds={fields.itemIds} onChange={(itemIds) => set({ itemIds })} />
+      <ItemOrder
+        title="Inside"
+        itemIds={fields.itemIds}
+        onChange={(itemIds) => set({ itemIds })}
+        onAdd={() => setPicking(true)}
+      />
       {repeats(planned) && (
         <RepeatChoice value={fields.repeatContents} onChange={(repeatContents) => set({ repeatContents })} />
       )}
@@ -162,6 +169,12 @@ export function PackageEditor({ planned }: { planned: Package }) {
         onChange={(keyCards) => set({ keyCards })}
       />
 
+      <ItemPicker
+        visible={picking}
+        selectedIds={fields.itemIds}
+        onChange={(itemIds) => set({ itemIds })}
+        onClose={() => setPicking(false)}
+      />
       <Sheet
         title="Who is it for?"
         visible={choosing}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describeItem, itemLook, ItemPicker, UploadProgress } from '@/components/items';
+import { describeItem, itemLook, UploadProgress } from '@/components/items';
 import { Column, IconButton, Row, SectionHeading, space } from '@/components/kit';
 import { useItems } from '@/hooks/useItems';
 import { LongCard } from '../LongCard';
@@ -11,12 +11,12 @@ interface ItemOrderProps {
   addLabel?: string;
   itemIds: string[];
   onChange: (itemIds: string[]) => void;
+  onAdd: () => void;
 }
 
 /** The items of a package, in the order in which they are shown and, one at a time, sent. */
-export function ItemOrder({ title, addLabel = 'Add items', itemIds, onChange }: ItemOrderProps) {
+export function ItemOrder({ title, addLabel = 'Add items', itemIds, onChange, onAdd }: ItemOrderProps) {
   const { itemsById } = useItems();
-  const [picking, setPicking] = useState(false);
   const [ordering, setOrdering] = useState(false);
   const items = itemIds.flatMap((id) => itemsById.get(id) ?? []);
   const ids = items.map(({ id }) => id);
@@ -87,16 +87,9 @@ export function ItemOrder({ title, addLabel = 'Add items', itemIds, onChange }: 
           title={addLabel}
           aria-label={addLabel}
           subtitle={items.length === 0 ? 'Write a letter, or choose photos and files.' : undefined}
-          onPress={() => setPicking(true)}
+          onPress={onAdd}
         />
       </LongCard>
-      <ItemPicker
-        visible={picking}
-        title={addLabel}
-        selectedIds={ids}
-        onChange={onChange}
-        onClose={() => setPicking(false)}
-      />
     </Column>
   );
 }

@@ -1,4 +1,6 @@
 import { repeats, withPart, type PackagePlan } from '@sealpost/client';
+import { useState } from 'react';
+import { ItemPicker } from '@/components/items';
 import { SectionHeading } from '@/components/kit';
 import { useContents } from '@/hooks/useContents';
 import { ItemOrder } from '../fields/ItemOrder';
@@ -6,41 +8,55 @@ import { RepeatChoice } from '../fields/RepeatChoice';
 import { NameField, NoteFields } from '../fields/WordFields';
 import type { StepProps } from './step';
 
+interface ItemList {
+  /** Left out for the list that everyone gets. */
+  part?: string;
+  title: string;
+  addLabel: string;
+  itemIds: string[];
+  onChange: (itemIds: string[]) => void;
+}
+
 export function WhatStep({ plan, packages, change }: StepProps) {
   const people = useContents(({ peopleById }) => peopleById);
+  const [picking, setPicking] = useState(false);
   const set = (changes: Partial<PackagePlan>) => change((before) => ({ ...before, ...changes }));
   const [only] = packages.length === 1 ? packages : [];
   const nameOf = (part: string) => people.get(part)?.name;
 
+  const common: ItemList = {
+    title: only ? 'Inside' : 'For all of them',
+    addLabel: only ? 'Add items' : 'Add items for everyone',
+    itemIds: (only ?? plan).itemIds,
+    // What was chosen for a lone child stays theirs alone if a sibling is added later.
+    onChange: (itemIds) =>
+      change((before) =>
+        only && people.has(only.part)
+          ? withPart({ ...before, itemIds: [] }, only.part, { itemIds })
+          : { ...before, itemIds },
+      ),
+  };
+  const own = (only ? [] : packages).map(({ part }): ItemList => ({
+    part,
+    title: `Only for ${nameOf(part)}`,
+    addLabel: `Add items for ${nameOf(part)}`,
+    itemIds: plan.parts[part]?.itemIds ?? [],
+    onChange: (itemIds) => change((before) => withPart(before, part, { itemIds })),
+  }));
+  const picked = own.find(({ part }) => part === plan.pickingPart) ?? common;
+
   return (
     <>
-      {only ? (
+      {[common, ...own].map(({ part, ...list }) => (
         <ItemOrder
-          title="Inside"
-          itemIds={only.itemIds}
-          onChange={(itemIds) =>
-            change((before) => ({ ...withPart(before, only.part, { itemIds: [] }), itemIds }))
-          }
+          key={part ?? ''}
+          {...list}
+          onAdd={() => {
+            set({ pickingPart: part });
+            setPicking(true);
+          }}
         />
-      ) : (
-        <>
-          <ItemOrder
-            title="For all of them"
-            addLabel="Add items for everyone"
-            itemIds={plan.itemIds}
-            onChange={(itemIds) => set({ itemIds })}
-          />
-          {packages.map(({ part }) => (
-            <ItemOrder
-              key={part}
-              title={`Only for ${nameOf(part)}`}
-              addLabel={`Add items for ${nameOf(part)}`}
-              itemIds={plan.parts[part]?.itemIds ?? []}
-              onChange={(itemIds) => change((before) => withPart(before, part, { itemIds }))}
-            />
-          ))}
-        </>
-      )}
+      ))}
       {packages.some(repeats) && (
         <RepeatChoice value={plan.repeatContents} onChange={(repeatContents) => set({ repeatContents })} />
       )}
@@ -54,6 +70,13 @@ export function WhatStep({ plan, packages, change }: StepProps) {
         />
       ))}
       <NoteFields note={plan.note} greeting={plan.greeting} onChange={set} />
+      <ItemPicker
+        visible={picking}
+        title={picked.addLabel}
+        selectedIds={picked.itemIds}
+        onChange={picked.onChange}
+        onClose={() => setPicking(false)}
+      />
     </>
   );
 }
