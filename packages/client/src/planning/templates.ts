@@ -51,6 +51,8 @@ interface Template {
 }
 
 const MORNING = '09:00';
+/** With more verifiers than this, the owner must choose among them. */
+const MOST_PRESELECTED = 5;
 
 const forThem = ({ recipients }: Occasion) => `For ${namesOf(recipients)}`;
 
@@ -60,7 +62,8 @@ const turning = ({ id, timeZone }: Person, years: number) =>
   allOf(ageCondition({ recipientId: id, years, timeZone }));
 
 function afterDeath({ people }: Occasion) {
-  const verifiers = people.filter(({ isVerifier }) => isVerifier).slice(0, CONDITION_LIMITS.verifiers);
+  const marked = people.filter(({ isVerifier }) => isVerifier);
+  const verifiers = marked.length > MOST_PRESELECTED ? [] : marked;
   return deathCondition({
     verifierIds: verifiers.map(({ id }) => id),
     // Two, unless there is only one to ask: no single person should be able to release it by default.

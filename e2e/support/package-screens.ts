@@ -1,0 +1,52 @@
+import type { Locator, Page } from '@playwright/test';
+
+export const button = (within: Page | Locator, name: string | RegExp) =>
+  within.getByRole('button', { name, exact: true });
+
+/** Text on the screen in front: those behind it stay in the page, hidden. */
+export const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
+
+export const sheet = (page: Page, name: string | RegExp) => page.getByRole('dialog', { name });
+
+export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+
+export async function startPackage(page: Page, template: string) {
+  await openTab(page, 'Packages');
+  await button(page, 'Create package').click();
+  await button(page, new RegExp(`^${template}`)).click();
+}
+
+export async function openPackage(page: Page, name: string) {
+  await openTab(page, 'Packages');
+  await button(page, new RegExp(`^${name}`)).click();
+}
+
+/** Ticks people or items that already exist. */
+export async function tick(page: Page, ...names: string[]) {
+  for (const name of names) await page.getByRole('checkbox', { name: new RegExp(`^${name}`) }).click();
+}
+
+export async function chooseItems(page: Page, ...titles: string[]) {
+  await button(page, 'Add items').click();
+  await tick(page, ...titles);
+  await button(page, 'Done').click();
+}
+
+/** With the item picker open. */
+export async function writeLetter(page: Page, title: string, text: string) {
+  await button(page, 'New message or file').click();
+  await button(page, /^Write a message/).click();
+  await page.getByLabel('Title', { exact: true }).fill(title);
+  await page.getByLabel('Message', { exact: true }).fill(text);
+  await button(page, 'Save message').click();
+  await sheet(page, 'New message').waitFor({ state: 'detached' });
+}
+
+/** Activates from the review, once nothing is still uploading. */
+export async function activate(page: Page) {
+  await page.getByRole('heading', { name: 'One last look' }).waitFor();
+  await shown(page, /Still uploading/)
+    .first()
+    .waitFor({ state: 'detached' });
+  await button(page, /^Activate/).click();
+}
