@@ -59,7 +59,7 @@ export async function sampleRequests(
     proveKey: { body: { keyProof: sealed } },
     getAccount: {},
     createKeys: { body: { keys, keyProof: sealed, displayName: 'Someone' } },
-    changePassphrase: { body: keys },
+    changePassphrase: { body: { ...keys, wrappedMasterKey: sealed } },
     updateAccount: { body: { displayName: 'Someone' } },
     setPlan: { body: { plan: 'personal' } },
     createItem: { body: snapshot.items[0] },

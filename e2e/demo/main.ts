@@ -1,0 +1,20 @@
+import { startWorld } from '../support/world';
+import { addSampleFamily } from './sample-family';
+
+const { PORT = '8080' } = process.env;
+const world = await startWorld({ now: new Date(), mailboxPage: true, env: { PORT } });
+const owner = await addSampleFamily(world);
+const { publicUrl, mailboxUrl } = world.context.settings;
+
+console.log(`
+The Sealpost demo is running, in memory, with a sample family.
+
+  App         ${publicUrl}
+  Email       ${owner.email}
+  Password    ${owner.password}
+  Passphrase  ${owner.passphrase}
+
+  Mailbox     ${mailboxUrl}
+
+Its clock stands still. In the mailbox, jump to the next delivery: it is Maya's 18th birthday.
+Press Ctrl+C to stop.`);
