@@ -1,6 +1,6 @@
 import { personIn, type Problem } from '../problems/problem';
 import { BIRTHDAY_TIME } from '../schedule/facts';
-import { ageOn, isCalendarDate } from '../time/calendar';
+import { ageOn, dateParts, isCalendarDate, LAST_DATE } from '../time/calendar';
 import { clockAt, instantOf } from '../time/zones';
 import { CONDITION_LIMITS, type ConditionNode, type ConditionOf, type ConditionTree } from '../tree/schema';
 import { findNode, isGroup } from '../tree/walk';
@@ -13,8 +13,8 @@ const FIXED_MESSAGES: Partial<Record<Problem['code'], string>> = {
   'too-deep': `Groups can go ${depth} levels deep, and this one is deeper.`,
   'too-many': `A package can have ${conditions} conditions, and this one is beyond that.`,
   'unknown-zone': 'This needs a time zone from the list.',
-  'no-such-date': 'That date doesn’t exist.',
-  'no-such-time': 'That time doesn’t exist.',
+  'no-such-date': `Choose a date that exists, up to the year ${dateParts(LAST_DATE).year}.`,
+  'no-such-time': 'Choose a time of day.',
   'age-out-of-range': `The age must be from ${age.min} to ${age.max}.`,
   'no-verifiers': 'Nobody is named to confirm your death.',
   'waiting-days-out-of-range': `The wait must be from ${waitingDays.min} to ${waitingDays.max} days.`,

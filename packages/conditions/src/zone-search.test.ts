@@ -1,0 +1,43 @@
+import { rawTimeZones } from '@vvo/tzdb';
+import { expect, test } from 'vitest';
+import { searchZones } from './zone-search';
+
+test.each([
+  ['Mumbai', 'Asia/Kolkata'],
+  ['Calcutta', 'Asia/Kolkata'],
+  ['Bombay', 'Asia/Kolkata'],
+  ['India', 'Asia/Kolkata'],
+  ['Kiev', 'Europe/Kyiv'],
+  ['Kyiv', 'Europe/Kyiv'],
+  ['sao paulo', 'America/Sao_Paulo'],
+  [' SÃO  PAULO ', 'America/Sao_Paulo'],
+  ['Seattle', 'America/Los_Angeles'],
+  ['syd', 'Australia/Sydney'],
+  ['London', 'Europe/London'],
+  ['London, Ontario', 'America/Toronto'],
+  ['U.K.', 'Europe/London'],
+  ['Ciudad Juárez', 'America/Ciudad_Juarez'],
+  ['America/New_York', 'America/New_York'],
+  ['utc', 'UTC'],
+])('“%s” finds %s first', (typed, timeZone) => {
+  expect(searchZones(typed)[0]?.timeZone).toBe(timeZone);
+});
+
+test('a country with several zones offers each', () => {
+  expect(
+    searchZones('Australia')
+      .slice(0, 4)
+      .map(({ name }) => name),
+  ).toEqual(['Sydney', 'Brisbane', 'Perth', 'Adelaide']);
+});
+
+test('every zone can be reached', () => {
+  const unreachable = rawTimeZones.filter(
+    ({ name }) => !searchZones(name).some(({ timeZone }) => timeZone === name),
+  );
+  expect(unreachable.map(({ name }) => name)).toEqual([]);
+});
+
+test('nothing is found for nothing, or for nonsense', () => {
+  expect([searchZones('  '), searchZones('qqqq'), searchZones('constructor')]).toEqual([[], [], []]);
+});

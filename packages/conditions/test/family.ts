@@ -1,0 +1,69 @@
+// A family, and short ways to write conditions about them.
+import {
+  ageCondition,
+  dateCondition,
+  deathCondition,
+  explainProblem,
+  findProblems,
+  recurringCondition,
+  summarize,
+  summaryText,
+  type ConditionOf,
+  type ConditionTree,
+  type WordingContext,
+} from '../src';
+
+export const NOW = '2027-01-10T12:00:00Z';
+export const TORONTO = 'America/Toronto';
+
+const person = (name: string, birthDate: string | null = null, timeZone = TORONTO) => ({
+  id: name.toLowerCase(),
+  name,
+  email: `${name.toLowerCase()}@example.com`,
+  birthDate,
+  timeZone,
+});
+
+export const people = [
+  person('Maya', '2020-05-17'),
+  person('Leo', '2020-02-29'),
+  person('Jo', '1985-03-02'),
+  person('Ana'),
+  person('Raj'),
+  person('Sam'),
+  person('Priya', null, 'Australia/Sydney'),
+  person('Ma', null, 'Asia/Kolkata'),
+  { ...person('Annie'), email: ' Ana@Example.com ' },
+];
+
+export const facts = {
+  activatedAt: NOW,
+  birthDates: Object.fromEntries(people.map(({ id, birthDate }) => [id, birthDate])),
+};
+
+export const to = (recipients: string, more: Partial<WordingContext> = {}): WordingContext => ({
+  people,
+  recipientIds: recipients.split(' ').filter(Boolean),
+  now: NOW,
+  reader: { timeZone: TORONTO },
+  ...more,
+});
+
+export const on = (date: string, time = '09:00', timeZone = TORONTO) =>
+  dateCondition({ date, time, timeZone });
+
+export const turns = (recipientId: string, years: number) =>
+  ageCondition({ recipientId, years, timeZone: TORONTO });
+
+export const death = (verifiers = 'ana raj sam', quorum = 2, waitingDays = 14) =>
+  deathCondition({ verifierIds: verifiers.split(' ').filter(Boolean), quorum, waitingDays });
+
+type Repeat = ConditionOf<'recurring'>['params'];
+
+export const every = (frequency: Repeat['frequency'], startDate: string, more: Partial<Repeat> = {}) =>
+  recurringCondition({ frequency, startDate, time: '09:00', timeZone: TORONTO, ...more });
+
+export const said = (tree: ConditionTree, context: WordingContext) => summaryText(summarize(tree, context));
+
+export const explained = (tree: ConditionTree, context: WordingContext) =>
+  findProblems(tree, context).map((problem) => ({ ...problem, ...explainProblem(problem, tree, context) }));
