@@ -282,6 +282,7 @@ CREATE UNIQUE INDEX "deliveries_package_id_recipient_id_occurrence_index" ON "de
 CREATE INDEX "deliveries_owner_id_created_at_id_index" ON "deliveries" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "deliveries_recipient_id_index" ON "deliveries" USING btree ("recipient_id");--> statement-breakpoint
 CREATE INDEX "deliveries_follow_up_at_index" ON "deliveries" USING btree ("follow_up_at");--> statement-breakpoint
+CREATE INDEX "deliveries_await_mail_server" ON "deliveries" USING btree ("created_at") WHERE fail_reason = 'mail_server_down' and status in ('pending', 'failed');--> statement-breakpoint
 CREATE INDEX "deliveries_pending" ON "deliveries" USING btree ("id") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "delivery_wraps_snapshot_id_index" ON "delivery_wraps" USING btree ("snapshot_id");--> statement-breakpoint
 CREATE INDEX "links_delivery_id_index" ON "links" USING btree ("delivery_id");--> statement-breakpoint

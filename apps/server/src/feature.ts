@@ -17,6 +17,8 @@ export interface Job<Data extends object = object> {
   batchSize: number;
   /** How many calls of `run` one process has under way, so that a slow one holds up no other. */
   concurrency: number;
+  /** A restored vault holds all timed work but this, which lets owners sign in and cancel. */
+  runsWhileHeld?: boolean;
   /** Throwing, or dying, has the whole batch tried again. An expected failure should queue its own retry. */
   run(context: Context, batch: Data[]): Promise<void>;
 }

@@ -11,12 +11,21 @@ export interface Parts extends Omit<Context, 'db' | 'jobs'> {
   database: OpenDatabase;
 }
 
-/** A context with a job queue and nothing running, as a one-off command needs it. */
-export async function openContext({ database, ...parts }: Parts, features: Feature[]) {
+async function openContext({ database, ...parts }: Parts, features: Feature[]) {
   const jobs = features.flatMap((feature) => feature.jobs ?? []);
   const boss = await startBoss(database, jobs, parts.clock, parts.log);
   const context: Context = { ...parts, db: database.db, jobs: jobQueue(boss, parts.clock) };
   return { context, boss };
+}
+
+/** Gives `work` a context in which nothing runs by itself, as a one-off command needs it. */
+export async function withContext<T>(
+  parts: Parts,
+  features: Feature[],
+  work: (context: Context) => Promise<T>,
+) {
+  const { context, boss } = await openContext(parts, features);
+  return work(context).finally(() => boss.stop({ graceful: false }));
 }
 
 export async function startServer(parts: Parts, features: Feature[]) {

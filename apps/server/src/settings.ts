@@ -1,5 +1,5 @@
 import { BlockList, isIP } from 'node:net';
-import { resolve } from 'node:path';
+import { relative, resolve } from 'node:path';
 import { z } from 'zod';
 import { OperatorError } from './operator-error';
 
@@ -78,6 +78,14 @@ function conflicts(env: Environment): string[] {
     [
       env.S3_BUCKET && !(env.S3_ACCESS_KEY_ID && env.S3_SECRET_ACCESS_KEY),
       'S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY are needed with S3_BUCKET.',
+    ],
+    [
+      env.KEYS_DIR && !relative(env.DATA_DIR, env.KEYS_DIR).startsWith('..'),
+      'KEYS_DIR must be outside DATA_DIR: whoever has both can open link-only packages.',
+    ],
+    [
+      /%(?![\da-f]{2})/i.test(env.SMTP_URL ?? ''),
+      'SMTP_URL must have its user and password percent-encoded.',
     ],
     [env.S3_ENDPOINT && !env.S3_BUCKET, 'S3_BUCKET is needed with S3_ENDPOINT.'],
     [env.COURIER_URL && !env.COURIER_TOKEN, 'COURIER_TOKEN is needed with COURIER_URL.'],

@@ -1,9 +1,11 @@
 #!/usr/bin/env node
-import { Command } from 'commander';
+import { PLANS } from '@sealpost/contract';
+import { Argument, Command } from 'commander';
+import { resolve } from 'node:path';
 import { version } from '../../../../package.json';
-import { hasCode } from '../adapters/disk';
-import { OperatorError } from '../operator-error';
+import { plainMessage } from '../operator-error';
 import { readSettings } from '../settings';
+import { onVault, restoreVault } from './on-vault';
 import { serveVault } from './serve';
 import { serveCourier } from './serve-courier';
 
@@ -12,7 +14,20 @@ const settings = () => readSettings(process.env);
 const program = new Command('sealpost')
   .description('An encrypted vault that delivers to chosen people when conditions come true.')
   .version(version)
-  .showHelpAfterError('Try “sealpost --help”.');
+  .showHelpAfterError('Try “sealpost --help”.')
+  .addHelpText(
+    'afterAll',
+    `
+Settings are environment variables. None is needed to try it out. The main ones:
+  PORT, HOST     where to listen (8080, 127.0.0.1)
+  PUBLIC_URL     the address in mailed links
+  DATA_DIR       the embedded database and the blobs (.sealpost/data)
+  KEYS_DIR       the keys, to be backed up apart from the data (DATA_DIR-keys)
+  DATABASE_URL   PostgreSQL, in place of the embedded database
+  SMTP_URL       a mail server, in place of the local mailbox page
+  MAIL_FROM      the address that mail comes from
+All of them are in docs/operating.md, which comes with the package.`,
+  );
 
 program
   .command('serve')
@@ -25,11 +40,53 @@ program
   .option('--new-key', 'make the courier’s key if there is none')
   .action((options) => serveCourier(settings(), options));
 
+program
+  .command('check')
+  .description('test the settings, mail and keys, and that every pending delivery can be made')
+  .action(() => onVault(settings(), { task: 'check' }));
+
+program
+  .command('backup')
+  .description('write the database and blobs to a new folder; the server may keep running')
+  .argument('<folder>')
+  .option('--no-blobs', 'write the database only')
+  .action((folder, { blobs }) =>
+    onVault(settings(), { task: 'backup', folder: resolve(folder), withBlobs: blobs }),
+  );
+
+program
+  .command('restore')
+  .description('fill an empty vault, embedded or PostgreSQL, from a backup, and hold its deliveries')
+  .argument('<folder>')
+  .action((folder) => restoreVault(settings(), resolve(folder)));
+
+program
+  .command('held')
+  .description('list what a restored vault would send if it were released')
+  .action(() => onVault(settings(), { task: 'held' }));
+
+program
+  .command('release')
+  .description('let a restored vault send again')
+  .action(() => onVault(settings(), { task: 'release' }));
+
+program
+  .command('plan')
+  .description('show an account’s plan, or set it')
+  .argument('<email>')
+  .addArgument(new Argument('[plan]').choices(PLANS))
+  .action((email, plan) => onVault(settings(), { task: 'plan', email, plan }));
+
+program
+  .command('erase')
+  .description('erase an account with its items, packages and links')
+  .argument('<email>')
+  .option('--yes', 'erase it; without this, only say what would be lost')
+  .action((email, { yes = false }) => onVault(settings(), { task: 'erase', email, confirmed: yes }));
+
 try {
   await program.parseAsync();
 } catch (error) {
-  const isPlain =
-    error instanceof OperatorError || hasCode(error, 'EACCES', 'EROFS', 'ENOTDIR', 'EEXIST', 'ENOSPC');
-  console.error(isPlain && error instanceof Error ? error.message : error);
+  console.error(plainMessage(error) ?? error);
   process.exit(1);
 }

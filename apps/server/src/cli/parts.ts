@@ -19,10 +19,12 @@ import type { Settings } from '../settings';
 
 // Which adapter each setting stands for.
 
+export const embeddedFolder = (settings: Settings) => join(settings.dataDir, 'database');
+
 export async function openDatabase(settings: Settings, log: Log): Promise<OpenDatabase> {
   if (settings.databaseUrl) return openPostgres(settings.databaseUrl, log);
   const unlock = await lockFolder(settings.dataDir);
-  const database = await openOnDisk(join(settings.dataDir, 'database'));
+  const database = await openOnDisk(embeddedFolder(settings));
   return { ...database, close: () => database.close().finally(unlock) };
 }
 

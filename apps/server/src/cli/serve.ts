@@ -1,19 +1,23 @@
 import { realClock } from '../adapters/clock';
+import { migrateToLatest } from '../adapters/database/migrations';
 import { vacuum } from '../adapters/database/on-disk';
+import { dailyBackup } from '../backups/daily';
 import { features } from '../features';
-import { locations } from '../locations';
 import { createLog } from '../log';
 import { startMailboxSite } from '../mailbox/site';
+import { heldSince } from '../operations/hold';
 import { startServer } from '../server';
 import type { Settings } from '../settings';
+import { acceptTasks } from './control';
 import { prepareCodeKey, prepareCourierKey } from './keys';
 import { explainListenFailure, GRACE_MS, stopOnSignal } from './lifetime';
 import { openBlobs, openCourier, openDatabase, openMail } from './parts';
+import { runTask } from './tasks';
 
 export async function serveVault(settings: Settings): Promise<void> {
   const log = createLog(settings.logLevel);
   const database = await openDatabase(settings, log);
-  await database.migrate(locations.migrations);
+  await migrateToLatest(database);
   const { codeKey, notes } = await prepareCodeKey(database.db, settings);
   notes.push(...(await prepareCourierKey(database.db, settings)));
   for (const note of notes) console.error(note);
@@ -28,7 +32,7 @@ export async function serveVault(settings: Settings): Promise<void> {
 
   const [blobs, courier] = await Promise.all([openBlobs(settings), openCourier(settings, mail, log)]);
   const parts = { database, clock: realClock, blobs, mail, courier, settings, log, codeKey };
-  const upkeep = settings.databaseUrl ? [] : [{ chores: [vacuum] }];
+  const upkeep = settings.databaseUrl ? [] : [{ chores: [dailyBackup, vacuum] }];
   const server = await startServer(parts, [...features, ...upkeep]).catch(
     explainListenFailure('PORT', settings.port),
   );
@@ -36,6 +40,9 @@ export async function serveVault(settings: Settings): Promise<void> {
     await Promise.all([server.stop(GRACE_MS), mailbox?.close()]);
     await database.close();
   }, log);
+
+  if (!settings.databaseUrl) await acceptTasks(server.context);
+  if (await heldSince(database.db)) await runTask(server.context, { task: 'held' }, console.error);
 
   log.info({ port: server.port }, 'listening');
   console.log(`\n  Sealpost  ${settings.publicUrl}`);

@@ -1,7 +1,7 @@
 import { LIVE_STATES } from '@sealpost/contract';
-import { courierKeyId } from '@sealpost/sealing/envelopes';
+import { courierKeyId, envelopeKeyId } from '@sealpost/sealing/envelopes';
 import { eq, inArray } from 'drizzle-orm';
-import type { Context, Database } from '../context';
+import type { Context } from '../context';
 import { deliveries, deliveryWraps, snapshots } from '../deliveries/tables';
 import { packages } from '../packages/tables';
 
@@ -13,9 +13,13 @@ export async function presentCourierKeyId({ courier }: Pick<Context, 'courier'>)
 
 const idsOf = (rows: { id: string | null }[]) => [...new Set(rows.flatMap(({ id }) => id ?? []))];
 
-/** The keys that stored envelopes were sealed to. While there is one, a new key must not be made unasked. */
-export async function sealedCourierKeyIds(db: Database): Promise<string[]> {
-  return idsOf(await db.selectDistinct({ id: packages.courierKeyId }).from(packages));
+/** Tells from the first 24 characters of an envelope, which name its key, whether the courier could not open it. */
+export function sealedToOtherKey(envelopeStart: string | null, keyId: string | null): boolean {
+  try {
+    return !envelopeStart || envelopeKeyId(envelopeStart) !== keyId;
+  } catch {
+    return true;
+  }
 }
 
 /** Why deliveries are, or will be, held. Null if the courier can open all that is still to be sent. */

@@ -1,7 +1,8 @@
 import { Refusal } from '@sealpost/contract';
-import { createHash, timingSafeEqual } from 'node:crypto';
+import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import { createHttpServer } from '../http/app';
+import { carriesToken } from '../http/bearer';
 import type { Log } from '../log';
 import type { Settings } from '../settings';
 import { orderSchema, resultSchema, type Courier } from './courier';
@@ -12,13 +13,11 @@ const KEY_FRESH_MS = 2000;
 /** Longer than the courier waits for a mail server, so that its answer is heard. */
 const POST_TIMEOUT_MS = 25 * 60_000;
 
-const digest = (text: string) => createHash('sha256').update(text).digest();
-
 /** The courier as a server of its own. It is given no database and no blobs. */
 export async function courierSite(courier: Courier, token: string, settings: Settings, log: Log) {
   const site = await createHttpServer(settings, log);
-  const onRequest = async ({ headers }: { headers: { authorization?: string } }) => {
-    if (!timingSafeEqual(digest(headers.authorization ?? ''), digest(`Bearer ${token}`))) {
+  const onRequest = async ({ headers }: FastifyRequest) => {
+    if (!carriesToken(headers, token)) {
       throw new Refusal('signed_out', {}, 'The courier’s token is wrong.');
     }
   };

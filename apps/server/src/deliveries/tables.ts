@@ -40,6 +40,9 @@ export const snapshotItems = pgTable(
   (table) => [primaryKey({ columns: [table.snapshotId, table.versionId] }), index().on(table.versionId)],
 );
 
+/** True of a delivery whose last try did not reach the mail server. The health check asks often. */
+export const awaitsMailServer = sql`fail_reason = 'mail_server_down' and status in ('pending', 'failed')`;
+
 export const deliveries = pgTable(
   'deliveries',
   {
@@ -73,6 +76,7 @@ export const deliveries = pgTable(
     index().on(table.ownerId, table.createdAt, table.id),
     index().on(table.recipientId),
     index().on(table.followUpAt),
+    index('deliveries_await_mail_server').on(table.createdAt).where(awaitsMailServer),
     index('deliveries_pending')
       .on(table.id)
       .where(sql`status = 'pending'`),

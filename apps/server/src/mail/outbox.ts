@@ -100,7 +100,10 @@ const lane = (name: string): Job<QueuedMail> => ({
   },
 });
 
-export const lanes = { urgent: lane('urgent-mail'), ordinary: lane('ordinary-mail') };
+export const lanes = {
+  urgent: { ...lane('urgent-mail'), runsWhileHeld: true },
+  ordinary: lane('ordinary-mail'),
+};
 
 /** Declares a kind of mail. What is queued is sent at least once, if and only if the transaction commits. */
 export function defineMail<Data>(kind: MailKind<Data>) {

@@ -1,24 +1,49 @@
+import { and, gt, lt, sql } from 'drizzle-orm';
 import type { Context } from '../context';
+import { courierProblem } from '../courier/key-check';
+import { awaitsMailServer, deliveries } from '../deliveries/tables';
 import type { Duty } from '../feature';
+import { DAY, later, MINUTE } from '../time';
+import { heldSince } from './hold';
 
 /** Longer than a restart or a sweep takes, so that only work which is stuck counts. */
-const OVERDUE_MS = 10 * 60_000;
+const OVERDUE_MS = 10 * MINUTE;
+/** A job that has thrown this often has been failing for about as long. */
+const STUCK_RETRIES = 9;
+/** After this, a delivery's mail is no longer tried. */
+const GIVEN_UP_MS = 31 * DAY;
+
+async function overdueWork(context: Context, duties: Duty[], before: Date): Promise<string[]> {
+  const { rows } = await context.db.execute<{ name: string }>(sql`
+    select distinct name from pgboss.job
+    where state <= 'active' and (start_after < ${before.toISOString()} or retry_count >= ${STUCK_RETRIES})`);
+  const names = rows.map(({ name }) => name);
+  for (const duty of duties) {
+    const dueAt = await duty.nextDueAt(context);
+    if (dueAt && dueAt < before) names.push(duty.name);
+  }
+  return names;
+}
 
 /** What is wrong with the server, in words that tell a stranger nothing about any account. */
 export async function healthProblems(context: Context, duties: Duty[]): Promise<string[]> {
-  const problems: string[] = [];
-  if (!(await context.courier.publicKey()))
-    problems.push('The courier’s key is missing, or the courier is down.');
+  const { db, clock, log } = context;
+  const before = later(clock.now(), -OVERDUE_MS);
   try {
-    for (const duty of duties) {
-      const dueAt = await duty.nextDueAt(context);
-      if (dueAt && context.clock.now().getTime() - dueAt.getTime() > OVERDUE_MS) {
-        problems.push(`Work is overdue: ${duty.name}.`);
-      }
-    }
+    const overdue = await overdueWork(context, duties, before);
+    const stillTried = and(
+      lt(deliveries.createdAt, before),
+      gt(deliveries.createdAt, later(before, -GIVEN_UP_MS)),
+    );
+    return [
+      await courierProblem(context),
+      (await heldSince(db)) && 'Deliveries are held after a restore.',
+      overdue.length > 0 && `Work is overdue: ${overdue.join(', ')}.`,
+      (await db.$count(deliveries, and(awaitsMailServer, stillTried))) > 0 &&
+        'Deliveries are overdue: the mail server could not be reached.',
+    ].flatMap((problem) => problem || []);
   } catch (err) {
-    context.log.error({ err }, 'health check failed');
-    problems.push('The database cannot be reached.');
+    log.error({ err }, 'health check failed');
+    return ['The database cannot be reached.'];
   }
-  return problems;
 }

@@ -2,6 +2,7 @@ import type { PgBoss } from 'pg-boss';
 import type { FakeClock } from '../adapters/clock';
 import type { Context } from '../context';
 import type { Chore, Duty, Feature } from '../feature';
+import { unlessHeld } from '../operations/hold';
 import { JobRunner, rescueJobs } from './job-runner';
 import { Watch } from './watch';
 
@@ -25,7 +26,7 @@ export class Scheduler {
     this.#context = context;
     this.#chores = features.flatMap((feature) => feature.chores ?? []);
     this.#runners = [];
-    const duties = [...features.flatMap((feature) => feature.duties ?? []), rescueJobs(boss)];
+    const duties = [...features.flatMap((feature) => feature.duties ?? []).map(unlessHeld), rescueJobs(boss)];
     this.#watches = duties.map((duty) => this.#watch(duty));
     for (const job of features.flatMap((feature) => feature.jobs ?? [])) {
       const finished = () => {
@@ -33,7 +34,7 @@ export class Scheduler {
         this.nudge();
       };
       const runner = new JobRunner(boss, job, { finished, failed: this.#failed });
-      const watch = this.#watch(runner);
+      const watch = this.#watch(job.runsWhileHeld ? runner : unlessHeld(runner));
       this.#runners.push(runner);
       this.#watches.push(watch);
     }
@@ -71,7 +72,7 @@ export class Scheduler {
   /** Moves the clock as if the server had been running, stopping at each due moment to finish its work. */
   advance(clock: FakeClock, until: Date): Promise<void> {
     return this.#move(clock, until, async () => {
-      for (let next = this.nextDueAt(); next && next < until; next = this.nextDueAt()) {
+      for (let next = this.#nextDueAt(); next && next < until; next = this.#nextDueAt()) {
         await clock.set(next);
         await this.settle();
       }
@@ -83,7 +84,7 @@ export class Scheduler {
     return this.#move(clock, until, async () => undefined);
   }
 
-  nextDueAt(): Date | null {
+  #nextDueAt(): Date | null {
     const moments = this.#watches.flatMap((watch) => watch.dueAt?.getTime() ?? []);
     return moments.length > 0 ? new Date(Math.min(...moments)) : null;
   }

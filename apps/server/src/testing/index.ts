@@ -1,17 +1,21 @@
+import { min } from 'drizzle-orm';
 import { randomBytes } from 'node:crypto';
-import { memoryBlobs } from '../adapters/blobs/memory';
 import { FakeClock, realClock } from '../adapters/clock';
+import { migrateToLatest } from '../adapters/database/migrations';
+import { restore } from '../backups/restore';
+import type { Context } from '../context';
 import { courierWithKey } from '../courier/key-file';
 import { newCourierKeyFile } from '../courier/local-courier';
 import type { Feature } from '../feature';
 import { features } from '../features';
-import { locations } from '../locations';
 import { createLog } from '../log';
 import { startMailboxSite } from '../mailbox/site';
-import { startServer } from '../server';
+import { packages } from '../packages/tables';
+import { startServer, withContext } from '../server';
 import { readSettings, type Settings } from '../settings';
+import { reports } from '../verification/tables';
 import { CapturedMailbox } from './captured-mailbox';
-import { openTestDatabase } from './stores';
+import { openTestBlobs, openTestDatabase, openTestRelay } from './stores';
 
 export type { KeptMail } from '../mailbox/mailbox';
 
@@ -22,19 +26,29 @@ export interface TestServerOptions {
   env?: Record<string, string>;
   /** Also serves the mailbox page, at `context.settings.mailboxUrl`. */
   mailboxPage?: boolean;
+  /** Another test server's `keys`, in place of new ones. */
+  keys?: { courier: string; code: string };
+  /** The folder of a backup to start from. The vault is then held, as after any restore. */
+  restoreFrom?: string;
   extraFeatures?: Feature[];
 }
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
+/** The next send, or the next step of a death report's wait. */
+async function nextDeliveryAt({ db }: Context): Promise<Date | null> {
+  const moments = [
+    ...(await db.select({ at: min(packages.nextDueAt) }).from(packages)),
+    ...(await db.select({ at: min(reports.nextStepAt) }).from(reports)),
+  ].flatMap(({ at }) => at?.getTime() ?? []);
+  return moments.length > 0 ? new Date(Math.min(...moments)) : null;
+}
+
 /** The real server on a loopback port, with everything in memory and a clock that stands still until moved. */
-export async function startTestServer({
-  now = new Date(),
-  env,
-  mailboxPage,
-  extraFeatures = [],
-}: TestServerOptions = {}) {
-  const settings: Settings = readSettings({ PORT: '0', REQUESTS_PER_MINUTE: '1000000', ...env });
+export async function startTestServer(options: TestServerOptions = {}) {
+  const { now = new Date(), restoreFrom, extraFeatures = [] } = options;
+  const { keys = { courier: newCourierKeyFile(), code: randomBytes(32).toString('hex') } } = options;
+  const settings: Settings = readSettings({ PORT: '0', REQUESTS_PER_MINUTE: '1000000', ...options.env });
   const clock = now === 'real' ? realClock : new FakeClock(new Date(now));
   const logs: string[] = [];
   const log = createLog('debug', {
@@ -43,20 +57,29 @@ export async function startTestServer({
       if (line.startsWith('{"level":"error"')) console.error(line);
     },
   });
-  const mailbox = new CapturedMailbox(clock);
-  const database = await openTestDatabase(log);
-  await database.migrate(locations.migrations);
-  const courier = await courierWithKey(newCourierKeyFile(), mailbox, settings);
+  const relay = openTestRelay();
+  const mailbox = new CapturedMailbox(clock, relay);
+  const [database, blobs, courier] = await Promise.all([
+    openTestDatabase(log),
+    openTestBlobs(),
+    courierWithKey(keys.courier, mailbox, settings),
+  ]);
   const parts = {
     database,
     clock,
-    blobs: memoryBlobs(),
+    blobs,
     mail: mailbox,
     courier,
     settings,
     log,
-    codeKey: randomBytes(32),
+    codeKey: Buffer.from(keys.code, 'hex'),
   };
+  if (restoreFrom) {
+    await withContext(parts, features, (context) =>
+      restore(context, database, restoreFrom, () => undefined),
+    ).catch((error) => database.close().then(() => Promise.reject(error)));
+  }
+  await migrateToLatest(database);
   const { context, scheduler, port, stop } = await startServer(parts, [...features, ...extraFeatures]);
 
   function fakeClock(): FakeClock {
@@ -64,9 +87,10 @@ export async function startTestServer({
     throw new Error('This server runs on the real clock.');
   }
   const advanceTo = (instant: Date | string) => scheduler.advance(fakeClock(), new Date(instant));
-  const view = async () => ({ now: clock.now(), nextDeliveryAt: scheduler.nextDueAt() });
-  const site = mailboxPage
-    ? await startMailboxSite(mailbox, settings.mailbox.port, { view, advanceTo })
+  const view = async () => ({ now: clock.now(), nextDeliveryAt: await nextDeliveryAt(context) });
+  const control = clock instanceof FakeClock ? { view, advanceTo } : undefined;
+  const site = options.mailboxPage
+    ? await startMailboxSite(mailbox, settings.mailbox.port, control)
     : undefined;
   settings.mailboxUrl = site?.url;
 
@@ -75,6 +99,7 @@ export async function startTestServer({
     context,
     mailbox,
     clock,
+    keys,
     /** Every line logged so far. */
     logs,
     /** Moves the clock as if the server had been running. Rejects if a duty or job throws on the way. */
@@ -87,6 +112,7 @@ export async function startTestServer({
     async close() {
       await site?.close();
       await stop(0);
+      relay?.close();
       await database.close();
     },
   };

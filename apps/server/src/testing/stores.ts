@@ -2,11 +2,23 @@ import { PGlite } from '@electric-sql/pglite';
 import { randomUUID } from 'node:crypto';
 import { readFile, rename, writeFile, mkdir } from 'node:fs/promises';
 import pg from 'pg';
+import { memoryBlobs } from '../adapters/blobs/memory';
 import type { OpenDatabase } from '../adapters/database/database';
 import { openEmbedded } from '../adapters/database/embedded';
 import { openPostgres } from '../adapters/database/postgres';
 import { unlessMissing } from '../adapters/disk';
+import { smtpMailer } from '../adapters/mail/smtp';
 import type { Log } from '../log';
+import { readSettings } from '../settings';
+
+/** `npm run test:services` names its servers as TEST_DATABASE_URL, TEST_S3_BUCKET and so on. */
+const services = readSettings(
+  Object.fromEntries(
+    Object.entries(process.env).flatMap(([name, value]) =>
+      name.startsWith('TEST_') ? [[name.slice(5), value]] : [],
+    ),
+  ),
+);
 
 const cache = new URL('../../../../node_modules/.cache/sealpost/', import.meta.url);
 
@@ -41,9 +53,13 @@ export async function createDatabase(serverUrl: string) {
 }
 
 export async function openTestDatabase(log: Log): Promise<OpenDatabase> {
-  const serverUrl = process.env.TEST_DATABASE_URL;
-  if (!serverUrl) return openEmbedded({ loadDataDir: await emptyCluster() });
-  const { url, drop } = await createDatabase(serverUrl);
+  if (!services.databaseUrl) return openEmbedded({ loadDataDir: await emptyCluster() });
+  const { url, drop } = await createDatabase(services.databaseUrl);
   const database = await openPostgres(url, log);
   return { ...database, close: () => database.close().then(drop) };
 }
+
+export const openTestBlobs = async () =>
+  services.s3 ? (await import('../adapters/blobs/s3')).s3Blobs(services.s3) : memoryBlobs();
+
+export const openTestRelay = () => services.smtp && smtpMailer(services.smtp, services.mailFrom);

@@ -1,0 +1,22 @@
+import { createHash } from 'node:crypto';
+import { buffer } from 'node:stream/consumers';
+import type { BlobStore } from '../adapters/blobs/blob-store';
+
+const STEP_BYTES = 16 * 1024 * 1024;
+
+/** Reads a blob in steps, writing each to `to` if there is one, and gives its SHA-256. */
+export async function copyBlob(
+  { key, size }: { key: string; size: number },
+  from: BlobStore,
+  to: BlobStore | null,
+  onBytes: (count: number) => void,
+): Promise<string> {
+  const hash = createHash('sha256');
+  for (let offset = 0; offset < size; offset += STEP_BYTES) {
+    const bytes = await buffer(await from.read(key, offset, Math.min(offset + STEP_BYTES, size)));
+    hash.update(bytes);
+    await to?.append(key, offset, bytes);
+    onBytes(bytes.length);
+  }
+  return hash.digest('hex');
+}

@@ -1,0 +1,58 @@
+import { emailSchema, LIVE_STATES, type Plan } from '@sealpost/contract';
+import { and, eq, inArray } from 'drizzle-orm';
+import { eraseAccount } from '../accounts/erase';
+import { users } from '../accounts/tables';
+import type { Context } from '../context';
+import { items, itemVersions } from '../items/tables';
+import { counted, progress, type Say } from '../operations/report';
+import { OperatorError } from '../operator-error';
+import { packages } from '../packages/tables';
+
+async function accountOf({ db }: Context, typed: string) {
+  const email = emailSchema.safeParse(typed).data ?? typed;
+  const [owner] = await db.select().from(users).where(eq(users.email, email));
+  if (!owner) throw new OperatorError(`No account has the address ${email}.`);
+  return owner;
+}
+
+export async function showOrSetPlan(
+  context: Context,
+  { email, plan }: { email: string; plan?: Plan },
+  say: Say,
+) {
+  const owner = await accountOf(context, email);
+  if (!plan) return say(`${owner.email} is on the ${owner.plan} plan.`);
+  await context.db.update(users).set({ plan }).where(eq(users.id, owner.id));
+  say(`${owner.email} is now on the ${plan} plan.`);
+}
+
+export async function eraseByEmail(
+  context: Context,
+  { email, confirmed }: { email: string; confirmed: boolean },
+  say: Say,
+) {
+  const { db } = context;
+  const owner = await accountOf(context, email);
+  const itemCount = await db.$count(items, eq(items.ownerId, owner.id));
+  const waiting = await db.$count(
+    packages,
+    and(eq(packages.ownerId, owner.id), inArray(packages.state, LIVE_STATES)),
+  );
+  const loss = `${owner.email}, with ${counted(itemCount, 'item')}, ${counted(waiting, 'package')} still to be delivered, and every link`;
+  if (!confirmed)
+    throw new OperatorError(`This would erase ${loss}. It cannot be undone. Add --yes to go ahead.`);
+
+  const blobs = await db
+    .select({ key: itemVersions.blobKey })
+    .from(itemVersions)
+    .innerJoin(items, eq(items.id, itemVersions.itemId))
+    .where(eq(items.ownerId, owner.id));
+  await eraseAccount(context, owner.id);
+  // Their removal is queued too, but no server may be running to do it.
+  const tell = progress(say);
+  for (const [index, { key }] of blobs.entries()) {
+    tell(`Removing blobs: ${index} of ${blobs.length}`);
+    await context.blobs.remove(key);
+  }
+  say(`Erased ${loss}.`);
+}

@@ -1,0 +1,76 @@
+import { randomBytes } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { realClock } from '../adapters/clock';
+import { latestVersion, migrateToLatest, versionOf } from '../adapters/database/migrations';
+import { FolderInUse } from '../adapters/folder-lock';
+import { readManifest } from '../backups/format';
+import { restore } from '../backups/restore';
+import type { Context } from '../context';
+import { features } from '../features';
+import { createLog } from '../log';
+import { counted } from '../operations/report';
+import { OperatorError } from '../operator-error';
+import { withContext, type Parts } from '../server';
+import type { Settings } from '../settings';
+import { askServer } from './control';
+import { embeddedFolder, openBlobs, openCourier, openDatabase, openMail, readCodeKey } from './parts';
+import { runTask, type TaskCall } from './tasks';
+
+async function withVault(
+  settings: Settings,
+  work: (context: Context, parts: Parts) => Promise<void>,
+): Promise<void> {
+  const log = createLog('error', process.stderr);
+  const database = await openDatabase(settings, log);
+  try {
+    const mail = openMail(settings);
+    const [blobs, courier] = await Promise.all([openBlobs(settings), openCourier(settings, mail, log)]);
+    // No command makes or checks a code, so none is stopped by a lost key.
+    const codeKey = (await readCodeKey(settings)) ?? randomBytes(32);
+    const parts = { database, clock: realClock, blobs, mail, courier, settings, log, codeKey };
+    await withContext(parts, features, (context) => work(context, parts));
+  } finally {
+    await database.close();
+  }
+}
+
+/** Does a task on the vault, whether or not a server is running on it. */
+export async function onVault(settings: Settings, call: TaskCall): Promise<void> {
+  const noVault = new OperatorError(
+    `There is no vault in ${settings.databaseUrl ? 'the database at DATABASE_URL' : settings.dataDir}.`,
+  );
+  // Settings are worth checking before the first start too.
+  const needsVault = call.task !== 'check';
+  if (needsVault && !settings.databaseUrl && !existsSync(embeddedFolder(settings))) throw noVault;
+  try {
+    await withVault(settings, async (context, { database }) => {
+      const version = await versionOf(context.db);
+      if (version === 0 && needsVault) throw noVault;
+      if (version === 0) await migrateToLatest(database);
+      else if (version !== latestVersion()) {
+        throw new OperatorError(
+          'This vault belongs to another release. Use that one, or run “sealpost serve” to upgrade it.',
+        );
+      }
+      await runTask(context, call, console.log);
+    });
+  } catch (error) {
+    if (!(error instanceof FolderInUse && (await askServer(settings, call, console.log)))) throw error;
+  }
+}
+
+export async function restoreVault(settings: Settings, folder: string): Promise<void> {
+  await readManifest(folder);
+  await withVault(settings, async (context, { database }) => {
+    const { entries, blobs } = await restore(context, database, folder, console.log);
+    console.log(
+      `Restored ${counted(entries, 'row')} and ${blobs ? counted(blobs.length, 'blob') : 'no blobs, which this backup leaves where they are'}.`,
+    );
+    if (!(await context.courier.publicKey())) {
+      console.log(
+        `The courier has no key here. Put your copy of the keys in ${settings.keysDir} before you start the server.`,
+      );
+    }
+    await runTask(context, { task: 'held' }, console.log);
+  });
+}

@@ -1,0 +1,47 @@
+import type { Plan } from '@sealpost/contract';
+import { backUp } from '../backups/back-up';
+import type { Context } from '../context';
+import { counted, megabytes, type Say } from '../operations/report';
+import { OperatorError } from '../operator-error';
+import { eraseByEmail, showOrSetPlan } from './accounts';
+import { checkVault } from './check';
+import { listHeld, releaseHeld } from './held';
+import { backUpKeysAdvice } from './keys';
+
+/** A command that works on an existing vault. It is plain data, so that it can be handed to a running server. */
+export type TaskCall =
+  | { task: 'check' | 'held' | 'release' }
+  | { task: 'backup'; folder: string; withBlobs: boolean }
+  | { task: 'plan'; email: string; plan?: Plan }
+  | { task: 'erase'; email: string; confirmed: boolean };
+
+async function backUpAndReport(context: Context, folder: string, withBlobs: boolean, say: Say) {
+  const { manifest, lost } = await backUp(context, folder, { withBlobs }, say);
+  const { blobs, entries } = manifest;
+  const bytes = blobs?.reduce((sum, { size }) => sum + size, 0) ?? 0;
+  const blobsSaid = blobs ? `${counted(blobs.length, 'blob')} (${megabytes(bytes)})` : 'no blobs';
+  say(`Wrote ${counted(entries, 'row')} and ${blobsSaid} to ${folder}.`);
+  say(`The keys are not in it. ${backUpKeysAdvice(context.settings)}`);
+  if (lost.length > 0) {
+    throw new OperatorError(
+      `The vault has lost ${counted(lost.length, 'blob')}, which this backup lacks too. Run “sealpost check”.`,
+    );
+  }
+}
+
+export function runTask(context: Context, call: TaskCall, say: Say): Promise<void> {
+  switch (call.task) {
+    case 'check':
+      return checkVault(context, say);
+    case 'held':
+      return listHeld(context, say);
+    case 'release':
+      return releaseHeld(context, say);
+    case 'backup':
+      return backUpAndReport(context, call.folder, call.withBlobs, say);
+    case 'plan':
+      return showOrSetPlan(context, call, say);
+    case 'erase':
+      return eraseByEmail(context, call, say);
+  }
+}
