@@ -1,7 +1,9 @@
 import { ScreenSurroundings } from '@/components/kit/Screen';
+import { DeathNotice } from '@/components/verification/DeathNotice';
 import { useAutoLock } from '@/hooks/useAutoLock';
 import { useBiometricOffer } from '@/hooks/useBiometricOffer';
 import { useFreshVault } from '@/hooks/useFreshVault';
+import { usePush } from '@/hooks/usePush';
 import { ScreenStack } from './ScreenStack';
 import { StatusStrip } from './StatusStrip';
 
@@ -11,10 +13,13 @@ const surroundings = { banner: <StatusStrip /> };
 export function UnlockedFrame() {
   useAutoLock();
   useFreshVault();
+  usePush();
   useBiometricOffer();
   return (
     <ScreenSurroundings value={surroundings}>
-      <ScreenStack />
+      <DeathNotice>
+        <ScreenStack />
+      </DeathNotice>
     </ScreenSurroundings>
   );
 }

@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { localPush, type PushMessage } from '@/services/push';
+import { toast } from '@/store/prompts';
+import { useVault } from './useVault';
+
+/** A death report needs no words here: the refresh brings up its full-screen notice. */
+const NEWS: Partial<Record<PushMessage['kind'], string>> = {
+  delivery_failed: 'An email with a delivery could not be sent.',
+  send_skipped: 'A repeating package had nothing new to send.',
+};
+
+/** Listens for push messages while the vault is open. */
+export function usePush() {
+  const vault = useVault();
+  useEffect(() => {
+    const push = localPush(vault.contents.account.id, vault.account.notices);
+    let refreshing: Promise<unknown> | undefined;
+    const stopListening = push.onMessage(({ kind, packageId }) => {
+      // Several may come at once. If the refresh fails, the regular one catches up.
+      refreshing ??= vault
+        .refresh()
+        .catch(() => undefined)
+        .finally(() => (refreshing = undefined));
+      const show = () => (packageId ? router.push(`/package/${packageId}`) : router.navigate('/activity'));
+      const news = NEWS[kind];
+      if (news) toast.info(news, { label: 'Show', onPress: show });
+    });
+    const unregister = push.register();
+    return () => {
+      stopListening();
+      unregister();
+    };
+  }, [vault]);
+}
