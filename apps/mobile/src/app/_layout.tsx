@@ -1,6 +1,8 @@
 import { Slot } from 'expo-router';
 import { useEffect } from 'react';
+import { PlansSlot } from '@/components/kit/Prompts';
 import { AppFrame } from '@/components/navigation/AppFrame';
+import { PlansSheet } from '@/components/plans/PlansSheet';
 import { Themed } from '@/contexts/theme';
 import { hideFromAppSwitcher } from '@/security/screenPrivacy';
 import { watchOverFiles } from '@/store/items/lifecycle';
@@ -16,9 +18,11 @@ export default function RootLayout() {
   }, []);
   return (
     <Themed>
-      <AppFrame ready={ready}>
-        <Slot />
-      </AppFrame>
+      <PlansSlot value={<PlansSheet />}>
+        <AppFrame ready={ready}>
+          <Slot />
+        </AppFrame>
+      </PlansSlot>
     </Themed>
   );
 }

@@ -8,7 +8,9 @@ const ASKED = 3;
 
 /** One place from each third of the list, so that a list copied only in part does not pass. */
 const choosePlaces = (count: number) =>
-  Array.from({ length: ASKED }, (_, third) => Math.floor(((third + Math.random()) * count) / ASKED));
+  Array.from(crypto.getRandomValues(new Uint8Array(ASKED)), (byte, third) =>
+    Math.floor(((third + byte / 256) * count) / ASKED),
+  );
 
 interface WordsCheckProps {
   words: string[];

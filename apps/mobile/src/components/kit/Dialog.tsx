@@ -19,6 +19,18 @@ export interface DialogProps {
   children?: ReactNode;
 }
 
+/** Not a Pressable, which would take the focus that belongs in the dialog. */
+export function Backdrop({ onPress }: { onPress: () => void }) {
+  return (
+    <View
+      aria-hidden
+      style={StyleSheet.absoluteFill}
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={onPress}
+    />
+  );
+}
+
 export function DialogHeader({ title, onClose }: Pick<DialogProps, 'title' | 'onClose'>) {
   return (
     <View style={styles.header}>
@@ -71,12 +83,7 @@ export function Dialog({
         <View
           style={[styles.fill, wide ? styles.centre : styles.foot, { paddingTop: insets.top + space.xl }]}
         >
-          <View
-            aria-hidden
-            style={StyleSheet.absoluteFill}
-            onStartShouldSetResponder={() => true}
-            onResponderRelease={onClose}
-          />
+          <Backdrop onPress={onClose} />
           <Animated.View
             onAccessibilityEscape={onClose}
             style={[

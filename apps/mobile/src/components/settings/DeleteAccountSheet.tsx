@@ -1,0 +1,113 @@
+import type { Person } from '@sealpost/client';
+import { isLive } from '@sealpost/contract';
+import { useEffect, useState } from 'react';
+import {
+  Button,
+  Card,
+  describeFailure,
+  FormField,
+  Loading,
+  Notice,
+  Row,
+  SectionHeading,
+  Sheet,
+  Text,
+} from '@/components/kit';
+import { useContents } from '@/hooks/useContents';
+import { useSubmit } from '@/hooks/useSubmit';
+import { useVault } from '@/hooks/useVault';
+import { signOut } from '@/store/session';
+import { blameCurrentPassphrase, currentPassphraseSchema } from './currentPassphrase';
+
+const namesOf = (people: (Person | undefined)[]) => people.flatMap((person) => person?.name ?? []).join(', ');
+
+function Losses({ linkHolders }: { linkHolders: Person[] }) {
+  const { packages, peopleById } = useContents((contents) => contents);
+  const waiting = packages.filter(({ state }) => isLive(state));
+  return (
+    <>
+      {waiting.length === 0 ? (
+        <Text colour="muted">No package is waiting to be sent.</Text>
+      ) : (
+        <>
+          <SectionHeading small title="These will never be sent" />
+          <Card rows>
+            {waiting.map(({ id, name, recipientIds }) => (
+              <Row
+                key={id}
+                icon="gift-outline"
+                tone="error"
+                title={name}
+                subtitle={`To ${namesOf(recipientIds.map((personId) => peopleById.get(personId)))}`}
+              />
+            ))}
+          </Card>
+        </>
+      )}
+      {linkHolders.length > 0 && (
+        <Notice kind="warning">{`The links already sent to ${namesOf(linkHolders)} will stop working.`}</Notice>
+      )}
+    </>
+  );
+}
+
+export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
+  const vault = useVault();
+  const [attempt, setAttempt] = useState(0);
+  const [found, setFound] = useState<Person[] | string>();
+  useEffect(() => {
+    // What is lost is read afresh: another device may have activated a package since the last refresh.
+    vault
+      .refresh()
+      .then(() => vault.deliveries.linkHolders())
+      .then(setFound, (failure) => setFound(describeFailure(failure)));
+  }, [vault, attempt]);
+
+  const { control, submit, busy } = useSubmit(
+    currentPassphraseSchema,
+    { current: '' },
+    async ({ current }) => {
+      await vault.account.checkPassphrase(current);
+      await vault.account.remove();
+      await signOut('deleted');
+    },
+    blameCurrentPassphrase,
+  );
+
+  return (
+    <Sheet
+      title="Delete your account?"
+      onClose={onClose}
+      footer={
+        <Button
+          variant="danger"
+          label="Delete everything"
+          disabled={!Array.isArray(found)}
+          busy={busy}
+          onPress={submit}
+        />
+      }
+    >
+      <Text>Every item, person and package will be erased from the server. This cannot be undone.</Text>
+      {found === undefined ? (
+        <Loading label="Checking what would be lost" />
+      ) : typeof found === 'string' ? (
+        <Notice kind="error" action={{ label: 'Try again', onPress: () => setAttempt(attempt + 1) }}>
+          {found}
+        </Notice>
+      ) : (
+        <>
+          <Losses linkHolders={found} />
+          <FormField
+            control={control}
+            name="current"
+            label="Passphrase"
+            hint="Enter it to confirm."
+            secret
+            autoComplete="off"
+          />
+        </>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,130 @@
+import { useState } from 'react';
+import {
+  Avatar,
+  Button,
+  Card,
+  ChipGroup,
+  confirm,
+  Inline,
+  Row,
+  Screen,
+  SectionHeading,
+  showPlans,
+  Text,
+  useAction,
+} from '@/components/kit';
+import { UsageBars } from '@/components/plans/UsageBars';
+import { planNames } from '@/constants/plans';
+import { useContents } from '@/hooks/useContents';
+import { useVault } from '@/hooks/useVault';
+import { itemListCsv } from '@/services/itemList';
+import { saveFile } from '@/services/items/saveFile';
+import { useAppearance, type ThemeChoice } from '@/store/appearance';
+import { lock, signOut } from '@/store/session';
+import { BiometricToggle } from './BiometricToggle';
+import { DeleteAccountSheet } from './DeleteAccountSheet';
+import { NameSheet } from './NameSheet';
+import { PassphraseSheet } from './PassphraseSheet';
+import { RecoverySheet } from './RecoverySheet';
+
+const themes = [
+  { value: 'system', label: 'System', icon: 'phone-portrait-outline' },
+  { value: 'light', label: 'Light', icon: 'sunny-outline' },
+  { value: 'dark', label: 'Dark', icon: 'moon-outline' },
+] as const;
+
+const sheets = {
+  name: NameSheet,
+  passphrase: PassphraseSheet,
+  recovery: RecoverySheet,
+  delete: DeleteAccountSheet,
+};
+
+async function askToSignOut() {
+  const sure = await confirm({
+    title: 'Sign out?',
+    message:
+      'Active packages will still be sent. Uploads that have not finished wait on this device until you sign in again.',
+    confirmLabel: 'Sign out',
+  });
+  if (sure) await signOut();
+}
+
+export function Settings() {
+  const vault = useVault();
+  const { displayName, email, plan } = useContents(({ account }) => account);
+  const theme = useAppearance((appearance) => appearance.theme);
+  const [open, setOpen] = useState<keyof typeof sheets>();
+  const OpenSheet = open && sheets[open];
+
+  const leave = useAction(askToSignOut);
+  const exportList = useAction(() =>
+    saveFile({ fileName: 'Sealpost items.csv', mimeType: 'text/csv' }, [
+      new TextEncoder().encode(itemListCsv(vault.contents)),
+    ]),
+  );
+  function chooseTheme(choice: ThemeChoice) {
+    useAppearance.setState({ theme: choice });
+    // The account's copy only gives a new device its first look, so the choice works offline too.
+    vault.account.update({ theme: choice }).catch(() => undefined);
+  }
+
+  return (
+    <Screen title="Settings">
+      <Card rows>
+        <Row
+          leading={<Avatar name={displayName} size={48} />}
+          title={displayName}
+          subtitle={email}
+          aria-label={`${displayName}, ${email}. Change your name`}
+          onPress={() => setOpen('name')}
+        />
+      </Card>
+
+      <SectionHeading small title="Plan" />
+      <Card>
+        <Inline spread>
+          <Text variant="heading">{`${planNames[plan]} plan`}</Text>
+          <Button compact variant="secondary" label="See plans" onPress={showPlans} />
+        </Inline>
+        <UsageBars />
+      </Card>
+
+      <SectionHeading small title="Security" />
+      <Card rows>
+        <BiometricToggle />
+        <Row icon="key-outline" title="Change passphrase" onPress={() => setOpen('passphrase')} />
+        <Row icon="document-text-outline" title="Show recovery words" onPress={() => setOpen('recovery')} />
+        <Row
+          icon="lock-closed-outline"
+          title="Lock now"
+          subtitle="It also locks after 5 minutes away."
+          trailing={null}
+          onPress={lock}
+        />
+      </Card>
+
+      <SectionHeading small title="Appearance" />
+      <ChipGroup fill label="Theme" options={themes} value={theme} onChange={chooseTheme} />
+
+      <SectionHeading small title="Account" />
+      <Card rows>
+        <Row
+          icon="download-outline"
+          tone="neutral"
+          title="Export item list"
+          subtitle="Titles and sizes, in a CSV file that is not encrypted."
+          trailing={null}
+          disabled={exportList.busy}
+          onPress={exportList.run}
+        />
+        <Row icon="log-out-outline" tone="neutral" title="Sign out" trailing={null} onPress={leave.run} />
+        <Row icon="trash-outline" danger title="Delete account" onPress={() => setOpen('delete')} />
+      </Card>
+      <Text variant="caption" colour="muted" centred>
+        Sealpost has no ads and no tracking.
+      </Text>
+      {OpenSheet && <OpenSheet onClose={() => setOpen(undefined)} />}
+    </Screen>
+  );
+}
