@@ -1,14 +1,65 @@
 import type { Page } from '@playwright/test';
+import type { Inbox } from './mail';
 import type { Owner } from './owner';
 
-/** Opens the web app as an owner who already has a vault, and ends on the Vault tab. */
-export async function signIn(page: Page, owner: Pick<Owner, 'email' | 'password' | 'passphrase'>) {
-  await page.goto('/');
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+/** Types the passphrase at the Unlock screen, which follows every sign-in and every page load. */
+export async function unlock(page: Page, { passphrase }: Pick<Owner, 'passphrase'>) {
+  await page.getByLabel('Passphrase', { exact: true }).fill(passphrase);
+  await page.keyboard.press('Enter');
+  await page.getByRole('heading', { name: 'Unlock your vault' }).waitFor({ state: 'detached' });
+}
+
+/** Ends at the Unlock screen. */
+export async function enterPassword(page: Page, owner: Pick<Owner, 'email' | 'password'>) {
+  await page.goto('/sign-in');
   await page.getByLabel('Email', { exact: true }).fill(owner.email);
   await page.getByLabel('Password', { exact: true }).fill(owner.password);
   await page.keyboard.press('Enter');
-  await page.getByLabel('Passphrase', { exact: true }).fill(owner.passphrase);
+  await page.getByRole('heading', { name: 'Unlock your vault' }).waitFor();
+}
+
+/** Opens the web app as an owner who already has a vault, at `path` or else on the Vault tab. */
+export async function signIn(
+  page: Page,
+  owner: Pick<Owner, 'email' | 'password' | 'passphrase'>,
+  path?: string,
+) {
+  await enterPassword(page, owner);
+  if (path) await page.goto(path);
+  await unlock(page, owner);
+  await page.getByRole('heading', { level: 1 }).first().waitFor();
+}
+
+/** Reads the recovery words off the screen and types back the three that are asked for. */
+export async function keepRecoveryWords(page: Page): Promise<string[]> {
+  await page.getByRole('heading', { name: 'Your recovery words' }).waitFor();
+  const words = await page.getByTestId('recovery-word').allTextContents();
+  await page.getByRole('button', { name: 'I’ve written them down' }).click();
+  await page.getByRole('heading', { name: 'Check your copy' }).waitFor();
+  for (const field of await page.getByRole('textbox').all()) {
+    const place = Number((await field.getAttribute('aria-label'))?.replace('Word ', ''));
+    await field.fill(words[place - 1] ?? '');
+  }
+  await page.getByRole('button', { name: 'Open my vault' }).click();
+  return words;
+}
+
+type Newcomer = Pick<Owner, 'name' | 'email' | 'password' | 'passphrase'>;
+
+/** From Welcome to the Vault tab, through every screen that a new owner sees. Gives the recovery words. */
+export async function signUpInBrowser(page: Page, mail: Pick<Inbox, 'codeAfter'>, newcomer: Newcomer) {
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Create account' }).click();
+  await page.getByLabel('Email', { exact: true }).fill(newcomer.email);
+  await page.getByLabel('Password', { exact: true }).fill(newcomer.password);
+  const code = await mail.codeAfter(newcomer.email, () => page.keyboard.press('Enter'));
+  await page.getByLabel('6-digit code').fill(code);
   await page.keyboard.press('Enter');
-  await page.getByRole('heading', { name: 'Vault', level: 1 }).waitFor();
+  await page.getByLabel('Your name').fill(newcomer.name);
+  await page.getByLabel('Passphrase', { exact: true }).fill(newcomer.passphrase);
+  await page.getByLabel('Type it again').fill(newcomer.passphrase);
+  await page.keyboard.press('Enter');
+  const words = await keepRecoveryWords(page);
+  await page.getByRole('heading', { name: 'Vault', exact: true }).waitFor();
+  return words;
 }

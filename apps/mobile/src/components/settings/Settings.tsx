@@ -18,7 +18,7 @@ import { planNames } from '@/constants/plans';
 import { useContents } from '@/hooks/useContents';
 import { useVault } from '@/hooks/useVault';
 import { itemListCsv } from '@/services/itemList';
-import { saveFile } from '@/services/items/saveFile';
+import { saveFile } from '@/services/items/plainCopies';
 import { useAppearance, type ThemeChoice } from '@/store/appearance';
 import { lock, signOut } from '@/store/session';
 import { BiometricToggle } from './BiometricToggle';

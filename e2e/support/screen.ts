@@ -1,0 +1,21 @@
+import type { Page } from '@playwright/test';
+
+export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+export const field = (page: Page, label: string) =>
+  page.getByLabel(label, { exact: true }).filter({ visible: true });
+export const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
+export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+
+/** Puts the page out of sight or back in it, as switching to another tab does. */
+export const setVisible = (page: Page, visible: boolean) =>
+  page.evaluate(
+    (state) => {
+      Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    },
+    visible ? 'visible' : 'hidden',
+  );
+
+/** All that the web app keeps in this browser, as text. */
+export const storedInBrowser = async (page: Page) =>
+  JSON.stringify(await page.context().storageState({ indexedDB: true }));
