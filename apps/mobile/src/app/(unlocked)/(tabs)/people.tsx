@@ -1,0 +1,1 @@
+export { PeopleList as default } from '@/components/people/PeopleList';
