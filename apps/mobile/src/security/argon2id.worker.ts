@@ -1,4 +1,5 @@
 import type { Bytes, KdfParams } from '@sealpost/sealing';
+import './workerImportMeta';
 import sodium from 'libsodium-wrappers-sumo';
 
 export interface Derivation {
