@@ -21,6 +21,6 @@ export async function databaseDump({ context: { db } }: World): Promise<Record<s
 }
 
 export async function storedBlobs({ context: { db, blobs } }: World): Promise<Buffer[]> {
-  const versions = await db.select({ id: itemVersions.id }).from(itemVersions).orderBy(itemVersions.id);
+  const versions = await db.select({ id: itemVersions.blobKey }).from(itemVersions).orderBy(itemVersions.id);
   return Promise.all(versions.map(async ({ id }) => buffer(await blobs.read(id, 0, await blobs.size(id)))));
 }

@@ -24,7 +24,11 @@ function namedBy(db: Database, verifierIds: string[]): Promise<Named[]> {
 
 async function newLink({ db, settings }: Context, verifierId: string): Promise<string> {
   const token = newToken();
-  await db.insert(verifierLinks).values({ tokenHash: hashToken(token), verifierId });
+  await db.transaction(async (tx) => {
+    // The owner may drop this verifier while the mail is being written, which ends this link like their others.
+    const [named] = await tx.select().from(verifiers).where(eq(verifiers.id, verifierId)).for('key share');
+    if (named) await tx.insert(verifierLinks).values({ tokenHash: hashToken(token), verifierId });
+  });
   return `${settings.publicUrl}/v/${token}`;
 }
 

@@ -1,0 +1,149 @@
+// The rules of death verification, written again from docs/death-verification.md and sharing no code with the server.
+import { DAY, HOUR } from '../../support/world';
+
+export const SHAPES = [
+  'death',
+  'death or date',
+  'death and date',
+  'death and tap',
+  'death or tap',
+  'death and weekly',
+] as const;
+
+export interface Terms {
+  /** Indexes into the owner's three verifiers. */
+  named: number[];
+  quorum: number;
+  waitingDays: number;
+}
+
+/** What has happened around all owners, in milliseconds. */
+export interface History {
+  outages: [from: number, to: number][];
+  /** The last moment at which the server or the mail server was down. */
+  troubleUntil: number;
+}
+
+export class ModelPackage {
+  state: 'active' | 'paused' | 'delivered' = 'active';
+  tapped = false;
+  votes: number[] = [];
+  lapsesAt = Infinity;
+  /** Since when it has had its quorum and been active, without a break. */
+  quorumSince?: number;
+  confirmedAt?: number;
+  /** When each Delivery must have been made. */
+  readonly sends: number[] = [];
+  readonly shape: (typeof SHAPES)[number];
+  /** The date of the condition, or the first of the weekly repeat. */
+  readonly date: number;
+  terms: Terms;
+
+  constructor(shape: ModelPackage['shape'], date: number, terms: Terms) {
+    this.shape = shape;
+    this.date = date;
+    this.terms = terms;
+  }
+
+  get isLive() {
+    return this.state !== 'delivered';
+  }
+
+  get isWaiting() {
+    return this.quorumSince !== undefined && this.confirmedAt === undefined;
+  }
+
+  clearVotes() {
+    if (!this.isLive) return;
+    this.votes = [];
+    this.lapsesAt = Infinity;
+    this.quorumSince = this.confirmedAt = undefined;
+  }
+
+  confirm(verifier: number, now: number) {
+    if (this.state !== 'active' || !this.terms.named.includes(verifier) || this.votes.includes(verifier))
+      return;
+    if (this.votes.length === 0) this.lapsesAt = now + 90 * DAY;
+    this.votes.push(verifier);
+  }
+
+  withdraw(verifier: number) {
+    if (this.isLive) this.votes = this.votes.filter((other) => other !== verifier);
+  }
+
+  /** After anything that a person did. */
+  react(now: number) {
+    if (!this.isLive) return;
+    if (this.votes.length === 0) this.clearVotes();
+    const counts = this.state === 'active' || this.confirmedAt !== undefined;
+    if (counts && this.votes.length >= this.terms.quorum) {
+      this.quorumSince ??= now;
+      this.lapsesAt = Infinity;
+    } else if (this.quorumSince !== undefined) {
+      this.quorumSince = this.confirmedAt = undefined;
+      this.lapsesAt = now + 90 * DAY;
+    }
+    this.pass(now, now, false);
+  }
+
+  /** After time has passed, and `confirmedAt` has been checked and filled in. */
+  pass(from: number, to: number, wasDown: boolean) {
+    if (this.lapsesAt <= to) this.clearVotes();
+    if (this.state !== 'active') return;
+    const died = this.confirmedAt ?? Infinity;
+    const tap = this.tapped ? from : Infinity;
+    if (this.shape === 'death and weekly') {
+      const due = [];
+      for (let at = this.date; at <= to; at += 7 * DAY) if (at > from && at >= died) due.push(at);
+      this.sends.push(...(wasDown && due.length > 0 ? [to] : due));
+      return;
+    }
+    const dueAt = {
+      death: died,
+      'death or date': Math.min(died, this.date),
+      'death and date': Math.max(died, this.date),
+      'death and tap': Math.max(died, tap),
+      'death or tap': Math.min(died, tap),
+    }[this.shape];
+    if (dueAt > to) return;
+    this.sends.push(wasDown ? to : Math.max(dueAt, from));
+    this.state = 'delivered';
+  }
+}
+
+interface Warning {
+  at: number;
+  isLast: boolean;
+}
+
+/** Whether the owner had all of their time: the whole wait after a warning, and a day of uptime after a last reminder. */
+export function hadTheirChance(
+  { quorumSince = Infinity, terms }: ModelPackage,
+  at: number,
+  warnings: Warning[],
+  history: History,
+) {
+  const downtimeAfter = (start: number) =>
+    history.outages.reduce(
+      (sum, [from, to]) => sum + Math.max(0, Math.min(to, at) - Math.max(from, start)),
+      0,
+    );
+  const given = warnings.filter((warning) => warning.at >= quorumSince);
+  return (
+    given.some((warning) => at - warning.at >= terms.waitingDays * DAY) &&
+    given.some((warning) => warning.isLast && at - warning.at - downtimeAfter(warning.at) >= DAY)
+  );
+}
+
+/** When the wait must be over: on the dot if nothing went wrong, and otherwise soon after the trouble ended. */
+export function latestEnd(
+  { quorumSince = Infinity, terms }: ModelPackage,
+  warnings: Warning[],
+  { troubleUntil }: History,
+) {
+  const wait = terms.waitingDays * DAY;
+  if (troubleUntil < quorumSince) return quorumSince + wait;
+  const warnedAt = warnings.find(({ at }) => at >= quorumSince)?.at ?? troubleUntil;
+  // Mail that could not leave is tried hourly, for the warning and again for the last reminder.
+  return Math.max(warnedAt + wait, troubleUntil + DAY) + 2 * HOUR;
+}
