@@ -1,0 +1,113 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { emptyTree } from '@sealpost/conditions';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { Platform } from 'react-native';
+import { openVault, press } from '../../../testing/app';
+import { network } from '../../../testing/device/network';
+import { startWorld } from '../../../testing/world';
+
+const mockCalendars = [{ timeZone: 'America/Toronto', uses24hourClock: false }];
+jest.mock('expo-localization', () => ({ useCalendars: () => mockCalendars }));
+
+let world;
+beforeAll(async () => (world = await startWorld({ now: '2027-01-10T12:00:00Z' })));
+
+async function begin(name, details) {
+  const owner = await world.newOwner();
+  for (const verifier of ['Ana', 'Raj']) await owner.addPerson(verifier, { isVerifier: true });
+  const person = await owner.addPerson(name, details);
+  const draft = await owner.addPackage({ recipientIds: [person.id], conditionTree: emptyTree() });
+  await openVault(world, owner);
+  act(() => router.push(`/package/${draft.id}/conditions`));
+  return { savedTree: async () => (await owner.latest(draft)).conditionTree };
+}
+
+const summary = () =>
+  within(screen.getByLabelText('What will happen'))
+    .getAllByText(/\w/)
+    .map(({ props }) => props.children);
+
+/** Answers the system's picker as the native side would, and gives the props that it was shown with. */
+async function pick(field: RegExp, instant: string) {
+  const timestamp = Date.parse(instant);
+  if (Platform.OS === 'android') {
+    const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
+    await press(field);
+    const [shown] = open.mock.lastCall;
+    act(() => shown.onValueChange({ nativeEvent: { timestamp } }, new Date(timestamp)));
+    return shown;
+  }
+  await press(field);
+  const wheels = screen.UNSAFE_root.find(({ type }) => type === 'RNDateTimePicker');
+  const shown = { ...wheels.props, value: new Date(wheels.props.date) };
+  act(() => wheels.props.onChange({ nativeEvent: { timestamp, utcOffset: 0 } }));
+  await press(/^Use this/);
+  return shown;
+}
+
+test('a parent says “at 25, or at 18 if I have died”', async () => {
+  const { savedTree } = await begin('Maya', { birthDate: '2020-05-17' });
+  await press(/At an age/);
+  await press('25', 'radio');
+  await press('Add');
+  for (const [kind, join] of [
+    [/At an age/, /Whichever comes first/],
+    [/After my death/, /Only together with “Maya turns 18”/],
+  ]) {
+    await press('Add a condition');
+    await press(kind);
+    await press('Next');
+    await press(join, 'radio');
+    await press('Add');
+  }
+
+  expect(summary()).toEqual([
+    'Sends to Maya once, at whichever comes first:',
+    'Maya turns 25 (17 May 2045, 9:00 am Toronto time)',
+    'both have happened:',
+    'Maya turns 18 (17 May 2038, 9:00 am Toronto time)',
+    'your death is confirmed',
+    'Confirmed means that Ana and Raj both confirm it, and 14 days pass without you cancelling.',
+  ]);
+  await press('Save');
+  await waitFor(async () =>
+    expect(await savedTree()).toMatchObject({
+      kind: 'or',
+      children: [
+        { params: { years: 25 } },
+        { kind: 'and', children: [{ params: { years: 18 } }, { kind: 'death' }] },
+      ],
+    }),
+  );
+});
+
+test('the system’s pickers and the zone search set midnight in Sydney, and it waits for a connection', async () => {
+  const { savedTree } = await begin('Priya');
+  await press(/On a date/);
+  const datePicker = await pick(/^Date:/, '2045-03-12T12:00:00Z');
+  const timePicker = await pick(/^Time:/, '2027-01-10T00:00:00Z');
+  expect(datePicker).toMatchObject({
+    mode: 'date',
+    timeZoneName: 'GMT',
+    value: new Date('2027-01-11T12:00:00Z'),
+  });
+  expect([timePicker.mode, timePicker.value.getUTCHours()]).toEqual(['time', 9]);
+  await press(/^Time zone:/);
+  fireEvent.changeText(await screen.findByLabelText('Search by city or country'), 'sydney australia');
+  await press(/^Sydney/);
+  await press('Add');
+  expect(summary()).toEqual([
+    'Sends to Priya once, as 12 March 2045 begins in Sydney (11 March, 8:00 am for you).',
+  ]);
+
+  act(() => network.setAirplaneMode(true));
+  await screen.findByText(/^Saving conditions needs a connection/);
+  act(() => network.setAirplaneMode(false));
+  await press('Save');
+  await waitFor(async () =>
+    expect((await savedTree()).children).toMatchObject([
+      { params: { date: '2045-03-12', time: '00:00', timeZone: 'Australia/Sydney' } },
+    ]),
+  );
+});
