@@ -63,9 +63,11 @@ test('a daughter at 25, or at 18 once a later date has also passed', async ({ pa
   await expectSummary(
     page,
     'Sends to Maya once, at whichever comes first:',
-    'Maya turns 25 (17 May 2045, 09:00 Toronto time)',
+    'Maya turns 25',
+    '17 May 2045, 09:00 Toronto time',
     'both have happened:',
-    'Maya turns 18 (17 May 2038, 09:00 Toronto time)',
+    'Maya turns 18',
+    '17 May 2038, 09:00 Toronto time',
     '1 September 2040, 09:00 Toronto time',
   );
   await expect(shown(page, 'Maya, aged 20: 09:00 Toronto time')).toBeVisible();
@@ -183,18 +185,22 @@ test('three levels and ten conditions fit a 360-px screen', async ({ page, world
     page,
     'Sends to Maya at each of these times:',
     'once, at whichever comes first:',
-    'Maya turns 30 (17 May 2050, 09:00 Toronto time)',
+    'Maya turns 30',
+    '17 May 2050, 09:00 Toronto time',
     'both have happened:',
-    'Maya turns 18 (17 May 2038, 09:00 Toronto time)',
+    'Maya turns 18',
+    '17 May 2038, 09:00 Toronto time',
     'the first of these:',
     'your death is confirmed',
     'you tap Send now',
     '1 January 2041, 09:00 Toronto time',
     'both have happened:',
     '2 February 2042, 09:00 Toronto time',
-    'Maya turns 25 (17 May 2045, 09:00 Toronto time)',
+    'Maya turns 25',
+    '17 May 2045, 09:00 Toronto time',
     'every 17 May at 09:00 Toronto time, once any one of these has happened:',
-    'Maya turns 21 (17 May 2041, 09:00 Toronto time)',
+    'Maya turns 21',
+    '17 May 2041, 09:00 Toronto time',
     '1 June 2039, 09:00 Toronto time',
     'Confirmed means that Ana and Raj both confirm it, and 14 days pass without you cancelling.',
   );
@@ -276,7 +282,8 @@ test('at 25, or at 18 if I have died: “What if…” redraws the timeline, and
   await expectAccessible(page);
   await make(page, atAge(25));
   await add(page, atAge(18), '(OR)');
-  await add(page, { kind: 'After my death', fill: expectAccessible }, 'Only together with “Maya turns 18”');
+  await button(page, 'Add an “only if” to “Maya turns 18”').click();
+  await make(page, { kind: 'After my death', fill: expectAccessible });
   const next = page.getByRole('list', { name: 'Next sends' });
   await expect(next).toContainText('Wednesday 17 May 2045');
   await page.getByRole('switch', { name: 'My death is confirmed' }).click();
@@ -289,19 +296,30 @@ test('at 25, or at 18 if I have died: “What if…” redraws the timeline, and
   await fromMenu(page, 'Your death is confirmed', 'Move');
   await button(page, /^Out to the main list/).click();
   await fromMenu(page, 'Maya turns 25', 'Remove');
-  await expect.poll(() => summaryLines(page)).toHaveLength(4);
+  await expect.poll(() => summaryLines(page)).toHaveLength(5);
   for (let step = 0; step < 3; step++) await button(page, 'Undo').click();
   await expectSummary(page, ...built);
   await button(page, 'Redo').click();
   await expect(button(page, /^and\. Switch to/)).toBeHidden();
 });
 
-test('a date that does not exist is named, never dropped', async ({ page, owner }) => {
+test('a date that does not exist, or an age out of range, is named and never swapped for another', async ({
+  page,
+  owner,
+}) => {
   await begin(page, owner, 'Ana');
   await button(page, /^On a date/).click();
   await page.getByLabel('Date', { exact: true }).pressSequentially('02302031');
   await button(page, 'Add').click();
   await expect(sheet(page, 'On a date').getByRole('alert')).toHaveText(/^Choose a date that exists/);
+  await button(page, 'Close').click();
+  await button(page, 'Discard').click();
+
+  await button(page, /^At an age/).click();
+  await page.getByLabel('Age', { exact: true }).selectText();
+  await page.keyboard.type('180');
+  await button(page, 'Add').click();
+  await expect(sheet(page, 'At an age').getByRole('alert')).toHaveText('The age must be from 1 to 120.');
 });
 
 test('unsaved changes are asked about, outlast being offline, and never silently replace another device’s', async ({

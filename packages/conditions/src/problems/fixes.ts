@@ -1,4 +1,5 @@
-import { groupTogether, removeNode, setGroupKind, updateCondition } from '../tree/edits';
+import { combineWith, groupTogether, removeNode, setGroupKind, updateCondition } from '../tree/edits';
+import { manualCondition } from '../tree/nodes';
 import {
   CONDITION_LIMITS,
   type ConditionGroup,
@@ -9,6 +10,7 @@ import {
 import { findNode, groupsAround, hasRepeat, isGroup, needs } from '../tree/walk';
 import { formatZone } from '../wording/dates';
 import { countOf, nameOf, type WordingContext } from '../wording/names';
+import { cardWords } from '../wording/phrases';
 import { problemMessage } from '../wording/problem-message';
 import { personIn, type Problem } from './problem';
 
@@ -17,6 +19,8 @@ export type Fix = { label: string } & (
   /** Open the editor of the problem's condition. */
   | { action: 'open' }
   | { action: 'add-birth-date'; personId: string }
+  /** Choose a new condition that this node must also wait for. */
+  | { action: 'restrict'; nodeId: string }
   /** Make one package for each recipient, on their own birthday. */
   | { action: 'split' }
   /** Carry on in a copy of the package. */
@@ -82,8 +86,15 @@ function fixesFor(
     case 'too-many':
     case 'second-death':
     case 'second-manual':
-    case 'never-matters':
       return [remove()];
+    case 'never-matters': {
+      // Half-way through "at 25, or at 18 if I have died", what is missing is the "if".
+      const first = findNode(tree, problem.otherNodeId ?? '');
+      if (first?.kind !== 'age' && first?.kind !== 'date') return [remove()];
+      if (combineWith(tree, first.id, 'and', manualCondition()) === tree) return [remove()];
+      const label = `Add an “only if” to “${cardWords(first, context).title}”`;
+      return [{ label, action: 'restrict', nodeId: first.id }, remove()];
+    }
     case 'now-with-others': {
       const freed = groupsAround(tree, node.id).reduce(
         (sofar, { id }) => setGroupKind(sofar, id, 'or'),

@@ -3,11 +3,11 @@ import { isSound } from '../problems/flaws';
 import { factsOf } from '../problems/problem';
 import { NEVER, trueFrom } from '../schedule/facts';
 import { occurrencesFrom } from '../schedule/repeats';
-import { dateParts, millisOf } from '../time/calendar';
+import { dateParts, type Instant, millisOf } from '../time/calendar';
 import { clockAt, instantOf } from '../time/zones';
 import type { Condition, ConditionKind, ConditionNode, ConditionOf } from '../tree/schema';
 import { isGroup } from '../tree/walk';
-import { formatBothClocks, formatDate, formatOwnClock, formatTime, formatZone, zoneCity } from './dates';
+import { formatDate, formatOwnClock, formatTime, formatZone, zoneCity } from './dates';
 import { capitalised, countOf, formatList, nameOf, type WordingContext } from './names';
 
 type Repeat = ConditionOf<'recurring'>['params'];
@@ -21,13 +21,33 @@ export const CONDITION_NAMES: Record<ConditionKind, string> = {
   death: 'After my death',
 };
 
-const inBrackets = (words: string | undefined) => (words ? ` (${words})` : '');
+export const inBrackets = (words: string | undefined) => (words ? ` (${words})` : '');
 
-/** "1 June 2035, 09:00 Toronto time (14:00 for you)"; nothing for an age without a birth date. */
-function momentWords(condition: ConditionOf<'date' | 'age'>, context: WordingContext): string | undefined {
-  const millis = trueFrom(condition, factsOf(context));
-  return millis === NEVER ? undefined : formatBothClocks(millis, condition.params.timeZone, context.reader);
+/** A moment as the zone's clocks will show it, which for a skipped time is not what was typed. */
+function momentWords(instant: Instant, timeZone: string, { reader }: WordingContext) {
+  const { date, time } = clockAt(instant, timeZone);
+  const day = formatDate(date);
+  const zonedTime = `${formatTime(time, reader.hour12)} ${formatZone(timeZone)}`;
+  return {
+    day,
+    time,
+    zonedTime,
+    there: `${day}, ${zonedTime}`,
+    own: formatOwnClock(instant, timeZone, reader),
+  };
 }
+
+const dateWords = ({ params: { date, time, timeZone } }: ConditionOf<'date'>, context: WordingContext) =>
+  momentWords(instantOf(date, time, timeZone), timeZone, context);
+
+/** Nothing for an age without a birth date. */
+function clocksOf(condition: ConditionOf<'date' | 'age'>, context: WordingContext) {
+  const millis = trueFrom(condition, factsOf(context));
+  return millis === NEVER ? undefined : momentWords(millis, condition.params.timeZone, context);
+}
+
+const joined = (clocks: { there: string; own?: string } | undefined, separator: string) =>
+  clocks && (clocks.own ? clocks.there + separator + clocks.own : clocks.there);
 
 const turns = ({ params }: ConditionOf<'age'>, context: WordingContext) =>
   `${nameOf(params.recipientId, context)} turns ${params.years}`;
@@ -65,43 +85,51 @@ export function confirmers({ params }: ConditionOf<'death'>, context: WordingCon
 export const waitPasses = ({ params }: ConditionOf<'death'>): string =>
   `${countOf(params.waitingDays, 'day')} ${params.waitingDays === 1 ? 'passes' : 'pass'}`;
 
-/** A condition as something that happens: "Maya turns 25 (17 May 2045, 09:00 Toronto time)". */
-export function eventPhrase(condition: Condition, context: WordingContext): string {
+/** A condition as something that happens: "Maya turns 25", with "17 May 2045, 09:00 Toronto time". */
+export function eventWords(condition: Condition, context: WordingContext): { text: string; detail?: string } {
   switch (condition.kind) {
     case 'now':
-      return 'you activate';
+      return { text: 'you activate' };
     case 'manual':
-      return 'you tap Send now';
+      return { text: 'you tap Send now' };
     case 'death':
-      return 'your death is confirmed';
-    case 'date':
-      return momentWords(condition, context) ?? 'a date';
-    case 'age': {
-      const moment = momentWords(condition, context)?.replace(/ \((.*)\)$/, '; $1');
-      return turns(condition, context) + inBrackets(moment ?? 'birth date needed');
+      return { text: 'your death is confirmed' };
+    case 'date': {
+      const clocks = clocksOf(condition, context);
+      return { text: clocks?.there ?? 'a date', detail: clocks?.own };
     }
+    case 'age':
+      return {
+        text: turns(condition, context),
+        detail: joined(clocksOf(condition, context), '; ') ?? 'birth date needed',
+      };
     case 'recurring':
-      return isSound(condition) ? repeatPattern(condition.params, context) : 'a repeat';
+      return { text: isSound(condition) ? repeatPattern(condition.params, context) : 'a repeat' };
   }
 }
 
-function onDate(
-  { params: { date, time, timeZone } }: ConditionOf<'date'>,
-  { reader }: WordingContext,
-): string {
-  const instant = instantOf(date, time, timeZone);
-  const there = clockAt(instant, timeZone);
-  const own = inBrackets(formatOwnClock(instant, timeZone, reader));
-  if (there.time === '00:00') return `as ${formatDate(there.date)} begins in ${zoneCity(timeZone)}${own}`;
-  return `on ${formatDate(there.date)} at ${formatTime(there.time, reader.hour12)} ${formatZone(timeZone)}${own}`;
+export function eventPhrase(condition: Condition, context: WordingContext): string {
+  const { text, detail } = eventWords(condition, context);
+  return text + inBrackets(detail);
+}
+
+function onDate(condition: ConditionOf<'date'>, context: WordingContext): string {
+  const { day, time, zonedTime, own } = dateWords(condition, context);
+  const when =
+    time === '00:00'
+      ? `as ${day} begins in ${zoneCity(condition.params.timeZone)}`
+      : `on ${day} at ${zonedTime}`;
+  return when + inBrackets(own);
 }
 
 /** The end of "Sends to Leo once, …". */
 export function whenPhrase(condition: Condition, context: WordingContext): string {
   if (condition.kind === 'now') return 'as soon as you activate';
   if (condition.kind === 'date') return onDate(condition, context);
-  const moment = condition.kind === 'age' && momentWords(condition, context);
-  return moment ? `when ${turns(condition, context)}: ${moment}` : `when ${eventPhrase(condition, context)}`;
+  const clocks = condition.kind === 'age' && clocksOf(condition, context);
+  return clocks
+    ? `when ${turns(condition, context)}: ${clocks.there}${inBrackets(clocks.own)}`
+    : `when ${eventPhrase(condition, context)}`;
 }
 
 /** A node in one line, such as what a tap on Send now still waits for. */
@@ -127,17 +155,11 @@ export function cardWords(condition: Condition, context: WordingContext): { titl
     case 'age':
       return {
         title: turns(condition, context),
-        detail: momentWords(condition, context) ?? 'Birth date needed',
+        detail: joined(clocksOf(condition, context), '\n') ?? 'Birth date needed',
       };
     case 'date': {
-      const { date, time, timeZone } = condition.params;
-      const instant = instantOf(date, time, timeZone);
-      const there = clockAt(instant, timeZone);
-      const own = inBrackets(formatOwnClock(instant, timeZone, context.reader));
-      return {
-        title: formatDate(there.date),
-        detail: `${formatTime(there.time, context.reader.hour12)} ${formatZone(timeZone)}${own}`,
-      };
+      const { day, zonedTime, own } = dateWords(condition, context);
+      return { title: day, detail: own ? `${zonedTime}\n${own}` : zonedTime };
     }
     case 'recurring':
       return {

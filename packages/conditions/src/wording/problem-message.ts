@@ -1,10 +1,10 @@
-import { personIn, type Problem } from '../problems/problem';
-import { BIRTHDAY_TIME } from '../schedule/facts';
+import { factsOf, personIn, type Problem } from '../problems/problem';
+import { BIRTHDAY_TIME, trueFrom } from '../schedule/facts';
 import { ageOn, dateParts, isCalendarDate, LAST_DATE } from '../time/calendar';
 import { clockAt, instantOf } from '../time/zones';
 import { CONDITION_LIMITS, type ConditionNode, type ConditionOf, type ConditionTree } from '../tree/schema';
 import { findNode, isGroup } from '../tree/walk';
-import { formatDate, formatTime, zoneCity } from './dates';
+import { formatDate, formatDay, formatTime, zoneCity } from './dates';
 import { capitalised, countOf, nameOf, type WordingContext } from './names';
 
 const { age, conditions, depth, waitingDays } = CONDITION_LIMITS;
@@ -28,8 +28,8 @@ const FIXED_MESSAGES: Partial<Record<Problem['code'], string>> = {
 };
 
 /** A node as the subject of a sentence. */
-function subject(node: ConditionNode | undefined, group: string, context: WordingContext): string {
-  if (!node || isGroup(node)) return group;
+function subject(node: ConditionNode | undefined, context: WordingContext): string {
+  if (!node || isGroup(node)) return 'this group';
   switch (node.kind) {
     case 'date':
       return formatDate(node.params.date);
@@ -42,6 +42,21 @@ function subject(node: ConditionNode | undefined, group: string, context: Wordin
     default:
       return 'your tap on Send now';
   }
+}
+
+function overtakenMessage(
+  node: ConditionNode | undefined,
+  first: ConditionNode | undefined,
+  context: WordingContext,
+) {
+  const later = subject(node, context);
+  if (first && isGroup(first)) {
+    const sureAt = trueFrom(first, { ...factsOf(context), manualAt: null, quorumAt: null });
+    return `Another group is met by ${formatDay(sureAt, context.reader.timeZone)} at the latest, so ${later} never matters.`;
+  }
+  const earlier = subject(first, context);
+  if (earlier === later) return `This never comes before the other “${earlier}”, so it never matters.`;
+  return `${capitalised(earlier)} always comes first, so ${later} never matters.`;
 }
 
 function deathMessage(
@@ -105,10 +120,8 @@ export function problemMessage(problem: Problem, tree: ConditionTree, context: W
   if (fixed) return fixed;
   if (code === 'empty-group')
     return node === tree ? 'Add a condition to say when this sends.' : 'This group is empty.';
-  if (code === 'never-matters') {
-    const first = subject(findNode(tree, problem.otherNodeId ?? ''), 'another group', context);
-    return `${capitalised(first)} always comes first, so ${subject(node, 'this group', context)} never matters.`;
-  }
+  if (code === 'never-matters')
+    return overtakenMessage(node, findNode(tree, problem.otherNodeId ?? ''), context);
   if (node?.kind === 'death') return deathMessage(problem, node, context);
   if (node?.kind !== 'date' && node?.kind !== 'age' && node?.kind !== 'recurring') {
     return 'The conditions have changed. Check them again.';

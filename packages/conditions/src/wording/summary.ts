@@ -5,10 +5,12 @@ import type { ConditionGroup, ConditionNode, ConditionOf, ConditionTree } from '
 import { conditionsOfKind, isGroup, requiredWith } from '../tree/walk';
 import { countOf, formatList, nameOf, type WordingContext } from './names';
 import { notesFor } from './notes';
-import { eventPhrase, repeatPattern, repeatRange, whenPhrase } from './phrases';
+import { eventPhrase, eventWords, inBrackets, repeatPattern, repeatRange, whenPhrase } from './phrases';
 
 export interface Clause {
   text: string;
+  /** The date or the owner's own clock, to show in smaller type or in brackets. */
+  detail?: string;
   /** The list that the text introduces. */
   clauses: Clause[];
 }
@@ -43,7 +45,7 @@ function listed(group: ConditionGroup, text: string, context: WordingContext): C
   const clauses = group.children.map((child) =>
     isGroup(child)
       ? listed(child, child.kind === 'or' ? 'the first of these:' : allHappened(child), context)
-      : { text: eventPhrase(child, context), clauses: [] },
+      : { ...eventWords(child, context), clauses: [] },
   );
   return { text, clauses };
 }
@@ -118,7 +120,10 @@ export function summarize(tree: ConditionTree, context: WordingContext): Summary
 }
 
 const bullets = (clauses: Clause[], indent = ''): string[] =>
-  clauses.flatMap((clause) => [`${indent}- ${clause.text}`, ...bullets(clause.clauses, `${indent}  `)]);
+  clauses.flatMap((clause) => [
+    `${indent}- ${clause.text}${inBrackets(clause.detail)}`,
+    ...bullets(clause.clauses, `${indent}  `),
+  ]);
 
 /** A summary as plain text: one paragraph, or an indented list. */
 export function summaryText({ lead, clauses, notes }: Summary): string {

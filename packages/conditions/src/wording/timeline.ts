@@ -92,7 +92,8 @@ export function buildTimeline(tree: ConditionTree, context: WordingContext, what
 
   const start = millisOf(context.now);
   // Repeats that fell in a pause are skipped, so none behind today is drawn.
-  const moments = upcomingDeliveries(tree, { ...facts, evaluatedUntil: start - 1 }, MOST_SENDS + 1);
+  const evaluatedUntil = Math.max(start - 1, millisOf(facts.evaluatedUntil ?? 0));
+  const moments = upcomingDeliveries(tree, { ...facts, evaluatedUntil }, MOST_SENDS + 1);
   const shown = moments.slice(0, MOST_SENDS);
   const last = Math.max(start + 60 * DAY, ...shown.map(Number), ...supposing.map(({ millis }) => millis));
   const end = last + (last - start) * 0.08;

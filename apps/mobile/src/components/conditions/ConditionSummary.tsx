@@ -7,14 +7,21 @@ import type { PlanProps } from './plan';
 function Clauses({ clauses, nested }: { clauses: Clause[]; nested?: boolean }) {
   const { ink } = useTheme().colours.tones.primary;
   return (
-    <Column role="list" gap="xs">
+    <Column role="list" gap={nested ? 'xs' : 'sm'}>
       {clauses.map((clause, index) => (
         <View key={index} role="listitem" style={styles.clause}>
           <Text aria-hidden style={{ color: ink }}>
             {nested ? '–' : '•'}
           </Text>
           <Column gap="xs" style={styles.fill}>
-            <Text>{clause.text}</Text>
+            <View>
+              <Text>{clause.text}</Text>
+              {clause.detail ? (
+                <Text variant="small" style={{ color: ink }}>
+                  {clause.detail}
+                </Text>
+              ) : null}
+            </View>
             {clause.clauses.length > 0 && <Clauses clauses={clause.clauses} nested={!nested} />}
           </Column>
         </View>

@@ -50,6 +50,13 @@ function useStandingChip({
   }
   if (condition.kind !== 'death')
     return { label: condition.kind === 'manual' ? 'Waiting for you' : 'Waiting' };
+  if (report?.waitingUntil) {
+    return {
+      label: `Wait ends ${formatCountdown(report.waitingUntil, context.now)}`,
+      tone: 'warning',
+      icon: 'time-outline',
+    };
+  }
   const confirmed = report?.confirmedBy.length ?? 0;
   return {
     label: `${confirmed} of ${condition.params.quorum} confirmed`,

@@ -64,9 +64,11 @@ test('a parent says “at 25, or at 18 if I have died”', async () => {
 
   expect(summary()).toEqual([
     'Sends to Maya once, at whichever comes first:',
-    'Maya turns 25 (17 May 2045, 9:00 am Toronto time)',
+    'Maya turns 25',
+    '17 May 2045, 9:00 am Toronto time',
     'both have happened:',
-    'Maya turns 18 (17 May 2038, 9:00 am Toronto time)',
+    'Maya turns 18',
+    '17 May 2038, 9:00 am Toronto time',
     'your death is confirmed',
     'Confirmed means that Ana and Raj both confirm it, and 14 days pass without you cancelling.',
   ]);

@@ -3,11 +3,11 @@ import type { Tone } from '@sealpost/contract/colours';
 import type { IconName } from '@/components/kit';
 
 export const CONDITION_LOOKS: Record<ConditionKind, { icon: IconName; tone: Tone; hint: string }> = {
-  date: { icon: 'calendar-outline', tone: 'primary', hint: 'A day and time, in any time zone' },
-  age: { icon: 'gift-outline', tone: 'accent', hint: 'On a birthday, such as the 18th' },
+  date: { icon: 'calendar-outline', tone: 'primary', hint: 'A day and time, anywhere' },
+  age: { icon: 'gift-outline', tone: 'accent', hint: 'A birthday, such as the 18th' },
   recurring: { icon: 'repeat-outline', tone: 'success', hint: 'Every week, month or year' },
-  death: { icon: 'leaf-outline', tone: 'neutral', hint: 'Once people you trust confirm it' },
-  manual: { icon: 'hand-left-outline', tone: 'warning', hint: 'It waits until you tap Send now' },
+  death: { icon: 'leaf-outline', tone: 'neutral', hint: 'Confirmed by people you trust' },
+  manual: { icon: 'hand-left-outline', tone: 'warning', hint: 'When you tap Send now' },
   now: { icon: 'flash-outline', tone: 'warning', hint: 'As soon as you activate' },
 };
 

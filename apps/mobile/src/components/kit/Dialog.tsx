@@ -100,6 +100,8 @@ export function Dialog({
             <DialogHeader title={title} onClose={onClose} />
             {scroll ? (
               <ScrollView
+                // A sheet of several steps starts each at the top.
+                key={title}
                 tabIndex={0}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.body}

@@ -46,6 +46,7 @@ export function ConditionBuilder({ onChange, onSplit, onDuplicate, ...plan }: Co
   const fixer: Workbench['fixer'] = (fix, problem) => {
     if (fix.action === 'edit') return () => change(fix.tree);
     if (fix.action === 'add-birth-date') return () => setBirthDateOf(fix.personId);
+    if (fix.action === 'restrict') return () => setTask({ joinId: fix.nodeId, as: 'and' });
     if (fix.action !== 'open') return fix.action === 'split' ? onSplit : onDuplicate;
     const node = findNode(tree, problem.nodeId);
     return node && !isGroup(node) ? () => setTask({ edit: node }) : undefined;

@@ -5,7 +5,7 @@ import {
   type ConditionTree,
   combineWith,
   findNode,
-  isGroup,
+  type GroupKind,
   isSound,
   sameConditions,
   summarize,
@@ -13,7 +13,8 @@ import {
   type WordingContext,
 } from '@sealpost/conditions';
 import { useState } from 'react';
-import { Button, Card, Choice, confirmDiscard, Sheet, Text } from '@/components/kit';
+import { StyleSheet } from 'react-native';
+import { Button, Card, Choice, confirmDiscard, Inline, Sheet, Text } from '@/components/kit';
 import { useVault } from '@/hooks/useVault';
 import { SummaryCard } from '../ConditionSummary';
 import { ConditionEditor } from '../editors/ConditionEditor';
@@ -23,8 +24,8 @@ import { KindList } from './KindList';
 
 export type SheetTask =
   | { edit: Condition }
-  /** A new condition joins the node with this id: as one more `member` of a group, or in a way still to be asked. */
-  | { joinId: string; member?: boolean; kind?: ConditionKind };
+  /** A new condition joins the node with this id. Unless `as` says how, the owner is asked. */
+  | { joinId: string; as?: GroupKind; kind?: ConditionKind };
 
 interface ConditionSheetProps {
   task: SheetTask;
@@ -51,8 +52,7 @@ export function ConditionSheet({ task, tree, context, onDone, onClose }: Conditi
   const [insists, setInsists] = useState(false);
 
   const target = 'joinId' in task ? findNode(tree, task.joinId) : undefined;
-  const isMember =
-    target && isGroup(target) && (target.children.length === 0 || ('member' in task && task.member));
+  const joinsAs = tree.children.length === 0 ? tree.kind : 'as' in task && task.as;
 
   const close = async () => {
     const isChanged = condition && initial && !sameConditions(condition, initial);
@@ -61,7 +61,7 @@ export function ConditionSheet({ task, tree, context, onDone, onClose }: Conditi
   const finish = (finished: Condition) => {
     if (!isSound(finished)) setInsists(true);
     else if (!target) onDone(updateCondition(tree, finished));
-    else if (isMember) onDone(combineWith(tree, target.id, target.kind, finished));
+    else if (joinsAs) onDone(combineWith(tree, target.id, joinsAs, finished));
     else setJoining(true);
   };
   const choose = (kind: ConditionKind | undefined) => {
@@ -74,8 +74,7 @@ export function ConditionSheet({ task, tree, context, onDone, onClose }: Conditi
   };
 
   if (!condition) {
-    const title =
-      target && target !== tree && !isMember ? `Combine with ${titleOf(target, context)}` : 'Add a condition';
+    const title = target && target !== tree ? `Combine with ${titleOf(target, context)}` : 'Add a condition';
     return (
       <Sheet title={title} onClose={onClose}>
         <KindList tree={tree} onChoose={choose} />
@@ -87,15 +86,20 @@ export function ConditionSheet({ task, tree, context, onDone, onClose }: Conditi
     const joins = joinsFor(tree, target.id, condition, context);
     const chosen = joins.find(({ key }) => key === joinKey);
     const footer = (
-      <>
-        <Button label="Add" disabled={!chosen} onPress={() => chosen && onDone(chosen.tree)} />
+      <Inline>
         <Button
-          variant="text"
-          compact
+          variant="secondary"
           label="Back"
           onPress={() => (hasDetails(condition) ? setJoining(false) : choose(undefined))}
+          style={styles.back}
         />
-      </>
+        <Button
+          label="Add"
+          disabled={!chosen}
+          onPress={() => chosen && onDone(chosen.tree)}
+          style={styles.add}
+        />
+      </Inline>
     );
     return (
       <Sheet title="How does it fit in?" onClose={close} footer={footer}>
@@ -117,7 +121,7 @@ export function ConditionSheet({ task, tree, context, onDone, onClose }: Conditi
     );
   }
 
-  const label = !target ? 'Done' : isMember ? 'Add' : 'Next';
+  const label = !target ? 'Done' : joinsAs ? 'Add' : 'Next';
   return (
     <Sheet
       title={CONDITION_NAMES[condition.kind]}
@@ -136,3 +140,5 @@ export function ConditionSheet({ task, tree, context, onDone, onClose }: Conditi
 }
 
 const hasDetails = ({ kind }: Condition) => kind !== 'now' && kind !== 'manual';
+
+const styles = StyleSheet.create({ back: { flexGrow: 1 }, add: { flexGrow: 3 } });

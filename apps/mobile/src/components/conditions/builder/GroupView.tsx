@@ -74,8 +74,8 @@ const styles = StyleSheet.create({
   nested: { paddingLeft: 14 },
   rail: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 3, borderRadius: radius.pill },
   heading: { flexDirection: 'row', alignItems: 'center' },
-  rootHeading: { marginBottom: space.sm },
-  meaning: { flex: 1 },
+  rootHeading: { marginBottom: space.xs },
+  meaning: { flex: 1, paddingVertical: space.xs },
   join: { alignSelf: 'flex-start', alignItems: 'center', minWidth: size.target + space.md },
   thread: { flexGrow: 1, width: 2, minHeight: space.sm },
   pill: {

@@ -43,7 +43,7 @@ export function NodeMenu({ node, bench }: { node: ConditionNode; bench: Workbenc
       icon: 'add-outline',
       hint: fullHint,
       disabled: isFull,
-      onPress: () => open({ joinId: node.id, member: true }),
+      onPress: () => open({ joinId: node.id, as: node.kind }),
     },
     {
       label: 'Combine with…',

@@ -56,6 +56,6 @@ const styles = StyleSheet.create({
   },
   withFixes: { paddingBottom: 0 },
   words: { flex: 1 },
-  fix: { justifyContent: 'center', maxWidth: '100%' },
+  fix: { justifyContent: 'center', maxWidth: '100%', paddingVertical: space.sm },
   fixLabel: { textDecorationLine: 'underline' },
 });

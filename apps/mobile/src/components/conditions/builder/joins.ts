@@ -15,7 +15,6 @@ import {
 
 export interface Join {
   key: string;
-  kind: GroupKind;
   label: string;
   hint: string;
   tree: ConditionTree;
@@ -42,7 +41,6 @@ export function joinsFor(
   const repeats = hasRepeat(target) || condition.kind === 'recurring';
   const join = (node: ConditionNode, kind: GroupKind, label: string, hint: string): Join => ({
     key: `${node.id} ${kind}`,
-    kind,
     label,
     hint,
     tree: combineWith(tree, node.id, kind, condition),

@@ -18,7 +18,7 @@ export function DateEditor({ params, onChange, errorOf, context }: EditorProps<'
           error={errorOf('no-such-date', 'time-passed')}
           onChange={setDate}
         />
-        <DateJumps today={today} value={params.date} onChange={setDate} />
+        <DateJumps today={today} years={[1, 5, 10, 18]} value={params.date} onChange={setDate} />
       </Column>
       <ClockFields
         clock={params}

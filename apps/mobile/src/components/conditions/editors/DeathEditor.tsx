@@ -15,7 +15,7 @@ export function DeathEditor({ params, onChange, errorOf }: EditorProps<'death'>)
     <>
       <FieldFrame
         label="Who can confirm it"
-        hint="These are your verifiers. When you activate, each gets a link to keep. They never see what is inside."
+        hint="These are your verifiers. When you activate, each gets a link to keep. It shows them nothing of what is inside."
         error={errorOf('no-verifiers', 'shared-address', 'unknown-person')}
       >
         <PersonPicker verifiersOnly label="Who can confirm it" selectedIds={verifierIds} onChange={choose} />
@@ -28,6 +28,7 @@ export function DeathEditor({ params, onChange, errorOf }: EditorProps<'death'>)
           min={1}
           max={verifierIds.length}
           error={errorOf('quorum-out-of-range')}
+          passesAnything
           onChange={(count) => onChange({ ...params, quorum: count })}
         />
       )}
@@ -39,6 +40,7 @@ export function DeathEditor({ params, onChange, errorOf }: EditorProps<'death'>)
         min={CONDITION_LIMITS.waitingDays.min}
         max={CONDITION_LIMITS.waitingDays.max}
         error={errorOf('waiting-days-out-of-range')}
+        passesAnything
         onChange={(days) => onChange({ ...params, waitingDays: days })}
       />
     </>

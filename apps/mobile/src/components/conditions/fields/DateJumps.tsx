@@ -1,20 +1,36 @@
 import { countOf, yearsAfter } from '@sealpost/conditions';
-import { ChipGroup } from '@/components/kit';
+import { StyleSheet } from 'react-native';
+import { Chip, Inline, space, Text } from '@/components/kit';
 
-const YEARS = [1, 5, 10, 18];
-
-/** One-tap dates, years from today. */
-export function DateJumps({
-  today,
-  ...choice
-}: {
+interface DateJumpsProps {
   today: string;
+  years: number[];
   value: string;
   onChange: (date: string) => void;
-}) {
-  const options = YEARS.map((years) => ({
-    value: yearsAfter(today, years),
-    label: `In ${countOf(years, 'year')}`,
-  }));
-  return <ChipGroup label="Years from today" options={options} fill {...choice} />;
 }
+
+/** One-tap dates, years from today. */
+export function DateJumps({ today, years, value, onChange }: DateJumpsProps) {
+  return (
+    <Inline role="radiogroup" aria-label="Years from today" gap="xs">
+      <Text aria-hidden variant="small" colour="muted" style={styles.lead}>
+        In
+      </Text>
+      {years.map((count) => (
+        <Chip
+          key={count}
+          role="radio"
+          label={countOf(count, 'year')}
+          selected={value === yearsAfter(today, count)}
+          onPress={() => onChange(yearsAfter(today, count))}
+          style={styles.chip}
+        />
+      ))}
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  lead: { marginRight: space.xs },
+  chip: { flexGrow: 1, paddingHorizontal: 6 },
+});

@@ -17,7 +17,7 @@ function DateTimeField({ hint, error, optional, ...input }: FieldProps & Pick<Da
   return (
     <FieldFrame label={input.label} hint={hint} error={error} noteId={noteId}>
       <View style={styles.line}>
-        <Column gap="sm" style={styles.input}>
+        <Column gap="xs" style={styles.input}>
           <DateTimeInput {...input} invalid={Boolean(error)} noteId={error || hint ? noteId : undefined} />
         </Column>
         {optional && input.value !== '' && (

@@ -45,11 +45,12 @@ export function Line({ sends, ticks, supposed }: Timeline) {
           <View style={[styles.pole, { backgroundColor: colours.outline }]} />
         </View>
       ))}
-      {sends.map(({ at, position }) => (
+      {sends.map(({ at, position }, index) => (
         <View
           key={at.getTime()}
           style={[
             styles.dot,
+            index > 0 && styles.later,
             left(position),
             { backgroundColor: colours.primary, borderColor: colours.surface },
           ]}
@@ -94,6 +95,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: radius.pill,
   },
+  later: { top: TRACK_TOP - 5, width: 10, height: 10, marginLeft: -5, borderWidth: 1 },
   today: { left: 0, borderWidth: 3 },
   flag: { position: 'absolute', top: 0, width: FLAG, marginLeft: -FLAG / 2, alignItems: 'center' },
   pole: { width: 2, height: TRACK_TOP - FLAG - 6 },

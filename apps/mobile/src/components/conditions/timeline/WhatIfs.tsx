@@ -38,7 +38,7 @@ export function WhatIfs({ kinds, today, whatIf, onChange }: WhatIfsProps) {
             {day !== undefined && (
               <Column gap="sm">
                 <DateField label={QUESTIONS[kind].field} value={day} min={today} onChange={suppose} />
-                <DateJumps today={today} value={day} onChange={suppose} />
+                <DateJumps today={today} years={[1, 5, 15]} value={day} onChange={suppose} />
               </Column>
             )}
           </View>

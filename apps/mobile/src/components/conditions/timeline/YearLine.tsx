@@ -1,6 +1,8 @@
 import {
   buildTimeline,
+  canSendAgain,
   clockAt,
+  factsOf,
   conditionsOfKind,
   findProblems,
   type TimelineSend,
@@ -40,22 +42,24 @@ export function YearLine({ tree, recipientIds, saved }: PlanProps) {
   const undated = (['death', 'manual'] as const).filter(
     (kind) => conditionsOfKind(tree, kind).length > 0 && !saved?.[kind === 'death' ? 'quorumAt' : 'manualAt'],
   );
-  const whyEmpty = () => {
-    if (findProblems(tree, context).some(({ severity }) => severity === 'error')) {
-      return 'Dates appear here once the problems are fixed.';
-    }
-    if (saved?.onceSent && conditionsOfKind(tree, 'recurring').length === 0)
-      return 'Nothing is left to send.';
-    return undated.length > 0
-      ? 'No date yet: it waits for something that has not happened.'
-      : 'Nothing is left to send.';
-  };
+  const mayYetSend = undated.length > 0 && canSendAgain(tree, factsOf(context));
 
+  if (findProblems(tree, context).some(({ severity }) => severity === 'error')) {
+    return (
+      <Card>
+        <Text colour="muted">Dates appear here once the problems with the conditions are fixed.</Text>
+      </Card>
+    );
+  }
   return (
     <Card>
       {(sends.length > 0 || timeline.supposed.length > 0) && <Line {...timeline} />}
       {sends.length === 0 ? (
-        <Text colour="muted">{whyEmpty()}</Text>
+        <Text colour="muted">
+          {mayYetSend
+            ? 'No date yet: it waits for something that has not happened.'
+            : 'Nothing is left to send.'}
+        </Text>
       ) : (
         <Column role="list" aria-label="Next sends">
           {sends.slice(0, showsAll ? undefined : SHOWN_AT_FIRST).map((send, index) => (
@@ -76,7 +80,7 @@ export function YearLine({ tree, recipientIds, saved }: PlanProps) {
           onPress={() => setShowsAll(!showsAll)}
         />
       )}
-      {undated.length > 0 && (
+      {mayYetSend && (
         <>
           <Divider />
           <WhatIfs
