@@ -50,7 +50,12 @@ export function FileCard({ item }: { item: DeliveredItem }) {
             <bdi>{item.title}</bdi>
           </h2>
           <p class="muted">
-            <bdi>{item.fileName}</bdi> · <span class="unbroken">{size(item.sizeBytes)}</span>
+            {item.fileName !== item.title && (
+              <>
+                <bdi>{item.fileName}</bdi> ·{' '}
+              </>
+            )}
+            <span class="unbroken">{size(item.sizeBytes)}</span>
           </p>
         </div>
       </header>

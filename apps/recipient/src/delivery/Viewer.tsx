@@ -38,7 +38,7 @@ export function Viewer({ kind, src, title }: { kind: View['kind']; src: string; 
       return (
         <>
           {navigator.pdfViewerEnabled && matchMedia('(pointer: fine)').matches && (
-            <iframe src={src} title={title} />
+            <iframe src={`${src}#navpanes=0&view=FitH`} title={title} />
           )}
           <a class="button primary" href={src} target="_blank" rel="noopener">
             Read it full screen

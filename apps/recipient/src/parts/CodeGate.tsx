@@ -62,7 +62,7 @@ function CodeSteps({ visit, onPass }: { visit: Visit; onPass: (pass: string) => 
             Look for {sent === 'again' ? 'the newest' : 'our'} email to {address}, then come back and type its
             code. It works for {CODE_MINUTES} minutes, and may be in your junk folder.
           </p>
-          <Field label="Code" kind="code" value={code} onInput={setCode} error={entering.error} />
+          <Field label="Code" kind="code" value={code} onInput={setCode} error={entering.error} focused />
           <Button busy={entering.busy}>Continue</Button>
         </Form>
       )}

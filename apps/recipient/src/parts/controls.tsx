@@ -1,5 +1,5 @@
 import type { ComponentChildren } from 'preact';
-import { useId } from 'preact/hooks';
+import { useId, useLayoutEffect } from 'preact/hooks';
 import { Icon, type IconName } from './Icon';
 import { messageOf } from './wording';
 
@@ -51,10 +51,15 @@ interface FieldProps {
   value: string;
   onInput: (value: string) => void;
   error?: unknown;
+  /** Takes the focus when it appears, in place of the button that made it appear. */
+  focused?: boolean;
 }
 
-export function Field({ label, kind, value, onInput, error }: FieldProps) {
+export function Field({ label, kind, value, onInput, error, focused }: FieldProps) {
   const id = useId();
+  useLayoutEffect(() => {
+    if (focused) document.getElementById(id)?.focus();
+  }, []);
   // No spell check: some browsers send what is typed to their maker.
   const shared = {
     id,

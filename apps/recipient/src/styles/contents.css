@@ -1,7 +1,6 @@
 .letter {
   padding: 24px 20px 20px;
   border: 1px solid var(--border);
-  border-top: 4px solid var(--primary);
   border-radius: 12px;
 }
 
@@ -95,6 +94,8 @@ article iframe {
   .button,
   .actions,
   .keeping,
+  .progress,
+  article :is(video, audio, iframe),
   .screen:has(> .printing) > article:not(.printing) {
     display: none;
   }

@@ -2,7 +2,7 @@ import type { Verifier, VerifierAnswer } from '@sealpost/client/recipient';
 import { DEATH_CONFIRMATION, isDeathConfirmation, type VerifierStatus } from '@sealpost/contract/links';
 import { useState } from 'preact/hooks';
 import { Button, Field, Form } from '../parts/controls';
-import { Failure, Notice, Screen } from '../parts/layout';
+import { Failure, Screen } from '../parts/layout';
 import { useTask } from '../parts/use-task';
 import { Standing } from './Standing';
 
@@ -63,7 +63,7 @@ export function Answering({ verifier, pass, initial }: AnsweringProps) {
   if (status.answer !== 'none') {
     return (
       <Screen key="answered" icon="done" title="Thank you for telling us">
-        <Notice tone="success">
+        <p>
           {status.answer === 'died' ? (
             <>You confirmed that {sender} has died. We are sorry for your loss.</>
           ) : (
@@ -72,14 +72,12 @@ export function Answering({ verifier, pass, initial }: AnsweringProps) {
               and cancel it.
             </>
           )}
-        </Notice>
+        </p>
         {standing}
         <Failure error={sending.error} />
-        {status.stage !== 'confirmed' && (
-          <Button look="plain" busy={sending.busy} onPress={() => send({ answer: 'none' })}>
-            Withdraw my answer
-          </Button>
-        )}
+        <Button look="plain" busy={sending.busy} onPress={() => send({ answer: 'none' })}>
+          Withdraw my answer
+        </Button>
       </Screen>
     );
   }
