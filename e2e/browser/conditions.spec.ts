@@ -21,6 +21,7 @@ import {
 import type { Owner } from '../support/owner';
 import { activate, button, sheet, shown } from '../support/package-screens';
 import { arrivals, on } from '../support/sending';
+import { unlock } from '../support/sign-in';
 
 const MAYA = { birthDate: '2020-05-17' };
 
@@ -262,9 +263,9 @@ test('acceptance 9: a date AND Manual sends nothing until Send now is tapped', a
   await world.advanceTo('2027-02-03T10:00:00Z');
   expect(await arrivals(world, person)).toEqual([]);
 
-  await page.goto(`/package/${draft.id}/conditions`);
-  await page.getByLabel('Passphrase', { exact: true }).fill(owner.passphrase);
-  await page.keyboard.press('Enter');
+  await page.goto('/');
+  await unlock(page, owner);
+  await openBuilder(page);
   await expect(button(page, /^1 February 2027.*Met$/)).toBeVisible();
   await expect(button(page, /^You tap Send now.*Waiting for you$/)).toBeVisible();
   await button(page, 'Save').click();

@@ -77,7 +77,7 @@ export async function add(page: Page, recipe: Recipe, join: string | RegExp) {
 /** Picks from the menu of the card with this title. */
 export async function fromMenu(page: Page, title: string, item: string) {
   await button(page, `Options for “${title}”`).click();
-  await button(page, new RegExp(`^${item}`)).click();
+  await button(page.getByRole('dialog'), new RegExp(`^${item}`)).click();
 }
 
 export async function combine(page: Page, title: string, recipe: Recipe, join: 'AND' | 'OR') {

@@ -5,20 +5,20 @@ import { useConditionContext } from '@/hooks/useConditionContext';
 import type { PlanProps } from './plan';
 
 function Clauses({ clauses, nested }: { clauses: Clause[]; nested?: boolean }) {
-  const { ink } = useTheme().colours.tones.primary;
+  const { primary, neutral } = useTheme().colours.tones;
   return (
     <Column role="list" gap={nested ? 'xs' : 'sm'}>
       {clauses.map((clause, index) => (
         <View key={index} role="listitem" style={styles.clause}>
-          <Text aria-hidden style={{ color: ink }}>
+          <Text aria-hidden style={{ color: primary.ink }}>
             {nested ? '–' : '•'}
           </Text>
           <Column gap="xs" style={styles.fill}>
             <View>
               <Text>{clause.text}</Text>
               {clause.detail ? (
-                <Text variant="small" style={{ color: ink }}>
-                  {clause.detail}
+                <Text variant="small" style={{ color: neutral.ink }}>
+                  {clause.detail.replace('; ', '\n')}
                 </Text>
               ) : null}
             </View>

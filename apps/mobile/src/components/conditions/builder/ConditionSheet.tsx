@@ -1,5 +1,6 @@
 import {
   type Condition,
+  CONDITION_LIMITS,
   CONDITION_NAMES,
   type ConditionKind,
   type ConditionTree,
@@ -116,6 +117,12 @@ export function ConditionSheet({ task, tree, context, onDone, onClose }: Conditi
             />
           ))}
         </Card>
+        {joins.length === 1 && (
+          <Text
+            variant="small"
+            colour="muted"
+          >{`Groups go ${CONDITION_LIMITS.depth} levels deep, so there is one way to add it here.`}</Text>
+        )}
         {chosen && <SummaryCard title="What would happen" summary={summarize(chosen.tree, context)} />}
       </Sheet>
     );

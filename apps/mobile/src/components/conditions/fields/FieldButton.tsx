@@ -17,7 +17,7 @@ export function FieldButton({ label, value, placeholder, detail, icon, invalid, 
   const { colours } = useTheme();
   return (
     <Tappable
-      aria-label={`${label}: ${value || placeholder}`}
+      aria-label={[`${label}: ${value || placeholder}`, detail].filter(Boolean).join(', ')}
       onPress={onPress}
       style={[
         styles.box,
