@@ -41,7 +41,7 @@ export function NewPassphraseFields<Typed extends Pair, Values>({
         control={form.control}
         name={field('passphrase')}
         label={label}
-        hint={`At least ${MIN_PASSPHRASE_LENGTH} characters. A few unrelated words work well.`}
+        hint={`At least ${MIN_PASSPHRASE_LENGTH} characters. Try a few words.`}
         secret
         autoComplete="off"
         returnKeyType="next"

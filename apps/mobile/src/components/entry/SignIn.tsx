@@ -1,6 +1,7 @@
 import { signInWithPassword } from '@sealpost/client';
 import { emailSchema, isRefusal } from '@sealpost/contract';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import * as z from 'zod';
 import { Button, FormField, goBack, Inline } from '@/components/kit';
 import { useSubmit } from '@/hooks/useSubmit';
@@ -63,9 +64,11 @@ export function SignIn() {
           compact
           label="Forgot your password?"
           onPress={() => setByCode('new-password')}
-          style={{ paddingHorizontal: 0 }}
+          style={styles.link}
         />
       </Inline>
     </EntryStep>
   );
 }
+
+const styles = StyleSheet.create({ link: { paddingHorizontal: 0 } });

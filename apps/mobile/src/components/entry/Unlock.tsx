@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
-import { AppState } from 'react-native';
+import { AppState, StyleSheet } from 'react-native';
 import * as z from 'zod';
-import { Button, FormField, Inline, Notice, useAction } from '@/components/kit';
+import { Button, FormField, Inline, Notice, space, useAction } from '@/components/kit';
 import { useKeyProgress } from '@/hooks/useKeyProgress';
 import { useSubmit } from '@/hooks/useSubmit';
 import { signOut, useSession } from '@/store/session';
@@ -76,7 +76,7 @@ export function Unlock() {
         returnKeyType="go"
         onSubmitEditing={submit}
       />
-      <Inline spread style={{ marginHorizontal: -8 }}>
+      <Inline spread style={styles.links}>
         <Button
           variant="text"
           compact
@@ -88,3 +88,5 @@ export function Unlock() {
     </EntryStep>
   );
 }
+
+const styles = StyleSheet.create({ links: { marginHorizontal: -space.sm } });

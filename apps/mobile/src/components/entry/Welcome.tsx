@@ -36,7 +36,7 @@ export function Welcome() {
       <Column gap="xl" style={styles.pitch}>
         <Column>
           <Text level={1} variant="display">
-            Say it now. Send it when it matters.
+            {'Say it now.\nSend it when it matters.'}
           </Text>
           <Text colour="muted">
             Keep letters, photos and papers in a private vault, and choose the moment they reach the people
@@ -47,13 +47,13 @@ export function Welcome() {
           <Row
             icon="lock-closed-outline"
             title="Locked on your device"
-            subtitle="Everything is encrypted before it leaves."
+            subtitle="Encrypted before it is uploaded."
           />
           <Row
             icon="calendar-outline"
             tone="accent"
             title="Sent on your terms"
-            subtitle="A date, a birthday, or after you’re gone."
+            subtitle="By date, by age, or after death."
           />
           <Row
             icon="mail-open-outline"

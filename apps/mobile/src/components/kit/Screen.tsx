@@ -5,6 +5,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme';
+import { useWideWindow } from '@/hooks/useWideWindow';
 import { IconButton } from './Button';
 import { Text } from './Text';
 
@@ -112,9 +113,11 @@ export function Screen({
   ...frame
 }: FrameProps & { scroll?: boolean; children: ReactNode }) {
   const body = useBodyStyle(frame);
+  // In a wide window the foot is far from a short form, so its buttons follow the form instead.
+  const footerFollows = useWideWindow() && frame.narrow;
   const [footerHeight, setFooterHeight] = useState(0);
   return (
-    <Frame {...frame} onFooterHeight={setFooterHeight}>
+    <Frame {...frame} footer={!footerFollows && frame.footer} onFooterHeight={setFooterHeight}>
       {scroll ? (
         <KeyboardAwareScrollView
           tabIndex={0}
@@ -123,7 +126,10 @@ export function Screen({
           style={styles.fill}
           contentContainerStyle={styles.grow}
         >
-          <View style={[body, styles.spaced]}>{children}</View>
+          <View style={[body, styles.spaced, footerFollows && styles.unstretched]}>
+            {children}
+            {footerFollows && <View style={styles.footer}>{frame.footer}</View>}
+          </View>
         </KeyboardAwareScrollView>
       ) : (
         <View style={[body, styles.spaced, styles.fill]}>{children}</View>
@@ -173,6 +179,7 @@ const ListGap = () => <View style={styles.listGap} />;
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  unstretched: { flexGrow: 0 },
   grow: { flexGrow: 1 },
   column: { width: '100%', maxWidth: size.column, alignSelf: 'center', paddingHorizontal: space.lg },
   narrow: { maxWidth: size.narrowColumn, paddingHorizontal: space.xl },

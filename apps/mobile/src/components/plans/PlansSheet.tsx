@@ -31,6 +31,9 @@ function DraggableSheet() {
           accessibilityRole={null}
           accessibilityLabel={null}
           enablePanDownToClose
+          // Its spare room for dragging past the top would let a browser scroll the sheet off the foot.
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           maxDynamicContentSize={height - top - space.xl}
           onClose={hidePlans}
           backgroundComponent={null}

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { Toggle, useAction } from '@/components/kit';
+import { Row, Toggle, useAction } from '@/components/kit';
 import { useVault } from '@/hooks/useVault';
 import { biometrics } from '@/security/biometrics';
 import { useSession } from '@/store/session';
@@ -11,16 +11,23 @@ export function BiometricToggle() {
   const change = useAction((wanted: boolean) => setBiometricUnlock(vault, wanted));
   const [available, setAvailable] = useState(false);
   useEffect(() => void biometrics.available().then(setAvailable), []);
-  const usable = available || on;
+  if (!available && !on) {
+    return (
+      <Row
+        icon="finger-print"
+        tone="neutral"
+        title="Biometric unlock"
+        subtitle="Needs the phone app, with a fingerprint or face set up."
+      />
+    );
+  }
   return (
     <Toggle
       icon="finger-print"
       label="Biometric unlock"
-      hint={
-        usable ? 'Use your fingerprint or face.' : 'Needs the phone app, with a fingerprint or face set up.'
-      }
+      hint="Use your fingerprint or face."
       checked={on}
-      disabled={!usable || change.busy}
+      disabled={change.busy}
       onChange={change.run}
     />
   );

@@ -5,6 +5,7 @@ import {
   Card,
   ChipGroup,
   confirm,
+  IconButton,
   Inline,
   Row,
   Screen,
@@ -75,10 +76,19 @@ export function Settings() {
         <Row
           leading={<Avatar name={displayName} size={48} />}
           title={displayName}
-          subtitle={email}
-          aria-label={`${displayName}, ${email}. Change your name`}
-          onPress={() => setOpen('name')}
-        />
+          action={
+            <IconButton
+              icon="create-outline"
+              label="Change your name"
+              colour="primary"
+              onPress={() => setOpen('name')}
+            />
+          }
+        >
+          <Text variant="small" colour="muted" numberOfLines={1}>
+            {email}
+          </Text>
+        </Row>
       </Card>
 
       <SectionHeading small title="Plan" />

@@ -6,7 +6,7 @@ import { TabBar, tabs } from '@/components/navigation/TabBar';
 import { useWideWindow } from '@/hooks/useWideWindow';
 
 // Off by default on the web, where hidden tabs would then stay in the keyboard's tab order.
-enableScreens();
+if (process.env.EXPO_OS === 'web') enableScreens();
 
 export default function TabsLayout() {
   const wide = useWideWindow();
