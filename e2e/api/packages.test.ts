@@ -57,6 +57,14 @@ describe('activation', () => {
     }
   });
 
+  test('a tree holding what is not text is refused, not stored', async ({ owner }) => {
+    for (const date of ['\0', '\uD800']) {
+      await expect(owner.addPackage({ conditionTree: allOf(on(date)) })).rejects.toMatchObject(
+        refusal('invalid_request'),
+      );
+    }
+  });
+
   test('sends at once only with consent', async ({ world, owner }) => {
     const draft = await owner.addPackage();
     await expect(owner.vault.packages.activate(draft)).rejects.toMatchObject(refusal('consent_needed'));

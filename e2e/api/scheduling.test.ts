@@ -8,12 +8,16 @@ import {
 } from '@sealpost/conditions';
 import { routes } from '@sealpost/contract';
 import { createApi } from '@sealpost/client';
-import { releaseDuePackages } from '@sealpost/server/packages/release';
+import { renewDelivery } from '@sealpost/client/recipient';
+import { releaseDuePackages } from '@sealpost/server/packages/due';
 import { followZoneRules } from '@sealpost/server/packages/schedule';
-import { packages } from '@sealpost/server/packages/tables';
+import { packageRecipients, packages } from '@sealpost/server/packages/tables';
 import { eq } from 'drizzle-orm';
+import { PgDialect } from 'drizzle-orm/pg-core';
+import { onTestFinished, vi } from 'vitest';
 import { describe, expect, test } from '../support/api-test';
 import { addressOf, arrivals, every, lettersAt, newestDelivery, on, refusal } from '../support/sending';
+import { addFamily, confirmAs } from '../support/verifiers';
 
 async function scheduleFor(owner, conditionTree, more = {}) {
   const ana = await owner.addPerson('Ana');
@@ -74,6 +78,34 @@ describe('each kind of condition', () => {
     const { ana } = await scheduleFor(owner, allOf(on('2027-01-20'), every('weekly', '2027-01-11')));
     await world.advanceTo('2027-02-02T00:00:00Z');
     expect(await arrivals(world, ana)).toEqual(['2027-01-25T09:00', '2027-02-01T09:00']);
+  });
+});
+
+describe('after a death', () => {
+  test('anniversaries begin only once it is confirmed, and the owner is mailed no more', async ({
+    world,
+    owner,
+  }) => {
+    const { ana, raj, maya, leave } = await addFamily(owner);
+    await leave({ tree: (death) => allOf(death, every('yearly', '2027-01-20')) });
+    await confirmAs(world, ana, raj);
+    await world.advanceTo('2027-02-01T00:00:00Z');
+    const mailedAlive = (await world.mailTo(owner.email)).length;
+    await world.advanceTo('2029-02-01T00:00:00Z');
+    expect(await arrivals(world, maya)).toEqual(['2028-01-20T09:00', '2029-01-20T09:00']);
+    expect(await world.mailTo(owner.email)).toHaveLength(mailedAlive);
+  });
+
+  test('an expired link can be renewed even if all of it was read', async ({ world, owner }) => {
+    const { ana, raj, maya, leave } = await addFamily(owner);
+    await leave();
+    await confirmAs(world, ana, raj);
+    await world.advanceTo('2027-01-25T00:00:00Z');
+    const link = await world.linkTo(addressOf(maya));
+    const letters = await lettersAt(world, link);
+    await world.advanceTo('2028-01-01T00:00:00Z');
+    await renewDelivery(link);
+    expect(await lettersAt(world, await world.linkTo(addressOf(maya)))).toEqual(letters);
   });
 });
 
@@ -248,6 +280,42 @@ describe('outages and races', () => {
     await followZoneRules.run(world.context);
     await world.advanceTo('2027-01-16T00:00:00Z');
     for (const ana of people) expect(await arrivals(world, ana)).toEqual(['2027-01-15T09:00']);
+  });
+
+  test('a damaged package holds up no other, and goes once it is mended', async ({ world, owner }) => {
+    const [damaged, sound] = [
+      await scheduleFor(owner, allOf(on('2027-01-15'))),
+      await scheduleFor(owner, allOf(on('2027-01-15'))),
+    ];
+    const { db } = world.context;
+    const its = eq(packageRecipients.packageId, damaged.active.id);
+    const [{ envelope }] = await db.select().from(packageRecipients).where(its);
+    await db.update(packageRecipients).set({ envelope: null }).where(its);
+    await world.advanceTo('2027-01-15T09:01:00Z');
+    expect(world.logs.join()).toContain('package could not be released');
+    await db.update(packageRecipients).set({ envelope }).where(its);
+    await world.advanceTo('2027-01-16T00:00:00Z');
+    expect(await arrivals(world, sound.ana)).toEqual(['2027-01-15T09:00']);
+    expect(await arrivals(world, damaged.ana)).toEqual(['2027-01-15T09:05']);
+  });
+
+  test('releasing many packages takes no more queries than releasing one', async ({ world, owner }) => {
+    await scheduleFor(owner, allOf(on('2027-01-11')));
+    const recipientIds = [(await owner.addPerson('Raj')).id, (await owner.addPerson('Sam')).id];
+    for (let made = 0; made < 8; made++)
+      await owner.activatePackage({ recipientIds, conditionTree: allOf(on('2027-01-12')) });
+    const queries = vi.spyOn(PgDialect.prototype, 'sqlToQuery');
+    onTestFinished(() => queries.mockRestore());
+    async function queriesToRelease(at) {
+      await world.settle();
+      await world.clock.set(new Date(at));
+      queries.mockClear();
+      await releaseDuePackages.run(world.context);
+      return queries.mock.calls.length;
+    }
+    const forOne = await queriesToRelease('2027-01-11T09:00:00Z');
+    expect(await queriesToRelease('2027-01-12T09:00:00Z')).toBe(forOne);
+    expect((await owner.vault.deliveries.list()).deliveries).toHaveLength(17);
   });
 
   test('a lapsed plan stops no delivery', async ({ world }) => {

@@ -21,7 +21,11 @@ export type RepeatContents = (typeof REPEAT_CONTENTS)[number];
 const packageFieldsSchema = z.object({
   /** The owner's own record: name, note, greeting, and the lists below where the server cannot add to them. */
   encRecord: sealedSchema(512 * 1024),
-  conditionTree: conditionTreeSchema,
+  // JSON writes control characters and broken ones as \u escapes, and a database takes neither kind.
+  conditionTree: conditionTreeSchema.refine(
+    (tree) => !JSON.stringify(tree).includes('\\u'),
+    'A condition holds a character that is not text.',
+  ),
   /** In the order in which recipients see them. */
   itemIds: distinctIds(MAX_PACKAGE_ITEMS),
   recipientIds: distinctIds(MAX_PACKAGE_RECIPIENTS),

@@ -18,11 +18,11 @@ function subjectOf({ occasion, senderName }: Order, forWhom: string | undefined)
   return subjects[occasion];
 }
 
-const OPENINGS: Partial<Record<Order['occasion'], string>> = {
+const REASONS: Partial<Record<Order['occasion'], string>> = {
   resend: 'This is a new link, in place of any that you were sent before.',
   renewal: 'Here is the new link that you asked for.',
-  reminder: 'We wrote to you about this before, and it has not been opened yet.',
-  last_reminder: 'This has not been opened yet, and its link will end soon.',
+  reminder: 'We wrote to you about it before, and it has not been opened yet.',
+  last_reminder: 'It has not been opened yet, and its link will end soon.',
 };
 
 /** It may come unannounced after 18 years, so it says who, when and what next, and asks for nothing. */
@@ -34,10 +34,11 @@ export function linkLetter(order: Order, content: EnvelopeContent, publicUrl: st
 
   const blocks: (Block | false | undefined)[] = [
     `Dear ${careOfName ?? name},`,
-    OPENINGS[occasion],
     `On ${formatDay(order.preparedAt, timeZone)}, ${senderName} prepared a private package for ${child ?? 'you'} ` +
       'and asked Sealpost to deliver it when the time came.',
-    child && `It comes to you because ${senderName} gave your address for ${child}. Please open it together.`,
+    child &&
+      `It comes to you because ${senderName} gave your address for ${child}. Please help ${child} to open it.`,
+    REASONS[occasion],
     greeting !== '' && { quote: greeting },
     { button: 'Open the package', url: `${publicUrl}/r/${order.token}#${content.secret}` },
     'What happens next:',

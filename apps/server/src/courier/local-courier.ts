@@ -1,4 +1,6 @@
 import { envelopeKeyId, loadCourierKey } from '@sealpost/sealing/envelopes';
+import { setImmediate as breathe } from 'node:timers/promises';
+import pLimit from 'p-limit';
 import type { Mailer } from '../adapters/mail/mailer';
 import { layOut } from '../mail/layout';
 import type { Courier } from './courier';
@@ -17,6 +19,8 @@ interface CourierParts {
 /** Rejects if the key file is not a courier key. */
 export async function localCourier(parts: CourierParts): Promise<Courier> {
   const key = parts.keyFile === null ? null : await loadCourierKey(parts.keyFile);
+  // Opening takes milliseconds of this thread, so requests get a turn between one envelope and the next.
+  const oneAtATime = pLimit(1);
   return {
     publicKey: async () => key?.publicKey ?? null,
     async post(order) {
@@ -24,7 +28,7 @@ export async function localCourier(parts: CourierParts): Promise<Courier> {
       let mail;
       try {
         if (envelopeKeyId(order.envelope) !== key.keyId) return { outcome: 'held' };
-        const content = await key.open(order, order.envelope);
+        const content = await oneAtATime(() => breathe().then(() => key.open(order, order.envelope)));
         if (content.address !== order.address) return { outcome: 'unusable' };
         mail = layOut(linkLetter(order, content, parts.publicUrl));
       } catch {

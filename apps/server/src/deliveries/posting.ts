@@ -1,4 +1,4 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as breathe, setTimeout as sleep } from 'node:timers/promises';
 import pLimit from 'p-limit';
 import type { Context, Database } from '../context';
 import type { Occasion } from '../courier/courier';
@@ -12,7 +12,8 @@ import type { StoredDelivery } from './tables';
 
 /** Enough to keep every mail connection busy, and few enough that a code never queues behind a rush. */
 const inTurn = pLimit(32);
-const RECORD_EVERY_MS = 500;
+const oneAtATime = pLimit(1);
+const RECORD_EVERY_MS = 1000;
 
 async function record(context: Context, attempts: Attempt[]): Promise<void> {
   if (attempts.length === 0) return;
@@ -29,24 +30,31 @@ async function record(context: Context, attempts: Attempt[]): Promise<void> {
   });
 }
 
+/**
+ * Begins posting a batch, adding each outcome to `ended`. The batch is prepared only once those before it are
+ * under way, so that a revoke or a corrected address still stops mail that is waiting in a rush.
+ */
+async function beginPosting(context: Context, batch: LinkMail[], ended: Attempt[]) {
+  await inTurn(breathe);
+  const courierKeyId = await presentCourierKeyId(context);
+  const { orders, withheld } = await context.db.transaction((tx) =>
+    prepareOrders(context, tx, batch, courierKeyId),
+  );
+  ended.push(...withheld);
+  return orders.map(async ({ mail, order }) => {
+    const { outcome } = await inTurn(() => context.courier.post(order));
+    if (outcome !== 'accepted') context.log.warn({ deliveryId: mail.deliveryId, outcome }, 'link not mailed');
+    ended.push({ mail, outcome });
+  });
+}
+
 export const postLinks: Job<LinkMail> = {
   name: 'post-links',
   batchSize: 50,
   concurrency: 16,
   async run(context, batch) {
-    const courierKeyId = await presentCourierKeyId(context);
-    const { orders, withheld } = await context.db.transaction((tx) =>
-      prepareOrders(context, tx, batch, courierKeyId),
-    );
-    const ended = [...withheld];
-    const posting = Promise.all(
-      orders.map(async ({ mail, order }) => {
-        const { outcome } = await inTurn(() => context.courier.post(order));
-        if (outcome !== 'accepted')
-          context.log.warn({ deliveryId: mail.deliveryId, outcome }, 'link not mailed');
-        ended.push({ mail, outcome });
-      }),
-    ).then(() => true);
+    const ended: Attempt[] = [];
+    const posting = Promise.all(await oneAtATime(() => beginPosting(context, batch, ended))).then(() => true);
 
     // Outcomes are written in groups as they come, so an address that stalls keeps nobody else pending.
     for (let done = false; !done;) {

@@ -2,10 +2,12 @@ import { routes } from '@sealpost/contract';
 import type { Feature } from '../feature';
 import { serve, type Session } from '../http/serve';
 import type { PackageTarget } from './change';
+import { releaseDuePackages } from './due';
 import { activatePackage, savePackage } from './editing';
 import {
   approvePackage,
   deletePackage,
+  forgetDeletedDrafts,
   pausePackage,
   resumePackage,
   sendPackageToday,
@@ -13,7 +15,6 @@ import {
 } from './moves';
 import { askToCheckAddresses } from './owner-mail';
 import { previewPackage } from './preview';
-import { releaseDuePackages } from './release';
 import { resealPackage } from './reseal';
 import { followZoneRules } from './schedule';
 
@@ -47,5 +48,5 @@ export const packagesFeature: Feature = {
     serve(routes.deletePackage, (context, call) => deletePackage(context, target(call))),
   ],
   duties: [releaseDuePackages, askToCheckAddresses],
-  chores: [followZoneRules],
+  chores: [followZoneRules, forgetDeletedDrafts],
 };

@@ -1,15 +1,16 @@
 import { emptyTree, sendNowEffect } from '@sealpost/conditions';
 import { type PackageMove, type PackageRow, Refusal } from '@sealpost/contract';
-import { eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { withOwner } from '../accounts/owner-lock';
 import type { Context, Transaction } from '../context';
 import { endDeliveries } from '../deliveries/ending';
 import { deliveries } from '../deliveries/tables';
+import type { Chore } from '../feature';
 import { type Change, commitChange, packageFor, type PackageTarget } from './change';
 import { nothingNew } from './checks';
 import { contentsOf, itemsToSend, repeats, storeContents } from './contents';
 import { birthDatesFor, factsFor, lookingForward } from './schedule';
-import type { StoredPackage } from './tables';
+import { packages, type StoredPackage } from './tables';
 
 type Effects = Omit<Change, 'move' | 'now'>;
 
@@ -66,3 +67,11 @@ export const deletePackage = (context: Context, target: PackageTarget) =>
     await storeContents(tx, [{ packageId: id, itemIds: [], recipientIds: [] }]);
     return { set: { deleted: true, conditionTree: emptyTree(), sentItemIds: [] } };
   });
+
+/** A package that was never activated has no line in Activity to name. */
+export const forgetDeletedDrafts: Chore = {
+  name: 'forget-deleted-drafts',
+  async run({ db }) {
+    await db.delete(packages).where(and(eq(packages.deleted, true), isNull(packages.activatedAt)));
+  },
+};

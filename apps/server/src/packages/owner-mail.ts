@@ -7,16 +7,20 @@ import type { Duty } from '../feature';
 import { defineOwnerMail } from '../mail/owner-mail';
 import { notifyOwner } from '../notices/notices';
 import { DAY, later } from '../time';
+import { isDeathConfirmed } from '../verification/reports';
 import { BATCH } from './schedule';
 import { addressChecks, packageRecipients, packages, type StoredPackage } from './tables';
 
-const skippedMail = defineOwnerMail('send-skipped', async () => ({
-  subject: 'A package had nothing new to send',
-  blocks: [
-    'One of your repeating packages was due, but everything in it has already gone out. So nothing was sent this time, and its recipients were not told.',
-    'Add something to it and that will go with the next send.',
-  ],
-}));
+const skippedMail = defineOwnerMail('send-skipped', async ({ db }, ownerId) => {
+  if (await isDeathConfirmed(db, ownerId)) return null;
+  return {
+    subject: 'A package had nothing new to send',
+    blocks: [
+      'One of your repeating packages was due, but everything in it has already gone out. So nothing was sent this time, and its recipients were not told.',
+      'Add something to it and that will go with the next send.',
+    ],
+  };
+});
 
 export async function tellOfSkippedSends(
   context: Context,
@@ -40,7 +44,7 @@ const addressCheckMail = defineOwnerMail('address-check', async ({ db }, ownerId
     .from(packageRecipients)
     .innerJoin(packages, eq(packages.id, packageRecipients.packageId))
     .where(and(eq(packages.ownerId, ownerId), isLivePackage));
-  if (found.length === 0) return null;
+  if (found.length === 0 || (await isDeathConfirmed(db, ownerId))) return null;
   return {
     subject: 'Are these addresses still right?',
     blocks: [

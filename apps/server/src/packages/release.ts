@@ -1,15 +1,11 @@
 import { conditionsOfKind, dueSend, type Facts } from '@sealpost/conditions';
-import { lte, min } from 'drizzle-orm';
-import { lockOwners } from '../accounts/owner-lock';
-import { among, updateRows } from '../adapters/database/many-rows';
+import { updateRows } from '../adapters/database/many-rows';
 import type { Context, Transaction } from '../context';
 import { createDeliveries, type Send } from '../deliveries/create';
-import type { Duty } from '../feature';
-import { HOUR, later } from '../time';
 import { packageChanged } from '../verification/review';
 import { contentsOf, itemsToSend } from './contents';
 import { tellOfSkippedSends } from './owner-mail';
-import { BATCH, birthDatesFor, factsFor, isFinished, scheduled } from './schedule';
+import { birthDatesFor, factsFor, isFinished, scheduled } from './schedule';
 import { packages, type StoredPackage } from './tables';
 
 interface Step {
@@ -56,15 +52,7 @@ export async function releasePackages(
 ): Promise<void> {
   const birthDates = await birthDatesFor(tx, rows);
   const contents = await contentsOf(tx, rows);
-  const steps = rows.map((before): Step => {
-    try {
-      return stepOf(before, contents(before.id).itemIds, { now, birthDates, demanded });
-    } catch (err) {
-      // One package that cannot be worked out must not hold up those that are due with it.
-      context.log.error({ err, packageId: before.id }, 'package could not be scheduled');
-      return { before, after: { ...before, nextDueAt: later(now, HOUR) } };
-    }
-  });
+  const steps = rows.map((row) => stepOf(row, contents(row.id).itemIds, { now, birthDates, demanded }));
 
   await updateRows(
     tx,
@@ -86,26 +74,3 @@ export async function releasePackages(
     if (hadVerifiers && after.state !== before.state) await packageChanged(context, tx, { before, after });
   }
 }
-
-export const releaseDuePackages: Duty = {
-  name: 'release-packages',
-  async nextDueAt({ db }) {
-    const [row] = await db.select({ at: min(packages.nextDueAt) }).from(packages);
-    return row?.at ?? null;
-  },
-  run: (context) =>
-    context.db.transaction(async (tx) => {
-      const due = await tx
-        .select({ id: packages.id, ownerId: packages.ownerId })
-        .from(packages)
-        .where(lte(packages.nextDueAt, context.clock.now()))
-        .orderBy(packages.nextDueAt)
-        .limit(BATCH);
-      if (due.length === 0) return;
-      await lockOwners(tx, due);
-      // Read again under the locks: an edit, a cancel or another server may have come first.
-      const ids = due.map(({ id }) => id);
-      const rows = await tx.select().from(packages).where(among(packages.id, ids));
-      await releasePackages(context, tx, rows, context.clock.now());
-    }),
-};

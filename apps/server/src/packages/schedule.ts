@@ -15,7 +15,8 @@ import { later } from '../time';
 import { repeats } from './contents';
 import { packages, type StoredPackage } from './tables';
 
-export const BATCH = 200;
+/** Few enough that the embedded database, which works on the server's own thread, keeps no request waiting long. */
+export const BATCH = 50;
 
 export const ageSubjectsOf = ({ conditionTree }: StoredPackage) =>
   conditionsOfKind(conditionTree, 'age').map(({ params }) => params.recipientId);

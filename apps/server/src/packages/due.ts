@@ -1,0 +1,56 @@
+import { and, eq, lte, min } from 'drizzle-orm';
+import { lockOwners } from '../accounts/owner-lock';
+import { among } from '../adapters/database/many-rows';
+import type { Context } from '../context';
+import type { Duty } from '../feature';
+import { later, MINUTE } from '../time';
+import { releasePackages } from './release';
+import { BATCH } from './schedule';
+import { packages } from './tables';
+
+type Due = { id: string; ownerId: string };
+
+const SET_ASIDE_MINUTES = 5;
+
+const release = (context: Context, due: Due[]) =>
+  context.db.transaction(async (tx) => {
+    await lockOwners(tx, due);
+    // Read again under the locks: an edit, a cancel or another server may have come first.
+    const ids = due.map(({ id }) => id);
+    const rows = await tx.select().from(packages).where(among(packages.id, ids));
+    await releasePackages(context, tx, rows, context.clock.now());
+  });
+
+/** One damaged package must not hold up those that are due with it, or after it. */
+async function releaseOrSetAside(context: Context, one: Due): Promise<void> {
+  try {
+    await release(context, [one]);
+  } catch (err) {
+    context.log.error({ err, packageId: one.id }, 'package could not be released');
+    const now = context.clock.now();
+    await context.db
+      .update(packages)
+      .set({ nextDueAt: later(now, SET_ASIDE_MINUTES * MINUTE) })
+      .where(and(eq(packages.id, one.id), lte(packages.nextDueAt, now)));
+  }
+}
+
+export const releaseDuePackages: Duty = {
+  name: 'release-packages',
+  async nextDueAt({ db }) {
+    const [row] = await db.select({ at: min(packages.nextDueAt) }).from(packages);
+    return row?.at ?? null;
+  },
+  async run(context) {
+    const due = await context.db
+      .select({ id: packages.id, ownerId: packages.ownerId })
+      .from(packages)
+      .where(lte(packages.nextDueAt, context.clock.now()))
+      .orderBy(packages.nextDueAt)
+      .limit(BATCH);
+    if (due.length === 0) return;
+    await release(context, due).catch(async () => {
+      for (const one of due) await releaseOrSetAside(context, one);
+    });
+  },
+};
