@@ -1,5 +1,6 @@
 // Puts stand-ins behind the native modules, so that the libraries' own JavaScript runs as on a phone.
 import 'react-native-gesture-handler/jestSetup';
+import { clockDialogModules } from './device/clock-dialogs';
 import { disk } from './device/disk';
 import { ExpoCrypto, ExpoCryptoAES } from './device/crypto';
 import { ExpoLocalAuthentication, ExpoSecureStore } from './device/keychain';
@@ -24,7 +25,12 @@ const standIns = {
 
 const core = require('expo-modules-core');
 const presetModule = core.requireNativeModule;
-core.requireNativeModule = (name) => standIns[name] ?? presetModule(name);
+core.requireNativeModule = (name) => {
+  // The preset has this module, but a phone build does not.
+  if (name === 'ExpoGo') throw new Error('Not running in Expo Go.');
+  return standIns[name] ?? presetModule(name);
+};
+Object.assign(require('react-native').NativeModules, clockDialogModules);
 
 jest.mock('react-native-quick-crypto', () => require('./device/crypto').quickCrypto);
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -37,7 +43,11 @@ jest.mock('expo-video', () => ({
   VideoView: require('react-native').View,
 }));
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
-jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...require('react-native-reanimated/mock'),
+  useReducedMotion: () => true,
+}));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock(
   'react-native-safe-area-context',

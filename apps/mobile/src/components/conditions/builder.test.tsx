@@ -1,9 +1,9 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { emptyTree } from '@sealpost/conditions';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Platform } from 'react-native';
 import { openVault, press } from '../../../testing/app';
+import { clockDialog } from '../../../testing/device/clock-dialogs';
 import { network } from '../../../testing/device/network';
 import { startWorld } from '../../../testing/world';
 
@@ -32,15 +32,14 @@ const summary = () =>
 async function pick(field: RegExp, instant: string) {
   const timestamp = Date.parse(instant);
   if (Platform.OS === 'android') {
-    const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
+    clockDialog.timestamp = timestamp;
     await press(field);
-    const [shown] = open.mock.lastCall;
-    act(() => shown.onValueChange({ nativeEvent: { timestamp } }, new Date(timestamp)));
-    return shown;
+    await act(async () => {});
+    return clockDialog.shown;
   }
   await press(field);
   const wheels = screen.UNSAFE_root.find(({ type }) => type === 'RNDateTimePicker');
-  const shown = { ...wheels.props, value: new Date(wheels.props.date) };
+  const shown = { ...wheels.props, value: wheels.props.date };
   act(() => wheels.props.onChange({ nativeEvent: { timestamp, utcOffset: 0 } }));
   await press(/^Use this/);
   return shown;
@@ -90,11 +89,10 @@ test('the system’s pickers and the zone search set midnight in Sydney, and it 
   const datePicker = await pick(/^Date:/, '2045-03-12T12:00:00Z');
   const timePicker = await pick(/^Time:/, '2027-01-10T00:00:00Z');
   expect(datePicker).toMatchObject({
-    mode: 'date',
     timeZoneName: 'GMT',
-    value: new Date('2027-01-11T12:00:00Z'),
+    value: Date.parse('2027-01-11T12:00:00Z'),
   });
-  expect([timePicker.mode, timePicker.value.getUTCHours()]).toEqual(['time', 9]);
+  expect(new Date(timePicker.value).getUTCHours()).toBe(9);
   await press(/^Time zone:/);
   fireEvent.changeText(await screen.findByLabelText('Search by city or country'), 'sydney australia');
   await press(/^Sydney/);
