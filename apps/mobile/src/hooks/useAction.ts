@@ -1,6 +1,6 @@
 import { isRefusal } from '@sealpost/contract';
 import { useRef, useState } from 'react';
-import { confirm, promptUpgrade, toast } from '@/store/prompts';
+import { confirm, promptUpgrade, toast, usePrompts } from '@/store/prompts';
 import { useSession } from '@/store/session';
 
 /** The client's errors carry a sentence written for the owner. */
@@ -55,6 +55,8 @@ export function useAction<Args extends unknown[], Result>(
     if (running.current) return undefined;
     running.current = true;
     setBusy(true);
+    // An earlier failure's Retry must not be left to repeat what this run does.
+    if (usePrompts.getState().toast?.kind === 'error') toast.hide();
     try {
       const result = await action(...args);
       if (success) toast.success(success);
