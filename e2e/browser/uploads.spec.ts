@@ -1,0 +1,137 @@
+import type { Page } from '@playwright/test';
+import { UPLOAD_CHUNK_BYTES } from '@sealpost/client';
+import { MAX_FILE_BYTES } from '@sealpost/contract';
+import { randomBytes } from 'node:crypto';
+import { rm, truncate, writeFile } from 'node:fs/promises';
+import { expect, expectAccessible, signIn, test } from '../support/browser-test';
+import { addFiles, button, chooseFiles, itemRow, lakePhoto, storedBytes } from '../support/vault-tab';
+
+const WAITING = 'Queued: uploads when you’re back online';
+const film = {
+  name: 'Film.mp4',
+  mimeType: 'video/mp4',
+  buffer: randomBytes(2 * UPLOAD_CHUNK_BYTES + 600_000),
+};
+
+const stagedUploads = (page: Page) =>
+  page.evaluate(async () => (await Array.fromAsync((await navigator.storage.getDirectory()).keys())).length);
+
+/** Adds the film, lets its first part through, and cuts the rest until `mend`. */
+async function addFilmAndCut(page: Page) {
+  const offsets: number[] = [];
+  const offsetOf = (url: string | URL) => Number(new URL(url).searchParams.get('offset'));
+  page.on(
+    'response',
+    (response) => response.url().includes('/upload') && offsets.push(offsetOf(response.url())),
+  );
+  await page.route(
+    (url) => offsetOf(url) > 0,
+    (route) => route.abort(),
+  );
+  await addFiles(page, film);
+  await expect(itemRow(page, 'Film')).toContainText(WAITING);
+  return { offsets, mend: () => page.unrouteAll() };
+}
+
+test('acceptance 12: a photo added in airplane mode is queued, and uploads on reconnection', async ({
+  page,
+  context,
+  owner,
+}) => {
+  await signIn(page, owner);
+  await context.setOffline(true);
+  await addFiles(page, lakePhoto, /Photos or videos/);
+  await expect(itemRow(page, 'Lake')).toContainText(WAITING);
+  await expectAccessible(page);
+
+  await context.setOffline(false);
+  expect((await storedBytes(owner, 'Lake')).equals(lakePhoto.buffer)).toBe(true);
+  await expect(itemRow(page, 'Lake')).toHaveText(/Lake\s*Photo · [\d.]+ KB\W*$/);
+  await expect.poll(() => stagedUploads(page)).toBe(0);
+});
+
+test('an upload that was cut resumes after a restart, from where the server is', async ({ page, owner }) => {
+  await signIn(page, owner);
+  const { offsets, mend } = await addFilmAndCut(page);
+
+  await page.reload();
+  await mend();
+  await page.getByLabel('Passphrase', { exact: true }).fill(owner.passphrase);
+  await page.keyboard.press('Enter');
+  expect((await storedBytes(owner, 'Film')).equals(film.buffer)).toBe(true);
+  expect(offsets.filter((offset) => offset === 0)).toHaveLength(1);
+});
+
+test('an upload goes on while the vault is locked', async ({ page, owner }) => {
+  await signIn(page, owner);
+  const { mend } = await addFilmAndCut(page);
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: /Lock now/ }).click();
+  await expect(page.getByLabel('Passphrase', { exact: true })).toBeVisible();
+
+  await mend();
+  expect((await storedBytes(owner, 'Film')).equals(film.buffer)).toBe(true);
+});
+
+test('cancelling an upload gives its room back', async ({ page, owner }) => {
+  await signIn(page, owner);
+  await addFilmAndCut(page);
+  await expect(page.getByText('1 of 50 items')).toBeVisible();
+  await button(page, 'Cancel uploading Film').click();
+  await button(page, 'Cancel upload').click();
+
+  await expect(page.getByText('0 of 50 items')).toBeVisible();
+  await owner.vault.refresh();
+  expect(owner.vault.contents.usage).toMatchObject({ items: 0, storageBytes: 0 });
+  await expect.poll(() => stagedUploads(page)).toBe(0);
+});
+
+test('when the session ends, the queue waits for the same account and is hidden from another', async ({
+  page,
+  owner,
+  world,
+}) => {
+  await signIn(page, owner);
+  const { mend } = await addFilmAndCut(page);
+  // Changing the passphrase ends every other session.
+  await owner.vault.account.setPassphrase(owner.passphrase);
+  await expect(button(page, 'Sign in')).toBeVisible();
+  await mend();
+
+  const other = await world.newOwner({ name: 'Omar' });
+  await signIn(page, other);
+  await expect(page.getByText(/Your vault is empty/)).toBeVisible();
+  await other.vault.account.setPassphrase(other.passphrase);
+
+  await signIn(page, owner);
+  expect((await storedBytes(owner, 'Film')).equals(film.buffer)).toBe(true);
+});
+
+test('an upload that the server refuses for the plan prompts, and can be tried again', async ({
+  page,
+  context,
+  owner,
+}) => {
+  await signIn(page, owner);
+  await context.setOffline(true);
+  await addFiles(page, lakePhoto);
+  for (let count = 0; count < 50; count++) await owner.addMessage();
+  await context.setOffline(false);
+  await expect(page.getByText('Upgrade to add more')).toBeVisible();
+  await button(page, 'Not now').click();
+
+  await owner.vault.account.setPlan('personal');
+  await button(page, 'Retry Lake').click();
+  expect((await storedBytes(owner, 'Lake')).equals(lakePhoto.buffer)).toBe(true);
+});
+
+test('a file over 2 GB is refused as soon as it is picked', async ({ page, owner }) => {
+  const path = test.info().outputPath('Too long.mov');
+  await writeFile(path, '');
+  await truncate(path, MAX_FILE_BYTES + 1);
+  await signIn(page, owner);
+  await chooseFiles(page, path);
+  await expect(page.getByText('A file can be at most 2 GB.')).toBeVisible();
+  await expect(button(page, 'Encrypt and add')).toBeDisabled();
+  await rm(path);
+});
