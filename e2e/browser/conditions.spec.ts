@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { allOf, emptyTree, type ConditionTree } from '@sealpost/conditions';
+import { allOf, anyOf, emptyTree, nowCondition, type ConditionTree } from '@sealpost/conditions';
 import { expect, expectAccessible, signIn, test } from '../support/browser-test';
 import {
   add,
@@ -20,7 +20,7 @@ import {
 } from '../support/builder';
 import type { Owner } from '../support/owner';
 import { activate, button, sheet, shown } from '../support/package-screens';
-import { arrivals, on } from '../support/sending';
+import { arrivals, every, on } from '../support/sending';
 import { unlock } from '../support/sign-in';
 
 const MAYA = { birthDate: '2020-05-17' };
@@ -242,6 +242,47 @@ test('acceptance 7: an age without a birth date stops activation by name, and is
   await button(page, 'Save birth date').click();
   await expectSummary(page, 'Sends to Maya once, when Maya turns 18: 17 May 2038, 09:00 Toronto time.');
   await expect(shown(page, 'No problems')).toBeVisible();
+});
+
+test('a birth date can be added, and another person chosen, without leaving the age’s editor', async ({
+  page,
+  owner,
+}) => {
+  await owner.addPerson('Leo', { timeZone: 'Europe/London' });
+  await begin(page, owner, 'Maya', MAYA);
+  await make(page, {
+    kind: 'At an age',
+    async fill() {
+      await button(page, /^Whose birthday/).click();
+      await choose(page, /Leo/);
+      await button(page, 'Add it here').click();
+      await setField(page, 'Leo’s birth date', '2020-02-29');
+      await button(page, 'Save birth date').click();
+      await sheet(page, 'Add a birth date').waitFor({ state: 'detached' });
+    },
+  });
+  await expectSummary(
+    page,
+    'Sends to Maya once, when Leo turns 18: 28 February 2038, 09:00 London time (04:00 for you).',
+    'That year has no 29 February.',
+  );
+  await expect(shown(page, 'Maya would get this on Leo’s birthday.')).toBeVisible();
+});
+
+test('a condition added after the one-time send has gone moves to a copy', async ({ page, owner }) => {
+  const active = await owner.activatePackage({
+    conditionTree: anyOf(nowCondition(), every('yearly', '2027-12-25')),
+  });
+  await expect.poll(async () => (await owner.latest(active)).onceSent).toBe(true);
+  await signIn(page, owner);
+  await openBuilder(page);
+  await add(page, onDate('2030-01-01'), '(OR)');
+  await button(page, 'Use it in a copy of this package').click();
+  await expect(button(page, 'Review and activate')).toBeVisible();
+  expect((await owner.latest(active)).conditionTree.children).toHaveLength(2);
+  expect(
+    owner.vault.contents.packages.find(({ state }) => state === 'draft')?.conditionTree.children,
+  ).toHaveLength(3);
 });
 
 test('acceptance 9: a date AND Manual sends nothing until Send now is tapped', async ({

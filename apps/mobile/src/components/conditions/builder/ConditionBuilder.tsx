@@ -13,10 +13,10 @@ import {
 } from '@sealpost/conditions';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, Column, IconButton, SectionHeading, Sheet, space, Text } from '@/components/kit';
+import { Button, Column, IconButton, SectionHeading, space, Text } from '@/components/kit';
 import { useConditionContext } from '@/hooks/useConditionContext';
 import { SummaryCard } from '../ConditionSummary';
-import { BirthDateForm } from '../editors/BirthDateForm';
+import { BirthDateSheet } from '../editors/BirthDateSheet';
 import type { PlanProps } from '../plan';
 import { YearLine } from '../timeline/YearLine';
 import { ConditionSheet, type SheetTask } from './ConditionSheet';
@@ -110,11 +110,7 @@ export function ConditionBuilder({ onChange, onSplit, onDuplicate, ...plan }: Co
           }}
         />
       )}
-      {birthDateOf && (
-        <Sheet title="Add a birth date" onClose={() => setBirthDateOf(undefined)}>
-          <BirthDateForm personId={birthDateOf} onSaved={() => setBirthDateOf(undefined)} />
-        </Sheet>
-      )}
+      {birthDateOf && <BirthDateSheet personId={birthDateOf} onClose={() => setBirthDateOf(undefined)} />}
     </Column>
   );
 }

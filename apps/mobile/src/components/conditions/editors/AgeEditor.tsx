@@ -1,11 +1,11 @@
 import { CONDITION_LIMITS, nameOf, personIn } from '@sealpost/conditions';
 import { useState } from 'react';
-import { ChipGroup, Column, FieldFrame, Stepper } from '@/components/kit';
+import { ChipGroup, Column, FieldFrame, Notice, Stepper } from '@/components/kit';
 import { PersonPicker } from '@/components/people/PersonPicker';
 import { useVault } from '@/hooks/useVault';
 import { FieldButton } from '../fields/FieldButton';
 import { ZoneField } from '../fields/ZoneField';
-import { BirthDateForm } from './BirthDateForm';
+import { BirthDateSheet } from './BirthDateSheet';
 import { type EditorProps, MILESTONE_AGES, recipientZones } from './editor';
 
 const AGES = MILESTONE_AGES.map((years) => ({ value: years, label: String(years) }));
@@ -13,6 +13,8 @@ const AGES = MILESTONE_AGES.map((years) => ({ value: years, label: String(years)
 export function AgeEditor({ params, onChange, errorOf, context }: EditorProps<'age'>) {
   const vault = useVault();
   const [picking, setPicking] = useState(false);
+  const [addingBirthDate, setAddingBirthDate] = useState(false);
+  const noBirthDate = errorOf('no-birth-date');
   const person = personIn(context, params.recipientId);
   const setYears = (years: number) => onChange({ ...params, years });
   const choose = ([id = '']: string[]) => {
@@ -42,7 +44,14 @@ export function AgeEditor({ params, onChange, errorOf, context }: EditorProps<'a
           />
         )}
       </FieldFrame>
-      {person && !person.birthDate && <BirthDateForm key={person.id} personId={person.id} />}
+      {noBirthDate && (
+        <Notice kind="warning" action={{ label: 'Add it here', onPress: () => setAddingBirthDate(true) }}>
+          {noBirthDate}
+        </Notice>
+      )}
+      {addingBirthDate && (
+        <BirthDateSheet personId={params.recipientId} onClose={() => setAddingBirthDate(false)} />
+      )}
       <Column gap="sm">
         <Stepper
           label="Age"

@@ -1,13 +1,13 @@
 import { clockAt, isCalendarDate } from '@sealpost/conditions';
 import { useState } from 'react';
-import { Button, Column, useAction } from '@/components/kit';
+import { Button, confirmDiscard, Sheet, useAction } from '@/components/kit';
 import { useContents } from '@/hooks/useContents';
 import { useNow } from '@/hooks/useNow';
 import { useVault } from '@/hooks/useVault';
 import { DateField } from '../fields/DateTimeFields';
 
 /** Adds a missing birth date without leaving the builder. */
-export function BirthDateForm({ personId, onSaved }: { personId: string; onSaved?: () => void }) {
+export function BirthDateSheet({ personId, onClose }: { personId: string; onClose: () => void }) {
   const vault = useVault();
   const now = useNow();
   const person = useContents(({ peopleById }) => peopleById.get(personId));
@@ -19,12 +19,20 @@ export function BirthDateForm({ personId, onSaved }: { personId: string; onSaved
     if (!isCalendarDate(birthDate)) return setError('Enter the day, month and year.');
     if (birthDate > today) return setError('A birth date can’t be in the future.');
     if (person) await vault.people.update(person, { birthDate });
-    onSaved?.();
+    onClose();
   });
+
+  const close = async () => {
+    if (birthDate === '' || (await confirmDiscard())) onClose();
+  };
 
   return (
     person && (
-      <Column gap="sm">
+      <Sheet
+        title="Add a birth date"
+        onClose={close}
+        footer={<Button label="Save birth date" busy={busy} onPress={run} />}
+      >
         <DateField
           label={`${person.name}’s birth date`}
           hint="It is kept with them under People."
@@ -36,8 +44,7 @@ export function BirthDateForm({ personId, onSaved }: { personId: string; onSaved
             setBirthDate(date);
           }}
         />
-        <Button variant="secondary" compact label="Save birth date" busy={busy} onPress={run} />
-      </Column>
+      </Sheet>
     )
   );
 }
