@@ -6,34 +6,21 @@ export {
   factsOf,
   personIn,
   type Problem,
-  PROBLEM_CODES,
   type ProblemCode,
   type ProblemContext,
 } from './problems/problem';
 export type { Facts } from './schedule/facts';
-export {
-  canSendAgain,
-  dueSend,
-  type Send,
-  sendsAtOnce,
-  upcomingDeliveries,
-  upcomingSends,
-} from './schedule/sends';
-export { sendNowEffect, type SendNowEffect, type Standing, standingOf } from './schedule/standing';
+export { canSendAgain, dueSend, sendsAtOnce, upcomingDeliveries } from './schedule/sends';
+export { sendNowEffect, standingOf } from './schedule/standing';
 export {
   ageOn,
-  dateFrom,
-  dateParts,
   daysAfter,
   endOfMonth,
   FIRST_DATE,
-  type Instant,
   isCalendarDate,
   isClockTime,
   LAST_DATE,
   monthsAfter,
-  timeFrom,
-  timeParts,
   yearsAfter,
 } from './time/calendar';
 export { clockAt, instantOf, isTimeZone, ZONE_DATA_VERSION } from './time/zones';
@@ -42,7 +29,6 @@ export {
   duplicateCondition,
   moveToGroup,
   removeNode,
-  replacePerson,
   setGroupKind,
   shiftNode,
   updateCondition,
@@ -89,7 +75,6 @@ export {
   formatDate,
   formatDay,
   formatMoment,
-  formatOwnClock,
   formatTime,
   formatZone,
   formatZoneGap,
@@ -98,5 +83,5 @@ export {
 } from './wording/dates';
 export { capitalised, countOf, formatList, nameOf, type WordingContext } from './wording/names';
 export { cardWords, CONDITION_NAMES, describeNode } from './wording/phrases';
-export { type Clause, summarize, type Summary, summaryText } from './wording/summary';
+export { type Clause, summarize, type Summary } from './wording/summary';
 export { buildTimeline, type Timeline, type TimelineSend, type WhatIf } from './wording/timeline';

@@ -7,7 +7,7 @@ import {
   findProblems,
   recurringCondition,
   summarize,
-  summaryText,
+  type Clause,
   type ConditionOf,
   type ConditionTree,
   type WordingContext,
@@ -63,7 +63,17 @@ type Repeat = ConditionOf<'recurring'>['params'];
 export const every = (frequency: Repeat['frequency'], startDate: string, more: Partial<Repeat> = {}) =>
   recurringCondition({ frequency, startDate, time: '09:00', timeZone: TORONTO, ...more });
 
-export const said = (tree: ConditionTree, context: WordingContext) => summaryText(summarize(tree, context));
+const bullets = (clauses: Clause[], indent = ''): string[] =>
+  clauses.flatMap(({ text, detail, clauses: nested }) => [
+    `${indent}- ${text}${detail ? ` (${detail})` : ''}`,
+    ...bullets(nested, `${indent}  `),
+  ]);
+
+/** The whole summary, as one paragraph or an indented list. */
+export function said(tree: ConditionTree, context: WordingContext) {
+  const { lead, clauses, notes } = summarize(tree, context);
+  return [lead, ...bullets(clauses), ...notes].join(clauses.length > 0 ? '\n' : ' ');
+}
 
 export const explained = (tree: ConditionTree, context: WordingContext) =>
   findProblems(tree, context).map((problem) => ({ ...problem, ...explainProblem(problem, tree, context) }));

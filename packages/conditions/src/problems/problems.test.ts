@@ -1,14 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import {
-  allOf,
-  anyOf,
-  findProblems,
-  manualCondition,
-  nowCondition,
-  PROBLEM_CODES,
-  updateCondition,
-} from '..';
+import { allOf, anyOf, findProblems, manualCondition, nowCondition, updateCondition } from '..';
+import { PROBLEM_CODES } from './problem';
 import { death, every, explained, facts, on, people, said, to, turns } from '../../test/family';
 import { brokenNode, soundCondition, treeOf } from '../../test/random-trees';
 

@@ -24,7 +24,7 @@ export const NEVER = Infinity;
 
 export const BIRTHDAY_TIME = '09:00';
 
-export const momentOrNever = (instant: Instant | null | undefined): number =>
+const momentOrNever = (instant: Instant | null | undefined): number =>
   instant === null || instant === undefined ? NEVER : millisOf(instant);
 
 export function birthdayOf({ params }: ConditionOf<'age'>, facts: Facts): string | undefined {

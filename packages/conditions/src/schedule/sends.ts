@@ -5,12 +5,6 @@ import { conditionsOfKind, requiredWith } from '../tree/walk';
 import { type Facts, NEVER, trueFrom, withAllGranted } from './facts';
 import { occurrencesFrom } from './repeats';
 
-export interface Send {
-  at: Date;
-  /** Whether this is, or coincides with, the one-time send. */
-  once: boolean;
-}
-
 /** The moment from which a repeat's occurrences send: all that it waits for is true, and it is not yet settled. */
 export function repeatOpensAt(tree: ConditionTree, id: string, facts: Facts): number {
   const settled = facts.evaluatedUntil ?? undefined;
@@ -25,7 +19,7 @@ export function repeatOpensAt(tree: ConditionTree, id: string, facts: Facts): nu
  * The first `limit` sends that have not gone, in order. The one-time send stays in the list until
  * `onceSent`, even when its moment is behind `evaluatedUntil`: a pause delays it but never loses it.
  */
-export function upcomingSends(tree: ConditionTree, facts: Facts, limit: number): Send[] {
+export function upcomingDeliveries(tree: ConditionTree, facts: Facts, limit: number): Date[] {
   if (findFlaws(tree).length > 0) return [];
   const once = facts.onceSent ? NEVER : Math.max(millisOf(facts.activatedAt), trueFrom(tree, facts));
   const repeats = conditionsOfKind(tree, 'recurring').flatMap(({ id, params }) =>
@@ -35,16 +29,14 @@ export function upcomingSends(tree: ConditionTree, facts: Facts, limit: number):
     .filter(Number.isFinite)
     .sort((a, b) => a - b)
     .slice(0, Math.max(0, limit))
-    .map((millis) => ({ at: new Date(millis), once: millis === once }));
+    .map((millis) => new Date(millis));
 }
-
-export const upcomingDeliveries = (tree: ConditionTree, facts: Facts, limit: number): Date[] =>
-  upcomingSends(tree, facts, limit).map(({ at }) => at);
 
 /** What should go out by `now`. However many moments were missed, they make one send. */
 export function dueSend(tree: ConditionTree, facts: Facts, now: Instant): { once: boolean } | null {
-  const isDue = ({ at }: Send) => at.getTime() <= millisOf(now);
-  if (!upcomingSends(tree, facts, 1).some(isDue)) return null;
+  const [next] = upcomingDeliveries(tree, facts, 1);
+  const isDue = next !== undefined && next.getTime() <= millisOf(now);
+  if (!isDue) return null;
   return { once: !facts.onceSent && trueFrom(tree, facts) <= millisOf(now) };
 }
 
@@ -55,5 +47,5 @@ export const sendsAtOnce = (tree: ConditionTree, facts: Facts, now: Instant): bo
 /** Whether any send is left, counting a tap or a confirmed death that may yet come. */
 export function canSendAgain(tree: ConditionTree, facts: Facts): boolean {
   const hopeful = withAllGranted(facts, facts.evaluatedUntil ?? facts.activatedAt);
-  return upcomingSends(tree, hopeful, 1).length > 0;
+  return upcomingDeliveries(tree, hopeful, 1).length > 0;
 }

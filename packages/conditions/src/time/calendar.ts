@@ -30,7 +30,7 @@ export function timeParts(time: string): { hour: number; minute: number } {
 export const dateFrom = (year: number, month: number, day: number): string =>
   `${pad(year, 4)}-${pad(month)}-${pad(day)}`;
 
-export const timeFrom = (hour: number, minute: number): string => `${pad(hour)}:${pad(minute)}`;
+const timeFrom = (hour: number, minute: number): string => `${pad(hour)}:${pad(minute)}`;
 
 const daysInMonth = (year: number, month: number) => new Date(Date.UTC(year, month, 0)).getUTCDate();
 

@@ -12,7 +12,6 @@ import {
   moveToGroup,
   peopleIn,
   removeNode,
-  replacePerson,
   sameConditions,
   setGroupKind,
   shiftNode,
@@ -103,9 +102,9 @@ test('no sequence of edits breaks the limits, loses a condition or changes an ea
   );
 });
 
-test('a copy for another child takes that child’s birthday and keeps the verifiers', () => {
+test('the people in a tree are its age subjects and verifiers, each once', () => {
   const tree = anyOf(turns('maya', 25), allOf(turns('maya', 18), death('maya raj')));
-  expect(peopleIn(replacePerson(tree, 'maya', 'leo'))).toEqual(['leo', 'maya', 'raj']);
+  expect(peopleIn(tree)).toEqual(['maya', 'raj']);
 });
 
 test('trees are the same whatever their ids and the order of their keys', () => {

@@ -27,7 +27,7 @@ function changeGroup(tree: ConditionTree, id: string, change: (group: ConditionG
 }
 
 /** Dissolves groups of fewer than two, which say nothing. */
-export function tidy(tree: ConditionTree): ConditionTree {
+function tidy(tree: ConditionTree): ConditionTree {
   const tidied = rewrite(tree, (node) =>
     isGroup(node) && node.children.length < 2 ? node.children : [node],
   );
@@ -131,11 +131,3 @@ export function groupTogether(
   };
   return accept(tree, changeGroup(tree, groupId, gather));
 }
-
-/** The same conditions with another person's birthday. Verifiers stay: they are about the owner. */
-export const replacePerson = (tree: ConditionTree, from: string, to: string): ConditionTree =>
-  rewrite(tree, (node) => [
-    node.kind === 'age' && node.params.recipientId === from
-      ? { ...node, params: { ...node.params, recipientId: to } }
-      : node,
-  ]);

@@ -21,7 +21,7 @@ export const CONDITION_NAMES: Record<ConditionKind, string> = {
   death: 'After my death',
 };
 
-export const inBrackets = (words: string | undefined) => (words ? ` (${words})` : '');
+const inBrackets = (words: string | undefined) => (words ? ` (${words})` : '');
 
 /** A moment as the zone's clocks will show it, which for a skipped time is not what was typed. */
 function momentWords(instant: Instant, timeZone: string, { reader }: WordingContext) {

@@ -5,7 +5,7 @@ import type { ConditionGroup, ConditionNode, ConditionOf, ConditionTree } from '
 import { conditionsOfKind, isGroup, requiredWith } from '../tree/walk';
 import { countOf, formatList, nameOf, type WordingContext } from './names';
 import { notesFor } from './notes';
-import { eventPhrase, eventWords, inBrackets, repeatPattern, repeatRange, whenPhrase } from './phrases';
+import { eventPhrase, eventWords, repeatPattern, repeatRange, whenPhrase } from './phrases';
 
 export interface Clause {
   text: string;
@@ -117,15 +117,4 @@ export function summarize(tree: ConditionTree, context: WordingContext): Summary
     clauses: first.clauses,
     notes,
   };
-}
-
-const bullets = (clauses: Clause[], indent = ''): string[] =>
-  clauses.flatMap((clause) => [
-    `${indent}- ${clause.text}${inBrackets(clause.detail)}`,
-    ...bullets(clause.clauses, `${indent}  `),
-  ]);
-
-/** A summary as plain text: one paragraph, or an indented list. */
-export function summaryText({ lead, clauses, notes }: Summary): string {
-  return [lead, ...bullets(clauses), ...notes].join(clauses.length > 0 ? '\n' : ' ');
 }

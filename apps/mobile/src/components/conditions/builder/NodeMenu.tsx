@@ -37,7 +37,7 @@ export function NodeMenu({ node, bench }: { node: ConditionNode; bench: Workbenc
     }),
   ];
 
-  const items: Array<MenuItem | false> = [
+  const items: (MenuItem | false)[] = [
     isGroup(node) && {
       label: 'Add to this group',
       icon: 'add-outline',

@@ -10,6 +10,18 @@ const LABEL_WIDTH = 48;
 
 const left = (position: number) => ({ left: `${position * 100}%` as const });
 
+/** The ticks whose labels clear “Today”, each other and the edge. */
+function ticksWithRoom(ticks: Timeline['ticks'], width: number, labelWidth: number) {
+  const half = labelWidth / 2;
+  let taken = labelWidth - 8;
+  return ticks.filter(({ position }) => {
+    const centre = position * width;
+    const fits = centre - half >= taken && centre + half <= width + 16;
+    if (fits) taken = centre + half - 8;
+    return fits;
+  });
+}
+
 /** The drawing. The list beneath says all of it in words, so screen readers skip it. */
 export function Line({ sends, ticks, supposed }: Timeline) {
   const { colours } = useTheme();
@@ -17,13 +29,7 @@ export function Line({ sends, ticks, supposed }: Timeline) {
   const [width, setWidth] = useState(0);
   const [first] = sends;
 
-  let taken = labelWidth - 8;
-  const labelled = ticks.filter(({ position }) => {
-    const centre = position * width;
-    const fits = centre - labelWidth / 2 >= taken && centre + labelWidth / 2 <= width + 16;
-    if (fits) taken = centre + labelWidth / 2 - 8;
-    return fits;
-  });
+  const labelled = ticksWithRoom(ticks, width, labelWidth);
 
   return (
     <View aria-hidden style={styles.line} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>

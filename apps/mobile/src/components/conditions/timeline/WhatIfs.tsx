@@ -10,7 +10,7 @@ const QUESTIONS = {
 };
 
 interface WhatIfsProps {
-  kinds: Array<keyof WhatIf>;
+  kinds: (keyof WhatIf)[];
   today: string;
   whatIf: WhatIf;
   onChange: (whatIf: WhatIf) => void;

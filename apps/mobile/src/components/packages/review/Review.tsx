@@ -8,8 +8,8 @@ import {
 } from '@sealpost/client';
 import type { ConditionTree } from '@sealpost/conditions';
 import { useState, type ReactNode } from 'react';
-import { BirthDateForm } from '@/components/conditions/editors/BirthDateForm';
-import { Button, Column, Notice, Screen, SectionHeading, Sheet, toast, useAction } from '@/components/kit';
+import { BirthDateSheet } from '@/components/conditions/editors/BirthDateSheet';
+import { Button, Column, Notice, Screen, SectionHeading, toast, useAction } from '@/components/kit';
 import { useContents } from '@/hooks/useContents';
 import { useNow } from '@/hooks/useNow';
 import { useReader } from '@/hooks/useReader';
@@ -119,11 +119,7 @@ export function Review<Draft extends PackageDraft & { id: string }>(props: Revie
         onChange={props.onKeyCards}
       />
       <Rehearsal packages={packages} save={save} onSettled={onSettled} />
-      {birthDateOf && (
-        <Sheet title="Add a birth date" onClose={() => setBirthDateOf(undefined)}>
-          <BirthDateForm personId={birthDateOf} onSaved={() => setBirthDateOf(undefined)} />
-        </Sheet>
-      )}
+      {birthDateOf && <BirthDateSheet personId={birthDateOf} onClose={() => setBirthDateOf(undefined)} />}
     </Screen>
   );
 }
