@@ -44,8 +44,6 @@ jest.mock('expo-video', () => ({
 }));
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
-// Set on the mock itself, which expo-router's test library installs again.
-require('react-native-reanimated/mock').useReducedMotion = () => true;
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock(
   'react-native-safe-area-context',

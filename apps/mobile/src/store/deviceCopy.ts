@@ -1,6 +1,7 @@
 import type { OpenVault } from '@sealpost/client';
 import { AppState } from 'react-native';
 import * as z from 'zod';
+import { receiptShelf } from '@/services/billing';
 import { shelf } from '@/services/shelf';
 import { vaultCache } from '@/services/vaultCache';
 import { useDrafts } from './drafts';
@@ -11,7 +12,7 @@ const SAVE_EVERY_MS = 250;
 
 const draftShelf = (accountId: string) => shelf('drafts', accountId);
 
-onForget((accountId) => draftShelf(accountId).clear());
+onForget((accountId) => Promise.all([draftShelf(accountId).clear(), receiptShelf(accountId).clear()]));
 
 export async function openDrafts(vault: OpenVault): Promise<Record<string, unknown>> {
   const sealed = [...(await draftShelf(vault.contents.account.id).read())];

@@ -3,6 +3,8 @@ import { useEffect, useState } from 'react';
 import { UnlockedFrame } from '@/components/navigation/UnlockedFrame';
 import { stageOf, useSession } from '@/store/session';
 
+export { Breakdown as ErrorBoundary } from '@/components/navigation/Breakdown';
+
 export const unstable_settings = { anchor: '(tabs)' };
 
 const entrances = { 'signed-out': '/welcome', new: '/new-vault', locked: '/unlock' } as const;

@@ -1,7 +1,7 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { Animated, Easing, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useReducedMotion } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, size, space } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme';
@@ -57,18 +57,10 @@ export function Dialog({
   const { colours } = useTheme();
   const insets = useSafeAreaInsets();
   const wide = useWideWindow();
-  const still = useReducedMotion();
-  const [rise] = useState(() => new Animated.Value(still ? 0 : 48));
-  useEffect(() => {
-    const entrance = Animated.timing(rise, {
-      toValue: 0,
-      duration: 180,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver: false,
-    });
-    entrance.start();
-    return () => entrance.stop();
-  }, [rise]);
+  const rise = useSharedValue(48);
+  // `withTiming` jumps to the end for those who have asked for less motion.
+  useEffect(() => rise.set(withTiming(0, { duration: 180 })), [rise]);
+  const entrance = useAnimatedStyle(() => ({ transform: [{ translateY: rise.get() }] }));
 
   return (
     <Modal
@@ -93,8 +85,8 @@ export function Dialog({
               {
                 backgroundColor: colours.background,
                 borderColor: colours.border,
-                transform: [{ translateY: rise }],
               },
+              entrance,
             ]}
           >
             <DialogHeader title={title} onClose={onClose} />

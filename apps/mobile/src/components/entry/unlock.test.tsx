@@ -1,0 +1,140 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { launchApp, openVault, press, unlock } from '../../../testing/app';
+import { setAppState } from '../../../testing/device/app-state';
+import { biometrics, keychain } from '../../../testing/device/keychain';
+import { network } from '../../../testing/device/network';
+import { startWorld } from '../../../testing/world';
+
+const MINUTE = 60_000;
+const LETTER = 'Letter for Mira';
+
+let world, owner;
+
+beforeAll(async () => {
+  world = await startWorld();
+});
+
+beforeEach(async () => {
+  owner = await world.newOwner();
+  await owner.addMessage(LETTER);
+  await openVault(world, owner);
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+/** Leaves the app, and returns when the phone's clock reads `minutes` later. */
+async function stayAway(minutes: number) {
+  await act(async () => setAppState('background'));
+  expect(screen.getAllByTestId('privacy-cover').length).toBeGreaterThan(0);
+  const offset = Date.now() - new Date().getTime() + minutes * MINUTE;
+  jest.spyOn(Date, 'now').mockImplementation(() => new Date().getTime() + offset);
+  await act(async () => setAppState('active'));
+}
+
+async function turnOnBiometrics() {
+  await press('Settings', 'tab');
+  fireEvent.press(await screen.findByRole('switch', { name: /Biometric unlock/, disabled: false }));
+  await screen.findByRole('switch', { checked: true });
+  await press('Vault', 'tab');
+  biometrics.prompts = [];
+}
+
+const vaultIsHidden = () => expect(screen.queryByText(LETTER, { includeHiddenElements: true })).toBeNull();
+
+test('acceptance 11: after six minutes in the background, the biometric prompt comes before the vault', async () => {
+  await turnOnBiometrics();
+  await stayAway(4);
+  expect(screen.getByText(LETTER)).toBeOnTheScreen();
+  expect(screen.queryByTestId('privacy-cover')).toBeNull();
+  expect(biometrics.prompts).toEqual([]);
+
+  let pass;
+  biometrics.answer = new Promise((resolve) => (pass = resolve));
+  await stayAway(6);
+  vaultIsHidden();
+  await waitFor(() => expect(biometrics.prompts).toEqual(['Unlock your vault']));
+  vaultIsHidden();
+
+  await act(async () => pass(true));
+  expect(await screen.findByText(LETTER)).toBeOnTheScreen();
+  expect(biometrics.prompts).toHaveLength(1);
+});
+
+test('a cold start asks too, a cancelled prompt leaves the passphrase, and signing out removes the key', async () => {
+  await turnOnBiometrics();
+  biometrics.answer = false;
+  await launchApp(world);
+  await waitFor(() => expect(biometrics.prompts).toHaveLength(1));
+  await screen.findByRole('button', { name: 'Use fingerprint or face', busy: false });
+  vaultIsHidden();
+
+  expect(keychain.values()).toContain(owner.vault.deviceKey());
+  await press('Sign out');
+  await screen.findByText('Create account');
+  await waitFor(() => expect(keychain.values()).toEqual([]));
+});
+
+test('a fingerprint added later falls back to the passphrase, then offers biometrics again', async () => {
+  await turnOnBiometrics();
+  biometrics.addFingerprint();
+  await stayAway(6);
+  await screen.findByText(/fingerprints or faces on this device have changed/);
+  vaultIsHidden();
+
+  await unlock(owner);
+  await press('Turn it on');
+  await waitFor(() => expect(keychain.values().join()).toContain('"biometrics":"on"'));
+  await launchApp(world);
+  expect(await screen.findByText(LETTER)).toBeOnTheScreen();
+});
+
+test('setting the clock back does not dodge the lock, and without biometrics only the passphrase is offered', async () => {
+  biometrics.enrolled = false;
+  await stayAway(-60);
+  await screen.findByText('Unlock your vault');
+  vaultIsHidden();
+  expect(screen.queryByText('Use fingerprint or face')).toBeNull();
+
+  await unlock(owner);
+  await press('Settings', 'tab');
+  await screen.findByText(/with a fingerprint or face set up/);
+  expect(screen.queryByRole('switch')).toBeNull();
+});
+
+test('in airplane mode the vault unlocks from a copy that holds no plaintext', async () => {
+  network.setAirplaneMode(true);
+  await launchApp(world);
+  await unlock(owner);
+  expect(await screen.findByText(LETTER)).toBeOnTheScreen();
+  await screen.findByText(/You’re offline/);
+
+  const stored = JSON.stringify([
+    await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()),
+    keychain.values(),
+  ]);
+  expect(stored).toContain('encTitle');
+  for (const secret of [LETTER, owner.passphrase, owner.vault.deviceKey()])
+    expect(stored).not.toContain(secret);
+
+  await act(async () => network.setAirplaneMode(false));
+  await waitFor(() => expect(screen.queryByText(/You’re offline/)).toBeNull());
+});
+
+test('an unsaved letter survives a lock and a restart, sealed', async () => {
+  const words = 'What I never told you';
+  await press('Add item');
+  await press(/Write a message/);
+  fireEvent.changeText(await screen.findByLabelText('Message'), words);
+  await stayAway(6);
+  await screen.findByText('Unlock your vault');
+  expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toContain(words);
+  await unlock(owner);
+  expect(await screen.findByDisplayValue(words)).toBeOnTheScreen();
+
+  await launchApp(world);
+  await unlock(owner);
+  await press('Add item');
+  await press(/Write a message/);
+  expect(await screen.findByDisplayValue(words)).toBeOnTheScreen();
+});
