@@ -1,11 +1,14 @@
 import { Redirect, Stack } from 'expo-router';
 import { ScreenStack } from '@/components/navigation/ScreenStack';
+import { tabs } from '@/components/navigation/TabBar';
 import { stageOf, useSession } from '@/store/session';
 
 export default function EntryLayout() {
   const stage = useSession(stageOf);
-  const returnTo = useSession((session) => session.returnTo);
-  if (stage === 'unlocked') return <Redirect href={returnTo ?? '/vault'} withAnchor />;
+  const returnTo = useSession((session) => session.returnTo) ?? '/vault';
+  const isTab = tabs.some(({ name }) => returnTo === `/${name}`);
+  // The anchor puts the tabs under any other screen, so that Back has somewhere to go.
+  if (stage === 'unlocked') return <Redirect href={returnTo} withAnchor={!isTab} />;
   return (
     <ScreenStack>
       <Stack.Protected guard={stage === 'signed-out'}>

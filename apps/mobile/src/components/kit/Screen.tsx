@@ -56,13 +56,19 @@ function Frame({
   const bottom = useBottomInset();
   const { banner } = useContext(ScreenSurroundings);
   const focused = useIsFocused();
+  const headroom = useWideWindow() && narrow ? size.header : 0;
   const column = [styles.column, narrow && styles.narrow];
   return (
     <View
       role="main"
       style={[
         styles.fill,
-        { backgroundColor: colours.background, paddingTop: top, paddingLeft: left, paddingRight: right },
+        {
+          backgroundColor: colours.background,
+          paddingTop: top + headroom,
+          paddingLeft: left,
+          paddingRight: right,
+        },
       ]}
     >
       {(title !== undefined || Boolean(back)) && (

@@ -29,9 +29,9 @@ import { PassphraseSheet } from './PassphraseSheet';
 import { RecoverySheet } from './RecoverySheet';
 
 const themes = [
-  { value: 'system', label: 'System', icon: 'phone-portrait-outline' },
-  { value: 'light', label: 'Light', icon: 'sunny-outline' },
-  { value: 'dark', label: 'Dark', icon: 'moon-outline' },
+  { value: 'system', label: 'System' },
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
 ] as const;
 
 const sheets = {
