@@ -161,16 +161,38 @@ test('a large file streams to disk, and a long recording plays from its middle',
   await expect.poll(() => player.evaluate((audio) => audio.currentTime)).toBeGreaterThan(3000.1);
 });
 
-test('a browser without service workers still saves a large file', async ({
+test('a browser without service workers or WebCrypto, as over plain HTTP, still saves a large file', async ({
   anotherBrowser,
   world,
   owner,
 }) => {
   const page = await anotherBrowser();
-  await page.addInitScript(() => delete Navigator.prototype.serviceWorker);
+  await page.addInitScript(() => {
+    delete Navigator.prototype.serviceWorker;
+    delete Crypto.prototype.subtle;
+  });
   const original = randomBytes(LARGE);
   await receive({ page, world, owner }, [await owner.addFile('big.bin', original)]);
   expect((await saveFrom(page, 'big.bin')).bytes.equals(original)).toBe(true);
+});
+
+test('a large download shows progress, and leaves no file when it is stopped', async ({
+  page,
+  world,
+  owner,
+}) => {
+  await receive({ page, world, owner }, [await owner.addFile('big.bin', randomBytes(LARGE))]);
+  await page.route(
+    BLOBS,
+    (route) => route.request().headers().range.startsWith('bytes=0-') && route.continue(),
+  );
+  const started = page.waitForEvent('download');
+  await press(page, 'Save big.bin');
+  await expect(page.getByText(/4\d% of 33 MB/)).toBeVisible();
+  await press(page, 'Stop');
+  expect(await (await started).failure()).toBeTruthy();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await expect(page.getByText('in your downloads')).toHaveCount(0);
 });
 
 test('a download that drops carries on from where it stopped', async ({ page, world, owner }) => {

@@ -6,24 +6,32 @@ import { RELAY_PATH, type Demand, type FileWanted, type ResponseHead, type Suppl
 declare const self: ServiceWorkerGlobalScope;
 
 const PAGE_REPLY_MS = 5000;
-
-const nextMessage = <T>(port: MessagePort) =>
-  new Promise<T>((resolve) => (port.onmessage = ({ data }: MessageEvent<T>) => resolve(data)));
+/** Enough that neither side waits for the other, and few enough that memory stays flat. */
+const PIECES_AHEAD = 16;
 
 function bodyFrom(port: MessagePort) {
   const demand = (what: Demand) => port.postMessage(what);
+  let awaited = 0;
   return new ReadableStream<Uint8Array>(
     {
-      async pull(controller) {
-        demand('more');
-        const supply = await nextMessage<Supply>(port);
-        if (supply === 'done') controller.close();
-        else if (supply === 'failed') controller.error(new Error('The file did not arrive whole.'));
-        else controller.enqueue(supply);
+      start(controller) {
+        port.onmessage = ({ data }: MessageEvent<Supply>) => {
+          awaited--;
+          if (typeof data !== 'string') return controller.enqueue(data);
+          port.onmessage = null;
+          if (data === 'done') controller.close();
+          else controller.error(new Error('The file did not arrive whole.'));
+        };
       },
-      cancel: () => demand('stop'),
+      pull({ desiredSize }) {
+        for (; awaited < (desiredSize ?? 0); awaited++) demand('more');
+      },
+      cancel() {
+        port.onmessage = null;
+        demand('stop');
+      },
     },
-    { highWaterMark: 4 },
+    { highWaterMark: PIECES_AHEAD },
   );
 }
 
@@ -33,8 +41,8 @@ async function respond({ url, headers }: Request): Promise<Response> {
   const replies = pages.map(async (page) => {
     const { port1, port2 } = new MessageChannel();
     page.postMessage(wanted, [port2]);
-    const head = await nextMessage<ResponseHead>(port1);
-    return new Response(bodyFrom(port1), head);
+    const head = await new Promise<MessageEvent<ResponseHead>>((resolve) => (port1.onmessage = resolve));
+    return new Response(bodyFrom(port1), head.data);
   });
   const silence = new Promise<Response>((resolve) =>
     setTimeout(() => resolve(Response.error()), PAGE_REPLY_MS),

@@ -1,5 +1,5 @@
 // The page's half of relay/relay.ts.
-import { newId, type Bytes } from '@sealpost/sealing';
+import { CHUNK_BYTES, newId, type Bytes } from '@sealpost/sealing';
 import {
   RELAY_PATH,
   type Demand,
@@ -12,7 +12,7 @@ const START_MS = 5000;
 const KEEP_AWAKE_MS = 10_000;
 
 export interface RelayedResponse extends ResponseHead {
-  body: AsyncGenerator<Bytes>;
+  body: AsyncGenerator<Bytes, void>;
   /** `stopped` means that the browser wanted no more: the download was cancelled, or the video was skipped in. */
   onEnd?(how: 'done' | 'stopped'): void;
   onFailure(error: unknown): void;
@@ -35,7 +35,8 @@ export async function startRelay(): Promise<boolean> {
 }
 
 function supply(port: MessagePort, { status, headers, body, onEnd, onFailure }: RelayedResponse) {
-  const send = (message: Supply | ResponseHead) => port.postMessage(message);
+  const send = (message: Supply | ResponseHead, moved: ArrayBuffer[] = []) =>
+    port.postMessage(message, moved);
   port.onmessage = async ({ data }: MessageEvent<Demand>) => {
     try {
       if (data === 'stop') {
@@ -43,9 +44,12 @@ function supply(port: MessagePort, { status, headers, body, onEnd, onFailure }: 
         await body.return(undefined);
         return;
       }
-      const next = await body.next();
-      send(next.done ? 'done' : next.value);
-      if (next.done) onEnd?.('done');
+      // Demands overlap, and a generator answers them in order.
+      const { done, value } = await body.next();
+      // A whole decrypted chunk has its buffer to itself, so it can be moved instead of copied.
+      if (!done) return send(value, value.length === CHUNK_BYTES ? [value.buffer] : []);
+      send('done');
+      onEnd?.('done');
     } catch (error) {
       send('failed');
       onFailure(error);

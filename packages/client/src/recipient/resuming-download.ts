@@ -3,6 +3,8 @@ import type { Bytes } from '@sealpost/sealing';
 import { failureOf, Unreachable } from '../api';
 
 const RETRY_AFTER_MS = [200, 1000, 4000];
+/** Firefox takes in a response as fast as it comes, however slowly it is read, so none may be larger than this. */
+const WINDOW_BYTES = 16 * 1024 * 1024;
 
 export interface Download {
   url: string;
@@ -10,17 +12,39 @@ export interface Download {
   signal?: AbortSignal;
 }
 
-/** fetch rather than axios, whose browser transport holds a whole response in memory. */
-async function* streamRange({ url, headers, signal }: Download, start: number, end: number) {
-  const range = `bytes=${start}-${end - 1}`;
-  const response = await fetch(url, { headers: { ...headers, range }, cache: 'no-store', signal });
-  if (!response.ok || !response.body) throw failureOf(await response.text());
-  // Safari cannot iterate a stream.
-  const reader = response.body.getReader();
+/** fetch rather than axios, whose browser transport shows nothing of a response until it has all of it. */
+function request({ url, headers, signal }: Download, start: number, end: number): Promise<Response> {
+  const range = `bytes=${start}-${Math.min(start + WINDOW_BYTES, end) - 1}`;
+  const response = fetch(url, { headers: { ...headers, range }, cache: 'no-store', signal });
+  // A failure is thrown when its turn comes; until then it must not count as unhandled.
+  response.catch(() => undefined);
+  return response;
+}
+
+/** Asks for each window while the one before it is being read, and ends early if one comes short. */
+async function* streamWindows(download: Download, start: number, end: number) {
+  const finished = new AbortController();
+  const abort = () => finished.abort();
+  const ask = (from: number) =>
+    from < end ? request({ ...download, signal: finished.signal }, from, end) : undefined;
+  download.signal?.throwIfAborted();
+  download.signal?.addEventListener('abort', abort, { signal: finished.signal });
   try {
-    for (let piece = await reader.read(); !piece.done; piece = await reader.read()) yield piece.value;
+    for (let at = start, next = ask(at); next;) {
+      const response: Response = await next;
+      if (!response.ok || !response.body) throw failureOf(await response.text());
+      const windowEnd = at + WINDOW_BYTES;
+      next = ask(windowEnd);
+      // Safari cannot iterate a stream.
+      const reader = response.body.getReader();
+      for (let piece = await reader.read(); !piece.done; piece = await reader.read()) {
+        at += piece.value.length;
+        yield piece.value;
+      }
+      if (at !== windowEnd) return;
+    }
   } finally {
-    reader.cancel().catch(() => undefined);
+    abort();
   }
 }
 
@@ -34,7 +58,7 @@ export async function* resumingDownload(
   let failures = 0;
   while (at < end) {
     try {
-      for await (const piece of streamRange(download, at, end)) {
+      for await (const piece of streamWindows(download, at, end)) {
         at += piece.length;
         failures = 0;
         yield piece;
