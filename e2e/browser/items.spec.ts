@@ -4,8 +4,9 @@ import { CHUNK_BYTES } from '@sealpost/sealing';
 import { randomBytes } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { expect, expectAccessible, signIn, test } from '../support/browser-test';
+import { button } from '../support/screen';
 import { databaseDump, storedBlobs } from '../support/stored';
-import { addFiles, button, chooseFiles, itemRow, lakePhoto, storedBytes } from '../support/vault-tab';
+import { addFiles, chooseFiles, itemRow, lakePhoto, storedBytes } from '../support/vault-tab';
 
 async function writeMessage(page: Page, title: string, text: string) {
   await page.getByRole('textbox', { name: 'Title', exact: true }).fill(title);

@@ -4,7 +4,9 @@ import { MAX_FILE_BYTES } from '@sealpost/contract';
 import { randomBytes } from 'node:crypto';
 import { rm, truncate, writeFile } from 'node:fs/promises';
 import { expect, expectAccessible, signIn, test } from '../support/browser-test';
-import { addFiles, button, chooseFiles, itemRow, lakePhoto, storedBytes } from '../support/vault-tab';
+import { button } from '../support/screen';
+import { unlock } from '../support/sign-in';
+import { addFiles, chooseFiles, itemRow, lakePhoto, storedBytes } from '../support/vault-tab';
 
 const WAITING = 'Queued: uploads when you’re back online';
 const film = {
@@ -56,8 +58,7 @@ test('an upload that was cut resumes after a restart, from where the server is',
 
   await page.reload();
   await mend();
-  await page.getByLabel('Passphrase', { exact: true }).fill(owner.passphrase);
-  await page.keyboard.press('Enter');
+  await unlock(page, owner);
   expect((await storedBytes(owner, 'Film')).equals(film.buffer)).toBe(true);
   expect(offsets.filter((offset) => offset === 0)).toHaveLength(1);
 });

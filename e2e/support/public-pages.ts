@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { PackageDraft } from '@sealpost/client';
 import { readFile } from 'node:fs/promises';
+import type { Inbox } from './mail';
 import type { Owner } from './owner';
 import type { World } from './world';
 
@@ -12,7 +13,7 @@ export async function deliver(world: World, owner: Owner, draft: Partial<Package
   return { person, address, link: await world.linkTo(address) };
 }
 
-export const askForCode = (page: Page, world: World, address: string) =>
+export const askForCode = (page: Page, world: Inbox, address: string) =>
   world.codeAfter(address, () => page.getByRole('button', { name: /Email me a (new )?code/ }).click());
 
 export async function typeCode(page: Page, code: string) {
@@ -23,7 +24,7 @@ export async function typeCode(page: Page, code: string) {
 /** Follows a recipient's or verifier's link and gets past its emailed code. */
 export async function openLink(
   page: Page,
-  world: World,
+  world: Inbox,
   { link, address }: { link: string; address: string },
 ) {
   await page.goto(link);

@@ -2,6 +2,7 @@ import { expect, type FileChooser, type Page } from '@playwright/test';
 import { joinPieces } from '@sealpost/sealing';
 import { readFileSync } from 'node:fs';
 import type { Owner } from './owner';
+import { button } from './screen';
 
 type Files = Parameters<FileChooser['setFiles']>[0];
 
@@ -10,8 +11,6 @@ export const lakePhoto = {
   mimeType: 'image/jpeg',
   buffer: readFileSync(new URL('lake.jpg', import.meta.url)),
 };
-
-export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 export const itemRow = (page: Page, title: string) =>
   page.getByRole('button').filter({ has: page.getByText(title, { exact: true }) });

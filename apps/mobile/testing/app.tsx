@@ -21,6 +21,8 @@ export async function closeApp() {
   resetStores();
 }
 
+// The real server answers when it will, so updates come outside `act` and tests wait for what they expect.
+beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
 afterEach(closeApp);
 
 /** A cold start of the app's real routes, with `world` as its server. */
