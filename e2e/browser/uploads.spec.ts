@@ -103,6 +103,8 @@ test('when the session ends, the queue waits for the same account and is hidden 
   await signIn(page, other);
   await expect(page.getByText(/Your vault is empty/)).toBeVisible();
   await other.vault.account.setPassphrase(other.passphrase);
+  await page.reload();
+  await expect(button(page, 'Sign in')).toBeVisible();
 
   await signIn(page, owner);
   expect((await storedBytes(owner, 'Film')).equals(film.buffer)).toBe(true);
