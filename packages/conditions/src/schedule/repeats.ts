@@ -19,7 +19,7 @@ function nthDate({ frequency, startDate, lastDayOfMonth }: Repeat, n: number): s
 function indexNear({ frequency, startDate }: Repeat, from: number): number {
   // No zone is two days away from UTC.
   const earliest = from - 2 * DAY;
-  if (frequency === 'weekly') return Math.floor((earliest - utcMillis(startDate)) / (7 * DAY));
+  if (frequency === 'weekly') return Math.ceil((earliest - utcMillis(startDate)) / (7 * DAY));
   const start = dateParts(startDate);
   const { year, month } = dateParts(utcClock(earliest).date);
   return frequency === 'yearly' ? year - start.year : (year - start.year) * 12 + month - start.month;

@@ -14,9 +14,10 @@ export const LAST_DATE = '2299-12-31';
 /** A moment, as it comes from the wire, the database or a clock. */
 export type Instant = Date | string | number;
 
-export const millisOf = (instant: Instant): number => new Date(instant).getTime();
+export const millisOf = (instant: Instant): number =>
+  typeof instant === 'number' ? instant : new Date(instant).getTime();
 
-const pad = (value: number, width = 2) => String(value).padStart(width, '0');
+const pad = (value: number) => (value < 10 ? `0${value}` : value);
 
 /** Months count from 1. */
 export function dateParts(date: string): { year: number; month: number; day: number } {
@@ -28,11 +29,12 @@ export function timeParts(time: string): { hour: number; minute: number } {
 }
 
 export const dateFrom = (year: number, month: number, day: number): string =>
-  `${pad(year, 4)}-${pad(month)}-${pad(day)}`;
+  `${year}-${pad(month)}-${pad(day)}`;
 
 const timeFrom = (hour: number, minute: number): string => `${pad(hour)}:${pad(minute)}`;
 
-const daysInMonth = (year: number, month: number) => new Date(Date.UTC(year, month, 0)).getUTCDate();
+const daysInMonth = (year: number, month: number) =>
+  (Date.UTC(year, month) - Date.UTC(year, month - 1)) / DAY;
 
 export function isCalendarDate(date: string): boolean {
   if (!/^\d{4}-\d\d-\d\d$/.test(date) || date < FIRST_DATE || date > LAST_DATE) return false;
@@ -43,8 +45,9 @@ export function isCalendarDate(date: string): boolean {
 export const isClockTime = (time: string): boolean => /^([01]\d|2[0-3]):[0-5]\d$/.test(time);
 
 /** The moment at which a clock in UTC shows this date and time. */
-export function utcMillis(date: string, time = '00:00'): number {
+export function utcMillis(date: string, time?: string): number {
   const { year, month, day } = dateParts(date);
+  if (time === undefined) return Date.UTC(year, month - 1, day);
   const { hour, minute } = timeParts(time);
   return Date.UTC(year, month - 1, day, hour, minute);
 }

@@ -14,10 +14,14 @@ export function isTimeZone(timeZone: string): boolean {
   return zoneNames.has(timeZone);
 }
 
+// The library rewrites a name on every look-up, which costs more than finding the offset.
+const rules = new Map<string, moment.MomentZone>();
+
 /** How far the zone's clocks are ahead of UTC at that moment, in milliseconds. */
 export function offsetAt(millis: number, timeZone: string): number {
-  const zone = moment.tz.zone(timeZone);
+  const zone = rules.get(timeZone) ?? moment.tz.zone(timeZone);
   if (!zone) throw new RangeError(`Unknown time zone: ${timeZone}`);
+  rules.set(timeZone, zone);
   return -Math.round(zone.utcOffset(millis) * MINUTE) || 0;
 }
 

@@ -11,10 +11,14 @@ export const isGroup = (node: ConditionNode): node is ConditionGroup =>
   node.kind === 'and' || node.kind === 'or';
 
 /** Every node, parents first, in the order shown. */
-export const nodesIn = (node: ConditionNode): ConditionNode[] => [node, ...node.children.flatMap(nodesIn)];
+export function nodesIn(node: ConditionNode, found: ConditionNode[] = []): ConditionNode[] {
+  found.push(node);
+  for (const child of node.children) nodesIn(child, found);
+  return found;
+}
 
 export const conditionsIn = (node: ConditionNode): Condition[] =>
-  isGroup(node) ? node.children.flatMap(conditionsIn) : [node];
+  nodesIn(node).filter((each): each is Condition => !isGroup(each));
 
 export const groupsIn = (node: ConditionNode): ConditionGroup[] => nodesIn(node).filter(isGroup);
 

@@ -1,7 +1,7 @@
 import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { DAY, HOUR, type Instant, MINUTE, millisOf, timeParts, utcMillis } from '../time/calendar';
+import { dateParts, DAY, HOUR, type Instant, MINUTE, millisOf, timeParts, utcMillis } from '../time/calendar';
 import { clockAt, offsetAt } from '../time/zones';
 
 /** Whoever reads the words: their zone, and whether their clock has 12 hours. */
@@ -10,34 +10,38 @@ export interface Reader {
   hour12?: boolean;
 }
 
-const PATTERNS = {
-  /** 17 May 2045 */
-  full: 'd MMMM yyyy',
-  /** Wednesday 17 May 2045 */
-  weekday: 'EEEE d MMMM yyyy',
-  /** 17 May */
-  dayMonth: 'd MMMM',
-  /** May */
-  month: 'MMM',
-  /** Wednesday */
-  dayName: 'EEEE',
-  /** 17th */
-  ordinal: 'do',
-};
+// Each TZDate asks Intl for its offset, which is slow on a phone, so each name is worked out once.
+const names = new Map<string, string>();
 
-// Each TZDate asks Intl for its offset, which is slow on a phone, and a screen words the same dates on every render.
-const worded = new Map<string, string>();
-const MOST_WORDED = 2000;
-
-/** A calendar date with its month spelt out. */
-export function formatDate(date: string, style: keyof typeof PATTERNS = 'full'): string {
-  const known = worded.get(style + date);
-  if (known) return known;
-  if (worded.size >= MOST_WORDED) worded.clear();
+/** The name of a date's month, weekday or day. `index` says which of them it is. */
+function named(date: string, pattern: 'MMMM' | 'MMM' | 'EEEE' | 'do', index: number): string {
+  const key = pattern + index;
   // A fixed offset, because the runtime's rules for named zones may be stale or missing.
-  const words = format(new TZDate(utcMillis(date), '+00:00'), PATTERNS[style]);
-  worded.set(style + date, words);
-  return words;
+  const name = names.get(key) ?? format(new TZDate(utcMillis(date), '+00:00'), pattern);
+  names.set(key, name);
+  return name;
+}
+
+/** "17 May 2045", or as `style` says: "Wednesday 17 May 2045", "17 May", "May", "Wednesday", "17th". */
+export function formatDate(
+  date: string,
+  style: 'full' | 'weekday' | 'dayMonth' | 'month' | 'dayName' | 'ordinal' = 'full',
+): string {
+  const { year, month, day } = dateParts(date);
+  switch (style) {
+    case 'full':
+      return `${formatDate(date, 'dayMonth')} ${year}`;
+    case 'weekday':
+      return `${formatDate(date, 'dayName')} ${formatDate(date)}`;
+    case 'dayMonth':
+      return `${day} ${named(date, 'MMMM', month)}`;
+    case 'month':
+      return named(date, 'MMM', month);
+    case 'dayName':
+      return named(date, 'EEEE', new Date(utcMillis(date)).getUTCDay());
+    case 'ordinal':
+      return named(date, 'do', day);
+  }
 }
 
 /** "09:00" or "9:00 am". */
