@@ -9,7 +9,10 @@ const outdir = join(root, 'apps/server/dist');
 rmSync(outdir, { recursive: true, force: true });
 // The root package's dependencies are installed with it. All else, the workspaces included, goes into the bundle.
 await build({
-  entryPoints: { sealpost: join(root, 'apps/server/src/cli/main.ts') },
+  entryPoints: {
+    sealpost: join(root, 'apps/server/src/cli/main.ts'),
+    'envelope-thread': join(root, 'apps/server/src/courier/open-envelope.ts'),
+  },
   outdir,
   bundle: true,
   splitting: true,

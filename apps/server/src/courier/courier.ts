@@ -1,3 +1,4 @@
+import { timeZoneSchema } from '@sealpost/conditions';
 import { idSchema, instantSchema } from '@sealpost/contract';
 import * as z from 'zod';
 
@@ -14,6 +15,8 @@ export const orderSchema = z.object({
   packageId: idSchema,
   recipientId: idSchema,
   envelope: z.string(),
+  /** The key that the envelope was sealed to. */
+  courierKeyId: z.string(),
   /** Where the vault sends codes and checks for a stop. The courier refuses an envelope that says otherwise. */
   address: z.string(),
   token: tokenSchema,
@@ -24,7 +27,7 @@ export const orderSchema = z.object({
   preparedAt: instantSchema,
   expiresAt: instantSchema,
   /** The reader's, for the dates in the mail. */
-  timeZone: z.string(),
+  timeZone: timeZoneSchema,
 });
 
 export const resultSchema = z.object({

@@ -5,16 +5,24 @@ import type { Mailer } from '../adapters/mail/mailer';
 import { OperatorError } from '../operator-error';
 import type { Settings } from '../settings';
 import { localCourier, newCourierKeyFile } from './local-courier';
+import type openEnvelope from './open-envelope';
+import { openingInThreads } from './threads';
 
 export const courierKeyPath = (settings: Settings) => join(settings.keysDir, 'courier.key');
 
 export const createCourierKey = (settings: Settings) =>
   createFileOnce(courierKeyPath(settings), `${newCourierKeyFile()}\n`);
 
-export const courierWithKey = (keyFile: string | null, mail: Mailer, settings: Settings) =>
+export const courierWithKey = (
+  keyFile: string | null,
+  mail: Mailer,
+  settings: Settings,
+  open?: typeof openEnvelope,
+) =>
   localCourier({
     keyFile,
     mail,
+    open,
     // A server on a free port learns its address only once it is listening.
     get publicUrl() {
       return settings.publicUrl;
@@ -25,7 +33,7 @@ export const courierWithKey = (keyFile: string | null, mail: Mailer, settings: S
 export async function courierFromKeyFile(mail: Mailer, settings: Settings) {
   const path = courierKeyPath(settings);
   const keyFile = await unlessMissing(readFile(path, 'utf8'));
-  return courierWithKey(keyFile ?? null, mail, settings).catch(() => {
+  return courierWithKey(keyFile ?? null, mail, settings, openingInThreads()).catch(() => {
     throw new OperatorError(`${path} is not a courier key. Put back the copy from your backup.`);
   });
 }

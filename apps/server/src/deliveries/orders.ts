@@ -1,3 +1,4 @@
+import { isTimeZone } from '@sealpost/conditions';
 import { lockOwners } from '../accounts/owner-lock';
 import { among, insertRows } from '../adapters/database/many-rows';
 import { hashToken, newToken } from '../codes/tokens';
@@ -23,6 +24,7 @@ function orderFor(context: Context, wanted: Wanted, now: Date): Order {
     packageId: delivery.packageId,
     recipientId: recipient.id,
     envelope: wraps.envelope,
+    courierKeyId: snapshot.courierKeyId,
     address: delivery.address,
     token: newToken(),
     stopToken: stopTokenFor(context, wanted),
@@ -31,7 +33,7 @@ function orderFor(context: Context, wanted: Wanted, now: Date): Order {
     keyCard: snapshot.keyCards,
     preparedAt: snapshot.preparedAt.toISOString(),
     expiresAt: (delivery.expiresAt ?? expiryOfLinkSent(now)).toISOString(),
-    timeZone: recipient.timeZone,
+    timeZone: isTimeZone(recipient.timeZone) ? recipient.timeZone : 'UTC',
   };
 }
 

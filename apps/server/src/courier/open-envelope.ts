@@ -1,0 +1,21 @@
+// Also bundled on its own, as the script of the courier's threads.
+import {
+  type CourierKey,
+  type EnvelopeBinding,
+  type EnvelopeContent,
+  loadCourierKey,
+} from '@sealpost/sealing/envelopes';
+
+interface Opening extends EnvelopeBinding {
+  keyFile: string;
+  envelope: string;
+}
+
+const keys = new Map<string, Promise<CourierKey>>();
+
+/** Null if the envelope is damaged. The error could quote what it holds, so that goes no further. */
+export default async function openEnvelope(opening: Opening): Promise<EnvelopeContent | null> {
+  const key = keys.get(opening.keyFile) ?? loadCourierKey(opening.keyFile);
+  keys.set(opening.keyFile, key);
+  return (await key).open(opening, opening.envelope).catch(() => null);
+}
