@@ -9,7 +9,7 @@ export { Card } from './Card';
 export { Chip, ChipGroup, StateChip } from './Chip';
 export { Choice, Toggle } from './Choice';
 export { EmptyState } from './EmptyState';
-export { Field, FieldFrame, FormField, Input, SearchField } from './Field';
+export { Field, FieldFrame, FormField, SearchField } from './Field';
 export { Avatar, Icon, IconTile, type IconName } from './Icon';
 export { Column, Divider, Inline } from './Layout';
 export { Menu, MenuSheet, type MenuItem } from './Menu';
