@@ -19,7 +19,8 @@ import {
   yearlyFrom,
 } from '../support/builder';
 import type { Owner } from '../support/owner';
-import { activate, button, sheet, shown } from '../support/package-screens';
+import { activate, sheet, shown } from '../support/package-screens';
+import { button } from '../support/screen';
 import { arrivals, every, on } from '../support/sending';
 import { unlock } from '../support/sign-in';
 

@@ -2,7 +2,6 @@ import { allOf } from '@sealpost/conditions';
 import { expect, expectAccessible, signIn, test } from '../support/browser-test';
 import {
   activate,
-  button,
   chooseItems,
   openPackage,
   sheet,
@@ -10,6 +9,7 @@ import {
   startPackage,
   tick,
 } from '../support/package-screens';
+import { button } from '../support/screen';
 import { openLink } from '../support/public-pages';
 import { openDelivery } from '../support/recipient';
 import { addressOf, on } from '../support/sending';

@@ -1,6 +1,7 @@
 import { ageCondition, allOf, manualCondition } from '@sealpost/conditions';
 import { expect, expectAccessible, signIn, test } from '../support/browser-test';
-import { activate, button, openPackage, openTab, sheet, shown, tick } from '../support/package-screens';
+import { activate, openPackage, sheet, shown, tick } from '../support/package-screens';
+import { button, openTab } from '../support/screen';
 import { openDelivery } from '../support/recipient';
 import { addressOf, arrivals, every, on, sentToAna } from '../support/sending';
 

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { button, openPackage, sheet, tick } from './package-screens';
+import { openPackage, sheet, tick } from './package-screens';
+import { button } from './screen';
 
 export async function openBuilder(page: Page, packageName = 'For you') {
   await openPackage(page, packageName);

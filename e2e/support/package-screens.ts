@@ -1,14 +1,10 @@
-import type { Locator, Page } from '@playwright/test';
-
-export const button = (within: Page | Locator, name: string | RegExp) =>
-  within.getByRole('button', { name, exact: true });
+import type { Page } from '@playwright/test';
+import { button, openTab } from './screen';
 
 /** Text on the screen in front: those behind it stay in the page, hidden. */
 export const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 
 export const sheet = (page: Page, name: string | RegExp) => page.getByRole('dialog', { name });
-
-export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
 export async function startPackage(page: Page, template: string) {
   await openTab(page, 'Packages');

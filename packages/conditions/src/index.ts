@@ -11,7 +11,7 @@ export {
 } from './problems/problem';
 export type { Facts } from './schedule/facts';
 export { canSendAgain, dueSend, sendsAtOnce, upcomingDeliveries } from './schedule/sends';
-export { sendNowEffect, standingOf } from './schedule/standing';
+export { sendNowEffect, standingOf, stillMatters } from './schedule/standing';
 export {
   ageOn,
   daysAfter,
@@ -75,6 +75,7 @@ export {
   formatDate,
   formatDay,
   formatMoment,
+  formatOwnClock,
   formatTime,
   formatZone,
   formatZoneGap,

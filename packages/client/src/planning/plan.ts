@@ -44,7 +44,7 @@ export const packagePlanSchema = z.object({
     })
     .optional(),
   recipientIds: ids,
-  age: z.int(),
+  age: z.number(),
   /** The items in every package. */
   itemIds: ids,
   note: z.string(),

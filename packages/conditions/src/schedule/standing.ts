@@ -7,7 +7,11 @@ import { occurrencesFrom } from './repeats';
 import { repeatOpensAt, sendsAtOnce } from './sends';
 
 /** Whether a condition can still bear on a send: once the one-time send has gone, only repeats and what they wait for do. */
-export function stillMatters(tree: ConditionTree, condition: Condition, facts: Facts): boolean {
+export function stillMatters(
+  tree: ConditionTree,
+  condition: Condition,
+  facts: Pick<Facts, 'onceSent'>,
+): boolean {
   if (!facts.onceSent || condition.kind === 'recurring') return true;
   return conditionsOfKind(tree, 'recurring').some((repeat) =>
     requiredWith(tree, repeat.id).some((node) => contains(node, condition.id)),

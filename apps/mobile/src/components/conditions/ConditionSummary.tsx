@@ -30,7 +30,22 @@ function Clauses({ clauses, nested }: { clauses: Clause[]; nested?: boolean }) {
   );
 }
 
-export function SummaryCard({ title, summary }: { title: string; summary: Summary }) {
+interface SummaryProps {
+  title: string;
+  summary: Summary;
+}
+
+function SummaryWords({ title, summary, plain }: SummaryProps & { plain?: boolean }) {
+  return (
+    <Column role="status" aria-label={title} aria-live="polite" gap="sm">
+      <Text variant={plain || summary.lead.length > 90 ? 'strong' : 'section'}>{summary.lead}</Text>
+      {summary.clauses.length > 0 && <Clauses clauses={summary.clauses} />}
+      {summary.notes.length > 0 && <Text variant="small">{summary.notes.join(' ')}</Text>}
+    </Column>
+  );
+}
+
+export function SummaryCard({ title, summary }: SummaryProps) {
   const { soft, ink } = useTheme().colours.tones.primary;
   return (
     <Column gap="sm" style={[styles.card, { backgroundColor: soft }]}>
@@ -40,19 +55,16 @@ export function SummaryCard({ title, summary }: { title: string; summary: Summar
           {title}
         </Text>
       </View>
-      <Column role="status" aria-label={title} aria-live="polite" gap="sm">
-        <Text variant={summary.lead.length > 90 ? 'strong' : 'section'}>{summary.lead}</Text>
-        {summary.clauses.length > 0 && <Clauses clauses={summary.clauses} />}
-        {summary.notes.length > 0 && <Text variant="small">{summary.notes.join(' ')}</Text>}
-      </Column>
+      <SummaryWords title={title} summary={summary} />
     </Column>
   );
 }
 
-/** What a tree will do, in plain words. */
-export function ConditionSummary({ tree, recipientIds, saved }: PlanProps) {
+/** What a tree will do, in plain words. `plain` leaves out the card, for use inside another. */
+export function ConditionSummary({ tree, recipientIds, saved, plain }: PlanProps & { plain?: boolean }) {
   const context = useConditionContext(recipientIds, saved);
-  return <SummaryCard title="What will happen" summary={summarize(tree, context)} />;
+  const words = { title: 'What will happen', summary: summarize(tree, context) };
+  return plain ? <SummaryWords plain {...words} /> : <SummaryCard {...words} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,7 @@
 import { conditionsIn, type ConditionKind, type ConditionTree } from '@sealpost/conditions';
 import type { PackageState } from '@sealpost/contract';
 import type { Tone } from '@sealpost/contract/colours';
+import { CONDITION_LOOKS } from '@/components/conditions/kinds';
 import type { IconName } from '@/components/kit';
 
 export interface Look {
@@ -17,15 +18,9 @@ export const STATE_LOOK: Record<PackageState, { label: string; tone: Tone }> = {
 };
 
 /** In the order in which they say most about a package. */
-const KIND_LOOKS: [ConditionKind, Look][] = [
-  ['death', { icon: 'leaf-outline', tone: 'success' }],
-  ['age', { icon: 'gift-outline', tone: 'accent' }],
-  ['recurring', { icon: 'repeat-outline', tone: 'primary' }],
-  ['date', { icon: 'calendar-outline', tone: 'warning' }],
-];
+const TELLING_KINDS: ConditionKind[] = ['age', 'death', 'recurring', 'date', 'manual', 'now'];
 
 export function lookOf(tree: ConditionTree): Look {
   const kinds = conditionsIn(tree).map(({ kind }) => kind);
-  const [, look] = KIND_LOOKS.find(([kind]) => kinds.includes(kind)) ?? [];
-  return look ?? { icon: 'paper-plane-outline', tone: 'primary' };
+  return CONDITION_LOOKS[TELLING_KINDS.find((kind) => kinds.includes(kind)) ?? 'date'];
 }

@@ -1,12 +1,48 @@
-import type { Package } from '@sealpost/client';
-import { conditionsOfKind, countOf } from '@sealpost/conditions';
+import { repeats, type Package } from '@sealpost/client';
+import {
+  conditionsOfKind,
+  countOf,
+  formatMoment,
+  formatOwnClock,
+  formatZone,
+  stillMatters,
+  type Reader,
+} from '@sealpost/conditions';
 import { isLive } from '@sealpost/contract';
 
 export const waitsForTap = ({ conditionTree, manualAt }: Package) =>
   manualAt === null && conditionsOfKind(conditionTree, 'manual').length > 0;
 
-export const hasStandingApproval = ({ state, manualAt, onceSent }: Package) =>
-  isLive(state) && manualAt !== null && !onceSent;
+/** An early tap that still bears on a send. */
+export const hasStandingApproval = ({ state, conditionTree, manualAt, onceSent }: Package) =>
+  isLive(state) &&
+  manualAt !== null &&
+  conditionsOfKind(conditionTree, 'manual').some((tap) => stillMatters(conditionTree, tap, { onceSent }));
+
+/** A repeat that sends each item once, and has sent them all. */
+export function hasRunOut(planned: Package): boolean {
+  if (planned.state !== 'active' || !repeats(planned) || planned.repeatContents === 'everything')
+    return false;
+  const sent = new Set(planned.sentItemIds);
+  return planned.itemIds.every((id) => sent.has(id));
+}
+
+/** What stands above the date of the next send. */
+export function leadToDate(planned: Package): string {
+  if (planned.occurrence > 0) return 'Goes again';
+  const awaitsDeath =
+    planned.quorumAt === null && conditionsOfKind(planned.conditionTree, 'death').length > 0;
+  return awaitsDeath || waitsForTap(planned) ? 'Goes at the latest' : 'Goes';
+}
+
+/** A moment on a recipient's clock and, on a line below if it differs, the owner's. */
+export const twoClocks = (at: Date, timeZone: string, reader: Reader): string =>
+  [
+    `${formatMoment(at, { ...reader, timeZone })} ${formatZone(timeZone)}`,
+    formatOwnClock(at, timeZone, reader),
+  ]
+    .filter(Boolean)
+    .join('\n');
 
 /** Where a package stands when it has no date to show. */
 export function withoutDate(planned: Package): string {

@@ -1,5 +1,6 @@
 import { repeats, type Contents, type Person } from '@sealpost/client';
-import { conditionsIn, formatBothClocks, type ConditionTree, type Reader } from '@sealpost/conditions';
+import { conditionsIn, type ConditionTree, type Reader } from '@sealpost/conditions';
+import { twoClocks } from './outlook';
 
 export function addressLine({ email, careOfId }: Person, people: Contents['peopleById']): string {
   const adult = careOfId === null ? undefined : people.get(careOfId);
@@ -18,5 +19,5 @@ export function arrivalLine(
     ({ params }) => 'timeZone' in params && params.timeZone !== person.timeZone,
   );
   if (!at || !(repeating || isElsewhere)) return undefined;
-  return `${repeating ? 'Next arrives' : 'Arrives'} ${formatBothClocks(at, person.timeZone, reader)}`;
+  return twoClocks(at, person.timeZone, reader);
 }

@@ -3,8 +3,10 @@ import { canMove, isLive } from '@sealpost/contract';
 import { router } from 'expo-router';
 import { ConditionStandings, ConditionSummary } from '@/components/conditions';
 import { DeliveryHistory } from '@/components/deliveries/DeliveryHistory';
-import { Card, Column, Notice, Screen, SectionHeading } from '@/components/kit';
+import { Column, Notice, Screen, SectionHeading } from '@/components/kit';
+import { PackageVerification } from '@/components/verification/PackageVerification';
 import { KeyCards } from '../cards/KeyCards';
+import { hasRunOut } from '../outlook';
 import { Rehearsal } from '../review/Rehearsal';
 import { Approval, MainMoves, MoreMoves } from './Moves';
 import { PackageContents } from './PackageContents';
@@ -32,15 +34,23 @@ export function PackageDetail({ planned }: { planned: Package }) {
           While it is paused nothing is sent, not even after your death.
         </Notice>
       )}
+      {hasRunOut(planned) && (
+        <Notice
+          kind="warning"
+          action={{ label: 'Add items', onPress: () => router.push(`/package/${id}/edit`) }}
+        >
+          Everything inside has been sent. Add something, or the next send is skipped.
+        </Notice>
+      )}
       <Approval planned={planned} />
 
       <Column>
         <SectionHeading title="When" action={edit('Edit conditions', 'conditions')} />
-        <Card>
-          <ConditionSummary {...conditions} />
-        </Card>
+        <ConditionSummary {...conditions} />
         {isLive(state) && <ConditionStandings {...conditions} />}
       </Column>
+
+      <PackageVerification shown={planned} />
 
       <Column>
         <SectionHeading title="To" action={edit('Edit recipients', 'edit')} />

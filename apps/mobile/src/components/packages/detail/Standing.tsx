@@ -1,12 +1,12 @@
 import { nextSendOf, peopleWith, type Package } from '@sealpost/client';
-import { formatBothClocks, formatCountdown } from '@sealpost/conditions';
+import { formatCountdown } from '@sealpost/conditions';
 import { View } from 'react-native';
 import { Card, Divider, IconTile, Inline, StateChip, Text } from '@/components/kit';
 import { useContents } from '@/hooks/useContents';
 import { useNow } from '@/hooks/useNow';
 import { useReader } from '@/hooks/useReader';
 import { lookOf, STATE_LOOK } from '../look';
-import { countsOf, withoutDate } from '../outlook';
+import { countsOf, leadToDate, twoClocks, withoutDate } from '../outlook';
 
 /** The top of a package's page: what it is, and when it next goes. */
 export function Standing({ planned }: { planned: Package }) {
@@ -35,10 +35,10 @@ export function Standing({ planned }: { planned: Package }) {
       {next ? (
         <View>
           <Text variant="overline" colour="muted">
-            {planned.occurrence > 0 ? 'Goes again' : 'Goes'}
+            {leadToDate(planned)}
           </Text>
           <Text variant="display">{formatCountdown(next, now)}</Text>
-          <Text colour="muted">{formatBothClocks(next, first?.timeZone ?? reader.timeZone, reader)}</Text>
+          <Text colour="muted">{twoClocks(next, first?.timeZone ?? reader.timeZone, reader)}</Text>
         </View>
       ) : (
         <Text variant="section">{withoutDate(planned)}</Text>

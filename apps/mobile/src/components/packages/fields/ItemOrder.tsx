@@ -86,7 +86,7 @@ export function ItemOrder({ title, addLabel = 'Add items', itemIds, onChange, on
           icon="add"
           title={addLabel}
           aria-label={addLabel}
-          subtitle={items.length === 0 ? 'Write a letter, or choose photos and files.' : undefined}
+          subtitle={items.length === 0 ? 'A letter, photos or files' : undefined}
           onPress={onAdd}
         />
       </LongCard>

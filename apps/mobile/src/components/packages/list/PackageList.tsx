@@ -3,6 +3,7 @@ import { countOf } from '@sealpost/conditions';
 import { PACKAGE_STATES, type PackageState } from '@sealpost/contract';
 import { router } from 'expo-router';
 import { useDeferredValue, useMemo, useState } from 'react';
+import { ScrollView } from 'react-native';
 import { ChipGroup, EmptyState, ListScreen, SearchField, SectionHeading } from '@/components/kit';
 import { useContents } from '@/hooks/useContents';
 import { useNow } from '@/hooks/useNow';
@@ -56,15 +57,21 @@ export function PackageList() {
             <>
               <SearchField label="Search packages and people" value={query} onChangeText={setQuery} />
               {states.length > 1 && (
-                <ChipGroup
-                  label="State"
-                  value={filter}
-                  onChange={setChosen}
-                  options={[
-                    { value: 'all', label: 'All' },
-                    ...states.map((value) => ({ value, label: STATE_LOOK[value].label })),
-                  ]}
-                />
+                <ScrollView
+                  horizontal
+                  showsHorizontalScrollIndicator={false}
+                  keyboardShouldPersistTaps="handled"
+                >
+                  <ChipGroup
+                    label="State"
+                    value={filter}
+                    onChange={setChosen}
+                    options={[
+                      { value: 'all', label: 'All' },
+                      ...states.map((value) => ({ value, label: STATE_LOOK[value].label })),
+                    ]}
+                  />
+                </ScrollView>
               )}
               <SectionHeading title={countOf(shown.length, 'package')} action={create} />
             </>

@@ -83,7 +83,7 @@ export function PackageReview({ draft, onEdit }: { draft: PackageDraft; onEdit: 
         {recipientIds.length === 0 && <Aside>Nobody yet</Aside>}
       </Part>
       <Part label="When" changeLabel={`Change when ${name} goes`} onChange={() => onEdit('when')}>
-        <ConditionSummary tree={conditionTree} recipientIds={recipientIds} />
+        <ConditionSummary plain tree={conditionTree} recipientIds={recipientIds} />
       </Part>
       <Part label="Inside" changeLabel={`Change what is in ${name}`} onChange={() => onEdit('what')}>
         {items.map((item) => (

@@ -53,7 +53,13 @@ export function PlanReview({ packages, change, heading, onBack, onSaved }: PlanR
       onSplit={(together) => change((plan) => withOneEach(plan, together, vault.contents.peopleById))}
       onKeyCards={(keyCards) => change((plan) => ({ ...plan, keyCards }))}
       otherAction={
-        <Button variant="text" label="Save as draft" busy={keep.busy} onPress={() => void keep.run()} />
+        <Button
+          variant="text"
+          compact
+          label="Save as draft"
+          busy={keep.busy}
+          onPress={() => void keep.run()}
+        />
       }
     />
   );

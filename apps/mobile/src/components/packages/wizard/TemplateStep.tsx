@@ -1,14 +1,15 @@
 import { TEMPLATE_IDS, TEMPLATES, type TemplateId } from '@sealpost/client';
+import { CONDITION_LOOKS } from '@/components/conditions/kinds';
 import { Card, Column, Row } from '@/components/kit';
 import type { Look } from '../look';
 
 const LOOKS: Record<TemplateId, Look> = {
-  'grow-up': { icon: 'school-outline', tone: 'accent' },
-  death: { icon: 'leaf-outline', tone: 'success' },
+  'grow-up': CONDITION_LOOKS.age,
+  death: CONDITION_LOOKS.death,
   anniversaries: { icon: 'heart-outline', tone: 'error' },
-  birthday: { icon: 'balloon-outline', tone: 'warning' },
-  monthly: { icon: 'repeat-outline', tone: 'primary' },
-  manual: { icon: 'paper-plane-outline', tone: 'primary' },
+  birthday: { icon: 'balloon-outline', tone: 'primary' },
+  monthly: CONDITION_LOOKS.recurring,
+  manual: CONDITION_LOOKS.manual,
   blank: { icon: 'options-outline', tone: 'neutral' },
 };
 
@@ -18,7 +19,8 @@ export function TemplateStep({ onChoose }: { onChoose: (template: TemplateId) =>
       {TEMPLATE_IDS.map((id) => (
         <Card key={id} rows>
           <Row
-            {...LOOKS[id]}
+            icon={LOOKS[id].icon}
+            tone={LOOKS[id].tone}
             title={TEMPLATES[id].title}
             subtitle={TEMPLATES[id].hint}
             onPress={() => onChoose(id)}

@@ -28,7 +28,7 @@ export function WhenStep({
           }))
         }
       />
-      {repeats({ conditionTree }) && (
+      {repeats({ conditionTree }) && !repeats({ conditionTree: suggested }) && (
         <RepeatChoice
           value={plan.repeatContents}
           onChange={(repeatContents) => change((before) => ({ ...before, repeatContents }))}

@@ -26,7 +26,7 @@ function wordsFor(step: PlanStep, plan: PackagePlan, count: number): { title: st
     case 'template':
       return {
         title: 'What’s the occasion?',
-        message: 'Start from the nearest. You can change all of it later.',
+        message: 'You can change anything later.',
       };
     case 'who':
       return {
@@ -41,7 +41,11 @@ function wordsFor(step: PlanStep, plan: PackagePlan, count: number): { title: st
         message: count > 1 ? 'Some things can be for all of them, and some for one alone.' : undefined,
       };
     case 'when':
-      return { title: 'Choose its moment' };
+      return {
+        title: 'Choose its moment',
+        message:
+          plan.template === 'blank' ? undefined : 'Tap a condition to set its day, or who confirms it.',
+      };
     case 'review':
       return { title: 'One last look', message: 'Nothing is sent until you activate.' };
   }
