@@ -1,7 +1,4 @@
 import { openApiDocument } from '@sealpost/server/http/openapi';
 import { writeFileSync } from 'node:fs';
 
-writeFileSync(
-  new URL('../docs/openapi.json', import.meta.url),
-  `${JSON.stringify(openApiDocument(), null, 2)}\n`,
-);
+writeFileSync(new URL('../docs/openapi.json', import.meta.url), JSON.stringify(openApiDocument()));

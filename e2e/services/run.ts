@@ -18,7 +18,7 @@ const settings = {
   MAILPIT_URL: mailpit.apiUrl,
   ...minio.settings,
 };
-const filters = process.argv.length > 2 ? process.argv.slice(2) : ['apps/server', 'e2e/api'];
+const filters = process.argv.length > 2 ? process.argv.slice(2) : ['apps/server', 'e2e'];
 const vitest = spawn(process.execPath, ['node_modules/vitest/vitest.mjs', 'run', ...filters], {
   cwd: root,
   stdio: 'inherit',

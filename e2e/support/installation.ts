@@ -1,8 +1,11 @@
+import { allOf, dateCondition, nowCondition } from '@sealpost/conditions';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { freePort } from './free-port';
-import { signUp, type OwnerOptions } from './owner';
+import { signUp, type Owner, type OwnerOptions } from './owner';
 import { mustRun, runProgram, scratchFolder, startProgram, type Program } from './programs';
+import { openAs } from './recipient';
 import { startSmtpSink } from './smtp-sink';
 
 export const root = fileURLToPath(new URL('../..', import.meta.url));
@@ -14,6 +17,30 @@ let building: Promise<unknown> | undefined;
 async function builtCommand(): Promise<string[]> {
   await (building ??= mustRun(process.execPath, ['scripts/build.js', 'server'], { cwd: root }));
   return [process.execPath, join(root, 'apps/server/dist/sealpost.js')];
+}
+
+/** The first whole minute that is at least this far off. Conditions are set to the minute. */
+export const minuteAfter = (milliseconds: number) => Math.ceil((Date.now() + milliseconds) / 60_000) * 60_000;
+
+export function treeDueAt(moment: number) {
+  const iso = new Date(moment).toISOString();
+  return allOf(dateCondition({ date: iso.slice(0, 10), time: iso.slice(11, 16), timeZone: 'UTC' }));
+}
+
+const photo = new Uint8Array(readFileSync(new URL('lake.jpg', import.meta.url)));
+
+/** What `sendLetterAndPhoto` sends, in the shape that opening it gives. */
+export const LETTER_AND_PHOTO = [{ text: 'With all my love.' }, { fileName: 'lake.jpg', bytes: photo }];
+
+/** The main job's first half. Gives the recipient's address. */
+export async function sendLetterAndPhoto(
+  owner: Owner,
+  conditionTree = allOf(nowCondition()),
+): Promise<string> {
+  const ana = await owner.addPerson('Ana');
+  const items = [await owner.addMessage(), await owner.addFile('lake.jpg', photo, 'image/jpeg')];
+  await owner.activatePackage({ conditionTree, recipientIds: [ana.id], itemIds: items.map(({ id }) => id) });
+  return ana.email ?? '';
 }
 
 export type Installation = Awaited<ReturnType<typeof newInstallation>>;
@@ -67,6 +94,8 @@ export async function newInstallation(settings: Variables = {}, command?: string
     run: (args: string[], more?: Variables) =>
       runProgram(sealpost[0] ?? '', [...sealpost.slice(1), ...args], optionsWith(more)),
     newOwner: (options?: OwnerOptions) => signUp(url, smtp, options),
+    /** Waits for a link to the address, and gives the items that it opens. */
+    receive: async (address: string) => (await openAs(smtp, address, await smtp.linkTo(address))).items,
     async close() {
       await Promise.all(started.map((program) => program.stop('SIGKILL')));
       await smtp.stop();

@@ -1,4 +1,15 @@
-import { refusalSchema, routes, type Access, type Route } from '@sealpost/contract';
+import { conditionTreeSchema } from '@sealpost/conditions';
+import {
+  itemRowSchema,
+  packageRowSchema,
+  personRowSchema,
+  sealingSchema,
+  userSchema,
+  refusalSchema,
+  routes,
+  type Access,
+  type Route,
+} from '@sealpost/contract';
 import * as z from 'zod';
 import { version } from '../../../../package.json';
 
@@ -8,19 +19,34 @@ const CALLERS: Record<Exclude<Access, 'public'>, string> = {
   owner: 'The token of a session that has proved the master key, by POST /auth/unlock.',
 };
 
-/** OpenAPI has no local definitions, so those of a recursive schema move to the document's components. */
-function describer(components: Record<string, unknown>) {
-  return (schema: z.ZodType, io: 'input' | 'output', name: string) => {
-    const text = JSON.stringify(z.toJSONSchema(schema, { io, unrepresentable: 'any' }));
-    const prefix = `${name}.${io}.`;
-    const described: z.core.JSONSchema.BaseSchema = JSON.parse(
-      text.replaceAll('"#/$defs/', `"#/components/schemas/${prefix}`),
-      // The format says it already, and more readably.
-      (_key, value) => (value?.format && value.pattern ? { ...value, pattern: undefined } : value),
+const named = z.registry<{ id: string }>();
+const components = {
+  ConditionTree: conditionTreeSchema,
+  Item: itemRowSchema,
+  Package: packageRowSchema,
+  Person: personRowSchema,
+  Sealing: sealingSchema,
+  User: userSchema,
+};
+for (const [id, schema] of Object.entries(components)) named.add(schema, { id });
+
+/** A format says what its pattern does, more readably; and a later release may add fields to any reply. */
+const withoutNoise = (key: string, value: z.core.JSONSchema.BaseSchema | null) =>
+  key === 'additionalProperties' ? undefined : value?.format ? { ...value, pattern: undefined } : value;
+
+/** Gives a function that describes a schema, and moves the named ones that it holds into `schemas`. */
+function describer(schemas: Record<string, unknown>) {
+  return (schema: z.ZodType, io: 'input' | 'output') => {
+    // Wrapped, because only a named schema inside another becomes a reference.
+    const text = JSON.stringify(
+      z.toJSONSchema(z.array(schema), { io, metadata: named, unrepresentable: 'any' }),
     );
-    const { $schema, $defs = {}, ...rest } = described;
-    for (const [id, definition] of Object.entries($defs)) components[prefix + id] = definition;
-    return rest;
+    const { items, $defs }: { items: z.core.JSONSchema.BaseSchema; $defs?: object } = JSON.parse(
+      text.replaceAll('"#/$defs/', '"#/components/schemas/'),
+      withoutNoise,
+    );
+    Object.assign(schemas, $defs);
+    return items;
   };
 }
 
@@ -28,11 +54,11 @@ function describer(components: Record<string, unknown>) {
 export function openApiDocument() {
   const schemas: Record<string, unknown> = {};
   const describe = describer(schemas);
-  schemas.Refusal = describe(refusalSchema, 'output', 'Refusal');
+  schemas.Refusal = describe(refusalSchema, 'output');
 
   function operation(name: string, route: Route) {
     const parameters = (place: 'path' | 'query', schema?: z.ZodType) => {
-      const { properties = {}, required = [] } = schema ? describe(schema, 'output', name) : {};
+      const { properties = {}, required = [] } = schema ? describe(schema, 'output') : {};
       return Object.entries(properties).map(([key, value]) => ({
         name: key,
         in: place,
@@ -43,7 +69,7 @@ export function openApiDocument() {
     const content = (schema: z.ZodType | 'bytes', io: 'input' | 'output') =>
       schema === 'bytes'
         ? { 'application/octet-stream': {} }
-        : { 'application/json': { schema: describe(schema, io, name) } };
+        : { 'application/json': { schema: describe(schema, io) } };
     return {
       operationId: name,
       summary: route.summary,

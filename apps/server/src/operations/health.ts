@@ -9,7 +9,7 @@ import { heldSince } from './hold';
 /** Longer than a restart or a sweep takes, so that only work which is stuck counts. */
 const OVERDUE_MS = 10 * MINUTE;
 /** A job that has thrown this often has been failing for about as long. */
-const STUCK_RETRIES = 9;
+const STUCK_RETRIES = 15;
 /** After this, a delivery's mail is no longer tried. */
 const GIVEN_UP_MS = 31 * DAY;
 

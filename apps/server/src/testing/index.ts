@@ -57,7 +57,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
       if (line.startsWith('{"level":"error"')) console.error(line);
     },
   });
-  const relay = openTestRelay();
+  const relay = openTestRelay(settings);
   const mailbox = new CapturedMailbox(clock, relay);
   const [database, blobs, courier] = await Promise.all([
     openTestDatabase(log),

@@ -9,7 +9,7 @@ import { openPostgres } from '../adapters/database/postgres';
 import { unlessMissing } from '../adapters/disk';
 import { smtpMailer } from '../adapters/mail/smtp';
 import type { Log } from '../log';
-import { readSettings } from '../settings';
+import { readSettings, type Settings } from '../settings';
 
 /** `npm run test:services` names its servers as TEST_DATABASE_URL, TEST_S3_BUCKET and so on. */
 const services = readSettings(
@@ -62,4 +62,6 @@ export async function openTestDatabase(log: Log): Promise<OpenDatabase> {
 export const openTestBlobs = async () =>
   services.s3 ? (await import('../adapters/blobs/s3')).s3Blobs(services.s3) : memoryBlobs();
 
-export const openTestRelay = () => services.smtp && smtpMailer(services.smtp, services.mailFrom);
+/** The real mail server, if there is one, that captured mail must get through first. */
+export const openTestRelay = ({ smtp = services.smtp, mailFrom }: Settings) =>
+  smtp && smtpMailer(smtp, mailFrom);

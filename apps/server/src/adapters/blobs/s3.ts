@@ -25,6 +25,8 @@ export function s3Blobs({
   region,
   credentials,
 }: NonNullable<Settings['s3']>): BlobStore {
+  // The SDK is pinned at its last release for Node 20, so its warning about later ones does not apply.
+  process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
   const client = new S3Client({
     endpoint,
     region,
