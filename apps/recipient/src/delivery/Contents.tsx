@@ -1,5 +1,5 @@
 import type { Delivery, OpenDelivery } from '@sealpost/client/recipient';
-import { useMemo } from 'preact/hooks';
+import { useEffect, useMemo, useState } from 'preact/hooks';
 import { Button } from '../parts/controls';
 import { Screen } from '../parts/layout';
 import { forgetEverything } from '../parts/use-remembered';
@@ -9,10 +9,29 @@ import { FileCard } from './FileCard';
 import { Letter, Paper } from './Letter';
 import { SaveButton } from './SaveButton';
 
+const ITEMS_A_FRAME = 20;
+
 export function Contents({ delivery, note, items }: OpenDelivery & { delivery: Delivery }) {
   const { senderName, packageName } = delivery;
   const noteTitle = `A note from ${senderName}`;
   const everything = useMemo(() => zipOf(packageName, items, { title: noteTitle, text: note }), [items]);
+  const cards = useMemo(
+    () =>
+      items.map((item) =>
+        item.type === 'message' ? (
+          <Letter key={item.id} item={item} />
+        ) : (
+          <FileCard key={item.id} item={item} />
+        ),
+      ),
+    [items],
+  );
+
+  // A long package is drawn a little at a time, so that its top can be used at once.
+  const [drawn, setDrawn] = useState(ITEMS_A_FRAME);
+  useEffect(() => {
+    if (drawn < items.length) setDrawn(drawn + ITEMS_A_FRAME);
+  }, [drawn, items]);
 
   return (
     <Screen
@@ -38,13 +57,7 @@ export function Contents({ delivery, note, items }: OpenDelivery & { delivery: D
           </p>
         </section>
       )}
-      {items.map((item) =>
-        item.type === 'message' ? (
-          <Letter key={item.id} item={item} />
-        ) : (
-          <FileCard key={item.id} item={item} />
-        ),
-      )}
+      {cards.slice(0, drawn)}
       <Button look="quiet" onPress={forgetEverything}>
         Lock this page again
       </Button>
