@@ -64,3 +64,9 @@ export async function reportOn(owner: Owner, { id }: { id: string }) {
   await owner.vault.refresh();
   return owner.vault.contents.verifications.find(({ packageId }) => packageId === id);
 }
+
+/** What someone has been mailed, codes aside. */
+export const subjectsFor = async (mail: Inbox, { email }: Pick<Person, 'email'>) =>
+  (await mail.mailTo(email ?? ''))
+    .map(({ subject }) => subject)
+    .filter((subject) => !subject.endsWith(' code'));

@@ -7,7 +7,7 @@ import { playFor } from './plays';
 
 const OWNERS_A_SERVER = 20;
 const SEQUENCES = Number(process.env.DEATH_SEQUENCES ?? 20);
-const FIRST_SEED = Number(process.env.DEATH_SEED ?? 1);
+const FIRST_SEED = Number(process.env.DEATH_SEED ?? 2);
 const seeds = Array.from(
   { length: Math.ceil(SEQUENCES / OWNERS_A_SERVER) },
   (_, index) => FIRST_SEED + index,
