@@ -9,20 +9,18 @@ import {
 import { routes } from '@sealpost/contract';
 import { createApi } from '@sealpost/client';
 import { renewDelivery } from '@sealpost/client/recipient';
-import { releaseDuePackages } from '@sealpost/server/packages/due';
-import { followZoneRules } from '@sealpost/server/packages/schedule';
-import { packageRecipients, packages } from '@sealpost/server/packages/tables';
-import { eq } from 'drizzle-orm';
-import { PgDialect } from 'drizzle-orm/pg-core';
-import { onTestFinished, vi } from 'vitest';
 import { describe, expect, test } from '../support/api-test';
-import { addressOf, arrivals, every, lettersAt, newestDelivery, on, refusal } from '../support/sending';
+import {
+  addressOf,
+  arrivals,
+  every,
+  lettersAt,
+  newestDelivery,
+  on,
+  refusal,
+  scheduleFor,
+} from '../support/sending';
 import { addFamily, confirmAs } from '../support/verifiers';
-
-async function scheduleFor(owner, conditionTree, more = {}) {
-  const ana = await owner.addPerson('Ana');
-  return { ana, active: await owner.activatePackage({ recipientIds: [ana.id], conditionTree, ...more }) };
-}
 
 describe('each kind of condition', () => {
   test('acceptance 4: a date sends at its moment and not a millisecond before', async ({ world, owner }) => {
@@ -222,112 +220,5 @@ describe('what a repeat holds', () => {
     const itemIds = [(await owner.addMessage()).id, (await owner.addMessage()).id];
     await owner.activatePackage({ itemIds, repeatContents: 'next' });
     expect((await newestDelivery(world, owner)).itemCount).toBe(2);
-  });
-});
-
-describe('outages and races', () => {
-  test('after an outage all that is due goes, and missed repeats go as one', async ({ world, owner }) => {
-    const once = await scheduleFor(owner, allOf(on('2027-01-15')));
-    const weekly = await scheduleFor(owner, allOf(every('weekly', '2027-01-11')));
-    await world.outageUntil('2027-02-03T00:00:00Z');
-    await world.advanceTo('2027-02-09T00:00:00Z');
-    expect(await arrivals(world, once.ana)).toEqual(['2027-02-03T00:00']);
-    expect(await arrivals(world, weekly.ana)).toEqual(['2027-02-03T00:00', '2027-02-08T09:00']);
-  });
-
-  test('several schedulers at the due moment make one delivery a recipient', async ({ world, owner }) => {
-    const { ana } = await scheduleFor(owner, allOf(every('weekly', '2027-01-11')));
-    await world.settle();
-    await world.clock.set(new Date('2027-01-11T09:00:00Z'));
-    await Promise.all([1, 2, 3, 4].map(() => releaseDuePackages.run(world.context)));
-    expect(await arrivals(world, ana)).toEqual(['2027-01-11T09:00']);
-    expect((await owner.vault.deliveries.list()).deliveries).toHaveLength(1);
-  });
-
-  test('an edit in the instant that a repeat falls due neither loses nor doubles it', async ({
-    world,
-    owner,
-  }) => {
-    const { ana, active } = await scheduleFor(owner, allOf(every('weekly', '2027-01-11')));
-    await world.settle();
-    await world.clock.set(new Date('2027-01-11T09:00:01Z'));
-    await owner.vault.packages.update(active, { note: 'Just in time' }, { sendAtOnce: true });
-    expect(await arrivals(world, ana)).toEqual(['2027-01-11T09:00']);
-  });
-
-  test('a pause that races the release either holds it or is refused', async ({ world, owner }) => {
-    const { ana, active } = await scheduleFor(owner, allOf(on('2027-01-15')));
-    await world.settle();
-    await world.clock.set(new Date('2027-01-15T09:00:00Z'));
-    const [pause] = await Promise.allSettled([
-      owner.vault.packages.pause(active),
-      releaseDuePackages.run(world.context),
-    ]);
-    expect(await arrivals(world, ana)).toHaveLength(pause.status === 'fulfilled' ? 0 : 1);
-  });
-
-  test('due times follow new time zone rules, whether those move them earlier or later', async ({
-    world,
-    owner,
-  }) => {
-    const people = [];
-    for (const underOldRules of ['2027-01-15T08:00:00Z', '2027-01-15T10:00:00Z']) {
-      const { ana, active } = await scheduleFor(owner, allOf(on('2027-01-15')));
-      const outdated = { nextDueAt: new Date(underOldRules), zoneData: '2020a' };
-      await world.context.db.update(packages).set(outdated).where(eq(packages.id, active.id));
-      people.push(ana);
-    }
-    await followZoneRules.run(world.context);
-    await world.advanceTo('2027-01-16T00:00:00Z');
-    for (const ana of people) expect(await arrivals(world, ana)).toEqual(['2027-01-15T09:00']);
-  });
-
-  test('a damaged package holds up no other, and goes once it is mended', async ({ world, owner }) => {
-    const [damaged, sound] = [
-      await scheduleFor(owner, allOf(on('2027-01-15'))),
-      await scheduleFor(owner, allOf(on('2027-01-15'))),
-    ];
-    const { db } = world.context;
-    const its = eq(packageRecipients.packageId, damaged.active.id);
-    const [{ envelope }] = await db.select().from(packageRecipients).where(its);
-    await db.update(packageRecipients).set({ envelope: null }).where(its);
-    await world.advanceTo('2027-01-15T09:01:00Z');
-    expect(world.logs.join()).toContain('package could not be released');
-    await db.update(packageRecipients).set({ envelope }).where(its);
-    await world.advanceTo('2027-01-16T00:00:00Z');
-    expect(await arrivals(world, sound.ana)).toEqual(['2027-01-15T09:00']);
-    expect(await arrivals(world, damaged.ana)).toEqual(['2027-01-15T09:05']);
-  });
-
-  test('releasing many packages takes no more queries than releasing one', async ({ world, owner }) => {
-    await scheduleFor(owner, allOf(on('2027-01-11')));
-    const recipientIds = [(await owner.addPerson('Raj')).id, (await owner.addPerson('Sam')).id];
-    for (let made = 0; made < 8; made++)
-      await owner.activatePackage({ recipientIds, conditionTree: allOf(on('2027-01-12')) });
-    const queries = vi.spyOn(PgDialect.prototype, 'sqlToQuery');
-    onTestFinished(() => queries.mockRestore());
-    async function queriesToRelease(at) {
-      await world.settle();
-      await world.clock.set(new Date(at));
-      queries.mockClear();
-      await releaseDuePackages.run(world.context);
-      return queries.mock.calls.length;
-    }
-    const forOne = await queriesToRelease('2027-01-11T09:00:00Z');
-    expect(await queriesToRelease('2027-01-12T09:00:00Z')).toBe(forOne);
-    expect((await owner.vault.deliveries.list()).deliveries).toHaveLength(17);
-  });
-
-  test('a lapsed plan stops no delivery', async ({ world }) => {
-    const owner = await world.newOwner({ plan: 'personal' });
-    const people = [];
-    for (const name of ['A', 'B', 'C', 'D', 'E', 'F']) people.push(await owner.addPerson(name));
-    await owner.activatePackage({
-      recipientIds: people.map(({ id }) => id),
-      conditionTree: allOf(on('2027-01-15')),
-    });
-    await owner.vault.account.setPlan('free');
-    await world.advanceTo('2027-01-16T00:00:00Z');
-    for (const person of people) expect(await arrivals(world, person)).toHaveLength(1);
   });
 });

@@ -1,5 +1,10 @@
-import type { Person } from '@sealpost/client';
-import { type ConditionOf, dateCondition, recurringCondition } from '@sealpost/conditions';
+import type { PackageDraft, Person } from '@sealpost/client';
+import {
+  type ConditionOf,
+  type ConditionTree,
+  dateCondition,
+  recurringCondition,
+} from '@sealpost/conditions';
 import type { RefusalCode, RefusalDetails } from '@sealpost/contract';
 import { linkIn } from './mail';
 import type { Owner } from './owner';
@@ -47,4 +52,14 @@ export async function sentToAna(world: World, owner: Owner) {
   const ana = await owner.addPerson('Ana');
   const sent = await owner.activatePackage({ recipientIds: [ana.id] });
   return { ana, sent, link: await world.linkTo(addressOf(ana)) };
+}
+
+/** An active package of one letter for a new person, Ana. */
+export async function scheduleFor(
+  owner: Owner,
+  conditionTree: ConditionTree,
+  more: Partial<PackageDraft> = {},
+) {
+  const ana = await owner.addPerson('Ana');
+  return { ana, active: await owner.activatePackage({ recipientIds: [ana.id], conditionTree, ...more }) };
 }

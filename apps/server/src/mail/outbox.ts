@@ -14,14 +14,14 @@ export interface Letter extends Pick<LetterContent, 'to' | 'subject' | 'heading'
   sender?: { id: string; name: string };
 }
 
-export interface MailTry {
+interface MailTry {
   outcome: MailResult['outcome'] | 'stopped';
   /** No further try will be made. */
   last: boolean;
 }
 
 /** `Data` is stored in the queue, so it holds ids and never a token or code. */
-export interface MailKind<Data> {
+interface MailKind<Data> {
   /** Queued mail refers to its kind by this, so it must not change between releases. */
   name: string;
   /** Urgent mail never waits behind other mail, nor for the daily cap. */

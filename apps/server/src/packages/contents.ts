@@ -43,7 +43,7 @@ export function itemsToSend(row: StoredPackage, itemIds: string[]): string[] {
   return row.repeatContents === 'next' ? unsent.slice(0, 1) : unsent;
 }
 
-export interface NewContents extends Contents {
+interface NewContents extends Contents {
   packageId: string;
   /** Absent for a draft. */
   sealing?: Sealing;
