@@ -25,6 +25,7 @@ export interface StagedPart {
 export interface Staging {
   /** False if another tab is already looking after this upload. */
   claim(itemId: string): Promise<boolean>;
+  /** The chunks' buffers are given away. */
   write(itemId: string, offset: number, chunks: Bytes[]): Promise<void>;
   /** Rejects if no part starts at this offset. */
   partAt(itemId: string, offset: number): Promise<StagedPart>;

@@ -1,4 +1,5 @@
 import type { Staging } from '@/types/items';
+import type { PartToWrite } from './partWriter.worker';
 
 interface PartStore extends Pick<Staging, 'write' | 'remove'> {
   read(itemId: string, offset: number): Promise<Blob>;
@@ -6,15 +7,23 @@ interface PartStore extends Pick<Staging, 'write' | 'remove'> {
 
 function onDisk(root: FileSystemDirectoryHandle): PartStore {
   const folderName = (itemId: string) => `upload-v1-${itemId}`;
-  const fileOf = async (itemId: string, offset: number, create: boolean) =>
-    (await root.getDirectoryHandle(folderName(itemId), { create })).getFileHandle(String(offset), { create });
+  // A worker writes straight to the file, at a fraction of the cost of the page's `createWritable`.
+  const writer = new Worker(new URL('./partWriter.worker', window.location.href));
+  const broken = new Promise<false>((resolve) => (writer.onerror = () => resolve(false)));
   return {
     async write(itemId, offset, chunks) {
-      const writable = await (await fileOf(itemId, offset, true)).createWritable();
-      for (const chunk of chunks) await writable.write(chunk);
-      await writable.close();
+      const { port1, port2 } = new MessageChannel();
+      const written = new Promise<boolean>((resolve) => (port1.onmessage = ({ data }) => resolve(data)));
+      const part: PartToWrite = { folder: folderName(itemId), name: String(offset), chunks };
+      writer.postMessage(part, [port2, ...chunks.map(({ buffer }) => buffer)]);
+      const whole = await Promise.race([written, broken]);
+      port1.close();
+      if (!whole) throw new Error('The part could not be written.');
     },
-    read: async (itemId, offset) => (await fileOf(itemId, offset, false)).getFile(),
+    async read(itemId, offset) {
+      const folder = await root.getDirectoryHandle(folderName(itemId));
+      return (await folder.getFileHandle(String(offset))).getFile();
+    },
     async remove(itemId) {
       await root.getDirectoryHandle(folderName(itemId), { create: true });
       await root.removeEntry(folderName(itemId), { recursive: true });

@@ -2,11 +2,16 @@ import { getDocumentAsync } from 'expo-document-picker';
 import type { PickedFile } from '@/types/items';
 import type * as onPhone from './picker';
 
-const PIECE_BYTES = 4 * 1024 * 1024;
+/** Streaming is the quickest way to read. Slices bound what a browser can read ahead. */
+const SLICE_BYTES = 16 * 1024 * 1024;
 
 async function* piecesOf(file: File) {
-  for (let start = 0; start < file.size; start += PIECE_BYTES) {
-    yield new Uint8Array(await file.slice(start, start + PIECE_BYTES).arrayBuffer());
+  for (let start = 0; start < file.size; start += SLICE_BYTES) {
+    const reader = file
+      .slice(start, start + SLICE_BYTES)
+      .stream()
+      .getReader();
+    for (let piece = await reader.read(); !piece.done; piece = await reader.read()) yield piece.value;
   }
 }
 
