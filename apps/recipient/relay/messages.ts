@@ -14,4 +14,4 @@ export interface ResponseHead {
 }
 
 export type Demand = 'more' | 'stop';
-export type Supply = Uint8Array | 'done' | 'failed';
+export type Supply = Uint8Array<ArrayBuffer> | 'done' | 'failed';

@@ -1,6 +1,8 @@
 // A service worker that turns bytes decrypted by the page into an ordinary HTTP response, which is how a browser
 // can be made to write to disk, or play a video, without holding the file. It has no keys and keeps no state,
 // so the browser may stop it between requests.
+import { CHUNK_BYTES } from '@sealpost/sealing';
+import { releaseBehind } from '@sealpost/sealing/release';
 import { RELAY_PATH, type Demand, type FileWanted, type ResponseHead, type Supply } from './messages';
 
 declare const self: ServiceWorkerGlobalScope;
@@ -11,13 +13,18 @@ const PIECES_AHEAD = 16;
 
 function bodyFrom(port: MessagePort) {
   const demand = (what: Demand) => port.postMessage(what);
+  // The stream holds at most PIECES_AHEAD, so the browser has long since read any this far back.
+  const done = releaseBehind(3 * PIECES_AHEAD * CHUNK_BYTES);
   let awaited = 0;
   return new ReadableStream<Uint8Array>(
     {
       start(controller) {
         port.onmessage = ({ data }: MessageEvent<Supply>) => {
           awaited--;
-          if (typeof data !== 'string') return controller.enqueue(data);
+          if (typeof data !== 'string') {
+            controller.enqueue(data);
+            return done(data);
+          }
           port.onmessage = null;
           if (data === 'done') controller.close();
           else controller.error(new Error('The file did not arrive whole.'));

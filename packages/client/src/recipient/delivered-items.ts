@@ -10,6 +10,7 @@ import {
   type Bytes,
   type Key,
 } from '@sealpost/sealing';
+import { releasedOnceRead } from '@sealpost/sealing/release';
 import type { Api } from '../api';
 import { distinctNames, savedNameOf } from '../file-names';
 import { openItemMeta, openItemTitle } from '../item-records';
@@ -55,7 +56,7 @@ export function openItems(
     function read({ signal, range }: ReadOptions = {}) {
       const url = api.urlOf(linkRoutes.getLinkBlob, { params: { token, itemId: id } });
       const download = (start: number, end: number) =>
-        resumingDownload({ url, headers: api.headers, signal }, start, end);
+        releasedOnceRead(resumingDownload({ url, headers: api.headers, signal }, start, end));
       return range
         ? openFileRange(aes, binding, { sealedBytes, read: download }, range.start, range.end)
         : openFile(aes, binding, download(0, sealedBytes));

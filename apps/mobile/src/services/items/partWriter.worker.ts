@@ -1,4 +1,5 @@
 import type { Bytes } from '@sealpost/sealing';
+import { release } from '@sealpost/sealing/release';
 
 export interface PartToWrite {
   folder: string;
@@ -21,6 +22,7 @@ async function write({ folder, name, chunks }: PartToWrite) {
     return chunks.every((chunk) => access.write(chunk) === chunk.length);
   } finally {
     access.close();
+    chunks.forEach(release);
   }
 }
 

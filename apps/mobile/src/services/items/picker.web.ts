@@ -1,3 +1,4 @@
+import { releasedOnceRead } from '@sealpost/sealing/release';
 import { getDocumentAsync } from 'expo-document-picker';
 import type { PickedFile } from '@/types/items';
 import type * as onPhone from './picker';
@@ -21,7 +22,7 @@ async function pick(type: string[]): Promise<PickedFile[]> {
     URL.revokeObjectURL(uri);
     if (!file) return [];
     const { name: fileName, type: mimeType, size: plainBytes } = file;
-    return { fileName, mimeType, plainBytes, read: () => piecesOf(file), wipe() {} };
+    return { fileName, mimeType, plainBytes, read: () => releasedOnceRead(piecesOf(file)), wipe() {} };
   });
 }
 
