@@ -120,10 +120,10 @@ export async function enqueueMessage(vault: OpenVault, message: { title: string;
 }
 
 /** A crash can leave ciphertext cut or damaged. Sent as it is, that would show only when a recipient opened it. */
-async function checkAndResume(queued: QueuedUpload, plain: AsyncIterable<unknown>) {
+async function checkAndResume(queued: QueuedUpload, plain: AsyncIterator<Bytes>) {
   try {
     await inSealingTurn(async () => {
-      for await (const _ of plain) if (queued.leaving.signal.aborted) return;
+      while (!queued.leaving.signal.aborted && !(await plain.next()).done);
     });
   } catch {
     return lose(queued, 'Sealpost closed before it had finished encrypting this.');
