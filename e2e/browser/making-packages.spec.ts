@@ -85,7 +85,7 @@ test('acceptance 4: a package set ten minutes ahead is mailed, and shows as sent
   expect((await world.mailTo('ana@example.com'))[0]?.text).toContain('Hello from your sister!');
 
   await openTab(page, 'Activity');
-  await expect(shown(page, /^Sent$/)).toBeVisible();
+  await expect(button(page, /^For Ana Sent 2 items/)).toBeVisible();
   await openTab(page, 'Packages');
   await expect(button(page, /^For Ana/)).toContainText('Delivered');
 
