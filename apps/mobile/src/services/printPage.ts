@@ -11,3 +11,6 @@ export async function printPage(html: string): Promise<void> {
     if (!wasClosed(failure)) throw failure;
   }
 }
+
+/** The system's dialog keeps nothing of the page. */
+export const forgetPrintedPage = (): void => undefined;

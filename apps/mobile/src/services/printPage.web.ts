@@ -1,12 +1,11 @@
-import { onLock } from '@/store/session';
-
 let frame: HTMLIFrameElement | undefined;
-const removeFrame = () => frame?.remove();
-onLock(removeFrame);
+
+/** Browsers may still be reading the page when `print` returns, so it stays until its screen closes. */
+export const forgetPrintedPage = () => frame?.remove();
 
 /** Prints from a frame of its own: expo-print would print the app's screen instead. */
 export async function printPage(html: string): Promise<void> {
-  removeFrame();
+  forgetPrintedPage();
   const page = (frame = Object.assign(document.createElement('iframe'), {
     title: 'Page to print',
     srcdoc: html,

@@ -262,12 +262,12 @@ describe('what is coming', () => {
   ];
 
   test('the list is soonest first, and only an active package has a date', () => {
-    const names = soonestFirst(packages, peopleById, now).map(({ name }) => name);
+    const names = soonestFirst(packages, peopleById).map(({ name }) => name);
     expect(names).toEqual(['monthly', 'at 18', 'death', 'paused', 'draft', 'delivered']);
   });
 
   test('the line of years shows a repeat’s first sends, and what has no date', () => {
-    const { stops, undated } = upcomingStops(packages, peopleById, now, TORONTO);
+    const { stops, undated } = upcomingStops(packages, peopleById, TORONTO);
     expect(stops.map(({ planned, year, goesOn }) => [planned.name, year, goesOn])).toEqual([
       ['monthly', 2027, false],
       ['monthly', 2027, false],

@@ -3,6 +3,7 @@ import { createContext, useContext, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { keyboardDismissMode } from '@/constants/keyboard';
 import { size, space } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme';
 import { useWideWindow } from '@/hooks/useWideWindow';
@@ -168,7 +169,7 @@ export function ListScreen<Item>({
       <FlatList
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        keyboardDismissMode={keyboardDismissMode}
         automaticallyAdjustKeyboardInsets
         initialNumToRender={12}
         contentContainerStyle={body}

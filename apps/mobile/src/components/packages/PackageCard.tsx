@@ -16,7 +16,7 @@ export const PackageCard = memo(function PackageCard({ planned }: { planned: Pac
   const now = useNow();
   const reader = useReader();
   const recipients = peopleWith(planned.recipientIds, people);
-  const next = nextSendOf(planned, people, now);
+  const next = nextSendOf(planned, people);
   const { icon, tone } = lookOf(planned.conditionTree);
 
   return (

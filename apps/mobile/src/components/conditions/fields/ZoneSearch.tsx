@@ -3,6 +3,7 @@ import type { Place, searchZones } from '@sealpost/conditions/zone-search';
 import { useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { Notice, Row, SearchField, Text } from '@/components/kit';
+import { keyboardDismissMode } from '@/constants/keyboard';
 import { useReader } from '@/hooks/useReader';
 
 export type ZoneSuggestion = Omit<Place, 'name'>;
@@ -43,7 +44,7 @@ export function ZoneSearch({
           The list of cities needs a connection.
         </Notice>
       )}
-      <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
+      <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode={keyboardDismissMode}>
         {places?.map(({ timeZone, name, region }) => (
           <Row
             key={`${name} ${region} ${timeZone}`}

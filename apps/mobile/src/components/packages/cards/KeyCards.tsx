@@ -1,10 +1,10 @@
 import { peopleWith, type Person } from '@sealpost/client';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Avatar, Button, Row, Sheet, Text, useAction } from '@/components/kit';
 import { useContents } from '@/hooks/useContents';
 import { useVault } from '@/hooks/useVault';
 import { keyCardOf, keyCardsPage } from '@/services/keyCards';
-import { printPage } from '@/services/printPage';
+import { forgetPrintedPage, printPage } from '@/services/printPage';
 import { LongCard } from '../LongCard';
 import { KeyCardFace } from './KeyCardFace';
 
@@ -19,6 +19,7 @@ export function KeyCards({ recipientIds }: { recipientIds: string[] }) {
   const print = useAction((people: Person[]) =>
     printPage(keyCardsPage(people.map((person) => keyCardOf(vault, person)))),
   );
+  useEffect(() => forgetPrintedPage, []);
   if (recipients.length === 0) return null;
 
   return (

@@ -2,7 +2,6 @@ import { nextSendOf, peopleWith, type Package } from '@sealpost/client';
 import { router } from 'expo-router';
 import { Avatar, Row, Text } from '@/components/kit';
 import { useContents } from '@/hooks/useContents';
-import { useNow } from '@/hooks/useNow';
 import { useReader } from '@/hooks/useReader';
 import { LongCard } from '../LongCard';
 import { addressLine, arrivalLine } from '../recipient-lines';
@@ -10,7 +9,7 @@ import { addressLine, arrivalLine } from '../recipient-lines';
 export function Recipients({ planned }: { planned: Package }) {
   const people = useContents(({ peopleById }) => peopleById);
   const reader = useReader();
-  const next = nextSendOf(planned, people, useNow());
+  const next = nextSendOf(planned, people);
   const recipients = peopleWith(planned.recipientIds, people);
 
   return (

@@ -13,7 +13,7 @@ export function Standing({ planned }: { planned: Package }) {
   const people = useContents(({ peopleById }) => peopleById);
   const now = useNow();
   const reader = useReader();
-  const next = nextSendOf(planned, people, now);
+  const next = nextSendOf(planned, people);
   const [first] = peopleWith(planned.recipientIds, people);
   const { icon, tone } = lookOf(planned.conditionTree);
 

@@ -6,7 +6,6 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { ChipGroup, EmptyState, ListScreen, SearchField, SectionHeading } from '@/components/kit';
 import { useContents } from '@/hooks/useContents';
-import { useNow } from '@/hooks/useNow';
 import { search } from '@/services/search';
 import { STATE_LOOK } from '../look';
 import { PackageCard } from '../PackageCard';
@@ -19,7 +18,6 @@ const renderPackage = ({ item }: { item: Package }) => <PackageCard planned={ite
 export function PackageList() {
   const packages = useContents((contents) => contents.packages);
   const people = useContents(({ peopleById }) => peopleById);
-  const now = useNow();
   const [query, setQuery] = useState('');
   const [chosen, setChosen] = useState<PackageState | 'all'>('all');
 
@@ -27,7 +25,7 @@ export function PackageList() {
   const filter = chosen !== 'all' && states.length > 1 && states.includes(chosen) ? chosen : 'all';
   const sought = useDeferredValue(query);
   const shownState = useDeferredValue(filter);
-  const sorted = useMemo(() => soonestFirst(packages, people, now), [packages, people, now]);
+  const sorted = useMemo(() => soonestFirst(packages, people), [packages, people]);
   const shown = useMemo(() => {
     const inState = sorted.filter(({ state }) => shownState === 'all' || state === shownState);
     return search(inState, sought, ({ name, recipientIds }) =>

@@ -68,7 +68,7 @@ function EntryCard({ entry }: { entry: Entry }) {
           {entry.at && (
             <Text variant="label" colour="primary">
               {formatCountdown(entry.at, now)}
-              {entry.goesOn && ', and repeats from there'}
+              {entry.goesOn && ', and so on'}
             </Text>
           )}
         </Row>

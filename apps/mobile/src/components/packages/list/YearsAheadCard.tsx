@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Icon, Inline, radius, Text, useTheme } from '@/components/kit';
+import { useNow } from '@/hooks/useNow';
 import { useUpcoming } from '@/hooks/useUpcoming';
 import { lookOf } from '../look';
 
@@ -13,7 +14,8 @@ const DOT = 14;
 /** The next send as one big figure, above all that are coming on one line of years. */
 export const YearsAheadCard = memo(function YearsAheadCard() {
   const { colours } = useTheme();
-  const { stops, now } = useUpcoming();
+  const { stops } = useUpcoming();
+  const now = useNow();
   const [next] = stops;
   const last = stops.at(-1);
   if (!next || !last) return null;
