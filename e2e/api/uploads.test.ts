@@ -179,7 +179,9 @@ test('a message’s earlier text is kept, free of charge, for just as long as a 
   expect((await snapshotOf(owner)).user.storageUsedBytes).toBe(third.sizeBytes);
 
   await owner.vault.packages.remove(sent);
-  await world.advanceBy(DAY);
+  // One round of tidying drops the snapshot, and the next the version.
+  await world.advanceBy(HOUR);
+  await world.advanceBy(HOUR);
   expect(await blobKeys(world)).toHaveLength(1);
   expect(await owner.vault.items.readMessage(third)).toBe('Third');
 });

@@ -1,6 +1,6 @@
 import { allOf, deathCondition } from '@sealpost/conditions';
 import { expect, expectAccessible, test } from '../support/browser-test';
-import { deliver, openLink } from '../support/public-pages';
+import { confirmDeath, deliver, openLink } from '../support/public-pages';
 import { DAY } from '../support/world';
 
 const heading = (page) => page.getByRole('heading', { level: 1 });
@@ -20,12 +20,6 @@ async function nameVerifiers(world, owner, quorum) {
   return { heir, will, verifiers: await Promise.all(people.map(linkOf)) };
 }
 
-async function confirm(page, typed = 'I confirm') {
-  await press(page, 'I confirm the sender has died');
-  await page.getByLabel('Type').fill(typed);
-  await press(page, 'Confirm');
-}
-
 test('verifiers confirm, deny and withdraw, and see only how many are still needed', async ({
   page,
   world,
@@ -40,11 +34,11 @@ test('verifiers confirm, deny and withdraw, and see only how many are still need
   await expect(main).toContainText('2 confirmations needed');
   await expectAccessible(page);
 
-  await confirm(page, 'yes');
+  await confirmDeath(page, 'yes');
   await expect(page.getByRole('alert')).toContainText('type the two words');
   await expectAccessible(page);
   await press(page, 'Go back');
-  await confirm(page, ' “i confirm.” ');
+  await confirmDeath(page, ' “i confirm.” ');
   await expect(main).toContainText('1 more confirmation needed');
   await expectAccessible(page);
 
@@ -53,7 +47,7 @@ test('verifiers confirm, deny and withdraw, and see only how many are still need
   await expect(main).toContainText('You answered “Not true”');
   await expect(main).toContainText('1 more confirmation needed');
   await press(page, 'Withdraw my answer');
-  await confirm(page);
+  await confirmDeath(page);
   await expect(main).toContainText('No more confirmations are needed');
   await world.settle();
   await page.reload();
@@ -73,7 +67,7 @@ test('the owner cancels from the warning email, which a scanner cannot do for th
 }) => {
   const { heir, verifiers } = await nameVerifiers(world, owner, 1);
   await openLink(page, world, verifiers[0]);
-  await confirm(page);
+  await confirmDeath(page);
   await expect(heading(page)).toHaveText('Thank you for telling us');
 
   await page.goto(await world.linkTo(owner.email, 'alive'));

@@ -42,3 +42,9 @@ export async function saveFrom(page: Page, title: string, nth = 0) {
   const download = await started;
   return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
 }
+
+export async function confirmDeath(page: Page, typed = 'I confirm') {
+  await page.getByRole('button', { name: 'I confirm the sender has died' }).click();
+  await page.getByLabel('Type').fill(typed);
+  await page.getByRole('button', { name: 'Confirm', exact: true }).click();
+}

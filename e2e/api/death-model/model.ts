@@ -22,6 +22,8 @@ export interface History {
   outages: [from: number, to: number][];
   /** The last moment at which the server or the mail server was down. */
   troubleUntil: number;
+  /** The starts of the rounds in which no mail could leave. */
+  mailDownFrom: number[];
 }
 
 export class ModelPackage {
@@ -128,7 +130,8 @@ export function hadTheirChance(
       (sum, [from, to]) => sum + Math.max(0, Math.min(to, at) - Math.max(from, start)),
       0,
     );
-  const given = warnings.filter((warning) => warning.at >= quorumSince);
+  const mailCouldLeaveAt = quorumSince + (history.mailDownFrom.includes(quorumSince) ? 1 : 0);
+  const given = warnings.filter((warning) => warning.at >= mailCouldLeaveAt);
   return (
     given.some((warning) => at - warning.at >= terms.waitingDays * DAY) &&
     given.some((warning) => warning.isLast && at - warning.at - downtimeAfter(warning.at) >= DAY)
@@ -136,14 +139,11 @@ export function hadTheirChance(
 }
 
 /** When the wait must be over: on the dot if nothing went wrong, and otherwise soon after the trouble ended. */
-export function latestEnd(
-  { quorumSince = Infinity, terms }: ModelPackage,
-  warnings: Warning[],
-  { troubleUntil }: History,
-) {
+export function latestEnd({ quorumSince = Infinity, terms }: ModelPackage, history: History) {
+  const { troubleUntil, mailDownFrom } = history;
   const wait = terms.waitingDays * DAY;
   if (troubleUntil < quorumSince) return quorumSince + wait;
-  const warnedAt = warnings.find(({ at }) => at >= quorumSince)?.at ?? troubleUntil;
+  const warnedAt = mailDownFrom.includes(quorumSince) ? troubleUntil : quorumSince;
   // Mail that could not leave is tried hourly, for the warning and again for the last reminder.
   return Math.max(warnedAt + wait, troubleUntil + DAY) + 2 * HOUR;
 }

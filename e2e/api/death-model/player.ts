@@ -147,7 +147,7 @@ export async function startPlayer(world: World, { plans }: Sequence, history: Hi
     for (const { id, model } of held) {
       const report = reportOf(id);
       if (model.isLive && model.isWaiting) {
-        const end = latestEnd(model, warnings, history);
+        const end = latestEnd(model, history);
         if (report?.state === 'confirmed') {
           model.confirmedAt = Date.parse(report.waitingUntil ?? '');
           expect(model.confirmedAt, 'confirmed in time').toBeLessThanOrEqual(Math.min(end, to));

@@ -22,7 +22,7 @@ test.for(seeds)(
     const { rounds, sequences } = playFor(seed, OWNERS_A_SERVER);
     const world = await startWorld();
     onTestFinished(() => world.close());
-    const history: History = { outages: [], troubleUntil: -Infinity };
+    const history: History = { outages: [], troubleUntil: -Infinity, mailDownFrom: [] };
     const players = [];
     for (const sequence of sequences)
       players.push({ sequence, ...(await startPlayer(world, sequence, history)) });
@@ -42,6 +42,7 @@ test.for(seeds)(
       // Hourly retries make a long mail outage slow to play, and it shows nothing that a short one does not.
       const to = from + (mailIsDown && !serverIsDown ? Math.min(lasts, DAY) : lasts);
       await (serverIsDown ? world.outageUntil : world.advanceTo)(new Date(to));
+      if (mailIsDown) history.mailDownFrom.push(from);
       if (serverIsDown) history.outages.push([from, to]);
       if (serverIsDown || mailIsDown) history.troubleUntil = to;
       for (const { check } of players) await check(from, to, serverIsDown);

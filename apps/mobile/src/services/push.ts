@@ -15,10 +15,13 @@ export interface PushService {
 
 const ASK_EVERY_MS = 30_000;
 
+/** How far this device has read an account's notices. */
+export const pushProgress = (accountId: string) => shelf('push', accountId);
+
 /** Needs no vendor: asks the server for its notices while the app is open, and hands on each of them once. */
 export function localPush(accountId: string, noticesAfter: (sequence: number) => Promise<OwnerNotice[]>) {
   const handlers = new Set<(message: PushMessage) => void>();
-  const progress = shelf('push', accountId);
+  const progress = pushProgress(accountId);
   const emit = ({ kind, packageId }: PushMessage) =>
     handlers.forEach((handler) => handler({ kind, packageId }));
 
