@@ -25,6 +25,7 @@ export async function startMinio() {
       },
     },
   );
+  process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
   const endpoint = `http://${address}`;
   const client = new S3Client({
     endpoint,
