@@ -1,5 +1,8 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+import { type ConditionTree, emptyTree } from '@sealpost/conditions';
+import type { Owner } from './owner';
 import { openPackage, sheet, tick } from './package-screens';
+import { signIn } from './sign-in';
 import { button } from './screen';
 
 export async function openBuilder(page: Page, packageName = 'For you') {
@@ -85,3 +88,23 @@ export async function combine(page: Page, title: string, recipe: Recipe, join: '
   await fromMenu(page, title, 'Combine with');
   await make(page, recipe, `(${join})`);
 }
+
+export const MAYA = { birthDate: '2020-05-17' };
+
+/** A draft for one new person, open in the builder. */
+export async function begin(
+  page: Page,
+  owner: Owner,
+  name: string,
+  details = {},
+  conditionTree: ConditionTree = emptyTree(),
+) {
+  const person = await owner.addPerson(name, details);
+  const draft = await owner.addPackage({ recipientIds: [person.id], conditionTree });
+  await signIn(page, owner);
+  await openBuilder(page);
+  return { person, draft };
+}
+
+export const expectSummary = (page: Page, ...lines: string[]) =>
+  expect.poll(() => summaryLines(page)).toEqual(lines);
