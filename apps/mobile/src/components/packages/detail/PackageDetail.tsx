@@ -1,6 +1,7 @@
 import type { Package } from '@sealpost/client';
 import { canMove, isLive } from '@sealpost/contract';
 import { router } from 'expo-router';
+import { useDeferredValue } from 'react';
 import { ConditionStandings, ConditionSummary } from '@/components/conditions';
 import { DeliveryHistory } from '@/components/deliveries/DeliveryHistory';
 import { Column, Notice, Screen, SectionHeading } from '@/components/kit';
@@ -16,6 +17,8 @@ import { Standing } from './Standing';
 export function PackageDetail({ planned }: { planned: Package }) {
   const { id, state, conditionTree, recipientIds } = planned;
   const conditions = { tree: conditionTree, recipientIds, saved: planned };
+  // What lies below the fold is drawn a moment later, so that the page opens at once.
+  const isOpen = useDeferredValue(true, false);
   const edit = (label: string, page: 'edit' | 'conditions') =>
     canMove(state, 'edit')
       ? { label: 'Edit', 'aria-label': label, onPress: () => router.push(`/package/${id}/${page}`) }
@@ -50,26 +53,30 @@ export function PackageDetail({ planned }: { planned: Package }) {
         {isLive(state) && <ConditionStandings {...conditions} />}
       </Column>
 
-      <PackageVerification shown={planned} />
+      {isOpen && (
+        <>
+          <PackageVerification shown={planned} />
 
-      <Column>
-        <SectionHeading title="To" action={edit('Edit recipients', 'edit')} />
-        <Recipients planned={planned} />
-      </Column>
+          <Column>
+            <SectionHeading title="To" action={edit('Edit recipients', 'edit')} />
+            <Recipients planned={planned} />
+          </Column>
 
-      <Column>
-        <SectionHeading title="Inside" action={edit('Edit contents', 'edit')} />
-        <PackageContents planned={planned} />
-      </Column>
+          <Column>
+            <SectionHeading title="Inside" action={edit('Edit contents', 'edit')} />
+            <PackageContents planned={planned} />
+          </Column>
 
-      {planned.keyCards && (
-        <Column>
-          <SectionHeading title="Opens only with a key card" />
-          <KeyCards recipientIds={recipientIds} />
-        </Column>
+          {planned.keyCards && (
+            <Column>
+              <SectionHeading title="Opens only with a key card" />
+              <KeyCards recipientIds={recipientIds} />
+            </Column>
+          )}
+          {canMove(state, 'edit') && <Rehearsal packages={[planned]} save={async () => [planned]} />}
+          {state !== 'draft' && <DeliveryHistory packageId={id} />}
+        </>
       )}
-      {canMove(state, 'edit') && <Rehearsal packages={[planned]} save={async () => [planned]} />}
-      {state !== 'draft' && <DeliveryHistory packageId={id} />}
     </Screen>
   );
 }
