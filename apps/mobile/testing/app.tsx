@@ -40,7 +40,7 @@ export async function unlock({ passphrase }) {
 }
 
 /** Starts the app as an owner who signed in earlier, and unlocks it. It ends on the Vault tab. */
-export async function openVault(world, owner) {
+export async function openVault(world, owner, firstSeen = 'Your items') {
   const { id, email } = owner.vault.contents.account;
   await storedAccount.save({
     server: world.url,
@@ -51,7 +51,7 @@ export async function openVault(world, owner) {
   });
   await launchApp(world);
   await unlock(owner);
-  await screen.findByText('Your items');
+  await screen.findByText(firstSeen);
 }
 
 export const press = async (name: string | RegExp, role = 'button') =>
