@@ -7,7 +7,8 @@ const FAILURES: Record<FailReason, (address: string) => string> = {
     `${address} is not taking mail; the mailbox may be full. We try daily for 30 days.`,
   mail_server_down: () => 'Our mail server could not be reached. We try daily for 30 days.',
   mail_stopped: (address) => `${address} has stopped mail from you.`,
-  envelope_unusable: () => 'Its sealed address could not be opened. Resend it, or send a copy of the package.',
+  envelope_unusable: () =>
+    'Its sealed address could not be opened. Resend it, or send a copy of the package.',
 };
 
 /** What became of a delivery, in a sentence. */

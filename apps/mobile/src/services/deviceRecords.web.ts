@@ -5,7 +5,8 @@ import type { deviceRecords as onPhone } from './deviceRecords';
 const store = createStore('sealpost-records', 'records');
 
 export const deviceRecords: typeof onPhone = {
-  read: async (prefix) => new Map((await entries<string, string>(store)).filter(([name]) => name.startsWith(prefix))),
+  read: async (prefix) =>
+    new Map((await entries<string, string>(store)).filter(([name]) => name.startsWith(prefix))),
   write: (rows) => setMany(rows, store),
   remove: (names) => delMany(names, store),
 };

@@ -20,7 +20,9 @@ export function shelf(name: string, accountId: string) {
 
   async function change(rows: [string, string | undefined][]) {
     const gone = rows.flatMap(([key, text]) => (text === undefined ? [prefix + key] : []));
-    const fresh = rows.flatMap<[string, string]>(([key, text]) => (text === undefined ? [] : [[prefix + key, text]]));
+    const fresh = rows.flatMap<[string, string]>(([key, text]) =>
+      text === undefined ? [] : [[prefix + key, text]],
+    );
     if (gone.length > 0) await deviceRecords.remove(gone);
     if (fresh.length > 0) await deviceRecords.write(fresh);
   }
