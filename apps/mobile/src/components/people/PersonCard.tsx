@@ -23,7 +23,9 @@ export const PersonCard = memo(function PersonCard({ person }: { person: Person 
           <Text variant="small" colour="muted">
             {[ageLine(person, now), timeLine(person, now, reader)].filter(Boolean).join(' · ')}
           </Text>
-          {person.isVerifier && <StateChip label="Verifier" tone="accent" icon="shield-checkmark-outline" />}
+          {(person.isVerifier || person.invitation !== 'none') && (
+            <StateChip label="Verifier" tone="accent" icon="shield-checkmark-outline" />
+          )}
           {person.mailStopped && <StateChip label="Stopped your mail" tone="error" />}
         </Inline>
       </Row>
