@@ -16,7 +16,7 @@ import { button, openTab } from '../support/screen';
 import { openLink, saveFrom } from '../support/public-pages';
 import { openDelivery } from '../support/recipient';
 import { addressOf, arrivals, lettersAt } from '../support/sending';
-import { unlock } from '../support/sign-in';
+import { signUpInBrowser, unlock } from '../support/sign-in';
 import { MINUTE } from '../support/world';
 
 const LAKE = fileURLToPath(new URL('../support/lake.jpg', import.meta.url));
@@ -45,13 +45,17 @@ async function addPerson(page: Page, fields: Record<string, string>) {
   await sheet(page, 'Add a person').waitFor({ state: 'detached' });
 }
 
-test('acceptance 4: a package set ten minutes ahead is mailed, and shows as sent and delivered', async ({
+test('acceptance 4: a new owner’s package set ten minutes ahead is mailed, and shows as sent and delivered', async ({
   page,
   world,
-  owner,
   anotherBrowser,
 }) => {
-  await signIn(page, owner);
+  await signUpInBrowser(page, world, {
+    name: 'Elena Rossi',
+    email: 'elena@example.com',
+    password: 'a password for tests',
+    passphrase: 'seven herons wait by the weir',
+  });
   await openTab(page, 'Packages');
   await expectAccessible(page);
   await startPackage(page, 'Start from blank');

@@ -1,0 +1,75 @@
+import { expect, expectAccessible, signIn, test } from '../support/browser-test';
+import { button } from '../support/screen';
+import { openDelivery } from '../support/recipient';
+import { HOUR } from '../support/world';
+
+const deliveryTo = (page, name) => page.getByTestId('delivery').filter({ hasText: `to ${name}` });
+
+async function openActivity(page, owner) {
+  await signIn(page, owner);
+  await page.getByRole('tab', { name: 'Activity' }).click();
+}
+
+test('Activity tells what was sent, opened and refused, and resends and revokes', async ({
+  page,
+  owner,
+  world,
+}) => {
+  const [ana, raj, sam] = [
+    await owner.addPerson('Ana'),
+    await owner.addPerson('Raj'),
+    await owner.addPerson('Sam'),
+  ];
+  world.mailbox.refuse(sam.email);
+  await owner.activatePackage({ name: 'Summer photos', recipientIds: [ana.id, raj.id, sam.id] });
+  await openDelivery(world, await world.linkTo(ana.email));
+  await world.advanceBy(2 * HOUR);
+
+  await openActivity(page, owner);
+  await expect(deliveryTo(page, 'Ana')).toContainText('Opened 10 January 2027, 07:00.');
+  await expect(deliveryTo(page, 'Raj')).toContainText('The link works until 9 February 2027.');
+  await expect(deliveryTo(page, 'Sam')).toContainText(`${sam.email} was refused.`);
+  await expectAccessible(page);
+
+  await page.getByRole('radio', { name: 'Failed' }).click();
+  await expect(page.getByTestId('delivery')).toHaveCount(1);
+  await page.getByRole('radio', { name: 'All' }).click();
+
+  const first = await world.linkTo(raj.email);
+  await button(page, 'Options for Summer photos to Raj').click();
+  await button(page, 'Resend').click();
+  await page.getByText('Resend to Raj?').waitFor();
+  await button(page, 'Resend').click();
+  await expect.poll(() => world.linksTo(raj.email)).toHaveLength(2);
+  await expect(openDelivery(world, first)).rejects.toThrow('This link is no longer valid.');
+
+  await button(page, 'Options for Summer photos to Raj').click();
+  await button(page, 'Revoke').click();
+  await page.getByText('Revoke Raj’s link?').waitFor();
+  await button(page, 'Revoke').click();
+  await expect(deliveryTo(page, 'Raj')).toContainText('Revoked');
+  await expect(openDelivery(world, await world.linkTo(raj.email))).rejects.toThrow(
+    'This link is no longer valid.',
+  );
+
+  await deliveryTo(page, 'Ana').getByText('Summer photos').click();
+  await expect(page).toHaveURL(/\/package\//);
+});
+
+test('Activity comes in pages', async ({ page, world }) => {
+  const owner = await world.newOwner({ plan: 'personal' });
+  const recipientIds = [];
+  for (let count = 1; count <= 52; count++) recipientIds.push((await owner.addPerson(`Guest ${count}`)).id);
+  await owner.activatePackage({ recipientIds });
+  await world.settle();
+
+  await openActivity(page, owner);
+  const seen = new Set();
+  await expect(async () => {
+    for (const text of await page.getByText(/^1 item to Guest/).allTextContents()) seen.add(text);
+    await page.getByTestId('delivery').last().scrollIntoViewIfNeeded();
+    if (await button(page, 'Show older').isVisible()) await button(page, 'Show older').click();
+    expect(seen.size).toBe(52);
+  }).toPass({ intervals: [100] });
+  await expect(button(page, 'Show older')).toBeHidden();
+});
