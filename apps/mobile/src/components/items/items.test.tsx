@@ -33,6 +33,8 @@ async function queueOffline(photo) {
   await choosePhotos([photo]);
   await press('Encrypt and add');
   await screen.findByText(WAITING);
+  // The row says so as soon as the first call fails, which can be before the file is sealed.
+  await waitFor(() => expect(holdsPlaintext(photo)).toBe(false));
 }
 
 async function expectSynced(photo) {
@@ -49,7 +51,6 @@ test('acceptance 12: a photo added in airplane mode is queued, and uploads on re
   const photo = photoOf(UPLOAD_CHUNK_BYTES + 1000);
   await openVault(world, owner);
   await queueOffline(photo);
-  await waitFor(() => expect(holdsPlaintext(photo)).toBe(false));
 
   act(() => network.setAirplaneMode(false));
   await expectSynced(photo);

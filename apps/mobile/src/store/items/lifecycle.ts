@@ -5,7 +5,7 @@ import { useConnection } from '../connection';
 import { toast } from '../prompts';
 import { onForget, onLock, useSession } from '../session';
 import { discardPicks } from './pickedFiles';
-import { forgetUploads, resumeUploads } from './uploadQueue';
+import { forgetUploads, haltUploads, resumeUploads } from './uploadQueue';
 import { idOf, nudgeUploads, useUploads } from './uploads';
 
 function isSealing() {
@@ -23,6 +23,7 @@ export function watchOverFiles() {
   wipePickerCopies();
 
   const stops = [
+    haltUploads,
     onLock(wipePlainCopies),
     onForget(forgetUploads),
     holdPageOpen(isSealing),

@@ -149,6 +149,12 @@ export async function resumeUploads(vault: OpenVault) {
   }
 }
 
+/** Ends all work on the queue. What is on the device is taken up again at the next unlock. */
+export function haltUploads() {
+  for (const { leaving } of useUploads.getState().queue) leaving.abort();
+  useUploads.setState({ queue: [], progress: {}, sender: null });
+}
+
 export function retryUpload(itemId: string) {
   const queued = queuedWithId(itemId);
   if (!queued || progressOf(queued)?.status !== 'refused') return nudgeUploads();
