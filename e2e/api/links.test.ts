@@ -2,6 +2,8 @@ import { createApi } from '@sealpost/client';
 import { renewDelivery, visitDelivery } from '@sealpost/client/recipient';
 import { allOf } from '@sealpost/conditions';
 import { routes } from '@sealpost/contract';
+import { joinPieces } from '@sealpost/sealing';
+import { randomBytes } from 'node:crypto';
 import { describe, expect, test } from '../support/api-test';
 import { addressOf, every, lettersAt, newestDelivery, refusal, sentToAna } from '../support/sending';
 import { DAY, HOUR } from '../support/world';
@@ -107,16 +109,26 @@ describe('renewal', () => {
     expect((await owner.vault.deliveries.list()).deliveries).toHaveLength(1);
   });
 
-  test('is offered while any item was never fetched to its end', async ({ world, owner }) => {
-    const { ana, sent, link } = await sentToAna(world, owner);
-    const { api } = await enter(world, link, ana);
-    await api.call(
-      routes.getLinkBlob,
-      { params: { token: tokenOf(link), itemId: sent.itemIds[0] } },
-      { range: { start: 0, end: 10 } },
-    );
+  test('is offered until every item is confirmed, whatever bytes were fetched', async ({ world, owner }) => {
+    const ana = await owner.addPerson('Ana');
+    const itemIds = [(await owner.addMessage()).id, (await owner.addFile('a.mp4', randomBytes(600_000))).id];
+    await owner.activatePackage({ itemIds, recipientIds: [ana.id] });
+    const link = await world.linkTo(addressOf(ana));
+    const { visit, pass } = await enter(world, link, ana);
+    const [letter, film] = (await visit.open(pass)).items;
+    await letter.confirmReceipt();
+    await letter.confirmReceipt();
+    // A player looks at a film's end first, and a whole download can still fail to be saved.
+    await joinPieces(film.read({ range: { start: 599_000, end: 600_000 } }));
+    await film.bytes();
     await world.advanceBy(31 * DAY);
     await expect(visitDelivery(link)).rejects.toMatchObject(ended(true));
+
+    await renewDelivery(link);
+    const again = await enter(world, await world.linkTo(addressOf(ana)), ana);
+    await (await again.visit.open(again.pass)).items[1].confirmReceipt();
+    await world.advanceBy(31 * DAY);
+    await expect(visitDelivery(link)).rejects.toMatchObject(ended(false));
   });
 
   test('can be asked for again when its mail did not get through', async ({ world, owner }) => {

@@ -3,6 +3,7 @@ import { unzipSync } from 'fflate';
 import { randomBytes } from 'node:crypto';
 import { expect, expectAccessible, test } from '../support/browser-test';
 import { deliver, openLink, saveFrom } from '../support/public-pages';
+import { DAY } from '../support/world';
 
 /** More than the page is willing to hold in memory. */
 const LARGE = 33 * 1024 * 1024;
@@ -159,6 +160,37 @@ test('a large file streams to disk, and a long recording plays from its middle',
   await expect(player).toHaveJSProperty('paused', false);
   await player.evaluate((audio) => (audio.currentTime = 3000));
   await expect.poll(() => player.evaluate((audio) => audio.currentTime)).toBeGreaterThan(3000.1);
+});
+
+test('a recording that was played but not saved can be had again after the link expires', async ({
+  page,
+  world,
+  owner,
+}) => {
+  const itemIds = [
+    (await owner.addMessage()).id,
+    (await owner.addFile('story.wav', wav(LARGE), 'audio/wav')).id,
+  ];
+  const { link, address } = await deliver(world, owner, { itemIds });
+  const receipt = () => page.waitForResponse('**/receipts');
+  await Promise.all([receipt(), openLink(page, world, { link, address })]);
+  await press(page, 'Play story.wav');
+  const player = page.locator('audio');
+  await expect(player).toHaveJSProperty('paused', false);
+  await player.evaluate((audio) => (audio.currentTime = audio.duration - 1));
+  await expect(player).toHaveJSProperty('ended', true);
+
+  await world.advanceBy(31 * DAY);
+  await page.reload();
+  await press(page, 'Email me a new link');
+  await expect.poll(() => world.linkTo(address)).not.toBe(link);
+  await Promise.all([receipt(), openLink(page, world, { link: await world.linkTo(address), address })]);
+  await Promise.all([receipt(), saveFrom(page, 'story.wav')]);
+
+  await world.advanceBy(31 * DAY);
+  await page.reload();
+  await expect(page.getByText('This link is no longer valid.')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Email me a new link' })).toHaveCount(0);
 });
 
 test('a browser without service workers or WebCrypto, as over plain HTTP, still saves a large file', async ({

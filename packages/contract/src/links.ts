@@ -1,6 +1,7 @@
 // The routes behind emailed links. The public pages import this file alone, which keeps them small.
 import * as z from 'zod';
 import { codeSchema, emailSchema, idSchema, instantSchema, ITEM_TYPES } from './fields';
+import { MAX_PACKAGE_ITEMS } from './limits';
 import type { Route } from './route';
 
 export { requestedRange } from './byte-range';
@@ -100,6 +101,13 @@ export const linkRoutes = {
     summary: 'The ciphertext of a delivered item. Takes a Range header.',
     params: byToken.extend({ itemId: idSchema }),
     response: 'bytes',
+  },
+  confirmReceipt: {
+    ...afterCode,
+    method: 'POST',
+    path: '/r/:token/receipts',
+    summary: 'Say that items were saved or read whole. Until all were, an expired link can be renewed.',
+    body: z.object({ itemIds: z.array(idSchema).max(MAX_PACKAGE_ITEMS) }),
   },
   renewLink: {
     ...open,

@@ -11,10 +11,13 @@ import { SaveButton } from './SaveButton';
 
 const ITEMS_A_FRAME = 20;
 
-export function Contents({ delivery, note, items }: OpenDelivery & { delivery: Delivery }) {
+export function Contents({ delivery, note, items, confirmReceipt }: OpenDelivery & { delivery: Delivery }) {
   const { senderName, packageName } = delivery;
   const noteTitle = `A note from ${senderName}`;
-  const everything = useMemo(() => zipOf(packageName, items, { title: noteTitle, text: note }), [items]);
+  const everything = useMemo(
+    () => ({ ...zipOf(packageName, items, { title: noteTitle, text: note }), confirmReceipt }),
+    [items],
+  );
   const cards = useMemo(
     () =>
       items.map((item) =>

@@ -1,12 +1,25 @@
+import type { DeliveredItem } from '@sealpost/client/recipient';
 import { Button } from '../parts/controls';
 import { Notice } from '../parts/layout';
-import type { Outgoing } from '../saving/outgoing';
+import type { Outgoing, Transfer } from '../saving/outgoing';
 import { save } from '../saving/save';
 import { useTransfer } from './use-transfer';
 
-/** Without a `title`, this is the page's main button, which saves everything. */
-export function SaveButton({ file, title }: { file: Outgoing; title?: string }) {
+interface SaveButtonProps {
+  file: Outgoing & Pick<DeliveredItem, 'confirmReceipt'>;
+  /** Without one, this is the page's main button, which saves everything. */
+  title?: string;
+}
+
+export function SaveButton({ file, title }: SaveButtonProps) {
   const saving = useTransfer<boolean>(file, 'This was not saved.');
+
+  async function saveAndConfirm(transfer: Transfer) {
+    await save(file, transfer);
+    void file.confirmReceipt();
+    return true;
+  }
+
   return (
     <>
       <Button
@@ -14,7 +27,7 @@ export function SaveButton({ file, title }: { file: Outgoing; title?: string }) 
         icon="save"
         label={title && `Save ${title}`}
         busy={saving.busy}
-        onPress={() => saving.run((transfer) => save(file, transfer).then(() => true))}
+        onPress={() => saving.run(saveAndConfirm)}
       >
         {title ? 'Save' : 'Save everything'}
       </Button>

@@ -7,7 +7,15 @@ import { followUpDeliveries } from './follow-ups';
 import { postLinks } from './posting';
 import { dropUnusedSnapshots } from './snapshots';
 import { readerOfStopLink, setMailStopped } from './stop-link';
-import { enterLinkCode, linkBlob, linkContents, renewLink, requestLinkCode, summariseLink } from './visits';
+import {
+  confirmReceipt,
+  enterLinkCode,
+  linkBlob,
+  linkContents,
+  renewLink,
+  requestLinkCode,
+  summariseLink,
+} from './visits';
 
 export const deliveriesFeature: Feature = {
   routes: [
@@ -30,6 +38,9 @@ export const deliveriesFeature: Feature = {
     serve(routes.getLinkContents, (context, { params, pass }) => linkContents(context, params.token, pass)),
     serve(routes.getLinkBlob, (context, { params, pass }) =>
       linkBlob(context, params.token, pass, params.itemId),
+    ),
+    serve(routes.confirmReceipt, (context, { params, pass, body }) =>
+      confirmReceipt(context, params.token, pass, body.itemIds),
     ),
     serve(routes.renewLink, (context, { params }) => renewLink(context, params.token)),
 

@@ -60,6 +60,7 @@ export const deliveries = pgTable(
     round: integer('round').notNull().default(0),
     /** Failed tries in this round. */
     failures: integer('failures').notNull().default(0),
+    /** The items that the recipient's page has confirmed as saved or read. */
     fetchedItemIds: uuid('fetched_item_ids')
       .array()
       .notNull()

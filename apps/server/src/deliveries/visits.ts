@@ -1,7 +1,8 @@
 // What a recipient can do with a link.
 import { type LinkContents, type LinkSummary, Refusal } from '@sealpost/contract';
-import { and, arrayContains, eq, not, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { lockOwner } from '../accounts/owner-lock';
+import { among, idArray } from '../adapters/database/many-rows';
 import { requestCode } from '../codes/codes';
 import { exchangeCode, requirePass } from '../codes/passes';
 import { hashToken } from '../codes/tokens';
@@ -35,10 +36,10 @@ async function findLink(db: Database, token: string, now: Date) {
 
 type Link = Awaited<ReturnType<typeof findLink>>;
 
-const itemsBehind = (db: Database, { snapshot }: Link, itemId?: string) =>
+const itemsBehind = (db: Database, { snapshot }: Link, itemIds?: string[]) =>
   selectSnapshotItems(
     db,
-    and(eq(snapshotItems.snapshotId, snapshot.id), itemId ? eq(items.id, itemId) : undefined),
+    and(eq(snapshotItems.snapshotId, snapshot.id), itemIds && among(items.id, itemIds)),
   );
 
 /** A dead owner cannot resend, and nobody should lose what they never got. */
@@ -134,18 +135,20 @@ export async function linkBlob(
   itemId: string,
 ): Promise<BlobReply> {
   const link = await openedLink(context, token, pass);
-  const [item] = await itemsBehind(context.db, link, itemId);
+  const [item] = await itemsBehind(context.db, link, [itemId]);
   if (!item) throw new Refusal('not_found');
-  const { id, fetchedItemIds } = deliveries;
-  return {
-    blobKey: item.version.blobKey,
-    sizeBytes: item.version.sizeBytes,
-    onLastByte: () =>
-      context.db
-        .update(deliveries)
-        .set({ fetchedItemIds: sql`array_append(${fetchedItemIds}, ${item.id}::uuid)` })
-        .where(and(eq(id, link.delivery.id), not(arrayContains(fetchedItemIds, [item.id])))),
-  };
+  return item.version;
+}
+
+/** Only the page can tell that an item was had: bytes that left the server may be a glimpse, or never reach a disk. */
+export async function confirmReceipt(context: Context, token: string, pass: string, itemIds: string[]) {
+  const link = await openedLink(context, token, pass);
+  const received = await itemsBehind(context.db, link, itemIds);
+  const added = idArray(received.map(({ id }) => id));
+  await context.db
+    .update(deliveries)
+    .set({ fetchedItemIds: sql`array(select distinct unnest(${deliveries.fetchedItemIds} || ${added}))` })
+    .where(and(eq(deliveries.id, link.delivery.id), eq(deliveries.round, link.delivery.round)));
 }
 
 export async function renewLink(context: Context, token: string): Promise<void> {

@@ -6,8 +6,6 @@ import type { Context } from '../context';
 export interface BlobReply {
   blobKey: string;
   sizeBytes: number;
-  /** Called once a response that holds the blob's last byte has been sent in full. */
-  onLastByte?: () => Promise<unknown>;
 }
 
 export async function sendBlob(
@@ -24,11 +22,6 @@ export async function sendBlob(
   }
   const stream = await context.blobs.read(blob.blobKey, start, end);
   if (range) reply.code(206).header('content-range', `bytes ${start}-${end - 1}/${blob.sizeBytes}`);
-  if (end === blob.sizeBytes) {
-    reply.raw.once('finish', () =>
-      blob.onLastByte?.().catch((err) => context.log.warn({ err }, 'fetch not recorded')),
-    );
-  }
   return reply
     .type('application/octet-stream')
     .headers({ 'accept-ranges': 'bytes', 'content-length': end - start })

@@ -35,7 +35,15 @@ export interface DeliveredItem {
   read(options?: ReadOptions): AsyncGenerator<Bytes>;
   bytes(): Promise<Bytes>;
   text(): Promise<string>;
+  /** Call this once the recipient has all of it for good: a file on their disk, or a letter before their eyes. */
+  confirmReceipt(): Promise<void>;
 }
+
+/** Never fails, because all that a lost receipt does is leave the link renewable. */
+export const confirmReceiptOf = (api: Api, token: string, items: { id: string }[]) =>
+  api
+    .call(linkRoutes.confirmReceipt, { params: { token }, body: { itemIds: items.map(({ id }) => id) } })
+    .catch(() => undefined);
 
 export function openItems(
   api: Api,
@@ -73,6 +81,7 @@ export function openItems(
       read,
       bytes,
       text: async () => new TextDecoder().decode(await bytes()),
+      confirmReceipt: () => confirmReceiptOf(api, token, [row]),
     };
   });
 }

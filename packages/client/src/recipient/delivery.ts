@@ -10,7 +10,7 @@ import {
 import * as z from 'zod';
 import { createApi } from '../api';
 import { checked } from '../typed-input';
-import { openItems, type DeliveredItem } from './delivered-items';
+import { confirmReceiptOf, openItems, type DeliveredItem } from './delivered-items';
 import { readDeliveryLink } from './link-text';
 
 /** The link's secret is missing, cut or not this delivery's. Known before any code is sent. */
@@ -25,6 +25,8 @@ export class IncompleteLink extends Error {
 export interface OpenDelivery {
   note: string;
   items: DeliveredItem[];
+  /** For every item at once. */
+  confirmReceipt(): Promise<void>;
 }
 
 export type Delivery = Awaited<ReturnType<typeof visitDelivery>>;
@@ -70,6 +72,7 @@ export async function visitDelivery(link: string) {
       return {
         note: openRecord(packageKey, 'package-note', summary.packageId, contents.encNote, z.string()),
         items: openItems(admitted, token, packageKey, contents.items),
+        confirmReceipt: () => confirmReceiptOf(admitted, token, contents.items),
       };
     },
   };

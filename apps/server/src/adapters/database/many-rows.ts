@@ -3,9 +3,10 @@ import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Database } from './database';
 
+export const idArray = (ids: string[]): SQL => sql`${`{${ids.join(',')}}`}::text::uuid[]`;
+
 /** True where a UUID column holds one of `ids`. */
-export const among = (column: PgColumn, ids: string[]): SQL =>
-  sql`${column} = any(${`{${ids.join(',')}}`}::text::uuid[])`;
+export const among = (column: PgColumn, ids: string[]): SQL => sql`${column} = any(${idArray(ids)})`;
 
 /** The rows as a table called `given`, typed like `table`, and the SQL names of the chosen columns. */
 function givenAs(table: PgTable, keys: string[], rows: Record<string, unknown>[]) {
