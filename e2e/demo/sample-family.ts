@@ -65,7 +65,7 @@ export async function addSampleFamily(world: World) {
   const death = () => deathCondition({ verifierIds: [jo.id, raj.id], quorum: 2, waitingDays: 14 });
   const anniversary = recurringCondition({
     frequency: 'yearly',
-    startDate: `${yearsAfter(today, 1).slice(0, 4)}-06-14`,
+    startDate: `${yearsAfter(today, -12).slice(0, 4)}-06-14`,
     time: '09:00',
     timeZone: HOME,
   });

@@ -1,3 +1,4 @@
+import { colours, type Colours } from '@sealpost/contract/colours';
 import type { KeptMail } from './mailbox';
 
 const escape = (text: string) => text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
@@ -10,15 +11,24 @@ const withLinks = (text: string) =>
     )
     .join('');
 
+const variablesOf = (table: Colours) =>
+  `--ground: ${table.background}; --card: ${table.surface}; --border: ${table.border}; --text: ${table.text};
+   --muted: ${table.muted}; --link: ${table.tones.primary.ink}; --soft: ${table.tones.primary.soft}; --fill: ${table.primaryFill};`;
+
 const STYLE = `
-  :root { color-scheme: light dark; font: 16px/1.5 system-ui, sans-serif }
-  body { max-width: 46rem; margin: 0 auto; padding: 1rem }
-  h1 { margin-bottom: 0 } h2 { font-size: 1.1rem; margin: 0 }
-  article, form { border: 1px solid #8886; border-radius: 12px; padding: 1rem; margin: 1rem 0; overflow-wrap: anywhere }
+  :root { color-scheme: light dark; font: 16px/1.5 system-ui, sans-serif; ${variablesOf(colours.light)} }
+  @media (prefers-color-scheme: dark) { :root { ${variablesOf(colours.dark)} } }
+  body { max-width: 45rem; margin: 0 auto; padding: 1rem; background: var(--ground); color: var(--text) }
+  h1 { font-size: 1.4rem; margin: 0.5rem 0 } h2 { font-size: 1.1rem; margin: 0 }
+  a, summary { color: var(--link) } small { color: var(--muted) }
+  article, form { padding: 1rem; margin: 1rem 0; border-radius: 12px; overflow-wrap: anywhere }
+  article { background: var(--card); border: 1px solid var(--border) }
+  form { background: var(--soft) } form p { margin-top: 0 }
   pre { font: inherit; white-space: pre-wrap; margin-bottom: 0 }
-  summary, button { cursor: pointer; min-height: 44px; align-content: center; font: inherit }
-  button { padding: 0 1rem } form p { margin-top: 0 }
-  iframe { width: 100%; height: 36rem; border: 0; background: white }`;
+  summary, button { cursor: pointer; min-height: 44px; align-content: center; font: inherit; font-weight: 600 }
+  button { padding: 0 1rem; border: 0; border-radius: 8px; background: var(--fill); color: ${colours.light.onFill} }
+  button:disabled { opacity: 0.5; cursor: default }
+  iframe { width: 100%; height: 36rem; border: 1px solid var(--border); border-radius: 8px; box-sizing: border-box }`;
 
 const moment = (instant: Date) => instant.toUTCString().replace('GMT', 'UTC');
 
