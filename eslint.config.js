@@ -75,8 +75,6 @@ export default defineConfig(
       ),
     ),
   },
-  // A node's id only has to differ from those of its few neighbours.
-  { files: ['packages/conditions/src/tree/nodes.ts'], rules: { 'no-restricted-properties': 'off' } },
   { files: TESTS, rules: { '@typescript-eslint/no-require-imports': 'off' } },
 
   forbid('packages/conditions/src', workspaces(...apps, 'client', 'contract', 'sealing'), node, react),

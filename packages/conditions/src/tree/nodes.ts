@@ -1,3 +1,4 @@
+import { nanoid } from 'nanoid/non-secure';
 import type {
   Condition,
   ConditionGroup,
@@ -8,7 +9,7 @@ import type {
 } from './schema';
 
 /** Ids only tell the nodes of one tree apart. They are not secrets. */
-const newId = () => Math.random().toString(36).slice(2, 12).padEnd(10, '0');
+const newId = () => nanoid(10);
 
 export const groupOf = (kind: GroupKind, children: ConditionNode[]): ConditionGroup => ({
   id: newId(),
