@@ -2,6 +2,8 @@ import type { Contents, MovedDelivery, Person } from '@sealpost/client';
 import { ageOn, clockAt, formatDay, formatTime, zoneCity, type Reader } from '@sealpost/conditions';
 import { search } from './search';
 
+const ADULT_AGE = 18;
+
 export const searchPeople = (people: Person[], query: string) =>
   search(people, query, ({ name, email }) => `${name} ${email ?? ''}`);
 
@@ -12,11 +14,20 @@ export function mailLine({ email, careOfId }: Person, people: Contents['peopleBy
 export const timeLine = ({ timeZone }: Person, now: Date, reader: Reader) =>
   `${formatTime(clockAt(now, timeZone).time, reader.hour12)} in ${zoneCity(timeZone)}`;
 
-export function ageLine({ birthDate, timeZone }: Person, now: Date): string | undefined {
-  if (birthDate === null) return undefined;
-  const age = ageOn(birthDate, clockAt(now, timeZone).date);
+const ageOf = ({ birthDate, timeZone }: Person, now: Date) =>
+  birthDate === null ? undefined : ageOn(birthDate, clockAt(now, timeZone).date);
+
+export function ageLine(person: Person, now: Date): string | undefined {
+  const age = ageOf(person, now);
+  if (age === undefined) return undefined;
   return age < 1 ? 'Under 1' : `Age ${age}`;
 }
+
+export const isChild = (person: Person, now: Date) => (ageOf(person, now) ?? ADULT_AGE) < ADULT_AGE;
+
+/** An invitation belongs to an address, so a child in a verifier's care carries it too. */
+export const servesAsVerifier = ({ isVerifier, email, invitation }: Person) =>
+  isVerifier || (email !== null && invitation !== 'none');
 
 export function movedLine({ moved, from, to }: MovedDelivery, timeZone: string, now: Date): string {
   const name = `“${moved.name}”`;

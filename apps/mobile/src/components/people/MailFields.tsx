@@ -2,7 +2,9 @@ import { likelyMeant } from '@sealpost/client';
 import { emailSchema } from '@sealpost/contract';
 import { Button, ChipGroup, Column, Field, FieldFrame, Notice } from '@/components/kit';
 import { useContents } from '@/hooks/useContents';
+import { useNow } from '@/hooks/useNow';
 import type { PersonForm, PersonFormErrors } from '@/services/personForm';
+import { isChild } from '@/services/personWords';
 import { PersonChoices } from './PersonChoices';
 
 const KINDS = [
@@ -23,7 +25,10 @@ interface MailFieldsProps {
 /** Where a person's mail goes: to their own address, or care of an adult until they have one. */
 export function MailFields({ personId, form, errors, ownOnly, onChange, onAddAdult }: MailFieldsProps) {
   const people = useContents((contents) => contents.people);
-  const adults = people.filter(({ id, email }) => email !== null && id !== personId);
+  const now = useNow();
+  const adults = people.filter(
+    (one) => one.id === form.careOfId || (one.email !== null && one.id !== personId && !isChild(one, now)),
+  );
   const address = emailSchema.safeParse(form.email).data;
   const meant = address && likelyMeant(address);
 
@@ -66,19 +71,19 @@ export function MailFields({ personId, form, errors, ownOnly, onChange, onAddAdu
           error={errors.careOfId}
           hint="The email goes to this adult and names the child. Add the child’s own address whenever they have one."
         >
-          <PersonChoices
-            single
-            label="Care of"
-            people={adults}
-            selectedIds={form.careOfId ? [form.careOfId] : []}
-            onChange={([careOfId]) => onChange({ careOfId })}
-          />
           <Button
             variant="secondary"
             compact
             icon="person-add-outline"
             label="Add an adult"
             onPress={onAddAdult}
+          />
+          <PersonChoices
+            single
+            label="Care of"
+            people={adults}
+            selectedIds={form.careOfId ? [form.careOfId] : []}
+            onChange={([careOfId]) => onChange({ careOfId })}
           />
         </FieldFrame>
       )}

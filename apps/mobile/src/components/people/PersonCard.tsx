@@ -5,7 +5,7 @@ import { Avatar, Card, Inline, Row, StateChip, Text } from '@/components/kit';
 import { useContents } from '@/hooks/useContents';
 import { useNow } from '@/hooks/useNow';
 import { useReader } from '@/hooks/useReader';
-import { ageLine, mailLine, timeLine } from '@/services/personWords';
+import { ageLine, mailLine, servesAsVerifier, timeLine } from '@/services/personWords';
 
 export const PersonCard = memo(function PersonCard({ person }: { person: Person }) {
   const mail = useContents(({ peopleById }) => mailLine(person, peopleById));
@@ -23,7 +23,7 @@ export const PersonCard = memo(function PersonCard({ person }: { person: Person 
           <Text variant="small" colour="muted">
             {[ageLine(person, now), timeLine(person, now, reader)].filter(Boolean).join(' · ')}
           </Text>
-          {(person.isVerifier || person.invitation !== 'none') && (
+          {servesAsVerifier(person) && (
             <StateChip label="Verifier" tone="accent" icon="shield-checkmark-outline" />
           )}
           {person.mailStopped && <StateChip label="Stopped your mail" tone="error" />}

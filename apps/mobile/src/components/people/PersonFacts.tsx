@@ -4,7 +4,7 @@ import { Card, Row } from '@/components/kit';
 import { useContents } from '@/hooks/useContents';
 import { useNow } from '@/hooks/useNow';
 import { useReader } from '@/hooks/useReader';
-import { ageLine, mailLine, timeLine } from '@/services/personWords';
+import { ageLine, mailLine, servesAsVerifier, timeLine } from '@/services/personWords';
 
 const INVITATIONS: Record<Person['invitation'], string> = {
   none: 'They are emailed once an active package names them.',
@@ -37,7 +37,7 @@ export function PersonFacts({ person }: { person: Person }) {
         title={timeLine(person, now, reader)}
         subtitle={`Their time now, ${formatZoneGap(person.timeZone, reader, now)}`}
       />
-      {(person.isVerifier || person.invitation !== 'none') && (
+      {servesAsVerifier(person) && (
         <Row
           icon="shield-checkmark-outline"
           tone={person.invitation === 'failed' ? 'error' : 'accent'}

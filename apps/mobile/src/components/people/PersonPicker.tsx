@@ -23,13 +23,14 @@ export function PersonPicker({ verifiersOnly, needsBirthDate, ...choices }: Pers
 
   return (
     <Column gap="sm">
-      <PersonChoices people={people} {...choices} />
       <Button
         variant="secondary"
+        compact
         icon="person-add-outline"
         label={verifiersOnly ? 'Add a verifier' : 'Add a person'}
         onPress={adding.open}
       />
+      <PersonChoices people={people} {...choices} />
       <PersonSheet
         visible={adding.visible}
         role={verifiersOnly ? 'verifier' : undefined}
