@@ -156,7 +156,7 @@ test('three levels and ten conditions fit a 360-px screen', async ({ page, world
   await make(page, atAge(30));
   await add(page, atAge(18), '(OR)');
   await combine(page, 'Maya turns 18', afterDeath('Ana', 'Raj'), 'AND');
-  await combine(page, 'Your death is confirmed', whenISaySo, 'OR');
+  await combine(page, 'After your death', whenISaySo, 'OR');
   await combine(page, 'You tap Send now', onDate('2041-01-01'), 'OR');
   await add(page, yearlyFrom('2027-05-17'), '(OR)');
   await combine(page, 'Every 17 May', atAge(21), 'AND');
@@ -187,7 +187,7 @@ test('three levels and ten conditions fit a 360-px screen', async ({ page, world
     'Confirmed means that Ana and Raj both confirm it, and 14 days pass without you cancelling.',
   );
   await expect(button(page, 'Add a condition')).toBeHidden();
-  const deepest = await button(page, /^Your death is confirmed/).boundingBox();
+  const deepest = await button(page, /^After your death/).boundingBox();
   expect(deepest?.width).toBeGreaterThan(270);
   expect((deepest?.x ?? 0) + (deepest?.width ?? 0)).toBeLessThan(360);
   await expectAccessible(page);

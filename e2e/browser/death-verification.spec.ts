@@ -38,6 +38,11 @@ test('acceptance 10: two of three confirm, the owner gets the notice and cancels
   await expect(page.getByRole('main')).toContainText('Unless you cancel by 24 January 2027');
   await expectAccessible(page);
 
+  await press(page, 'Not now');
+  await openTab(page, 'Packages');
+  await expect(page.getByText('Death reported')).toBeVisible();
+  await page.reload();
+  await unlock(page, owner);
   await press(page, 'I’m alive: cancel this');
   await expect(page.getByText('Remove Ana as a verifier?')).toBeVisible();
   await press(page, 'Remove');

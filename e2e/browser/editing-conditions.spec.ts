@@ -81,7 +81,7 @@ test('at 25, or at 18 if I have died: “What if…” redraws the timeline, and
 
   const built = await summaryLines(page);
   await button(page, /^and\. Switch to/).press('Enter');
-  await fromMenu(page, 'Your death is confirmed', 'Move');
+  await fromMenu(page, 'After your death', 'Move');
   await button(page, /^Out to the main list/).click();
   await fromMenu(page, 'Maya turns 25', 'Remove');
   await expect.poll(() => summaryLines(page)).toHaveLength(5);

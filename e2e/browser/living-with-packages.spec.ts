@@ -148,7 +148,7 @@ test('“One package each” splits a saved draft', async ({ page, owner }) => {
   await button(page, 'Review and activate').click();
   await expect(shown(page, 'Leo would get this on Maya’s birthday.')).toBeVisible();
   await button(page, 'One package each').click();
-  await button(page, 'Activate all 2').click();
+  await button(page, 'Activate both').click();
   await expect(button(page, /1 item · 1 recipient/)).toContainText([
     /Maya.*17 May 2039/,
     /Leo.*28 February 2042/,

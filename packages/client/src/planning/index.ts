@@ -2,5 +2,5 @@ export { birthdayPeopleIn } from './handover';
 export { namesOf, peopleWith } from './names';
 export * from './plan';
 export * from './questions';
-export { TEMPLATE_IDS, TEMPLATES, type TemplateId } from './templates';
+export { afterDeath, TEMPLATE_IDS, TEMPLATES, type TemplateId } from './templates';
 export * from './upcoming';

@@ -61,7 +61,8 @@ const theirToday = ({ recipients: [first], now }: Occasion) => clockAt(now, firs
 const turning = ({ id, timeZone }: Person, years: number) =>
   allOf(ageCondition({ recipientId: id, years, timeZone }));
 
-function afterDeath({ people }: Occasion) {
+/** A death condition with the likeliest values. */
+export function afterDeath({ people }: Pick<Occasion, 'people'>) {
   const marked = people.filter(({ isVerifier }) => isVerifier);
   const verifiers = marked.length > MOST_PRESELECTED ? [] : marked;
   return deathCondition({

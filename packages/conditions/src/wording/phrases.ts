@@ -149,7 +149,7 @@ export function cardWords(condition: Condition, context: WordingContext): { titl
       return { title: 'You tap Send now', detail: 'Whenever you choose' };
     case 'death':
       return {
-        title: 'Your death is confirmed',
+        title: 'After your death',
         detail: `${confirmers(condition, context)}, then ${waitPasses(condition)}`,
       };
     case 'age':

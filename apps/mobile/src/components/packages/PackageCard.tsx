@@ -3,12 +3,13 @@ import { formatCountdown, formatDay } from '@sealpost/conditions';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, Divider, IconTile, Inline, space, StateChip, Text } from '@/components/kit';
+import { Card, Divider, IconTile, Inline, space, Text } from '@/components/kit';
 import { useContents } from '@/hooks/useContents';
 import { useNow } from '@/hooks/useNow';
 import { useReader } from '@/hooks/useReader';
-import { lookOf, STATE_LOOK } from './look';
+import { lookOf } from './look';
 import { countsOf, withoutDate } from './outlook';
+import { PackageChip } from './PackageChip';
 
 /** A package in a list. It opens the package. */
 export const PackageCard = memo(function PackageCard({ planned }: { planned: Package }) {
@@ -35,7 +36,7 @@ export const PackageCard = memo(function PackageCard({ planned }: { planned: Pac
       </View>
       <Divider />
       <Inline spread>
-        <StateChip {...STATE_LOOK[planned.state]} />
+        <PackageChip planned={planned} />
         {next ? (
           <Text variant="small" colour="muted">
             {formatDay(next, recipients[0]?.timeZone ?? reader.timeZone)} ·{' '}

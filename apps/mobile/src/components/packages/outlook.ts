@@ -5,6 +5,7 @@ import {
   formatMoment,
   formatOwnClock,
   formatZone,
+  needs,
   stillMatters,
   type Reader,
 } from '@sealpost/conditions';
@@ -50,10 +51,11 @@ export function withoutDate(planned: Package): string {
   if (state === 'draft') return 'Not activated yet';
   if (state === 'paused') return 'Held until you resume it';
   if (state !== 'active') return occurrence > 1 ? `Sent ${countOf(occurrence, 'time')}` : 'Sent';
-  const afterDeath = conditionsOfKind(conditionTree, 'death').length > 0;
-  const onTap = waitsForTap(planned);
-  if (afterDeath) return onTap ? 'Waits for its conditions' : 'Kept until after your death';
-  return onTap ? 'Waits for you to send it' : 'Waits for its conditions';
+  const onDeath = conditionsOfKind(conditionTree, 'death').length > 0;
+  if (!waitsForTap(planned)) return onDeath ? 'Kept until after your death' : 'Waits for its conditions';
+  if (!onDeath) return 'Waits for you to send it';
+  const isEither = !needs(conditionTree, 'death') && !needs(conditionTree, 'manual');
+  return isEither ? 'When you say, or after your death' : 'Waits for its conditions';
 }
 
 export const countsOf = ({ itemIds, recipientIds }: Pick<Package, 'itemIds' | 'recipientIds'>) =>

@@ -55,7 +55,7 @@ test('the wizard outlasts a restart, prints key cards and activates one package 
   expect(wordsOn(forLeo)).toEqual(owner.vault.people.keyCardWords(leo));
   expect(wordsOn(forBoth)).toEqual([maya, leo].flatMap(owner.vault.people.keyCardWords));
 
-  await press('Activate all 2');
+  await press('Activate both');
   await press('Yes, carry on');
   await screen.findByText('Sealed');
   await owner.vault.refresh();

@@ -36,16 +36,10 @@ interface ConditionSheetProps {
   onClose: () => void;
 }
 
-/** More marked verifiers than this, and the owner will want to choose among them. */
-const MOST_PRESELECTED = 5;
-
 /** Up to three steps: which kind, its details, and how it fits with the rest. */
 export function ConditionSheet({ task, tree, context, onDone, onClose }: ConditionSheetProps) {
   const vault = useVault();
-  const start = (kind: ConditionKind) => {
-    const marked = vault.contents.people.filter(({ isVerifier }) => isVerifier).map(({ id }) => id);
-    return startCondition(kind, tree, context, marked.length > MOST_PRESELECTED ? [] : marked);
-  };
+  const start = (kind: ConditionKind) => startCondition(kind, tree, context, vault.contents.people);
   const [initial, setInitial] = useState(() => ('edit' in task ? task.edit : task.kind && start(task.kind)));
   const [condition, setCondition] = useState(initial);
   const [joining, setJoining] = useState(false);

@@ -1,3 +1,4 @@
+import { afterDeath, type Person } from '@sealpost/client';
 import {
   ageCondition,
   ageOn,
@@ -10,7 +11,6 @@ import {
   type ConditionTree,
   dateCondition,
   daysAfter,
-  deathCondition,
   manualCondition,
   nameOf,
   nowCondition,
@@ -44,7 +44,7 @@ export function startCondition(
   kind: ConditionKind,
   tree: ConditionTree,
   context: WordingContext,
-  verifierIds: string[],
+  people: Person[],
 ): Condition {
   const recipient = personIn(context, context.recipientIds[0]);
   const timeZone = recipient?.timeZone ?? context.reader.timeZone;
@@ -63,10 +63,8 @@ export function startCondition(
         time: USUAL_TIME,
         timeZone,
       });
-    case 'death': {
-      const quorum = Math.max(1, Math.min(2, verifierIds.length));
-      return deathCondition({ verifierIds, quorum, waitingDays: CONDITION_LIMITS.waitingDays.usual });
-    }
+    case 'death':
+      return afterDeath({ people });
     case 'age': {
       const age = recipient?.birthDate ? ageOn(recipient.birthDate, today) : 0;
       const used = conditionsIn(tree).flatMap((each) => (each.kind === 'age' ? [each.params.years] : []));

@@ -1,12 +1,13 @@
 import { nextSendOf, peopleWith, type Package } from '@sealpost/client';
 import { formatCountdown } from '@sealpost/conditions';
 import { View } from 'react-native';
-import { Card, Divider, IconTile, Inline, StateChip, Text } from '@/components/kit';
+import { Card, Divider, IconTile, Inline, Text } from '@/components/kit';
 import { useContents } from '@/hooks/useContents';
 import { useNow } from '@/hooks/useNow';
 import { useReader } from '@/hooks/useReader';
-import { lookOf, STATE_LOOK } from '../look';
+import { lookOf } from '../look';
 import { countsOf, leadToDate, twoClocks, withoutDate } from '../outlook';
+import { PackageChip } from '../PackageChip';
 
 /** The top of a package's page: what it is, and when it next goes. */
 export function Standing({ planned }: { planned: Package }) {
@@ -21,7 +22,7 @@ export function Standing({ planned }: { planned: Package }) {
     <Card>
       <Inline spread>
         <IconTile name={icon} tone={tone} size={48} />
-        <StateChip {...STATE_LOOK[planned.state]} />
+        <PackageChip planned={planned} />
       </Inline>
       <View>
         <Text level={2} variant="heading">

@@ -37,6 +37,8 @@ interface ReviewProps<Draft> {
   otherAction?: ReactNode;
 }
 
+const activateLabel = (count: number) => ['Activate', 'Activate both'][count - 1] ?? `Activate all ${count}`;
+
 /** The last look before activation, at packages that are saved or still only planned. */
 export function Review<Draft extends PackageDraft & { id: string }>(props: ReviewProps<Draft>) {
   const { packages, save, onSettled, onEdit } = props;
@@ -81,7 +83,7 @@ export function Review<Draft extends PackageDraft & { id: string }>(props: Revie
         <>
           <Button
             icon="lock-closed-outline"
-            label={packages.length > 1 ? `Activate all ${packages.length}` : 'Activate'}
+            label={activateLabel(packages.length)}
             busy={activation.busy}
             onPress={() =>
               blocker ? toast.error(`Not ready yet. ${blocker.message}`) : void activation.run()

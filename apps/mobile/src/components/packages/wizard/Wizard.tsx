@@ -43,8 +43,7 @@ function wordsFor(step: PlanStep, plan: PackagePlan, count: number): { title: st
     case 'when':
       return {
         title: 'Choose its moment',
-        message:
-          plan.template === 'blank' ? undefined : 'Tap a condition to set its day, or who confirms it.',
+        message: plan.template === 'blank' ? undefined : 'Tap a condition to change it.',
       };
     case 'review':
       return { title: 'One last look', message: 'Nothing is sent until you activate.' };
