@@ -105,7 +105,7 @@ export const TEMPLATES: Record<TemplateId, Template> = {
     hint: 'One letter a year, on a day that was yours together.',
     repeatContents: 'next',
     name: (occasion) => `${forThem(occasion)}, each year`,
-    tree: (occasion) => allOf(afterDeath(occasion), repeating('yearly', theirToday(occasion), occasion)),
+    tree: (occasion) => allOf(afterDeath(occasion), repeating('yearly', '', occasion)),
   },
   birthday: {
     title: 'Birthday surprise',

@@ -114,6 +114,8 @@ function fixesFor(
       return problem.personId
         ? [{ label: 'Add it here', action: 'add-birth-date', personId: problem.personId }]
         : [];
+    case 'no-date':
+      return [open('Choose the day')];
     case 'other-birthday':
       return [
         context.recipientIds.length > 1 ? { label: 'One package each', action: 'split' } : open('Change it'),

@@ -11,11 +11,13 @@ import { type Problem, problemAt, type ProblemCode } from './problem';
 const within = (value: number, { min, max }: { min: number; max: number }) =>
   Number.isInteger(value) && value >= min && value <= max;
 
+const dateCode = (date: string): ProblemCode => (date === '' ? 'no-date' : 'no-such-date');
+
 function checksOf({ kind, params }: Condition): Array<[ProblemCode, passes: boolean]> {
   switch (kind) {
     case 'date':
       return [
-        ['no-such-date', isCalendarDate(params.date)],
+        [dateCode(params.date), isCalendarDate(params.date)],
         ['no-such-time', isClockTime(params.time)],
         ['unknown-zone', isTimeZone(params.timeZone)],
       ];
@@ -23,7 +25,7 @@ function checksOf({ kind, params }: Condition): Array<[ProblemCode, passes: bool
       const { startDate, endDate = startDate } = params;
       const datesExist = isCalendarDate(startDate) && isCalendarDate(endDate);
       return [
-        ['no-such-date', datesExist],
+        [dateCode(startDate), datesExist],
         ['repeat-ends-before-start', !datesExist || endDate >= startDate],
         ['no-such-time', isClockTime(params.time)],
         ['unknown-zone', isTimeZone(params.timeZone)],

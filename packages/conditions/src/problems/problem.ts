@@ -7,6 +7,7 @@ const ERROR_CODES = [
   'too-deep',
   'too-many',
   'unknown-zone',
+  'no-date',
   'no-such-date',
   'no-such-time',
   'age-out-of-range',

@@ -30,6 +30,7 @@ const errors = [
     'This needs a time zone from the list.',
     'Change it',
   ],
+  ['no-date', allOf(on('')), 'This still needs its day.', 'Choose the day'],
   ['no-such-date', allOf(on('2030-02-29')), 'Choose a date that exists, up to the year 2299.', 'Change it'],
   ['no-such-time', allOf(on('2030-01-01', '24:00')), 'Choose a time of day.', 'Change it'],
   ['age-out-of-range', allOf(turns('maya', 121)), 'The age must be from 1 to 120.', 'Change it'],

@@ -13,6 +13,7 @@ const FIXED_MESSAGES: Partial<Record<Problem['code'], string>> = {
   'too-deep': `Groups can go ${depth} levels deep, and this one is deeper.`,
   'too-many': `A package can have ${conditions} conditions, and this one is beyond that.`,
   'unknown-zone': 'This needs a time zone from the list.',
+  'no-date': 'This still needs its day.',
   'no-such-date': `Choose a date that exists, up to the year ${dateParts(LAST_DATE).year}.`,
   'no-such-time': 'Choose a time of day.',
   'age-out-of-range': `The age must be from ${age.min} to ${age.max}.`,

@@ -16,6 +16,6 @@ export const GROUP_TONES: Record<GroupKind, Tone> = { or: 'primary', and: 'accen
 /** What a group means. A repeat is not used up by coming first, so a group with one is worded for that. */
 export function groupMeaning(group: ConditionGroup): string {
   if (group.kind === 'or') return hasRepeat(group) ? 'Any of these is enough' : 'Whichever comes first';
-  if (hasRepeat(group)) return `Repeats only after the ${group.children.length === 2 ? 'other' : 'others'}`;
+  if (hasRepeat(group)) return 'The repeat starts once the rest has happened';
   return `Only when ${group.children.length === 2 ? 'both' : 'all'} have happened`;
 }

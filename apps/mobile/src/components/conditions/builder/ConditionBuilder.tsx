@@ -7,6 +7,7 @@ import {
   findNode,
   findProblems,
   isGroup,
+  isSound,
   manualCondition,
   nowCondition,
   summarize,
@@ -31,14 +32,20 @@ interface ConditionBuilderProps extends PlanProps {
   onSplit?: () => void;
   /** Carries on in a copy of the package. Without it, that fix is not offered. */
   onDuplicate?: () => void;
+  /** Opens each unfinished condition in turn, so that a template asks its questions before it shows errors. */
+  asks?: boolean;
 }
 
 /** The summary, the cards and the timeline. It has no scroll view or Save of its own. */
-export function ConditionBuilder({ onChange, onSplit, onDuplicate, ...plan }: ConditionBuilderProps) {
+export function ConditionBuilder({ onChange, onSplit, onDuplicate, asks, ...plan }: ConditionBuilderProps) {
   const { tree, recipientIds, saved } = plan;
   const context = useConditionContext(recipientIds, saved);
   const { change, undo, redo } = useHistory(tree, onChange);
-  const [task, setTask] = useState<SheetTask>();
+  const questionIn = (asked: ConditionTree): SheetTask | undefined => {
+    const unfinished = asks && conditionsIn(asked).find((condition) => !isSound(condition));
+    return unfinished ? { edit: unfinished } : undefined;
+  };
+  const [task, setTask] = useState(() => questionIn(tree));
   const [birthDateOf, setBirthDateOf] = useState<string>();
   const isEmpty = tree.children.length === 0;
   const isFull = conditionsIn(tree).length >= CONDITION_LIMITS.conditions;
@@ -100,12 +107,13 @@ export function ConditionBuilder({ onChange, onSplit, onDuplicate, ...plan }: Co
       )}
       {task && (
         <ConditionSheet
+          key={'edit' in task ? task.edit.id : task.joinId}
           task={task}
           tree={tree}
           context={context}
           onClose={() => setTask(undefined)}
           onDone={(changed) => {
-            setTask(undefined);
+            setTask(questionIn(changed));
             change(changed);
           }}
         />

@@ -1,6 +1,7 @@
 import {
   allOf,
   type Condition,
+  conditionsIn,
   type ConditionTree,
   explainProblem,
   findNode,
@@ -28,17 +29,20 @@ interface ConditionEditorProps {
   insists: boolean;
 }
 
+/** What is merely not filled in yet. */
+const GAPS: ProblemCode[] = ['no-date', 'no-verifiers'];
+
 /** Advice that this sheet's own fields can act on. */
 const OWN_WARNINGS: ProblemCode[] = ['skipped-time', 'repeated-time', 'night-arrival', 'lone-verifier'];
 
 export function ConditionEditor({ condition, onChange, tree, context, insists }: ConditionEditorProps) {
-  const alone = allOf(condition);
-  const asNew = { ...context, saved: undefined };
-  const [whole, within] = findNode(tree, condition.id)
+  const isInTree = findNode(tree, condition.id) !== undefined;
+  const [whole, within] = isInTree
     ? [updateCondition(tree, condition), context]
-    : [alone, asNew];
+    : [allOf(condition), { ...context, saved: undefined }];
+  const isAll = isInTree || tree.children.length === 0;
   const problems = findProblems(whole, within)
-    .filter(({ nodeId, code }) => nodeId === condition.id && (insists || code !== 'no-verifiers'))
+    .filter(({ nodeId, code }) => nodeId === condition.id && (insists || !GAPS.includes(code)))
     .map((problem) => ({ code: problem.code, message: explainProblem(problem, whole, within).message }));
   const shared = {
     context,
@@ -105,7 +109,9 @@ export function ConditionEditor({ condition, onChange, tree, context, insists }:
             {message}
           </Notice>
         ))}
-      {isSound(condition) && <SummaryCard title="On its own" summary={summarize(alone, asNew)} />}
+      {conditionsIn(whole).every(isSound) && (
+        <SummaryCard title={isAll ? 'What would happen' : 'On its own'} summary={summarize(whole, within)} />
+      )}
     </>
   );
 }

@@ -15,7 +15,7 @@ export function DateEditor({ params, onChange, errorOf, context }: EditorProps<'
           label="Date"
           value={params.date}
           min={today}
-          error={errorOf('no-such-date', 'time-passed')}
+          error={errorOf('no-date', 'no-such-date', 'time-passed')}
           onChange={setDate}
         />
         <DateJumps today={today} years={[1, 5, 10, 18]} value={params.date} onChange={setDate} />

@@ -15,7 +15,7 @@ export function RepeatEditor({ params, onChange, errorOf, context }: EditorProps
   const { frequency, startDate, endDate, lastDayOfMonth } = params;
   const change = (changes: Partial<typeof params>) => onChange({ ...params, ...changes });
   const hasStart = isCalendarDate(startDate);
-  const dateError = errorOf('no-such-date');
+  const dateError = errorOf('no-date', 'no-such-date');
   return (
     <>
       <FieldFrame label="How often">

@@ -54,6 +54,13 @@ const Aside = ({ children }: { children: ReactNode }) => (
 const More = ({ of, noun }: { of: unknown[]; noun: string }) =>
   of.length > MOST_LINES ? <Aside>and {countOf(of.length - MOST_LINES, `more ${noun}`)}</Aside> : null;
 
+/** An owner who has died can add nothing, so they are told now how long the items last. */
+function repeatLine({ repeatContents, itemIds: { length } }: PackageDraft): string {
+  const { hint } = REPEAT_WORDS[repeatContents];
+  if (repeatContents !== 'next' || length === 0) return hint;
+  return `${hint} There is enough for ${countOf(length, 'send')}.`;
+}
+
 /** Who gets what, and when. */
 export function PackageReview({ draft, onEdit }: { draft: PackageDraft; onEdit: (topic: Topic) => void }) {
   const { name, conditionTree, recipientIds, itemIds, note, greeting } = draft;
@@ -96,7 +103,7 @@ export function PackageReview({ draft, onEdit }: { draft: PackageDraft; onEdit: 
         ))}
         <More of={itemIds} noun="item" />
         {itemIds.length === 0 && <Aside>Nothing yet</Aside>}
-        {repeats(draft) && <Aside>{REPEAT_WORDS[draft.repeatContents].hint}</Aside>}
+        {repeats(draft) && <Aside>{repeatLine(draft)}</Aside>}
         {note.trim() ? (
           <Text variant="small" colour="muted" numberOfLines={3}>
             Your private note: “{note.trim()}”

@@ -18,6 +18,7 @@ export function WhenStep({
   return (
     <>
       <ConditionBuilder
+        asks
         tree={conditionTree}
         recipientIds={planned.recipientIds}
         onChange={(tree) => change((before) => withPart(before, planned.part, { conditionTree: tree }))}

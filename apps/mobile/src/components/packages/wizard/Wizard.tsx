@@ -6,8 +6,8 @@ import {
   type PackagePlan,
   type PlanStep,
 } from '@sealpost/client';
-import { useMemo } from 'react';
-import { Button, goBack, Screen, toast } from '@/components/kit';
+import { useMemo, useState } from 'react';
+import { Button, goBack, Notice, Screen, toast } from '@/components/kit';
 import { useContents } from '@/hooks/useContents';
 import { useItems } from '@/hooks/useItems';
 import { useNow } from '@/hooks/useNow';
@@ -56,6 +56,7 @@ export function Wizard() {
   const peopleById = useContents((contents) => contents.peopleById);
   const { itemsById } = useItems();
   const now = useNow();
+  const [insisted, setInsisted] = useState(false);
   const packages = useMemo(
     () => packagesOf(plan, { people, peopleById, itemsById }, now),
     [plan, people, peopleById, itemsById, now],
@@ -81,7 +82,7 @@ export function Wizard() {
   useSystemBack(back);
 
   function next() {
-    if (packages.length === 0) return toast.info('Choose who it is for, or add them.');
+    if (packages.length === 0) return setInsisted(true);
     const error = step === 'what' && packages.map(firstErrorIn).find(Boolean);
     if (error) return toast.error(error);
     goTo(following);
@@ -108,6 +109,9 @@ export function Wizard() {
       {heading}
       {step === 'template' && (
         <TemplateStep onChoose={(id) => change((before) => ({ ...withTemplate(before, id), step: 'who' }))} />
+      )}
+      {step === 'who' && insisted && packages.length === 0 && (
+        <Notice kind="error">Choose who it is for, or add them.</Notice>
       )}
       {step === 'who' && <WhoStep {...shared} />}
       {step === 'what' && <WhatStep {...shared} />}
