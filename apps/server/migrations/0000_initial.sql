@@ -59,8 +59,10 @@ CREATE TABLE "deliveries" (
 );
 --> statement-breakpoint
 CREATE TABLE "delivery_wraps" (
-	"delivery_id" uuid PRIMARY KEY NOT NULL,
+	"id" uuid PRIMARY KEY NOT NULL,
 	"snapshot_id" uuid NOT NULL,
+	"courier_key_id" text NOT NULL,
+	"key_cards" boolean NOT NULL,
 	"wrapped_package_key" text NOT NULL,
 	"enc_name" text NOT NULL,
 	"envelope" text NOT NULL
@@ -85,9 +87,9 @@ CREATE TABLE "snapshot_items" (
 CREATE TABLE "snapshots" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"package_id" uuid NOT NULL,
-	"courier_key_id" text NOT NULL,
 	"enc_note" text NOT NULL,
-	"key_cards" boolean NOT NULL,
+	"enc_record" text NOT NULL,
+	"wrapped_keys" text NOT NULL,
 	"prepared_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -98,7 +100,8 @@ CREATE TABLE "item_versions" (
 	"blob_key" uuid NOT NULL,
 	"size_bytes" bigint NOT NULL,
 	"received_bytes" bigint DEFAULT 0 NOT NULL,
-	"touched_at" timestamp (3) with time zone NOT NULL
+	"touched_at" timestamp (3) with time zone NOT NULL,
+	"kept" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "items" (
@@ -192,6 +195,7 @@ CREATE TABLE "packages" (
 	"sent_item_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"next_due_at" timestamp (3) with time zone,
 	"zone_data" text,
+	"stuck_since" timestamp (3) with time zone,
 	"failure_told_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL
@@ -252,7 +256,7 @@ ALTER TABLE "passes" ADD CONSTRAINT "passes_owner_id_users_id_fk" FOREIGN KEY ("
 ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_package_id_packages_id_fk" FOREIGN KEY ("package_id") REFERENCES "public"."packages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_recipient_id_people_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."people"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "delivery_wraps" ADD CONSTRAINT "delivery_wraps_delivery_id_deliveries_id_fk" FOREIGN KEY ("delivery_id") REFERENCES "public"."deliveries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "delivery_wraps" ADD CONSTRAINT "delivery_wraps_id_deliveries_id_fk" FOREIGN KEY ("id") REFERENCES "public"."deliveries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "delivery_wraps" ADD CONSTRAINT "delivery_wraps_snapshot_id_snapshots_id_fk" FOREIGN KEY ("snapshot_id") REFERENCES "public"."snapshots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "links" ADD CONSTRAINT "links_delivery_id_deliveries_id_fk" FOREIGN KEY ("delivery_id") REFERENCES "public"."deliveries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "snapshot_items" ADD CONSTRAINT "snapshot_items_snapshot_id_snapshots_id_fk" FOREIGN KEY ("snapshot_id") REFERENCES "public"."snapshots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -289,14 +293,21 @@ CREATE INDEX "links_delivery_id_index" ON "links" USING btree ("delivery_id");--
 CREATE INDEX "snapshot_items_version_id_index" ON "snapshot_items" USING btree ("version_id");--> statement-breakpoint
 CREATE INDEX "snapshots_package_id_index" ON "snapshots" USING btree ("package_id");--> statement-breakpoint
 CREATE INDEX "item_versions_item_id_index" ON "item_versions" USING btree ("item_id");--> statement-breakpoint
+CREATE INDEX "item_versions_kept" ON "item_versions" USING btree ("id") WHERE kept;--> statement-breakpoint
+CREATE INDEX "item_versions_unfinished" ON "item_versions" USING btree ("touched_at") WHERE received_bytes <> size_bytes;--> statement-breakpoint
 CREATE INDEX "items_owner_id_index" ON "items" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "mail_readers_token" ON "mail_readers" USING btree ("stop_token_hash");--> statement-breakpoint
 CREATE INDEX "notices_owner_id_sequence_index" ON "notices" USING btree ("owner_id","sequence");--> statement-breakpoint
+CREATE INDEX "notices_created_at_index" ON "notices" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "address_checks_due" ON "address_checks" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "package_items_item" ON "package_items" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "package_recipients_person" ON "package_recipients" USING btree ("recipient_id");--> statement-breakpoint
 CREATE INDEX "packages_owner" ON "packages" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "packages_due" ON "packages" USING btree ("next_due_at");--> statement-breakpoint
+CREATE INDEX "packages_zone_data" ON "packages" USING btree ("zone_data") WHERE state = 'active';--> statement-breakpoint
+CREATE INDEX "packages_courier_key" ON "packages" USING btree ("courier_key_id") WHERE state in ('active', 'paused');--> statement-breakpoint
+CREATE INDEX "packages_stuck" ON "packages" USING btree ("stuck_since") WHERE stuck_since is not null;--> statement-breakpoint
+CREATE INDEX "packages_deleted_drafts" ON "packages" USING btree ("id") WHERE deleted and activated_at is null;--> statement-breakpoint
 CREATE INDEX "people_owner_id_index" ON "people" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "people_care_of_id_index" ON "people" USING btree ("care_of_id");--> statement-breakpoint
 CREATE INDEX "alive_links_report_id_index" ON "alive_links" USING btree ("report_id");--> statement-breakpoint
