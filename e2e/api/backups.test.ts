@@ -8,7 +8,7 @@ import { onTestFinished } from 'vitest';
 import { expect, test } from '../support/api-test';
 import { LETTER_AND_PHOTO, sendLetterAndPhoto } from '../support/installation';
 import { scratchFolder } from '../support/programs';
-import { openDelivery } from '../support/recipient';
+import { openAs, openDelivery } from '../support/recipient';
 import { sampleRequests } from '../support/sample-requests';
 import { on } from '../support/sending';
 import { databaseDump, storedBlobs } from '../support/stored';
@@ -48,6 +48,19 @@ test('a restored vault has every row and byte of the original', async ({ world, 
     );
   expect(await rows(again)).toEqual(await rows(world));
   expect(await storedBlobs(again)).toEqual(await storedBlobs(world));
+});
+
+test('a link that may have been revoked since the backup opens nothing until the release', async ({
+  world,
+  owner,
+}) => {
+  const address = await sendLetterAndPhoto(owner);
+  const link = await world.linkTo(address);
+  const again = await restored(world);
+  const open = () => openAs(again, address, link.replace(world.url, again.url));
+  await expect(open()).rejects.toMatchObject({ code: 'unavailable' });
+  await said(again, { task: 'release' });
+  expect((await open()).items).toMatchObject(LETTER_AND_PHOTO);
 });
 
 test('a restored vault sends no link until it is released, but owners can sign in', async ({

@@ -1,9 +1,22 @@
 import { createApi } from '@sealpost/client';
 import { visitDelivery } from '@sealpost/client/recipient';
-import { ageCondition, allOf } from '@sealpost/conditions';
+import { ageCondition, allOf, manualCondition } from '@sealpost/conditions';
 import { routes } from '@sealpost/contract';
+import { deliveries } from '@sealpost/server/deliveries/tables';
+import { vi } from 'vitest';
 import { describe, expect, test } from '../support/api-test';
-import { addressOf, arrivals, lettersAt, newestDelivery, on, refusal, sentToAna } from '../support/sending';
+import { openDelivery } from '../support/recipient';
+import {
+  addressOf,
+  arrivals,
+  every,
+  lettersAt,
+  newestDelivery,
+  on,
+  refusal,
+  scheduleFor,
+  sentToAna,
+} from '../support/sending';
 import { DAY, HOUR } from '../support/world';
 
 const NEW = 'ana.new@example.org';
@@ -64,6 +77,59 @@ describe('a changed address', () => {
     ]);
     expect(await lettersAt(world, await world.linkTo(NEW))).toEqual(LETTER);
     expect(await world.mailTo(addressOf(ana))).toEqual([]);
+  });
+
+  async function failedThenEdited(world, owner) {
+    const ana = await owner.addPerson('Ana');
+    world.mailbox.refuse(addressOf(ana));
+    const first = await owner.activatePackage({
+      name: 'Turning 18',
+      note: 'Eighteen!',
+      greeting: 'Happy 18th',
+      recipientIds: [ana.id],
+      conditionTree: allOf(every('yearly', '2027-01-11')),
+    });
+    await world.advanceTo('2027-01-12T00:00:00Z');
+    const itemIds = [(await owner.addMessage('Next year', 'Not yet.')).id];
+    const nextYear = { name: 'Turning 19', note: 'Nineteen!', greeting: 'Happy 19th', itemIds };
+    return { ana, edited: await owner.vault.packages.update(await owner.latest(first), nextYear) };
+  }
+
+  test('gets a failed delivery as it was, and nothing of the edits since', async ({ world, owner }) => {
+    const { ana } = await failedThenEdited(world, owner);
+    await owner.vault.people.update(ana, { email: NEW });
+    expect(await world.mailTo(NEW)).toMatchObject([{ text: expect.stringContaining('Happy 18th') }]);
+    expect(await openDelivery(world, await world.linkTo(NEW))).toMatchObject({
+      name: 'Turning 18',
+      note: 'Eighteen!',
+      items: [{ title: 'A letter' }],
+    });
+  });
+
+  test('gets nothing by itself from a package that the person has left', async ({ world, owner }) => {
+    const { ana, edited } = await failedThenEdited(world, owner);
+    await owner.vault.packages.update(edited, { recipientIds: [(await owner.addPerson('Raj')).id] });
+    await owner.vault.people.update(ana, { email: NEW });
+    expect(await world.mailTo(NEW)).toEqual([]);
+    await owner.vault.deliveries.resend(await newestDelivery(world, owner, ana));
+    expect(await lettersAt(world, await world.linkTo(NEW))).toEqual(LETTER);
+  });
+
+  test('is refused if an unsent delivery does not come sealed again', async ({ world, owner }) => {
+    const { ana } = await failedThenEdited(world, owner);
+    const { db } = world.context;
+    await world.settle();
+    // The app is told of none, as when one falls due just after it asked.
+    await db.update(deliveries).set({ status: 'sent' });
+    const transaction = db.transaction.bind(db);
+    vi.spyOn(db, 'transaction').mockImplementation(async (...work) => {
+      await db.update(deliveries).set({ status: 'failed' });
+      return transaction(...work);
+    });
+    await expect(owner.vault.people.update(ana, { email: NEW })).rejects.toMatchObject(refusal('stale'));
+    vi.restoreAllMocks();
+    await owner.vault.people.update(ana, { email: NEW });
+    expect(await lettersAt(world, await world.linkTo(NEW))).toEqual(LETTER);
   });
 
   test('is refused unless every activated package comes sealed again', async ({ world, owner }) => {
@@ -149,4 +215,19 @@ test('once a year an owner is asked to check the addresses, for as long as somet
     .filter(({ subject }) => subject === 'Are these addresses still right?');
   expect(asked.map(({ sentAt }) => sentAt.getUTCFullYear())).toEqual([2028, 2029]);
   expect(asked[0].text).toContain(ana.email);
+});
+
+test('the yearly check names the addresses of far-off sends, and not those in frequent use', async ({
+  world,
+  owner,
+}) => {
+  const asked = () => world.mailbox.to(owner.email).filter(({ subject }) => subject.includes('addresses'));
+  const { ana: often } = await scheduleFor(owner, allOf(every('monthly', '2027-02-01')));
+  await world.advanceTo('2028-02-01T00:00:00Z');
+  expect(asked()).toEqual([]);
+  await owner.signInAgain();
+  const { ana: someday } = await scheduleFor(owner, allOf(manualCondition()));
+  await world.advanceTo('2029-02-01T00:00:00Z');
+  expect(asked()).toMatchObject([{ text: expect.stringContaining(someday.email) }]);
+  expect(asked()[0].text).not.toContain(often.email);
 });

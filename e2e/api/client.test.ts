@@ -72,6 +72,11 @@ describe('against a server whose rows were altered', () => {
 
     const edit = owner.vault.packages.update(await owner.latest(active), { name: 'Renamed' });
     await expect(edit).rejects.toMatchObject({ code: 'courier_changed' });
+    // Cut off partway, it must be asked for again.
+    offered.mockResolvedValueOnce(null);
+    await expect(owner.vault.packages.trustCourier()).rejects.toMatchObject({ code: 'unavailable' });
+    const again = owner.vault.packages.update(await owner.latest(active), { name: 'Renamed' });
+    await expect(again).rejects.toMatchObject({ code: 'courier_changed' });
     await owner.vault.packages.trustCourier();
     expect((await owner.latest(active)).courierKeyId).toBe(other.keyId);
 

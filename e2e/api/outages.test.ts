@@ -71,15 +71,29 @@ describe('outages and races', () => {
       await scheduleFor(owner, allOf(on('2027-01-15'))),
     ];
     const { db } = world.context;
+    const problems = async () => (await (await fetch(`${world.url}/health`)).json()).problems;
     const its = eq(packageRecipients.packageId, damaged.active.id);
     const [{ envelope }] = await db.select().from(packageRecipients).where(its);
     await db.update(packageRecipients).set({ envelope: null }).where(its);
-    await world.advanceTo('2027-01-15T09:01:00Z');
+    await world.advanceTo('2027-01-15T09:11:00Z');
     expect(world.logs.join()).toContain('package could not be released');
+    expect(await problems()).toEqual([expect.stringContaining('cannot be released')]);
     await db.update(packageRecipients).set({ envelope }).where(its);
     await world.advanceTo('2027-01-16T00:00:00Z');
     expect(await arrivals(world, sound.ana)).toEqual(['2027-01-15T09:00']);
-    expect(await arrivals(world, damaged.ana)).toEqual(['2027-01-15T09:05']);
+    expect(await arrivals(world, damaged.ana)).toEqual(['2027-01-15T09:15']);
+    expect(await problems()).toEqual([]);
+  });
+
+  test('an edit that mends a damaged repeat sends the occurrence that was stuck', async ({
+    world,
+    owner,
+  }) => {
+    const { ana, active } = await scheduleFor(owner, allOf(every('yearly', '2027-01-15')));
+    await world.context.db.update(packageRecipients).set({ envelope: null });
+    await world.advanceTo('2027-01-15T09:11:00Z');
+    await owner.vault.packages.update(active, { note: 'Sealed again' }, { sendAtOnce: true });
+    expect(await arrivals(world, ana)).toEqual(['2027-01-15T09:11']);
   });
 
   test('releasing many packages takes no more queries than releasing one', async ({ world, owner }) => {

@@ -86,7 +86,11 @@ export async function sampleRequests(
     deletePackage: row(active),
     listDeliveries: { query: { recipientId: person.id } },
     listLinkHolders: { query: { itemId: item.id } },
-    resendDelivery: row(delivery ?? item),
+    listSnapshots: { query: { deliveryId: (delivery ?? item).id } },
+    resendDelivery: {
+      ...row(delivery ?? item),
+      body: { sealing: { ...sealing.recipients[0], courierKeyId: active.courierKeyId, keyCards: false } },
+    },
     revokeDelivery: row(delivery ?? item),
     cancelDeathReports: {},
     listNotices: { query: { after: '0' } },

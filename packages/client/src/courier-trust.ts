@@ -1,4 +1,4 @@
-import { Refusal, routes } from '@sealpost/contract';
+import { Refusal, routes, type User } from '@sealpost/contract';
 import { sealRecord } from '@sealpost/sealing';
 import { courierKeyId } from '@sealpost/sealing/envelopes';
 import { openTrusted, type Trusted } from './owner-records';
@@ -18,12 +18,27 @@ function offeredKey({ snapshot }: VaultSession): string {
   return snapshot.server.courierKey;
 }
 
-/** Pins the key that the server offers now. */
-export async function pinCourierKey(session: VaultSession): Promise<void> {
-  const trusted: Trusted = { ...trustedOf(session), courierKeyId: courierKeyId(offeredKey(session)) };
-  const encTrusted = sealRecord(session.masterKey, 'trusted', session.snapshot.user.id, trusted);
-  const user = await session.call(routes.updateAccount, { body: { encTrusted } });
-  session.apply((snapshot) => ({ ...snapshot, user }));
+/**
+ * Pins the key that the server offers now. The pin is stored only once `reseal` is done, so that after a failure
+ * the owner is asked again, and nothing is left sealed to a key that is gone.
+ */
+export async function pinCourierKey(
+  session: VaultSession,
+  reseal?: (keyId: string) => Promise<void>,
+): Promise<void> {
+  const keyId = courierKeyId(offeredKey(session));
+  const { user } = session.snapshot;
+  const trusted: Trusted = { ...trustedOf(session), courierKeyId: keyId };
+  const encTrusted = sealRecord(session.masterKey, 'trusted', user.id, trusted);
+  const keep = (changed: User) => session.apply((snapshot) => ({ ...snapshot, user: changed }));
+  keep({ ...user, keys: { ...storedKeysOf(session.snapshot), encTrusted } });
+  try {
+    await reseal?.(keyId);
+    keep(await session.call(routes.updateAccount, { body: { encTrusted } }));
+  } catch (error) {
+    keep(user);
+    throw error;
+  }
 }
 
 /** The key to seal envelopes to. A server could read them by offering its own, so only the pinned one will do. */

@@ -1,11 +1,16 @@
-import { routes, type Delivery, type DeliveryFilter } from '@sealpost/contract';
+import { nothingToResend, routes, type Delivery, type DeliveryFilter } from '@sealpost/contract';
+import { resendDeliveries } from './delivery-sealing';
 import type { VaultSession } from './vault-session';
 
 export function deliveryActions(session: VaultSession) {
   return {
     list: (query: DeliveryFilter = {}) => session.call(routes.listDeliveries, { query }),
 
-    resend: ({ id }: Pick<Delivery, 'id'>) => session.call(routes.resendDelivery, { params: { id } }),
+    async resend({ id }: Pick<Delivery, 'id'>) {
+      const [resent] = await resendDeliveries(session, { deliveryId: id });
+      if (!resent) throw nothingToResend();
+      return resent;
+    },
 
     revoke: ({ id }: Pick<Delivery, 'id'>) => session.call(routes.revokeDelivery, { params: { id } }),
 

@@ -9,6 +9,7 @@ import {
   toFragment,
   wrapKey,
   wrapPackageKey,
+  type Key,
 } from '@sealpost/sealing';
 import { courierKeyId, sealEnvelope } from '@sealpost/sealing/envelopes';
 import { itemKeyOf, mailAddressOf, type Contents, type Package } from './contents';
@@ -54,6 +55,38 @@ function found<T>(value: T | null | undefined): T {
   return value;
 }
 
+interface Link extends Pick<SealingOptions, 'address'> {
+  recipientId: string;
+  secret: Key;
+  packageKey: Key;
+  courierKey: string;
+  people: Contents['peopleById'];
+}
+
+/** One recipient's way to a package key: its wrap under their secret, and the envelope that brings them that. */
+export async function sealLink(
+  masterKey: Key,
+  { id: packageId, name, greeting, keyCards }: PackageRecord & Pick<Package, 'id'>,
+  { recipientId, secret, packageKey, courierKey, people, address }: Link,
+) {
+  const person = found(people.get(recipientId));
+  const card = keyCards ? keyCard(masterKey, recipientId) : undefined;
+  const content = {
+    address: address ?? found(mailAddressOf(person, people)),
+    secret: toFragment(secret),
+    name: person.name,
+    greeting,
+    careOfName: person.careOfId === null ? undefined : people.get(person.careOfId)?.name,
+  };
+  return {
+    recipientId,
+    address: content.address,
+    wrappedPackageKey: wrapPackageKey(secret, packageId, packageKey, card),
+    encName: sealLinkName(secret, packageId, name),
+    envelope: await sealEnvelope(courierKey, { packageId, recipientId }, content),
+  };
+}
+
 /** Makes all that a send needs, so that it can happen years after the owner last opened the app. */
 export async function sealPackage(
   session: VaultSession,
@@ -73,24 +106,9 @@ export async function sealPackage(
     return { itemId, wrappedItemKey: wrapKey(packageKey, 'packaged-item-key', itemId, itemKey) };
   }
 
-  async function sealFor(recipientId: string) {
-    const person = found(people.get(recipientId));
+  function sealFor(recipientId: string) {
     const secret = recipientSecret(linkSecret, recipientId);
-    const card = sealed.keyCards ? keyCard(masterKey, recipientId) : undefined;
-    const content = {
-      address: address ?? found(mailAddressOf(person, people)),
-      secret: toFragment(secret),
-      name: person.name,
-      greeting: sealed.greeting,
-      careOfName: person.careOfId === null ? undefined : people.get(person.careOfId)?.name,
-    };
-    return {
-      recipientId,
-      address: content.address,
-      wrappedPackageKey: wrapPackageKey(secret, packageId, packageKey, card),
-      encName: sealLinkName(secret, packageId, sealed.name),
-      envelope: await sealEnvelope(courierKey, { packageId, recipientId }, content),
-    };
+    return sealLink(masterKey, sealed, { recipientId, secret, packageKey, courierKey, people, address });
   }
 
   // An envelope costs far more than a wrap, so the envelopes take most of the bar.

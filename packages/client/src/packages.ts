@@ -12,6 +12,7 @@ import { newId, sealRecord } from '@sealpost/sealing';
 import * as z from 'zod';
 import type { Package } from './contents';
 import { pinCourierKey, trustedOf } from './courier-trust';
+import { resendDeliveries } from './delivery-sealing';
 import type { PackageRecord } from './owner-records';
 import { sealPackage, type OnProgress } from './package-sealing';
 import { splitByRecipient } from './planning/handover';
@@ -136,16 +137,17 @@ export function packageActions(session: VaultSession) {
       await keep(session.call(routes.deletePackage, { params: { id } }));
     },
 
-    /** Accepts the courier key that the server now offers, and seals every activated package to it: a delivered one may still be held. */
-    async trustCourier() {
-      await pinCourierKey(session);
-      const { courierKeyId } = trustedOf(session);
-      for (const seen of session.contents.packages) {
-        if (seen.courierKeyId === null || seen.courierKeyId === courierKeyId) continue;
-        await keep(
-          session.call(routes.resealPackage, at(seen, { sealing: await sealPackage(session, seen, {}) })),
-        );
-      }
-    },
+    /** Accepts the courier key that the server now offers, and seals every unsent delivery and activated package to it. */
+    trustCourier: () =>
+      pinCourierKey(session, async (courierKeyId) => {
+        for (const seen of session.contents.packages) {
+          if (seen.courierKeyId === null || seen.courierKeyId === courierKeyId) continue;
+          await keep(
+            session.call(routes.resealPackage, at(seen, { sealing: await sealPackage(session, seen, {}) })),
+          );
+        }
+        // Last, since a package may fall due under the old key until its turn has come.
+        await resendDeliveries(session, { where: (unsent) => unsent.courierKeyId !== courierKeyId });
+      }),
   };
 }

@@ -3,10 +3,11 @@ import { emailSchema, limitPassed, nameSchema, Refusal, routes } from '@sealpost
 import { keyCardWords, newId, sealRecord } from '@sealpost/sealing';
 import * as z from 'zod';
 import { mailAddressOf, type Person } from './contents';
+import { sealDeliveries } from './delivery-sealing';
 import type { PersonRecord } from './owner-records';
 import { sealPackage } from './package-sealing';
 import type { SaveOptions } from './packages';
-import { packagesSealedFor } from './person-outlook';
+import { inCareOf, packagesSealedFor } from './person-outlook';
 import { withRows } from './snapshot-changes';
 import { checked } from './typed-input';
 import type { VaultSession } from './vault-session';
@@ -32,7 +33,7 @@ export function peopleActions(session: VaultSession) {
     const { contents } = session;
     const people = new Map(contents.peopleById).set(seen.id, changed);
     const rotate = mailAddressOf(seen, contents.peopleById) !== mailAddressOf(changed, people);
-    if (!rotate && seen.name === changed.name && seen.careOfId === changed.careOfId) return [];
+    if (!rotate && seen.name === changed.name && seen.careOfId === changed.careOfId) return { reseals: [] };
 
     const packages = packagesSealedFor(seen.id, contents);
     const reseals = [];
@@ -44,7 +45,11 @@ export function peopleActions(session: VaultSession) {
       });
       reseals.push({ packageId: sealed.id, revision: sealed.revision, sealing });
     }
-    return reseals;
+    const household = new Set<string | null>([seen, ...inCareOf(seen.id, contents)].map(({ id }) => id));
+    const resends = rotate
+      ? await sealDeliveries(session, { people, where: ({ recipientId }) => household.has(recipientId) })
+      : [];
+    return { reseals, resends };
   }
 
   async function save(id: string, seen: Person | null, typed: PersonDraft, options: SaveOptions = {}) {
@@ -55,7 +60,7 @@ export function peopleActions(session: VaultSession) {
       body: {
         revision: seen?.revision ?? 0,
         fields: { ...open, encRecord: sealRecord(session.masterKey, 'person', id, record) },
-        reseals: seen ? await resealsFor(seen, { ...seen, ...record }, options) : [],
+        ...(seen ? await resealsFor(seen, { ...seen, ...record }, options) : { reseals: [] }),
         sendAtOnce: options.sendAtOnce,
       },
     });

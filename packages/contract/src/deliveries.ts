@@ -1,5 +1,7 @@
 import * as z from 'zod';
 import { byId, idSchema, instantSchema } from './fields';
+import { deliverySealingSchema } from './packages';
+import { Refusal } from './refusal';
 import type { Route } from './route';
 
 export const DELIVERY_STATUSES = ['pending', 'sent', 'opened', 'failed', 'expired', 'revoked'] as const;
@@ -41,6 +43,24 @@ const deliveryFilterSchema = z
   })
   .partial();
 
+/** A package's record and keys as they were at one send. */
+const sentSnapshotSchema = z.object({
+  packageId: idSchema,
+  encRecord: z.string(),
+  wrappedKeys: z.string(),
+  deliveries: z.array(
+    deliverySchema.pick({ id: true, recipientId: true }).extend({ courierKeyId: z.string() }),
+  ),
+});
+
+export const nothingToResend = () =>
+  new Refusal(
+    'wrong_state',
+    {},
+    'This can’t be sent again, because its package, its person or all that it held has been deleted.',
+  );
+
+export type SentSnapshot = z.infer<typeof sentSnapshotSchema>;
 export type Delivery = z.infer<typeof deliverySchema>;
 export type DeliveryFilter = z.infer<typeof deliveryFilterSchema>;
 
@@ -61,12 +81,21 @@ export const deliveryRoutes = {
     query: z.object({ itemId: idSchema, packageId: idSchema }).partial(),
     response: z.object({ recipientIds: z.array(idSchema) }),
   },
+  listSnapshots: {
+    method: 'GET',
+    path: '/deliveries/snapshots',
+    access: 'owner',
+    summary: 'What is needed to seal one delivery anew or, with no filter, all that are pending or failed.',
+    query: z.object({ deliveryId: idSchema }).partial(),
+    response: z.object({ snapshots: z.array(sentSnapshotSchema) }),
+  },
   resendDelivery: {
     method: 'POST',
     path: '/deliveries/:id/resend',
     access: 'owner',
     summary: 'Mail a new link to the person’s present address, and end the old links.',
     params: byId,
+    body: z.object({ sealing: deliverySealingSchema }),
     response: deliverySchema,
   },
   revokeDelivery: {

@@ -52,6 +52,11 @@ export const sealingSchema = z.object({
   recipients: z.array(recipientSealingSchema).max(MAX_PACKAGE_RECIPIENTS),
 });
 
+/** A new link secret and envelope for one delivery, whose contents stay under the package key that they had. */
+export const deliverySealingSchema = recipientSealingSchema
+  .omit({ recipientId: true })
+  .extend({ courierKeyId: sealingSchema.shape.courierKeyId, keyCards: z.boolean() });
+
 export const packageRowSchema = packageFieldsSchema.extend({
   id: idSchema,
   revision: revisionSchema,
@@ -82,6 +87,7 @@ const atRevision = z.object({ revision: revisionSchema });
 
 export type PackageFields = z.infer<typeof packageFieldsSchema>;
 export type PackageRow = z.infer<typeof packageRowSchema>;
+export type DeliverySealing = z.infer<typeof deliverySealingSchema>;
 export type Sealing = z.infer<typeof sealingSchema>;
 
 const change = { access: 'owner', params: byId, response: packageRowSchema } as const;
@@ -112,8 +118,7 @@ export const packageRoutes = {
     ...change,
     method: 'PUT',
     path: '/packages/:id/sealing',
-    summary:
-      'Seal an activated package, even a delivered one, to a new courier key. Its held deliveries then go.',
+    summary: 'Seal an activated package, even a delivered one, to a new courier key.',
     body: atRevision.extend({ sealing: sealingSchema }),
     maxBodyBytes: PACKAGE_BODY_BYTES,
   },

@@ -2,7 +2,7 @@ import { calendarDateSchema, timeZoneSchema } from '@sealpost/conditions';
 import * as z from 'zod';
 import { byId, emailSchema, idSchema, instantSchema, revisionSchema, sealedSchema } from './fields';
 import { MAX_PACKAGES, RESEAL_BODY_BYTES } from './limits';
-import { consentSchema, packageRowSchema, sealingSchema } from './packages';
+import { consentSchema, deliverySealingSchema, packageRowSchema, sealingSchema } from './packages';
 import type { Route } from './route';
 import { sealedLengthOf, TEXT_LIMITS } from './text';
 
@@ -45,7 +45,7 @@ export const peopleRoutes = {
     access: 'owner',
     summary:
       'Create (revision 0) or edit a person. A changed address must bring a new sealing of every activated package ' +
-      'that goes to them or to someone in their care, and revokes the links sent to the old one.',
+      'and unsent delivery that goes to them or to someone in their care, and revokes the links sent to the old one.',
     params: byId,
     body: z.object({
       revision: revisionSchema,
@@ -53,6 +53,7 @@ export const peopleRoutes = {
       reseals: z
         .array(z.object({ packageId: idSchema, revision: revisionSchema, sealing: sealingSchema }))
         .max(MAX_PACKAGES),
+      resends: z.array(z.object({ deliveryId: idSchema, sealing: deliverySealingSchema })).default([]),
       sendAtOnce: consentSchema,
     }),
     maxBodyBytes: RESEAL_BODY_BYTES,

@@ -5,7 +5,7 @@ import { buffer } from 'node:stream/consumers';
 import { smtpMailer } from '../adapters/mail/smtp';
 import type { Context } from '../context';
 import { presentCourierKeyId, sealedToOtherKey } from '../courier/key-check';
-import { deliveries, deliveryWraps, snapshotItems } from '../deliveries/tables';
+import { awaitsSending, deliveries, deliveryWraps, snapshotItems } from '../deliveries/tables';
 import { items, itemVersions } from '../items/tables';
 import { readFact } from '../operations/facts';
 import { heldSince } from '../operations/hold';
@@ -25,7 +25,6 @@ const listed = (names: string[]) =>
     .join('');
 
 const isLive = inArray(packages.state, LIVE_STATES);
-const isUnsent = inArray(deliveries.status, ['pending', 'failed']);
 
 const mail: Check = async ({ settings }) => {
   if (!settings.smtp) return 'kept in the local mailbox, since SMTP_URL is not set';
@@ -75,8 +74,8 @@ const envelopes: Check = async (context) => {
         start: sql<string | null>`left(${deliveryWraps.envelope}, 24)`,
       })
       .from(deliveries)
-      .leftJoin(deliveryWraps, eq(deliveryWraps.deliveryId, deliveries.id))
-      .where(isUnsent)),
+      .leftJoin(deliveryWraps, eq(deliveryWraps.id, deliveries.id))
+      .where(awaitsSending)),
   ];
   const keyId = await presentCourierKeyId(context);
   const shut = new Set(waiting.filter(({ start }) => sealedToOtherKey(start, keyId)).map(({ name }) => name));
@@ -95,9 +94,9 @@ const blobs: Check = async (context, say) => {
   const inUnsentDeliveries = db
     .select({ id: snapshotItems.versionId })
     .from(deliveries)
-    .innerJoin(deliveryWraps, eq(deliveryWraps.deliveryId, deliveries.id))
+    .innerJoin(deliveryWraps, eq(deliveryWraps.id, deliveries.id))
     .innerJoin(snapshotItems, eq(snapshotItems.snapshotId, deliveryWraps.snapshotId))
-    .where(isUnsent);
+    .where(awaitsSending);
   const versions = await db
     .select({
       itemId: itemVersions.itemId,

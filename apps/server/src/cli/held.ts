@@ -1,7 +1,7 @@
-import { and, eq, inArray, lte, notInArray } from 'drizzle-orm';
+import { and, eq, lte, notInArray } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { Context } from '../context';
-import { deliveries } from '../deliveries/tables';
+import { awaitsSending, deliveries } from '../deliveries/tables';
 import { endHold, heldSince } from '../operations/hold';
 import type { Say } from '../operations/report';
 import { packages } from '../packages/tables';
@@ -21,7 +21,7 @@ async function waitingLines({ db, clock }: Context): Promise<string[]> {
     .selectDistinct({ owner, packageId: deliveries.packageId, at: deliveries.createdAt })
     .from(deliveries)
     .innerJoin(users, eq(users.id, deliveries.ownerId))
-    .where(inArray(deliveries.status, ['pending', 'failed']));
+    .where(awaitsSending);
   const reported = await db
     .select({ owner, packageId: reports.packageId, at: reports.startedAt })
     .from(reports)

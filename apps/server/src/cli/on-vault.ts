@@ -24,7 +24,10 @@ async function withVault(
   const database = await openDatabase(settings, log);
   try {
     const mail = openMail(settings);
-    const [blobs, courier] = await Promise.all([openBlobs(settings), openCourier(settings, mail, log)]);
+    const [blobs, courier] = await Promise.all([
+      openBlobs(settings),
+      openCourier(settings, mail, log, { sends: false }),
+    ]);
     // No command makes or checks a code, so none is stopped by a lost key.
     const codeKey = (await readCodeKey(settings)) ?? randomBytes(32);
     const parts = { database, clock: realClock, blobs, mail, courier, settings, log, codeKey };

@@ -9,9 +9,11 @@ import { openOnDisk } from '../adapters/database/on-disk';
 import { openPostgres } from '../adapters/database/postgres';
 import { createFileOnce, unlessMissing } from '../adapters/disk';
 import { lockFolder } from '../adapters/folder-lock';
+import type { Mailer } from '../adapters/mail/mailer';
 import { smtpMailer } from '../adapters/mail/smtp';
 import { courierFromKeyFile } from '../courier/key-file';
 import { remoteCourier } from '../courier/remote';
+import { openingInThreads } from '../courier/threads';
 import type { Log } from '../log';
 import { folderMailbox } from '../mailbox/mailbox';
 import { OperatorError } from '../operator-error';
@@ -39,11 +41,12 @@ export const openMail = (settings: Settings) =>
     ? smtpMailer(settings.smtp, settings.mailFrom)
     : folderMailbox(settings.mailbox.dir, realClock);
 
-export async function openCourier(settings: Settings, mail: ReturnType<typeof openMail>, log: Log) {
+/** `sends` is false for a command, which only asks for the key. */
+export async function openCourier(settings: Settings, mail: Mailer, log: Log, { sends }: { sends: boolean }) {
   const { courierUrl, courierToken } = settings;
   return courierUrl && courierToken
     ? remoteCourier(courierUrl, courierToken, log)
-    : courierFromKeyFile(mail, settings);
+    : courierFromKeyFile(mail, settings, sends ? openingInThreads() : undefined);
 }
 
 const codeKeyPath = (settings: Settings) => join(settings.keysDir, 'code.key');

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { courierFromKeyFile, courierKeyPath, createCourierKey } from '../courier/key-file';
 import { courierSite } from '../courier/remote';
+import { openingInThreads } from '../courier/threads';
 import { createLog } from '../log';
 import { OperatorError } from '../operator-error';
 import type { Settings } from '../settings';
@@ -25,7 +26,7 @@ export async function serveCourier(settings: Settings, { newKey = false }): Prom
     console.error(`Made the courier’s key. ${backUpKeysAdvice(settings)}`);
   }
   const log = createLog(settings.logLevel);
-  const courier = await courierFromKeyFile(openMail(settings), settings);
+  const courier = await courierFromKeyFile(openMail(settings), settings, openingInThreads());
   const site = await courierSite(courier, settings.courierToken, settings, log);
   const { port, host } = settings;
   const address = await site.listen({ port, host }).catch(explainListenFailure('PORT', port));

@@ -30,7 +30,10 @@ export async function serveVault(settings: Settings): Promise<void> {
       : undefined;
   settings.mailboxUrl = mailbox?.url;
 
-  const [blobs, courier] = await Promise.all([openBlobs(settings), openCourier(settings, mail, log)]);
+  const [blobs, courier] = await Promise.all([
+    openBlobs(settings),
+    openCourier(settings, mail, log, { sends: true }),
+  ]);
   const parts = { database, clock: realClock, blobs, mail, courier, settings, log, codeKey };
   const upkeep = settings.databaseUrl ? [] : [{ chores: [dailyBackup, vacuum] }];
   const server = await startServer(parts, [...features, ...upkeep]).catch(

@@ -1,8 +1,9 @@
 import { LIVE_STATES } from '@sealpost/contract';
 import { courierKeyId, envelopeKeyId } from '@sealpost/sealing/envelopes';
-import { eq, inArray } from 'drizzle-orm';
+import { eq, inArray, max, min } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Context } from '../context';
-import { deliveries, deliveryWraps, snapshots } from '../deliveries/tables';
+import { deliveries, deliveryWraps } from '../deliveries/tables';
 import { packages } from '../packages/tables';
 
 /** The id of the key that the courier holds now, or null while it has none or is away. */
@@ -10,8 +11,6 @@ export async function presentCourierKeyId({ courier }: Pick<Context, 'courier'>)
   const publicKey = await courier.publicKey();
   return publicKey && courierKeyId(publicKey);
 }
-
-const idsOf = (rows: { id: string | null }[]) => [...new Set(rows.flatMap(({ id }) => id ?? []))];
 
 /** Tells from the first 24 characters of an envelope, which name its key, whether the courier could not open it. */
 export function sealedToOtherKey(envelopeStart: string | null, keyId: string | null): boolean {
@@ -26,19 +25,20 @@ export function sealedToOtherKey(envelopeStart: string | null, keyId: string | n
 export async function courierProblem(context: Pick<Context, 'courier' | 'db'>): Promise<string | null> {
   const present = await presentCourierKeyId(context);
   if (!present) return 'The courier has no key or cannot be reached. Deliveries are held.';
-  const needed = idsOf([
+  // The least and the greatest tell whether all are the same, and an index gives those two at once.
+  const ends = (column: PgColumn) => ({ least: min(column), greatest: max(column) });
+  const needed = [
     ...(await context.db
-      .selectDistinct({ id: packages.courierKeyId })
+      .select(ends(packages.courierKeyId))
       .from(packages)
       .where(inArray(packages.state, LIVE_STATES))),
     ...(await context.db
-      .selectDistinct({ id: snapshots.courierKeyId })
+      .select(ends(deliveryWraps.courierKeyId))
       .from(deliveries)
-      .innerJoin(deliveryWraps, eq(deliveryWraps.deliveryId, deliveries.id))
-      .innerJoin(snapshots, eq(snapshots.id, deliveryWraps.snapshotId))
+      .innerJoin(deliveryWraps, eq(deliveryWraps.id, deliveries.id))
       .where(eq(deliveries.status, 'pending'))),
-  ]);
-  return needed.some((id) => id !== present)
+  ];
+  return needed.flatMap(Object.values).some((id) => id !== null && id !== present)
     ? 'The courier’s key is not the one that stored envelopes were sealed to. Their deliveries are held.'
     : null;
 }

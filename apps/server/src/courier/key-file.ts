@@ -6,7 +6,6 @@ import { OperatorError } from '../operator-error';
 import type { Settings } from '../settings';
 import { localCourier, newCourierKeyFile } from './local-courier';
 import type openEnvelope from './open-envelope';
-import { openingInThreads } from './threads';
 
 export const courierKeyPath = (settings: Settings) => join(settings.keysDir, 'courier.key');
 
@@ -30,10 +29,10 @@ export const courierWithKey = (
   });
 
 /** Without its key file the courier still answers, and holds every delivery. */
-export async function courierFromKeyFile(mail: Mailer, settings: Settings) {
+export async function courierFromKeyFile(mail: Mailer, settings: Settings, open?: typeof openEnvelope) {
   const path = courierKeyPath(settings);
   const keyFile = await unlessMissing(readFile(path, 'utf8'));
-  return courierWithKey(keyFile ?? null, mail, settings, openingInThreads()).catch(() => {
+  return courierWithKey(keyFile ?? null, mail, settings, open).catch(() => {
     throw new OperatorError(`${path} is not a courier key. Put back the copy from your backup.`);
   });
 }

@@ -1,13 +1,21 @@
 // The owner's view of their deliveries, and what they can do to one.
-import { type Delivery, type DeliveryFilter, idSchema, instantSchema, Refusal } from '@sealpost/contract';
+import {
+  type Delivery,
+  type DeliveryFilter,
+  type DeliverySealing,
+  idSchema,
+  instantSchema,
+  nothingToResend,
+  Refusal,
+} from '@sealpost/contract';
 import { and, desc, eq, ne, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import { withOwner } from '../accounts/owner-lock';
 import type { Context, Database, Transaction } from '../context';
 import { addressBookOf } from '../packages/checks';
-import { storedPackages } from '../packages/rows';
 import { holds, revokeDeliveries } from './ending';
-import { adoptPresentSealing, mailAgain } from './reissue';
+import { mailAgain } from './reissue';
+import { resealDeliveries } from './resealing';
 import { selectWhole } from './snapshots';
 import { deliveries, isSend, type StoredDelivery } from './tables';
 
@@ -100,24 +108,19 @@ function changeDelivery(
 export const revokeDelivery = (context: Context, ownerId: string, id: string) =>
   changeDelivery(context, ownerId, id, (tx) => revokeDeliveries(tx, eq(deliveries.id, id)));
 
-const cannotResend = (why: string) =>
-  new Refusal('wrong_state', {}, `This can’t be sent again, because ${why}.`);
-
-/** A delivery keeps its own wraps, and so its exact contents, unless they no longer fit the person or the package. */
-export const resendDelivery = (context: Context, ownerId: string, id: string) =>
+export const resendDelivery = (context: Context, ownerId: string, id: string, sealing: DeliverySealing) =>
   changeDelivery(context, ownerId, id, async (tx) => {
     const [whole] = await selectWhole(tx, eq(deliveries.id, id));
-    if (!whole) throw cannotResend('its package, its person or all that it held has been deleted');
-    const { delivery, snapshot, recipient } = whole;
-    const [present] = await storedPackages(tx, ownerId, [delivery.packageId]);
-    const isOutdated =
-      delivery.address !== (await addressBookOf(tx, ownerId)).get(recipient.id)?.email ||
-      snapshot.courierKeyId !== present?.courierKeyId ||
-      snapshot.keyCards !== present.keyCards;
-    if (isOutdated && (await adoptPresentSealing(tx, [id])).length === 0) {
-      throw cannotResend('the person, or all that it held, is no longer in the package');
-    }
+    if (!whole) throw nothingToResend();
+    const { delivery } = whole;
+    await resealDeliveries(
+      context,
+      tx,
+      [delivery],
+      new Map([[id, sealing]]),
+      await addressBookOf(tx, ownerId),
+    );
     // To someone who never had a link, this is the delivery itself.
-    const hadLink = delivery.sentAt !== null && !isOutdated;
-    await mailAgain(context, tx, [id], hadLink ? 'resend' : 'delivery');
+    const hadLink = delivery.sentAt !== null && delivery.address === sealing.address;
+    await mailAgain(context, tx, [delivery], hadLink ? 'resend' : 'delivery');
   });

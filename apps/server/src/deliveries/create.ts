@@ -5,8 +5,7 @@ import type { Context, Transaction } from '../context';
 import type { StoredPackage } from '../packages/tables';
 import { queueLinkMail } from './posting';
 import { presentSealingOf } from './sealed';
-import { type NewSnapshot, takeSnapshots } from './snapshots';
-import { deliveries, deliveryWraps, type StoredDelivery } from './tables';
+import { deliveries, deliveryWraps, snapshotItems, snapshots, type StoredDelivery } from './tables';
 
 export interface Send {
   /** The package, its `occurrence` already counting this send. */
@@ -14,7 +13,10 @@ export interface Send {
   itemIds: string[];
 }
 
-interface Consignment extends NewSnapshot {
+interface Consignment extends Omit<typeof snapshots.$inferInsert, 'id'> {
+  courierKeyId: string;
+  keyCards: boolean;
+  items: Pick<typeof snapshotItems.$inferInsert, 'versionId' | 'encTitle' | 'wrappedItemKey'>[];
   recipients: Sealing['recipients'];
   delivery: Pick<StoredDelivery, 'ownerId' | 'occurrence'> &
     Partial<Pick<StoredDelivery, 'expiresAt' | 'followUpAt'>>;
@@ -28,13 +30,22 @@ export async function consign(
   occasion: 'delivery' | 'preview',
 ) {
   const createdAt = context.clock.now();
-  const made = (await takeSnapshots(tx, wanted)).flatMap(({ id, packageId, items, recipients, delivery }) =>
+  const taken = wanted.map((snapshot) => ({ ...snapshot, id: randomUUID() }));
+  await insertRows(tx, snapshots, taken);
+  await insertRows(
+    tx,
+    snapshotItems,
+    taken.flatMap(({ id, items }) => items.map((item, position) => ({ ...item, snapshotId: id, position }))),
+  );
+  const made = taken.flatMap(({ id, packageId, courierKeyId, keyCards, items, recipients, delivery }) =>
     recipients.map((recipient) => ({
       ...recipient,
       ...delivery,
       id: randomUUID(),
       packageId,
       snapshotId: id,
+      courierKeyId,
+      keyCards,
       status: 'pending' as const,
       itemCount: items.length,
       round: 0,
@@ -42,11 +53,7 @@ export async function consign(
     })),
   );
   await insertRows(tx, deliveries, made);
-  await insertRows(
-    tx,
-    deliveryWraps,
-    made.map((row) => ({ ...row, deliveryId: row.id })),
-  );
+  await insertRows(tx, deliveryWraps, made);
   await queueLinkMail(context, tx, made, occasion);
 }
 

@@ -1,14 +1,13 @@
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Database, Transaction } from '../context';
 import { itemVersions } from '../items/tables';
+import { dropWraps } from './snapshots';
 import { deliveries, deliveryWraps, links, snapshotItems } from './tables';
-
-const idsWhere = (tx: Transaction, where: SQL | undefined) =>
-  tx.select({ id: deliveries.id }).from(deliveries).where(where);
 
 /** Ends every link of these deliveries, and any mail still queued for them. The owner can still resend. */
 export async function revokeDeliveries(tx: Transaction, where: SQL | undefined): Promise<void> {
-  await tx.delete(links).where(inArray(links.deliveryId, idsWhere(tx, where)));
+  const ids = tx.select({ id: deliveries.id }).from(deliveries).where(where);
+  await tx.delete(links).where(inArray(links.deliveryId, ids));
   await tx
     .update(deliveries)
     .set({ status: 'revoked', failReason: null, round: sql`${deliveries.round} + 1` })
@@ -18,7 +17,7 @@ export async function revokeDeliveries(tx: Transaction, where: SQL | undefined):
 /** Revokes deliveries for good, dropping their wraps and envelopes. Their lines in the log remain. */
 export async function endDeliveries(tx: Transaction, where: SQL | undefined): Promise<void> {
   await revokeDeliveries(tx, where);
-  await tx.delete(deliveryWraps).where(inArray(deliveryWraps.deliveryId, idsWhere(tx, where)));
+  await dropWraps(tx, where);
 }
 
 /** True of a delivery that holds this item and meets `also`, a condition on its wraps. */
@@ -29,7 +28,7 @@ export function holds(db: Database, itemId: string, also?: SQL): SQL {
     .innerJoin(itemVersions, eq(itemVersions.id, snapshotItems.versionId))
     .where(eq(itemVersions.itemId, itemId));
   const holders = db
-    .select({ id: deliveryWraps.deliveryId })
+    .select({ id: deliveryWraps.id })
     .from(deliveryWraps)
     .where(and(inArray(deliveryWraps.snapshotId, snapshotIds), also));
   return inArray(deliveries.id, holders);

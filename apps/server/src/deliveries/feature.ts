@@ -5,7 +5,7 @@ import { lanes } from '../mail/outbox';
 import { listDeliveries, listLinkHolders, resendDelivery, revokeDelivery } from './activity';
 import { followUpDeliveries } from './follow-ups';
 import { postLinks } from './posting';
-import { dropUnusedSnapshots } from './snapshots';
+import { listSnapshots } from './resealing';
 import { readerOfStopLink, setMailStopped } from './stop-link';
 import {
   confirmReceipt,
@@ -23,8 +23,11 @@ export const deliveriesFeature: Feature = {
     serve(routes.listLinkHolders, ({ db }, { session, query }) =>
       listLinkHolders(db, session.ownerId, query),
     ),
-    serve(routes.resendDelivery, (context, { session, params }) =>
-      resendDelivery(context, session.ownerId, params.id),
+    serve(routes.listSnapshots, ({ db }, { session, query }) =>
+      listSnapshots(db, session.ownerId, query.deliveryId),
+    ),
+    serve(routes.resendDelivery, (context, { session, params, body }) =>
+      resendDelivery(context, session.ownerId, params.id, body.sealing),
     ),
     serve(routes.revokeDelivery, (context, { session, params }) =>
       revokeDelivery(context, session.ownerId, params.id),
@@ -51,5 +54,4 @@ export const deliveriesFeature: Feature = {
   ],
   duties: [followUpDeliveries],
   jobs: [postLinks, lanes.urgent, lanes.ordinary],
-  chores: [dropUnusedSnapshots],
 };

@@ -5,6 +5,7 @@ import type { Duty } from '../feature';
 import { DAY, later } from '../time';
 import { REMINDER_DAYS } from './link-mail';
 import { queueLinkMail } from './posting';
+import { dropWraps } from './snapshots';
 import { deliveries, isSend, type StoredDelivery } from './tables';
 
 const BATCH = 500;
@@ -37,14 +38,10 @@ export const followUpDeliveries: Duty = {
         .where(isDue)
         .limit(BATCH);
       await lockOwners(tx, found);
-      const inBatch = and(
-        isDue,
-        among(
-          deliveries.id,
-          found.map(({ id }) => id),
-        ),
-      );
-      await tx.delete(deliveries).where(and(inBatch, not(isSend)));
+      const inBatch = and(isDue, among(deliveries.id, found));
+      const previews = and(inBatch, not(isSend));
+      await dropWraps(tx, previews);
+      await tx.delete(deliveries).where(previews);
       const steps = (await tx.select().from(deliveries).where(inBatch)).map((row) => followUp(row, now));
       await updateRows(tx, deliveries, ['status', 'followUpAt'], steps);
       for (const occasion of ['reminder', 'last_reminder'] as const) {

@@ -24,13 +24,13 @@ function orderFor(context: Context, wanted: Wanted, now: Date): Order {
     packageId: delivery.packageId,
     recipientId: recipient.id,
     envelope: wraps.envelope,
-    courierKeyId: snapshot.courierKeyId,
+    courierKeyId: wraps.courierKeyId,
     address: delivery.address,
     token: newToken(),
     stopToken: stopTokenFor(context, wanted),
     messageId: `${delivery.id}.${mail.round}.${mail.occasion.replace('_', '-')}`,
     senderName: wanted.senderName,
-    keyCard: snapshot.keyCards,
+    keyCard: wraps.keyCards,
     preparedAt: snapshot.preparedAt.toISOString(),
     expiresAt: (delivery.expiresAt ?? expiryOfLinkSent(now)).toISOString(),
     timeZone: isTimeZone(recipient.timeZone) ? recipient.timeZone : 'UTC',
@@ -70,7 +70,7 @@ export async function prepareOrders(
     withheld.push(...[...these].map(({ mail }) => ({ mail, outcome })));
     ready = ready.filter((row) => !these.has(row));
   };
-  withhold('held', new Set(ready.filter(({ snapshot }) => snapshot.courierKeyId !== courierKeyId)));
+  withhold('held', new Set(ready.filter(({ wraps }) => wraps.courierKeyId !== courierKeyId)));
   withhold('stopped', await stoppedAmong(context, tx, ready.filter(isUnasked)));
   withhold(
     'capped',

@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { among } from '../adapters/database/many-rows';
 import type { Database } from '../context';
 import { groupedBy } from '../grouped';
@@ -11,21 +11,18 @@ function sealed<Value>(value: Value | null): Value {
   return value;
 }
 
-/** The present sealing of some activated packages, for all of their recipients or `onlyFor` some, as a look-up. */
-export async function presentSealingOf(db: Database, rows: StoredPackage[], onlyFor?: string[]) {
-  const ids = rows.map(({ id }) => id);
+/** The present sealing of some activated packages, as a look-up. */
+export async function presentSealingOf(db: Database, rows: StoredPackage[]) {
   const { packageId, itemId, wrappedItemKey } = packageItems;
   const itemRows = await db
     .select({ packageId, itemId, wrappedItemKey, versionId: items.versionId, encTitle: items.encTitle })
     .from(packageItems)
     .innerJoin(items, eq(items.id, itemId))
-    .where(among(packageId, ids));
+    .where(among(packageId, rows));
   const recipientRows = await db
     .select()
     .from(packageRecipients)
-    .where(
-      and(among(packageRecipients.packageId, ids), onlyFor && among(packageRecipients.recipientId, onlyFor)),
-    );
+    .where(among(packageRecipients.packageId, rows));
   const itemsOf = groupedBy(itemRows, (row) => row.packageId);
   const recipientsOf = groupedBy(recipientRows, (row) => row.packageId);
 
@@ -34,6 +31,8 @@ export async function presentSealingOf(db: Database, rows: StoredPackage[], only
       packageId: row.id,
       courierKeyId: sealed(row.courierKeyId),
       encNote: sealed(row.encNote),
+      encRecord: row.encRecord,
+      wrappedKeys: sealed(row.wrappedKeys),
       keyCards: row.keyCards,
       preparedAt: sealed(row.activatedAt),
     },

@@ -1,29 +1,11 @@
-import { randomUUID } from 'node:crypto';
-import { eq, notExists, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, notExists, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
-import { insertRows } from '../adapters/database/many-rows';
+import { among } from '../adapters/database/many-rows';
 import type { Database, Transaction } from '../context';
-import type { Chore } from '../feature';
 import { items, itemVersions } from '../items/tables';
 import { people } from '../people/tables';
 import { deliveries, deliveryWraps, snapshotItems, snapshots } from './tables';
-
-export interface NewSnapshot extends Omit<typeof snapshots.$inferInsert, 'id'> {
-  items: Pick<typeof snapshotItems.$inferInsert, 'versionId' | 'encTitle' | 'wrappedItemKey'>[];
-}
-
-/** Stores snapshots, and gives each back with its new id. */
-export async function takeSnapshots<Snapshot extends NewSnapshot>(tx: Transaction, wanted: Snapshot[]) {
-  const taken = wanted.map((snapshot) => ({ ...snapshot, id: randomUUID() }));
-  await insertRows(tx, snapshots, taken);
-  await insertRows(
-    tx,
-    snapshotItems,
-    taken.flatMap(({ id, items }) => items.map((item, position) => ({ ...item, snapshotId: id, position }))),
-  );
-  return taken;
-}
 
 /** Deliveries that have not been ended for good, each with all that its mail and its page need. */
 export const selectWhole = (db: Database, where: SQL | undefined) =>
@@ -31,12 +13,12 @@ export const selectWhole = (db: Database, where: SQL | undefined) =>
     .select({
       delivery: deliveries,
       wraps: deliveryWraps,
-      snapshot: snapshots,
+      snapshot: { id: snapshots.id, encNote: snapshots.encNote, preparedAt: snapshots.preparedAt },
       senderName: users.displayName,
       recipient: { id: people.id, timeZone: people.timeZone },
     })
     .from(deliveries)
-    .innerJoin(deliveryWraps, eq(deliveryWraps.deliveryId, deliveries.id))
+    .innerJoin(deliveryWraps, eq(deliveryWraps.id, deliveries.id))
     .innerJoin(snapshots, eq(snapshots.id, deliveryWraps.snapshotId))
     .innerJoin(users, eq(users.id, deliveries.ownerId))
     .innerJoin(people, eq(people.id, deliveries.recipientId))
@@ -48,7 +30,6 @@ export type WholeDelivery = Awaited<ReturnType<typeof selectWhole>>[number];
 export const selectSnapshotItems = (db: Database, where: SQL | undefined) =>
   db
     .select({
-      snapshotId: snapshotItems.snapshotId,
       id: items.id,
       type: items.type,
       encTitle: snapshotItems.encTitle,
@@ -65,11 +46,13 @@ export const selectSnapshotItems = (db: Database, where: SQL | undefined) =>
 export const isInSnapshot = (versionId: PgColumn): SQL =>
   sql`exists (select from ${snapshotItems} where ${snapshotItems.versionId} = ${versionId})`;
 
-export const dropUnusedSnapshots: Chore = {
-  name: 'drop-unused-snapshots',
-  async run({ db }) {
-    await db
-      .delete(snapshots)
-      .where(notExists(db.select().from(deliveryWraps).where(eq(deliveryWraps.snapshotId, snapshots.id))));
-  },
-};
+/** Drops these deliveries' wraps, and the snapshots that no other delivery shares. The caller holds the owner's lock. */
+export async function dropWraps(tx: Transaction, where: SQL | undefined): Promise<void> {
+  const dropped = await tx
+    .delete(deliveryWraps)
+    .where(inArray(deliveryWraps.id, tx.select({ id: deliveries.id }).from(deliveries).where(where)))
+    .returning({ id: deliveryWraps.snapshotId });
+  if (dropped.length === 0) return;
+  const sharing = tx.select().from(deliveryWraps).where(eq(deliveryWraps.snapshotId, snapshots.id));
+  await tx.delete(snapshots).where(and(among(snapshots.id, dropped), notExists(sharing)));
+}

@@ -38,12 +38,7 @@ export function setMailStopped(context: Context, token: string, stopped: boolean
             eq(deliveries.failReason, 'mail_stopped'),
           ),
         );
-      await mailAgain(
-        context,
-        tx,
-        keptBack.map(({ id }) => id),
-        'delivery',
-      );
+      await mailAgain(context, tx, keptBack, 'delivery');
     }
     return { senderName, stopped };
   });

@@ -1,5 +1,5 @@
 import type { DeliveryStatus, FailReason } from '@sealpost/contract';
-import { isNotNull, sql } from 'drizzle-orm';
+import { inArray, isNotNull, sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { ownerColumn } from '../accounts/tables';
 import { instant } from '../adapters/database/columns';
@@ -13,9 +13,10 @@ export const snapshots = pgTable(
   {
     id: uuid('id').primaryKey(),
     packageId: packageColumn(),
-    courierKeyId: text('courier_key_id').notNull(),
     encNote: text('enc_note').notNull(),
-    keyCards: boolean('key_cards').notNull(),
+    /** With these two the owner can seal a delivery anew, just as it was. */
+    encRecord: text('enc_record').notNull(),
+    wrappedKeys: text('wrapped_keys').notNull(),
     preparedAt: instant('prepared_at').notNull(),
   },
   (table) => [index().on(table.packageId)],
@@ -89,14 +90,19 @@ export type StoredDelivery = typeof deliveries.$inferSelect;
 /** True of a delivery that is not a preview. */
 export const isSend = isNotNull(deliveries.occurrence);
 
+/** True of a delivery that no mail server has taken. */
+export const awaitsSending = inArray(deliveries.status, ['pending', 'failed']);
+
 /** A delivery's own copy of its wraps, which outlives a change of the package's keys. */
 export const deliveryWraps = pgTable(
   'delivery_wraps',
   {
-    deliveryId: uuid('delivery_id')
+    id: uuid('id')
       .primaryKey()
       .references(() => deliveries.id, { onDelete: 'cascade' }),
     snapshotId: snapshotColumn(),
+    courierKeyId: text('courier_key_id').notNull(),
+    keyCards: boolean('key_cards').notNull(),
     wrappedPackageKey: text('wrapped_package_key').notNull(),
     encName: text('enc_name').notNull(),
     envelope: text('envelope').notNull(),

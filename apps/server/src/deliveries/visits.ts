@@ -10,6 +10,7 @@ import type { Context, Database, Transaction } from '../context';
 import type { BlobReply } from '../http/blob-reply';
 import { items } from '../items/tables';
 import { maskedAddress } from '../mail/masked-address';
+import { heldSince } from '../operations/hold';
 import { HOUR, later } from '../time';
 import { isDeathConfirmed } from '../verification/reports';
 import { expiryOfLinkSent } from './link-mail';
@@ -85,7 +86,7 @@ export async function summariseLink(context: Context, token: string): Promise<Li
     recipientId: recipient.id,
     encName: wraps.encName,
     maskedAddress: maskedAddress(delivery.address),
-    keyCard: snapshot.keyCards,
+    keyCard: wraps.keyCards,
     isPreview: delivery.occurrence === null,
     preparedAt: snapshot.preparedAt.toISOString(),
     expiresAt: expiresAt.toISOString(),
@@ -94,6 +95,9 @@ export async function summariseLink(context: Context, token: string): Promise<Li
 
 export async function requestLinkCode(context: Context, token: string): Promise<void> {
   const { subject, delivery } = await liveLink(context, token);
+  // The link may have been revoked since the backup that this vault was restored from.
+  if (await heldSince(context.db))
+    throw new Refusal('unavailable', {}, 'This server is being restored. Please try your link again later.');
   await requestCode(context, { subject, address: delivery.address, ownerId: delivery.ownerId });
 }
 
@@ -159,6 +163,6 @@ export async function renewLink(context: Context, token: string): Promise<void> 
     // Asking twice sends once, so whoever holds an old link cannot flood the mailbox.
     const { id, status, sentAt } = link.delivery;
     const justSent = sentAt !== null && now < later(sentAt, HOUR);
-    if (status !== 'pending' && !justSent) await mailAgain(context, tx, [id], 'renewal');
+    if (status !== 'pending' && !justSent) await mailAgain(context, tx, [{ id }], 'renewal');
   });
 }

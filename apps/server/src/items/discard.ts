@@ -1,4 +1,4 @@
-import { and, eq, inArray, lte, ne, not, or, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, lte, ne, not, type SQL } from 'drizzle-orm';
 import { lockOwner } from '../accounts/owner-lock';
 import { among } from '../adapters/database/many-rows';
 import type { Context, Database, Transaction } from '../context';
@@ -33,28 +33,31 @@ export async function discardVersions(context: Context, tx: Transaction, which: 
 
 /** Abandoned uploads, and a message's earlier versions once no delivery lists them. */
 function unneededVersions(db: Database, now: Date, whose?: SQL) {
+  const where = (unneeded: SQL | undefined) =>
+    db
+      .select({ id: itemVersions.id, ownerId: items.ownerId })
+      .from(itemVersions)
+      .innerJoin(items, eq(items.id, itemVersions.itemId))
+      .where(and(whose, unneeded));
   const abandoned = and(not(isUploaded), lte(itemVersions.touchedAt, later(now, -ABANDONED_AFTER_MS)));
-  const replaced = and(isUploaded, ne(itemVersions.id, items.versionId), not(isInSnapshot(itemVersions.id)));
-  return db
-    .select({ id: itemVersions.id, ownerId: items.ownerId })
-    .from(itemVersions)
-    .innerJoin(items, eq(items.id, itemVersions.itemId))
-    .where(and(whose, or(abandoned, replaced)));
+  return where(abandoned).unionAll(
+    where(and(eq(itemVersions.kept, true), not(isInSnapshot(itemVersions.id)))),
+  );
 }
 
 /** The caller holds the owner's lock, so no delivery can come to list a version between the check and the delete. */
 export async function discardUnneeded(context: Context, tx: Transaction, ownerId: string): Promise<void> {
-  const unneeded = await unneededVersions(tx, context.clock.now(), eq(items.ownerId, ownerId));
+  const theirs = eq(items.ownerId, ownerId);
+  const replaced = and(eq(items.id, itemVersions.itemId), ne(items.versionId, itemVersions.id), isUploaded);
+  await tx
+    .update(itemVersions)
+    .set({ kept: true })
+    .from(items)
+    .where(and(theirs, replaced, not(itemVersions.kept)));
+  const unneeded = await unneededVersions(tx, context.clock.now(), theirs);
   if (unneeded.length === 0) return;
-  const gone = await discardVersions(
-    context,
-    tx,
-    among(
-      itemVersions.id,
-      unneeded.map(({ id }) => id),
-    ),
-  );
-  await tx.delete(items).where(and(eq(items.ownerId, ownerId), inArray(items.versionId, gone)));
+  const gone = await discardVersions(context, tx, among(itemVersions.id, unneeded));
+  await tx.delete(items).where(and(theirs, inArray(items.versionId, gone)));
 }
 
 export const discardUnneededVersions: Chore = {

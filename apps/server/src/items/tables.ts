@@ -1,6 +1,6 @@
 import { ITEM_TYPES } from '@sealpost/contract';
 import { sql } from 'drizzle-orm';
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { ownerColumn } from '../accounts/tables';
 import { byteCount, instant } from '../adapters/database/columns';
 
@@ -33,8 +33,18 @@ export const itemVersions = pgTable(
     sizeBytes: byteCount('size_bytes').notNull(),
     receivedBytes: byteCount('received_bytes').notNull().default(0),
     touchedAt: instant('touched_at').notNull(),
+    /** A message's earlier version, kept because a delivery listed it. */
+    kept: boolean('kept').notNull().default(false),
   },
-  (table) => [index().on(table.itemId)],
+  (table) => [
+    index().on(table.itemId),
+    index('item_versions_kept')
+      .on(table.id)
+      .where(sql`kept`),
+    index('item_versions_unfinished')
+      .on(table.touchedAt)
+      .where(sql`received_bytes <> size_bytes`),
+  ],
 );
 
 export type Item = typeof items.$inferSelect;

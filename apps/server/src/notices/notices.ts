@@ -2,10 +2,11 @@ import type { OwnerNotice } from '@sealpost/contract';
 import { and, desc, eq, gt, lt } from 'drizzle-orm';
 import type { Context, Database } from '../context';
 import type { Chore } from '../feature';
+import { DAY, later } from '../time';
 import { notices } from './tables';
 
 const LISTED = 50;
-const KEPT_MS = 120 * 86_400_000;
+const KEPT_MS = 120 * DAY;
 
 /** Leaves a push notice for the owner, if and only if the transaction commits. */
 export async function notifyOwner(
@@ -35,6 +36,6 @@ export async function noticesAfter(db: Database, ownerId: string, after: number)
 export const forgetOldNotices: Chore = {
   name: 'forget-old-notices',
   async run({ db, clock }) {
-    await db.delete(notices).where(lt(notices.createdAt, new Date(clock.now().getTime() - KEPT_MS)));
+    await db.delete(notices).where(lt(notices.createdAt, later(clock.now(), -KEPT_MS)));
   },
 };

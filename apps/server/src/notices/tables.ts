@@ -13,5 +13,5 @@ export const notices = pgTable(
     packageId: uuid('package_id'),
     createdAt: instant('created_at').notNull(),
   },
-  (table) => [index().on(table.ownerId, table.sequence)],
+  (table) => [index().on(table.ownerId, table.sequence), index().on(table.createdAt)],
 );

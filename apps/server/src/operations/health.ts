@@ -3,6 +3,7 @@ import type { Context } from '../context';
 import { courierProblem } from '../courier/key-check';
 import { awaitsMailServer, deliveries } from '../deliveries/tables';
 import type { Duty } from '../feature';
+import { packages } from '../packages/tables';
 import { DAY, later, MINUTE } from '../time';
 import { heldSince } from './hold';
 
@@ -39,6 +40,8 @@ export async function healthProblems(context: Context, duties: Duty[]): Promise<
       await courierProblem(context),
       (await heldSince(db)) && 'Deliveries are held after a restore.',
       overdue.length > 0 && `Work is overdue: ${overdue.join(', ')}.`,
+      (await db.$count(packages, lt(packages.stuckSince, before))) > 0 &&
+        'A package that is due cannot be released. The log names it.',
       (await db.$count(deliveries, and(awaitsMailServer, stillTried))) > 0 &&
         'Deliveries are overdue: the mail server could not be reached.',
     ].flatMap((problem) => problem || []);

@@ -50,7 +50,14 @@ export async function commitChange(
   { move, now, set, sendAtOnce = false, demanded }: Change,
 ): Promise<PackageRow> {
   const state = stateAfter(before.state, move) ?? before.state;
-  const changes = { ...set, state, revision: before.revision + 1, updatedAt: now, nextDueAt: null };
+  const changes = {
+    ...set,
+    state,
+    revision: before.revision + 1,
+    updatedAt: now,
+    nextDueAt: null,
+    stuckSince: null,
+  };
   await tx.update(packages).set(changes).where(eq(packages.id, before.id));
   if (before.state === 'draft' && move !== 'activate') return packageRow(tx, before);
 

@@ -74,7 +74,10 @@ export const nothingNew = () =>
     'Everything in this package has already been sent. Add something new first.',
   );
 
-export function requireCourierKey({ courierKeyId }: Sealing, presentKeyId: string | null): void {
+export function requireCourierKey(
+  { courierKeyId }: Pick<Sealing, 'courierKeyId'>,
+  presentKeyId: string | null,
+): void {
   if (!presentKeyId)
     throw new Refusal('unavailable', {}, 'The server’s courier is away just now. Please try again later.');
   if (courierKeyId !== presentKeyId) throw new Refusal('courier_changed');

@@ -11,18 +11,17 @@ export type Contents = Pick<PackageFields, 'itemIds' | 'recipientIds'>;
 /** Reads the items and recipients of many packages, and gives a look-up by package id. */
 export async function contentsOf(
   db: Database,
-  of: { id: string }[],
+  of: (string | { id: string })[],
 ): Promise<(packageId: string) => Contents> {
-  const ids = of.map(({ id }) => id);
   const items = await db
     .select({ packageId: packageItems.packageId, id: packageItems.itemId })
     .from(packageItems)
-    .where(among(packageItems.packageId, ids))
+    .where(among(packageItems.packageId, of))
     .orderBy(packageItems.position);
   const recipients = await db
     .select({ packageId: packageRecipients.packageId, id: packageRecipients.recipientId })
     .from(packageRecipients)
-    .where(among(packageRecipients.packageId, ids))
+    .where(among(packageRecipients.packageId, of))
     .orderBy(packageRecipients.position);
   const itemsOf = groupedBy(items, (row) => row.packageId);
   const recipientsOf = groupedBy(recipients, (row) => row.packageId);

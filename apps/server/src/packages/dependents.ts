@@ -1,11 +1,11 @@
 // What a change to a person or an item does to the packages that depend on it. The caller holds the owner's lock.
 import { peopleIn } from '@sealpost/conditions';
-import { isLive, LIVE_STATES, type PackageRow, Refusal } from '@sealpost/contract';
+import { type DeliverySealing, isLive, LIVE_STATES, type PackageRow, Refusal } from '@sealpost/contract';
 import { and, count, eq, inArray, isNotNull } from 'drizzle-orm';
 import { among } from '../adapters/database/many-rows';
 import type { Context, Transaction } from '../context';
 import { endDeliveries, holdsOnly } from '../deliveries/ending';
-import { followAddresses } from '../deliveries/reissue';
+import { followAddresses } from '../deliveries/resealing';
 import { deliveries } from '../deliveries/tables';
 import type { Person } from '../people/tables';
 import { type AddressBook, addressBookOf, requireConsent, requireReady, treeErrors } from './checks';
@@ -33,6 +33,7 @@ interface PersonChange {
   before: Person | undefined;
   after: Person;
   reseals: Reseal[];
+  resends: { deliveryId: string; sealing: DeliverySealing }[];
   sendAtOnce: boolean;
 }
 
@@ -40,7 +41,7 @@ interface PersonChange {
 export async function applyPersonChange(
   context: Context,
   tx: Transaction,
-  { ownerId, before, after, reseals, sendAtOnce }: PersonChange,
+  { ownerId, before, after, reseals, resends, sendAtOnce }: PersonChange,
 ): Promise<PackageRow[]> {
   if (!before) return [];
   const now = context.clock.now();
@@ -58,7 +59,8 @@ export async function applyPersonChange(
 
   if (reseals.length > 0) await applyReseals(context, tx, all, reseals, book);
   await requireNoOldAddress(tx, household, book);
-  await followAddresses(context, tx, new Map(household.map((id) => [id, book.get(id)?.email])));
+  const sealings = new Map(resends.map(({ deliveryId, sealing }) => [deliveryId, sealing]));
+  await followAddresses(context, tx, household, sealings, book);
 
   const movedIds = naming
     .filter((row) => before.birthDate !== after.birthDate && ageSubjectsOf(row).includes(after.id))

@@ -1,4 +1,4 @@
-import { and, eq, lte, min } from 'drizzle-orm';
+import { and, eq, lte, min, sql } from 'drizzle-orm';
 import { lockOwners } from '../accounts/owner-lock';
 import { among } from '../adapters/database/many-rows';
 import type { Context } from '../context';
@@ -16,8 +16,7 @@ const release = (context: Context, due: Due[]) =>
   context.db.transaction(async (tx) => {
     await lockOwners(tx, due);
     // Read again under the locks: an edit, a cancel or another server may have come first.
-    const ids = due.map(({ id }) => id);
-    const rows = await tx.select().from(packages).where(among(packages.id, ids));
+    const rows = await tx.select().from(packages).where(among(packages.id, due));
     await releasePackages(context, tx, rows, context.clock.now());
   });
 
@@ -30,7 +29,10 @@ async function releaseOrSetAside(context: Context, one: Due): Promise<void> {
     const now = context.clock.now();
     await context.db
       .update(packages)
-      .set({ nextDueAt: later(now, SET_ASIDE_MINUTES * MINUTE) })
+      .set({
+        nextDueAt: later(now, SET_ASIDE_MINUTES * MINUTE),
+        stuckSince: sql`coalesce(${packages.stuckSince}, ${packages.nextDueAt})`,
+      })
       .where(and(eq(packages.id, one.id), lte(packages.nextDueAt, now)));
   }
 }

@@ -4,7 +4,6 @@ import { and, eq } from 'drizzle-orm';
 import { withOwner } from '../accounts/owner-lock';
 import type { Context, Transaction } from '../context';
 import { presentCourierKeyId } from '../courier/key-check';
-import { resealHeldDeliveries } from '../deliveries/reissue';
 import { commitChange, packageFor, packageRow, type PackageTarget } from './change';
 import {
   addressBookOf,
@@ -15,7 +14,7 @@ import {
   treeErrors,
 } from './checks';
 import { type Contents, contentsOf, storeContents } from './contents';
-import { watchAddresses } from './owner-mail';
+import { watchAddresses } from './address-checks';
 import { storedPackages } from './rows';
 import { lookingForward } from './schedule';
 import { packages, type StoredPackage } from './tables';
@@ -109,9 +108,7 @@ export async function savePackage(
       evaluatedUntil: lookingForward(before, now),
     };
     await storeSealed(tx, { before, after: { ...before, ...set }, contents: fields, sealing, now });
-    const row = await commitChange(context, tx, before, { move: 'edit', now, set, sendAtOnce });
-    await resealHeldDeliveries(context, tx, [before.id], sealing.courierKeyId);
-    return row;
+    return commitChange(context, tx, before, { move: 'edit', now, set, sendAtOnce });
   });
 }
 

@@ -1,6 +1,7 @@
 import { routes } from '@sealpost/contract';
 import type { Feature } from '../feature';
 import { serve, type Session } from '../http/serve';
+import { askToCheckAddresses } from './address-checks';
 import type { PackageTarget } from './change';
 import { releaseDuePackages } from './due';
 import { activatePackage, savePackage } from './editing';
@@ -13,7 +14,6 @@ import {
   sendPackageToday,
   withdrawApproval,
 } from './moves';
-import { askToCheckAddresses } from './owner-mail';
 import { previewPackage } from './preview';
 import { resealPackage } from './reseal';
 import { followZoneRules } from './schedule';

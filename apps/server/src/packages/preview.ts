@@ -48,6 +48,7 @@ export async function previewPackage(
     const preview = {
       ...sealing,
       packageId: row.id,
+      encRecord: row.encRecord,
       keyCards: row.keyCards,
       preparedAt: row.activatedAt ?? now,
       items: itemIds.flatMap((id) => {

@@ -4,8 +4,8 @@ import type { Context, Transaction } from '../context';
 import { createDeliveries, type Send } from '../deliveries/create';
 import { packageChanged } from '../verification/review';
 import { contentsOf, itemsToSend } from './contents';
-import { tellOfSkippedSends } from './owner-mail';
-import { birthDatesFor, factsFor, isFinished, scheduled } from './schedule';
+import { tellOfSkippedSends } from './skipped-sends';
+import { birthDatesFor, factsFor, isFinished, SCHEDULE, scheduled } from './schedule';
 import { packages, type StoredPackage } from './tables';
 
 interface Step {
@@ -57,7 +57,7 @@ export async function releasePackages(
   await updateRows(
     tx,
     packages,
-    ['state', 'evaluatedUntil', 'onceSent', 'occurrence', 'sentItemIds', 'nextDueAt', 'zoneData'],
+    ['state', 'evaluatedUntil', 'onceSent', 'occurrence', 'sentItemIds', ...SCHEDULE],
     steps.map(({ after }) => after),
   );
   const sends = steps.flatMap(({ after, itemIds }): Send[] =>

@@ -4,7 +4,6 @@ import { withOwner } from '../accounts/owner-lock';
 import { among } from '../adapters/database/many-rows';
 import type { Context, Transaction } from '../context';
 import { presentCourierKeyId } from '../courier/key-check';
-import { resealHeldDeliveries } from '../deliveries/reissue';
 import { packageRow } from './change';
 import { type AddressBook, addressBookOf, requireCourierKey, requireWholeSealing } from './checks';
 import { contentsOf, storeContents } from './contents';
@@ -29,10 +28,7 @@ export async function applyReseals(
   if (new Set(ids).size < ids.length) throw new Refusal('invalid_request', {}, 'A package is listed twice.');
   const courierKeyId = await presentCourierKeyId(context);
   const byId = new Map(all.map((row) => [row.id, row]));
-  const contents = await contentsOf(
-    tx,
-    ids.map((id) => ({ id })),
-  );
+  const contents = await contentsOf(tx, ids);
   for (const { packageId, revision, sealing } of reseals) {
     const row = byId.get(packageId);
     if (!row?.wrappedKeys || row.revision !== revision)
@@ -48,7 +44,6 @@ export async function applyReseals(
     .update(packages)
     .set({ revision: sql`${packages.revision} + 1`, updatedAt: context.clock.now() })
     .where(among(packages.id, ids));
-  if (courierKeyId) await resealHeldDeliveries(context, tx, ids, courierKeyId);
 }
 
 export const resealPackage = (context: Context, ownerId: string, reseal: Reseal): Promise<PackageRow> =>

@@ -5,7 +5,7 @@ import {
   upcomingDeliveries,
   ZONE_DATA_VERSION,
 } from '@sealpost/conditions';
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, gt, lt, or } from 'drizzle-orm';
 import { lockOwners } from '../accounts/owner-lock';
 import { among, updateRows } from '../adapters/database/many-rows';
 import type { Context, Database, Transaction } from '../context';
@@ -45,20 +45,25 @@ export const factsFor = (row: StoredPackage, birthDates: Facts['birthDates'], no
 export const isFinished = (row: StoredPackage, facts: Facts) =>
   (row.onceSent || repeats(row)) && !canSendAgain(row.conditionTree, facts);
 
+/** The columns that `scheduled` sets. */
+export const SCHEDULE = ['nextDueAt', 'stuckSince', 'zoneData'] as const;
+
 /** The package with the moment at which the scheduler must next look at it. */
 export function scheduled(row: StoredPackage, birthDates: Facts['birthDates'], now: Date): StoredPackage {
-  if (row.state !== 'active') return { ...row, nextDueAt: null };
+  if (row.state !== 'active') return { ...row, nextDueAt: null, stuckSince: null };
   const facts = factsFor(row, birthDates, now);
   const [next = isFinished(row, facts) ? now : null] = upcomingDeliveries(row.conditionTree, facts, 1);
-  return { ...row, nextDueAt: next, zoneData: ZONE_DATA_VERSION };
+  return { ...row, nextDueAt: next, stuckSince: null, zoneData: ZONE_DATA_VERSION };
 }
 
 /**
  * The `evaluatedUntil` for an owner's change, which looks only forward. A send that has fallen due but not yet
  * gone stays in view, so that a change made in that instant cannot lose it.
  */
-export const lookingForward = ({ nextDueAt }: StoredPackage, now: Date): Date =>
-  nextDueAt && nextDueAt <= now ? later(nextDueAt, -1) : now;
+export function lookingForward({ nextDueAt, stuckSince }: StoredPackage, now: Date): Date {
+  const dueAt = stuckSince ?? nextDueAt;
+  return dueAt && dueAt <= now ? later(dueAt, -1) : now;
+}
 
 async function reschedule(context: Context, tx: Transaction, rows: StoredPackage[]): Promise<void> {
   const birthDates = await birthDatesFor(
@@ -69,7 +74,7 @@ async function reschedule(context: Context, tx: Transaction, rows: StoredPackage
   await updateRows(
     tx,
     packages,
-    ['nextDueAt', 'zoneData'],
+    SCHEDULE,
     rows.map((row) => scheduled(row, birthDates, now)),
   );
 }
@@ -94,7 +99,11 @@ export async function recordDeathWait(
 export const followZoneRules: Chore = {
   name: 'follow-zone-rules',
   async run(context) {
-    const outdated = and(eq(packages.state, 'active'), ne(packages.zoneData, ZONE_DATA_VERSION));
+    // Two ranges, because an index cannot find what is merely unequal.
+    const outdated = and(
+      eq(packages.state, 'active'),
+      or(lt(packages.zoneData, ZONE_DATA_VERSION), gt(packages.zoneData, ZONE_DATA_VERSION)),
+    );
     for (let more = true; more;) {
       more = await context.db.transaction(async (tx) => {
         const found = await tx
@@ -104,14 +113,13 @@ export const followZoneRules: Chore = {
           .limit(BATCH);
         if (found.length === 0) return false;
         await lockOwners(tx, found);
-        const ids = found.map(({ id }) => id);
         await reschedule(
           context,
           tx,
           await tx
             .select()
             .from(packages)
-            .where(and(outdated, among(packages.id, ids))),
+            .where(and(outdated, among(packages.id, found))),
         );
         return true;
       });

@@ -40,12 +40,30 @@ export const packages = pgTable(
     nextDueAt: instant('next_due_at'),
     /** The release of the time zone data that `nextDueAt` was worked out with. */
     zoneData: text('zone_data'),
+    /** When it fell due, for as long as its release keeps failing and `nextDueAt` is only the next try. */
+    stuckSince: instant('stuck_since'),
     failureToldAt: instant('failure_told_at'),
 
     createdAt: instant('created_at').notNull(),
     updatedAt: instant('updated_at').notNull(),
   },
-  (table) => [index('packages_owner').on(table.ownerId), index('packages_due').on(table.nextDueAt)],
+  (table) => [
+    index('packages_owner').on(table.ownerId),
+    index('packages_due').on(table.nextDueAt),
+    // These keep the hourly chores and the health check from reading every package.
+    index('packages_zone_data')
+      .on(table.zoneData)
+      .where(sql`state = 'active'`),
+    index('packages_courier_key')
+      .on(table.courierKeyId)
+      .where(sql`state in ('active', 'paused')`),
+    index('packages_stuck')
+      .on(table.stuckSince)
+      .where(sql`stuck_since is not null`),
+    index('packages_deleted_drafts')
+      .on(table.id)
+      .where(sql`deleted and activated_at is null`),
+  ],
 );
 
 export type StoredPackage = typeof packages.$inferSelect;

@@ -45,7 +45,7 @@ type PersonEdit = Call<typeof routes.savePerson>['body'];
 
 export const savePerson = (context: Context, ownerId: string, id: string, edit: PersonEdit) =>
   withOwner(context, ownerId, async (tx, owner) => {
-    const { revision, fields, reseals, sendAtOnce } = edit;
+    const { revision, fields } = edit;
     const now = context.clock.now();
     const everyone = await storedPeople(tx, ownerId);
     const before = everyone.find((person) => person.id === id);
@@ -72,7 +72,7 @@ export const savePerson = (context: Context, ownerId: string, id: string, edit: 
       if (created.length === 0) throw new Refusal('already_exists');
     }
 
-    const changed = await applyPersonChange(context, tx, { ownerId, before, after, reseals, sendAtOnce });
+    const changed = await applyPersonChange(context, tx, { ...edit, ownerId, before, after });
     const onlyCleared = clearedIds.filter((packageId) => !changed.some((row) => row.id === packageId));
     const person = (await personRows(tx, ownerId)).find((row) => row.id === id);
     if (!person) throw new Error('The person was not stored.');

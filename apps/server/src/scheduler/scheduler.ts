@@ -3,11 +3,12 @@ import type { FakeClock } from '../adapters/clock';
 import type { Context } from '../context';
 import type { Chore, Duty, Feature } from '../feature';
 import { unlessHeld } from '../operations/hold';
+import { HOUR } from '../time';
 import { JobRunner, rescueJobs } from './job-runner';
 import { Watch } from './watch';
 
-const CHORE_MS = 3_600_000;
-/** A burst of requests or finished jobs wakes the duties once. */
+const CHORE_MS = HOUR;
+/** The duties are woken at once after a lull, and no more often than this in a rush. */
 const NUDGE_MS = 20;
 
 /** Does the features' timed work. The database says what is due; nothing here needs to survive a restart. */
@@ -17,6 +18,7 @@ export class Scheduler {
   readonly #runners: JobRunner[];
   readonly #watches: Watch[];
   #failure?: Error;
+  #wokenAt = 0;
   #nudgeTimer?: NodeJS.Timeout;
   #choreTimer?: NodeJS.Timeout;
   #tidying?: Promise<void>;
@@ -48,7 +50,10 @@ export class Scheduler {
 
   /** Says that something may have become due. */
   nudge(): void {
-    this.#nudgeTimer ??= setTimeout(() => this.#wakeAll(), NUDGE_MS);
+    this.#nudgeTimer ??= setTimeout(
+      () => this.#wakeAll(),
+      Math.max(0, this.#wokenAt + NUDGE_MS - performance.now()),
+    );
   }
 
   /** Takes no new work, and waits for what is under way. */
@@ -114,6 +119,7 @@ export class Scheduler {
   #wakeAll(): void {
     clearTimeout(this.#nudgeTimer);
     this.#nudgeTimer = undefined;
+    this.#wokenAt = performance.now();
     for (const watch of this.#watches) watch.nudge();
   }
 

@@ -5,8 +5,11 @@ import type { Database } from './database';
 
 export const idArray = (ids: string[]): SQL => sql`${`{${ids.join(',')}}`}::text::uuid[]`;
 
-/** True where a UUID column holds one of `ids`. */
-export const among = (column: PgColumn, ids: string[]): SQL => sql`${column} = any(${idArray(ids)})`;
+/** True where a UUID column holds one of these ids, or the id of one of these rows. */
+export function among(column: PgColumn, wanted: (string | { id: string })[]): SQL {
+  const ids = wanted.map((one) => (typeof one === 'string' ? one : one.id));
+  return sql`${column} = any(${`{${ids.join(',')}}`}::text::uuid[])`;
+}
 
 /** The rows as a table called `given`, typed like `table`, and the SQL names of the chosen columns. */
 function givenAs(table: PgTable, keys: string[], rows: Record<string, unknown>[]) {
@@ -39,18 +42,15 @@ export async function updateRows<
 >(
   db: Database,
   table: Table,
-  keys: Key[],
+  keys: readonly Key[],
   rows: ({ id: string } & Partial<Pick<Table['$inferSelect'], Key>>)[],
 ): Promise<void> {
   if (rows.length === 0) return;
   const { given, names } = givenAs(table, ['id', ...keys], rows);
   const changes = names.filter(({ value }) => value !== 'id').map((name) => sql`${name} = given.${name}`);
   // The planner cannot tell how few rows are given; naming them keeps it on the primary key.
-  const named = among(
-    table.id,
-    rows.map(({ id }) => id),
-  );
   await db.execute(
-    sql`update ${table} set ${sql.join(changes, sql`, `)} from ${given} where ${named} and ${table.id} = given.id`,
+    sql`update ${table} set ${sql.join(changes, sql`, `)} from ${given}
+        where ${among(table.id, rows)} and ${table.id} = given.id`,
   );
 }

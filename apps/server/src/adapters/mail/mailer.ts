@@ -14,8 +14,8 @@ export type MailResult =
   | { outcome: 'accepted' }
   | {
       /**
-       * `refused`: this address or message was rejected for good (5xx).
-       * `deferred`: the mail server is up, but put this address off (4xx) or stalled on it.
+       * `refused`: this address was rejected for good.
+       * `deferred`: the mail server is up, but put this mail off, stalled on it, or rejected it for a cause that may pass.
        * `unreachable`: nothing was learnt about the address: no connection, or our login or sender was rejected.
        */
       outcome: 'refused' | 'deferred' | 'unreachable';

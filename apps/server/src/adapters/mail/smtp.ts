@@ -11,17 +11,30 @@ interface SmtpFailure {
   code?: string;
   command?: string;
   responseCode?: number;
-  message: string;
+  response?: string;
 }
 
-function classify({ code, command, responseCode }: SmtpFailure): MailResult {
+/** Enhanced status codes (RFC 3463) for a mailbox that does not exist or is closed. 5.1.7 and 5.1.8 are about the sender. */
+const NO_SUCH_MAILBOX = /^5\.(1\.(?![78]$)\d+|2\.1)$/;
+
+/** Mail servers also answer 5xx when our own quota is used up or they will not relay for us, which can be put right. */
+function isAddressRefused({ command, responseCode = 0, response = '' }: SmtpFailure): boolean {
+  if (command !== 'RCPT TO' || responseCode < 500) return false;
+  const [, status] = /^\d{3}[ -](\d\.\d+\.\d+)/.exec(response) ?? [];
+  if (status) return NO_SUCH_MAILBOX.test(status);
+  // 552 is a full mailbox. The address is left out, since it could hold any of these words.
+  return responseCode !== 552 && !/relay|sender|quota|limit/i.test(response.replace(/\S+@\S+/g, ''));
+}
+
+function classify(failure: SmtpFailure): MailResult {
+  const { code, command, responseCode } = failure;
   const reason = String(responseCode ?? code ?? 'unknown');
   const aboutThisMail = command === 'RCPT TO' || command === 'DATA';
   // 421 is the server going down, and 530 a missing login: neither says anything about the address.
   if (!aboutThisMail || !responseCode || responseCode === 421 || responseCode === 530) {
     return { outcome: 'unreachable', reason };
   }
-  return { outcome: responseCode >= 500 ? 'refused' : 'deferred', reason };
+  return { outcome: isAddressRefused(failure) ? 'refused' : 'deferred', reason };
 }
 
 export interface SmtpMailer extends Mailer {

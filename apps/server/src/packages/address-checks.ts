@@ -1,41 +1,21 @@
 import { LIVE_STATES } from '@sealpost/contract';
-import { and, eq, inArray, lte, min, notInArray } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lte, min, notInArray, or, sql } from 'drizzle-orm';
 import { lockOwners } from '../accounts/owner-lock';
 import { among } from '../adapters/database/many-rows';
-import type { Context, Transaction } from '../context';
+import type { Transaction } from '../context';
 import type { Duty } from '../feature';
 import { defineOwnerMail } from '../mail/owner-mail';
-import { notifyOwner } from '../notices/notices';
 import { DAY, later } from '../time';
 import { isDeathConfirmed } from '../verification/reports';
 import { BATCH } from './schedule';
-import { addressChecks, packageRecipients, packages, type StoredPackage } from './tables';
-
-const skippedMail = defineOwnerMail('send-skipped', async ({ db }, ownerId) => {
-  if (await isDeathConfirmed(db, ownerId)) return null;
-  return {
-    subject: 'A package had nothing new to send',
-    blocks: [
-      'One of your repeating packages was due, but everything in it has already gone out. So nothing was sent this time, and its recipients were not told.',
-      'Add something to it and that will go with the next send.',
-    ],
-  };
-});
-
-export async function tellOfSkippedSends(
-  context: Context,
-  tx: Transaction,
-  rows: StoredPackage[],
-): Promise<void> {
-  await notifyOwner(
-    context,
-    tx,
-    ...rows.map(({ id, ownerId }) => ({ ownerId, packageId: id, kind: 'send_skipped' as const })),
-  );
-  await skippedMail.queue(context, tx, rows);
-}
+import { addressChecks, packageRecipients, packages } from './tables';
 
 const isLivePackage = inArray(packages.state, LIVE_STATES);
+/** Its next send has no date, or follows half a year in which nobody had a cause to notice an address. */
+const isFarOff = or(
+  isNull(packages.nextDueAt),
+  sql`${packages.nextDueAt} > coalesce(${packages.evaluatedUntil}, ${packages.activatedAt}) + interval '183 days'`,
+);
 const aYearAfter = (now: Date) => later(now, 365 * DAY);
 
 const addressCheckMail = defineOwnerMail('address-check', async ({ db }, ownerId) => {
@@ -43,7 +23,7 @@ const addressCheckMail = defineOwnerMail('address-check', async ({ db }, ownerId
     .selectDistinct({ address: packageRecipients.address })
     .from(packageRecipients)
     .innerJoin(packages, eq(packages.id, packageRecipients.packageId))
-    .where(and(eq(packages.ownerId, ownerId), isLivePackage));
+    .where(and(eq(packages.ownerId, ownerId), isLivePackage, isFarOff));
   if (found.length === 0 || (await isDeathConfirmed(db, ownerId))) return null;
   return {
     subject: 'Are these addresses still right?',

@@ -1,0 +1,41 @@
+import { once } from 'node:events';
+import { SMTPServer } from 'smtp-server';
+import { expect, test } from 'vitest';
+import { smtpMailer } from './smtp';
+
+test.for([
+  ['RCPT', '550 5.1.1 User unknown', 'refused'],
+  ['RCPT', '550 5.2.1 Mailbox disabled', 'refused'],
+  ['RCPT', '550 No such user <relay@example.org>', 'refused'],
+  ['RCPT', '451 4.7.1 Greylisted', 'deferred'],
+  ['RCPT', '552 5.2.2 Mailbox full', 'deferred'],
+  ['RCPT', '552 Mailbox full', 'deferred'],
+  ['RCPT', '554 5.7.1 Relay access denied', 'deferred'],
+  ['RCPT', '550 relay not permitted', 'deferred'],
+  ['RCPT', '553 5.1.8 Domain of sender address does not exist', 'deferred'],
+  ['DATA', '550 5.4.5 Daily user sending quota exceeded', 'deferred'],
+  ['DATA', '554 Message rejected: Sending paused for this account', 'deferred'],
+  ['RCPT', '530 5.7.0 Authentication required', 'unreachable'],
+  ['MAIL', '550 5.7.1 Not allowed', 'unreachable'],
+])('%s answered with “%s” counts as %s', async ([step, answer, outcome], { onTestFinished }) => {
+  const at = (now) =>
+    now === step ? Object.assign(new Error(answer.slice(4)), { responseCode: parseInt(answer) }) : undefined;
+  const server = new SMTPServer({
+    disabledCommands: ['STARTTLS', 'AUTH'],
+    disableReverseLookup: true,
+    closeTimeout: 1,
+    onMailFrom: (_address, _session, done) => done(at('MAIL')),
+    onRcptTo: (_address, _session, done) => done(at('RCPT')),
+    onData: (stream, _session, done) => stream.resume().on('end', () => done(at('DATA'))),
+  });
+  const listening = server.listen(0, '127.0.0.1');
+  await once(listening, 'listening');
+  const url = `smtp://127.0.0.1:${listening.address().port}`;
+  const mailer = smtpMailer({ url, timeoutSeconds: 60 }, 'post@example.org');
+  onTestFinished(() => {
+    mailer.close();
+    server.close();
+  });
+  const mail = { to: 'ana@example.org', subject: 'Hello', text: 'Hello', html: 'Hello' };
+  expect(await mailer.send(mail)).toEqual({ outcome, reason: answer.slice(0, 3) });
+});
