@@ -9,6 +9,8 @@ test.each([
   'mailto:ann@example.com',
   '\u202Aann@example.com\u202C',
   'ann＠example.com',
+  'ann@example.com.',
+  'Zoë <ann@example.com>; ',
 ])('the address %j is ann@example.com', (typed) => {
   expect(emailSchema.parse(typed)).toBe('ann@example.com');
 });
@@ -25,6 +27,10 @@ test.each([
   'bo@example.com, Ann <ann@example.com>',
 ])('%j is not one address', (typed) => {
   expect(emailSchema.safeParse(typed).error.issues[0].message).toMatch(/one email address/);
+});
+
+test('an address that mail servers may not carry is refused by its cause', () => {
+  expect(emailSchema.safeParse('zoë@example.com').error.issues[0].message).toMatch(/accents/);
 });
 
 test.each(['012 345', ' 012-345\n', '０１２３４５'])('the code %j keeps its leading zero', (typed) => {

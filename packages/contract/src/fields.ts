@@ -29,7 +29,9 @@ const ADDRESS =
   /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@([a-z\d]([a-z\d-]*[a-z\d])?\.)+[a-z][a-z\d-]+$/;
 
 function tidyAddress(typed: string): string {
-  const text = typed.normalize('NFKC').replace(INVISIBLE, '').replaceAll('’', "'").trim().toLowerCase();
+  const plain = typed.normalize('NFKC').replace(INVISIBLE, '').replaceAll('’', "'").toLowerCase();
+  // What ended the sentence or the list that it was copied from.
+  const text = plain.trim().replace(/[.,;]$/, '');
   return (/^[^<>@]*<([^<>]+)>$/.exec(text)?.[1] ?? text).replace(/^mailto:/, '').trim();
 }
 
@@ -38,6 +40,10 @@ export const emailSchema = z
   .string()
   .max(254, { error: 'That address is too long.', abort: true })
   .overwrite(tidyAddress)
+  .refine((address) => !/[\u0080-\uFFFF]/.test(address), {
+    error: 'Sealpost can’t mail an address with accents or letters beyond a–z.',
+    abort: true,
+  })
   .regex(ADDRESS, 'Enter one email address, like name@example.com.');
 
 export const codeSchema = z
