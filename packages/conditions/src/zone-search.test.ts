@@ -19,6 +19,14 @@ test.each([
   ['Ciudad Juárez', 'America/Ciudad_Juarez'],
   ['America/New_York', 'America/New_York'],
   ['utc', 'UTC'],
+  ['GMT', 'UTC'],
+  ['EST', 'America/New_York'],
+  ['pdt', 'America/Los_Angeles'],
+  ['IST', 'Asia/Kolkata'],
+  ['AEST', 'Australia/Sydney'],
+  ['UTC+5:30', 'Asia/Kolkata'],
+  ['gmt -8', 'America/Los_Angeles'],
+  ['+0545', 'Asia/Kathmandu'],
 ])('“%s” finds %s first', (typed, timeZone) => {
   expect(searchZones(typed)[0]?.timeZone).toBe(timeZone);
 });

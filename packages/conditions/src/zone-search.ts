@@ -17,6 +17,9 @@ interface Entry extends Place {
   /** Folded words that narrow a search down, as in "london ontario". */
   around: string;
   weight: number;
+  /** These two are set on the place that a zone is named after. The offset is that of standard time. */
+  abbreviations?: string[];
+  offsetMinutes?: number;
 }
 
 /** What people type, for places that the tables list otherwise. */
@@ -70,14 +73,8 @@ function listPlaces(): Entry[] {
   }
 
   // The zone table is kept up to date and the city table is not, so it has the last word.
-  for (const {
-    name: timeZone,
-    group,
-    mainCities,
-    countryName,
-    countryCode,
-    alternativeName,
-  } of rawTimeZones) {
+  for (const zone of rawTimeZones) {
+    const { name: timeZone, group, mainCities, countryName, countryCode, alternativeName } = zone;
     if (!isTimeZone(timeZone)) continue;
     const country = fold(countryName);
     const capital = zoneCity(timeZone);
@@ -91,17 +88,23 @@ function listPlaces(): Entry[] {
     if (!entry) continue;
     const formerNames = group.map((alias) => alias.slice(alias.lastIndexOf('/') + 1));
     entry.names.push(country, ...[timeZone, alternativeName, ...formerNames].map(fold));
+    entry.abbreviations = [zone.abbreviation, zone.dstAbbreviation ?? ''].map(fold);
+    entry.offsetMinutes = zone.rawOffsetInMinutes;
     entry.weight = Math.max(entry.weight, zoneWeights.get(timeZone) ?? 0);
   }
 
   const utc = { timeZone: 'UTC', name: 'UTC', region: 'Universal time', around: '', weight: Infinity };
-  return [...entries.values(), { ...utc, names: ['utc', 'gmt'] }].sort((a, b) => b.weight - a.weight);
+  return [
+    ...entries.values(),
+    { ...utc, names: ['utc'], abbreviations: ['utc', 'gmt'], offsetMinutes: 0 },
+  ].sort((a, b) => b.weight - a.weight);
 }
 
 let places: Entry[] | undefined;
 
 /** The tests for a match, the closest first. */
 const matchers = (query: string): Array<(entry: Entry) => boolean> => [
+  ({ abbreviations }) => abbreviations?.includes(query) === true,
   ({ names }) => names[0] === query,
   ({ names }) => names.includes(query),
   ({ names }) => names[0]?.startsWith(query) === true,
@@ -112,13 +115,22 @@ const matchers = (query: string): Array<(entry: Entry) => boolean> => [
   ({ names }) => names.some((name) => name.startsWith(query)),
 ];
 
-/** Finds zones by city, former name, province or country, whatever the case and accents. */
+/** The minutes in "UTC+5:30" or "GMT -8". */
+function offsetIn(typed: string): number | undefined {
+  const [, sign, hours, minutes = 0] =
+    /^(?:utc|gmt)? *([-+−]) *(\d\d?)(?::?([0-5]\d))?$/i.exec(typed.trim()) ?? [];
+  return sign ? (sign === '+' ? 1 : -1) * (Number(hours) * 60 + Number(minutes)) : undefined;
+}
+
+/** Finds zones by city, former name, province, country, abbreviation or offset, whatever the case and accents. */
 export function searchZones(typed: string, limit = 30): Place[] {
   const query = ALSO_KNOWN_AS.get(fold(typed)) ?? fold(typed);
   if (query === '') return [];
   places ??= listPlaces();
   const found = new Set<Entry>();
-  for (const matches of matchers(query)) {
+  const offset = offsetIn(typed);
+  const atOffset = ({ offsetMinutes }: Entry) => offsetMinutes === offset;
+  for (const matches of offset === undefined ? matchers(query) : [atOffset]) {
     for (const entry of places) if (found.size < limit && matches(entry)) found.add(entry);
   }
   return [...found].map(({ timeZone, name, region }) => ({ timeZone, name, region }));
