@@ -7,6 +7,7 @@ import {
   type Route,
 } from '@sealpost/contract/links';
 import axios from 'axios';
+import { patience } from './patience';
 
 const TIMEOUT_MS = 60_000;
 
@@ -24,6 +25,8 @@ export interface ApiOptions {
   baseUrl: string;
   /** A session token, or a visitor's pass. */
   token?: string;
+  /** For a person who is waiting: a call fails as unreachable after this long without a byte. */
+  patienceMs?: number;
   /** Hears whether each call was answered, and of each refusal. */
   onOutcome?: (failure: Refusal | Unreachable | null) => void;
 }
@@ -70,7 +73,7 @@ function read(route: Route, { status, data }: Answer): unknown {
 const wholeBuffer = (bytes: Uint8Array) =>
   bytes.byteLength === bytes.buffer.byteLength ? bytes.buffer : new Uint8Array(bytes).buffer;
 
-export function createApi({ baseUrl, token, onOutcome }: ApiOptions) {
+export function createApi({ baseUrl, token, patienceMs, onOutcome }: ApiOptions) {
   const headers: Record<string, string> = token ? { Authorization: `Bearer ${token}` } : {};
 
   function urlOf<R extends Route>(route: R, request: Omit<RequestOf<R>, 'body'>): string {
@@ -103,26 +106,30 @@ export function createApi({ baseUrl, token, onOutcome }: ApiOptions) {
   ): Promise<ResponseOf<R>> {
     const { body } = request as Request;
     const movesBytes = route.body === 'bytes' || route.response === 'bytes';
+    const waiting = patienceMs ? patience(patienceMs, signal) : undefined;
     return answered(
       route,
       signal,
-      axios.request<string | ArrayBuffer>({
-        method: route.method,
-        url: urlOf(route, request),
-        data: body instanceof Uint8Array ? wholeBuffer(body) : body,
-        headers: {
-          ...headers,
-          'Content-Type':
-            route.body === 'bytes' ? 'application/octet-stream' : route.body ? 'application/json' : false,
-          Range: range ? `bytes=${range.start}-${range.end - 1}` : false,
-        },
-        responseType: route.response === 'bytes' ? 'arraybuffer' : 'text',
-        // A chunk on a slow line takes far longer than any other call.
-        timeout: movesBytes ? 10 * TIMEOUT_MS : TIMEOUT_MS,
-        maxRedirects: 0,
-        validateStatus: null,
-        signal,
-      }),
+      axios
+        .request<string | ArrayBuffer>({
+          method: route.method,
+          url: urlOf(route, request),
+          data: body instanceof Uint8Array ? wholeBuffer(body) : body,
+          headers: {
+            ...headers,
+            'Content-Type':
+              route.body === 'bytes' ? 'application/octet-stream' : route.body ? 'application/json' : false,
+            Range: range ? `bytes=${range.start}-${range.end - 1}` : false,
+          },
+          responseType: route.response === 'bytes' ? 'arraybuffer' : 'text',
+          // A chunk on a slow line takes far longer than any other call.
+          timeout: movesBytes ? 10 * TIMEOUT_MS : TIMEOUT_MS,
+          maxRedirects: 0,
+          validateStatus: null,
+          signal,
+          ...waiting?.options,
+        })
+        .finally(waiting?.end),
     );
   }
 

@@ -25,6 +25,7 @@ export class VaultSession {
   private readonly listeners = new Set<() => void>();
   private clockOffsetMs = 0;
   private lastRefresh: Promise<unknown> = Promise.resolve();
+  private nextRefresh?: Promise<void>;
   private changesDuringRefresh: Change[] | null = null;
 
   constructor({ api, platform }: Connection, masterKey: Key, snapshot: Snapshot) {
@@ -53,10 +54,14 @@ export class VaultSession {
     this.listeners.forEach((listener) => listener());
   }
 
+  /** All who ask while one is on its way share the one after it, so a slow line builds up no queue. */
   refresh = (): Promise<void> => {
-    const refresh = this.lastRefresh.then(() => this.fetchSnapshot());
-    this.lastRefresh = refresh.catch(() => undefined);
-    return refresh;
+    this.nextRefresh ??= this.lastRefresh.then(() => {
+      this.nextRefresh = undefined;
+      return this.fetchSnapshot();
+    });
+    this.lastRefresh = this.nextRefresh.catch(() => undefined);
+    return this.nextRefresh;
   };
 
   private async fetchSnapshot(): Promise<void> {

@@ -16,17 +16,10 @@ export function useFreshVault() {
   const online = useOnline();
   const segments: string[] = useSegments();
   const tab = segments[1] === '(tabs)' ? segments[2] : undefined;
-  const waiting = useRef(0);
 
   const refresh = useCallback(() => {
-    // One on its way and one behind it are enough, however slow the line.
-    if (waiting.current >= 2 || useSession.getState().vault !== vault) return;
-    waiting.current++;
     // The offline strip tells of a failure, and the next refresh tries again.
-    void vault
-      .refresh()
-      .catch(() => undefined)
-      .finally(() => waiting.current--);
+    if (useSession.getState().vault === vault) vault.refresh().catch(() => undefined);
   }, [vault]);
 
   const refreshedOnce = useRef(false);

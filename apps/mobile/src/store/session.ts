@@ -7,7 +7,7 @@ import { vaultCache } from '@/services/vaultCache';
 import { useAppearance } from './appearance';
 import { useConnection } from './connection';
 import { dismissPrompts } from './prompts';
-import { serverAddress } from './server';
+import { PATIENCE_MS, serverAddress } from './server';
 
 export type SignOutReason = 'ended' | 'failed-unlocks' | 'deleted';
 
@@ -57,6 +57,7 @@ export const apiOf = ({ server, token }: Account) =>
   createApi({
     baseUrl: server,
     token,
+    patienceMs: PATIENCE_MS,
     onOutcome(failure) {
       if (useSession.getState().account?.token !== token) return;
       useConnection.setState({ online: !(failure instanceof Unreachable) });

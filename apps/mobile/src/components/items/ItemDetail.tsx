@@ -90,7 +90,7 @@ export function ItemDetail({ item }: { item: Item }) {
               icon="trash-outline"
               label="Delete"
               colour="error"
-              disabled={deletion.busy}
+              busy={deletion.busy}
               onPress={() => deletion.run()}
             />
           </>

@@ -39,7 +39,7 @@ export function UploadActions({ item, onCancelled }: { item: Item; onCancelled?:
         icon="close"
         colour="muted"
         label={`${status === 'lost' ? 'Remove' : 'Cancel uploading'} ${item.title}`}
-        disabled={cancel.busy}
+        busy={cancel.busy}
         onPress={() => cancel.run()}
       />
     </Inline>

@@ -58,12 +58,27 @@ interface IconButtonProps extends TappableProps {
   icon: IconName;
   label: string;
   colour?: ColourName;
+  busy?: boolean;
 }
 
-export function IconButton({ icon, label, colour = 'text', style, ...props }: IconButtonProps) {
+export function IconButton({
+  icon,
+  label,
+  colour = 'text',
+  busy,
+  disabled,
+  style,
+  ...props
+}: IconButtonProps) {
   return (
-    <Tappable aria-label={label} style={[styles.iconButton, style]} {...props}>
-      <Icon name={icon} size={22} colour={colour} />
+    <Tappable
+      aria-label={label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      style={[styles.iconButton, style]}
+      {...props}
+    >
+      {busy ? <ActivityIndicator aria-hidden /> : <Icon name={icon} size={22} colour={colour} />}
     </Tappable>
   );
 }

@@ -1,0 +1,27 @@
+/**
+ * Gives up on a request once nothing has moved either way for `milliseconds`. A limit on its whole
+ * time would have to be long enough for a large vault on a slow line, which nobody waits for.
+ */
+export function patience(milliseconds: number, cancelled?: AbortSignal) {
+  const request = new AbortController();
+  const giveUp = () => request.abort();
+  let timer: ReturnType<typeof setTimeout> | undefined = setTimeout(giveUp, milliseconds);
+
+  function renew() {
+    // axios can report progress after the answer.
+    if (timer === undefined) return;
+    clearTimeout(timer);
+    timer = setTimeout(giveUp, milliseconds);
+  }
+
+  cancelled?.addEventListener('abort', giveUp);
+  if (cancelled?.aborted) giveUp();
+  return {
+    options: { signal: request.signal, onUploadProgress: renew, onDownloadProgress: renew },
+    end() {
+      clearTimeout(timer);
+      timer = undefined;
+      cancelled?.removeEventListener('abort', giveUp);
+    },
+  };
+}
