@@ -15,22 +15,13 @@ interface StepperProps {
   unit?: string;
   hint?: string;
   error?: string;
-  /** Passes on a number out of range too (0 for no number), so that a form can refuse "120" instead of keeping "12". */
-  passesAnything?: boolean;
 }
 
-/** A whole number, stepped or typed. A typed number out of range is named, and never reaches `onChange`. */
-export function Stepper({
-  label,
-  value,
-  min,
-  max,
-  onChange,
-  unit,
-  hint,
-  error,
-  passesAnything,
-}: StepperProps) {
+/**
+ * A whole number, stepped or typed. One out of range is named, and passed on all the same (0 for no number),
+ * so that the form refuses "120" instead of keeping "12".
+ */
+export function Stepper({ label, value, min, max, onChange, unit, hint, error }: StepperProps) {
   const [typed, setTyped] = useState<string>();
   const fits = (text: string) => /^\s*\d+\s*$/.test(text) && Number(text) >= min && Number(text) <= max;
   const problem = typed && !fits(typed) ? `Enter a whole number from ${min} to ${max}.` : error;
@@ -50,7 +41,7 @@ export function Stepper({
             value={typed ?? String(value)}
             onChangeText={(text) => {
               setTyped(text);
-              if (fits(text) || passesAnything) onChange(/^\s*\d+\s*$/.test(text) ? Number(text) : 0);
+              onChange(/^\s*\d+\s*$/.test(text) ? Number(text) : 0);
             }}
             onBlur={() => setTyped(undefined)}
             leading={

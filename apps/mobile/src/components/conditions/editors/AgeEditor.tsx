@@ -59,7 +59,6 @@ export function AgeEditor({ params, onChange, errorOf, context }: EditorProps<'a
           value={params.years}
           {...CONDITION_LIMITS.age}
           error={errorOf('age-out-of-range', 'already-that-age')}
-          passesAnything
           onChange={setYears}
         />
         <ChipGroup label="Milestone ages" options={AGES} value={params.years} fill onChange={setYears} />

@@ -28,7 +28,6 @@ export function DeathEditor({ params, onChange, errorOf }: EditorProps<'death'>)
           min={1}
           max={verifierIds.length}
           error={errorOf('quorum-out-of-range')}
-          passesAnything
           onChange={(count) => onChange({ ...params, quorum: count })}
         />
       )}
@@ -40,7 +39,6 @@ export function DeathEditor({ params, onChange, errorOf }: EditorProps<'death'>)
         min={CONDITION_LIMITS.waitingDays.min}
         max={CONDITION_LIMITS.waitingDays.max}
         error={errorOf('waiting-days-out-of-range')}
-        passesAnything
         onChange={(days) => onChange({ ...params, waitingDays: days })}
       />
     </>

@@ -12,7 +12,6 @@ export function WhoStep({ plan, change }: StepProps) {
           label="On the day they turn"
           unit="years old"
           {...CONDITION_LIMITS.age}
-          passesAnything
           value={plan.age}
           onChange={(age) => change((before) => withAge(before, age))}
         />
