@@ -50,6 +50,25 @@ test('a call that gets no answer keeps what was typed and offers Retry', async (
   expect(owner.vault.contents.account.displayName).toBe('Nonna Elena');
 });
 
+test('a call that hangs shows progress, and after 15 seconds a toast with Retry', async ({ page, owner }) => {
+  await page.clock.install();
+  await signIn(page, owner, '/settings');
+  await button(page, /Change your name/).click();
+  await field(page, 'Name').fill('Nonna Elena');
+  await page.route('**', () => {});
+  const sent = page.waitForRequest((request) => request.method() !== 'GET');
+  await button(page, 'Save').click();
+  await sent;
+  await expect(button(page, 'Save')).toHaveAttribute('aria-busy', 'true');
+
+  await page.clock.fastForward(15_000);
+  await expect(page.getByRole('alert')).toContainText('Can’t reach the server');
+  await page.unrouteAll();
+  await button(page, 'Retry').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByText('Nonna Elena')).toBeVisible();
+});
+
 test('a session that the server ended returns to Welcome and leaves no copy', async ({ page, owner }) => {
   await owner.addMessage();
   await signIn(page, owner);
@@ -85,4 +104,17 @@ test('five minutes out of sight lock the vault, and unlocking returns to the sam
   await expect(heading(page, 'Settings')).toBeVisible();
   await openTab(page, 'Vault');
   await expect(heading(page, 'Vault')).toBeVisible();
+});
+
+test('a hidden page locks by itself, so a clock set back before the return changes nothing', async ({
+  page,
+  owner,
+}) => {
+  await page.clock.install();
+  await signIn(page, owner);
+  await setVisible(page, false);
+  const left = await page.evaluate(() => Date.now());
+  // As in a computer's sleep, only the wall clock moves.
+  await page.clock.setSystemTime(left + 480 * MINUTE);
+  await expect(heading(page, 'Unlock your vault')).toBeVisible();
 });

@@ -6,7 +6,7 @@ import { PlansSheet } from '@/components/plans/PlansSheet';
 import { Themed } from '@/contexts/theme';
 import { hideFromAppSwitcher } from '@/security/screenPrivacy';
 import { watchOverFiles } from '@/store/items/lifecycle';
-import { restoreSession, useSession } from '@/store/session';
+import { lock, restoreSession, useSession } from '@/store/session';
 
 export default function RootLayout() {
   const ready = useSession((session) => session.ready);
@@ -15,6 +15,8 @@ export default function RootLayout() {
     void restoreSession();
     // Where the system refuses, the cover that the app draws on leaving still hides the vault.
     hideFromAppSwitcher().catch(() => undefined);
+    // Android can close the app's window and keep its memory. The auto-lock goes with the window.
+    return () => void lock();
   }, []);
   return (
     <Themed>

@@ -4,26 +4,34 @@ import { mustLock, readClocks, type Clocks } from '@/security/timeAway';
 import { usePrompts } from '@/store/prompts';
 import { lock } from '@/store/session';
 
-/** Covers the vault as the app leaves the screen, and on its return locks before uncovering if it was away too long. */
+const CHECK_EVERY_MS = 1000;
+
+/** Covers the vault as the app leaves the screen, and locks it, before uncovering, once it has been away too long. */
 export function useAutoLock() {
   useEffect(() => {
     let left: Clocks | undefined;
 
+    function check() {
+      if (!left || !mustLock(left, readClocks())) return;
+      left = undefined;
+      void lock();
+    }
+
     function follow(state: AppStateStatus) {
       const away = state === 'background' || state === 'inactive';
-      if (away) left ??= readClocks();
-      else if (left) {
-        if (mustLock(left, readClocks())) void lock();
-        left = undefined;
-      }
+      check();
+      left = away ? (left ?? readClocks()) : undefined;
       usePrompts.setState({ covered: away });
     }
 
     // The owner may have left while the key was being worked out.
     follow(AppState.currentState);
     const subscription = AppState.addEventListener('change', follow);
+    // A hidden page keeps running, so it notices a computer's sleep on waking, before the clock can be set back.
+    const timer = setInterval(check, CHECK_EVERY_MS);
     return () => {
       subscription.remove();
+      clearInterval(timer);
       usePrompts.setState({ covered: false });
     };
   }, []);

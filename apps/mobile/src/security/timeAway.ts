@@ -1,3 +1,5 @@
+import { requireOptionalNativeModule } from 'expo';
+
 export const LOCK_AFTER_MS = 5 * 60_000;
 
 /** More than a clock is nudged by time synchronisation. */
@@ -5,11 +7,16 @@ const DRIFT_MS = 2000;
 
 export interface Clocks {
   wall: number;
-  /** Cannot be set, but stops while some devices sleep. */
+  /** Cannot be set. In a browser or Expo Go it may stop while the device sleeps. */
   steady: number;
 }
 
-export const readClocks = (): Clocks => ({ wall: Date.now(), steady: performance.now() });
+const runningTime = requireOptionalNativeModule<{ milliseconds(): number }>('RunningTime');
+
+export const readClocks = (): Clocks => ({
+  wall: Date.now(),
+  steady: runningTime?.milliseconds() ?? performance.now(),
+});
 
 /** A wall clock that lost time against the steady one was set back, and then says nothing about the time away. */
 export function mustLock(left: Clocks, back: Clocks): boolean {
