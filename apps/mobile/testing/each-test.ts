@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { setAppState } from './device/app-state';
-import { disk } from './device/disk';
+import { resetClocks } from './device/clocks';
+import { cipher } from './device/crypto';
+import { resetDisk } from './device/disk';
 import { resetKeychain } from './device/keychain';
 import { resetNetwork } from './device/network';
 import { resetPickers } from './device/pickers';
@@ -11,6 +13,9 @@ beforeEach(async () => {
   resetNetwork();
   resetPickers();
   setAppState('active');
-  disk.__resetMockFileSystem();
+  resetClocks();
+  resetDisk();
   await AsyncStorage.clear();
 });
+
+afterEach(() => cipher.resume());

@@ -1,6 +1,7 @@
 // Puts stand-ins behind the native modules, so that the libraries' own JavaScript runs as on a phone.
 import 'react-native-gesture-handler/jestSetup';
 import { clockDialogModules } from './device/clock-dialogs';
+import { RunningTime } from './device/clocks';
 import { disk } from './device/disk';
 import { ExpoCrypto, ExpoCryptoAES } from './device/crypto';
 import { ExpoLocalAuthentication, ExpoSecureStore } from './device/keychain';
@@ -21,6 +22,7 @@ const standIns = {
   ExpoLocalAuthentication,
   ExpoNetwork,
   ExpoSecureStore,
+  RunningTime,
 };
 
 const core = require('expo-modules-core');
@@ -30,6 +32,8 @@ core.requireNativeModule = (name) => {
   if (name === 'ExpoGo') throw new Error('Not running in Expo Go.');
   return standIns[name] ?? presetModule(name);
 };
+const optionalModule = core.requireOptionalNativeModule;
+core.requireOptionalNativeModule = (name) => standIns[name] ?? optionalModule(name);
 Object.assign(require('react-native').NativeModules, clockDialogModules);
 
 jest.mock('react-native-quick-crypto', () => require('./device/crypto').quickCrypto);

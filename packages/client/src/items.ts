@@ -19,6 +19,7 @@ import {
   sealRecord,
   wrapKey,
   type Bytes,
+  type FileBinding,
   type Pieces,
 } from '@sealpost/sealing';
 import { itemKeyOf, openItem, type Item } from './contents';
@@ -60,15 +61,20 @@ export function itemActions(session: VaultSession) {
     if (limit) throw new Refusal(limit);
   }
 
-  /** Makes the keys and records of a new item, offline too. */
-  function prepare({ type, title, fileName, mimeType, plainBytes }: NewItemDetails): Upload {
+  /** Makes the keys and records of a new item, offline too. Content that is already sealed brings its own binding. */
+  function prepare(
+    { type, title, fileName, mimeType, plainBytes }: NewItemDetails,
+    { itemId: id, versionId, itemKey }: FileBinding = {
+      itemId: newId(),
+      versionId: newId(),
+      itemKey: randomKey(),
+    },
+  ): Upload {
     requireRoom([plainBytes]);
-    const id = newId();
-    const itemKey = randomKey();
     const item = {
       id,
       type,
-      versionId: newId(),
+      versionId,
       sizeBytes: sealedSize(plainBytes),
       encTitle: sealRecord(itemKey, 'item-title', id, checked(titleSchema, title)),
       encMeta: sealRecord(itemKey, 'item-meta', id, { fileName, mimeType } satisfies ItemMeta),

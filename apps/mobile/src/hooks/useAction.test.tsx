@@ -40,6 +40,5 @@ test.each([
   report(new Refusal('courier_changed'));
   await press(answer);
   await waitFor(() => expect(screen.queryByText('This server has a new courier key')).toBeNull());
-  await act(async () => {});
-  expect(trustCourier).toHaveBeenCalledTimes(count);
+  await waitFor(() => expect(trustCourier).toHaveBeenCalledTimes(count));
 });

@@ -1,11 +1,18 @@
 import type { ItemMeta, Post } from '@sealpost/client';
-import type { Bytes, Pieces } from '@sealpost/sealing';
+import type { Bytes, FileBinding, Pieces } from '@sealpost/sealing';
 
 export interface PickedFile extends ItemMeta {
+  /** Of the item that it will become. */
+  id: string;
   plainBytes: number;
   read(): Pieces;
-  /** Deletes the copy that the picker made, if it made one. */
-  wipe(): void;
+}
+
+/** A picked file with its own key, which is all that sealing it takes. */
+export interface NewFile {
+  accountId: string;
+  binding: FileBinding;
+  file: PickedFile;
 }
 
 /** A decrypted file that a viewer or another app can read, until it is wiped. */

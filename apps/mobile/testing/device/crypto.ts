@@ -26,12 +26,27 @@ class SealedData {
   }
 }
 
+let allowed = Infinity;
+let waiting: (() => void)[] = [];
+
+/** Lets a test act in the middle of a file. */
+export const cipher = {
+  pauseAfter: (chunks: number) => void (allowed = chunks),
+  isPaused: () => waiting.length > 0,
+  resume() {
+    allowed = Infinity;
+    waiting.forEach((go) => go());
+    waiting = [];
+  },
+};
+
 export const ExpoCryptoAES = {
   EncryptionKey,
   SealedData,
   async encryptAsync(plain, key, { nonce }) {
-    const cipher = createCipheriv('aes-256-gcm', key.secret, bytesOf(nonce));
-    const tagged = Buffer.concat([cipher.update(bytesOf(plain)), cipher.final(), cipher.getAuthTag()]);
+    const gcm = createCipheriv('aes-256-gcm', key.secret, bytesOf(nonce));
+    const tagged = Buffer.concat([gcm.update(bytesOf(plain)), gcm.final(), gcm.getAuthTag()]);
+    if (allowed-- <= 0) await new Promise((go) => waiting.push(go));
     return SealedData.fromParts(nonce, tagged);
   },
   async decryptAsync(sealed, key) {

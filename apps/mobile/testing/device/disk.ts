@@ -1,19 +1,34 @@
 import path from 'node:path';
 
 /** The in-memory native half that expo-file-system ships, but does not export. */
-export const disk = require(
+const memoryDisk = require(
   path.join(require.resolve('expo-file-system/package.json'), '../mocks/FileSystem'),
 );
 
-/** Every file in the app's cache and documents. */
-export function filesOnDisk(
-  folders = [disk.cacheDirectory, disk.documentDirectory],
-): { uri: string; bytes: Buffer }[] {
-  return folders
-    .flatMap((folder) => new disk.FileSystemDirectory(folder).listAsRecords())
-    .flatMap(({ uri, isDirectory }) =>
-      isDirectory
-        ? filesOnDisk([uri])
-        : { uri, bytes: Buffer.from(new disk.FileSystemFile(uri).bytesSync()) },
-    );
+export const APP_FOLDER = 'file:///phone/sealpost/';
+
+const folders =
+  process.env.EXPO_OS === 'ios'
+    ? { cacheDirectory: `${APP_FOLDER}Library/Caches/`, documentDirectory: `${APP_FOLDER}Documents/` }
+    : { cacheDirectory: `${APP_FOLDER}cache/`, documentDirectory: `${APP_FOLDER}files/` };
+
+export const disk = { ...memoryDisk, ...folders };
+
+export function resetDisk() {
+  disk.__resetMockFileSystem();
+  for (const uri of Object.values(folders)) new disk.FileSystemDirectory(uri).create({ intermediates: true });
 }
+
+export function writeFile(uri: string, bytes: Uint8Array | string) {
+  const file = new disk.FileSystemFile(uri);
+  file.create({ intermediates: true, overwrite: true });
+  file.write(bytes);
+}
+
+/** Every file that the app has. */
+export const filesOnDisk = (folder = APP_FOLDER): { uri: string; bytes: Buffer }[] =>
+  new disk.FileSystemDirectory(folder)
+    .listAsRecords()
+    .flatMap(({ uri, isDirectory }) =>
+      isDirectory ? filesOnDisk(uri) : { uri, bytes: Buffer.from(new disk.FileSystemFile(uri).bytesSync()) },
+    );

@@ -15,7 +15,10 @@ export const biometrics = {
   },
 };
 
-export const keychain = { values: () => [...entries.values()].map(({ value }) => value) };
+export const keychain = {
+  names: () => [...entries.keys()],
+  values: () => [...entries.values()].map(({ value }) => value),
+};
 
 export function resetKeychain() {
   entries.clear();

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { disk } from './disk';
+import { APP_FOLDER, disk, writeFile } from './disk';
 
 // The native halves of the photo picker, the document picker and the share sheet.
 
@@ -13,30 +13,44 @@ export const pickers = {
   photosAllowed: true,
   /** What the person chooses next; a promise keeps the picker open. */
   choice: [] as ChosenFile[] | Promise<ChosenFile[]>,
+  /** What was chosen in the photo picker while Android had closed the app behind it. */
+  pending: [] as ChosenFile[],
   shared: [] as ChosenFile[],
 };
 
-export const resetPickers = () => Object.assign(pickers, { photosAllowed: true, choice: [], shared: [] });
+export const resetPickers = () =>
+  Object.assign(pickers, { photosAllowed: true, choice: [], pending: [], shared: [] });
+
+const ios = process.env.EXPO_OS === 'ios';
 
 /** Like the real pickers, this hands over copies in the cache. */
-async function pickInto(folder: string) {
-  const assets = (await pickers.choice).map(({ name, mimeType, bytes }) => {
-    const copy = new disk.FileSystemFile(
-      `${disk.cacheDirectory}${folder}/${randomUUID()}.${name.split('.').pop()}`,
-    );
-    copy.create({ intermediates: true });
-    copy.write(bytes);
-    return { uri: copy.uri, name, fileName: name, mimeType };
+function copyInto(folder: string, files: ChosenFile[]) {
+  const assets = files.map(({ name, mimeType, bytes }) => {
+    const id = ios ? randomUUID().toUpperCase() : randomUUID();
+    const uri = `${disk.cacheDirectory}${folder}${id}.${name.split('.').pop()}`;
+    writeFile(uri, bytes);
+    return { uri, name, fileName: name, mimeType };
   });
   return assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };
 }
 
 export const ExponentImagePicker = {
   requestMediaLibraryPermissionsAsync: async () => ({ granted: pickers.photosAllowed }),
-  launchImageLibraryAsync: () => pickInto('ImagePicker'),
+  launchImageLibraryAsync: async () => copyInto(ios ? '' : 'ImagePicker/', await pickers.choice),
+  getPendingResultAsync: ios
+    ? undefined
+    : async () => (pickers.pending.length > 0 ? copyInto('ImagePicker/', pickers.pending.splice(0)) : null),
 };
 
-export const ExpoDocumentPicker = { getDocumentAsync: () => pickInto('DocumentPicker') };
+export const ExpoDocumentPicker = {
+  async getDocumentAsync() {
+    const files = await pickers.choice;
+    // iOS makes a copy of its own first.
+    for (const { name, bytes } of ios ? files : [])
+      writeFile(`${APP_FOLDER}tmp/app.sealpost.vault-Inbox/${encodeURIComponent(name)}`, bytes);
+    return copyInto('DocumentPicker/', files);
+  },
+};
 
 export const ExpoSharing = {
   isAvailableAsync: async () => true,

@@ -33,8 +33,9 @@ async function pick(field: RegExp, instant: string) {
   const timestamp = Date.parse(instant);
   if (Platform.OS === 'android') {
     clockDialog.timestamp = timestamp;
+    clockDialog.shown = undefined;
     await press(field);
-    await act(async () => {});
+    await waitFor(() => expect(clockDialog.shown).toBeDefined());
     return clockDialog.shown;
   }
   await press(field);

@@ -1,12 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { launchApp, openVault, press, unlock } from '../../../testing/app';
-import { setAppState } from '../../../testing/device/app-state';
+import { launchApp, openVault, press, stayAway, unlock } from '../../../testing/app';
 import { biometrics, keychain } from '../../../testing/device/keychain';
 import { network } from '../../../testing/device/network';
 import { startWorld } from '../../../testing/world';
 
-const MINUTE = 60_000;
 const LETTER = 'Letter for Mira';
 
 let world, owner;
@@ -21,17 +19,6 @@ beforeEach(async () => {
   await openVault(world, owner);
 });
 
-afterEach(() => jest.restoreAllMocks());
-
-/** Leaves the app, and returns when the phone's clock reads `minutes` later. */
-async function stayAway(minutes: number) {
-  await act(async () => setAppState('background'));
-  expect(screen.getAllByTestId('privacy-cover').length).toBeGreaterThan(0);
-  const offset = Date.now() - new Date().getTime() + minutes * MINUTE;
-  jest.spyOn(Date, 'now').mockImplementation(() => new Date().getTime() + offset);
-  await act(async () => setAppState('active'));
-}
-
 async function turnOnBiometrics() {
   await press('Settings', 'tab');
   fireEvent.press(await screen.findByRole('switch', { name: /Biometric unlock/, disabled: false }));
@@ -44,19 +31,19 @@ const vaultIsHidden = () => expect(screen.queryByText(LETTER, { includeHiddenEle
 
 test('acceptance 11: after six minutes in the background, the biometric prompt comes before the vault', async () => {
   await turnOnBiometrics();
-  await stayAway(4);
+  stayAway(4);
   expect(screen.getByText(LETTER)).toBeOnTheScreen();
   expect(screen.queryByTestId('privacy-cover')).toBeNull();
   expect(biometrics.prompts).toEqual([]);
 
   let pass;
   biometrics.answer = new Promise((resolve) => (pass = resolve));
-  await stayAway(6);
+  stayAway(6);
   vaultIsHidden();
   await waitFor(() => expect(biometrics.prompts).toEqual(['Unlock your vault']));
   vaultIsHidden();
 
-  await act(async () => pass(true));
+  pass(true);
   expect(await screen.findByText(LETTER)).toBeOnTheScreen();
   expect(biometrics.prompts).toHaveLength(1);
 });
@@ -78,7 +65,7 @@ test('a cold start asks too, a cancelled prompt leaves the passphrase, and signi
 test('a fingerprint added later falls back to the passphrase, then offers biometrics again', async () => {
   await turnOnBiometrics();
   biometrics.addFingerprint();
-  await stayAway(6);
+  stayAway(6);
   await screen.findByText(/fingerprints or faces on this device have changed/);
   vaultIsHidden();
 
@@ -89,9 +76,19 @@ test('a fingerprint added later falls back to the passphrase, then offers biomet
   expect(await screen.findByText(LETTER)).toBeOnTheScreen();
 });
 
-test('setting the clock back does not dodge the lock, and without biometrics only the passphrase is offered', async () => {
+test.each([
+  [0, 60],
+  [480, 480],
+  [480, 479],
+])('%i minutes asleep and a clock set back by %i lock the vault', async (asleep, setBack) => {
+  stayAway(asleep, setBack);
+  vaultIsHidden();
+  await screen.findByText('Unlock your vault');
+});
+
+test('without biometrics only the passphrase is offered', async () => {
   biometrics.enrolled = false;
-  await stayAway(-60);
+  stayAway(6);
   await screen.findByText('Unlock your vault');
   vaultIsHidden();
   expect(screen.queryByText('Use fingerprint or face')).toBeNull();
@@ -117,7 +114,7 @@ test('in airplane mode the vault unlocks from a copy that holds no plaintext', a
   for (const secret of [LETTER, owner.passphrase, owner.vault.deviceKey()])
     expect(stored).not.toContain(secret);
 
-  await act(async () => network.setAirplaneMode(false));
+  act(() => network.setAirplaneMode(false));
   await waitFor(() => expect(screen.queryByText(/You’re offline/)).toBeNull());
 });
 
@@ -126,7 +123,7 @@ test('an unsaved letter survives a lock and a restart, sealed', async () => {
   await press('Add item');
   await press(/Write a message/);
   fireEvent.changeText(await screen.findByLabelText('Message'), words);
-  await stayAway(6);
+  stayAway(6);
   await screen.findByText('Unlock your vault');
   expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toContain(words);
   await unlock(owner);

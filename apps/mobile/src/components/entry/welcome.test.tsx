@@ -12,7 +12,7 @@ test('a phone asks for its server, checks that it answers, and signs in there', 
   const world = await startWorld();
   const owner = await world.newOwner();
   await launchApp(world);
-  await act(async () => useChosenServer.setState({ address: undefined }));
+  act(() => void useChosenServer.setState({ address: undefined }));
 
   await press('Sign in');
   await type('Server address', ` ${world.url.replace('http://', '')}/vault `);

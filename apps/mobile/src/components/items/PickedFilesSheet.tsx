@@ -25,7 +25,7 @@ const PickedFileField = memo(function PickedFileField({
   checked: boolean;
   onSubmit?: () => void;
 }) {
-  const { id, file, title } = pick;
+  const { file, title } = pick;
   const problem = problemWith(file);
   if (problem) {
     return (
@@ -41,7 +41,7 @@ const PickedFileField = memo(function PickedFileField({
       hint={`${file.fileName} · ${formatSize(file.plainBytes)}`}
       error={checked ? titleProblem(title) : undefined}
       value={title}
-      onChangeText={(text) => retitlePick(id, text)}
+      onChangeText={(text) => retitlePick(file.id, text)}
       onSubmitEditing={onSubmit}
       trailing={
         <IconButton
@@ -87,7 +87,7 @@ function PickedFilesForm({ picks, onAdded }: { picks: HeldFile[]; onAdded: (item
     >
       {picks.map((pick) => (
         <PickedFileField
-          key={pick.id}
+          key={pick.file.id}
           pick={pick}
           checked={checked}
           onSubmit={picks.length === 1 ? () => add.run() : undefined}

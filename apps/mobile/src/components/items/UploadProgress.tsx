@@ -11,16 +11,16 @@ export function UploadProgress({ itemId }: { itemId: string }) {
   if (!progress || !queued)
     return <Note>Not uploaded yet. It was started in another tab or on another device.</Note>;
 
-  const { status, problem, stagedBytes, sentBytes } = progress;
+  const { status, problem, stagedBytes, sealedBytes = stagedBytes, sentBytes } = progress;
   const { sizeBytes } = queued.upload.item;
   if (problem) return <Note colour="error">{problem}</Note>;
 
-  const sealing = status !== 'sending' && stagedBytes < sizeBytes;
+  const sealing = stagedBytes < sizeBytes && (status !== 'sending' || stagedBytes === 0);
   if (!sealing && status !== 'sending') {
     return <Note>{status === 'waiting' ? 'Queued: uploads when you’re back online' : 'Queued'}</Note>;
   }
   const label = sealing ? 'Encrypting' : 'Uploading';
-  const fraction = (sealing ? stagedBytes : sentBytes) / sizeBytes;
+  const fraction = (sealing ? sealedBytes : sentBytes) / sizeBytes;
   return (
     <Column gap="xs">
       <Note>{`${label} ${Math.floor(fraction * 100)}%`}</Note>

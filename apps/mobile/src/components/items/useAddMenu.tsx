@@ -17,14 +17,15 @@ async function explainDenial() {
 }
 
 // The screen may be gone when the picker returns, so its files go to a store.
-const choose = (pick: typeof pickMedia) =>
+const choose = (pick: typeof pickMedia, accountId: string) =>
   pick()
-    .then((files) => (files === 'denied' ? explainDenial() : holdPicked(files)))
+    .then((files) => (files === 'denied' ? explainDenial() : holdPicked(files, accountId)))
     .catch(() => toast.error('That could not be read. If it is stored in the cloud, download it first.'));
 
 /** The ways to add an item. `open` shows the upgrade prompt instead when the plan has no room for one. */
 export function useAddMenu(onWrite: () => void) {
   const vault = useVault();
+  const accountId = vault.contents.account.id;
   const [visible, setVisible] = useState(false);
 
   function open() {
@@ -52,13 +53,13 @@ export function useAddMenu(onWrite: () => void) {
           label: 'Photos or videos',
           hint: 'Kept in their original quality',
           icon: 'images-outline',
-          onPress: () => choose(pickMedia),
+          onPress: () => choose(pickMedia, accountId),
         },
         {
           label: 'Documents or other files',
           hint: 'Up to 2 GB each',
           icon: 'document-text-outline',
-          onPress: () => choose(pickDocuments),
+          onPress: () => choose(pickDocuments, accountId),
         },
       ]}
     />

@@ -1,36 +1,17 @@
-import { CHUNK_BYTES } from '@sealpost/sealing';
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Directory, Paths } from 'expo-file-system';
 import {
+  getPendingResultAsync,
   launchImageLibraryAsync,
   requestMediaLibraryPermissionsAsync,
   UIImagePickerPreferredAssetRepresentationMode,
+  type ImagePickerAsset,
 } from 'expo-image-picker';
 import type { PickedFile } from '@/types/items';
+import { adoptCopy } from './intake';
 
-function* piecesOf(file: File) {
-  // `File.slice` would read the whole file.
-  const handle = file.open(FileMode.ReadOnly);
-  try {
-    for (let piece; (piece = handle.readBytes(CHUNK_BYTES)).length > 0;) yield piece;
-  } finally {
-    handle.close();
-  }
-}
-
-function picked(uri: string, fileName: string | null | undefined, mimeType = ''): PickedFile {
-  const copy = new File(uri);
-  return {
-    fileName: fileName ?? copy.name,
-    mimeType,
-    plainBytes: copy.size,
-    read: () => piecesOf(copy),
-    wipe() {
-      // Anywhere else it would be the owner's original.
-      if (copy.uri.startsWith(Paths.cache.uri) && copy.exists) copy.delete();
-    },
-  };
-}
+const mediaFiles = (assets: ImagePickerAsset[] | null) =>
+  (assets ?? []).map(({ uri, fileName, mimeType }) => adoptCopy(uri, fileName, mimeType));
 
 export async function pickMedia(): Promise<PickedFile[] | 'denied'> {
   if (!(await requestMediaLibraryPermissionsAsync()).granted) return 'denied';
@@ -43,12 +24,18 @@ export async function pickMedia(): Promise<PickedFile[] | 'denied'> {
     preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
     shouldDownloadFromNetwork: true,
   });
-  return (assets ?? []).map(({ uri, fileName, mimeType }) => picked(uri, fileName, mimeType));
+  return mediaFiles(assets);
+}
+
+/** Android may close the app while its photo picker is in front. The choice then waits for the next start. */
+export async function mediaPickedWhileClosed(): Promise<PickedFile[]> {
+  const result = await getPendingResultAsync();
+  return result && 'assets' in result ? mediaFiles(result.assets) : [];
 }
 
 export async function pickDocuments(): Promise<PickedFile[]> {
   const { assets } = await getDocumentAsync({ multiple: true, base64: false }).finally(wipeInbox);
-  return (assets ?? []).map(({ uri, name, mimeType }) => picked(uri, name, mimeType));
+  return (assets ?? []).map(({ uri, name, mimeType }) => adoptCopy(uri, name, mimeType));
 }
 
 function wipeWithin(folder: Directory, names: RegExp) {
@@ -60,7 +47,7 @@ function wipeWithin(folder: Directory, names: RegExp) {
 function wipeInbox() {
   if (Paths.cache.name !== 'Caches') return;
   const tmp = new Directory(Paths.cache.parentDirectory.parentDirectory, 'tmp');
-  for (const entry of tmp.list()) {
+  for (const entry of tmp.exists ? tmp.list() : []) {
     if (entry instanceof Directory && entry.name.endsWith('-Inbox')) wipeWithin(entry, /./);
   }
 }

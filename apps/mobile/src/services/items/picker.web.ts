@@ -1,3 +1,4 @@
+import { newId } from '@sealpost/sealing';
 import { releasedOnceRead } from '@sealpost/sealing/release';
 import { getDocumentAsync } from 'expo-document-picker';
 import type { PickedFile } from '@/types/items';
@@ -22,7 +23,7 @@ async function pick(type: string[]): Promise<PickedFile[]> {
     URL.revokeObjectURL(uri);
     if (!file) return [];
     const { name: fileName, type: mimeType, size: plainBytes } = file;
-    return { fileName, mimeType, plainBytes, read: () => releasedOnceRead(piecesOf(file)), wipe() {} };
+    return { id: newId(), fileName, mimeType, plainBytes, read: () => releasedOnceRead(piecesOf(file)) };
   });
 }
 
@@ -30,6 +31,8 @@ async function pick(type: string[]): Promise<PickedFile[]> {
 export const pickMedia: typeof onPhone.pickMedia = () => pick(['image/*', 'video/*', '.heic', '.heif']);
 
 export const pickDocuments = () => pick(['*/*']);
+
+export const mediaPickedWhileClosed: typeof onPhone.mediaPickedWhileClosed = async () => [];
 
 /** A browser reads the originals where they are. */
 export function wipePickerCopies() {}

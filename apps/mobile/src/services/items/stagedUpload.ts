@@ -2,6 +2,8 @@ import { UPLOAD_CHUNK_BYTES, type Upload } from '@sealpost/client';
 import type { Bytes } from '@sealpost/sealing';
 import { staging } from './staging';
 
+type Staged = { item: Pick<Upload['item'], 'id' | 'sizeBytes'> };
+
 async function* intoParts(sealed: AsyncIterable<Bytes>) {
   let part = { chunks: [] as Bytes[], start: 0, end: 0 };
   for await (const chunk of sealed) {
@@ -15,9 +17,9 @@ async function* intoParts(sealed: AsyncIterable<Bytes>) {
   yield { ...part, last: true };
 }
 
-/** Writes ciphertext to the device part by part. `onStaged` hears how much can be sent, and may throw to stop. */
+/** Writes ciphertext to the device part by part. `onStaged` hears how much can be sent. */
 export async function stage(
-  { item }: Upload,
+  { item }: Staged,
   sealed: AsyncIterable<Bytes>,
   onStaged: (bytes: number) => void,
 ) {
@@ -36,7 +38,7 @@ export async function stage(
   }
 }
 
-export async function* readStaged({ item }: Upload) {
+export async function* readStaged({ item }: Staged) {
   for (let offset = 0; offset < item.sizeBytes;) {
     const bytes = await (await staging.partAt(item.id, offset)).bytes();
     if (bytes.length === 0) return;

@@ -1,13 +1,13 @@
 import { uploadSchema, type OpenVault, type Upload } from '@sealpost/client';
 import { instantSchema } from '@sealpost/contract';
 import type { Bytes } from '@sealpost/sealing';
-import pLimit from 'p-limit';
 import * as z from 'zod';
 import { itemTypeOf } from '@/services/items/fileKinds';
+import { intake } from '@/services/items/intake';
 import { readStaged, stage } from '@/services/items/stagedUpload';
 import { staging } from '@/services/items/staging';
 import { shelf } from '@/services/shelf';
-import type { PickedFile } from '@/types/items';
+import { opensWhole, sealToDevice, type IncomingFile } from './fileSealing';
 import {
   idOf,
   nudgeUploads,
@@ -21,12 +21,16 @@ import {
 import { keepSending } from './uploadSending';
 
 const storedSchema = z.object({ upload: uploadSchema, queuedAt: instantSchema });
-const storedUploads = (accountId: string) => shelf('uploads', accountId);
+export const storedUploads = (accountId: string) => shelf('uploads', accountId);
 
-const inSealingTurn = pLimit(2);
+const UNREADABLE = 'The file could not be read, or this device has no room for its encrypted copy.';
 
-function join(stored: z.infer<typeof storedSchema>, accountId: string): QueuedUpload {
-  const queued = { ...stored, accountId, leaving: new AbortController() };
+function join(
+  stored: z.infer<typeof storedSchema>,
+  accountId: string,
+  leaving = new AbortController(),
+): QueuedUpload {
+  const queued = { ...stored, accountId, leaving };
   useUploads.setState(({ queue, progress }) => ({
     queue: [...queue, queued],
     progress: { ...progress, [idOf(queued)]: { status: 'queued', stagedBytes: 0, sentBytes: 0 } },
@@ -36,6 +40,7 @@ function join(stored: z.infer<typeof storedSchema>, accountId: string): QueuedUp
 
 /** The row goes last, so that no crash leaves ciphertext that nothing knows of. */
 async function erase(accountId: string, itemId: string) {
+  await intake.forget(itemId);
   await staging.remove(itemId);
   await storedUploads(accountId).change([[itemId, undefined]]);
 }
@@ -69,41 +74,43 @@ async function store(vault: OpenVault, uploads: Upload[]) {
   await storedUploads(accountId).change(
     uploads.map((upload) => [upload.item.id, JSON.stringify({ upload, queuedAt })]),
   );
-  return (upload: Upload) => join({ upload, queuedAt }, accountId);
+  return (upload: Upload, leaving?: AbortController) => join({ upload, queuedAt }, accountId, leaving);
 }
 
-function sealToDevice(queued: QueuedUpload, sealed: AsyncIterable<Bytes>) {
-  return stage(queued.upload, sealed, (stagedBytes) => {
-    if (queued.leaving.signal.aborted) throw new Error('The upload was stopped.');
-    report(queued, { stagedBytes });
-  });
+const allStaged = (queued: QueuedUpload) => report(queued, { stagedBytes: queued.upload.item.sizeBytes });
+
+/** A file whose copy is being sealed would be sealed anew after a crash, so none of it may be sent before that ends. */
+async function sealForSending(queued: QueuedUpload, incoming: IncomingFile) {
+  if (!incoming.sealed) {
+    return sealToDevice(incoming, (stagedBytes) => report(queued, { stagedBytes })).catch(() =>
+      lose(queued, UNREADABLE),
+    );
+  }
+  const whole = await incoming.sealed;
+  if (queued.leaving.signal.aborted) return;
+  await intake.forget(idOf(queued)).catch(() => undefined);
+  return whole ? allStaged(queued) : lose(queued, UNREADABLE);
 }
 
-/** Resolves once the files are in the queue. Each is then sealed once, to this device, and sent as it becomes ready. */
-export async function enqueueFiles(vault: OpenVault, files: (PickedFile & { title: string })[]) {
+/** Resolves once the files are in the queue. Each is sealed once, to this device, and sent from there. */
+export async function enqueueFiles(vault: OpenVault, files: (IncomingFile & { title: string })[]) {
   vault.items.requireRoom(
-    files.map(({ plainBytes }) => plainBytes),
+    files.map(({ file }) => file.plainBytes),
     uploadsOf(vault),
   );
-  const prepared = files.map((file) => ({
-    file,
-    upload: vault.items.prepare({ ...file, type: itemTypeOf(file) }),
-  }));
+  const prepared = files.map((incoming) => {
+    const { file, title, binding } = incoming;
+    return { incoming, upload: vault.items.prepare({ ...file, title, type: itemTypeOf(file) }, binding) };
+  });
   const joinQueue = await store(
     vault,
     prepared.map(({ upload }) => upload),
   );
-  return prepared.map(({ file, upload }) => {
-    const queued = joinQueue(upload);
-    // Begun here, so that what waits for its turn holds only the item's key.
-    void inSealingTurn(sealToDevice, queued, vault.items.seal(upload, file.read()))
-      .catch(() =>
-        lose(queued, 'The file could not be read, or this device has no room for its encrypted copy.'),
-      )
-      .finally(file.wipe);
+  for (const { incoming, upload } of prepared) {
+    const queued = joinQueue(upload, incoming.leaving);
+    void sealForSending(queued, incoming);
     void send(queued);
-    return idOf(queued);
-  });
+  }
 }
 
 /** A message has no original to add again, so this resolves only once its ciphertext is on the device. */
@@ -111,41 +118,39 @@ export async function enqueueMessage(vault: OpenVault, message: { title: string;
   const { upload, plain } = vault.items.prepareMessage(message);
   vault.items.requireRoom([plain.length], uploadsOf(vault));
   const queued = (await store(vault, [upload]))(upload);
-  await sealToDevice(queued, vault.items.seal(upload, [plain])).catch(async (cause: unknown) => {
-    await leave(queued);
-    throw new Error('This device has no room to keep the message until it is uploaded.', { cause });
-  });
+  await stage(upload, vault.items.seal(upload, [plain]), () => allStaged(queued)).catch(
+    async (cause: unknown) => {
+      await leave(queued);
+      throw new Error('This device has no room to keep the message until it is uploaded.', { cause });
+    },
+  );
   void send(queued);
   return idOf(queued);
 }
 
-/** A crash can leave ciphertext cut or damaged. Sent as it is, that would show only when a recipient opened it. */
-async function checkAndResume(queued: QueuedUpload, plain: AsyncIterator<Bytes>) {
-  try {
-    await inSealingTurn(async () => {
-      while (!queued.leaving.signal.aborted && !(await plain.next()).done);
-    });
-  } catch {
-    return lose(queued, 'Sealpost closed before it had finished encrypting this.');
-  }
-  report(queued, { stagedBytes: queued.upload.item.sizeBytes });
+async function checkAndResume(queued: QueuedUpload, plain: AsyncIterable<Bytes>, sealing?: Promise<unknown>) {
+  const { signal } = queued.leaving;
+  await sealing;
+  const whole = await opensWhole(plain, signal);
+  if (signal.aborted) return;
+  if (!whole) return lose(queued, 'Sealpost closed before it had finished encrypting this.');
+  allStaged(queued);
   await send(queued);
 }
 
-/** Takes up the uploads that this account left on the device. */
-export async function resumeUploads(vault: OpenVault) {
+/** Takes up the uploads that this account left on the device, of which those in `unfinished` may still be sealing. */
+export async function resumeUploads(vault: OpenVault, unfinished: IncomingFile[]) {
   const accountId = vault.contents.account.id;
-  useUploads.setState({ sender: { accountId, api: vault.api } });
-  nudgeUploads();
   for (const [itemId, text] of await storedUploads(accountId).read()) {
     if (queuedWithId(itemId) || !(await staging.claim(itemId))) continue;
     const stored = storedSchema.safeParse(JSON.parse(text)).data;
-    if (!stored || vault.contents.itemsById.get(itemId)?.uploaded) await erase(accountId, itemId);
-    else
-      void checkAndResume(
-        join(stored, accountId),
-        vault.items.open(stored.upload.item, readStaged(stored.upload)),
-      );
+    if (!stored || vault.contents.itemsById.get(itemId)?.uploaded) {
+      await erase(accountId, itemId);
+      continue;
+    }
+    const incoming = unfinished.find(({ file }) => file.id === itemId);
+    const plain = vault.items.open(stored.upload.item, readStaged(stored.upload));
+    void checkAndResume(join(stored, accountId, incoming?.leaving), plain, incoming?.sealed);
   }
 }
 

@@ -12,6 +12,8 @@ export interface QueuedUpload {
 export interface UploadProgress {
   /** How much of the ciphertext is on this device, ready to send. */
   stagedBytes: number;
+  /** Runs ahead of `stagedBytes` for a file that is sent only once all of it is sealed. */
+  sealedBytes?: number;
   sentBytes: number;
   /** A `refused` upload can be tried again. A `lost` one has no whole ciphertext, so it must be added afresh. */
   status: 'queued' | 'sending' | 'waiting' | 'refused' | 'lost';

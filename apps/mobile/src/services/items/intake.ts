@@ -1,0 +1,93 @@
+import { CHUNK_BYTES, keyFromText, keyToText, newId, openRecord, sealRecord } from '@sealpost/sealing';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import * as z from 'zod';
+import { secrets } from '@/security/secrets';
+import type { NewFile, PickedFile } from '@/types/items';
+import { shelf } from '../shelf';
+
+const noteSchema = z.object({
+  accountId: z.string(),
+  versionId: z.string(),
+  fileName: z.string(),
+  mimeType: z.string(),
+  plainBytes: z.number(),
+});
+
+const notes = shelf('picks', 'device');
+const keyName = (itemId: string) => `sealpost.pick.${itemId}`;
+// In the cache, which no backup holds.
+const allCopies = () => new Directory(Paths.cache, 'picked');
+const copyOf = (itemId: string) => new File(allCopies(), itemId);
+
+function* piecesOf(itemId: string) {
+  // `File.slice` would read the whole file.
+  const handle = copyOf(itemId).open(FileMode.ReadOnly);
+  try {
+    for (let piece; (piece = handle.readBytes(CHUNK_BYTES)).length > 0;) yield piece;
+  } finally {
+    handle.close();
+  }
+}
+
+/** Takes charge of the plaintext copy that a picker made. */
+export function adoptCopy(uri: string, fileName: string | null | undefined, mimeType = ''): PickedFile {
+  const id = newId();
+  const copy = new File(uri);
+  const file = { id, fileName: fileName ?? copy.name, mimeType, plainBytes: copy.size };
+  allCopies().create({ idempotent: true });
+  // Anywhere else it would be the owner's original.
+  if (copy.uri.startsWith(Paths.cache.uri)) copy.moveSync(copyOf(id));
+  else copy.copySync(copyOf(id));
+  return { ...file, read: () => piecesOf(id) };
+}
+
+async function recall(itemId: string, note: string): Promise<NewFile | undefined> {
+  const key = await secrets.read(keyName(itemId));
+  if (key === null) return undefined;
+  const itemKey = keyFromText(key);
+  const { accountId, versionId, ...file } = openRecord(itemKey, 'draft', itemId, note, noteSchema);
+  return {
+    accountId,
+    binding: { itemId, versionId, itemKey },
+    file: { ...file, id: itemId, read: () => piecesOf(itemId) },
+  };
+}
+
+/**
+ * Picked files, from the picker until they are both sealed and added. For that long a file's own key is in the
+ * keychain, so that a start after a crash can finish sealing its copy, and delete it, without waiting for an unlock.
+ */
+export const intake = {
+  hasCopy: (itemId: string) => copyOf(itemId).exists,
+
+  wipeCopy(itemId: string) {
+    if (intake.hasCopy(itemId)) copyOf(itemId).delete();
+  },
+
+  async remember({ accountId, binding: { itemId, versionId, itemKey }, file }: NewFile) {
+    const note = sealRecord(itemKey, 'draft', itemId, noteSchema.parse({ ...file, accountId, versionId }));
+    // The note comes first and goes last, since the keychain cannot be listed.
+    await notes.change([[itemId, note]]);
+    await secrets.write(keyName(itemId), keyToText(itemKey));
+  },
+
+  async forget(itemId: string) {
+    intake.wipeCopy(itemId);
+    await secrets.remove(keyName(itemId));
+    await notes.change([[itemId, undefined]]);
+  },
+
+  /** What the app was taking in when it last closed. Any other copy is deleted. */
+  async interrupted(): Promise<NewFile[]> {
+    const copies = allCopies().exists ? allCopies().list() : [];
+    const noted = await notes.read();
+    for (const copy of copies) if (!noted.has(copy.name)) copy.delete();
+    const files: NewFile[] = [];
+    for (const [itemId, note] of noted) {
+      const file = await recall(itemId, note);
+      if (file) files.push(file);
+      else await intake.forget(itemId);
+    }
+    return files;
+  },
+};
