@@ -143,6 +143,27 @@ test('a changed birth date shows what moves, and a blocked delete names the pack
   expect(await world.linksTo(maya.email)).toHaveLength(1);
 });
 
+test('a child who moves abroad gets her birthday package at 09:00 there', async ({ page, owner, world }) => {
+  const maya = await owner.addPerson('Maya', { birthDate: '2020-05-17' });
+  const at18 = ageCondition({ recipientId: maya.id, years: 18, timeZone: 'America/Toronto' });
+  await owner.activatePackage({ name: 'At 18', recipientIds: [maya.id], conditionTree: allOf(at18) });
+  await openPeople(page, owner, 'Maya');
+  await button(page, 'Edit').click();
+  await button(page, /Time zone/).click();
+  await page.getByRole('searchbox', { name: /city or country/ }).fill('AEST');
+  await button(page, /^Sydney/).click();
+  await page.getByLabel('Email', { exact: true }).fill('maya@example.org');
+  await button(page, 'Save').click();
+  await button(page, 'Change address').click();
+  await button(page, 'Use Sydney time').click();
+  await expect(sheet(page, 'Edit Maya')).toBeHidden();
+
+  await world.advanceTo('2038-05-16T22:59:00Z');
+  expect(await world.linksTo('maya@example.org')).toEqual([]);
+  await world.advanceTo('2038-05-16T23:00:00Z');
+  expect(await world.linksTo('maya@example.org')).toHaveLength(1);
+});
+
 test('a person whom nothing needs can be deleted', async ({ page, owner }) => {
   await owner.addPerson('Sam');
   await openPeople(page, owner, 'Sam');

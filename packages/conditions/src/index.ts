@@ -27,6 +27,7 @@ export { clockAt, instantOf, isTimeZone, ZONE_DATA_VERSION } from './time/zones'
 export {
   combineWith,
   duplicateCondition,
+  inZone,
   moveToGroup,
   removeNode,
   setGroupKind,

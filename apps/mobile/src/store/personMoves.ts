@@ -3,6 +3,7 @@ import {
   inCareOf,
   likelyMeant,
   mailAddressOf,
+  packagesFollowing,
   packagesNeeding,
   packagesSealedFor,
   type OpenVault,
@@ -10,9 +11,10 @@ import {
   type PersonDraft,
   type SaveOptions,
 } from '@sealpost/client';
-import { formatList } from '@sealpost/conditions';
+import { formatList, formatZone } from '@sealpost/conditions';
 import { isRefusal } from '@sealpost/contract';
-import { confirm } from '@/store/prompts';
+import { savePackageEdit } from './packageMoves';
+import { confirm } from './prompts';
 
 const quoted = (named: { name: string }[]) => formatList(named.map(({ name }) => `“${name}”`));
 
@@ -51,6 +53,30 @@ function agreesToSendAtOnce({ contents }: OpenVault, packageIds: string[]) {
   });
 }
 
+/** A time keeps the zone that it was set in, so the owner is asked whether it should move with the person. */
+async function offerNewClock(
+  vault: OpenVault,
+  seen: Person,
+  timeZone: string,
+  onProgress: SaveOptions['onProgress'],
+) {
+  const following = packagesFollowing(seen, timeZone, vault.contents, vault.now());
+  if (following.length === 0) return;
+  const [before, after] = [formatZone(seen.timeZone), formatZone(timeZone)];
+  const agreed = await confirm({
+    title: `Send on ${after} too?`,
+    message: `${quoted(following.map((one) => one.seen))} would keep the same day and hour, but on ${after} instead of ${before}.`,
+    confirmLabel: `Use ${after}`,
+    cancelLabel: `Keep ${before}`,
+  });
+  if (!agreed) return;
+  for (const [index, { seen: planned, conditionTree }] of following.entries()) {
+    await savePackageEdit(vault, planned, { conditionTree }, (share) =>
+      onProgress?.((index + share) / following.length),
+    );
+  }
+}
+
 /** Gives undefined if the owner thought better of it. */
 export async function savePerson(
   vault: OpenVault,
@@ -63,6 +89,8 @@ export async function savePerson(
   if (meant && !(await keepsOddAddress(email, meant))) return undefined;
   if (!seen) return vault.people.add(draft);
   if (!(await agreesToNewAddress(vault, seen, draft))) return undefined;
+  // The packages go first: if one fails, saving again offers the rest.
+  await offerNewClock(vault, seen, draft.timeZone, onProgress);
   try {
     return await vault.people.update(seen, draft, { onProgress });
   } catch (failure) {

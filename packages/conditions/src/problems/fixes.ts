@@ -1,4 +1,4 @@
-import { combineWith, groupTogether, removeNode, setGroupKind, updateCondition } from '../tree/edits';
+import { inZone, combineWith, groupTogether, removeNode, setGroupKind, updateCondition } from '../tree/edits';
 import { manualCondition } from '../tree/nodes';
 import {
   CONDITION_LIMITS,
@@ -139,11 +139,6 @@ function fixesFor(
       return node.kind === 'death' ? deathFixes(problem, node, tree, context) : [open('Change it')];
   }
 }
-
-const inZone = <Node extends ConditionNode>(node: Node, timeZone: string): Node => ({
-  ...node,
-  params: { ...node.params, timeZone },
-});
 
 /** A problem in words, with the fixes to offer, the best first. */
 export function explainProblem(

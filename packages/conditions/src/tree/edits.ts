@@ -74,6 +74,11 @@ export function combineWith(
 export const updateCondition = (tree: ConditionTree, condition: Condition): ConditionTree =>
   swap(tree, condition.id, (node) => [isGroup(node) ? node : condition]);
 
+export const inZone = <Node extends ConditionNode>(node: Node, timeZone: string): Node => ({
+  ...node,
+  params: { ...node.params, timeZone },
+});
+
 export const setGroupKind = (tree: ConditionTree, id: string, kind: GroupKind): ConditionTree =>
   changeGroup(tree, id, (group) => ({ ...group, kind }));
 
