@@ -2,13 +2,12 @@ import { conditionsOfKind } from '@sealpost/conditions';
 import { readFile } from 'node:fs/promises';
 import { expect, expectAccessible, signIn, test } from '../support/browser-test';
 import { confirmDeath, openLink, saveFrom } from '../support/public-pages';
-import { openTab } from '../support/screen';
+import { button, openTab } from '../support/screen';
 import { addressOf } from '../support/sending';
 import { unlock } from '../support/sign-in';
 import { addFamily, answerAs, confirmAs, reportOn, subjectsFor } from '../support/verifiers';
 import { DAY, MINUTE } from '../support/world';
 
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
 const notice = (page) => page.getByRole('heading', { name: 'Your death has been reported' });
 
 async function confirmInBrowser(page, world, verifiers) {
@@ -38,14 +37,14 @@ test('acceptance 10: two of three confirm, the owner gets the notice and cancels
   await expect(page.getByRole('main')).toContainText('Unless you cancel by 24 January 2027');
   await expectAccessible(page);
 
-  await press(page, 'Not now');
+  await button(page, 'Not now').click();
   await openTab(page, 'Packages');
   await expect(page.getByText('Death reported')).toBeVisible();
   await page.reload();
   await unlock(page, owner);
-  await press(page, 'I’m alive: cancel this');
+  await button(page, 'I’m alive: cancel this').click();
   await expect(page.getByText('Remove Ana as a verifier?')).toBeVisible();
-  await press(page, 'Remove');
+  await button(page, 'Remove').click();
   await expect(page.getByText('Ana is no longer a verifier.')).toBeVisible();
   await expect(notice(page)).toBeHidden();
   const [death] = conditionsOfKind((await owner.latest(will)).conditionTree, 'death');
@@ -87,7 +86,7 @@ test('putting the notice aside cancels nothing: Activity and the package show th
   await confirmAs(world, ana);
   await answerAs(world, raj, 'not_true');
   await signIn(page, owner);
-  await press(page, 'Not now');
+  await button(page, 'Not now').click();
 
   await openTab(page, 'Activity');
   const card = page.getByTestId('verification').filter({ visible: true });

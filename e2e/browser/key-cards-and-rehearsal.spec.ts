@@ -1,14 +1,6 @@
 import { allOf } from '@sealpost/conditions';
 import { expect, expectAccessible, signIn, test } from '../support/browser-test';
-import {
-  activate,
-  chooseItems,
-  openPackage,
-  sheet,
-  shown,
-  startPackage,
-  tick,
-} from '../support/package-screens';
+import { activate, fillPackage, openPackage, sheet, shown } from '../support/package-screens';
 import { button } from '../support/screen';
 import { openLink } from '../support/public-pages';
 import { openDelivery } from '../support/recipient';
@@ -22,10 +14,7 @@ test('a printed key card opens the package, and the link alone does not', async 
     window.print = () => void (document.title = 'printed');
   });
   await signIn(page, owner);
-  await startPackage(page, 'When I say');
-  await tick(page, '<b>Al');
-  await button(page, 'Next').click();
-  await chooseItems(page, 'The safe');
+  await fillPackage(page, 'When I say', '<b>Al', 'The safe');
   await button(page, 'Review').click();
   await expect(page.getByRole('radio', { name: /^Link only/ })).toBeChecked();
   await page.getByRole('radio', { name: /^Link and key card/ }).click();
@@ -90,10 +79,7 @@ test('a preview from the wizard keeps the package as a draft, ready to activate'
   await owner.addPerson('Ana');
   await owner.addMessage('A letter');
   await signIn(page, owner);
-  await startPackage(page, 'When I say');
-  await tick(page, 'Ana');
-  await button(page, 'Next').click();
-  await chooseItems(page, 'A letter');
+  await fillPackage(page, 'When I say', 'Ana', 'A letter');
   await button(page, 'Review').click();
   await button(page, 'Send me a preview').click();
 

@@ -5,6 +5,7 @@ import { expect, expectAccessible, signIn, test } from '../support/browser-test'
 import {
   activate,
   chooseItems,
+  fillPackage,
   openPackage,
   sheet,
   shown,
@@ -274,10 +275,7 @@ test('“If I die” says that the verifiers will be emailed, and then they are'
   ];
   await owner.addMessage('Where things are');
   await signIn(page, owner);
-  await startPackage(page, 'If I die');
-  await tick(page, 'Jo');
-  await button(page, 'Next').click();
-  await chooseItems(page, 'Where things are');
+  await fillPackage(page, 'If I die', 'Jo', 'Where things are');
   await button(page, 'Next').click();
   await button(page, 'Review').click();
   await expect(shown(page, 'Ana and Raj will be emailed when you activate')).toBeVisible();

@@ -1,10 +1,10 @@
 import { allOf, deathCondition } from '@sealpost/conditions';
 import { expect, expectAccessible, test } from '../support/browser-test';
 import { confirmDeath, deliver, openLink } from '../support/public-pages';
+import { button } from '../support/screen';
 import { DAY } from '../support/world';
 
 const heading = (page) => page.getByRole('heading', { level: 1 });
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 async function nameVerifiers(world, owner, quorum) {
   const heir = await owner.addPerson('Ana');
@@ -37,16 +37,16 @@ test('verifiers confirm, deny and withdraw, and see only how many are still need
   await confirmDeath(page, 'yes');
   await expect(page.getByRole('alert')).toContainText('type the two words');
   await expectAccessible(page);
-  await press(page, 'Go back');
+  await button(page, 'Go back').click();
   await confirmDeath(page, ' “i confirm.” ');
   await expect(main).toContainText('1 more confirmation needed');
   await expectAccessible(page);
 
   await openLink(page, world, verifiers[1]);
-  await press(page, 'Not true');
+  await button(page, 'Not true').click();
   await expect(main).toContainText('You answered “Not true”');
   await expect(main).toContainText('1 more confirmation needed');
-  await press(page, 'Withdraw my answer');
+  await button(page, 'Withdraw my answer').click();
   await confirmDeath(page);
   await expect(main).toContainText('No more confirmations are needed');
   await world.settle();
@@ -54,7 +54,7 @@ test('verifiers confirm, deny and withdraw, and see only how many are still need
   await expect(main).toContainText('until 24 January 2027');
   await expect(main).not.toContainText(/My will|Ana|Ben|Dev/);
 
-  await press(page, 'Withdraw my answer');
+  await button(page, 'Withdraw my answer').click();
   await expect(main).toContainText('1 more confirmation needed');
   await world.advanceBy(20 * DAY);
   expect(await world.linksTo(heir.email)).toEqual([]);
@@ -76,7 +76,7 @@ test('the owner cancels from the warning email, which a scanner cannot do for th
     await expect(page.getByRole('main')).toContainText('Unless you cancel by 24 January 2027');
   }
   await expectAccessible(page);
-  await press(page, 'I’m alive: cancel this');
+  await button(page, 'I’m alive: cancel this').click();
   await expect(heading(page)).toHaveText('The report is cancelled');
   await page.reload();
   await expect(heading(page)).toHaveText('This link is no longer valid.');
@@ -98,10 +98,10 @@ test('a lost link is mailed again, with the same reply for any address', async (
   await page.getByRole('link', { name: 'Get my link again' }).click();
   for (const typed of ['stranger@example.com', ` ${address.toUpperCase()} `]) {
     await page.getByLabel('Your email address').fill('not an address');
-    await press(page, 'Email me my link');
+    await button(page, 'Email me my link').click();
     await expect(page.getByRole('alert')).toContainText('Enter one email address');
     await page.getByLabel('Your email address').fill(typed);
-    await press(page, 'Email me my link');
+    await button(page, 'Email me my link').click();
     await expect(page.getByRole('status')).toContainText('If that address is named as a verifier');
   }
   await expectAccessible(page);
@@ -120,12 +120,12 @@ test('a reader stops a sender’s mail, and allows it again', async ({ page, wor
   await page.goto(await world.linkTo(address, 'stop'));
   await expect(heading(page)).toHaveText('Stop mail from Elena Rossi?');
   await expectAccessible(page);
-  await press(page, 'Stop their mail');
+  await button(page, 'Stop their mail').click();
   await expect(heading(page)).toHaveText('Mail from Elena Rossi is stopped');
   expect(await sendAnother()).toBe(1);
 
   await page.reload();
-  await press(page, 'Allow their mail again');
+  await button(page, 'Allow their mail again').click();
   await expect(heading(page)).toHaveText('Stop mail from Elena Rossi?');
   expect(await sendAnother()).toBeGreaterThan(1);
 });

@@ -28,6 +28,14 @@ export async function chooseItems(page: Page, ...titles: string[]) {
   await button(page, 'Done').click();
 }
 
+/** From the template to the end of “What goes inside?”, with one person and items that already exist. */
+export async function fillPackage(page: Page, template: string, name: string, ...titles: string[]) {
+  await startPackage(page, template);
+  await tick(page, name);
+  await button(page, 'Next').click();
+  await chooseItems(page, ...titles);
+}
+
 /** With the item picker open. */
 export async function writeLetter(page: Page, title: string, text: string) {
   await button(page, 'New message or file').click();

@@ -20,7 +20,7 @@ export {
 } from './entry';
 export type { ItemMeta } from './item-records';
 export type { OpenVault } from './open-vault';
-export { blockersOf, conditionContext, conditionPeople, nextSends, type Blocker } from './package-outlook';
+export { blockersOf, conditionContext } from './package-outlook';
 export { packageDraftSchema, type PackageDraft, type SaveOptions } from './packages';
 export { personDraftSchema, type PersonDraft } from './people';
 export {

@@ -15,7 +15,7 @@ import { remembered } from './remembered';
 type People = Contents['peopleById'];
 
 /** The people as the engine takes them: a child in someone's care has that adult's address. */
-export const conditionPeople = remembered((people: People): ConditionPerson[] =>
+const conditionPeople = remembered((people: People): ConditionPerson[] =>
   [...people.values()].map((person) => ({ ...person, email: mailAddressOf(person, people) ?? '' })),
 );
 

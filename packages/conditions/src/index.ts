@@ -71,7 +71,6 @@ export {
   sameConditions,
 } from './tree/walk';
 export {
-  formatBothClocks,
   formatCountdown,
   formatDate,
   formatDay,

@@ -1,4 +1,3 @@
-export { birthdayPeopleIn } from './handover';
 export { namesOf, peopleWith } from './names';
 export * from './plan';
 export * from './questions';

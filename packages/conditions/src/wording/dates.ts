@@ -99,13 +99,6 @@ export function formatOwnClock(instant: Instant, timeZone: string, reader: Reade
   return `${formatDate(here.date, sameYear ? 'dayMonth' : 'full')}, ${time}`;
 }
 
-/** "12 March 2027, 00:00 Sydney time (11 March, 08:00 for you)". */
-export function formatBothClocks(instant: Instant, timeZone: string, reader: Reader): string {
-  const own = formatOwnClock(instant, timeZone, reader);
-  const there = `${formatMoment(instant, { ...reader, timeZone })} ${formatZone(timeZone)}`;
-  return own ? `${there} (${own})` : there;
-}
-
 /** "in 11 years", "3 days ago", "now". */
 export function formatCountdown(instant: Instant, now: Instant): string {
   const distance = Math.abs(millisOf(instant) - millisOf(now));

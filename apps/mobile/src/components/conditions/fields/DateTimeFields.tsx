@@ -3,7 +3,7 @@ import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column, FieldFrame, IconButton, space } from '@/components/kit';
 import { DateTimeInput } from './DateTimeInput';
-import type { DateTimeInputProps } from './phone-picker';
+import type { DateTimeInputProps } from './usePhonePicker';
 
 interface FieldProps extends Omit<DateTimeInputProps, 'mode' | 'invalid' | 'noteId'> {
   hint?: string;

@@ -1,6 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { FieldButton } from './FieldButton';
-import { type DateTimeInputProps, usePhonePicker } from './phone-picker';
+import { type DateTimeInputProps, usePhonePicker } from './usePhonePicker';
 
 /** Android: the system's dialog. It opens on the list of years, since most dates here are years away. */
 export function DateTimeInput(props: DateTimeInputProps) {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { Button, useTheme } from '@/components/kit';
 import { FieldButton } from './FieldButton';
-import { type DateTimeInputProps, usePhonePicker } from './phone-picker';
+import { type DateTimeInputProps, usePhonePicker } from './usePhonePicker';
 
 /** iOS: wheels under the field. The year has its own wheel, so 18 years ahead is one flick. */
 export function DateTimeInput(props: DateTimeInputProps) {

@@ -1,7 +1,7 @@
 import { formatDate, isCalendarDate } from '@sealpost/conditions';
 import type { SyntheticEvent } from 'react';
 import { font, radius, size, Text, useTheme } from '@/components/kit';
-import type { DateTimeInputProps } from './phone-picker';
+import type { DateTimeInputProps } from './usePhonePicker';
 
 /** Browsers report 31 February, or a half-typed date, as empty. Passed on as that, it would be dropped unseen. */
 const UNFINISHED = 'unfinished';

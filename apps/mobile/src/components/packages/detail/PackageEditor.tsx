@@ -29,7 +29,7 @@ import { OpeningChoice } from '../fields/OpeningChoice';
 import { RepeatChoice } from '../fields/RepeatChoice';
 import { firstErrorIn, NameField, NoteFields } from '../fields/WordFields';
 import { LongCard } from '../LongCard';
-import { addressLine } from '../recipient-lines';
+import { addressLine } from '../recipientLines';
 import { findingsOf } from '../review/findings';
 import { Sealing } from '../review/Sealing';
 

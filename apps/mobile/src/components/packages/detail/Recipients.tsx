@@ -4,7 +4,7 @@ import { Avatar, Row, Text } from '@/components/kit';
 import { useContents } from '@/hooks/useContents';
 import { useReader } from '@/hooks/useReader';
 import { LongCard } from '../LongCard';
-import { addressLine, arrivalLine } from '../recipient-lines';
+import { addressLine, arrivalLine } from '../recipientLines';
 
 export function Recipients({ planned }: { planned: Package }) {
   const people = useContents(({ peopleById }) => peopleById);

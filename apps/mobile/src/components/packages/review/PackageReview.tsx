@@ -9,7 +9,7 @@ import { useConditionContext } from '@/hooks/useConditionContext';
 import { useContents } from '@/hooks/useContents';
 import { useItems } from '@/hooks/useItems';
 import { REPEAT_WORDS } from '../fields/RepeatChoice';
-import { addressLine, arrivalLine } from '../recipient-lines';
+import { addressLine, arrivalLine } from '../recipientLines';
 import type { Topic } from './findings';
 
 const MOST_LINES = 5;
