@@ -8,11 +8,12 @@ const TESTS = ['**/*.test.{ts,tsx}', '**/*.spec.ts', '**/test/**', '**/testing/*
 const workspaces = (...names) => ({
   regex: `^@sealpost/(${names.join('|')})(/|$)`,
   message:
-    'Imports go one way: apps → client → contract, sealing → conditions. Apps never import each other.',
+    'Imports go one way: apps → saving → client → contract, sealing → conditions. Apps never import each other.',
 });
 const apps = ['server', 'mobile', 'recipient'];
 const acrossWorkspaces = {
-  regex: '^(\\.\\./)+((apps|packages)/)?(server|mobile|recipient|client|contract|sealing|conditions)/src/',
+  regex:
+    '^(\\.\\./)+((apps|packages)/)?(server|mobile|recipient|saving|client|contract|sealing|conditions)/src/',
   message: 'Import another workspace by its name.',
 };
 const node = {
@@ -21,7 +22,7 @@ const node = {
 };
 const react = { regex: '^(react|@react|expo|@expo)', message: 'Only the phone app may use React or Expo.' };
 const sealing = {
-  regex: '^@sealpost/(sealing|client)(/|$)',
+  regex: '^@sealpost/(sealing(?!/release$)|client|saving)(/|$)',
   message: 'On the server only the courier handles keys.',
 };
 
@@ -77,13 +78,19 @@ export default defineConfig(
   },
   { files: TESTS, rules: { '@typescript-eslint/no-require-imports': 'off' } },
 
-  forbid('packages/conditions/src', workspaces(...apps, 'client', 'contract', 'sealing'), node, react),
-  forbid('packages/sealing/src', workspaces(...apps, 'client', 'contract'), node, react),
-  forbid('packages/contract/src', workspaces(...apps, 'client', 'sealing'), node, react),
-  forbid('packages/client/src', workspaces(...apps), node, react),
+  forbid(
+    'packages/conditions/src',
+    workspaces(...apps, 'saving', 'client', 'contract', 'sealing'),
+    node,
+    react,
+  ),
+  forbid('packages/sealing/src', workspaces(...apps, 'saving', 'client', 'contract'), node, react),
+  forbid('packages/contract/src', workspaces(...apps, 'saving', 'client', 'sealing'), node, react),
+  forbid('packages/client/src', workspaces(...apps, 'saving'), node, react),
+  forbid('packages/saving', workspaces(...apps), node, react),
   forbid('apps/recipient/src', workspaces(...apps), node, react),
   forbid('apps/server/src', workspaces(...apps), sealing, react),
-  forbid('apps/server/src/courier', workspaces(...apps, 'client'), react),
+  forbid('apps/server/src/courier', workspaces(...apps, 'saving', 'client'), react),
   forbid('apps/mobile/src', workspaces(...apps), node),
   appLayers,
 

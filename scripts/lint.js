@@ -6,7 +6,7 @@ import { root, run } from './run.js';
 const workspaces = ['packages', 'apps'].flatMap((group) =>
   readdirSync(join(root, group)).map((name) => `${group}/${name}`),
 );
-const projects = [...workspaces, 'apps/recipient/relay', 'e2e', 'bench'].filter((folder) =>
+const projects = [...workspaces, 'packages/saving/relay', 'e2e', 'bench'].filter((folder) =>
   existsSync(join(root, folder, 'tsconfig.json')),
 );
 

@@ -35,7 +35,7 @@ const page = await build({
   loader: { '.woff2': 'file' },
   banner: { css: theme },
 });
-const relay = await build({ ...shared, entryPoints: ['relay/relay.ts'], outdir: dist });
+const relay = await build({ ...shared, entryPoints: { relay: '@sealpost/saving/relay' }, outdir: dist });
 
 const addressOf = (pattern: RegExp) =>
   page.outputFiles

@@ -1,5 +1,6 @@
 import { createApi } from '@sealpost/client';
 import { renewDelivery, visitDelivery } from '@sealpost/client/recipient';
+import { openRemoteFile } from '@sealpost/client/remote-file';
 import { allOf } from '@sealpost/conditions';
 import { routes } from '@sealpost/contract';
 import { joinPieces } from '@sealpost/sealing';
@@ -119,7 +120,7 @@ describe('renewal', () => {
     await letter.confirmReceipt();
     await letter.confirmReceipt();
     // A player looks at a film's end first, and a whole download can still fail to be saved.
-    await joinPieces(film.read({ range: { start: 599_000, end: 600_000 } }));
+    await joinPieces(openRemoteFile(film.content, { range: { start: 599_000, end: 600_000 } }));
     await film.bytes();
     await world.advanceBy(31 * DAY);
     await expect(visitDelivery(link)).rejects.toMatchObject(ended(true));

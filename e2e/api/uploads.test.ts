@@ -1,6 +1,7 @@
 import { MAX_BLOB_BYTES, MAX_FILE_BYTES, routes, type NewItem } from '@sealpost/contract';
 import { itemVersions } from '@sealpost/server/items/tables';
 import { randomBytes, randomUUID } from 'node:crypto';
+import { request } from 'node:http';
 import { vi } from 'vitest';
 import { describe, expect, test } from '../support/api-test';
 import type { Owner } from '../support/owner';
@@ -62,6 +63,14 @@ describe('a plan’s limit', () => {
     expect(await sizesOf(world, await blobKeys(world))).toEqual([10]);
   });
 
+  test('holds against a size that is passed only late in a long request', async ({ world, owner }) => {
+    const item = newItem(10_000_000);
+    await reserve(owner, item);
+    await expect(send(owner, item, 0, randomBytes(25_000_000))).rejects.toMatchObject({ status: 402 });
+    expect((await reserve(owner, item)).receivedBytes).toBe(0);
+    expect((await sizesOf(world, await blobKeys(world)))[0]).toBeLessThanOrEqual(10_000_000);
+  });
+
   test('holds against seven people at once', async ({ owner }) => {
     expect(await refusedOf(7, () => owner.addPerson('Ana'))).toEqual(Array(2).fill('402 people_limit'));
   });
@@ -105,6 +114,29 @@ describe('an upload', () => {
     expect(await reserve(owner, item)).toMatchObject({ receivedBytes: 100, item: { uploaded: false } });
     expect((await send(owner, item, 100, bytes.subarray(100))).item.uploaded).toBe(true);
     expect(await download(owner, item)).toEqual(bytes);
+  });
+
+  test('of many steps in one request is stored whole, and one that is cut acknowledges nothing', async ({
+    world,
+    owner,
+  }) => {
+    const long = randomBytes(30_000_000);
+    const item = newItem(long.length);
+    await reserve(owner, item);
+    const { urlOf, headers } = owner.vault.api;
+    const url = urlOf(routes.uploadChunk, { params: item, query: { versionId: item.versionId, offset: 0 } });
+    const cut = request(url, {
+      method: 'POST',
+      headers: { ...headers, 'content-type': 'application/octet-stream' },
+    });
+    cut.on('error', () => {}).write(long.subarray(0, 12_000_000));
+    const keys = await blobKeys(world);
+    await expect.poll(() => sizesOf(world, keys), { timeout: 60_000 }).not.toEqual([0]);
+    cut.destroy();
+
+    expect((await reserve(owner, item)).receivedBytes).toBe(0);
+    expect((await send(owner, item, 0, long)).item.uploaded).toBe(true);
+    expect((await download(owner, item)).equals(long)).toBe(true);
   });
 
   test('acknowledges nothing that a full disk did not take', async ({ world, owner }) => {

@@ -214,10 +214,9 @@ test('a large download shows progress, and leaves no file when it is stopped', a
   owner,
 }) => {
   await receive({ page, world, owner }, [await owner.addFile('big.bin', randomBytes(LARGE))]);
-  await page.route(
-    BLOBS,
-    (route) => route.request().headers().range.startsWith('bytes=0-') && route.continue(),
-  );
+  await page
+    .context()
+    .route(BLOBS, (route) => route.request().headers().range.startsWith('bytes=0-') && route.continue());
   const started = page.waitForEvent('download');
   await press(page, 'Save big.bin');
   await expect(page.getByText(/4\d% of 33 MB/)).toBeVisible();
@@ -231,7 +230,7 @@ test('a download that drops carries on from where it stopped', async ({ page, wo
   const original = randomBytes(1_000_000);
   await receive({ page, world, owner }, [await owner.addFile('a.bin', original)]);
   const starts = [];
-  await page.route(BLOBS, async (route) => {
+  await page.context().route(BLOBS, async (route) => {
     starts.push(parseInt(route.request().headers().range.slice('bytes='.length)));
     const body = await (await route.fetch()).body();
     await route.fulfill({ status: 206, body: body.subarray(0, 400_000) });
@@ -257,7 +256,7 @@ for (const [kind, size] of [
     const read = blobs.read;
     const lastChunkAt = item.sizeBytes - ((size % CHUNK_BYTES || CHUNK_BYTES) + 16);
 
-    await page.route(BLOBS, (route) => {
+    await page.context().route(BLOBS, (route) => {
       const headers = route.request().headers();
       if (!headers.range.startsWith('bytes=0-')) return route.abort();
       return route.continue({ headers: { ...headers, range: `bytes=0-${lastChunkAt - 1}` } });
@@ -265,7 +264,7 @@ for (const [kind, size] of [
     await press(page, 'Save a.bin');
     await expect(page.getByRole('alert')).toContainText('This was not saved.');
 
-    await page.unroute(BLOBS);
+    await page.context().unroute(BLOBS);
     blobs.read = async (key, start, end) => {
       await blobs.append(key, lastChunkAt, Buffer.alloc(16));
       return read(key, start, end);

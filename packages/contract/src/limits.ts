@@ -20,7 +20,7 @@ export const MAX_PACKAGE_RECIPIENTS = PLAN_LIMITS.professional.people;
 export const MAX_FILE_BYTES = 2 * GB;
 /** The largest file once sealed, with its header and one tag a chunk. */
 export const MAX_BLOB_BYTES = MAX_FILE_BYTES + MB;
-export const MAX_UPLOAD_CHUNK_BYTES = 16 * MB;
+export const MAX_UPLOAD_CHUNK_BYTES = 64 * MB;
 export const DEFAULT_BODY_BYTES = 64 * KB;
 /** For a package with its wraps and one envelope a recipient. */
 export const PACKAGE_BODY_BYTES = 16 * MB;

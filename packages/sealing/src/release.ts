@@ -1,10 +1,12 @@
-// A browser lets hundreds of megabytes of spent buffers pile up before it collects them. Moving one into a
-// message that goes nowhere frees it at once. Not for the phone, which has no MessageChannel.
+// A browser lets hundreds of megabytes of spent buffers pile up, and Node collects its whole heap for every few dozen.
+// Moving one into a message that goes nowhere frees it at once. `ArrayBuffer.transfer` does not, as Chromium keeps a
+// hold of its own. Not for the phone, which has no MessageChannel.
+import type { Bytes } from './keys';
 
 let nowhere: MessagePort | undefined;
 
 /** Frees the buffer behind `bytes`, unless other bytes share it. `bytes` is empty afterwards. */
-export function release(bytes: Uint8Array<ArrayBuffer>): void {
+export function release(bytes: Bytes): void {
   if (bytes.length === 0 || bytes.length !== bytes.buffer.byteLength) return;
   if (!nowhere) {
     const { port1, port2 } = new MessageChannel();
@@ -14,9 +16,9 @@ export function release(bytes: Uint8Array<ArrayBuffer>): void {
   nowhere.postMessage(null, [bytes.buffer]);
 }
 
-/** Takes pieces in order, and frees each once `lagBytes` more have come after it. */
-export function releaseBehind(lagBytes: number): (piece: Uint8Array<ArrayBuffer>) => void {
-  const recent: Uint8Array<ArrayBuffer>[] = [];
+/** Takes pieces in order, and frees each, or hands it to `onSpent`, once `lagBytes` more have come after it. */
+export function releaseBehind(lagBytes: number, onSpent = release): (piece: Bytes) => void {
+  const recent: Bytes[] = [];
   let heldBytes = 0;
   return (piece) => {
     recent.push(piece);
@@ -24,19 +26,64 @@ export function releaseBehind(lagBytes: number): (piece: Uint8Array<ArrayBuffer>
     for (let [oldest] = recent; oldest && heldBytes - oldest.length >= lagBytes; [oldest] = recent) {
       recent.shift();
       heldBytes -= oldest.length;
-      release(oldest);
+      onSpent(oldest);
     }
   };
 }
 
 /** Far more than the cipher holds of its input: a few chunks. */
-const CIPHER_LAG_BYTES = 4 * 1024 * 1024;
+const CIPHER_LAG_BYTES = 2 * 1024 * 1024;
+const PIECE_BYTES = 512 * 1024;
 
-/** For `sealFile` and `openFile` to read from, when nothing else keeps the pieces. */
-export async function* releasedOnceRead(pieces: AsyncIterable<Uint8Array<ArrayBuffer>>) {
-  const done = releaseBehind(CIPHER_LAG_BYTES);
-  for await (const piece of pieces) {
-    yield piece;
-    done(piece);
+/** Undefined where the streams of files and responses cannot fill a given buffer, as in Safari. */
+function fillingReaderOf(stream: ReadableStream<Bytes>) {
+  try {
+    return stream.getReader({ mode: 'byob' });
+  } catch {
+    return undefined;
   }
+}
+
+/** Comes short only at the end of the stream. */
+async function fill(reader: ReadableStreamBYOBReader, buffer: ArrayBuffer): Promise<Bytes> {
+  let length = 0;
+  while (length < buffer.byteLength) {
+    const { done, value } = await reader.read(new Uint8Array(buffer, length));
+    if (!value) throw new Error('The stream was cancelled.');
+    ({ buffer } = value);
+    length += value.length;
+    if (done) break;
+  }
+  return new Uint8Array(buffer, 0, length);
+}
+
+/**
+ * Reads one file's streams, one after another, for `sealFile` or `openFile`. Nothing else may keep the pieces:
+ * their buffers are filled again, which halves the cost of reading, or else freed.
+ */
+export function cipherFeed(): (stream: ReadableStream<Bytes>) => AsyncGenerator<Bytes> {
+  const spares: ArrayBuffer[] = [];
+  const recycle = releaseBehind(CIPHER_LAG_BYTES, ({ buffer }) => void spares.push(buffer));
+  const free = releaseBehind(CIPHER_LAG_BYTES);
+
+  async function* refilling(reader: ReadableStreamBYOBReader) {
+    for (let full = true; full;) {
+      const piece = await fill(reader, spares.pop() ?? new ArrayBuffer(PIECE_BYTES));
+      full = piece.length === PIECE_BYTES;
+      if (piece.length > 0) yield piece;
+      recycle(piece);
+    }
+  }
+
+  async function* freeing(reader: ReadableStreamDefaultReader<Bytes>) {
+    for (let piece = await reader.read(); !piece.done; piece = await reader.read()) {
+      yield piece.value;
+      free(piece.value);
+    }
+  }
+
+  return (stream) => {
+    const reader = fillingReaderOf(stream);
+    return reader ? refilling(reader) : freeing(stream.getReader());
+  };
 }

@@ -34,7 +34,10 @@ export interface Staging {
   claim(itemId: string): Promise<boolean>;
   /** The chunks' buffers are given away. */
   write(itemId: string, offset: number, chunks: Bytes[]): Promise<void>;
-  /** Rejects if no part starts at this offset. */
-  partAt(itemId: string, offset: number): Promise<StagedPart>;
+  /**
+   * Rejects if no part starts at this offset. Where parts can be joined without copying, it is followed by
+   * those that start before `joinUntil`, which must all be written.
+   */
+  partAt(itemId: string, offset: number, joinUntil?: number): Promise<StagedPart>;
   remove(itemId: string): Promise<void>;
 }

@@ -1,10 +1,11 @@
 import type { Delivery, OpenDelivery } from '@sealpost/client/recipient';
+import { IN_MEMORY_BYTES, startRelay } from '@sealpost/saving';
 import { useEffect, useMemo, useState } from 'preact/hooks';
 import { Button } from '../parts/controls';
 import { Screen } from '../parts/layout';
 import { forgetEverything } from '../parts/use-remembered';
 import { counted, day, size } from '../parts/wording';
-import { zipOf } from '../saving/zip';
+import { deliveryZip } from '../saving/zip';
 import { FileCard } from './FileCard';
 import { Letter, Paper } from './Letter';
 import { SaveButton } from './SaveButton';
@@ -15,7 +16,7 @@ export function Contents({ delivery, note, items, confirmReceipt }: OpenDelivery
   const { senderName, packageName } = delivery;
   const noteTitle = `A note from ${senderName}`;
   const everything = useMemo(
-    () => ({ ...zipOf(packageName, items, { title: noteTitle, text: note }), confirmReceipt }),
+    () => ({ ...deliveryZip(packageName, items, { title: noteTitle, text: note }), confirmReceipt }),
     [items],
   );
   const cards = useMemo(
@@ -29,6 +30,11 @@ export function Contents({ delivery, note, items, confirmReceipt }: OpenDelivery
       ),
     [items],
   );
+
+  // Started ahead, so that Save and Play begin at once.
+  useEffect(() => {
+    if (everything.sizeBytes > IN_MEMORY_BYTES) void startRelay();
+  }, [everything]);
 
   // A long package is drawn a little at a time, so that its top can be used at once.
   const [drawn, setDrawn] = useState(ITEMS_A_FRAME);

@@ -1,9 +1,9 @@
 import type { DeliveredItem } from '@sealpost/client/recipient';
+import { IN_MEMORY_BYTES } from '@sealpost/saving';
 import { useEffect, useRef } from 'preact/hooks';
 import { Button } from '../parts/controls';
 import { Icon } from '../parts/Icon';
 import { size } from '../parts/wording';
-import { IN_MEMORY_BYTES } from '../saving/outgoing';
 import { addressOf, viewOf } from '../saving/viewing';
 import { SaveButton } from './SaveButton';
 import { useTransfer } from './use-transfer';

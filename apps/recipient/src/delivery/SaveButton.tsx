@@ -1,8 +1,7 @@
 import type { DeliveredItem } from '@sealpost/client/recipient';
+import { save, type Outgoing, type Transfer } from '@sealpost/saving';
 import { Button } from '../parts/controls';
 import { Notice } from '../parts/layout';
-import type { Outgoing, Transfer } from '../saving/outgoing';
-import { save } from '../saving/save';
 import { useTransfer } from './use-transfer';
 
 interface SaveButtonProps {

@@ -1,10 +1,10 @@
+import type { Outgoing, Transfer } from '@sealpost/saving';
 import { SealingError } from '@sealpost/sealing';
 import { useState } from 'preact/hooks';
 import { Button } from '../parts/controls';
 import { Notice } from '../parts/layout';
 import { useTask } from '../parts/use-task';
 import { messageOf, size } from '../parts/wording';
-import type { Outgoing, Transfer } from '../saving/outgoing';
 
 /** A task that downloads a file, with the `status` to draw while it runs or after it fails. */
 export function useTransfer<Result>(file: Outgoing, failed: string) {

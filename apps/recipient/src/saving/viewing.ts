@@ -1,7 +1,5 @@
 import type { DeliveredItem } from '@sealpost/client/recipient';
-import { requestedRange } from '@sealpost/contract/links';
-import { IN_MEMORY_BYTES, toBlob, type Transfer } from './outgoing';
-import { offer, startRelay } from './relayed';
+import { streamingAddress, toBlob, type Transfer } from '@sealpost/saving';
 
 export interface View {
   kind: 'photo' | 'video' | 'audio' | 'pdf';
@@ -28,18 +26,8 @@ export async function addressOf(
 ): Promise<string> {
   const { signal } = transfer;
   const playable = kind === 'video' || kind === 'audio';
-  if (playable && item.sizeBytes > IN_MEMORY_BYTES && (await startRelay())) {
-    return offer((header) => {
-      const range = requestedRange(header, item.sizeBytes) ?? { start: 0, end: item.sizeBytes };
-      const headers = {
-        'content-type': mimeType,
-        'accept-ranges': 'bytes',
-        'content-length': String(range.end - range.start),
-        'content-range': `bytes ${range.start}-${range.end - 1}/${item.sizeBytes}`,
-      };
-      return { status: header ? 206 : 200, headers, body: item.read({ signal, range }), onFailure };
-    }, signal);
-  }
+  const streaming = playable && (await streamingAddress(item.content, mimeType, { signal, onFailure }));
+  if (streaming) return streaming;
   const address = URL.createObjectURL(await toBlob(item, mimeType, transfer));
   signal.addEventListener('abort', () => URL.revokeObjectURL(address));
   return address;

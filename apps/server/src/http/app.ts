@@ -8,6 +8,7 @@ import type { Log } from '../log';
 import { healthProblems } from '../operations/health';
 import type { Scheduler } from '../scheduler/scheduler';
 import type { Settings } from '../settings';
+import { acceptByteBodies } from './byte-body';
 import { answerFailures, refuse } from './failures';
 import { publicPages, webApp } from './web-files';
 
@@ -43,9 +44,7 @@ export async function createApp(context: Context, features: Feature[], scheduler
   const app = await createHttpServer(context.settings, context.log);
   // Callers prove themselves with a bearer token and never a cookie, so another origin gains nothing.
   await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
-  app.addContentTypeParser('application/octet-stream', { parseAs: 'buffer' }, (_request, body, done) =>
-    done(null, body),
-  );
+  acceptByteBodies(app);
   app.addHook('onSend', async (request) => {
     if (request.method !== 'GET') scheduler.nudge();
   });

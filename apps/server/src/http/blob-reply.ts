@@ -1,5 +1,8 @@
 import { Refusal, requestedRange } from '@sealpost/contract';
+import { release } from '@sealpost/sealing/release';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { finished, Writable, type Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 import type { Context } from '../context';
 
 /** What the handler of a `bytes` route answers. The Range header and the streaming are dealt with here. */
@@ -22,8 +25,27 @@ export async function sendBlob(
   }
   const stream = await context.blobs.read(blob.blobKey, start, end);
   if (range) reply.code(206).header('content-range', `bytes ${start}-${end - 1}/${blob.sizeBytes}`);
-  return reply
-    .type('application/octet-stream')
-    .headers({ 'accept-ranges': 'bytes', 'content-length': end - start })
-    .send(stream);
+  reply.type('application/octet-stream').headers({ 'accept-ranges': 'bytes', 'content-length': end - start });
+  await sendFreeing(stream, reply).catch((err) => context.log.error({ err }, 'blob could not be read'));
+}
+
+/** As `reply.send`, but frees each piece once the socket has taken it. Collecting them would cost more than sending. */
+async function sendFreeing(stream: Readable, reply: FastifyReply) {
+  const { raw } = reply.hijack();
+  for (const [name, value] of Object.entries(reply.getHeaders())) raw.setHeader(name, value ?? '');
+  const write = (piece: Buffer<ArrayBuffer>, _: unknown, next: () => void) =>
+    raw.write(piece, (error) => {
+      if (error) return;
+      release(piece);
+      next();
+    });
+  const left = new AbortController();
+  finished(raw, () => left.abort());
+  try {
+    await pipeline(stream, new Writable({ write }), { signal: left.signal });
+    raw.end();
+  } catch (error) {
+    raw.destroy();
+    if (!left.signal.aborted) throw error;
+  }
 }

@@ -4,11 +4,12 @@ import type * as z from 'zod';
 import { findSession } from '../accounts/sessions';
 import type { Context } from '../context';
 import { sendBlob, type BlobReply } from './blob-reply';
+import { ByteBody } from './byte-body';
 import { limitRate } from './rate-limit';
 
 type Part<R, Name extends 'params' | 'query' | 'body'> =
   R extends Record<Name, infer Schema>
-    ? Record<Name, Schema extends z.ZodType ? z.output<Schema> : Uint8Array>
+    ? Record<Name, Schema extends z.ZodType ? z.output<Schema> : ByteBody>
     : unknown;
 
 export type Session = NonNullable<Awaited<ReturnType<typeof findSession>>>;
@@ -52,7 +53,7 @@ async function identify(context: Context, { access }: Route, request: FastifyReq
 
 function parsePart(schema: z.ZodType | 'bytes' | undefined, value: unknown): unknown {
   if (schema === 'bytes') {
-    if (value instanceof Uint8Array) return value;
+    if (value instanceof ByteBody) return value;
     throw new Refusal('invalid_request', {}, 'The body must be sent as application/octet-stream.');
   }
   const parsed = schema?.safeParse(value);

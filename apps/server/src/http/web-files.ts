@@ -67,7 +67,8 @@ function serveFolder(app: FastifyInstance, root: string, prefix: string, policy:
 /** The pages behind emailed links. One document serves them all, and reads its own address. */
 export async function publicPages(app: FastifyInstance): Promise<void> {
   const sendPage = serveFolder(app, locations.publicPages, '/pages/', pagesPolicy);
-  app.addHook('onRequest', async (_request, reply) => void reply.header('service-worker-allowed', '/r/'));
+  // The web app uses these pages' relay too.
+  app.addHook('onRequest', async (_request, reply) => void reply.header('service-worker-allowed', '/'));
   for (const path of PUBLIC_PAGES) app.get(path, (_request, reply) => sendPage(reply));
 }
 

@@ -6,6 +6,7 @@ import { requireRoom } from '../accounts/usage';
 import type { Context, Database, Transaction } from '../context';
 import { discardUnneeded, discardVersions } from './discard';
 import { findItem, isComplete, itemRow, storedItems } from './rows';
+import { storeBytes } from './store-bytes';
 import { isUploaded, items, itemVersions, type ItemVersion } from './tables';
 
 /** Room for 50,000 of the longest characters. Earlier versions are kept free of charge, so they must stay small. */
@@ -113,33 +114,27 @@ export const createVersion = (context: Context, target: ItemTarget, next: NewVer
 interface Chunk {
   versionId: string;
   offset: number;
-  bytes: Uint8Array;
+  bytes: AsyncIterable<Buffer>;
 }
 
-async function versionAwaiting(db: Database, target: ItemTarget, { versionId, offset, bytes }: Chunk) {
+async function versionAwaiting(db: Database, target: ItemTarget, { versionId, offset }: Chunk) {
   const version = await findVersion(db, target, versionId);
   if (!version) throw new Refusal('not_found');
-  const { receivedBytes, sizeBytes } = version;
-  if (offset !== receivedBytes) throw new Refusal('wrong_offset', { receivedBytes });
-  if (offset + bytes.length > sizeBytes) {
-    throw new Refusal('storage_limit', {}, 'This upload is larger than the room that was reserved for it.');
-  }
+  if (offset !== version.receivedBytes)
+    throw new Refusal('wrong_offset', { receivedBytes: version.receivedBytes });
   return version;
 }
 
-/** The bytes are made durable first and acknowledged second. No lock is held while the store is slow. */
+/** The bytes are made durable first and acknowledged second. No lock is held while the line or the store is slow. */
 export async function appendChunk(context: Context, target: ItemTarget, chunk: Chunk): Promise<UploadState> {
-  if (chunk.bytes.length === 0)
-    throw new Refusal('invalid_request', {}, 'A chunk must hold at least one byte.');
-  const { blobKey } = await versionAwaiting(context.db, target, chunk);
-  await context.blobs.append(blobKey, chunk.offset, chunk.bytes);
+  const begun = await versionAwaiting(context.db, target, chunk);
+  const receivedBytes = await storeBytes(context.blobs, begun, chunk.bytes);
 
   return withOwner(context, target.ownerId, async (tx) => {
     const version = await versionAwaiting(tx, target, chunk);
-    if (version.blobKey !== blobKey)
+    if (version.blobKey !== begun.blobKey)
       throw new Refusal('wrong_offset', { receivedBytes: version.receivedBytes });
     const now = context.clock.now();
-    const receivedBytes = chunk.offset + chunk.bytes.length;
     await tx
       .update(itemVersions)
       .set({ receivedBytes, touchedAt: now })

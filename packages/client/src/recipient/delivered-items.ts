@@ -1,26 +1,9 @@
 import { linkRoutes, type ItemType, type LinkContents } from '@sealpost/contract/links';
-import {
-  joinPieces,
-  nobleAes,
-  openFile,
-  openFileRange,
-  plainSize,
-  unwrapKey,
-  webCryptoAes,
-  type Bytes,
-  type Key,
-} from '@sealpost/sealing';
-import { releasedOnceRead } from '@sealpost/sealing/release';
+import { joinPieces, plainSize, unwrapKey, type Bytes, type Key } from '@sealpost/sealing';
 import type { Api } from '../api';
 import { distinctNames, savedNameOf } from '../file-names';
 import { openItemMeta, openItemTitle } from '../item-records';
-import { resumingDownload } from './resuming-download';
-
-export interface ReadOptions {
-  signal?: AbortSignal;
-  /** Of the decrypted file: from `start` up to, but not including, `end`. */
-  range?: { start: number; end: number };
-}
+import { openRemoteFile, type RemoteFile } from '../remote-file';
 
 export interface DeliveredItem {
   id: string;
@@ -31,8 +14,7 @@ export interface DeliveredItem {
   mimeType: string;
   /** Once decrypted. */
   sizeBytes: number;
-  /** Downloads and decrypts with flat memory. The file is whole only if this ends without throwing. */
-  read(options?: ReadOptions): AsyncGenerator<Bytes>;
+  content: RemoteFile;
   bytes(): Promise<Bytes>;
   text(): Promise<string>;
   /** Call this once the recipient has all of it for good: a file on their disk, or a letter before their eyes. */
@@ -51,7 +33,6 @@ export function openItems(
   packageKey: Key,
   rows: LinkContents['items'],
 ): DeliveredItem[] {
-  const aes = 'subtle' in globalThis.crypto ? webCryptoAes : nobleAes;
   const distinct = distinctNames();
 
   return rows.map((row) => {
@@ -61,16 +42,9 @@ export function openItems(
     const title = openItemTitle(itemKey, row);
     const meta = openItemMeta(itemKey, row);
 
-    function read({ signal, range }: ReadOptions = {}) {
-      const url = api.urlOf(linkRoutes.getLinkBlob, { params: { token, itemId: id } });
-      const download = (start: number, end: number) =>
-        releasedOnceRead(resumingDownload({ url, headers: api.headers, signal }, start, end));
-      return range
-        ? openFileRange(aes, binding, { sealedBytes, read: download }, range.start, range.end)
-        : openFile(aes, binding, download(0, sealedBytes));
-    }
-
-    const bytes = () => joinPieces(read());
+    const url = api.urlOf(linkRoutes.getLinkBlob, { params: { token, itemId: id } });
+    const content = { url, headers: api.headers, binding, sealedBytes };
+    const bytes = () => joinPieces(openRemoteFile(content));
     return {
       id,
       type,
@@ -78,7 +52,7 @@ export function openItems(
       fileName: distinct(savedNameOf({ type, title, fileName: meta.fileName })),
       mimeType: meta.mimeType,
       sizeBytes: plainSize(sealedBytes),
-      read,
+      content,
       bytes,
       text: async () => new TextDecoder().decode(await bytes()),
       confirmReceipt: () => confirmReceiptOf(api, token, [row]),

@@ -1,6 +1,6 @@
 export { Unreachable } from '../api';
 export { distinctNames, savedNameOf } from '../file-names';
-export type { DeliveredItem, ReadOptions } from './delivered-items';
+export type { DeliveredItem } from './delivered-items';
 export { IncompleteLink, renewDelivery, visitDelivery, type Delivery, type OpenDelivery } from './delivery';
 export { pathOfLink, readDeliveryLink } from './link-text';
 export {

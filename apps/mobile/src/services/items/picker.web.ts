@@ -1,5 +1,5 @@
 import { newId } from '@sealpost/sealing';
-import { releasedOnceRead } from '@sealpost/sealing/release';
+import { cipherFeed } from '@sealpost/sealing/release';
 import { getDocumentAsync } from 'expo-document-picker';
 import type { PickedFile } from '@/types/items';
 import type * as onPhone from './picker';
@@ -8,13 +8,9 @@ import type * as onPhone from './picker';
 const SLICE_BYTES = 16 * 1024 * 1024;
 
 async function* piecesOf(file: File) {
-  for (let start = 0; start < file.size; start += SLICE_BYTES) {
-    const reader = file
-      .slice(start, start + SLICE_BYTES)
-      .stream()
-      .getReader();
-    for (let piece = await reader.read(); !piece.done; piece = await reader.read()) yield piece.value;
-  }
+  const feed = cipherFeed();
+  for (let start = 0; start < file.size; start += SLICE_BYTES)
+    yield* feed(file.slice(start, start + SLICE_BYTES).stream());
 }
 
 async function pick(type: string[]): Promise<PickedFile[]> {
@@ -23,7 +19,7 @@ async function pick(type: string[]): Promise<PickedFile[]> {
     URL.revokeObjectURL(uri);
     if (!file) return [];
     const { name: fileName, type: mimeType, size: plainBytes } = file;
-    return { id: newId(), fileName, mimeType, plainBytes, read: () => releasedOnceRead(piecesOf(file)) };
+    return { id: newId(), fileName, mimeType, plainBytes, read: () => piecesOf(file) };
   });
 }
 

@@ -17,8 +17,16 @@ export const staging: Staging = {
 
   write: async (itemId, offset, chunks) => (await partStore).write(itemId, offset, chunks),
 
-  async partAt(itemId, offset) {
-    const part = await (await partStore).read(itemId, offset);
+  async partAt(itemId, offset, joinUntil = 0) {
+    const store = await partStore;
+    const parts: Blob[] = [];
+    do {
+      const next = await store.read(itemId, offset);
+      if (next.size === 0) throw new Error('The staged part is empty.');
+      parts.push(next);
+      offset += next.size;
+    } while (offset < joinUntil);
+    const part = new Blob(parts);
     return {
       bytes: async () => new Uint8Array(await part.arrayBuffer()),
       post: (signal, onProgress) => (url, headers) =>

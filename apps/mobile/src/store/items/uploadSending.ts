@@ -1,5 +1,12 @@
-import { chunkRequest, reserveUpload, sendUpload, Unreachable, type Api } from '@sealpost/client';
-import { isRefusal, routes } from '@sealpost/contract';
+import {
+  chunkRequest,
+  reserveUpload,
+  sendUpload,
+  Unreachable,
+  UPLOAD_CHUNK_BYTES,
+  type Api,
+} from '@sealpost/client';
+import { isRefusal, MAX_UPLOAD_CHUNK_BYTES, routes } from '@sealpost/contract';
 import pLimit from 'p-limit';
 import { staging } from '@/services/items/staging';
 import { promptUpgrade } from '../prompts';
@@ -8,6 +15,10 @@ import { idOf, progressOf, report, untilUploads, useUploads, type QueuedUpload }
 
 const SHORTEST_PAUSE_MS = 500;
 const LONGEST_PAUSE_MS = 60_000;
+/** The line is idle while the server commits a request, and a cut wastes one. This length keeps both small. */
+const REQUEST_MS = 1000;
+/** Leaves room for the part that starts just inside it. */
+const LONGEST_REACH_BYTES = MAX_UPLOAD_CHUNK_BYTES - 1.5 * UPLOAD_CHUNK_BYTES;
 
 // Two at a time, so that a letter does not wait behind a film.
 const inSendingTurn = pLimit(2);
@@ -25,12 +36,21 @@ async function sendOnce(queued: QueuedUpload, api: Api, signal: AbortSignal) {
   const { upload } = queued;
   const reserve = () => vaultOf(queued)?.items.reserve(upload) ?? reserveUpload(api, upload);
 
+  let reachBytes = 0;
+
   async function sendFrom(offset: number) {
     report(queued, { status: 'sending', sentBytes: offset });
-    await untilUploads(signal, () => (progressOf(queued)?.stagedBytes ?? 0) > offset);
-    const part = await staging.partAt(idOf(queued), offset);
+    const stagedBytes = await untilUploads(signal, () => {
+      const staged = progressOf(queued)?.stagedBytes ?? 0;
+      return staged > offset && staged;
+    });
+    const part = await staging.partAt(idOf(queued), offset, Math.min(offset + reachBytes, stagedBytes));
     const post = part.post(signal, (bytes) => report(queued, { sentBytes: offset + bytes }));
-    return api.postWith(routes.uploadChunk, chunkRequest(upload, offset), post, signal);
+    const began = performance.now();
+    const state = await api.postWith(routes.uploadChunk, chunkRequest(upload, offset), post, signal);
+    const bytesPerMs = (state.receivedBytes - offset) / (performance.now() - began);
+    reachBytes = Math.min(bytesPerMs * REQUEST_MS, LONGEST_REACH_BYTES);
+    return state;
   }
 
   // Reserved before its turn comes, so that the item can go into a package at once.

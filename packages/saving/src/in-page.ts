@@ -1,11 +1,4 @@
-import type { Bytes } from '@sealpost/sealing';
-
-/** Something that can be decrypted and handed to the browser: one item, or a ZIP of several. */
-export interface Outgoing {
-  fileName: string;
-  sizeBytes: number;
-  read(options: { signal: AbortSignal }): AsyncIterable<Bytes>;
-}
+import { readContent, type Outgoing } from './content';
 
 export interface Transfer {
   signal: AbortSignal;
@@ -16,9 +9,9 @@ export interface Transfer {
 /** Up to this size a file is checked whole in memory before the browser is given any of it. */
 export const IN_MEMORY_BYTES = 32 * 1024 * 1024;
 
-export async function* withProgress(file: Outgoing, { signal, onProgress }: Transfer) {
+export async function* withProgress({ content }: Outgoing, { signal, onProgress }: Transfer) {
   let done = 0;
-  for await (const piece of file.read({ signal })) {
+  for await (const piece of readContent(content, signal)) {
     signal.throwIfAborted();
     onProgress((done += piece.length));
     yield piece;

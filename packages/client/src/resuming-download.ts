@@ -1,6 +1,7 @@
 import { isRefusal } from '@sealpost/contract/links';
 import type { Bytes } from '@sealpost/sealing';
-import { failureOf, Unreachable } from '../api';
+import { cipherFeed } from '@sealpost/sealing/release';
+import { failureOf, Unreachable } from './api';
 
 const RETRY_AFTER_MS = [200, 1000, 4000];
 /** Firefox takes in a response as fast as it comes, however slowly it is read, so none may be larger than this. */
@@ -23,6 +24,7 @@ function request({ url, headers, signal }: Download, start: number, end: number)
 
 /** Asks for each window while the one before it is being read, and ends early if one comes short. */
 async function* streamWindows(download: Download, start: number, end: number) {
+  const feed = cipherFeed();
   const finished = new AbortController();
   const abort = () => finished.abort();
   const ask = (from: number) =>
@@ -35,11 +37,9 @@ async function* streamWindows(download: Download, start: number, end: number) {
       if (!response.ok || !response.body) throw failureOf(await response.text());
       const windowEnd = at + WINDOW_BYTES;
       next = ask(windowEnd);
-      // Safari cannot iterate a stream.
-      const reader = response.body.getReader();
-      for (let piece = await reader.read(); !piece.done; piece = await reader.read()) {
-        at += piece.value.length;
-        yield piece.value;
+      for await (const piece of feed(response.body)) {
+        at += piece.length;
+        yield piece;
       }
       if (at !== windowEnd) return;
     }
@@ -48,7 +48,7 @@ async function* streamWindows(download: Download, start: number, end: number) {
   }
 }
 
-/** Streams the bytes from `start` up to `end`, and carries on from where it was when the connection drops. */
+/** Streams the bytes from `start` up to `end` for the cipher, and carries on from where it was when the connection drops. */
 export async function* resumingDownload(
   download: Download,
   start: number,

@@ -1,5 +1,6 @@
-import { IN_MEMORY_BYTES, toBlob, withProgress, type Outgoing, type Transfer } from './outgoing';
-import { offer, startRelay } from './relayed';
+import type { Outgoing } from './content';
+import { IN_MEMORY_BYTES, toBlob, type Transfer } from './in-page';
+import { relayAddress, startRelay } from './relayed';
 
 /** Whatever the file claims to be, so that no browser renders it in our origin or adds an extension. */
 const OPAQUE = 'application/octet-stream';
@@ -10,7 +11,9 @@ const LINGER_MS = 10 * 60_000;
 async function saveFromMemory(file: Outgoing, transfer: Transfer) {
   const href = URL.createObjectURL(await toBlob(file, OPAQUE, transfer));
   Object.assign(document.createElement('a'), { href, download: file.fileName }).click();
-  setTimeout(() => URL.revokeObjectURL(href), LINGER_MS);
+  const revoke = () => URL.revokeObjectURL(href);
+  setTimeout(revoke, LINGER_MS);
+  transfer.signal.addEventListener('abort', revoke);
 }
 
 /** RFC 8187, which escapes four characters more than `encodeURIComponent`. */
@@ -18,25 +21,28 @@ const attachment = (name: string) =>
   `attachment; filename*=UTF-8''${encodeURIComponent(name).replace(/['()*]/g, (c) => `%${c.charCodeAt(0).toString(16)}`)}`;
 
 /** False if the browser never came for the file. */
-function saveThroughRelay(file: Outgoing, transfer: Transfer): Promise<boolean> {
+function saveThroughRelay(file: Outgoing, { signal, onProgress }: Transfer): Promise<boolean> {
   const offered = new AbortController();
   return new Promise<boolean>((resolve, reject) => {
+    signal.throwIfAborted();
+    signal.addEventListener('abort', () => reject(signal.reason), { signal: offered.signal });
     const ignored = setTimeout(resolve, PICK_UP_MS, false);
-    const src = offer(() => {
-      clearTimeout(ignored);
-      return {
-        status: 200,
-        headers: {
+    const src = relayAddress({
+      signal: offered.signal,
+      orderFor() {
+        clearTimeout(ignored);
+        const headers = {
           'content-type': OPAQUE,
           'content-length': String(file.sizeBytes),
           'content-disposition': attachment(file.fileName),
-        },
-        body: withProgress(file, transfer),
-        onEnd: (how) =>
-          how === 'done' ? resolve(true) : reject(new Error('The browser stopped the download.')),
-        onFailure: reject,
-      };
-    }, offered.signal);
+        };
+        return { status: 200, headers, body: { content: file.content } };
+      },
+      onProgress,
+      onEnd: (how) =>
+        how === 'done' ? resolve(true) : reject(new Error('The browser stopped the download.')),
+      onFailure: reject,
+    });
     // A frame, because Chromium takes a link with `download` straight to the network.
     const frame = Object.assign(document.createElement('iframe'), { hidden: true, src });
     document.body.append(frame);

@@ -1,0 +1,5 @@
+export { zipOf, type Outgoing } from './content';
+export { IN_MEMORY_BYTES, toBlob, withProgress, type Transfer } from './in-page';
+export { streamingAddress } from './play';
+export { startRelay } from './relayed';
+export { save } from './save';
