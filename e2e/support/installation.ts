@@ -93,6 +93,8 @@ export async function newInstallation(settings: Variables = {}, command?: string
     serve: (more?: Variables, under?: string[]) => start(['serve'], more, under),
     run: (args: string[], more?: Variables) =>
       runProgram(sealpost[0] ?? '', [...sealpost.slice(1), ...args], optionsWith(more)),
+    mustRun: (args: string[], more?: Variables) =>
+      mustRun(sealpost[0] ?? '', [...sealpost.slice(1), ...args], optionsWith(more)),
     newOwner: (options?: OwnerOptions) => signUp(url, smtp, options),
     /** Waits for a link to the address, and gives the items that it opens. */
     receive: async (address: string) => (await openAs(smtp, address, await smtp.linkTo(address))).items,

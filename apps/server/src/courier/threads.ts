@@ -13,6 +13,8 @@ export function openingInThreads(): typeof openEnvelope {
     filename: locations.envelopeThread,
     minThreads: OPENING_THREADS,
     maxThreads: OPENING_THREADS,
+    // Otherwise a thread sits idle after each envelope, until the busy main thread hands it the next.
+    concurrentTasksPerWorker: 16,
   });
   return (opening) => pool.run(opening);
 }

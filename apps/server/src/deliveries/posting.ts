@@ -1,10 +1,11 @@
-import { setImmediate as breathe, setTimeout as sleep } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import pLimit from 'p-limit';
 import type { Context, Database } from '../context';
 import type { Occasion } from '../courier/courier';
 import { presentCourierKeyId } from '../courier/key-check';
 import type { Job } from '../feature';
 import { groupedBy } from '../grouped';
+import { takeTurn } from '../scheduler/turns';
 import type { LinkMail } from './link-mail';
 import { prepareOrders } from './orders';
 import { type Attempt, recordAttempts } from './outcomes';
@@ -17,6 +18,7 @@ const RECORD_EVERY_MS = 1000;
 
 async function record(context: Context, attempts: Attempt[]): Promise<void> {
   if (attempts.length === 0) return;
+  await takeTurn();
   await context.db.transaction(async (tx) => {
     const retries = await recordAttempts(context, tx, attempts);
     for (const [at, group] of groupedBy(retries, (retry) => retry.at.getTime())) {
@@ -35,7 +37,7 @@ async function record(context: Context, attempts: Attempt[]): Promise<void> {
  * under way, so that a revoke or a corrected address still stops mail that is waiting in a rush.
  */
 async function beginPosting(context: Context, batch: LinkMail[], ended: Attempt[]) {
-  await inTurn(breathe);
+  await inTurn(takeTurn);
   const courierKeyId = await presentCourierKeyId(context);
   const { orders, withheld } = await context.db.transaction((tx) =>
     prepareOrders(context, tx, batch, courierKeyId),

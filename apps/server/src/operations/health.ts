@@ -1,18 +1,16 @@
-import { and, gt, lt, sql } from 'drizzle-orm';
+import { and, lt, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { courierProblem } from '../courier/key-check';
 import { awaitsMailServer, deliveries } from '../deliveries/tables';
 import type { Duty } from '../feature';
 import { packages } from '../packages/tables';
-import { DAY, later, MINUTE } from '../time';
+import { later, MINUTE } from '../time';
 import { heldSince } from './hold';
 
 /** Longer than a restart or a sweep takes, so that only work which is stuck counts. */
 const OVERDUE_MS = 10 * MINUTE;
 /** A job that has thrown this often has been failing for about as long. */
 const STUCK_RETRIES = 15;
-/** After this, a delivery's mail is no longer tried. */
-const GIVEN_UP_MS = 31 * DAY;
 
 async function overdueWork(context: Context, duties: Duty[], before: Date): Promise<string[]> {
   const { rows } = await context.db.execute<{ name: string }>(sql`
@@ -32,17 +30,13 @@ export async function healthProblems(context: Context, duties: Duty[]): Promise<
   const before = later(clock.now(), -OVERDUE_MS);
   try {
     const overdue = await overdueWork(context, duties, before);
-    const stillTried = and(
-      lt(deliveries.createdAt, before),
-      gt(deliveries.createdAt, later(before, -GIVEN_UP_MS)),
-    );
     return [
       await courierProblem(context),
       (await heldSince(db)) && 'Deliveries are held after a restore.',
       overdue.length > 0 && `Work is overdue: ${overdue.join(', ')}.`,
       (await db.$count(packages, lt(packages.stuckSince, before))) > 0 &&
         'A package that is due cannot be released. The log names it.',
-      (await db.$count(deliveries, and(awaitsMailServer, stillTried))) > 0 &&
+      (await db.$count(deliveries, and(awaitsMailServer, lt(deliveries.createdAt, before)))) > 0 &&
         'Deliveries are overdue: the mail server could not be reached.',
     ].flatMap((problem) => problem || []);
   } catch (err) {

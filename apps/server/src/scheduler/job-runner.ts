@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Job as Entry, PgBoss } from 'pg-boss';
 import type { Context } from '../context';
 import type { Duty, Job } from '../feature';
@@ -9,16 +9,12 @@ interface Listener {
   failed(name: string, error: unknown): void;
 }
 
-async function earliest(
-  context: Context,
-  moment: string,
-  where: ReturnType<typeof sql>,
-): Promise<Date | null> {
-  const [row] = await context.db
-    .select({ at: sql<number | null>`ceil(extract(epoch from min(${sql.raw(moment)})) * 1000)::float8` })
-    .from(sql`pgboss.job`)
-    .where(where);
-  return row?.at == null ? null : new Date(row.at);
+/** Reads a moment from the queue's table, to the next whole millisecond. */
+async function momentIn({ db }: Context, moment: SQL): Promise<Date | null> {
+  const { rows } = await db.execute<{ at: number | null }>(
+    sql`select ceil(extract(epoch from ${moment}) * 1000)::float8 as at`,
+  );
+  return rows[0]?.at == null ? null : new Date(rows[0].at);
 }
 
 /** The duty of starting one kind of job when it is due and this process has room for it. */
@@ -38,7 +34,10 @@ export class JobRunner implements Duty {
 
   async nextDueAt(context: Context): Promise<Date | null> {
     if (this.underWay.size >= this.#job.concurrency) return null;
-    return earliest(context, 'start_after', sql`name = ${this.name} and state < 'active' and not blocked`);
+    // Asked of one state at a time, this is the first entry of an index, however long the queue.
+    const firstIn = (state: SQL) =>
+      sql`(select min(start_after) from pgboss.job where name = ${this.name} and state = ${state} and not blocked)`;
+    return momentIn(context, sql`least(${firstIn(sql`'created'`)}, ${firstIn(sql`'retry'`)})`);
   }
 
   async run(context: Context): Promise<void> {
@@ -81,11 +80,13 @@ export class JobRunner implements Duty {
 }
 
 /** The duty of putting back in the queue the jobs of a process that died. */
-export function rescueJobs(boss: PgBoss): Duty {
+export function rescueJobs(boss: PgBoss, jobs: Job[]): Duty {
+  const names = jobs.map(({ name }) => name);
+  const quietest = sql`(select min(heartbeat_on) from pgboss.job where name in ${names} and state = 'active')`;
   return {
     name: 'rescue-jobs',
     nextDueAt: (context) =>
-      earliest(context, `heartbeat_on + interval '${HEARTBEAT_SECONDS + 1} seconds'`, sql`state = 'active'`),
+      momentIn(context, sql`(${quietest} + make_interval(secs => ${HEARTBEAT_SECONDS + 1}))`),
     run: () => boss.supervise(),
   };
 }

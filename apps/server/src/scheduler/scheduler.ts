@@ -9,7 +9,7 @@ import { Watch } from './watch';
 
 const CHORE_MS = HOUR;
 /** The duties are woken at once after a lull, and no more often than this in a rush. */
-const NUDGE_MS = 20;
+const NUDGE_MS = 100;
 
 /** Does the features' timed work. The database says what is due; nothing here needs to survive a restart. */
 export class Scheduler {
@@ -28,9 +28,10 @@ export class Scheduler {
     this.#context = context;
     this.#chores = features.flatMap((feature) => feature.chores ?? []);
     this.#runners = [];
-    const duties = [...features.flatMap((feature) => feature.duties ?? []).map(unlessHeld), rescueJobs(boss)];
+    const jobs = features.flatMap((feature) => feature.jobs ?? []);
+    const duties = [...features.flatMap((feature) => feature.duties ?? []).map(unlessHeld), rescueJobs(boss, jobs)];
     this.#watches = duties.map((duty) => this.#watch(duty));
-    for (const job of features.flatMap((feature) => feature.jobs ?? [])) {
+    for (const job of jobs) {
       const finished = () => {
         watch.nudge();
         this.nudge();

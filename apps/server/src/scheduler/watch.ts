@@ -1,7 +1,8 @@
-import { setTimeout as sleep, setImmediate as breathe } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { FakeClock } from '../adapters/clock';
 import type { Context } from '../context';
 import type { Duty } from '../feature';
+import { takeTurn } from './turns';
 
 /** Another process may have stored an earlier moment, or the machine may have slept. */
 const LOOK_AGAIN_MS = 1000;
@@ -45,7 +46,7 @@ export class Watch {
     let wait = LOOK_AGAIN_MS;
     try {
       do {
-        await breathe();
+        await takeTurn();
         this.#nudged = false;
         await this.#catchUp();
       } while (this.#nudged && !this.#stopped);
@@ -72,9 +73,8 @@ export class Watch {
       }
       const startedAt = performance.now();
       await this.#duty.run(this.#context);
-      // The embedded database never yields to the event loop by itself, and work locked by another process
-      // stays due: a run that returned at once must not be repeated at full speed.
-      await (round > 0 && performance.now() - startedAt < 5 ? sleep(5) : breathe());
+      // Work locked by another process stays due: a run that returned at once must not be repeated at full speed.
+      await (round > 0 && performance.now() - startedAt < 5 ? sleep(5) : takeTurn());
     }
   }
 }
