@@ -3,40 +3,15 @@ import { unzipSync } from 'fflate';
 import { randomBytes } from 'node:crypto';
 import { expect, expectAccessible, test } from '../support/browser-test';
 import { deliver, openLink, saveFrom } from '../support/public-pages';
+import { LARGE, wav, webm } from '../support/recordings';
 import { DAY } from '../support/world';
 
-/** More than the page is willing to hold in memory. */
-const LARGE = 33 * 1024 * 1024;
 const BLOBS = '**/items/*';
 const press = (page, name) => page.getByRole('button', { name }).click();
 
 async function receive({ page, world, owner }, items, draft = {}) {
   const itemIds = items.map(({ id }) => id);
   await openLink(page, world, await deliver(world, owner, { ...draft, itemIds }));
-}
-
-function recordVideo() {
-  const canvas = document.createElement('canvas');
-  const recorder = new MediaRecorder(canvas.captureStream(), { mimeType: 'video/webm' });
-  const paint = setInterval(() => canvas.getContext('2d').fillRect(Date.now() % 300, 50, 9, 9), 30);
-  return new Promise((resolve) => {
-    recorder.onstart = () => setTimeout(() => recorder.stop(), 1000);
-    recorder.ondataavailable = async ({ data }) => {
-      clearInterval(paint);
-      resolve([...new Uint8Array(await data.arrayBuffer())]);
-    };
-    recorder.start();
-  });
-}
-
-/** Silence, at 8,000 one-byte samples a second. */
-function wav(bytes) {
-  const file = Buffer.alloc(bytes, 128);
-  file.write('RIFF....WAVEfmt ');
-  file.write('1000000001000100401f0000401f00000100080064617461', 16, 'hex');
-  file.writeUInt32LE(bytes - 8, 4);
-  file.writeUInt32LE(bytes - 44, 40);
-  return file;
 }
 
 test('files of every edge size and name are saved intact, alone and in a ZIP', async ({
@@ -110,7 +85,7 @@ test('photos, video and PDFs can be viewed; what the browser cannot show is offe
   const svg = Buffer.from('<svg xmlns="http://www.w3.org/2000/svg"/>');
   const items = [
     await owner.addFile('beach.jpg', await page.screenshot({ type: 'jpeg' }), 'image/jpeg'),
-    await owner.addFile('steps.webm', Buffer.from(await page.evaluate(recordVideo)), 'video/webm'),
+    await owner.addFile('steps.webm', await webm(page), 'video/webm'),
     await owner.addFile('will.pdf', await page.pdf(), 'application/pdf'),
     await owner.addFile('cake.heic', randomBytes(999), 'image/heic'),
     await owner.addFile('party.mov', randomBytes(999), 'video/quicktime'),

@@ -63,6 +63,62 @@ test('an upload that was cut resumes after a restart, from where the server is',
   expect(offsets.filter((offset) => offset === 0)).toHaveLength(1);
 });
 
+test('parts that waited are sent together once the line proves quick', async ({ page, context, owner }) => {
+  await signIn(page, owner);
+  // The line's speed is the page's own measure, which stands still here.
+  await page.evaluate(() => {
+    const now = performance.now();
+    performance.now = () => now;
+  });
+  await context.setOffline(true);
+  await addFiles(page, film);
+  await expect(itemRow(page, 'Film')).toContainText(WAITING);
+  const requests: string[] = [];
+  page.on('request', (request) => request.url().includes('/upload') && requests.push(request.url()));
+  await context.setOffline(false);
+  expect((await storedBytes(owner, 'Film')).equals(film.buffer)).toBe(true);
+  expect(requests).toHaveLength(2);
+});
+
+test('a private window, which has no file system, keeps the parts in memory and resumes', async ({
+  page,
+  owner,
+}) => {
+  await page.addInitScript(() => {
+    StorageManager.prototype.getDirectory = () => Promise.reject(new DOMException('', 'SecurityError'));
+  });
+  await signIn(page, owner);
+  const { offsets, mend } = await addFilmAndCut(page);
+  await mend();
+  expect((await storedBytes(owner, 'Film')).equals(film.buffer)).toBe(true);
+  expect(offsets.filter((offset) => offset === 0)).toHaveLength(1);
+});
+
+test('a second tab leaves an upload to the first, and can finish it once that has closed', async ({
+  page,
+  context,
+  owner,
+}) => {
+  await signIn(page, owner);
+  await addFilmAndCut(page);
+  const second = await context.newPage();
+  const offsets: (string | null)[] = [];
+  second.on('request', (request) => {
+    if (request.url().includes('/upload')) offsets.push(new URL(request.url()).searchParams.get('offset'));
+  });
+  await second.goto('/');
+  await unlock(second, owner);
+  await expect(itemRow(second, 'Film')).toContainText('It was started in another tab');
+  expect([offsets, await stagedUploads(second)]).toEqual([[], 1]);
+
+  await page.close();
+  await second.reload();
+  await unlock(second, owner);
+  expect((await storedBytes(owner, 'Film')).equals(film.buffer)).toBe(true);
+  expect(offsets).not.toContain('0');
+  await expect.poll(() => stagedUploads(second)).toBe(0);
+});
+
 test('an upload goes on while the vault is locked', async ({ page, owner }) => {
   await signIn(page, owner);
   const { mend } = await addFilmAndCut(page);

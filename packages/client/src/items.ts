@@ -25,6 +25,7 @@ import {
 import { itemKeyOf, openItem, type Item } from './contents';
 import { inRanges } from './download';
 import type { ItemMeta } from './item-records';
+import type { RemoteFile } from './remote-file';
 import { withRows } from './snapshot-changes';
 import { checked } from './typed-input';
 import { chunkRequest, reserveUpload, sendUpload, UPLOAD_CHUNK_BYTES, type Upload } from './uploads';
@@ -141,6 +142,13 @@ export function itemActions(session: VaultSession) {
       ),
     );
 
+  const remoteFileOf = (item: Item): RemoteFile => ({
+    url: session.api.urlOf(routes.getItemBlob, { params: { id: item.id } }),
+    headers: session.api.headers,
+    binding: bindingOf(item),
+    sealedBytes: item.sizeBytes,
+  });
+
   return {
     requireRoom,
     prepare,
@@ -150,6 +158,7 @@ export function itemActions(session: VaultSession) {
     reserve,
     remember,
     read,
+    remoteFileOf,
 
     /** An upload as the item that it will become. */
     describe: ({ item }: Upload, queuedAt: string): Item =>

@@ -3,7 +3,6 @@ import * as z from 'zod';
 
 export const TEXT_LIMITS = { name: 80, title: 120, greeting: 300, note: 2000, message: 50_000 } as const;
 export const MIN_PASSWORD_LENGTH = 10;
-export const MIN_PASSPHRASE_LENGTH = 12;
 
 /** The longest emoji, a couple with skin tones, takes 15 UTF-16 units. */
 const UNITS_A_CHARACTER = 16;
@@ -40,11 +39,3 @@ export const passwordSchema = z
   .string()
   .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`)
   .max(256, 'Use at most 256 characters.');
-
-export const passphraseSchema = z
-  .string()
-  .max(1024, { error: 'Use at most 1,024 characters.', abort: true })
-  .refine(
-    (text) => countCharacters(text.trim()) >= MIN_PASSPHRASE_LENGTH,
-    `Use at least ${MIN_PASSPHRASE_LENGTH} characters.`,
-  );

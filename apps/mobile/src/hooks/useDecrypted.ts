@@ -1,6 +1,7 @@
 import type { Item } from '@sealpost/client';
 import type { Bytes } from '@sealpost/sealing';
 import { useCallback, useEffect, useRef, useState } from 'react';
+import type { Download } from '@/types/items';
 import { describeFailure } from './useAction';
 import { useVault } from './useVault';
 
@@ -14,16 +15,14 @@ type Decryption<Value> =
 export type Receiver<Value> = (
   item: Item,
   plain: AsyncIterable<Bytes>,
+  download: Download,
 ) => Promise<{ value: Value; wipe?: () => void }>;
 
-async function* counted(plain: AsyncIterable<Bytes>, total: number, onPercent: (percent: number) => void) {
+async function* counted(plain: AsyncIterable<Bytes>, onProgress: (bytes: number) => void) {
   let bytes = 0;
-  let percent = 0;
   for await (const piece of plain) {
     yield piece;
-    bytes += piece.length;
-    const next = Math.floor((bytes / total) * 100);
-    if (next > percent) onPercent((percent = next));
+    onProgress((bytes += piece.length));
   }
 }
 
@@ -46,18 +45,28 @@ export function useDecrypted<Value>(current: Item, receive: Receiver<Value>, { a
     const item = latest.current;
     const show = (next: Decryption<Value>) => signal.aborted || setState(next);
     show({ status: 'working', fraction: 0 });
+    let percent = 0;
+
+    function onProgress(bytes: number) {
+      const next = Math.floor((bytes / item.plainBytes) * 100);
+      if (next > percent) show({ status: 'working', fraction: (percent = next) / 100 });
+    }
+
+    function onFailure(failure: unknown) {
+      // The owner closed the browser's "Save as".
+      const dismissed = failure instanceof Error && failure.name === 'AbortError';
+      show(dismissed ? { status: 'idle' } : { status: 'failed', problem: describeFailure(failure) });
+    }
+
     try {
-      const plain = counted(vault.items.read(item, signal), item.plainBytes, (percent) =>
-        show({ status: 'working', fraction: percent / 100 }),
-      );
-      const { value, wipe } = await receive(item, plain);
+      const plain = counted(vault.items.read(item, signal), onProgress);
+      const download = { remote: vault.items.remoteFileOf(item), signal, onProgress, onFailure };
+      const { value, wipe } = await receive(item, plain, download);
       if (signal.aborted) return wipe?.();
       signal.addEventListener('abort', () => wipe?.());
       show({ status: 'done', value });
     } catch (failure) {
-      // The owner closed the browser's "Save as".
-      const dismissed = failure instanceof Error && failure.name === 'AbortError';
-      show(dismissed ? { status: 'idle' } : { status: 'failed', problem: describeFailure(failure) });
+      onFailure(failure);
     }
   }, [vault, receive]);
 

@@ -1,4 +1,5 @@
 import type { ItemMeta, Post } from '@sealpost/client';
+import type { RemoteFile } from '@sealpost/client/remote-file';
 import type { Bytes, FileBinding, Pieces } from '@sealpost/sealing';
 
 export interface PickedFile extends ItemMeta {
@@ -21,6 +22,15 @@ export interface PlainCopy {
   /** Opens the share sheet, or starts the browser's download. */
   handOver(): Promise<void>;
   wipe(): void;
+}
+
+/** For reading an item outside the app's own code, as a browser's relay does. */
+export interface Download {
+  remote: RemoteFile;
+  signal: AbortSignal;
+  onProgress(bytes: number): void;
+  /** For a failure after the receiver has answered, such as in the middle of a video. */
+  onFailure(failure: unknown): void;
 }
 
 /** A stretch of an upload's ciphertext, kept on the device and sent in one request. */

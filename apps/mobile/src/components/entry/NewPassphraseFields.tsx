@@ -1,4 +1,4 @@
-import { passphraseSchema } from '@sealpost/contract';
+import { countCharacters } from '@sealpost/contract';
 import { MIN_PASSPHRASE_LENGTH, normalisePassphrase } from '@sealpost/sealing';
 import type { FieldPathByValue, UseFormReturn } from 'react-hook-form';
 import * as z from 'zod';
@@ -6,6 +6,14 @@ import { FormField } from '@/components/kit';
 import { useSession } from '@/store/session';
 
 const alike = (one: string, other: string) => normalisePassphrase(one) === normalisePassphrase(other);
+
+const passphraseSchema = z
+  .string()
+  .max(1024, { error: 'Use at most 1,024 characters.', abort: true })
+  .refine(
+    (text) => countCharacters(text.trim()) >= MIN_PASSPHRASE_LENGTH,
+    `Use at least ${MIN_PASSPHRASE_LENGTH} characters.`,
+  );
 
 /** Extend it with `safeExtend`, which keeps the check that the two agree. */
 export const newPassphraseSchema = z

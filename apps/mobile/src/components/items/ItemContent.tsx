@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { EmptyState, Notice } from '@/components/kit';
 import { useDecrypted } from '@/hooks/useDecrypted';
 import { isPlainText } from '@/services/items/fileKinds';
-import { asCopy, asText } from '@/services/items/receivers';
+import { asAddress, asText } from '@/services/items/receivers';
 import { DecryptionStatus } from './DecryptionStatus';
 import { itemLook } from './itemLook';
 import { PhotoViewer, TextViewer, VideoViewer } from './viewers';
@@ -32,22 +32,24 @@ function TextContent({ item }: { item: Item }) {
 }
 
 function MediaContent({ item }: { item: Item }) {
-  const decrypting = useDecrypted(item, asCopy, { atOnce: item.plainBytes <= OPEN_AT_ONCE_BYTES });
-  const [unplayable, setUnplayable] = useState(false);
+  const decrypting = useDecrypted(item, asAddress, { atOnce: item.plainBytes <= OPEN_AT_ONCE_BYTES });
+  const [unplayable, setUnplayable] = useState<string>();
   const { state, start } = decrypting;
-  if (unplayable) return <NoPreview item={item} title={`This ${item.type} can’t be shown on this device`} />;
   if (state.status === 'idle') {
     return (
       <EmptyState
         {...itemLook(item.type)}
-        title={`Showing this ${item.type} downloads ${formatSize(item.plainBytes)}`}
+        title={`Showing this ${item.type} downloads up to ${formatSize(item.plainBytes)}`}
         action={{ label: 'Show it', onPress: start }}
       />
     );
   }
   if (state.status !== 'done') return <DecryptionStatus decrypting={decrypting} cancellable />;
+  const uri = state.value;
+  if (unplayable === uri)
+    return <NoPreview item={item} title={`This ${item.type} can’t be shown on this device`} />;
   const Viewer = item.type === 'video' ? VideoViewer : PhotoViewer;
-  return <Viewer uri={state.value.uri} title={item.title} onUnplayable={() => setUnplayable(true)} />;
+  return <Viewer uri={uri} title={item.title} onUnplayable={() => setUnplayable(uri)} />;
 }
 
 export function ItemContent({ item }: { item: Item }) {

@@ -19,7 +19,7 @@ import { planNames } from '@/constants/plans';
 import { useContents } from '@/hooks/useContents';
 import { useVault } from '@/hooks/useVault';
 import { itemListCsv } from '@/services/itemList';
-import { saveFile } from '@/services/items/plainCopies';
+import { saveFile } from '@/services/items/receivers';
 import { useAppearance, type ThemeChoice } from '@/store/appearance';
 import { lock, signOut } from '@/store/session';
 import { BiometricToggle } from './BiometricToggle';

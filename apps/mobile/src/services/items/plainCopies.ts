@@ -34,10 +34,3 @@ export async function makePlainCopy({ fileName, mimeType }: ItemMeta, pieces: Pi
     wipe: () => wipe(folder),
   };
 }
-
-/** The copy outlives this call, because Android's share sheet returns before the other app has read it. */
-export async function saveFile(file: ItemMeta & { plainBytes?: number }, pieces: Pieces) {
-  const copy = await makePlainCopy(file, pieces);
-  await copy.handOver();
-  return copy.wipe;
-}

@@ -1,25 +1,38 @@
-import { savedNameOf, type Item } from '@sealpost/client';
+import { savedNameOf, type Item, type ItemMeta } from '@sealpost/client';
 import { joinPieces, type Pieces } from '@sealpost/sealing';
-import { makePlainCopy, saveFile } from './plainCopies';
+import type { Download } from '@/types/items';
+import { makePlainCopy } from './plainCopies';
+import { streamToDisk, streamToPlayer } from './streaming';
 
 // What a viewer can make of an item's decrypted bytes.
 
-const fileOf = ({ type, title, meta, plainBytes }: Item) => ({
+const fileOf = ({ type, title, meta }: Item) => ({
   fileName: savedNameOf({ type, title, fileName: meta.fileName }),
   mimeType: meta.mimeType,
-  plainBytes,
 });
 
 export const asText = async (_: Item, plain: Pieces) => ({
   value: new TextDecoder().decode(await joinPieces(plain)),
 });
 
-export async function asCopy(item: Item, plain: Pieces) {
-  const copy = await makePlainCopy(fileOf(item), plain);
-  return { value: copy, wipe: copy.wipe };
+export async function asAddress(item: Item, plain: Pieces, download: Download) {
+  const streaming = item.type === 'video' && (await streamToPlayer(item.meta, download));
+  if (streaming) return { value: streaming };
+  const { uri, wipe } = await makePlainCopy(fileOf(item), plain);
+  return { value: uri, wipe };
 }
 
-export const asSavedFile = async (item: Item, plain: Pieces) => ({
-  value: null,
-  wipe: await saveFile(fileOf(item), plain),
-});
+/** The copy outlives this call, because Android's share sheet returns before the other app has read it. */
+export async function saveFile(file: ItemMeta, pieces: Pieces) {
+  const copy = await makePlainCopy(file, pieces);
+  await copy.handOver();
+  return copy.wipe;
+}
+
+export async function asSavedFile(item: Item, plain: Pieces, download: Download) {
+  const file = fileOf(item);
+  return {
+    value: null,
+    wipe: (await streamToDisk(file, download)) ? undefined : await saveFile(file, plain),
+  };
+}
