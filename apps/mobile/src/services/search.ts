@@ -1,9 +1,6 @@
-const fold = (text: string) =>
-  text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036F]/g, '')
-    .replaceAll('’', "'")
-    .toLowerCase();
+import deburr from 'lodash/deburr';
+
+const fold = (text: string) => deburr(text.normalize('NFKD')).replaceAll('’', "'").toLowerCase();
 
 /** Keeps the entries whose text holds every word of the query, whatever its case and accents. */
 export function search<Entry>(entries: Entry[], query: string, textOf: (entry: Entry) => string): Entry[] {
