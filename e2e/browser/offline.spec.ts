@@ -106,7 +106,7 @@ test('five minutes out of sight lock the vault, and unlocking returns to the sam
   await expect(heading(page, 'Vault')).toBeVisible();
 });
 
-test('a hidden page locks by itself, so a clock set back before the return changes nothing', async ({
+test('a hidden page notices a night’s sleep, so a clock set back before the return does not dodge the lock', async ({
   page,
   owner,
 }) => {
@@ -116,5 +116,8 @@ test('a hidden page locks by itself, so a clock set back before the return chang
   const left = await page.evaluate(() => Date.now());
   // As in a computer's sleep, only the wall clock moves.
   await page.clock.setSystemTime(left + 480 * MINUTE);
+  await page.clock.runFor(1000);
+  await page.clock.setSystemTime(left + MINUTE);
+  await setVisible(page, true);
   await expect(heading(page, 'Unlock your vault')).toBeVisible();
 });

@@ -6,21 +6,22 @@ import { lock } from '@/store/session';
 
 const CHECK_EVERY_MS = 1000;
 
-/** Covers the vault as the app leaves the screen, and locks it, before uncovering, once it has been away too long. */
+/** Covers the vault as the app leaves the screen, and on its return locks before uncovering if it was away too long. */
 export function useAutoLock() {
   useEffect(() => {
     let left: Clocks | undefined;
+    let overdue = false;
 
     function check() {
-      if (!left || !mustLock(left, readClocks())) return;
-      left = undefined;
-      void lock();
+      if (left && mustLock(left, readClocks())) overdue = true;
     }
 
     function follow(state: AppStateStatus) {
       const away = state === 'background' || state === 'inactive';
       check();
       left = away ? (left ?? readClocks()) : undefined;
+      // Not sooner, so that a long download can finish in a hidden tab.
+      if (!away && overdue) void lock();
       usePrompts.setState({ covered: away });
     }
 
