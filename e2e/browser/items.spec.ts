@@ -124,21 +124,26 @@ test('several files are added at once, found by type and title, and come back by
   await expect(rows).toHaveCount(6);
 });
 
-test('a title of 120 emoji and 50,000 characters of Arabic are accepted, and read right to left', async ({
-  page,
-  owner,
-}) => {
-  const title = '👨‍👩‍👧'.repeat(120);
-  const text = 'مرحبا بك. '.repeat(5000);
-  await signIn(page, owner);
-  await startMessage(page);
-  await writeMessage(page, title, `${text}!`);
-  await expect(page.getByText('Use at most 50,000 characters.')).toBeVisible();
-  await writeMessage(page, title, text);
-  await itemRow(page, title).click();
-  await expect(page.getByText('مرحبا بك. مرحبا')).toHaveCSS('direction', 'rtl');
-  expect((await storedBytes(owner, title)).toString()).toBe(text);
-});
+for (const [language, sentence, direction] of [
+  ['Arabic', 'مرحبا بك. ', 'rtl'],
+  ['Hindi', 'मेरी माँ ', 'ltr'],
+]) {
+  test(`a title of 120 emoji and 50,000 characters of ${language} are accepted, and run ${direction}`, async ({
+    page,
+    owner,
+  }) => {
+    const title = '👨‍👩‍👧'.repeat(120);
+    const text = sentence.repeat(50_000 / [...new Intl.Segmenter().segment(sentence)].length);
+    await signIn(page, owner);
+    await startMessage(page);
+    await writeMessage(page, title, `${text}!`);
+    await expect(page.getByText('Use at most 50,000 characters.')).toBeVisible();
+    await writeMessage(page, title, text);
+    await itemRow(page, title).click();
+    await expect(page.getByText(sentence).last()).toHaveCSS('direction', direction);
+    expect((await storedBytes(owner, title)).toString()).toBe(text);
+  });
+}
 
 test('a message is edited and a file renamed, and leaving with changes asks first', async ({
   page,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Column, IconTile, Screen, space, Text, type IconName } from '@/components/kit';
 
 interface EntryStepProps {
@@ -11,13 +11,17 @@ interface EntryStepProps {
   children: ReactNode;
 }
 
+/** On a shorter screen the icon gives its room to the form, the warning or the 24 words. */
+const ROOMY_HEIGHT = 760;
+
 /** The shape of every screen between Welcome and the vault. */
 export function EntryStep({ icon, title, lead, onBack, footer, children }: EntryStepProps) {
+  const roomy = useWindowDimensions().height >= ROOMY_HEIGHT;
   return (
     <Screen narrow back={onBack} footer={footer}>
       <Column gap="sm" style={[styles.heading, !onBack && styles.withoutHeader]}>
-        <IconTile name={icon} size={48} />
-        <Text level={1} variant="heading" style={styles.title}>
+        {roomy && <IconTile name={icon} size={48} />}
+        <Text level={1} variant="heading" style={roomy && styles.title}>
           {title}
         </Text>
         <Text colour="muted">{lead}</Text>

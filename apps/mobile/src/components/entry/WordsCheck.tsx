@@ -23,6 +23,7 @@ export function WordsCheck({ words, onBack, onPassed }: WordsCheckProps) {
   const wordAt = (place: number) =>
     z
       .string()
+      .regex(/\S/, `Enter word ${place + 1}.`)
       .refine(
         (typed) => typed.toLowerCase().replace(/[^a-z]/g, '') === words[place],
         `That isn’t word ${place + 1}. Check what you wrote down.`,

@@ -1,4 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createApi, fetchSnapshot, signInWithPassword, unlockVault } from '@sealpost/client';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { platform } from '@/security/platform';
 import { useChosenServer } from '@/store/server';
 import { launchApp, press, unlock } from '../../../testing/app';
 import { keychain, biometrics } from '../../../testing/device/keychain';
@@ -31,4 +33,50 @@ test('a phone asks for its server, checks that it answers, and signs in there', 
   await screen.findByText('Your items');
   expect(keychain.values().join()).toContain(world.url);
   expect(biometrics.prompts).toEqual([]);
+});
+
+test('a newcomer signs up with a pasted code, and what the phone seals opens with the passphrase from another keyboard', async () => {
+  const world = await startWorld();
+  const newcomer = {
+    email: 'ann@example.com',
+    password: 'a password for tests',
+    passphrase: 'Zoé’s “secret” door',
+  };
+  await launchApp(world);
+  await press('Create account');
+  await type('Email', ' Ann@Example.com ');
+  await type('Password', newcomer.password);
+  const code = await world.codeAfter(newcomer.email, async () => {
+    await press('Email me a code');
+    await screen.findByLabelText('6-digit code');
+  });
+  await type('6-digit code', `${code.slice(0, 3)} ${code.slice(3)}`);
+  await press('Continue');
+
+  await type('Your name', 'Ann');
+  await type('Passphrase', newcomer.passphrase);
+  await type('Type it again', newcomer.passphrase);
+  await press('Continue');
+  const words = (await screen.findAllByTestId('recovery-word')).map(({ props }) => props.children);
+  await press('I’ve written them down');
+  for (const field of await screen.findAllByLabelText(/^Word \d+$/))
+    fireEvent.changeText(field, `${words[field.props['aria-label'].slice(5) - 1].toUpperCase()} `);
+  await press('Open my vault');
+  await press('Add item');
+  await press(/Write a message/);
+  await type('Title', 'Hello');
+  await type('Message', 'मेरी बेटी');
+  await press('Save message');
+
+  const { token } = await signInWithPassword(
+    createApi({ baseUrl: world.url }),
+    newcomer.email,
+    newcomer.password,
+  );
+  const api = createApi({ baseUrl: world.url, token });
+  await waitFor(async () => expect((await fetchSnapshot(api)).items).toMatchObject([{ uploaded: true }]));
+  const vault = await unlockVault({ api, platform }, await fetchSnapshot(api), {
+    passphrase: 'Zoé\'s "secret" door'.normalize('NFD'),
+  });
+  expect(await vault.items.readMessage(vault.contents.items[0])).toBe('मेरी बेटी');
 });

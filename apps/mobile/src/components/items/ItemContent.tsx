@@ -1,10 +1,11 @@
-import type { Item } from '@sealpost/client';
+import { savedNameOf, type Item } from '@sealpost/client';
 import { formatSize } from '@sealpost/contract';
 import { useState } from 'react';
 import { EmptyState, Notice } from '@/components/kit';
 import { useDecrypted } from '@/hooks/useDecrypted';
 import { isPlainText } from '@/services/items/fileKinds';
 import { asAddress, asText } from '@/services/items/receivers';
+import { isReadable } from '@/services/items/plainText';
 import { DecryptionStatus } from './DecryptionStatus';
 import { itemLook } from './itemLook';
 import { PhotoViewer, TextViewer, VideoViewer } from './viewers';
@@ -25,8 +26,7 @@ function TextContent({ item }: { item: Item }) {
   const decrypting = useDecrypted(item, asText, { atOnce: true });
   const { state } = decrypting;
   if (state.status !== 'done') return <DecryptionStatus decrypting={decrypting} />;
-  // The replacement character stands for bytes that are not UTF-8.
-  if (item.type !== 'message' && state.value.includes('\uFFFD'))
+  if (item.type !== 'message' && !isReadable(state.value))
     return <NoPreview item={item} title="This text can’t be shown here" />;
   return state.value ? <TextViewer text={state.value} /> : <Notice>This file is empty.</Notice>;
 }
@@ -59,8 +59,8 @@ export function ItemContent({ item }: { item: Item }) {
   return (
     <EmptyState
       {...itemLook(item.type)}
-      title={item.meta.fileName}
-      message="Save it to open it in another app."
+      title="This opens in another app"
+      message={`Save “${savedNameOf({ ...item, ...item.meta })}” to see it.`}
     />
   );
 }

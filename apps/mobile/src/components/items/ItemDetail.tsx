@@ -46,7 +46,7 @@ async function askAndDelete(vault: OpenVault, item: Item) {
   }
   if (
     !(await confirm({
-      title: `Delete “${item.title}”?`,
+      title: `Delete this ${item.type}?`,
       message: consequences.join(' '),
       confirmLabel: 'Delete',
       danger: true,

@@ -12,11 +12,11 @@ export function UploadActions({ item, onCancelled }: { item: Item; onCancelled?:
     const agreed =
       status === 'lost' ||
       (await confirm({
-        title: `Cancel uploading “${item.title}”?`,
+        title: 'Cancel this upload?',
         message:
           item.type === 'message'
-            ? 'The message will be lost.'
-            : 'It won’t be in your vault. Your original stays where it is.',
+            ? `The message “${item.title}” will be lost.`
+            : `“${item.title}” won’t be in your vault. Your original stays where it is.`,
         confirmLabel: 'Cancel upload',
         cancelLabel: 'Keep it',
         danger: true,

@@ -1,8 +1,8 @@
-import { ITEM_TYPES, type ItemType } from '@sealpost/contract';
+import type { ItemType } from '@sealpost/contract';
 import { router } from 'expo-router';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { ScrollView } from 'react-native';
-import { ChipGroup, EmptyState, ListScreen, SearchField, SectionHeading } from '@/components/kit';
+import { ScrollView, StyleSheet } from 'react-native';
+import { ChipGroup, EmptyState, ListScreen, SearchField, SectionHeading, space } from '@/components/kit';
 import { useItems, usePackagesByItem } from '@/hooks/useItems';
 import { search } from '@/services/search';
 import { ItemCard } from './ItemCard';
@@ -15,7 +15,10 @@ type Filter = ItemType | 'all';
 
 const FILTERS: { value: Filter; label: string }[] = [
   { value: 'all', label: 'All' },
-  ...ITEM_TYPES.map((type) => ({ value: type, label: `${itemLook(type).label}s` })),
+  ...(['message', 'photo', 'video', 'document', 'file'] as const).map((type) => ({
+    value: type,
+    label: `${itemLook(type).label}s`,
+  })),
 ];
 
 export function VaultTab() {
@@ -62,6 +65,8 @@ export function VaultTab() {
                   horizontal
                   showsHorizontalScrollIndicator={false}
                   keyboardShouldPersistTaps="handled"
+                  style={styles.filters}
+                  contentContainerStyle={styles.chips}
                 >
                   <ChipGroup label="Type of item" options={FILTERS} value={filter} onChange={setFilter} />
                 </ScrollView>
@@ -98,3 +103,9 @@ export function VaultTab() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The row runs to the screen's edge, where a cut chip shows that there are more.
+  filters: { marginHorizontal: -space.lg },
+  chips: { paddingHorizontal: space.lg },
+});

@@ -88,3 +88,28 @@ test('a shared file is the original, and no decrypted copy outlasts its screen o
   stayAway(6);
   expect(filesOnDisk()).toHaveLength(0);
 });
+
+test('a video plays from a decrypted copy, which a lock deletes', async () => {
+  const film = photoOf(300_000);
+  await owner.addFile('First steps.mov', film.bytes, 'video/quicktime');
+  await openVault(world, owner);
+  await press(/First steps/);
+  const { player } = (await screen.findByLabelText('First steps.mov')).props;
+  expect(filesOnDisk()).toEqual([{ uri: player.source, bytes: film.bytes }]);
+
+  act(() => player.emit('statusChange', { status: 'error' }));
+  await screen.findByText('This video can’t be shown on this device');
+  stayAway(6);
+  expect(filesOnDisk()).toHaveLength(0);
+});
+
+test('the item list goes to the share sheet, and its copy is deleted at lock', async () => {
+  await owner.addMessage('=1+1');
+  await openVault(world, owner);
+  await press('Settings', 'tab');
+  await press(/Export item list/);
+  await waitFor(() => expect(pickers.shared).toMatchObject([{ name: 'Sealpost items.csv' }]));
+  expect(Buffer.from(pickers.shared[0].bytes).toString()).toContain(`"'=1+1",message`);
+  stayAway(6);
+  expect(filesOnDisk()).toHaveLength(0);
+});

@@ -3,6 +3,7 @@ import { useVideoPlayer, VideoView } from 'expo-video';
 import { useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { Card, radius, Text, useTheme } from '@/components/kit';
+import { textBlocks } from '@/services/items/plainText';
 
 interface MediaViewerProps {
   uri: string;
@@ -47,16 +48,12 @@ export function VideoViewer({ uri, title, onUnplayable }: MediaViewerProps) {
   );
 }
 
-const LINES_A_BLOCK = /(?:.*\n){1,40}|.+/g;
-
-/** In blocks, since iOS draws nothing for one very tall text. */
 export function TextViewer({ text }: { text: string }) {
-  const blocks = text.replace(/\r\n?|[\u2028\u2029]/g, '\n').match(LINES_A_BLOCK) ?? [];
   return (
     <Card style={styles.page}>
-      {blocks.map((block, index) => (
+      {textBlocks(text).map((block, index) => (
         <Text key={index} selectable>
-          {block.replace(/\n$/, '')}
+          {block}
         </Text>
       ))}
     </Card>

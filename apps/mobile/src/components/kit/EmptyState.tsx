@@ -35,6 +35,6 @@ export function EmptyState({ icon, tone, title, message, action }: EmptyStatePro
 
 const styles = StyleSheet.create({
   empty: { alignItems: 'center', gap: space.lg, paddingVertical: space.xxl, paddingHorizontal: space.lg },
-  words: { gap: space.sm, maxWidth: 360 },
+  words: { gap: space.sm, width: '100%', maxWidth: 360 },
   action: { paddingHorizontal: space.xl },
 });

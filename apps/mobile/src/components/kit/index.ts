@@ -3,7 +3,7 @@ export { useTheme } from '@/contexts/theme';
 export { describeFailure, reportFailure, useAction } from '@/hooks/useAction';
 export { useDraft } from '@/hooks/useDraft';
 export { confirmDiscard, useLeaveGuard } from '@/hooks/useLeaveGuard';
-export { confirm, promptUpgrade, showPlans, toast } from '@/store/prompts';
+export { confirm, showPlans, toast } from '@/store/prompts';
 export { Button, IconButton } from './Button';
 export { Card } from './Card';
 export { Chip, ChipGroup, StateChip } from './Chip';

@@ -3,7 +3,7 @@ import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { space, Text, useTheme } from '@/components/kit';
 
 /** An envelope under a seal. */
-export function BrandMark({ size }: { size: number }) {
+function BrandMark({ size }: { size: number }) {
   const { primaryFill, onFill } = useTheme().colours;
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 64 64">

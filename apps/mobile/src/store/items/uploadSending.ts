@@ -23,7 +23,7 @@ const LONGEST_REACH_BYTES = MAX_UPLOAD_CHUNK_BYTES - 1.5 * UPLOAD_CHUNK_BYTES;
 // Two at a time, so that a letter does not wait behind a film.
 const inSendingTurn = pLimit(2);
 
-export function vaultOf({ accountId }: QueuedUpload) {
+function vaultOf({ accountId }: QueuedUpload) {
   const { vault } = useSession.getState();
   return vault?.contents.account.id === accountId ? vault : undefined;
 }
