@@ -12,7 +12,7 @@ interface EntryStepProps {
 }
 
 /** On a shorter screen the icon gives its room to the form, the warning or the 24 words. */
-const ROOMY_HEIGHT = 760;
+const ROOMY_HEIGHT = 820;
 
 /** The shape of every screen between Welcome and the vault. */
 export function EntryStep({ icon, title, lead, onBack, footer, children }: EntryStepProps) {

@@ -79,8 +79,7 @@ export function NewVault() {
       />
       <NewPassphraseFields form={form} label="Passphrase" onSubmit={submit} />
       <Notice kind="warning" title="Nobody can reset it for you">
-        If you lose both your passphrase and the recovery words on the next screen, your vault can never be
-        opened.
+        Lose it and your recovery words, and your vault can never be opened.
       </Notice>
       <Button variant="text" compact label="Sign out" onPress={() => void signOut()} />
     </EntryStep>
