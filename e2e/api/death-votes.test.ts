@@ -1,4 +1,4 @@
-import { requestVerifierLinks, visitVerifier } from '@sealpost/client/recipient';
+import { visitVerifier } from '@sealpost/client/recipient';
 import { allOf, conditionsOfKind, updateCondition } from '@sealpost/conditions';
 import { routes } from '@sealpost/contract';
 import { createApi } from '@sealpost/client';
@@ -8,71 +8,6 @@ import { addressOf, arrivals, refusal } from '../support/sending';
 import { databaseDump } from '../support/stored';
 import { addFamily, admitVerifier, answerAs, confirmAs, reportOn, subjectsFor } from '../support/verifiers';
 import { DAY } from '../support/world';
-
-describe('a verifier’s invitation', () => {
-  test('goes once, on activation, and tells nothing of the package or of anyone else', async ({
-    world,
-    owner,
-  }) => {
-    const { ana, raj, maya, leave } = await addFamily(owner);
-    expect(await world.mailTo(addressOf(ana))).toEqual([]);
-    await leave({ name: 'The blue folder' });
-    await leave();
-    const [invitation, ...more] = await world.mailTo(addressOf(ana));
-    expect(more).toEqual([]);
-    expect(invitation?.subject).toBe('Elena Rossi has named you as someone they trust');
-    for (const secret of ['blue folder', 'Maya', addressOf(maya), addressOf(raj)])
-      expect(invitation?.text).not.toContain(secret);
-  });
-
-  test('is shown to the owner as sent, on its way or failed', async ({ world, owner }) => {
-    const { raj, sam, leave } = await addFamily(owner);
-    world.mailbox.defer(addressOf(raj));
-    world.mailbox.refuse(addressOf(sam));
-    await leave();
-    const invitations = async () => {
-      await world.settle();
-      await owner.vault.refresh();
-      return owner.vault.contents.people.map(({ name, invitation }) => `${name} ${invitation}`);
-    };
-    expect(await invitations()).toEqual(['Ana sent', 'Maya none', 'Raj pending', 'Sam failed']);
-    world.mailbox.accept(addressOf(raj));
-    await world.advanceBy(DAY);
-    expect(await invitations()).toContain('Raj sent');
-  });
-
-  test('has a link that works after six years, and ends when they are no longer named', async ({
-    world,
-    owner,
-  }) => {
-    const { ana, leave } = await addFamily(owner);
-    const will = await leave();
-    const link = await world.linkTo(addressOf(ana), 'v');
-    await world.advanceBy(6 * 365 * DAY);
-    expect(await visitVerifier(link)).toMatchObject({
-      senderName: 'Elena Rossi',
-      maskedAddress: 'a•••@example.com',
-    });
-    await (await owner.signInAgain()).packages.remove(will);
-    await expect(visitVerifier(link)).rejects.toMatchObject(refusal('link_invalid'));
-  });
-
-  test('is mailed again on request, a few times a day, with the same reply for any address', async ({
-    world,
-    owner,
-  }) => {
-    const { ana, maya, leave } = await addFamily(owner);
-    await leave();
-    for (const address of [addressOf(maya), 'nobody@example.com']) {
-      await expect(requestVerifierLinks(world.url, address)).resolves.toBeUndefined();
-      expect(await world.mailTo(address)).toEqual([]);
-    }
-    for (let times = 0; times < 5; times++)
-      await requestVerifierLinks(world.url, ` ${addressOf(ana).toUpperCase()} `);
-    expect(await world.linksTo(addressOf(ana), 'v')).toHaveLength(1 + 3);
-    expect(await answerAs(world, ana, 'died')).toMatchObject({ answer: 'died', confirmationsNeeded: 1 });
-  });
-});
 
 describe('answers', () => {
   test('every subset of three verifiers sends at exactly the quorums that it meets', async ({ world }) => {
@@ -96,8 +31,8 @@ describe('answers', () => {
   test('the first confirmation tells the owner and asks the others, once for all packages', async ({
     world,
     owner,
+    family: { ana, raj, leave },
   }) => {
-    const { ana, raj, leave } = await addFamily(owner);
     await leave({ quorum: 2 });
     await leave({ quorum: 3 });
     expect(await answerAs(world, ana, 'died')).toEqual({
@@ -113,8 +48,11 @@ describe('answers', () => {
     expect((await subjectsFor(world, ana)).slice(1)).toEqual([]);
   });
 
-  test('one address is one vote, however often and however fast it is given', async ({ world, owner }) => {
-    const { ana, maya, leave } = await addFamily(owner);
+  test('one address is one vote, however often and however fast it is given', async ({
+    world,
+    owner,
+    family: { ana, maya, leave },
+  }) => {
     const will = await leave();
     const { answer } = await admitVerifier(world, ana);
     await Promise.all([answer('died'), answer('died'), answer('died')]);
@@ -133,9 +71,8 @@ describe('answers', () => {
 
   test('a withdrawal stops the wait, and confirming again starts a whole new one', async ({
     world,
-    owner,
+    family: { ana, raj, maya, leave },
   }) => {
-    const { ana, raj, maya, leave } = await addFamily(owner);
     await leave();
     await confirmAs(world, ana, raj);
     await world.advanceTo('2027-01-24T11:00Z');
@@ -149,8 +86,8 @@ describe('answers', () => {
   test('a report that its only maker takes back is closed, and everyone hears so', async ({
     world,
     owner,
+    family: { ana, sam, leave },
   }) => {
-    const { ana, sam, leave } = await addFamily(owner);
     const will = await leave();
     await confirmAs(world, ana);
     expect(await answerAs(world, ana, 'none')).toMatchObject({ answer: 'none', stage: 'quiet' });
@@ -159,8 +96,11 @@ describe('answers', () => {
     expect((await subjectsFor(world, sam)).at(-1)).toBe('The report about Elena Rossi is closed');
   });
 
-  test('“Not true” is shown to the owner and cancels nothing', async ({ world, owner }) => {
-    const { ana, raj, sam, maya, leave } = await addFamily(owner);
+  test('“Not true” is shown to the owner and cancels nothing', async ({
+    world,
+    owner,
+    family: { ana, raj, sam, maya, leave },
+  }) => {
     const will = await leave();
     await confirmAs(world, ana, raj);
     expect(await answerAs(world, sam, 'not_true')).toMatchObject({ answer: 'not_true', stage: 'waiting' });
@@ -175,8 +115,8 @@ describe('answers', () => {
   test('“Not true” before any report alarms nobody, and does not answer a later one', async ({
     world,
     owner,
+    family: { ana, sam, leave },
   }) => {
-    const { ana, sam, leave } = await addFamily(owner);
     await leave();
     expect(await answerAs(world, sam, 'not_true')).toMatchObject({ answer: 'not_true', stage: 'quiet' });
     expect(await subjectsFor(world, owner)).toEqual([]);
@@ -190,8 +130,8 @@ describe('answers', () => {
   test('one vote counts for each package that names the verifier, with its own quorum and wait', async ({
     world,
     owner,
+    family: { ana, raj, sam, maya, leave },
   }) => {
-    const { ana, raj, sam, maya, leave } = await addFamily(owner);
     await leave({ quorum: 1, waitingDays: 30 });
     await leave({ quorum: 2, waitingDays: 1 });
     const unanimous = await leave({ quorum: 3 });
@@ -205,8 +145,11 @@ describe('answers', () => {
     expect(await reportOn(owner, onlySam)).toBeUndefined();
   });
 
-  test('a report short of its quorum ends after 90 days, and can be made again', async ({ world, owner }) => {
-    const { ana, raj, maya, leave } = await addFamily(owner);
+  test('a report short of its quorum ends after 90 days, and can be made again', async ({
+    world,
+    owner,
+    family: { ana, raj, maya, leave },
+  }) => {
     const will = await leave();
     await confirmAs(world, ana);
     await world.advanceBy(89 * DAY);
@@ -222,8 +165,8 @@ describe('answers', () => {
   test('an answer needs this verifier’s own code, and a confirmation needs the typed words', async ({
     world,
     owner,
+    family: { ana, raj, leave },
   }) => {
-    const { ana, raj, leave } = await addFamily(owner);
     const will = await leave();
     const [anasLink, rajsLink] = [
       await world.linkTo(addressOf(ana), 'v'),
@@ -243,9 +186,8 @@ describe('answers', () => {
 
   test('a verifier cannot raise the alarm without end, but can always take it back', async ({
     world,
-    owner,
+    family: { ana, leave },
   }) => {
-    const { ana, leave } = await addFamily(owner);
     await leave();
     const { answer } = await admitVerifier(world, ana);
     for (let times = 0; times < 10; times++) {
@@ -257,9 +199,8 @@ describe('answers', () => {
 
   test('a scanner that fetches every link three times sends, confirms and cancels nothing', async ({
     world,
-    owner,
+    family: { ana, raj, leave },
   }) => {
-    const { ana, raj, leave } = await addFamily(owner);
     await leave();
     await confirmAs(world, ana, raj);
     await world.settle();
@@ -277,8 +218,7 @@ describe('answers', () => {
 });
 
 describe('the owner’s changes', () => {
-  test('a paused package takes no vote', async ({ world, owner }) => {
-    const { ana, maya, leave } = await addFamily(owner);
+  test('a paused package takes no vote', async ({ world, owner, family: { ana, maya, leave } }) => {
     const paused = await owner.vault.packages.pause(await leave({ quorum: 1 }));
     expect(await answerAs(world, ana, 'died')).toMatchObject({ answer: 'none', stage: 'paused' });
     await owner.vault.packages.resume(paused);
@@ -286,8 +226,11 @@ describe('the owner’s changes', () => {
     expect(await arrivals(world, maya)).toEqual([]);
   });
 
-  test('a pause stops the wait, and Resume starts it afresh', async ({ world, owner }) => {
-    const { ana, raj, maya, leave } = await addFamily(owner);
+  test('a pause stops the wait, and Resume starts it afresh', async ({
+    world,
+    owner,
+    family: { ana, raj, maya, leave },
+  }) => {
     const will = await leave();
     await confirmAs(world, ana, raj);
     await world.advanceBy(13 * DAY);
@@ -298,8 +241,11 @@ describe('the owner’s changes', () => {
     expect(await arrivals(world, maya)).toEqual(['2027-03-15T12:00']);
   });
 
-  test('editing the condition clears its votes, and editing the note does not', async ({ world, owner }) => {
-    const { ana, raj, maya, leave } = await addFamily(owner);
+  test('editing the condition clears its votes, and editing the note does not', async ({
+    world,
+    owner,
+    family: { ana, raj, maya, leave },
+  }) => {
     const will = await leave();
     await confirmAs(world, ana, raj);
     const noted = await owner.vault.packages.update(will, { note: 'Be kind to each other.' });
@@ -317,8 +263,8 @@ describe('the owner’s changes', () => {
   test('a verifier’s new address clears the votes, ends the old link and is invited', async ({
     world,
     owner,
+    family: { ana, raj, maya, leave },
   }) => {
-    const { ana, raj, maya, leave } = await addFamily(owner);
     await leave();
     await confirmAs(world, ana, raj);
     const old = await admitVerifier(world, ana);

@@ -2,7 +2,15 @@ import { visitDelivery } from '@sealpost/client/recipient';
 import { allOf } from '@sealpost/conditions';
 import { releaseDuePackages } from '@sealpost/server/packages/due';
 import { expect, test } from '../support/api-test';
-import { addressOf, every, lettersAt, newestDelivery, refusal, sentToAna } from '../support/sending';
+import {
+  addressOf,
+  every,
+  lettersAt,
+  newestDelivery,
+  refusal,
+  scheduleFor,
+  sentToAna,
+} from '../support/sending';
 
 const works = (link) =>
   visitDelivery(link).then(
@@ -64,11 +72,7 @@ test('an address corrected while the mail is leaving gets the delivery, and the 
   world,
   owner,
 }) => {
-  const ana = await owner.addPerson('Ana');
-  const active = await owner.activatePackage({
-    recipientIds: [ana.id],
-    conditionTree: allOf(every('yearly', '2027-01-11')),
-  });
+  const { ana, active } = await scheduleFor(owner, allOf(every('yearly', '2027-01-11')));
   const send = world.mailbox.send.bind(world.mailbox);
   world.mailbox.send = async (mail) => {
     if (mail.to === ana.email) await owner.vault.people.update(ana, { email: 'right@example.org' });

@@ -3,7 +3,16 @@ import { visitDelivery } from '@sealpost/client/recipient';
 import { ageCondition, allOf, anyOf, nowCondition } from '@sealpost/conditions';
 import { routes } from '@sealpost/contract';
 import { describe, expect, test } from '../support/api-test';
-import { addressOf, every, lettersAt, newestDelivery, on, refusal, sentToAna } from '../support/sending';
+import {
+  addressOf,
+  every,
+  lettersAt,
+  newestDelivery,
+  on,
+  refusal,
+  scheduleFor,
+  sentToAna,
+} from '../support/sending';
 import { DAY } from '../support/world';
 
 const later = () => allOf(on('2027-03-01'));
@@ -73,11 +82,7 @@ describe('deleting', () => {
     world,
     owner,
   }) => {
-    const ana = await owner.addPerson('Ana');
-    const active = await owner.activatePackage({
-      recipientIds: [ana.id],
-      conditionTree: anyOf(nowCondition(), every('weekly', '2027-01-11')),
-    });
+    const { ana, active } = await scheduleFor(owner, anyOf(nowCondition(), every('weekly', '2027-01-11')));
     const link = await world.linkTo(addressOf(ana));
     await owner.vault.packages.remove(active);
     await world.advanceBy(10 * DAY);

@@ -1,8 +1,10 @@
+import { allOf } from '@sealpost/conditions';
 import { rmSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { startPostgres } from '../services/postgres';
+import { query, startPostgres } from '../services/postgres';
 import { expect, test } from '../support/api-test';
-import { LETTER_AND_PHOTO, minuteAfter, sendLetterAndPhoto, treeDueAt } from '../support/installation';
+import { LETTER_AND_PHOTO, sendLetterAndPhoto } from '../support/installation';
+import { on } from '../support/sending';
 
 test('back up, wipe, restore onto PostgreSQL: a pending package is held, released, and decrypts', async ({
   site,
@@ -13,19 +15,22 @@ test('back up, wipe, restore onto PostgreSQL: a pending package is held, release
   const onPostgres = { DATABASE_URL: postgres.url };
   const embedded = await site.serve();
   const owner = await site.newOwner();
-  const dueAt = minuteAfter(25_000);
-  const address = await sendLetterAndPhoto(owner, treeDueAt(dueAt));
+  const address = await sendLetterAndPhoto(owner, allOf(on('2099-01-01')));
   expect(await site.run(['backup', 'backup'])).toMatchObject({ code: 0 });
   await embedded.stop('SIGKILL');
   rmSync(site.dataDir, { recursive: true });
 
   expect(await site.run(['restore', 'backup'], onPostgres)).toMatchObject({ code: 0 });
-  await site.serve(onPostgres);
-  await sleep(dueAt + 3000 - Date.now());
-  expect(await site.smtp.mailTo(address)).toEqual([]);
-  expect((await site.run(['held'], onPostgres)).output).toMatch(
-    `overdue since ${new Date(dueAt).toISOString()}`,
+  // Its moment is moved into the past, so that nothing depends on how long all this has taken.
+  await query(
+    postgres.url,
+    `update packages
+     set condition_tree = replace(condition_tree::text, '2099-', '2020-')::jsonb, next_due_at = '2020-01-01T09:00Z'`,
   );
+  await site.serve(onPostgres);
+  await sleep(3000);
+  expect(await site.smtp.mailTo(address)).toEqual([]);
+  expect((await site.run(['held'], onPostgres)).output).toMatch('overdue since 2020-01-01T09:00');
 
   await site.run(['release'], onPostgres);
   expect(await site.receive(address)).toMatchObject(LETTER_AND_PHOTO);

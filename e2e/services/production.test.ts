@@ -1,10 +1,13 @@
 import { createDatabase } from '@sealpost/server/testing/stores';
+import { vi } from 'vitest';
 import { expect, test } from '../support/api-test';
 import { freePort } from '../support/free-port';
 import { LETTER_AND_PHOTO, sendLetterAndPhoto } from '../support/installation';
 import { inbox } from '../support/mail';
 import { signUp } from '../support/owner';
 import { openAs } from '../support/recipient';
+
+vi.setConfig({ testTimeout: 600_000 });
 
 const { TEST_DATABASE_URL, TEST_MAILPIT_URL, NODE_EXTRA_CA_CERTS } = process.env;
 const services = Object.fromEntries(

@@ -1,12 +1,13 @@
 import { test as base } from 'vitest';
 import { newInstallation, type Installation } from './installation';
 import type { Owner } from './owner';
+import { addFamily, type Family } from './verifiers';
 import { startWorld, type World } from './world';
 
 export { describe, expect } from 'vitest';
 
-/** vitest's `test`, with a server of its own as `world` and, if asked for, an `owner` on it. */
-export const test = base.extend<{ world: World; owner: Owner; site: Installation }>({
+/** vitest's `test`, with a server of its own as `world` and, if asked for, an `owner` on it and their `family`. */
+export const test = base.extend<{ world: World; owner: Owner; family: Family; site: Installation }>({
   world: async ({ onTestFinished }, provide) => {
     const world = await startWorld();
     onTestFinished(() => world.close());
@@ -19,4 +20,5 @@ export const test = base.extend<{ world: World; owner: Owner; site: Installation
     await provide(site);
   },
   owner: async ({ world }, provide) => provide(await world.newOwner()),
+  family: async ({ owner }, provide) => provide(await addFamily(owner)),
 });

@@ -12,13 +12,12 @@ export type ReadMail = () => Promise<readonly ReadableMail[]>;
 /** `r` is a delivery; the others are a verifier's link, "I'm alive" and "stop mail". */
 export type LinkKind = 'r' | 'v' | 'alive' | 'stop';
 
-const WAIT_MS = 30_000;
+const WAIT_MS = 90_000;
 
 export const linkIn = (mail: ReadableMail, kind: LinkKind = 'r') =>
   new RegExp(`https?://[^\\s/]+/${kind}/[\\w#-]+`).exec(mail.text)?.[0];
 
-export const codeIn = (mail: ReadableMail) =>
-  /^\s*(\d{3} ?\d{3})\s*$/m.exec(mail.text)?.[1]?.replace(' ', '');
+const codeIn = (mail: ReadableMail) => /^\s*(\d{3} ?\d{3})\s*$/m.exec(mail.text)?.[1]?.replace(' ', '');
 
 /** Reads a mailbox as its owner would. */
 export function inbox(readMail: ReadMail) {

@@ -38,6 +38,8 @@ interface Will {
   tree?: (death: ConditionNode) => ConditionTree;
 }
 
+export type Family = Awaited<ReturnType<typeof addFamily>>;
+
 /** Three verifiers and an heir, with a way to leave the heir a package: by default on 2 of 3, after 14 days. */
 export async function addFamily(owner: Owner) {
   const ana = await owner.addPerson('Ana', { isVerifier: true });
