@@ -1,9 +1,9 @@
 import { allOf } from '@sealpost/conditions';
-import { openApiDocument } from '@sealpost/server/http/openapi';
 import { once } from 'node:events';
 import { get } from 'node:http';
 import { onTestFinished } from 'vitest';
 import published from '../../docs/openapi.json';
+import { openApiDocument } from '../../scripts/openapi';
 import { expect, test } from '../support/api-test';
 import { on } from '../support/sending';
 import { HOUR, MINUTE, startWorld } from '../support/world';

@@ -14,8 +14,8 @@ export interface Route {
   path: string;
   access: Access;
   summary: string;
-  params?: z.ZodType;
-  query?: z.ZodType;
+  params?: z.ZodObject;
+  query?: z.ZodObject;
   /** `bytes` is a raw application/octet-stream body. */
   body?: z.ZodType | 'bytes';
   /** Absent for 204 No Content. */
