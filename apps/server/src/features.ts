@@ -2,13 +2,13 @@ import { accountsFeature } from './accounts/feature';
 import { deliveriesFeature } from './deliveries/feature';
 import type { Feature } from './feature';
 import { itemsFeature } from './items/feature';
-import { operations } from './operations/feature';
+import { operationsFeature } from './operations/feature';
 import { packagesFeature } from './packages/feature';
 import { peopleFeature } from './people/feature';
 import { verificationFeature } from './verification/feature';
 
 export const features: Feature[] = [
-  operations,
+  operationsFeature,
   accountsFeature,
   itemsFeature,
   peopleFeature,

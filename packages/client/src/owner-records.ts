@@ -24,7 +24,7 @@ const trustedSchema = z.object({ email: z.string(), courierKeyId: z.string().nul
 
 export type PersonRecord = z.infer<typeof personRecordSchema>;
 export type PackageRecord = z.infer<typeof packageRecordSchema>;
-export type PackageKeys = z.infer<typeof packageKeysSchema>;
+type PackageKeys = z.infer<typeof packageKeysSchema>;
 export type Trusted = z.infer<typeof trustedSchema>;
 
 export const openPersonRecord = (masterKey: Key, id: string, sealed: string): PersonRecord =>

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { idSchema, instantSchema } from './fields';
 import type { Route } from './route';
 
-export const VERIFICATION_STATES = ['open', 'confirmed', 'rejected', 'cancelled'] as const;
+const VERIFICATION_STATES = ['open', 'confirmed', 'rejected', 'cancelled'] as const;
 
 /** A report of the owner's death, as it stands for one package. */
 export const verificationSchema = z.object({

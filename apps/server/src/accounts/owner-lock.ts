@@ -1,5 +1,6 @@
 import { Refusal } from '@sealpost/contract';
-import { eq, inArray } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
+import { among } from '../adapters/database/many-rows';
 import type { Context, Transaction } from '../context';
 import { users, type Owner } from './tables';
 
@@ -27,11 +28,11 @@ export function withOwner<Result>(
 
 /** For work on many accounts at once. The locks are taken in one order, so two batches cannot deadlock. */
 export async function lockOwners(tx: Transaction, rows: { ownerId: string }[]): Promise<void> {
-  const ids = [...new Set(rows.map((row) => row.ownerId))];
+  const ids = rows.map((row) => row.ownerId);
   await tx
     .select({ id: users.id })
     .from(users)
-    .where(inArray(users.id, ids))
+    .where(among(users.id, ids))
     .orderBy(users.id)
     .for('no key update');
 }

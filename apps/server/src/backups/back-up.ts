@@ -8,7 +8,7 @@ import type { Context, Transaction } from '../context';
 import { itemVersions } from '../items/tables';
 import { byteProgress, counted, progress, type Say } from '../operations/report';
 import { OperatorError } from '../operator-error';
-import { copyBlob } from './copy-blob';
+import { copyBlob, forEachBlob } from './copy-blob';
 import { BACKUP_FORMAT, blobsIn, dumpPath, manifestPath, type Manifest } from './format';
 
 export async function tableNames(tx: Transaction): Promise<string[]> {
@@ -63,7 +63,7 @@ async function copyBlobs(
   const onBytes = byteProgress(say, 'Copying blobs', wanted);
   const copied: NonNullable<Manifest['blobs']> = [];
   const lost: string[] = [];
-  for (const blob of wanted) {
+  await forEachBlob(wanted, async (blob) => {
     try {
       copied.push({ ...blob, sha256: await copyBlob(blob, context.blobs, blobsIn(folder), onBytes) });
     } catch (error) {
@@ -71,7 +71,7 @@ async function copyBlobs(
       // Its owner may have deleted it since the database was written.
       if (await context.db.$count(itemVersions, eq(itemVersions.blobKey, blob.key))) lost.push(blob.key);
     }
-  }
+  });
   return { copied, lost };
 }
 

@@ -1,8 +1,17 @@
 import { createHash } from 'node:crypto';
-import { buffer } from 'node:stream/consumers';
+import pLimit from 'p-limit';
 import type { BlobStore } from '../adapters/blobs/blob-store';
 
 const STEP_BYTES = 16 * 1024 * 1024;
+
+/** Most of a small blob's time is spent waiting for the disk or the network, so several are handled at once. */
+export async function forEachBlob<Blob>(
+  blobs: Blob[],
+  handle: (blob: Blob) => Promise<unknown>,
+): Promise<void> {
+  const inTurn = pLimit(8);
+  await Promise.all(blobs.map((blob) => inTurn(handle, blob))).finally(inTurn.clearQueue);
+}
 
 /** Reads a blob in steps, writing each to `to` if there is one, and gives its SHA-256. */
 export async function copyBlob(
@@ -13,7 +22,9 @@ export async function copyBlob(
 ): Promise<string> {
   const hash = createHash('sha256');
   for (let offset = 0; offset < size; offset += STEP_BYTES) {
-    const bytes = await buffer(await from.read(key, offset, Math.min(offset + STEP_BYTES, size)));
+    const bytes = Buffer.concat(
+      await (await from.read(key, offset, Math.min(offset + STEP_BYTES, size))).toArray(),
+    );
     hash.update(bytes);
     await to?.append(key, offset, bytes);
     onBytes(bytes.length);

@@ -13,7 +13,7 @@ import { writeFact } from '../operations/facts';
 import { byteProgress, counted, progress, type Say } from '../operations/report';
 import { OperatorError } from '../operator-error';
 import { tableNames } from './back-up';
-import { copyBlob } from './copy-blob';
+import { copyBlob, forEachBlob } from './copy-blob';
 import { blobsIn, dumpPath, entrySchema, readManifest, type Entry, type Manifest } from './format';
 
 const BATCH_CHARACTERS = 2_000_000;
@@ -38,16 +38,16 @@ async function* readEntries(folder: string, manifest: Manifest): AsyncGenerator<
 async function restoreBlobs(folder: string, blobs: NonNullable<Manifest['blobs']>, to: BlobStore, say: Say) {
   const from = blobsIn(folder);
   const onChecked = byteProgress(say, 'Checking blobs', blobs);
-  for (const blob of blobs) {
+  await forEachBlob(blobs, async (blob) => {
     const sha256 = await copyBlob(blob, from, null, onChecked).catch(() => undefined);
     if (sha256 !== blob.sha256) {
       throw new OperatorError(
         `Blob ${blob.key} in the backup is missing or damaged. Nothing was restored. To go on without it, remove its entry from manifest.json.`,
       );
     }
-  }
+  });
   const onCopied = byteProgress(say, 'Copying blobs', blobs);
-  for (const blob of blobs) await copyBlob(blob, from, to, onCopied);
+  await forEachBlob(blobs, (blob) => copyBlob(blob, from, to, onCopied));
 }
 
 /** Rows come in no useful order. Putting the foreign keys back afterwards checks every one of them. */

@@ -2,6 +2,7 @@ import { emailSchema, LIVE_STATES, type Plan } from '@sealpost/contract';
 import { and, eq, inArray } from 'drizzle-orm';
 import { eraseAccount } from '../accounts/erase';
 import { users } from '../accounts/tables';
+import { forEachBlob } from '../backups/copy-blob';
 import type { Context } from '../context';
 import { items, itemVersions } from '../items/tables';
 import { counted, progress, type Say } from '../operations/report';
@@ -50,9 +51,10 @@ export async function eraseByEmail(
   await eraseAccount(context, owner.id);
   // Their removal is queued too, but no server may be running to do it.
   const tell = progress(say);
-  for (const [index, { key }] of blobs.entries()) {
-    tell(`Removing blobs: ${index} of ${blobs.length}`);
-    await context.blobs.remove(key);
-  }
+  let removed = 0;
+  await forEachBlob(blobs, ({ key }) => {
+    tell(`Removing blobs: ${removed++} of ${blobs.length}`);
+    return context.blobs.remove(key);
+  });
   say(`Erased ${loss}.`);
 }

@@ -3,6 +3,7 @@ import { LIVE_STATES } from '@sealpost/contract';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
 import { smtpMailer } from '../adapters/mail/smtp';
+import { forEachBlob } from '../backups/copy-blob';
 import type { Context } from '../context';
 import { presentCourierKeyId, sealedToOtherKey } from '../courier/key-check';
 import { awaitsSending, deliveries, deliveryWraps, snapshotItems } from '../deliveries/tables';
@@ -109,13 +110,14 @@ const blobs: Check = async (context, say) => {
 
   const tell = progress(say);
   const lost: string[] = [];
-  for (const [index, { itemId, key, size, awaited }] of versions.entries()) {
-    tell(`Looking for blobs: ${index} of ${versions.length}`);
-    if ((await context.blobs.size(key)) >= size) continue;
+  let seen = 0;
+  await forEachBlob(versions, async ({ itemId, key, size, awaited }) => {
+    tell(`Looking for blobs: ${seen++} of ${versions.length}`);
+    if ((await context.blobs.size(key)) >= size) return;
     lost[awaited ? 'unshift' : 'push'](
       `${key} of item ${itemId}${awaited ? ', which a pending delivery needs' : ''}`,
     );
-  }
+  });
   if (lost.length > 0) throw new Error(`missing or cut short:${listed(lost)}`);
   return `${counted(versions.length, 'blob')}, none missing or cut short`;
 };

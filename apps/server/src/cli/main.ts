@@ -1,15 +1,15 @@
 #!/usr/bin/env node
-import { PLANS } from '@sealpost/contract';
+import { PLANS } from '@sealpost/contract/limits';
 import { Argument, Command } from 'commander';
 import { resolve } from 'node:path';
 import { version } from '../../../../package.json';
 import { plainMessage } from '../operator-error';
-import { readSettings } from '../settings';
-import { onVault, restoreVault } from './on-vault';
-import { serveVault } from './serve';
-import { serveCourier } from './serve-courier';
+import type { TaskCall } from './tasks';
 
-const settings = () => readSettings(process.env);
+// A command loads only what it needs, so help and mistakes are answered at once.
+const settings = async () => (await import('../settings')).readSettings(process.env);
+
+const onVault = async (call: TaskCall) => (await import('./on-vault')).onVault(await settings(), call);
 
 const program = new Command('sealpost')
   .description('An encrypted vault that delivers to chosen people when conditions come true.')
@@ -32,57 +32,55 @@ All of them are in docs/operating.md, which comes with the package.`,
 program
   .command('serve')
   .description('run the API, the web app, the recipient pages and the scheduler')
-  .action(() => serveVault(settings()));
+  .action(async () => (await import('./serve')).serveVault(await settings()));
 
 program
   .command('courier')
   .description('run the courier alone, with no access to the database or blobs')
   .option('--new-key', 'make the courier’s key if there is none')
-  .action((options) => serveCourier(settings(), options));
+  .action(async (options) => (await import('./serve-courier')).serveCourier(await settings(), options));
 
 program
   .command('check')
   .description('test the settings, mail and keys, and that every pending delivery can be made')
-  .action(() => onVault(settings(), { task: 'check' }));
+  .action(() => onVault({ task: 'check' }));
 
 program
   .command('backup')
   .description('write the database and blobs to a new folder; the server may keep running')
   .argument('<folder>')
   .option('--no-blobs', 'write the database only')
-  .action((folder, { blobs }) =>
-    onVault(settings(), { task: 'backup', folder: resolve(folder), withBlobs: blobs }),
-  );
+  .action((folder, { blobs }) => onVault({ task: 'backup', folder: resolve(folder), withBlobs: blobs }));
 
 program
   .command('restore')
   .description('fill an empty vault, embedded or PostgreSQL, from a backup, and hold its deliveries')
   .argument('<folder>')
-  .action((folder) => restoreVault(settings(), resolve(folder)));
+  .action(async (folder) => (await import('./on-vault')).restoreVault(await settings(), resolve(folder)));
 
 program
   .command('held')
   .description('list what a restored vault would send if it were released')
-  .action(() => onVault(settings(), { task: 'held' }));
+  .action(() => onVault({ task: 'held' }));
 
 program
   .command('release')
   .description('let a restored vault send again')
-  .action(() => onVault(settings(), { task: 'release' }));
+  .action(() => onVault({ task: 'release' }));
 
 program
   .command('plan')
   .description('show an account’s plan, or set it')
   .argument('<email>')
   .addArgument(new Argument('[plan]').choices(PLANS))
-  .action((email, plan) => onVault(settings(), { task: 'plan', email, plan }));
+  .action((email, plan) => onVault({ task: 'plan', email, plan }));
 
 program
   .command('erase')
   .description('erase an account with its items, packages and links')
   .argument('<email>')
   .option('--yes', 'erase it; without this, only say what would be lost')
-  .action((email, { yes = false }) => onVault(settings(), { task: 'erase', email, confirmed: yes }));
+  .action((email, { yes = false }) => onVault({ task: 'erase', email, confirmed: yes }));
 
 try {
   await program.parseAsync();

@@ -1,6 +1,6 @@
 import { realClock } from '../adapters/clock';
 import { migrateToLatest } from '../adapters/database/migrations';
-import { vacuum } from '../adapters/database/on-disk';
+import { followGrowth, vacuum } from '../adapters/database/upkeep';
 import { dailyBackup } from '../backups/daily';
 import { features } from '../features';
 import { createLog } from '../log';
@@ -35,7 +35,7 @@ export async function serveVault(settings: Settings): Promise<void> {
     openCourier(settings, mail, log, { sends: true }),
   ]);
   const parts = { database, clock: realClock, blobs, mail, courier, settings, log, codeKey };
-  const upkeep = settings.databaseUrl ? [] : [{ chores: [dailyBackup, vacuum] }];
+  const upkeep = settings.databaseUrl ? [] : [{ duties: [followGrowth()], chores: [dailyBackup, vacuum] }];
   const server = await startServer(parts, [...features, ...upkeep]).catch(
     explainListenFailure('PORT', settings.port),
   );

@@ -1,7 +1,8 @@
-import type { Plan } from '@sealpost/contract';
+import { formatSize, type Plan } from '@sealpost/contract';
+import { sumBy } from 'es-toolkit';
 import { backUp } from '../backups/back-up';
 import type { Context } from '../context';
-import { counted, megabytes, type Say } from '../operations/report';
+import { counted, type Say } from '../operations/report';
 import { OperatorError } from '../operator-error';
 import { eraseByEmail, showOrSetPlan } from './accounts';
 import { checkVault } from './check';
@@ -18,8 +19,8 @@ export type TaskCall =
 async function backUpAndReport(context: Context, folder: string, withBlobs: boolean, say: Say) {
   const { manifest, lost } = await backUp(context, folder, { withBlobs }, say);
   const { blobs, entries } = manifest;
-  const bytes = blobs?.reduce((sum, { size }) => sum + size, 0) ?? 0;
-  const blobsSaid = blobs ? `${counted(blobs.length, 'blob')} (${megabytes(bytes)})` : 'no blobs';
+  const bytes = sumBy(blobs ?? [], ({ size }) => size);
+  const blobsSaid = blobs ? `${counted(blobs.length, 'blob')} (${formatSize(bytes)})` : 'no blobs';
   say(`Wrote ${counted(entries, 'row')} and ${blobsSaid} to ${folder}.`);
   say(`The keys are not in it. ${backUpKeysAdvice(context.settings)}`);
   if (lost.length > 0) {

@@ -1,10 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { groupBy } from 'es-toolkit';
 import pLimit from 'p-limit';
 import type { Context, Database } from '../context';
 import type { Occasion } from '../courier/courier';
 import { presentCourierKeyId } from '../courier/key-check';
 import type { Job } from '../feature';
-import { groupedBy } from '../grouped';
 import { takeTurn } from '../scheduler/turns';
 import type { LinkMail } from './link-mail';
 import { prepareOrders } from './orders';
@@ -21,7 +21,7 @@ async function record(context: Context, attempts: Attempt[]): Promise<void> {
   await takeTurn();
   await context.db.transaction(async (tx) => {
     const retries = await recordAttempts(context, tx, attempts);
-    for (const [at, group] of groupedBy(retries, (retry) => retry.at.getTime())) {
+    for (const [at, group] of Object.entries(groupBy(retries, (retry) => retry.at.toISOString()))) {
       await context.jobs.add(
         tx,
         postLinks,
@@ -52,7 +52,7 @@ async function beginPosting(context: Context, batch: LinkMail[], ended: Attempt[
 
 export const postLinks: Job<LinkMail> = {
   name: 'post-links',
-  batchSize: 50,
+  batchSize: 100,
   concurrency: 16,
   async run(context, batch) {
     const ended: Attempt[] = [];

@@ -2,10 +2,10 @@
 // package key stay, so it shows what it always did. Only its link secret and envelope are new.
 import { type DeliverySealing, Refusal } from '@sealpost/contract';
 import { and, eq, ne } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit';
 import { among, updateRows } from '../adapters/database/many-rows';
 import type { Context, Database, Transaction } from '../context';
 import { presentCourierKeyId } from '../courier/key-check';
-import { groupedBy } from '../grouped';
 import { type AddressBook, requireCourierKey } from '../packages/checks';
 import { packageRecipients } from '../packages/tables';
 import { revokeDeliveries } from './ending';
@@ -27,12 +27,12 @@ export async function listSnapshots(db: Database, ownerId: string, deliveryId?: 
         deliveryId ? eq(deliveries.id, deliveryId) : awaitsSending,
       ),
     );
-  const sharing = groupedBy(found, (row) => row.snapshotId);
+  const sharing = groupBy(found, (row) => row.snapshotId);
   const rows = await db
     .select()
     .from(snapshots)
-    .where(among(snapshots.id, [...sharing.keys()]));
-  return { snapshots: rows.map((row) => ({ ...row, deliveries: sharing.get(row.id) ?? [] })) };
+    .where(among(snapshots.id, Object.keys(sharing)));
+  return { snapshots: rows.map((row) => ({ ...row, deliveries: sharing[row.id] ?? [] })) };
 }
 
 /** Stores a new sealing for each of these deliveries. It must be made out to its person's present address. */

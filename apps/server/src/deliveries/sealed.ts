@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit';
 import { among } from '../adapters/database/many-rows';
 import type { Database } from '../context';
-import { groupedBy } from '../grouped';
 import { items } from '../items/tables';
 import { packageItems, packageRecipients, type StoredPackage } from '../packages/tables';
 
@@ -23,8 +23,8 @@ export async function presentSealingOf(db: Database, rows: StoredPackage[]) {
     .select()
     .from(packageRecipients)
     .where(among(packageRecipients.packageId, rows));
-  const itemsOf = groupedBy(itemRows, (row) => row.packageId);
-  const recipientsOf = groupedBy(recipientRows, (row) => row.packageId);
+  const itemsOf = groupBy(itemRows, (row) => row.packageId);
+  const recipientsOf = groupBy(recipientRows, (row) => row.packageId);
 
   return (row: StoredPackage) => ({
     heading: {
@@ -37,11 +37,9 @@ export async function presentSealingOf(db: Database, rows: StoredPackage[]) {
       preparedAt: sealed(row.activatedAt),
     },
     items: new Map(
-      itemsOf
-        .get(row.id)
-        ?.map((item) => [item.itemId, { ...item, wrappedItemKey: sealed(item.wrappedItemKey) }]),
+      itemsOf[row.id]?.map((item) => [item.itemId, { ...item, wrappedItemKey: sealed(item.wrappedItemKey) }]),
     ),
-    recipients: (recipientsOf.get(row.id) ?? []).map((recipient) => ({
+    recipients: (recipientsOf[row.id] ?? []).map((recipient) => ({
       recipientId: recipient.recipientId,
       address: sealed(recipient.address),
       wrappedPackageKey: sealed(recipient.wrappedPackageKey),

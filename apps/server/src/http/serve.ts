@@ -1,7 +1,7 @@
 import { Refusal, type Route } from '@sealpost/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type * as z from 'zod';
-import { findSession } from '../accounts/sessions';
+import { findSession, type Session } from '../accounts/sessions';
 import type { Context } from '../context';
 import { sendBlob, type BlobReply } from './blob-reply';
 import { ByteBody } from './byte-body';
@@ -12,8 +12,6 @@ type Part<R, Name extends 'params' | 'query' | 'body'> =
     ? Record<Name, Schema extends z.ZodType ? z.output<Schema> : ByteBody>
     : unknown;
 
-export type Session = NonNullable<Awaited<ReturnType<typeof findSession>>>;
-
 type Caller<R extends Route> = R['access'] extends 'signedIn' | 'owner'
   ? { session: Session }
   : R['access'] extends 'pass'
@@ -22,10 +20,7 @@ type Caller<R extends Route> = R['access'] extends 'signedIn' | 'owner'
     : unknown;
 
 /** A request that has passed its route's access rule and schemas. */
-export type Call<R extends Route> = Part<R, 'params'> &
-  Part<R, 'query'> &
-  Part<R, 'body'> &
-  Caller<R> & { ip: string };
+export type Call<R extends Route> = Part<R, 'params'> & Part<R, 'query'> & Part<R, 'body'> & Caller<R>;
 
 type Reply<R extends Route> = R extends { response: infer Schema }
   ? Schema extends z.ZodType
@@ -87,7 +82,6 @@ export function serve<R extends Route>(
             params: parsePart(route.params, request.params),
             query: parsePart(route.query, request.query),
             body: parsePart(route.body, request.body),
-            ip: request.ip,
             ...callers.get(request),
           };
           const result = await handle(context, call as Call<R>);

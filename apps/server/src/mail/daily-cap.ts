@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import { groupBy, takeRight } from 'es-toolkit';
 import type { Context, Database } from '../context';
 import { DAY } from '../time';
 import { mailTallies } from './tables';
@@ -16,11 +17,10 @@ export async function overDailyCap<Mail extends { ownerId: string }>(
 ): Promise<Set<Mail>> {
   if (mails.length === 0) return new Set();
   const day = dayOf(clock.now());
-  const wanted = new Map<string, number>();
-  for (const { ownerId } of mails) wanted.set(ownerId, (wanted.get(ownerId) ?? 0) + 1);
+  const wanted = groupBy(mails, ({ ownerId }) => ownerId);
   const tallies = await db
     .insert(mailTallies)
-    .values([...wanted].map(([ownerId, count]) => ({ ownerId, day, count })))
+    .values(Object.entries(wanted).map(([ownerId, { length }]) => ({ ownerId, day, count: length })))
     .onConflictDoUpdate({
       target: mailTallies.ownerId,
       set: {
@@ -29,13 +29,7 @@ export async function overDailyCap<Mail extends { ownerId: string }>(
       },
     })
     .returning();
-
-  const excess = new Map(tallies.map(({ ownerId, count }) => [ownerId, count - settings.dailyMailCap]));
-  const over = new Set<Mail>();
-  for (const mail of [...mails].reverse()) {
-    const left = excess.get(mail.ownerId) ?? 0;
-    if (left > 0) over.add(mail);
-    excess.set(mail.ownerId, left - 1);
-  }
-  return over;
+  return new Set(
+    tallies.flatMap(({ ownerId, count }) => takeRight(wanted[ownerId] ?? [], count - settings.dailyMailCap)),
+  );
 }

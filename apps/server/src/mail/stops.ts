@@ -1,5 +1,6 @@
 import { createHmac } from 'node:crypto';
 import { and, eq, sql } from 'drizzle-orm';
+import { uniqBy } from 'es-toolkit';
 import { hashToken } from '../codes/tokens';
 import type { Context, Database } from '../context';
 import { mailReaders } from './tables';
@@ -21,7 +22,7 @@ export async function stoppedAmong<R extends Reader>(
 ): Promise<Set<R>> {
   if (readers.length === 0) return new Set();
   const key = ({ ownerId, address }: Reader) => `${ownerId} ${address}`;
-  const distinct = [...new Map(readers.map((reader) => [key(reader), reader])).values()];
+  const distinct = uniqBy(readers, key);
   const rows = await db
     .insert(mailReaders)
     .values(

@@ -4,7 +4,7 @@ import { serve } from '../http/serve';
 import { forgetRateCounts } from './rate-counts';
 import { serverInfo } from './server-info';
 
-export const operations: Feature = {
+export const operationsFeature: Feature = {
   routes: [serve(routes.getServerInfo, serverInfo)],
   chores: [forgetRateCounts],
 };

@@ -2,6 +2,7 @@ import { eq, lte, sql } from 'drizzle-orm';
 import { createHmac } from 'node:crypto';
 import type { Context, Database } from '../context';
 import type { Chore } from '../feature';
+import { later } from '../time';
 import { rateCounts } from './tables';
 
 const keyOf = ({ codeKey }: Context, subject: string) =>
@@ -20,7 +21,7 @@ export async function countUse(
   const now = context.clock.now();
   const key = keyOf(context, subject);
   const over = lte(rateCounts.resetsAt, now);
-  const fresh = { count: 1, resetsAt: new Date(now.getTime() + windowMs) };
+  const fresh = { count: 1, resetsAt: later(now, windowMs) };
   const [row = fresh] = await db
     .insert(rateCounts)
     .values({ key, ...fresh })

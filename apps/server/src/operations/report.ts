@@ -1,3 +1,6 @@
+import { formatSize } from '@sealpost/contract';
+import { sumBy } from 'es-toolkit';
+
 /** Tells the operator one line. */
 export type Say = (line: string) => void;
 
@@ -13,16 +16,13 @@ export function progress(say: Say): Say {
   };
 }
 
-export const counted = (count: number, one: string, many = `${one}s`) =>
-  `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
-
-export const megabytes = (bytes: number) =>
-  `${(bytes / 2 ** 20).toLocaleString('en', { maximumFractionDigits: 1 })} MB`;
+export const counted = (count: number, one: string) =>
+  `${count.toLocaleString('en')} ${count === 1 ? one : `${one}s`}`;
 
 /** Gives a function to call with each further count of bytes done. */
 export function byteProgress(say: Say, doing: string, blobs: { size: number }[]) {
-  const total = blobs.reduce((sum, { size }) => sum + size, 0);
+  const total = sumBy(blobs, ({ size }) => size);
   const tell = progress(say);
   let done = 0;
-  return (count: number) => tell(`${doing}: ${megabytes((done += count))} of ${megabytes(total)}`);
+  return (count: number) => tell(`${doing}: ${formatSize((done += count))} of ${formatSize(total)}`);
 }

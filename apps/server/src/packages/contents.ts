@@ -1,9 +1,9 @@
 import { conditionsOfKind } from '@sealpost/conditions';
 import type { PackageFields, Sealing } from '@sealpost/contract';
 import { inArray } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit';
 import { among, insertRows, updateRows } from '../adapters/database/many-rows';
 import type { Database, Transaction } from '../context';
-import { groupedBy } from '../grouped';
 import { packageItems, packageRecipients, packages, type StoredPackage } from './tables';
 
 export type Contents = Pick<PackageFields, 'itemIds' | 'recipientIds'>;
@@ -23,11 +23,11 @@ export async function contentsOf(
     .from(packageRecipients)
     .where(among(packageRecipients.packageId, of))
     .orderBy(packageRecipients.position);
-  const itemsOf = groupedBy(items, (row) => row.packageId);
-  const recipientsOf = groupedBy(recipients, (row) => row.packageId);
+  const itemsOf = groupBy(items, (row) => row.packageId);
+  const recipientsOf = groupBy(recipients, (row) => row.packageId);
   return (packageId) => ({
-    itemIds: itemsOf.get(packageId)?.map(({ id }) => id) ?? [],
-    recipientIds: recipientsOf.get(packageId)?.map(({ id }) => id) ?? [],
+    itemIds: itemsOf[packageId]?.map(({ id }) => id) ?? [],
+    recipientIds: recipientsOf[packageId]?.map(({ id }) => id) ?? [],
   });
 }
 

@@ -1,6 +1,7 @@
 import { routes } from '@sealpost/contract';
+import type { Session } from '../accounts/sessions';
 import type { Feature } from '../feature';
-import { serve, type Session } from '../http/serve';
+import { serve } from '../http/serve';
 import { askToCheckAddresses } from './address-checks';
 import type { PackageTarget } from './change';
 import { releaseDuePackages } from './due';

@@ -16,7 +16,7 @@ import { repeats } from './contents';
 import { packages, type StoredPackage } from './tables';
 
 /** Few enough that the embedded database, which works on the server's own thread, keeps no request waiting long. */
-export const BATCH = 50;
+export const BATCH = 100;
 
 export const ageSubjectsOf = ({ conditionTree }: StoredPackage) =>
   conditionsOfKind(conditionTree, 'age').map(({ params }) => params.recipientId);

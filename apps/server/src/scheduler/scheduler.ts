@@ -29,7 +29,10 @@ export class Scheduler {
     this.#chores = features.flatMap((feature) => feature.chores ?? []);
     this.#runners = [];
     const jobs = features.flatMap((feature) => feature.jobs ?? []);
-    const duties = [...features.flatMap((feature) => feature.duties ?? []).map(unlessHeld), rescueJobs(boss, jobs)];
+    const duties = [
+      ...features.flatMap((feature) => feature.duties ?? []).map(unlessHeld),
+      rescueJobs(boss, jobs),
+    ];
     this.#watches = duties.map((duty) => this.#watch(duty));
     for (const job of jobs) {
       const finished = () => {

@@ -17,8 +17,6 @@ import { reports } from '../verification/tables';
 import { CapturedMailbox } from './captured-mailbox';
 import { openTestBlobs, openTestDatabase, openTestRelay } from './stores';
 
-export type { KeptMail } from '../mailbox/mailbox';
-
 export interface TestServerOptions {
   /** Where the fake clock starts: the present, unless given. `real` uses the machine's clock, which cannot be moved. */
   now?: Date | string;
@@ -32,8 +30,6 @@ export interface TestServerOptions {
   restoreFrom?: string;
   extraFeatures?: Feature[];
 }
-
-export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 /** The next send, or the next step of a death report's wait. */
 async function nextDeliveryAt({ db }: Context): Promise<Date | null> {

@@ -8,7 +8,8 @@ export const idArray = (ids: string[]): SQL => sql`${`{${ids.join(',')}}`}::text
 /** True where a UUID column holds one of these ids, or the id of one of these rows. */
 export function among(column: PgColumn, wanted: (string | { id: string })[]): SQL {
   const ids = wanted.map((one) => (typeof one === 'string' ? one : one.id));
-  return sql`${column} = any(${`{${ids.join(',')}}`}::text::uuid[])`;
+  // A cast from text would be worked out again for every row.
+  return sql`${column} = any(${sql.param(ids)}::uuid[])`;
 }
 
 /** The rows as a table called `given`, typed like `table`, and the SQL names of the chosen columns. */

@@ -4,7 +4,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { FolderInUse, lockFolder } from '../folder-lock';
-import { openOnDisk, vacuum } from './on-disk';
+import { openOnDisk } from './on-disk';
+import { followGrowth, vacuum } from './upkeep';
 
 const folder = fs.mkdtempSync(join(tmpdir(), 'sealpost-'));
 let database;
@@ -38,6 +39,15 @@ test('with vacuuming, a table that keeps changing stops growing', async () => {
   }
   const settled = await sizeAfterRewrites(1);
   expect(await sizeAfterRewrites(6)).toBeLessThan(settled * 1.1);
+});
+
+test('the planner learns of a table that has grown', async () => {
+  await database.db.execute(sql`create table grown as select n from generate_series(1, 5000) n`);
+  const duty = followGrowth();
+  await duty.run(database);
+  await duty.run(database);
+  const { rows } = await database.db.execute(sql`select reltuples from pg_class where relname = 'grown'`);
+  expect(rows).toEqual([{ reltuples: 5000 }]);
 });
 
 test('a folder has one holder at a time', async () => {
