@@ -29,7 +29,8 @@ function bodyOf({ body }: Order, port: MessagePort) {
 
   function end(how: Report) {
     clearInterval(reporting);
-    over.abort();
+    // WebKit freezes the whole worker if a signal aborts inside a stream's `cancel`, as when a video is skipped in.
+    setTimeout(() => over.abort());
     tell(how);
     port.close();
   }
