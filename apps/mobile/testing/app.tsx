@@ -66,5 +66,6 @@ export function stayAway(minutes: number, setBack = 0) {
   act(() => setAppState('active'));
 }
 
+/** Waits until it can be pressed, since a press on a busy or disabled control is lost. */
 export const press = async (name: string | RegExp, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
