@@ -74,6 +74,7 @@ function ItemChoices({ selectedIds, onChange, onClose, title = 'Choose items' }:
       }
     >
       <Button variant="secondary" compact icon="add" label="New message or file" onPress={add.open} />
+      {add.progress}
       {items.length > 0 && <SearchField label="Search titles" value={query} onChangeText={setQuery} />}
       <FlatList
         data={shown}

@@ -77,6 +77,7 @@ export function VaultTab() {
               title="Your items"
               action={{ label: 'Add', icon: 'add', 'aria-label': 'Add item', onPress: add.open }}
             />
+            {add.progress}
           </>
         }
         empty={

@@ -141,6 +141,17 @@ if (!ios) {
   });
 }
 
+test('a slow picker shows progress, and one that fails says so and leaves no copy', async () => {
+  let fail;
+  await choosePhotos(new Promise((_, reject) => (fail = reject)));
+  await screen.findByText('Waiting for your files');
+  writeFile(`${disk.cacheDirectory}ImagePicker/first.jpg`, 'the one that it had fetched');
+  fail(new Error('Failed to read picked image'));
+  await screen.findByText(/That could not be read/);
+  expect(filesOnDisk()).toEqual([]);
+  await waitFor(() => expect(screen.queryByText('Waiting for your files')).toBeNull());
+});
+
 test('a denied photo permission is explained, with a way to Settings', async () => {
   pickers.photosAllowed = false;
   await choosePhotos([]);

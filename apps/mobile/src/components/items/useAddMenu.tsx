@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Linking } from 'react-native';
-import { confirm, MenuSheet, reportFailure, toast } from '@/components/kit';
+import { confirm, Loading, MenuSheet, reportFailure, toast } from '@/components/kit';
 import { useVault } from '@/hooks/useVault';
 import { pickDocuments, pickMedia } from '@/services/items/picker';
 import { holdPicked } from '@/store/items/pickedFiles';
@@ -25,8 +25,16 @@ const choose = (pick: typeof pickMedia, accountId: string) =>
 /** The ways to add an item. `open` shows the upgrade prompt instead when the plan has no room for one. */
 export function useAddMenu(onWrite: () => void) {
   const vault = useVault();
-  const accountId = vault.contents.account.id;
   const [visible, setVisible] = useState(false);
+
+  // A phone's picker closes first, and then takes its time over a large file or one in the cloud.
+  const [fetching, setFetching] = useState(false);
+
+  async function chooseWith(pick: typeof pickMedia) {
+    setFetching(true);
+    await choose(pick, vault.contents.account.id);
+    setFetching(false);
+  }
 
   function open() {
     try {
@@ -53,16 +61,16 @@ export function useAddMenu(onWrite: () => void) {
           label: 'Photos or videos',
           hint: 'Kept in their original quality',
           icon: 'images-outline',
-          onPress: () => choose(pickMedia, accountId),
+          onPress: () => chooseWith(pickMedia),
         },
         {
           label: 'Documents or other files',
           hint: 'Up to 2 GB each',
           icon: 'document-text-outline',
-          onPress: () => choose(pickDocuments, accountId),
+          onPress: () => chooseWith(pickDocuments),
         },
       ]}
     />
   );
-  return { open, menu };
+  return { open, menu, progress: fetching && <Loading label="Waiting for your files" /> };
 }

@@ -6,6 +6,7 @@ import {
   requestMediaLibraryPermissionsAsync,
   UIImagePickerPreferredAssetRepresentationMode,
   type ImagePickerAsset,
+  type ImagePickerOptions,
 } from 'expo-image-picker';
 import type { PickedFile } from '@/types/items';
 import { adoptCopy } from './intake';
@@ -13,18 +14,32 @@ import { adoptCopy } from './intake';
 const mediaFiles = (assets: ImagePickerAsset[] | null) =>
   (assets ?? []).map(({ uri, fileName, mimeType }) => adoptCopy(uri, fileName, mimeType));
 
+let openPickers = 0;
+
+/** A picker leaves other copies than those it hands over, above all when it fails halfway. */
+async function tidyingAfter(pick: () => Promise<PickedFile[]>) {
+  openPickers++;
+  try {
+    return await pick();
+  } finally {
+    // Another may still be fetching its files from the cloud.
+    if (--openPickers === 0) wipePickerCopies();
+  }
+}
+
+const ORIGINALS: ImagePickerOptions = {
+  mediaTypes: ['images', 'videos'],
+  allowsMultipleSelection: true,
+  orderedSelection: true,
+  // These three give the original bytes, also of a photo that is only in iCloud.
+  quality: 1,
+  preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
+  shouldDownloadFromNetwork: true,
+};
+
 export async function pickMedia(): Promise<PickedFile[] | 'denied'> {
   if (!(await requestMediaLibraryPermissionsAsync()).granted) return 'denied';
-  const { assets } = await launchImageLibraryAsync({
-    mediaTypes: ['images', 'videos'],
-    allowsMultipleSelection: true,
-    orderedSelection: true,
-    // These three give the original bytes, also of a photo that is only in iCloud.
-    quality: 1,
-    preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
-    shouldDownloadFromNetwork: true,
-  });
-  return mediaFiles(assets);
+  return tidyingAfter(async () => mediaFiles((await launchImageLibraryAsync(ORIGINALS)).assets));
 }
 
 /** Android may close the app while its photo picker is in front. The choice then waits for the next start. */
@@ -33,10 +48,11 @@ export async function mediaPickedWhileClosed(): Promise<PickedFile[]> {
   return result && 'assets' in result ? mediaFiles(result.assets) : [];
 }
 
-export async function pickDocuments(): Promise<PickedFile[]> {
-  const { assets } = await getDocumentAsync({ multiple: true, base64: false }).finally(wipeInbox);
-  return (assets ?? []).map(({ uri, name, mimeType }) => adoptCopy(uri, name, mimeType));
-}
+export const pickDocuments = () =>
+  tidyingAfter(async () => {
+    const { assets } = await getDocumentAsync({ multiple: true });
+    return (assets ?? []).map(({ uri, name, mimeType }) => adoptCopy(uri, name, mimeType));
+  });
 
 function wipeWithin(folder: Directory, names: RegExp) {
   if (!folder.exists) return;
@@ -52,7 +68,7 @@ function wipeInbox() {
   }
 }
 
-/** Deletes the copies that a crash left. On iOS the photo picker can put its own in the cache itself, named by a UUID. */
+/** Deletes the copies that nothing has taken charge of. On iOS the photo picker can put its own in the cache itself, named by a UUID. */
 export function wipePickerCopies() {
   wipeWithin(Paths.cache, /^(DocumentPicker|ImagePicker|[\dA-F-]{36}\.\w+)$/);
   wipeInbox();

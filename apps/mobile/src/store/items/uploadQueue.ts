@@ -55,8 +55,8 @@ async function leave(queued: QueuedUpload) {
 }
 
 async function lose(queued: QueuedUpload, problem: string) {
-  queued.leaving.abort();
   report(queued, { status: 'lost', problem: `${problem} Remove it and add it again.` });
+  queued.leaving.abort();
   await staging.remove(idOf(queued));
 }
 

@@ -47,7 +47,8 @@ export const progressOf = (queued: QueuedUpload) => useUploads.getState().progre
 
 export function report(queued: QueuedUpload, change: Partial<UploadProgress>) {
   const before = progressOf(queued);
-  if (!before) return;
+  // A call that was on its way when the upload stopped must not undo what is shown.
+  if (!before || queued.leaving.signal.aborted) return;
   useUploads.setState(({ progress }) => ({
     progress: { ...progress, [idOf(queued)]: { ...before, ...change } },
   }));
