@@ -9,7 +9,7 @@ import type { Block } from '../mail/layout';
 import { defineMail, type Letter } from '../mail/outbox';
 import { addressesOf, storedPeople } from '../people/rows';
 import { afterWarningTry, earliestEnd, GATHERING_DAYS, isOpen } from './stages';
-import { storeReport } from './store';
+import { storeReports } from './store';
 import { aliveLinks, type Report } from './tables';
 import { daysInWords } from './wording';
 import { standingReports } from './watched';
@@ -133,10 +133,10 @@ export const awaitedWarning = defineMail<{ ownerId: string; warningId: string }>
   tried: (context, { ownerId, warningId }, { outcome }) =>
     context.db.transaction(async (tx) => {
       await lockOwner(tx, ownerId);
-      for (const report of await standingReports(tx, ownerId)) {
-        if (report.warningId !== warningId) continue;
-        await storeReport(context, tx, report, afterWarningTry(report, outcome, context.clock.now()));
-      }
+      const moves = (await standingReports(tx, ownerId))
+        .filter((report) => report.warningId === warningId)
+        .map((before) => ({ before, after: afterWarningTry(before, outcome, context.clock.now()) }));
+      await storeReports(context, tx, moves);
     }),
 });
 

@@ -5,7 +5,7 @@ import type { Context, Database, Transaction } from '../context';
 import { notifyOwner } from '../notices/notices';
 import { awaitedWarning, endedMail, reminderMail, reportedMail } from './owner-mail';
 import { ended, isEnded } from './stages';
-import { storeReport } from './store';
+import { storeReports } from './store';
 import { reports, type Report } from './tables';
 import { tellVerifiers, type Ending } from './verifier-mail';
 import { liveReports, watchedPackages } from './watched';
@@ -43,9 +43,14 @@ export async function moveReports(context: Context, tx: Transaction, moves: Repo
     for (const report of awaiting) warningIds.set(report, warningId);
     await awaitedWarning.queue(context, tx, [{ ownerId, warningId }]);
   }
-  for (const { before, after } of moves) {
-    await storeReport(context, tx, before, { ...after, warningId: warningIds.get(after) ?? after.warningId });
-  }
+  await storeReports(
+    context,
+    tx,
+    moves.map(({ before, after }) => ({
+      before,
+      after: { ...after, warningId: warningIds.get(after) ?? after.warningId },
+    })),
+  );
 
   if (opened.length > 0 && warned.length === 0) await reportedMail.queue(context, tx, [{ ownerId }]);
   if (reminded.length > 0 && lastReminded.length === 0) await reminderMail.queue(context, tx, [{ ownerId }]);

@@ -1,3 +1,5 @@
+import { getTableColumns, sql } from 'drizzle-orm';
+import { isDeepStrictEqual } from 'node:util';
 import type { Context, Transaction } from '../context';
 import { recordDeathWait } from '../packages/schedule';
 import { DAY, later } from '../time';
@@ -8,16 +10,33 @@ const waitOf = (report: Report | undefined) => ({
   confirmed: report?.stage === 'confirmed',
 });
 
-/** The one place that writes a report, so that its package never believes anything else. */
-export async function storeReport(
+const asInserted = Object.fromEntries(
+  Object.entries(getTableColumns(reports)).map(([key, { name }]) => [
+    key,
+    sql`excluded.${sql.identifier(name)}`,
+  ]),
+);
+
+/** The one place that writes reports, so that their packages never believe anything else. */
+export async function storeReports(
   context: Context,
   tx: Transaction,
-  before: Report | undefined,
-  after: Report,
+  moves: { before?: Report; after: Report }[],
 ) {
-  await tx.insert(reports).values(after).onConflictDoUpdate({ target: reports.id, set: after });
-  const [was, is] = [waitOf(before), waitOf(after)];
-  if (was.confirmed !== is.confirmed || was.quorumAt?.getTime() !== is.quorumAt?.getTime()) {
-    await recordDeathWait(context, tx, [after.packageId], is);
+  if (moves.length === 0) return;
+  await tx
+    .insert(reports)
+    .values(moves.map(({ after }) => after))
+    .onConflictDoUpdate({ target: reports.id, set: asInserted });
+
+  // Reports move together, so most come to the same wait. A package with two moves is left with its last.
+  const waits = new Map<string, ReturnType<typeof waitOf>>();
+  for (const { before, after } of moves) {
+    if (!isDeepStrictEqual(waitOf(before), waitOf(after))) waits.set(after.packageId, waitOf(after));
+  }
+  for (const wait of [...waits.values()]) {
+    const packageIds = [...waits.keys()].filter((id) => isDeepStrictEqual(waits.get(id), wait));
+    packageIds.forEach((id) => waits.delete(id));
+    await recordDeathWait(context, tx, packageIds, wait);
   }
 }
