@@ -23,7 +23,7 @@ const send = ({ vault }: Owner, { id, versionId }: NewItem, offset: number, body
   vault.api.call(routes.uploadChunk, { params: { id }, query: { versionId, offset }, body });
 const download = async ({ vault }: Owner, { id }: NewItem) =>
   Buffer.from(await vault.api.call(routes.getItemBlob, { params: { id } }));
-const snapshotOf = ({ vault }: Owner) => vault.api.call(routes.sync, {});
+const snapshotOf = ({ vault }: Owner) => vault.api.call(routes.sync, { query: {} });
 const blobKeys = async ({ context }: World) =>
   (await context.db.select().from(itemVersions)).map(({ blobKey }) => blobKey);
 const sizesOf = ({ context }: World, keys: string[]) =>

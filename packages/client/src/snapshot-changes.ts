@@ -13,9 +13,10 @@ export const withRows =
   };
 
 const same = <T>(old: T | undefined, fresh: T): T =>
-  old !== undefined && JSON.stringify(old) === JSON.stringify(fresh) ? old : fresh;
+  old !== undefined && old !== fresh && JSON.stringify(old) === JSON.stringify(fresh) ? old : fresh;
 
 function sameRows<Row extends { id: string }>(old: Row[], fresh: Row[]): Row[] {
+  if (old === fresh) return old;
   const oldById = new Map(old.map((row) => [row.id, row]));
   const rows = fresh.map((row) => same(oldById.get(row.id), row));
   return rows.length === old.length && rows.every((row) => row === oldById.get(row.id)) ? old : rows;

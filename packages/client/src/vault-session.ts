@@ -26,6 +26,8 @@ export class VaultSession {
   private clockOffsetMs = 0;
   private lastRefresh: Promise<unknown> = Promise.resolve();
   private nextRefresh?: Promise<void>;
+  /** As the server last had it, without this copy's changes since. */
+  private lastFetched?: Snapshot & { tag: string };
   private changesDuringRefresh: Change[] | null = null;
 
   constructor({ api, platform }: Connection, masterKey: Key, snapshot: Snapshot) {
@@ -67,7 +69,13 @@ export class VaultSession {
   private async fetchSnapshot(): Promise<void> {
     // The answer may predate a change made while it was on its way, so such changes are applied again.
     const changes: Change[] = (this.changesDuringRefresh = []);
-    const fresh = await this.api.call(routes.sync, {}).finally(() => (this.changesDuringRefresh = null));
+    const known = this.lastFetched;
+    const answer = await this.api
+      .call(routes.sync, { query: { known: known?.tag } })
+      .finally(() => (this.changesDuringRefresh = null));
+    const { items, people, packages } = answer.tag === known?.tag ? known : answer;
+    const fresh = reusing(this.snapshot, { ...answer, items, people, packages });
+    this.lastFetched = { ...fresh, tag: answer.tag };
     this.clockOffsetMs = Date.parse(fresh.server.now) - Date.now();
     this.apply((old) =>
       reusing(

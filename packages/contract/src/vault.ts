@@ -42,7 +42,9 @@ export const vaultRoutes = {
     method: 'GET',
     path: '/sync',
     access: 'signedIn',
-    summary: 'The whole encrypted vault. Reading it changes nothing.',
-    response: snapshotSchema,
+    summary:
+      'The whole encrypted vault. Reading it changes nothing. If `tag` equals `known`, the items, people and packages are as they were, and are left empty.',
+    query: z.object({ known: z.string().max(64).optional() }),
+    response: snapshotSchema.extend({ tag: z.string() }),
   },
 } as const satisfies Record<string, Route>;

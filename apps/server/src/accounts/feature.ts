@@ -15,7 +15,7 @@ import {
 import { eraseAccount } from './erase';
 import { endSession, forgetUnusedSessions } from './sessions';
 import { requestSignInCode, signInByCode, signInByPassword } from './sign-in';
-import { snapshotOf } from './snapshot';
+import { snapshotSince } from './snapshot';
 
 export const accountsFeature: Feature = {
   routes: [
@@ -34,7 +34,7 @@ export const accountsFeature: Feature = {
     ),
     serve(routes.setPlan, (context, { session, body }) => choosePlan(context, session.ownerId, body.plan)),
     serve(routes.deleteAccount, (context, { session }) => eraseAccount(context, session.ownerId)),
-    serve(routes.sync, (context, { session }) => snapshotOf(context, session.ownerId)),
+    serve(routes.sync, (context, { session, query }) => snapshotSince(context, session.ownerId, query.known)),
     serve(routes.listNotices, async ({ db }, { session, query }) => ({
       notices: await noticesAfter(db, session.ownerId, query.after),
     })),

@@ -1,4 +1,5 @@
 import type { Snapshot } from '@sealpost/contract';
+import { createHash } from 'node:crypto';
 import type { Context } from '../context';
 import { itemRows } from '../items/rows';
 import { serverInfo } from '../operations/server-info';
@@ -8,7 +9,7 @@ import { verificationRows } from '../verification/rows';
 import { findOwner, userRecord } from './account';
 
 /** Read as of one moment, so that no package names an item or person that the same reply lacks. */
-export async function snapshotOf(context: Context, ownerId: string): Promise<Snapshot> {
+async function snapshotOf(context: Context, ownerId: string): Promise<Snapshot> {
   const server = await serverInfo(context);
   return context.db.transaction(
     async (tx) => ({
@@ -21,4 +22,13 @@ export async function snapshotOf(context: Context, ownerId: string): Promise<Sna
     }),
     { isolationLevel: 'repeatable read', accessMode: 'read only' },
   );
+}
+
+/** The app asks at every change of tab, and a full vault is a megabyte that it would have to fetch and check. */
+export async function snapshotSince(context: Context, ownerId: string, knownTag?: string) {
+  const snapshot = await snapshotOf(context, ownerId);
+  const tag = createHash('sha256')
+    .update(JSON.stringify([snapshot.items, snapshot.people, snapshot.packages]))
+    .digest('base64url');
+  return { ...snapshot, tag, ...(tag === knownTag && { items: [], people: [], packages: [] }) };
 }
