@@ -15,6 +15,8 @@ function project(platform) {
         transformer,
         {
           ...babelOptions,
+          // As in the app's own builds.
+          caller: { ...babelOptions.caller, supportsReactCompiler: true },
           presets: [require.resolve('expo/internal/babel-preset')],
           plugins: ['@babel/plugin-transform-dynamic-import'],
         },

@@ -1,5 +1,5 @@
 import { expect, expectAccessible, signIn, test } from '../support/browser-test';
-import { button } from '../support/screen';
+import { button, openTab } from '../support/screen';
 import { openDelivery } from '../support/recipient';
 import { HOUR } from '../support/world';
 
@@ -7,7 +7,7 @@ const deliveryTo = (page, name) => page.getByTestId('delivery').filter({ hasText
 
 async function openActivity(page, owner) {
   await signIn(page, owner);
-  await page.getByRole('tab', { name: 'Activity' }).click();
+  await openTab(page, 'Activity');
 }
 
 test('Activity tells what was sent, opened and refused, and resends and revokes', async ({
@@ -68,7 +68,9 @@ test('Activity comes in pages', async ({ page, world }) => {
   await expect(async () => {
     for (const text of await page.getByText(/^1 item to Guest/).allTextContents()) seen.add(text);
     await page.getByTestId('delivery').last().scrollIntoViewIfNeeded();
-    if (await button(page, 'Show older').isVisible()) await button(page, 'Show older').click();
+    // Any sooner, and the jump to the button would pass rows that were never drawn.
+    if (seen.size === 50 && (await button(page, 'Show older').isVisible()))
+      await button(page, 'Show older').click();
     expect(seen.size).toBe(52);
   }).toPass({ intervals: [100] });
   await expect(button(page, 'Show older')).toBeHidden();

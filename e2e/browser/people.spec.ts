@@ -1,11 +1,11 @@
 import { ageCondition, allOf, dateCondition } from '@sealpost/conditions';
 import { expect, expectAccessible, signIn, test } from '../support/browser-test';
 import { sheet } from '../support/package-screens';
-import { button } from '../support/screen';
+import { button, openTab } from '../support/screen';
 
 async function openPeople(page, owner, name?) {
   await signIn(page, owner);
-  await page.getByRole('tab', { name: 'People' }).click();
+  await openTab(page, 'People');
   if (name) await page.getByRole('button', { name: new RegExp(`^${name}`) }).click();
 }
 
@@ -95,8 +95,8 @@ test('a newborn’s mail goes care of an adult added in place, until the child h
   const when = dateCondition({ date: '2027-02-01', time: '09:00', timeZone: 'America/Toronto' });
   await owner.activatePackage({ name: 'For Leo', recipientIds: [leo.id], conditionTree: allOf(when) });
 
-  await page.getByRole('tab', { name: 'Vault' }).click();
-  await page.getByRole('tab', { name: 'People' }).click();
+  await openTab(page, 'Vault');
+  await openTab(page, 'People');
   await page.getByRole('button', { name: /^Leo/ }).click();
   await expect(page.getByRole('button', { name: /^For Leo/ })).toBeVisible();
   await expectAccessible(page);

@@ -4,7 +4,7 @@ import { MAX_FILE_BYTES } from '@sealpost/contract';
 import { randomBytes } from 'node:crypto';
 import { rm, truncate, writeFile } from 'node:fs/promises';
 import { expect, expectAccessible, signIn, test } from '../support/browser-test';
-import { button } from '../support/screen';
+import { button, openTab } from '../support/screen';
 import { unlock } from '../support/sign-in';
 import { addFiles, chooseFiles, itemRow, lakePhoto, storedBytes } from '../support/vault-tab';
 
@@ -122,7 +122,7 @@ test('a second tab leaves an upload to the first, and can finish it once that ha
 test('an upload goes on while the vault is locked', async ({ page, owner }) => {
   await signIn(page, owner);
   const { mend } = await addFilmAndCut(page);
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await page.getByRole('button', { name: /Lock now/ }).click();
   await expect(page.getByLabel('Passphrase', { exact: true })).toBeVisible();
 

@@ -5,7 +5,11 @@ export const button = (within: Page | Locator, name: string | RegExp) =>
 export const field = (page: Page, label: string) =>
   page.getByLabel(label, { exact: true }).filter({ visible: true });
 export const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
-export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+export async function openTab(page: Page, name: string) {
+  await page.getByRole('tab', { name }).click();
+  // The screen changes just after the next frame.
+  await page.evaluate(() => new Promise((done) => requestAnimationFrame(() => setTimeout(done))));
+}
 
 /** Puts the page out of sight or back in it, as switching to another tab does. */
 export const setVisible = (page: Page, visible: boolean) =>

@@ -1,6 +1,5 @@
 import { Refusal, routes, type User } from '@sealpost/contract';
-import { sealRecord } from '@sealpost/sealing';
-import { courierKeyId } from '@sealpost/sealing/envelopes';
+import { courierKeyId, sealRecord } from '@sealpost/sealing';
 import { openTrusted, type Trusted } from './owner-records';
 import { storedKeysOf, type VaultSession } from './vault-session';
 

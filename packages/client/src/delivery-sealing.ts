@@ -1,6 +1,5 @@
 import { routes, type DeliverySealing, type SentSnapshot } from '@sealpost/contract';
-import { randomKey } from '@sealpost/sealing';
-import { courierKeyId } from '@sealpost/sealing/envelopes';
+import { courierKeyId, randomKey } from '@sealpost/sealing';
 import { pinnedCourierKey } from './courier-trust';
 import { openPackageKeys, openPackageRecord } from './owner-records';
 import { sealLink, type SealingOptions } from './package-sealing';

@@ -1,5 +1,6 @@
 import { routes, type RequestOf, type Snapshot, type User } from '@sealpost/contract';
 import {
+  courierKeyId,
   createVaultKeys,
   keyFromText,
   keyProof,
@@ -8,7 +9,6 @@ import {
   sealRecord,
   type Key,
 } from '@sealpost/sealing';
-import { courierKeyId } from '@sealpost/sealing/envelopes';
 import type { Api } from './api';
 import { openVault, type OpenVault } from './open-vault';
 import { openTrusted, type Trusted } from './owner-records';
@@ -26,7 +26,7 @@ export const signInWithPassword = (api: Api, email: string, password: string) =>
 
 export const signOut = (api: Api) => api.call(routes.logout, {});
 
-export const fetchSnapshot = (api: Api) => api.call(routes.sync, {});
+export const fetchSnapshot = (api: Api) => api.call(routes.sync, { query: {} });
 
 /** Makes a vault's keys. Nothing is stored until `finish`, once the owner has shown that they kept the words. */
 export async function createVault(

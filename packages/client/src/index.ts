@@ -41,3 +41,4 @@ export {
 } from './uploads';
 export type { Connection } from './vault-session';
 export { savedNameOf } from './file-names';
+export { mapYielding } from './yielding';

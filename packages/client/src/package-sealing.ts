@@ -1,5 +1,6 @@
 import { Refusal, type Sealing } from '@sealpost/contract';
 import {
+  courierKeyId,
   keyCard,
   keyToText,
   randomKey,
@@ -11,13 +12,12 @@ import {
   wrapPackageKey,
   type Key,
 } from '@sealpost/sealing';
-import { courierKeyId, sealEnvelope } from '@sealpost/sealing/envelopes';
+import { Unreachable } from './api';
 import { itemKeyOf, mailAddressOf, type Contents, type Package } from './contents';
 import { pinnedCourierKey } from './courier-trust';
 import { openPackageKeys, type PackageRecord } from './owner-records';
 import type { VaultSession } from './vault-session';
-
-const MS_BETWEEN_FRAMES = 12;
+import { mapYielding } from './yielding';
 
 /** Hears what share of the sealing is done, from 0 to 1. */
 export type OnProgress = (share: number) => void;
@@ -32,23 +32,9 @@ export interface SealingOptions {
   onProgress?: OnProgress;
 }
 
-/** Maps in slices of time, so that the screen is drawn while hundreds of keys are wrapped. */
-async function mapYielding<From, To>(
-  all: From[],
-  make: (from: From) => To | Promise<To>,
-  onSlice: (done: number) => void,
-): Promise<To[]> {
-  const made: To[] = [];
-  let sliceBegan = performance.now();
-  for (const from of all) {
-    made.push(await make(from));
-    if (performance.now() - sliceBegan < MS_BETWEEN_FRAMES) continue;
-    onSlice(made.length / all.length);
-    await new Promise((resume) => setTimeout(resume));
-    sliceBegan = performance.now();
-  }
-  return made;
-}
+/** The web app fetches this code when it first seals, which needs the server anyway. */
+const envelopes = () =>
+  import('@sealpost/sealing/envelopes').catch((cause: unknown) => Promise.reject(new Unreachable(cause)));
 
 function found<T>(value: T | null | undefined): T {
   if (value === null || value === undefined) throw new Refusal('stale');
@@ -83,7 +69,7 @@ export async function sealLink(
     address: content.address,
     wrappedPackageKey: wrapPackageKey(secret, packageId, packageKey, card),
     encName: sealLinkName(secret, packageId, name),
-    envelope: await sealEnvelope(courierKey, { packageId, recipientId }, content),
+    envelope: await (await envelopes()).sealEnvelope(courierKey, { packageId, recipientId }, content),
   };
 }
 
@@ -111,6 +97,8 @@ export async function sealPackage(
     return sealLink(masterKey, sealed, { recipientId, secret, packageKey, courierKey, people, address });
   }
 
+  // Loading is a long task of its own, so it is kept apart from the first envelope's.
+  await envelopes();
   // An envelope costs far more than a wrap, so the envelopes take most of the bar.
   const items = await mapYielding(sealed.itemIds, wrapItem, (done) => onProgress?.(0.2 * done));
   const recipients = await mapYielding(sealed.recipientIds, sealFor, (done) =>

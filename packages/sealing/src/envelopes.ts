@@ -1,8 +1,8 @@
 import { bytesToHex, bytesToUtf8, concatBytes } from '@noble/ciphers/utils.js';
-import { sha256 } from '@noble/hashes/sha2.js';
 import { AEAD_AES_256_GCM, KDF_HKDF_SHA256, KEM_MLKEM768_X25519 } from '@panva/hpke-noble';
 import { CipherSuite } from 'hpke';
 import * as z from 'zod';
+import { courierKeyId, fingerprint, KEY_ID_BYTES } from './courier-key-id';
 import { cannotOpen, SealingError } from './errors';
 import { checkVersion, FORMAT_VERSION, fromText, label, toText } from './format';
 import { randomKey } from './keys';
@@ -33,18 +33,12 @@ export interface CourierKey {
 
 // A post-quantum hybrid, because an envelope may wait in a database for decades.
 const suite = new CipherSuite(KEM_MLKEM768_X25519, KDF_HKDF_SHA256, AEAD_AES_256_GCM);
-const KEY_ID_BYTES = 16;
 const KEY_ID_END = 1 + KEY_ID_BYTES;
 const SECRET_KEY_PREFIX = 'sealpost-courier-key-1:';
 
 const boundTo = ({ packageId, recipientId }: EnvelopeBinding) => ({
   info: label('envelope', packageId, recipientId),
 });
-
-const fingerprint = (publicKey: Uint8Array) => sha256(publicKey).subarray(0, KEY_ID_BYTES);
-
-/** 32 hex digits that name a courier's public key. */
-export const courierKeyId = (publicKey: string): string => bytesToHex(fingerprint(fromText(publicKey)));
 
 /** The id of the key that an envelope was sealed to. */
 export const envelopeKeyId = (envelope: string): string =>

@@ -1,3 +1,4 @@
+export { courierKeyId } from './courier-key-id';
 export { SealingError, type SealingFault } from './errors';
 export {
   CHUNK_BYTES,

@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { control: 8, card: 12, sheet: 20, pill: 999 } as const;
@@ -11,13 +11,15 @@ export const size = {
   wideWindow: 840,
 } as const;
 
+export const entrance = { distance: 48, duration: 180 } as const;
+
 export const font = {
   regular: 'Inter_400Regular',
   semibold: 'Inter_600SemiBold',
   heavy: 'Inter_800ExtraBold',
 } as const;
 
-export const typeScale = {
+export const typeScale = StyleSheet.create({
   display: { fontFamily: font.heavy, fontSize: 36, lineHeight: 42, letterSpacing: -1 },
   heading: { fontFamily: font.heavy, fontSize: 22, lineHeight: 28, letterSpacing: -0.4 },
   header: { fontFamily: font.heavy, fontSize: 20, lineHeight: 26, letterSpacing: -0.3 },
@@ -35,4 +37,4 @@ export const typeScale = {
     letterSpacing: 0.8,
     textTransform: 'uppercase',
   },
-} as const satisfies Record<string, TextStyle>;
+});

@@ -1,9 +1,9 @@
 import type { Contents } from '@sealpost/client';
-import { useSyncExternalStore } from 'react';
+import { useSyncExternalStoreWithSelector } from 'use-sync-external-store/with-selector';
 import { useVault } from './useVault';
 
-/** Part of the decrypted vault, kept up to date. `select` runs at each render, so it may build new values. */
+/** Part of the decrypted vault, kept up to date. The caller is drawn again only when that part changes. */
 export function useContents<Part>(select: (contents: Contents) => Part): Part {
   const vault = useVault();
-  return select(useSyncExternalStore(vault.subscribe, () => vault.contents));
+  return useSyncExternalStoreWithSelector(vault.subscribe, () => vault.contents, null, select);
 }

@@ -1,7 +1,7 @@
 import { newPlan, packagePlanSchema, planOfCopy, type PackagePlan } from '@sealpost/client';
 import { newId } from '@sealpost/sealing';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useDrafts } from '@/store/drafts';
 import { useDraft } from './useDraft';
 import { useVault } from './useVault';
@@ -14,7 +14,8 @@ const isWorthKeeping = ({ recipientIds, itemIds, note }: PackagePlan) =>
   recipientIds.length > 0 || itemIds.length > 0 || note !== '';
 
 export function useUnfinishedPlans() {
-  const drafts = useDrafts();
+  // The list of packages stays mounted under the wizard, and must not slow each key typed there.
+  const drafts = useDeferredValue(useDrafts());
   return useMemo(
     () =>
       Object.entries(drafts).flatMap(([key, draft]) => {

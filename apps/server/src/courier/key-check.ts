@@ -1,5 +1,6 @@
 import { LIVE_STATES } from '@sealpost/contract';
-import { courierKeyId, envelopeKeyId } from '@sealpost/sealing/envelopes';
+import { courierKeyId } from '@sealpost/sealing';
+import { envelopeKeyId } from '@sealpost/sealing/envelopes';
 import { eq, inArray, max, min } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Context } from '../context';

@@ -86,8 +86,13 @@ export const problemAt = (
 export const personIn = (context: Pick<ProblemContext, 'people'>, id: string | undefined) =>
   context.people.find((person) => person.id === id);
 
+// Wording one tree asks many times, and an owner can have a thousand people.
+const birthDatesOf = new WeakMap<ProblemContext['people'], Facts['birthDates']>();
+
 /** The facts to plan with: a draft is treated as if it were activated now. */
 export function factsOf({ people, now, saved }: Omit<ProblemContext, 'recipientIds'>): Facts {
-  const birthDates = Object.fromEntries(people.map((person) => [person.id, person.birthDate]));
+  const birthDates =
+    birthDatesOf.get(people) ?? Object.fromEntries(people.map((person) => [person.id, person.birthDate]));
+  birthDatesOf.set(people, birthDates);
   return { activatedAt: now, ...saved?.facts, birthDates };
 }

@@ -2,7 +2,7 @@ import type { DeliveryStatus } from '@sealpost/contract';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { ChipGroup, EmptyState, ListScreen, space } from '@/components/kit';
+import { EmptyState, FilterChips, ListScreen, space } from '@/components/kit';
 import { VerificationCard } from '@/components/verification/VerificationCard';
 import { useContents } from '@/hooks/useContents';
 import { useDeliveries } from '@/hooks/useDeliveries';
@@ -28,7 +28,7 @@ export function ActivityList() {
       {pending.map((verification) => (
         <VerificationCard key={verification.id} verification={verification} />
       ))}
-      {!isBlank && <ChipGroup label="Show" options={FILTERS} value={filter} onChange={setFilter} />}
+      {!isBlank && <FilterChips label="Show" options={FILTERS} value={filter} onChange={setFilter} />}
     </>
   );
   const empty = isBlank ? (

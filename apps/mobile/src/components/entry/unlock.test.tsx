@@ -24,6 +24,7 @@ async function turnOnBiometrics() {
   fireEvent.press(await screen.findByRole('switch', { name: /Biometric unlock/, disabled: false }));
   await screen.findByRole('switch', { checked: true });
   await press('Vault', 'tab');
+  await screen.findByText(LETTER);
   biometrics.prompts = [];
 }
 

@@ -1,7 +1,18 @@
+import type { Item } from '@sealpost/client';
 import { useIsFocused } from 'expo-router';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { FlatList } from 'react-native';
-import { Button, Choice, confirmDiscard, Divider, SearchField, Sheet, Text } from '@/components/kit';
+import useLatestCallback from 'use-latest-callback';
+import {
+  Button,
+  Choice,
+  confirmDiscard,
+  Divider,
+  listWindow,
+  SearchField,
+  Sheet,
+  Text,
+} from '@/components/kit';
 import { useItems } from '@/hooks/useItems';
 import { useVault } from '@/hooks/useVault';
 import { search } from '@/services/search';
@@ -46,6 +57,28 @@ function MessageSheet({ onSaved, onClose }: { onSaved: (itemId: string) => void;
   );
 }
 
+interface ItemChoiceProps {
+  item: Item;
+  checked: boolean;
+  onToggle: (id: string, checked: boolean) => void;
+}
+
+const ItemChoice = memo(function ItemChoice({ item, checked, onToggle }: ItemChoiceProps) {
+  const { icon, tone } = itemLook(item.type);
+  return (
+    <Choice
+      icon={icon}
+      tone={tone}
+      label={item.title}
+      hint={describeItem(item)}
+      checked={checked}
+      onChange={(ticked) => onToggle(item.id, ticked)}
+    >
+      {!item.uploaded && <UploadProgress itemId={item.id} />}
+    </Choice>
+  );
+});
+
 function ItemChoices({ selectedIds, onChange, onClose, title = 'Choose items' }: ItemPickerProps) {
   const { items } = useItems();
   const [query, setQuery] = useState('');
@@ -54,6 +87,11 @@ function ItemChoices({ selectedIds, onChange, onClose, title = 'Choose items' }:
   const shown = useMemo(() => search(items, sought, (item) => item.title), [items, sought]);
   const selected = useMemo(() => new Set(selectedIds), [selectedIds]);
   const add = useAddMenu(() => setWriting(true));
+
+  // One function for good, so that a tick draws only its own row again.
+  const toggle = useLatestCallback((id: string, checked: boolean) =>
+    onChange(checked ? [...selectedIds, id] : selectedIds.filter((other) => other !== id)),
+  );
 
   function selectNew(itemIds: string[]) {
     setQuery('');
@@ -81,7 +119,7 @@ function ItemChoices({ selectedIds, onChange, onClose, title = 'Choose items' }:
         extraData={selected}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
-        windowSize={5}
+        {...listWindow}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={
           <Text colour="muted" centred>
@@ -89,18 +127,7 @@ function ItemChoices({ selectedIds, onChange, onClose, title = 'Choose items' }:
           </Text>
         }
         renderItem={({ item }) => (
-          <Choice
-            icon={itemLook(item.type).icon}
-            tone={itemLook(item.type).tone}
-            label={item.title}
-            hint={describeItem(item)}
-            checked={selected.has(item.id)}
-            onChange={(checked) =>
-              onChange(checked ? [...selectedIds, item.id] : selectedIds.filter((id) => id !== item.id))
-            }
-          >
-            {!item.uploaded && <UploadProgress itemId={item.id} />}
-          </Choice>
+          <ItemChoice item={item} checked={selected.has(item.id)} onToggle={toggle} />
         )}
       />
       {add.menu}

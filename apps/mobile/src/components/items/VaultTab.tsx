@@ -1,8 +1,7 @@
 import type { ItemType } from '@sealpost/contract';
 import { router } from 'expo-router';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { ChipGroup, EmptyState, ListScreen, SearchField, SectionHeading, space } from '@/components/kit';
+import { EmptyState, FilterChips, ListScreen, SearchField, SectionHeading } from '@/components/kit';
 import { useItems, usePackagesByItem } from '@/hooks/useItems';
 import { search } from '@/services/search';
 import { ItemCard } from './ItemCard';
@@ -55,21 +54,12 @@ export function VaultTab() {
         extraData={packagesByItem}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <ItemCard item={item} packages={packagesByItem.get(item.id)} />}
-        windowSize={7}
         header={
           <>
             <UsageCard />
             {items.length > 0 && (
               <>
-                <ScrollView
-                  horizontal
-                  showsHorizontalScrollIndicator={false}
-                  keyboardShouldPersistTaps="handled"
-                  style={styles.filters}
-                  contentContainerStyle={styles.chips}
-                >
-                  <ChipGroup label="Type of item" options={FILTERS} value={filter} onChange={setFilter} />
-                </ScrollView>
+                <FilterChips label="Type of item" options={FILTERS} value={filter} onChange={setFilter} />
                 <SearchField label="Search titles" value={query} onChangeText={setQuery} />
               </>
             )}
@@ -104,9 +94,3 @@ export function VaultTab() {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // The row runs to the screen's edge, where a cut chip shows that there are more.
-  filters: { marginHorizontal: -space.lg },
-  chips: { paddingHorizontal: space.lg },
-});

@@ -1,5 +1,5 @@
 import type { Tone } from '@sealpost/contract/colours';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { radius, space } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme';
 import { Icon, type IconName } from './Icon';
@@ -72,6 +72,21 @@ export function ChipGroup<Value extends string | number>({
   );
 }
 
+/** A list's filter: one line of chips, which scrolls sideways where it does not fit. */
+export function FilterChips<Value extends string>(props: Omit<ChipGroupProps<Value>, 'fill'>) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.filters}
+      contentContainerStyle={styles.filterLine}
+    >
+      <ChipGroup {...props} />
+    </ScrollView>
+  );
+}
+
 /** A small label that is only read: a state, a badge, a count. */
 export function StateChip({
   label,
@@ -105,6 +120,9 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  // Runs to the screen's edges, so that a chip cut off there shows that there are more.
+  filters: { marginHorizontal: -space.lg },
+  filterLine: { paddingHorizontal: space.lg },
   fill: { flexGrow: 1 },
   state: {
     flexDirection: 'row',

@@ -1,12 +1,12 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, size, space } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme';
 import { useWideWindow } from '@/hooks/useWideWindow';
 import { IconButton } from './Button';
+import { KeyboardAvoidingView } from './keyboardViews';
+import { Rising } from './Rising';
 import { Text } from './Text';
 
 export interface DialogProps {
@@ -57,10 +57,6 @@ export function Dialog({
   const { colours } = useTheme();
   const insets = useSafeAreaInsets();
   const wide = useWideWindow();
-  const rise = useSharedValue(48);
-  // `withTiming` jumps to the end for those who have asked for less motion.
-  useEffect(() => rise.set(withTiming(0, { duration: 180 })), [rise]);
-  const entrance = useAnimatedStyle(() => ({ transform: [{ translateY: rise.get() }] }));
 
   return (
     <Modal
@@ -76,7 +72,7 @@ export function Dialog({
           style={[styles.fill, wide ? styles.centre : styles.foot, { paddingTop: insets.top + space.xl }]}
         >
           <Backdrop onPress={onClose} />
-          <Animated.View
+          <Rising
             onAccessibilityEscape={onClose}
             style={[
               styles.panel,
@@ -86,7 +82,6 @@ export function Dialog({
                 backgroundColor: colours.background,
                 borderColor: colours.border,
               },
-              entrance,
             ]}
           >
             <DialogHeader title={title} onClose={onClose} />
@@ -104,7 +99,7 @@ export function Dialog({
               <View style={[styles.body, styles.fill]}>{children}</View>
             )}
             {footer ? <View style={styles.footer}>{footer}</View> : null}
-          </Animated.View>
+          </Rising>
         </View>
       </KeyboardAvoidingView>
       {above}

@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { Tone } from '@sealpost/contract/colours';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text as NativeText, View } from 'react-native';
 import { useTheme } from '@/contexts/theme';
 import { Text, type ColourName } from './Text';
 
@@ -14,10 +14,21 @@ interface IconProps {
   tint?: string;
 }
 
-/** Always decoration: the control or text beside it carries the name. */
+/**
+ * Always decoration: the control or text beside it carries the name. The font is loaded before any screen,
+ * so this draws the glyph itself, without the library's two components that wait for it.
+ */
 export function Icon({ name, size = 20, colour = 'text', tint }: IconProps) {
   const { colours } = useTheme();
-  return <Ionicons aria-hidden name={name} size={size} color={tint ?? colours[colour]} />;
+  return (
+    <NativeText
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, { fontSize: size, color: tint ?? colours[colour] }]}
+    >
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </NativeText>
+  );
 }
 
 export function IconTile({
@@ -67,4 +78,7 @@ export function Avatar({ name, size = 40 }: { name: string; size?: number }) {
   );
 }
 
-const styles = StyleSheet.create({ tile: { alignItems: 'center', justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  glyph: { fontFamily: Ionicons.getFontFamily(), userSelect: 'none' },
+  tile: { alignItems: 'center', justifyContent: 'center' },
+});

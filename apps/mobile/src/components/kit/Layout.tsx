@@ -7,7 +7,7 @@ interface SpacedProps extends ViewProps {
 }
 
 export function Column({ gap = 'md', style, ...props }: SpacedProps) {
-  return <View style={[{ gap: space[gap] }, style]} {...props} />;
+  return <View style={[gaps[gap], style]} {...props} />;
 }
 
 /** Side by side, wrapping on to further lines when the text is large. */
@@ -20,6 +20,10 @@ export function Inline({ gap = 'sm', spread, style, ...props }: SpacedProps & { 
 export function Divider() {
   return <View style={{ height: 1, backgroundColor: useTheme().colours.border }} />;
 }
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
 
 const styles = StyleSheet.create({
   inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', rowGap: space.xs },

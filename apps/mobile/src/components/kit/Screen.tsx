@@ -1,13 +1,13 @@
 import { router, useIsFocused } from 'expo-router';
-import { createContext, useContext, useState, type ReactNode } from 'react';
+import { createContext, useContext, useDeferredValue, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { keyboardDismissMode } from '@/constants/keyboard';
 import { size, space } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme';
 import { useWideWindow } from '@/hooks/useWideWindow';
 import { IconButton } from './Button';
+import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboardViews';
 import { Text } from './Text';
 
 /** What the layouts around a screen add to it: a strip under the header, and whether a tab bar covers the home bar. */
@@ -57,6 +57,8 @@ function Frame({
   const bottom = useBottomInset();
   const { banner } = useContext(ScreenSurroundings);
   const focused = useIsFocused();
+  // The header answers a tap at once, and the body follows, drawn in slices. A narrow screen is too small to need it.
+  const withBody = useDeferredValue(true, Boolean(narrow));
   const headroom = useWideWindow() && narrow ? size.header : 0;
   const column = [styles.column, narrow && styles.narrow];
   return (
@@ -95,7 +97,7 @@ function Frame({
         </View>
       )}
       {focused && banner}
-      {children}
+      {withBody ? children : <View style={styles.fill} />}
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottom }}>
           <View
@@ -151,6 +153,14 @@ interface ListScreenProps<Item> extends FrameProps, Omit<FlatListProps<Item>, 'c
   empty?: ReactNode;
 }
 
+/** A screenful at first, then two more on each side, a few rows at a time so that no frame is long. */
+export const listWindow = {
+  initialNumToRender: 7,
+  windowSize: 5,
+  maxToRenderPerBatch: 3,
+  updateCellsBatchingPeriod: 16,
+};
+
 /** A screen that draws only the rows in view. Takes FlatList's props. */
 export function ListScreen<Item>({
   title,
@@ -171,7 +181,7 @@ export function ListScreen<Item>({
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={keyboardDismissMode}
         automaticallyAdjustKeyboardInsets
-        initialNumToRender={12}
+        {...listWindow}
         contentContainerStyle={body}
         ItemSeparatorComponent={ListGap}
         ListHeaderComponent={header ? <View style={[styles.spaced, styles.listHeader]}>{header}</View> : null}

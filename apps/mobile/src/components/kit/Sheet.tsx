@@ -1,4 +1,4 @@
-import { useEffect, useId } from 'react';
+import { useDeferredValue, useEffect, useId } from 'react';
 import { usePrompts } from '@/store/prompts';
 import { Dialog, type DialogProps } from './Dialog';
 import { Prompts } from './Prompts';
@@ -18,5 +18,7 @@ export function PromptLayer() {
  * To open one over another, render it among the other's children.
  */
 export function Sheet({ visible = true, ...dialog }: DialogProps & { visible?: boolean }) {
-  return visible ? <Dialog {...dialog} above={<PromptLayer />} /> : null;
+  // Drawn in slices after the tap is answered, but taken down at once.
+  const drawn = useDeferredValue(visible, false);
+  return visible && drawn ? <Dialog {...dialog} above={<PromptLayer />} /> : null;
 }

@@ -3,9 +3,8 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardProvider } from '@/components/kit/keyboardViews';
 import { Prompts } from '@/components/kit/Prompts';
 import { fontAssets } from '@/constants/fonts';
 import { useTheme } from '@/contexts/theme';
@@ -28,13 +27,13 @@ export function AppFrame({ ready, children }: { ready: boolean; children: ReactN
   }, [shown]);
 
   return (
-    <GestureHandlerRootView style={[styles.fill, { backgroundColor: colours.background }]}>
+    <View style={[styles.fill, { backgroundColor: colours.background }]}>
       <KeyboardProvider>
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
         {shown && children}
         <Prompts />
       </KeyboardProvider>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, radius, size, space, Tappable, Text, useTheme } from '@/components/kit';
 import { useWideWindow } from '@/hooks/useWideWindow';
@@ -16,7 +17,20 @@ export const tabs = [
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { colours } = useTheme();
   const wide = useWideWindow();
-  const current = state.routes[state.index]?.name;
+  const [tapped, setTapped] = useState<string>();
+  const current = tapped ?? state.routes[state.index]?.name;
+
+  /** The mark moves at once. Changing the screen takes longer, so it waits until that is drawn. */
+  function open(name: string) {
+    setTapped(name);
+    requestAnimationFrame(() =>
+      setTimeout(() => {
+        navigation.navigate(name);
+        setTapped(undefined);
+      }),
+    );
+  }
+
   return (
     <View
       role="navigation"
@@ -49,7 +63,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               role="tab"
               aria-label={label}
               aria-selected={selected}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => open(name)}
               style={wide ? [styles.railTab, highlight] : styles.barTab}
             >
               <View style={!wide && [styles.pill, highlight]}>

@@ -3,7 +3,10 @@ import { DeathNotice } from '@/components/verification/DeathNotice';
 import { useAutoLock } from '@/hooks/useAutoLock';
 import { useBiometricOffer } from '@/hooks/useBiometricOffer';
 import { useFreshVault } from '@/hooks/useFreshVault';
+import { useHeadStart } from '@/hooks/useHeadStart';
+import { Now, useTickingClock } from '@/hooks/useNow';
 import { usePush } from '@/hooks/usePush';
+import { OwnersClock, useDeviceClock } from '@/hooks/useReader';
 import { ScreenStack } from './ScreenStack';
 import { StatusStrip } from './StatusStrip';
 
@@ -13,13 +16,20 @@ const surroundings = { banner: <StatusStrip /> };
 export function UnlockedFrame() {
   useAutoLock();
   useFreshVault();
+  useHeadStart();
   usePush();
   useBiometricOffer();
+  const now = useTickingClock();
+  const reader = useDeviceClock();
   return (
     <ScreenSurroundings value={surroundings}>
-      <DeathNotice>
-        <ScreenStack />
-      </DeathNotice>
+      <Now value={now}>
+        <OwnersClock value={reader}>
+          <DeathNotice>
+            <ScreenStack />
+          </DeathNotice>
+        </OwnersClock>
+      </Now>
     </ScreenSurroundings>
   );
 }

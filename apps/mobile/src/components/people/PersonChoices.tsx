@@ -1,12 +1,13 @@
 import type { Person } from '@sealpost/client';
-import { useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { Avatar, Button, Card, Choice, Column, SearchField, Text } from '@/components/kit';
 import { useContents } from '@/hooks/useContents';
 import { useNow } from '@/hooks/useNow';
 import { ageLine, mailLine, searchPeople } from '@/services/personWords';
 
 const SEARCH_FROM = 8;
-const PAGE = 20;
+const PAGE = 12;
 
 export interface PersonChoicesProps {
   people: Person[];
@@ -16,6 +17,28 @@ export interface PersonChoicesProps {
   label?: string;
 }
 
+interface PersonChoiceProps {
+  person: Person;
+  single?: boolean;
+  checked: boolean;
+  onToggle: (id: string, checked: boolean) => void;
+}
+
+const PersonChoice = memo(function PersonChoice({ person, single, checked, onToggle }: PersonChoiceProps) {
+  const mail = useContents(({ peopleById }) => mailLine(person, peopleById));
+  const now = useNow();
+  return (
+    <Choice
+      kind={single ? 'radio' : 'checkbox'}
+      leading={<Avatar name={person.name} />}
+      label={person.name}
+      hint={[ageLine(person, now), mail].filter(Boolean).join(' · ')}
+      checked={checked}
+      onChange={(ticked) => onToggle(person.id, ticked)}
+    />
+  );
+});
+
 /** Sits inside a screen that scrolls, so it draws a page at a time instead of being a list of its own. */
 export function PersonChoices({
   people,
@@ -24,17 +47,18 @@ export function PersonChoices({
   single,
   label = 'People',
 }: PersonChoicesProps) {
-  const peopleById = useContents((contents) => contents.peopleById);
-  const now = useNow();
   const [query, setQuery] = useState('');
   const [count, setCount] = useState(PAGE);
+  const sought = useDeferredValue(query);
+  // One function for good, so that a tick draws only its own row again.
+  const toggle = useLatestCallback((id: string, checked: boolean) =>
+    onChange(single ? [id] : checked ? [...selectedIds, id] : selectedIds.filter((other) => other !== id)),
+  );
   if (people.length === 0) return null;
 
-  const found = searchPeople(people, query);
+  const found = searchPeople(people, sought);
   // Whoever is chosen stays in sight, however far down the list they are.
   const shown = found.filter(({ id }, index) => index < count || selectedIds.includes(id));
-  const toggle = (id: string, checked: boolean) =>
-    onChange(single ? [id] : checked ? [...selectedIds, id] : selectedIds.filter((other) => other !== id));
 
   return (
     <Column gap="sm">
@@ -46,14 +70,12 @@ export function PersonChoices({
       ) : (
         <Card rows role={single ? 'radiogroup' : 'group'} aria-label={label}>
           {shown.map((person) => (
-            <Choice
+            <PersonChoice
               key={person.id}
-              kind={single ? 'radio' : 'checkbox'}
-              leading={<Avatar name={person.name} />}
-              label={person.name}
-              hint={[ageLine(person, now), mailLine(person, peopleById)].filter(Boolean).join(' · ')}
+              person={person}
+              single={single}
               checked={selectedIds.includes(person.id)}
-              onChange={(checked) => toggle(person.id, checked)}
+              onToggle={toggle}
             />
           ))}
         </Card>

@@ -17,6 +17,7 @@ import {
   useDraft,
 } from '@/components/kit';
 import { useAddingPerson } from '@/hooks/useAddingPerson';
+import { useContents } from '@/hooks/useContents';
 import { useNow } from '@/hooks/useNow';
 import { useReader } from '@/hooks/useReader';
 import { useVault } from '@/hooks/useVault';
@@ -43,6 +44,7 @@ export function PersonSheet({ visible, ...props }: PersonSheetProps & { visible:
 
 function OpenPersonSheet({ person, role, needsBirthDate, onClose, onSaved }: PersonSheetProps) {
   const vault = useVault();
+  const contents = useContents((all) => all);
   const now = useNow();
   const { timeZone } = useReader();
   const addingAdult = useAddingPerson();
@@ -61,8 +63,8 @@ function OpenPersonSheet({ person, role, needsBirthDate, onClose, onSaved }: Per
   const shownErrors = showErrors ? errors : {};
   const birthDate = form.birthDate && !errors.birthDate ? form.birthDate : undefined;
   const moved = useMemo(
-    () => (seen && birthDate ? movedByBirthDate(seen, birthDate, vault.contents, now) : []),
-    [seen, birthDate, vault, now],
+    () => (seen && birthDate ? movedByBirthDate(seen, birthDate, contents, now) : []),
+    [seen, birthDate, contents, now],
   );
 
   const save = useAction(
@@ -116,7 +118,7 @@ function OpenPersonSheet({ person, role, needsBirthDate, onClose, onSaved }: Per
         personId={seen?.id}
         form={form}
         errors={shownErrors}
-        ownOnly={role !== undefined || (seen !== undefined && inCareOf(seen.id, vault.contents).length > 0)}
+        ownOnly={role !== undefined || (seen !== undefined && inCareOf(seen.id, contents).length > 0)}
         onChange={change}
         onAddAdult={addingAdult.open}
       />

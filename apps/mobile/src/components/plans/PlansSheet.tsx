@@ -1,78 +1,24 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { PromptLayer, radius, Sheet, space, useTheme } from '@/components/kit';
-import { Backdrop, DialogHeader } from '@/components/kit/Dialog';
+import { lazy, Suspense } from 'react';
+import { Sheet } from '@/components/kit';
 import { useWideWindow } from '@/hooks/useWideWindow';
 import { hidePlans } from '@/store/prompts';
 import { PlanOffers } from './PlanOffers';
 
 const TITLE = 'Plans';
 
-/** The Modal gives the bottom sheet what it lacks: a dialog's role and focus, Escape and Android's back button. */
-function DraggableSheet() {
-  const { colours } = useTheme();
-  const { top, bottom } = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+function PlainSheet({ title }: { title: string }) {
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={TITLE}
-      onRequestClose={hidePlans}
-      supportedOrientations={['portrait', 'landscape']}
-    >
-      <GestureHandlerRootView style={[styles.fill, { backgroundColor: colours.scrim }]}>
-        <Backdrop onPress={hidePlans} />
-        <BottomSheet
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          enablePanDownToClose
-          // Its spare room for dragging past the top would let a browser scroll the sheet off the foot.
-          enableOverDrag={false}
-          overDragResistanceFactor={0}
-          maxDynamicContentSize={height - top - space.xl}
-          onClose={hidePlans}
-          backgroundComponent={null}
-          handleComponent={null}
-        >
-          <BottomSheetScrollView style={[styles.panel, { backgroundColor: colours.background }]}>
-            <View style={[styles.handle, { backgroundColor: colours.outline }]} />
-            <DialogHeader title={TITLE} onClose={hidePlans} />
-            <View style={[styles.body, { paddingBottom: bottom + space.lg }]}>
-              <PlanOffers onChanged={hidePlans} />
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
-        <PromptLayer />
-      </GestureHandlerRootView>
-    </Modal>
-  );
-}
-
-export function PlansSheet() {
-  return useWideWindow() ? (
-    <Sheet title={TITLE} onClose={hidePlans}>
+    <Sheet title={title} onClose={hidePlans}>
       <PlanOffers onChanged={hidePlans} />
     </Sheet>
-  ) : (
-    <DraggableSheet />
   );
 }
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  panel: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
-  handle: {
-    width: 36,
-    height: 4,
-    alignSelf: 'center',
-    marginTop: space.sm,
-    marginBottom: -space.sm,
-    borderRadius: radius.pill,
-  },
-  body: { paddingHorizontal: space.lg },
-});
+// Its libraries would be a fifth of the web app's first load. With no connection to fetch them, it cannot be dragged.
+const DraggableSheet = lazy(() => import('./DraggableSheet').catch(() => ({ default: PlainSheet })));
+
+export function PlansSheet() {
+  return (
+    <Suspense>{useWideWindow() ? <PlainSheet title={TITLE} /> : <DraggableSheet title={TITLE} />}</Suspense>
+  );
+}

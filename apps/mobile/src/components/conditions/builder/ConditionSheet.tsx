@@ -13,7 +13,7 @@ import {
   updateCondition,
   type WordingContext,
 } from '@sealpost/conditions';
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Card, Choice, confirmDiscard, Inline, Sheet, Text } from '@/components/kit';
 import { useVault } from '@/hooks/useVault';
@@ -72,7 +72,7 @@ export function ConditionSheet({ task, tree, context, onDone, onClose }: Conditi
     const title = target && target !== tree ? `Combine with ${titleOf(target, context)}` : 'Add a condition';
     return (
       <Sheet title={title} onClose={onClose}>
-        <KindList tree={tree} onChoose={choose} />
+        <KindList tree={tree} onChoose={(kind) => startTransition(() => choose(kind))} />
       </Sheet>
     );
   }

@@ -3,8 +3,7 @@ import { countOf } from '@sealpost/conditions';
 import { PACKAGE_STATES, type PackageState } from '@sealpost/contract';
 import { router } from 'expo-router';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { ScrollView } from 'react-native';
-import { ChipGroup, EmptyState, ListScreen, SearchField, SectionHeading } from '@/components/kit';
+import { EmptyState, FilterChips, ListScreen, SearchField, SectionHeading } from '@/components/kit';
 import { useContents } from '@/hooks/useContents';
 import { search } from '@/services/search';
 import { STATE_LOOK } from '../look';
@@ -44,9 +43,7 @@ export function PackageList() {
       data={shown}
       keyExtractor={({ id }) => id}
       renderItem={renderPackage}
-      initialNumToRender={5}
-      maxToRenderPerBatch={4}
-      windowSize={5}
+      initialNumToRender={4}
       header={
         <>
           <UnfinishedPlans />
@@ -55,21 +52,15 @@ export function PackageList() {
             <>
               <SearchField label="Search packages and people" value={query} onChangeText={setQuery} />
               {states.length > 1 && (
-                <ScrollView
-                  horizontal
-                  showsHorizontalScrollIndicator={false}
-                  keyboardShouldPersistTaps="handled"
-                >
-                  <ChipGroup
-                    label="State"
-                    value={filter}
-                    onChange={setChosen}
-                    options={[
-                      { value: 'all', label: 'All' },
-                      ...states.map((value) => ({ value, label: STATE_LOOK[value].label })),
-                    ]}
-                  />
-                </ScrollView>
+                <FilterChips
+                  label="State"
+                  value={filter}
+                  onChange={setChosen}
+                  options={[
+                    { value: 'all', label: 'All' },
+                    ...states.map((value) => ({ value, label: STATE_LOOK[value].label })),
+                  ]}
+                />
               )}
               <SectionHeading title={countOf(shown.length, 'package')} action={create} />
             </>

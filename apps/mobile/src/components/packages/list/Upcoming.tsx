@@ -87,9 +87,7 @@ export function Upcoming() {
       back
       data={entries}
       keyExtractor={({ planned, at }) => `${planned.id} ${at?.getTime()}`}
-      initialNumToRender={5}
-      maxToRenderPerBatch={4}
-      windowSize={5}
+      initialNumToRender={4}
       ItemSeparatorComponent={null}
       renderItem={({ item, index }) => {
         const before = entries[index - 1];
