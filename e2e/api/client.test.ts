@@ -20,6 +20,24 @@ test('a refresh keeps the identity of whatever did not change', async ({ owner }
   expect(owner.vault.contents.items.map(({ title }) => title)).toEqual(['Another title']);
 });
 
+test('a refresh fetches the records only when they have changed', async ({ owner }) => {
+  await owner.addMessage('First');
+  const { vault } = owner;
+  const call = vi.spyOn(vault.api, 'call');
+  async function refreshed() {
+    await vault.refresh();
+    const answer = await call.mock.results.at(-1).value;
+    return { fetched: answer.items.length, shown: vault.contents.items.map(({ title }) => title) };
+  }
+  expect(await refreshed()).toEqual({ fetched: 1, shown: ['First'] });
+  expect(await refreshed()).toEqual({ fetched: 0, shown: ['First'] });
+
+  // Added here and deleted elsewhere, which leaves the server as this device last fetched it.
+  const second = await owner.addMessage('Second');
+  await (await owner.openOnAnotherDevice()).items.remove(second);
+  expect(await refreshed()).toEqual({ fetched: 0, shown: ['First'] });
+});
+
 test('a change made while a refresh is on its way is not undone by it', async ({ owner }) => {
   const { api } = owner.vault;
   const { call } = api;

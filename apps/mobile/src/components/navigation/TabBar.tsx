@@ -25,7 +25,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     setTapped(name);
     requestAnimationFrame(() =>
       setTimeout(() => {
-        navigation.navigate(name);
+        // A second tap may have opened a screen over the tabs meanwhile.
+        if (navigation.isFocused()) navigation.navigate(name);
         setTapped(undefined);
       }),
     );
