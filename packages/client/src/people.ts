@@ -1,5 +1,5 @@
 import { calendarDateSchema, timeZoneSchema } from '@sealpost/conditions';
-import { emailSchema, limitPassed, nameSchema, Refusal, routes } from '@sealpost/contract';
+import { emailSchema, isRefusal, limitPassed, nameSchema, Refusal, routes } from '@sealpost/contract';
 import { keyCardWords, newId, sealRecord } from '@sealpost/sealing';
 import * as z from 'zod';
 import { mailAddressOf, type Person } from './contents';
@@ -84,8 +84,13 @@ export function peopleActions(session: VaultSession) {
     },
 
     /** A changed name or address seals their packages again, in the same transaction. */
-    update: (seen: Person, changes: Partial<PersonDraft>, options?: SaveOptions) =>
-      save(seen.id, seen, { ...seen, ...changes }, options),
+    update(seen: Person, changes: Partial<PersonDraft>, options?: SaveOptions) {
+      const saving = () => save(seen.id, seen, { ...seen, ...changes }, options);
+      // A delivery that fell due during the sealing needs sealing too, and is no change of the owner's.
+      return saving().catch((error) =>
+        isRefusal(error, 'stale') && error.details.deliveryId ? saving() : Promise.reject(error),
+      );
+    },
 
     async remove({ id }: Pick<Person, 'id'>) {
       await session.call(routes.deletePerson, { params: { id } });

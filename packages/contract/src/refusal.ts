@@ -41,6 +41,8 @@ const detailsSchema = z
     packageIds: z.array(z.string()),
     /** With `in_use`: the people whose mail goes care of this person. */
     personIds: z.array(z.string()),
+    /** With `stale`: the delivery that came without a sealing for its person's present address. */
+    deliveryId: z.string(),
     /** With `not_ready`. */
     problems: z.array(
       z.object({ code: z.string(), nodeId: z.string().nullish(), personId: z.string().nullish() }),

@@ -47,7 +47,8 @@ export async function resealDeliveries(
   const courierKeyId = await presentCourierKeyId(context);
   const resealed = rows.map(({ id, recipientId }) => {
     const sealing = sealings.get(id);
-    if (!sealing || sealing.address !== book.get(recipientId ?? '')?.email) throw new Refusal('stale');
+    if (!sealing || sealing.address !== book.get(recipientId ?? '')?.email)
+      throw new Refusal('stale', { deliveryId: id });
     requireCourierKey(sealing, courierKeyId);
     return { ...sealing, id };
   });
