@@ -10,7 +10,7 @@ import { FileCard } from './FileCard';
 import { Letter, Paper } from './Letter';
 import { SaveButton } from './SaveButton';
 
-const ITEMS_A_FRAME = 20;
+const ITEMS_A_FRAME = 6;
 
 export function Contents({ delivery, note, items, confirmReceipt }: OpenDelivery & { delivery: Delivery }) {
   const { senderName, packageName } = delivery;

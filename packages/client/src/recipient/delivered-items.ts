@@ -4,6 +4,7 @@ import type { Api } from '../api';
 import { distinctNames, savedNameOf } from '../file-names';
 import { openItemMeta, openItemTitle } from '../item-records';
 import { openRemoteFile, type RemoteFile } from '../remote-file';
+import { mapYielding } from '../yielding';
 
 export interface DeliveredItem {
   id: string;
@@ -32,10 +33,10 @@ export function openItems(
   token: string,
   packageKey: Key,
   rows: LinkContents['items'],
-): DeliveredItem[] {
+): Promise<DeliveredItem[]> {
   const distinct = distinctNames();
 
-  return rows.map((row) => {
+  return mapYielding(rows, (row) => {
     const { id, type, versionId, sizeBytes: sealedBytes } = row;
     const itemKey = unwrapKey(packageKey, 'packaged-item-key', id, row.wrappedItemKey);
     const binding = { itemKey, itemId: id, versionId };

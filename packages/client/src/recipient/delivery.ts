@@ -71,7 +71,7 @@ export async function visitDelivery(link: string) {
       const packageKey = unwrapPackageKey(secret, summary.packageId, contents.wrappedPackageKey, card);
       return {
         note: openRecord(packageKey, 'package-note', summary.packageId, contents.encNote, z.string()),
-        items: openItems(admitted, token, packageKey, contents.items),
+        items: await openItems(admitted, token, packageKey, contents.items),
         confirmReceipt: () => confirmReceiptOf(admitted, token, contents.items),
       };
     },
