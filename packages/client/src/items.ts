@@ -33,7 +33,7 @@ import type { VaultSession } from './vault-session';
 
 const MESSAGE_META: ItemMeta = { fileName: '', mimeType: 'text/plain' };
 
-export interface NewItemDetails extends ItemMeta {
+interface NewItemDetails extends ItemMeta {
   type: ItemType;
   title: string;
   plainBytes: number;

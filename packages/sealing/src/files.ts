@@ -85,7 +85,7 @@ export async function* openFile(aes: Aes, binding: FileBinding, sealed: Pieces):
 }
 
 /** A sealed file that can be read from any offset. */
-export interface SeekableFile {
+interface SeekableFile {
   sealedBytes: number;
   read(start: number, end: number): Pieces;
 }

@@ -25,7 +25,7 @@ export { nobleArgon2id } from './noble-argon2id';
 export { MIN_PASSPHRASE_LENGTH, normalisePassphrase } from './passphrase';
 export { joinPieces, type Pieces } from './pieces';
 export { nobleAes, webCryptoAes, type Aes, type Argon2id, type KdfParams, type Platform } from './platform';
-export { openRecord, sealRecord, unwrapKey, wrapKey, type RecordPurpose, type WrapPurpose } from './records';
+export { openRecord, sealRecord, unwrapKey, wrapKey } from './records';
 export {
   createVaultKeys,
   KDF_PARAMS,

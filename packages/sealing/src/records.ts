@@ -5,7 +5,7 @@ import { checkVersion, FORMAT_VERSION, fromText, label, NONCE_BYTES, toText } fr
 import { deriveKey, randomBytes, type Bytes, type Key } from './keys';
 
 /** These names are part of the stored format: add to them, never rename one. */
-export type WrapPurpose =
+type WrapPurpose =
   //                          under                     bound to
   | 'master-key' //           passphrase key            account id
   | 'recovery-master-key' //  recovery key              account id
@@ -14,7 +14,7 @@ export type WrapPurpose =
   | 'packaged-item-key' //    package key               item id
   | 'link-package-key'; //    recipient's secret        package id
 
-export type RecordPurpose =
+type RecordPurpose =
   | 'item-title' //           item key                  item id
   | 'item-meta' //            item key                  item id
   | 'person' //               master key                person id

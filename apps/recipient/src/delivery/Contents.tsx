@@ -1,10 +1,11 @@
 import type { Delivery, OpenDelivery } from '@sealpost/client/recipient';
+import { formatSize } from '@sealpost/contract/links';
 import { IN_MEMORY_BYTES, startRelay } from '@sealpost/saving';
 import { useEffect, useMemo, useState } from 'preact/hooks';
 import { Button } from '../parts/controls';
 import { Screen } from '../parts/layout';
 import { forgetEverything } from '../parts/use-remembered';
-import { counted, day, size } from '../parts/wording';
+import { counted, day } from '../parts/wording';
 import { deliveryZip } from '../saving/zip';
 import { FileCard } from './FileCard';
 import { Letter, Paper } from './Letter';
@@ -62,7 +63,7 @@ export function Contents({ delivery, note, items, confirmReceipt }: OpenDelivery
           </p>
           <SaveButton file={everything} />
           <p class="muted">
-            {counted(items.length, 'item')} in one ZIP file, {size(everything.sizeBytes)}
+            {counted(items.length, 'item')} in one ZIP file, {formatSize(everything.sizeBytes)}
           </p>
         </section>
       )}

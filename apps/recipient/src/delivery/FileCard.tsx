@@ -1,9 +1,9 @@
 import type { DeliveredItem } from '@sealpost/client/recipient';
+import { formatSize } from '@sealpost/contract/links';
 import { IN_MEMORY_BYTES } from '@sealpost/saving';
 import { useEffect, useRef } from 'preact/hooks';
 import { Button } from '../parts/controls';
 import { Icon } from '../parts/Icon';
-import { size } from '../parts/wording';
 import { addressOf, viewOf } from '../saving/viewing';
 import { SaveButton } from './SaveButton';
 import { useTransfer } from './use-transfer';
@@ -55,7 +55,7 @@ export function FileCard({ item }: { item: DeliveredItem }) {
                 <bdi>{item.fileName}</bdi> ·{' '}
               </>
             )}
-            <span class="unbroken">{size(item.sizeBytes)}</span>
+            <span class="unbroken">{formatSize(item.sizeBytes)}</span>
           </p>
         </div>
       </header>

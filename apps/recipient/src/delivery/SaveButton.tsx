@@ -25,7 +25,6 @@ export function SaveButton({ file, title }: SaveButtonProps) {
         look={title ? 'plain' : 'primary'}
         icon="save"
         label={title && `Save ${title}`}
-        busy={saving.busy}
         onPress={() => saving.run(saveAndConfirm)}
       >
         {title ? 'Save' : 'Save everything'}

@@ -1,10 +1,11 @@
+import { formatSize } from '@sealpost/contract/links';
 import type { Outgoing, Transfer } from '@sealpost/saving';
 import { SealingError } from '@sealpost/sealing';
 import { useState } from 'preact/hooks';
 import { Button } from '../parts/controls';
 import { Notice } from '../parts/layout';
 import { useTask } from '../parts/use-task';
-import { messageOf, size } from '../parts/wording';
+import { messageOf } from '../parts/wording';
 
 /** A task that downloads a file, with the `status` to draw while it runs or after it fails. */
 export function useTransfer<Result>(file: Outgoing, failed: string) {
@@ -24,7 +25,7 @@ export function useTransfer<Result>(file: Outgoing, failed: string) {
     <div class="progress">
       <progress max={100} value={percent} aria-label={`Downloading ${file.fileName}`} />
       <span class="muted">
-        {percent}% of {size(file.sizeBytes)}. Keep this page open.
+        {percent}% of {formatSize(file.sizeBytes)}. Keep this page open.
       </span>
       <Button look="quiet" onPress={task.stop}>
         Stop

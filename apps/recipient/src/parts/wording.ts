@@ -10,15 +10,6 @@ export const dayAndTime = (instant: string) =>
 
 export const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
-const UNITS = ['KB', 'MB', 'GB'];
-
-export function size(bytes: number): string {
-  if (bytes < 1024) return counted(bytes, 'byte');
-  const power = Math.min(Math.floor(Math.log2(bytes) / 10), UNITS.length);
-  const amount = bytes / 1024 ** power;
-  return `${amount.toLocaleString(locales, { maximumFractionDigits: amount < 10 ? 1 : 0 })} ${UNITS[power - 1]}`;
-}
-
 export function messageOf(error: unknown): string {
   if (isRefusal(error, 'wrong_code') && error.details.triesLeft) {
     const { triesLeft } = error.details;

@@ -3,7 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Database } from '../context';
 import { items, itemVersions, type Item, type ItemVersion } from './tables';
 
-export interface StoredItem {
+interface StoredItem {
   item: Item;
   /** The current one. */
   version: ItemVersion;

@@ -1,6 +1,6 @@
 import { parseFragment, toFragment, type Key } from '@sealpost/sealing';
 
-export interface DeliveryLink {
+interface DeliveryLink {
   token: string;
   /** Undefined when the part after the `#` is missing or cut. */
   secret: Key | undefined;
