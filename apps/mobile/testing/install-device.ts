@@ -1,7 +1,7 @@
 // Puts stand-ins behind the native modules, so that the libraries' own JavaScript runs as on a phone.
 import 'react-native-gesture-handler/jestSetup';
 import { clockDialogModules } from './device/clock-dialogs';
-import { RunningTime } from './device/clocks';
+import './device/clocks';
 import { disk } from './device/disk';
 import { ExpoCrypto, ExpoCryptoAES } from './device/crypto';
 import { ExpoLocalAuthentication, ExpoSecureStore } from './device/keychain';
@@ -22,7 +22,6 @@ const standIns = {
   ExpoLocalAuthentication,
   ExpoNetwork,
   ExpoSecureStore,
-  RunningTime,
 };
 
 const core = require('expo-modules-core');

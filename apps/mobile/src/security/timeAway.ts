@@ -1,5 +1,3 @@
-import { requireOptionalNativeModule } from 'expo';
-
 export const LOCK_AFTER_MS = 5 * 60_000;
 
 /** More than a clock is nudged by time synchronisation. */
@@ -7,16 +5,11 @@ const DRIFT_MS = 2000;
 
 export interface Clocks {
   wall: number;
-  /** Cannot be set. In a browser or Expo Go it may stop while the device sleeps. */
+  /** Cannot be set, but may stop while the device sleeps. */
   steady: number;
 }
 
-const runningTime = requireOptionalNativeModule<{ milliseconds(): number }>('RunningTime');
-
-export const readClocks = (): Clocks => ({
-  wall: Date.now(),
-  steady: runningTime?.milliseconds() ?? performance.now(),
-});
+export const readClocks = (): Clocks => ({ wall: Date.now(), steady: performance.now() });
 
 /** A wall clock that lost time against the steady one was set back, and then says nothing about the time away. */
 export function mustLock(left: Clocks, back: Clocks): boolean {

@@ -1,20 +1,15 @@
-// The phone's wall clock, and the native half of modules/running-time.
+// The phone's wall clock.
 
 const MINUTE = 60_000;
 const realNow = Date.now;
-const ahead = { wall: 0, running: 0 };
+let ahead = 0;
 
-Date.now = () => realNow() + ahead.wall;
-
-export const RunningTime = { milliseconds: () => performance.now() + ahead.running };
+Date.now = () => realNow() + ahead;
 
 export const clocks = {
-  /** `performance.now` stands still meanwhile, as it does on both systems. */
-  sleep(minutes: number) {
-    ahead.wall += minutes * MINUTE;
-    ahead.running += minutes * MINUTE;
-  },
-  setBack: (minutes: number) => void (ahead.wall -= minutes * MINUTE),
+  /** `performance.now` stands still meanwhile. */
+  sleep: (minutes: number) => void (ahead += minutes * MINUTE),
+  setBack: (minutes: number) => void (ahead -= minutes * MINUTE),
 };
 
-export const resetClocks = () => Object.assign(ahead, { wall: 0, running: 0 });
+export const resetClocks = () => void (ahead = 0);
