@@ -2,20 +2,16 @@ import { allOf, anyOf, nowCondition } from '@sealpost/conditions';
 import { openRecord, parseFragment, parseKeyCard, unwrapPackageKey } from '@sealpost/sealing';
 import { loadCourierKey } from '@sealpost/sealing/envelopes';
 import { courierProblem } from '@sealpost/server/courier/key-check';
-import { courierWithKey } from '@sealpost/server/courier/key-file';
 import { newCourierKeyFile } from '@sealpost/server/courier/local-courier';
 import { deliveryWraps } from '@sealpost/server/deliveries/tables';
 import { packageRecipients, packages } from '@sealpost/server/packages/tables';
 import { people } from '@sealpost/server/people/tables';
 import { eq } from 'drizzle-orm';
 import { expect, test } from '../support/api-test';
+import { giveCourier } from '../support/courier';
 import { openDelivery } from '../support/recipient';
 import { addressOf, arrivals, every, lettersAt, newestDelivery, on } from '../support/sending';
 import { DAY, MINUTE } from '../support/world';
-
-async function giveCourier({ context }, keyFile) {
-  context.courier = await courierWithKey(keyFile, context.mail, context.settings);
-}
 
 test.for([
   ['missing', () => null],

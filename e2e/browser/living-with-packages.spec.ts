@@ -1,5 +1,7 @@
 import { ageCondition, allOf, manualCondition } from '@sealpost/conditions';
+import { newCourierKeyFile } from '@sealpost/server/courier/local-courier';
 import { expect, expectAccessible, signIn, test } from '../support/browser-test';
+import { giveCourier } from '../support/courier';
 import { activate, openPackage, sheet, shown, tick } from '../support/package-screens';
 import { button, openTab } from '../support/screen';
 import { openDelivery } from '../support/recipient';
@@ -183,4 +185,24 @@ test('deleting says whose links end, and ends them', async ({ page, world, owner
   await button(page, 'Delete package').click();
   await expect(shown(page, 'Nothing on its way yet')).toBeVisible();
   await expect(openDelivery(world, await world.linkTo(addressOf(ana)))).rejects.toThrow('no longer valid');
+});
+
+test('an owner who edits nothing is told of a new courier key, and trusting it lets the package go', async ({
+  page,
+  world,
+  owner,
+}) => {
+  const ana = await owner.addPerson('Ana');
+  await owner.activatePackage({ recipientIds: [ana.id], conditionTree: allOf(on('2027-02-01')) });
+  await giveCourier(world, newCourierKeyFile());
+  await signIn(page, owner);
+  const warning = shown(page, /courier key has changed/);
+  await expect(warning).toBeVisible();
+  await button(page, 'Review').click();
+  await button(page, 'Trust the new key').click();
+  await expect(shown(page, /now sealed to the new key/)).toBeVisible();
+  await expect(warning).toBeHidden();
+
+  await world.advanceTo('2027-02-02T00:00:00Z');
+  expect(await arrivals(world, ana)).toHaveLength(1);
 });

@@ -1,5 +1,6 @@
-import { Refusal, routes, type User } from '@sealpost/contract';
+import { isLive, Refusal, routes, type User } from '@sealpost/contract';
 import { courierKeyId, sealRecord } from '@sealpost/sealing';
+import type { Package } from './contents';
 import { openTrusted, type Trusted } from './owner-records';
 import { storedKeysOf, type VaultSession } from './vault-session';
 
@@ -47,4 +48,10 @@ export async function pinnedCourierKey(session: VaultSession): Promise<string> {
   const key = offeredKey(session);
   if (courierKeyId(key) !== trustedOf(session).courierKeyId) throw new Refusal('courier_changed');
   return key;
+}
+
+/** Whether a package that is still to go is sealed to a key that the server's courier does not have. */
+export function awaitsNewCourier(packages: Package[], courierKey: string | null): boolean {
+  const offered = courierKey && courierKeyId(courierKey);
+  return offered !== null && packages.some((one) => isLive(one.state) && one.courierKeyId !== offered);
 }

@@ -8,6 +8,7 @@ export {
   type Package,
   type Person,
 } from './contents';
+export { awaitsNewCourier } from './courier-trust';
 export {
   createVault,
   fetchSnapshot,

@@ -7,7 +7,7 @@ import { useSession } from '@/store/session';
 export const describeFailure = (failure: unknown) =>
   failure instanceof Error && failure.message ? failure.message : 'Something went wrong. Please try again.';
 
-async function askAboutCourier() {
+export async function askAboutCourier() {
   const trusted = await confirm({
     title: 'This server has a new courier key',
     message:
@@ -19,8 +19,8 @@ async function askAboutCourier() {
   if (!trusted) return;
   try {
     await useSession.getState().vault?.packages.trustCourier();
-    // Resealing changed every live package, so the owner repeats the action on the fresh ones.
-    toast.success('Your packages are now sealed to the new key. You can try again.');
+    // Resealing changed every live package, so an action that led here must be repeated on the fresh ones.
+    toast.success('Your packages are now sealed to the new key. You can carry on.');
   } catch (failure) {
     reportFailure(failure, askAboutCourier);
   }

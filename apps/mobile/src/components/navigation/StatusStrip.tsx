@@ -1,7 +1,9 @@
+import { awaitsNewCourier } from '@sealpost/client';
 import type { Tone } from '@sealpost/contract/colours';
 import { Linking, StyleSheet, View } from 'react-native';
 import { Icon, size, space, Tappable, Text, useAction, useTheme, type IconName } from '@/components/kit';
 import { serverChoice } from '@/constants/server';
+import { askAboutCourier } from '@/hooks/useAction';
 import { useContents } from '@/hooks/useContents';
 import { useOnline } from '@/hooks/useOnline';
 import { useVault } from '@/hooks/useVault';
@@ -38,11 +40,13 @@ function Strip({ tone, icon, text, action }: StripProps) {
 export const openMailboxAction = (url: string) =>
   serverChoice.open ? undefined : { label: 'Open mailbox', onPress: () => void Linking.openURL(url) };
 
-/** Says when the server is out of reach and, on the tabs, when its mail reaches nobody. */
+/** Says when the server is out of reach or cannot send the packages and, on the tabs, when its mail reaches nobody. */
 export function StatusStrip({ withMailbox }: { withMailbox?: boolean }) {
   const online = useOnline();
   const retry = useAction(useVault().refresh);
   const mailboxUrl = useContents(({ server }) => server.mailboxUrl);
+  const packages = useContents((contents) => contents.packages);
+  const courierKey = useContents(({ server }) => server.courierKey);
   if (!online) {
     return (
       <Strip
@@ -50,6 +54,16 @@ export function StatusStrip({ withMailbox }: { withMailbox?: boolean }) {
         icon="cloud-offline-outline"
         text="You’re offline. This is your vault as it was last seen."
         action={{ label: retry.busy ? 'Trying…' : 'Reconnect', onPress: retry.run }}
+      />
+    );
+  }
+  if (awaitsNewCourier(packages, courierKey)) {
+    return (
+      <Strip
+        tone="error"
+        icon="alert-circle-outline"
+        text="Your packages can’t be sent: this server’s courier key has changed."
+        action={{ label: 'Review', onPress: () => void askAboutCourier() }}
       />
     );
   }
