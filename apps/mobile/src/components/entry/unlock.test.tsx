@@ -28,13 +28,15 @@ async function turnOnBiometrics() {
   biometrics.prompts = [];
 }
 
+const covers = () => screen.queryAllByTestId('privacy-cover');
 const vaultIsHidden = () => expect(screen.queryByText(LETTER, { includeHiddenElements: true })).toBeNull();
 
 test('acceptance 11: after six minutes in the background, the biometric prompt comes before the vault', async () => {
   await turnOnBiometrics();
+  await world.advanceBy(4 * 60_000);
   stayAway(4);
+  await waitFor(() => expect(covers()).toHaveLength(0));
   expect(screen.getByText(LETTER)).toBeOnTheScreen();
-  expect(screen.queryByTestId('privacy-cover')).toBeNull();
   expect(biometrics.prompts).toEqual([]);
 
   let pass;
@@ -85,6 +87,19 @@ test.each([
   stayAway(asleep, setBack);
   vaultIsHidden();
   await screen.findByText('Unlock your vault');
+});
+
+test.each([
+  ['the server tells how long it really was', false],
+  ['the server cannot be asked', true],
+])('a night asleep, hidden by a clock set back, locks the vault when %s', async (_, airplane) => {
+  await waitFor(() => expect(network.requests).toContainEqual(expect.stringContaining('/sync')));
+  act(() => network.setAirplaneMode(airplane));
+  await world.advanceBy(480 * 60_000);
+  stayAway(480, 479);
+  expect(covers()).not.toHaveLength(0);
+  await screen.findByText('Unlock your vault');
+  vaultIsHidden();
 });
 
 test('without biometrics only the passphrase is offered', async () => {
