@@ -1,7 +1,7 @@
 import { allOf } from '@sealpost/conditions';
 import { releaseDuePackages } from '@sealpost/server/packages/due';
-import { followZoneRules } from '@sealpost/server/packages/schedule';
 import { packageRecipients, packages } from '@sealpost/server/packages/tables';
+import { followZoneRules } from '@sealpost/server/packages/zone-rules';
 import { eq } from 'drizzle-orm';
 import { PgDialect } from 'drizzle-orm/pg-core';
 import { onTestFinished, vi } from 'vitest';
@@ -63,6 +63,39 @@ describe('outages and races', () => {
     await followZoneRules.run(world.context);
     await world.advanceTo('2027-01-16T00:00:00Z');
     for (const ana of people) expect(await arrivals(world, ana)).toEqual(['2027-01-15T09:00']);
+  });
+
+  test.for([
+    ['within the hour', '2027-01-15T08:30:00Z', followZoneRules],
+    ['months later', '2027-06-01T00:00:00Z', followZoneRules],
+    ['as the old rules have the next one due', '2028-01-15T08:30:00Z', releaseDuePackages],
+  ])(
+    'a repeat that has gone is not sent again by zone rules that move it, and come %s',
+    async ([, upgradedAt, firstToLook], { world, owner }) => {
+      const { ana } = await scheduleFor(owner, allOf(every('yearly', '2027-01-15')));
+      await world.settle();
+      await world.clock.set(new Date(upgradedAt));
+      await world.context.db.update(packages).set({
+        occurrence: 1,
+        evaluatedUntil: new Date('2027-01-15T08:00:00Z'),
+        nextDueAt: new Date('2028-01-15T08:00:00Z'),
+        zoneData: '2020a',
+      });
+      await firstToLook.run(world.context);
+      await world.advanceTo('2028-01-16T00:00:00Z');
+      expect(await arrivals(world, ana)).toEqual(['2028-01-15T09:00']);
+    },
+  );
+
+  test('a repeat that new zone rules move into the past still goes', async ({ world, owner }) => {
+    const { ana } = await scheduleFor(owner, allOf(every('yearly', '2027-01-11')));
+    await world.settle();
+    await world.clock.set(new Date('2027-01-11T09:30:00Z'));
+    await world.context.db
+      .update(packages)
+      .set({ nextDueAt: new Date('2027-01-11T10:00:00Z'), zoneData: '2020a' });
+    await followZoneRules.run(world.context);
+    expect(await arrivals(world, ana)).toEqual(['2027-01-11T09:30']);
   });
 
   test('a damaged package holds up no other, and goes once it is mended', async ({ world, owner }) => {

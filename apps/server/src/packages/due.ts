@@ -7,6 +7,7 @@ import { later, MINUTE } from '../time';
 import { releasePackages } from './release';
 import { BATCH } from './schedule';
 import { packages } from './tables';
+import { settleMovedRepeats } from './zone-rules';
 
 type Due = { id: string; ownerId: string };
 
@@ -17,7 +18,8 @@ const release = (context: Context, due: Due[]) =>
     await lockOwners(tx, due);
     // Read again under the locks: an edit, a cancel or another server may have come first.
     const rows = await tx.select().from(packages).where(among(packages.id, due));
-    await releasePackages(context, tx, rows, context.clock.now());
+    const now = context.clock.now();
+    await releasePackages(context, tx, await settleMovedRepeats(tx, rows, now), now);
   });
 
 /** One damaged package must not hold up those that are due with it, or after it. */

@@ -17,7 +17,7 @@ import {
 } from './moves';
 import { previewPackage } from './preview';
 import { resealPackage } from './reseal';
-import { followZoneRules } from './schedule';
+import { followZoneRules } from './zone-rules';
 
 const target = (call: {
   session: Session;

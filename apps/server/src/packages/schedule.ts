@@ -5,11 +5,8 @@ import {
   upcomingDeliveries,
   ZONE_DATA_VERSION,
 } from '@sealpost/conditions';
-import { and, eq, gt, lt, or } from 'drizzle-orm';
-import { lockOwners } from '../accounts/owner-lock';
 import { among, updateRows } from '../adapters/database/many-rows';
 import type { Context, Database, Transaction } from '../context';
-import type { Chore } from '../feature';
 import { people } from '../people/tables';
 import { later } from '../time';
 import { repeats } from './contents';
@@ -65,7 +62,7 @@ export function lookingForward({ nextDueAt, stuckSince }: StoredPackage, now: Da
   return dueAt && dueAt <= now ? later(dueAt, -1) : now;
 }
 
-async function reschedule(context: Context, tx: Transaction, rows: StoredPackage[]): Promise<void> {
+export async function reschedule(context: Context, tx: Transaction, rows: StoredPackage[]): Promise<void> {
   const birthDates = await birthDatesFor(
     tx,
     rows.filter(({ state }) => state === 'active'),
@@ -74,7 +71,7 @@ async function reschedule(context: Context, tx: Transaction, rows: StoredPackage
   await updateRows(
     tx,
     packages,
-    SCHEDULE,
+    ['evaluatedUntil', ...SCHEDULE],
     rows.map((row) => scheduled(row, birthDates, now)),
   );
 }
@@ -94,35 +91,3 @@ export async function recordDeathWait(
     .returning();
   await reschedule(context, tx, rows);
 }
-
-/** Works due times out again after a release brought new time zone rules. Chores run at start-up. */
-export const followZoneRules: Chore = {
-  name: 'follow-zone-rules',
-  async run(context) {
-    // Two ranges, because an index cannot find what is merely unequal.
-    const outdated = and(
-      eq(packages.state, 'active'),
-      or(lt(packages.zoneData, ZONE_DATA_VERSION), gt(packages.zoneData, ZONE_DATA_VERSION)),
-    );
-    for (let more = true; more;) {
-      more = await context.db.transaction(async (tx) => {
-        const found = await tx
-          .select({ id: packages.id, ownerId: packages.ownerId })
-          .from(packages)
-          .where(outdated)
-          .limit(BATCH);
-        if (found.length === 0) return false;
-        await lockOwners(tx, found);
-        await reschedule(
-          context,
-          tx,
-          await tx
-            .select()
-            .from(packages)
-            .where(and(outdated, among(packages.id, found))),
-        );
-        return true;
-      });
-    }
-  },
-};
