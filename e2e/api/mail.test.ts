@@ -104,6 +104,20 @@ describe('failed mail', () => {
     });
   });
 
+  test('the days on which the mail server was down are not among a mailbox’s 30', async ({
+    world,
+    owner,
+  }) => {
+    const ana = await sendWhile(owner, () => (world.mailbox.unreachable = true));
+    await world.advanceBy(45 * DAY);
+    world.mailbox.unreachable = false;
+    world.mailbox.defer(addressOf(ana));
+    await world.advanceBy(DAY);
+    world.mailbox.accept(addressOf(ana));
+    await world.advanceBy(DAY);
+    expect(await arrivals(world, ana)).toEqual(['2027-02-25T12:55']);
+  });
+
   test('an address that stalls keeps nobody else waiting', async ({ world, owner }) => {
     const [ana, raj] = [await owner.addPerson('Ana'), await owner.addPerson('Raj')];
     const { mailbox } = world;

@@ -4,7 +4,7 @@ import { among, updateRows } from '../adapters/database/many-rows';
 import type { Context, Transaction } from '../context';
 import type { CourierResult } from '../courier/courier';
 import { capLiftsAt } from '../mail/daily-cap';
-import { isPastQuickRetries, usualRetryMinutes } from '../mail/retries';
+import { countFailure, isPastQuickRetries, usualRetryMinutes } from '../mail/retries';
 import { DAY, later, MINUTE } from '../time';
 import { tellOfFailures } from './failure-notice';
 import { expiryOfLinkSent, isReminder, isStillWanted, type LinkMail, REMINDER_DAYS } from './link-mail';
@@ -44,7 +44,7 @@ function consequences(
     const followUpAt = before.followUpAt ?? later(now, REMINDER_DAYS.reminder * DAY);
     return { after: { ...before, status: 'sent', failReason: null, sentAt: now, expiresAt, followUpAt } };
   }
-  const failures = mail.failures + 1;
+  const failures = countFailure(mail.failures, outcome);
   const minutes =
     outcome === 'stopped' || outcome === 'unusable' ? null : usualRetryMinutes(failures, outcome);
   const status = minutes === null || isPastQuickRetries(failures) ? 'failed' : 'pending';

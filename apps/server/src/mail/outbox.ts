@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { lockOwner } from '../accounts/owner-lock';
-import type { MailResult } from '../adapters/mail/mailer';
+import type { MailFailure, MailResult } from '../adapters/mail/mailer';
 import type { Context, Database } from '../context';
 import type { Job } from '../feature';
 import { later, MINUTE } from '../time';
 import { capLiftsAt, overDailyCap } from './daily-cap';
 import { layOut, type LetterContent, stopUrl } from './layout';
-import { type MailFailure, usualRetryMinutes } from './retries';
+import { countFailure, usualRetryMinutes } from './retries';
 import { stoppedAmong, stopTokenFor } from './stops';
 
 export interface Letter extends Pick<LetterContent, 'to' | 'subject' | 'heading' | 'blocks'> {
@@ -83,7 +83,7 @@ async function send(context: Context, queued: QueuedMail): Promise<void> {
       stopUrl: stopToken && stopUrl(context.settings.publicUrl, stopToken),
     }),
   );
-  const failures = queued.failures + 1;
+  const failures = countFailure(queued.failures, outcome);
   const minutes = outcome === 'accepted' ? null : (kind.retryMinutes ?? usualRetryMinutes)(failures, outcome);
   if (outcome !== 'accepted') context.log.warn({ mail: kind.name, outcome, failures }, 'mail not sent');
   await kind.tried?.(context, queued.data, { outcome, last: minutes === null });

@@ -16,12 +16,14 @@ export type MailResult =
       /**
        * `refused`: this address was rejected for good.
        * `deferred`: the mail server is up, but put this mail off, stalled on it, or rejected it for a cause that may pass.
-       * `unreachable`: nothing was learnt about the address: no connection, or our login or sender was rejected.
+       * `unreachable`: nothing was learnt about the address: no connection, or the mail server will not send for us.
        */
       outcome: 'refused' | 'deferred' | 'unreachable';
       /** A status code at most. A mail server's own words may quote the message, so they are never kept. */
       reason: string;
     };
+
+export type MailFailure = Exclude<MailResult['outcome'], 'accepted'>;
 
 export interface Mailer {
   /** Never rejects: every failure is an outcome. */

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { createTransport } from 'nodemailer';
 import { isLoopback } from '../../settings';
 import { hasCode } from '../disk';
-import type { Mail, Mailer, MailResult } from './mailer';
+import type { Mail, Mailer, MailFailure, MailResult } from './mailer';
 
 const CONNECTIONS = 16;
 const STALL_MS = 5000;
@@ -14,28 +14,38 @@ interface SmtpFailure {
   response?: string;
 }
 
-/** Enhanced status codes (RFC 3463) for a mailbox that does not exist or is closed. 5.1.7 and 5.1.8 are about the sender. */
-const NO_SUCH_MAILBOX = /^5\.(1\.(?![78]$)\d+|2\.1)$/;
+// Enhanced status codes are RFC 3463's. X.1.7 and X.1.8 are about the sender's address.
+const ABOUT_THE_MAILBOX = /^\d\.(1\.(?![78]$)|2\.)/;
+const NO_SUCH_MAILBOX = /^5\.(1\.\d+|2\.1)$/;
+const ABOUT_THE_SENDER = /^\d\.1\.[78]$/;
+const SENDING_BARRED =
+  /relay(ing)? (access )?(denied|not (permitted|allowed))|unable to relay|sender address rejected|sending (quota|limit|rate|paused|suspended)/i;
 
-/** Mail servers also answer 5xx when our own quota is used up or they will not relay for us, which can be put right. */
-function isAddressRefused({ command, responseCode = 0, response = '' }: SmtpFailure): boolean {
-  if (command !== 'RCPT TO' || responseCode < 500) return false;
-  const [, status] = /^\d{3}[ -](\d\.\d+\.\d+)/.exec(response) ?? [];
-  if (status) return NO_SUCH_MAILBOX.test(status);
-  // 552 is a full mailbox. The address is left out, since it could hold any of these words.
-  return responseCode !== 552 && !/relay|sender|quota|limit/i.test(response.replace(/\S+@\S+/g, ''));
-}
-
-function classify(failure: SmtpFailure): MailResult {
-  const { code, command, responseCode } = failure;
-  const reason = String(responseCode ?? code ?? 'unknown');
+function outcomeOf({ command, responseCode, response = '' }: SmtpFailure): MailFailure {
   const aboutThisMail = command === 'RCPT TO' || command === 'DATA';
   // 421 is the server going down, and 530 a missing login: neither says anything about the address.
-  if (!aboutThisMail || !responseCode || responseCode === 421 || responseCode === 530) {
-    return { outcome: 'unreachable', reason };
+  if (!aboutThisMail || !responseCode || responseCode === 421 || responseCode === 530) return 'unreachable';
+
+  const [, status = ''] = /^\d{3}[ -](\d\.\d+\.\d+)/.exec(response) ?? [];
+  // The address is left out, since it could hold any of the words looked for.
+  const words = response.replace(/\S+@\S+/g, '');
+  // A mail server that will not send for us says so only once it has been given a recipient.
+  if (ABOUT_THE_SENDER.test(status) || (SENDING_BARRED.test(words) && !ABOUT_THE_MAILBOX.test(status))) {
+    return 'unreachable';
   }
-  return { outcome: isAddressRefused(failure) ? 'refused' : 'deferred', reason };
+
+  if (command !== 'RCPT TO' || responseCode < 500) return 'deferred';
+  // 552 is a full mailbox.
+  const mayPass = status
+    ? !NO_SUCH_MAILBOX.test(status)
+    : responseCode === 552 || /relay|sender|quota|limit/i.test(words);
+  return mayPass ? 'deferred' : 'refused';
 }
+
+const classify = (failure: SmtpFailure): MailResult => ({
+  outcome: outcomeOf(failure),
+  reason: String(failure.responseCode ?? failure.code ?? 'unknown'),
+});
 
 export interface SmtpMailer extends Mailer {
   /** Connects and signs in without sending. */
