@@ -1,15 +1,11 @@
 import { visitAliveLink } from '@sealpost/client/recipient';
 import { ageCondition, allOf, anyOf } from '@sealpost/conditions';
 import { isRefusal } from '@sealpost/contract';
-import { describe, expect, test as base } from '../support/api-test';
+import { describe, expect, test } from '../support/api-test';
 import { linkIn } from '../support/mail';
 import { addressOf, arrivals, every, lettersAt, refusal } from '../support/sending';
 import { addFamily, admitVerifier, confirmAs, reportOn, subjectsFor } from '../support/verifiers';
 import { DAY, HOUR, type World } from '../support/world';
-
-const test = base.extend<{ family: Awaited<ReturnType<typeof addFamily>> }>({
-  family: async ({ owner }, provide) => provide(await addFamily(owner)),
-});
 
 /** The clock starts on 10 January at noon, so a wait that begins at once ends here. */
 const END = '2027-01-24T12:00';
@@ -164,6 +160,24 @@ describe('trouble never uses up the owner’s time', () => {
     await world.advanceBy(10 * DAY);
     expect(await arrivals(world, family.maya)).toEqual(['2027-01-18T12:00']);
   });
+
+  test.for(['the server', 'the mail server'])(
+    'days on which %s was down are not among those 72 hours',
+    async (what, { world, owner, family }) => {
+      await family.leave({ quorum: 1, waitingDays: 1 });
+      world.mailbox.defer(owner.email);
+      await confirmAs(world, family.ana);
+      await world.settle();
+      world.mailbox.unreachable = what === 'the mail server';
+      await (what === 'the server' ? world.outageUntil : world.advanceTo)('2027-01-14T12:00Z');
+      world.mailbox.unreachable = false;
+      await world.advanceBy(HOUR);
+      world.mailbox.accept(owner.email);
+      await world.advanceBy(DAY);
+      expect(await subjectsFor(world, owner)).toEqual(['Your death has been reported: 24 hours to cancel']);
+      expect(await arrivals(world, family.maya)).toEqual([]);
+    },
+  );
 
   test('while our own mail server is down the wait does not begin', async ({ world, family }) => {
     await family.leave({ quorum: 1, waitingDays: 1 });

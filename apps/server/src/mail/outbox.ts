@@ -14,10 +14,12 @@ export interface Letter extends Pick<LetterContent, 'to' | 'subject' | 'heading'
   sender?: { id: string; name: string };
 }
 
-interface MailTry {
+export interface MailTry {
   outcome: MailResult['outcome'] | 'stopped';
   /** No further try will be made. */
   last: boolean;
+  /** Since the try before this one; 0 for the first. */
+  waitedMs: number;
 }
 
 /** `Data` is stored in the queue, so it holds ids and never a token or code. */
@@ -39,6 +41,7 @@ interface QueuedMail {
   data: unknown;
   messageId: string;
   failures: number;
+  triedAt?: number;
 }
 
 const kinds = new Map<string, MailKind<unknown>>();
@@ -58,8 +61,8 @@ async function send(context: Context, queued: QueuedMail): Promise<void> {
   const letter = await kind.write(context, queued.data);
   if (!letter) return;
   const { sender, to } = letter;
-  const queueAgain = (failures: number, at: Date) =>
-    context.jobs.add(context.db, lanes[kind.lane], [{ ...queued, failures }], at);
+  const queueAgain = (at: Date, changes?: Partial<QueuedMail>) =>
+    context.jobs.add(context.db, lanes[kind.lane], [{ ...queued, ...changes }], at);
 
   if (sender) {
     const clearance = await clearanceFor(
@@ -70,8 +73,8 @@ async function send(context: Context, queued: QueuedMail): Promise<void> {
     );
     if (clearance === 'erased') return;
     if (clearance === 'stopped')
-      return kind.tried?.(context, queued.data, { outcome: 'stopped', last: true });
-    if (clearance === 'capped') return queueAgain(0, capLiftsAt(context.clock.now()));
+      return kind.tried?.(context, queued.data, { outcome: 'stopped', last: true, waitedMs: 0 });
+    if (clearance === 'capped') return queueAgain(capLiftsAt(context.clock.now()));
   }
 
   const stopToken = sender && stopTokenFor(context, { ownerId: sender.id, address: to });
@@ -86,8 +89,11 @@ async function send(context: Context, queued: QueuedMail): Promise<void> {
   const failures = countFailure(queued.failures, outcome);
   const minutes = outcome === 'accepted' ? null : (kind.retryMinutes ?? usualRetryMinutes)(failures, outcome);
   if (outcome !== 'accepted') context.log.warn({ mail: kind.name, outcome, failures }, 'mail not sent');
-  await kind.tried?.(context, queued.data, { outcome, last: minutes === null });
-  if (minutes !== null) await queueAgain(failures, later(context.clock.now(), minutes * MINUTE));
+  const now = context.clock.now();
+  const triedAt = now.getTime();
+  const waitedMs = triedAt - (queued.triedAt ?? triedAt);
+  await kind.tried?.(context, queued.data, { outcome, last: minutes === null, waitedMs });
+  if (minutes !== null) await queueAgain(later(now, minutes * MINUTE), { failures, triedAt });
 }
 
 // One mail a job, so that one that throws or stalls is never repeated or waited for with another.

@@ -8,7 +8,7 @@ import type { Context } from '../context';
 import type { Block } from '../mail/layout';
 import { defineMail, type Letter } from '../mail/outbox';
 import { addressesOf, storedPeople } from '../people/rows';
-import { afterWarningTry, earliestEnd, GATHERING_DAYS, isOpen } from './stages';
+import { afterWarningTry, earliestEnd, GATHERING_DAYS, isOpen, warningRetryMinutes } from './stages';
 import { storeReports } from './store';
 import { aliveLinks, type Report } from './tables';
 import { daysInWords } from './wording';
@@ -129,13 +129,13 @@ export const awaitedWarning = defineMail<{ ownerId: string; warningId: string }>
       };
     }),
   // It never gives up by count: it ends when no report awaits it.
-  retryMinutes: (failures, outcome) => (outcome === 'refused' ? null : ([5, 15, 40][failures - 1] ?? 60)),
-  tried: (context, { ownerId, warningId }, { outcome }) =>
+  retryMinutes: (failures, outcome) => (outcome === 'refused' ? null : warningRetryMinutes(failures)),
+  tried: (context, { ownerId, warningId }, mailTry) =>
     context.db.transaction(async (tx) => {
       await lockOwner(tx, ownerId);
       const moves = (await standingReports(tx, ownerId))
         .filter((report) => report.warningId === warningId)
-        .map((before) => ({ before, after: afterWarningTry(before, outcome, context.clock.now()) }));
+        .map((before) => ({ before, after: afterWarningTry(before, mailTry, context.clock.now()) }));
       await storeReports(context, tx, moves);
     }),
 });

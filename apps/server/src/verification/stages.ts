@@ -1,4 +1,5 @@
 // How a report moves from the first confirmation to a confirmed death. Pure: no database and no clock of its own.
+import type { MailTry } from '../mail/outbox';
 import { DAY, HOUR, later, MINUTE } from '../time';
 import type { Report } from './tables';
 
@@ -14,6 +15,8 @@ export const GATHERING_DAYS = 90;
 const REMINDER_DAYS = [60, 30, 14, 7, 3, 1];
 /** A mailbox that puts a warning off for this long is taken to be full for good. */
 const DEFERRAL_MS = 72 * HOUR;
+/** An awaited mail is tried hourly, and a try can be slow. A longer gap shows that the server was down. */
+const MISSED_TRY_MS = 2 * HOUR;
 /** Through the last day the server looks in this often. A look that comes late shows that it was down. */
 const LOOK_MS = 3 * HOUR;
 const LATE_MS = 10 * MINUTE;
@@ -66,13 +69,17 @@ function waitingFor(report: Report, waitingUntil: Date, now: Date): Report {
   };
 }
 
-/** After a try at the awaited mail. Our own mail server being unreachable counts for nothing. */
-export function afterWarningTry(report: Report, outcome: string, now: Date): Report {
-  if (outcome === 'deferred') {
-    const deferredSince = report.deferredSince ?? now;
-    if (now < later(deferredSince, DEFERRAL_MS)) return { ...report, deferredSince };
-  } else if (outcome !== 'accepted' && outcome !== 'refused') return report;
-  return waitingFor(report, earliestEnd(report, now), now);
+/** Minutes until an awaited mail is tried again: three times within the first hour, then hourly. */
+export const warningRetryMinutes = (failures: number) => [5, 15, 40][failures - 1] ?? 60;
+
+/** After a try at the awaited mail. Time in which we or our mail server were down is no part of a deferral. */
+export function afterWarningTry(report: Report, { outcome, waitedMs }: MailTry, now: Date): Report {
+  const out = waitingFor(report, earliestEnd(report, now), now);
+  if (outcome === 'accepted' || outcome === 'refused') return out;
+  if (!report.deferredSince) return outcome === 'deferred' ? { ...report, deferredSince: now } : report;
+  if (outcome !== 'deferred' || waitedMs > MISSED_TRY_MS)
+    return { ...report, deferredSince: earlier(later(report.deferredSince, waitedMs), now) };
+  return now < later(report.deferredSince, DEFERRAL_MS) ? report : out;
 }
 
 /** When `nextStepAt` has come. */
