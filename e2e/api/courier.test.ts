@@ -36,6 +36,18 @@ test.for([
   },
 );
 
+test('a courier that shows its key but takes no order fails the health check', async ({ world, owner }) => {
+  const { courier } = world.context;
+  const problems = async () => (await (await fetch(`${world.url}/health`)).json()).problems;
+  world.context.courier = { ...courier, post: async () => ({ outcome: 'held' }) };
+  await owner.activatePackage();
+  await world.advanceBy(11 * MINUTE);
+  expect(await problems()).toEqual(['Work is overdue: post-links.']);
+  world.context.courier = courier;
+  await world.advanceBy(5 * MINUTE);
+  expect(await problems()).toEqual([]);
+});
+
 test('if the key is lost for good, trusting the new one frees what was held', async ({ world, owner }) => {
   const [ana, raj] = [await owner.addPerson('Ana'), await owner.addPerson('Raj')];
   await owner.activatePackage({

@@ -185,8 +185,10 @@ describe('trouble never uses up the owner’s time', () => {
     world.mailbox.unreachable = true;
     await answer('died');
     await world.advanceBy(4 * DAY);
+    expect((await fetch(`${world.url}/health`)).status).toBe(503);
     world.mailbox.unreachable = false;
     await world.advanceBy(2 * DAY);
+    expect((await fetch(`${world.url}/health`)).status).toBe(200);
     expect(await arrivals(world, family.maya)).toEqual(['2027-01-15T13:00']);
   });
 

@@ -23,6 +23,12 @@ export interface Job<Data extends object = object> {
   run(context: Context, batch: Data[]): Promise<void>;
 }
 
+/** In the data of work that queues its own retries, which would otherwise never look late to the health check. */
+export interface Blockable {
+  /** Since when a fault on our side, and not the reader's, has kept it from being done. */
+  blockedSince?: string;
+}
+
 /** Tidying whose exact moment matters to nobody. It runs hourly, and once at the end of a move of the fake clock. */
 export interface Chore {
   name: string;

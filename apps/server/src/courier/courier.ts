@@ -37,6 +37,8 @@ export const resultSchema = z.object({
    * `unusable`: the envelope is damaged or names another address.
    */
   outcome: z.enum(['accepted', 'refused', 'deferred', 'unreachable', 'held', 'unusable']),
+  /** The mail server's status code, for the log. */
+  reason: z.string().optional(),
 });
 
 export type Order = z.infer<typeof orderSchema>;

@@ -29,8 +29,7 @@ export async function localCourier(parts: CourierParts): Promise<Courier> {
       const content = await open({ ...order, keyFile }).catch(() => 'held' as const);
       if (content === 'held') return { outcome: 'held' };
       if (content?.address !== order.address) return { outcome: 'unusable' };
-      const { outcome } = await mail.send(layOut(linkLetter(order, content, parts.publicUrl)));
-      return { outcome };
+      return mail.send(layOut(linkLetter(order, content, parts.publicUrl)));
     },
   };
 }

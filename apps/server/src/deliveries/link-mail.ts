@@ -1,10 +1,11 @@
 import { LINK_DAYS } from '@sealpost/contract';
 import type { Occasion } from '../courier/courier';
+import type { Blockable } from '../feature';
 import { DAY, later } from '../time';
 import type { StoredDelivery } from './tables';
 
 /** A queued mail with a link. The token is made only when it is sent. */
-export interface LinkMail {
+export interface LinkMail extends Blockable {
   ownerId: string;
   deliveryId: string;
   round: number;

@@ -32,11 +32,15 @@ const REASONS = {
 
 /** What an attempt makes of its delivery, and when to try again. Being held or capped uses up no try. */
 function consequences(
-  { mail, outcome }: Attempt,
+  { mail: { blockedSince, ...mail }, outcome }: Attempt,
   before: StoredDelivery,
   now: Date,
 ): { after?: StoredDelivery; retry?: Retry } {
-  if (outcome === 'held') return { retry: { mail, at: later(now, HELD_RETRY_MINUTES * MINUTE) } };
+  if (outcome === 'held') {
+    // Nobody seals a reminder to a new key, so one that is held is nothing that the operator could mend.
+    const held = isReminder(mail) ? mail : { ...mail, blockedSince: blockedSince ?? now.toISOString() };
+    return { retry: { mail: held, at: later(now, HELD_RETRY_MINUTES * MINUTE) } };
+  }
   if (outcome === 'capped') return { retry: { mail, at: capLiftsAt(now) } };
   if (outcome === 'accepted') {
     // A preview has had both from the start.

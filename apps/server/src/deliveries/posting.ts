@@ -44,8 +44,9 @@ async function beginPosting(context: Context, batch: LinkMail[], ended: Attempt[
   );
   ended.push(...withheld);
   return orders.map(async ({ mail, order }) => {
-    const { outcome } = await inTurn(() => context.courier.post(order));
-    if (outcome !== 'accepted') context.log.warn({ deliveryId: mail.deliveryId, outcome }, 'link not mailed');
+    const { outcome, reason } = await inTurn(() => context.courier.post(order));
+    if (outcome !== 'accepted')
+      context.log.warn({ deliveryId: mail.deliveryId, outcome, reason }, 'link not mailed');
     ended.push({ mail, outcome });
   });
 }

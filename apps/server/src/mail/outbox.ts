@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { lockOwner } from '../accounts/owner-lock';
 import type { MailFailure, MailResult } from '../adapters/mail/mailer';
 import type { Context, Database } from '../context';
-import type { Job } from '../feature';
+import type { Blockable, Job } from '../feature';
 import { later, MINUTE } from '../time';
 import { capLiftsAt, overDailyCap } from './daily-cap';
 import { layOut, type LetterContent, stopUrl } from './layout';
@@ -36,7 +36,7 @@ interface MailKind<Data> {
   tried?(context: Context, data: Data, result: MailTry): Promise<void>;
 }
 
-interface QueuedMail {
+interface QueuedMail extends Blockable {
   kind: string;
   data: unknown;
   messageId: string;
@@ -78,7 +78,7 @@ async function send(context: Context, queued: QueuedMail): Promise<void> {
   }
 
   const stopToken = sender && stopTokenFor(context, { ownerId: sender.id, address: to });
-  const { outcome } = await context.mail.send(
+  const result = await context.mail.send(
     layOut({
       ...letter,
       messageId: queued.messageId,
@@ -86,14 +86,17 @@ async function send(context: Context, queued: QueuedMail): Promise<void> {
       stopUrl: stopToken && stopUrl(context.settings.publicUrl, stopToken),
     }),
   );
+  const { outcome } = result;
   const failures = countFailure(queued.failures, outcome);
   const minutes = outcome === 'accepted' ? null : (kind.retryMinutes ?? usualRetryMinutes)(failures, outcome);
-  if (outcome !== 'accepted') context.log.warn({ mail: kind.name, outcome, failures }, 'mail not sent');
+  if (outcome !== 'accepted') context.log.warn({ mail: kind.name, ...result, failures }, 'mail not sent');
   const now = context.clock.now();
   const triedAt = now.getTime();
   const waitedMs = triedAt - (queued.triedAt ?? triedAt);
   await kind.tried?.(context, queued.data, { outcome, last: minutes === null, waitedMs });
-  if (minutes !== null) await queueAgain(later(now, minutes * MINUTE), { failures, triedAt });
+  if (minutes === null) return;
+  const blockedSince = outcome === 'unreachable' ? (queued.blockedSince ?? now.toISOString()) : undefined;
+  await queueAgain(later(now, minutes * MINUTE), { failures, triedAt, blockedSince });
 }
 
 // One mail a job, so that one that throws or stalls is never repeated or waited for with another.

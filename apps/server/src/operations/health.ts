@@ -15,7 +15,9 @@ const STUCK_RETRIES = 15;
 async function overdueWork(context: Context, duties: Duty[], before: Date): Promise<string[]> {
   const { rows } = await context.db.execute<{ name: string }>(sql`
     select distinct name from pgboss.job
-    where state <= 'active' and (start_after < ${before.toISOString()} or retry_count >= ${STUCK_RETRIES})`);
+    where state <= 'active' and (
+      least(start_after, (data->>'blockedSince')::timestamptz) < ${before.toISOString()}
+      or retry_count >= ${STUCK_RETRIES})`);
   const names = rows.map(({ name }) => name);
   for (const duty of duties) {
     const dueAt = await duty.nextDueAt(context);
