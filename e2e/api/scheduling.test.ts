@@ -94,6 +94,20 @@ describe('after a death', () => {
     expect(await world.mailTo(owner.email)).toHaveLength(mailedAlive);
   });
 
+  test('an owner who turns up after a false report went through is mailed again', async ({
+    world,
+    owner,
+    family: { ana, raj, maya, leave },
+  }) => {
+    await leave();
+    await owner.activatePackage({ recipientIds: [maya.id], conditionTree: allOf(on('2038-05-17')) });
+    await confirmAs(world, ana, raj);
+    await world.advanceTo('2027-02-01T00:00:00Z');
+    await owner.signInAgain();
+    await world.advanceTo('2028-02-01T00:00:00Z');
+    expect((await world.mailTo(owner.email)).at(-1)?.subject).toBe('Are these addresses still right?');
+  });
+
   test('an expired link can be renewed even if all of it was read', async ({ world, owner }) => {
     const { ana, raj, maya, leave } = await addFamily(owner);
     await leave();

@@ -6,7 +6,7 @@ import type { Transaction } from '../context';
 import type { Duty } from '../feature';
 import { defineOwnerMail } from '../mail/owner-mail';
 import { DAY, later } from '../time';
-import { isDeathConfirmed } from '../verification/reports';
+import { isOwnerGone } from '../verification/reports';
 import { BATCH } from './schedule';
 import { addressChecks, packageRecipients, packages } from './tables';
 
@@ -24,7 +24,7 @@ const addressCheckMail = defineOwnerMail('address-check', async ({ db }, ownerId
     .from(packageRecipients)
     .innerJoin(packages, eq(packages.id, packageRecipients.packageId))
     .where(and(eq(packages.ownerId, ownerId), isLivePackage, isFarOff));
-  if (found.length === 0 || (await isDeathConfirmed(db, ownerId))) return null;
+  if (found.length === 0 || (await isOwnerGone(db, ownerId))) return null;
   return {
     subject: 'Are these addresses still right?',
     blocks: [

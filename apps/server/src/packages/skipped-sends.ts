@@ -1,11 +1,11 @@
 import type { Context, Transaction } from '../context';
 import { defineOwnerMail } from '../mail/owner-mail';
 import { notifyOwner } from '../notices/notices';
-import { isDeathConfirmed } from '../verification/reports';
+import { isOwnerGone } from '../verification/reports';
 import type { StoredPackage } from './tables';
 
 const skippedMail = defineOwnerMail('send-skipped', async ({ db }, ownerId) => {
-  if (await isDeathConfirmed(db, ownerId)) return null;
+  if (await isOwnerGone(db, ownerId)) return null;
   return {
     subject: 'A package had nothing new to send',
     blocks: [

@@ -1,6 +1,7 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, gte } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { withOwner } from '../accounts/owner-lock';
+import { users } from '../accounts/tables';
 import type { Context, Database, Transaction } from '../context';
 import { notifyOwner } from '../notices/notices';
 import { awaitedWarning, endedMail, reminderMail, reportedMail } from './owner-mail';
@@ -90,6 +91,17 @@ export const cancelAllReports = (
     await cancelReports(context, tx, liveReports(await watchedPackages(tx, ownerId)), 'alive');
   });
 
+const confirmsDeathOf = (ownerId: string) =>
+  and(eq(reports.ownerId, ownerId), eq(reports.stage, 'confirmed'));
+
 export async function isDeathConfirmed(db: Database, ownerId: string): Promise<boolean> {
-  return (await db.$count(reports, and(eq(reports.ownerId, ownerId), eq(reports.stage, 'confirmed')))) > 0;
+  return (await db.$count(reports, confirmsDeathOf(ownerId))) > 0;
+}
+
+/** A report that has sent its package can no longer be cancelled, so a later use of the account counts against it. */
+export async function isOwnerGone(db: Database, ownerId: string): Promise<boolean> {
+  const lastActiveAt = db.select({ at: users.lastActiveAt }).from(users).where(eq(users.id, ownerId));
+  return (
+    (await db.$count(reports, and(confirmsDeathOf(ownerId), gte(reports.waitingUntil, lastActiveAt)))) > 0
+  );
 }
