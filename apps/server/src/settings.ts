@@ -56,7 +56,7 @@ privateNetworks.addSubnet('100.64.0.0', 10);
 
 export const isLoopback = (host: string) => /^(localhost|127(\.\d+){3}|\[?::1\]?)$/.test(host);
 
-function isPublic(url: string | undefined): boolean {
+export function isPublic(url: string | undefined): boolean {
   if (!url) return false;
   const { hostname } = new URL(url);
   return !isLoopback(hostname) && !(isIP(hostname) === 4 && privateNetworks.check(hostname));

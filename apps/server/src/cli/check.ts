@@ -15,6 +15,7 @@ import { OperatorError } from '../operator-error';
 import { packageItems, packageRecipients, packages } from '../packages/tables';
 import { fingerprint } from './keys';
 import { readCodeKey } from './parts';
+import { requireAddressKept } from './public-address';
 
 /** Resolves to what it found in order, or rejects with what is wrong. */
 type Check = (context: Context, say: Say) => Promise<string>;
@@ -26,6 +27,14 @@ const listed = (names: string[]) =>
     .join('');
 
 const isLive = inArray(packages.state, LIVE_STATES);
+
+const address: Check = async ({ db, settings }) => {
+  await requireAddressKept(db, settings);
+  return `links lead to ${settings.publicUrl}`;
+};
+
+const database: Check = async ({ settings }) =>
+  settings.databaseUrl ? 'PostgreSQL' : `embedded, in ${settings.dataDir}`;
 
 const mail: Check = async ({ settings }) => {
   if (!settings.smtp) return 'kept in the local mailbox, since SMTP_URL is not set';
@@ -128,6 +137,8 @@ const hold: Check = async ({ db }) => {
 };
 
 const checks = {
+  Settings: address,
+  Database: database,
   Mail: mail,
   Storage: storage,
   Keys: keys,
@@ -137,10 +148,6 @@ const checks = {
 };
 
 export async function checkVault(context: Context, say: Say): Promise<void> {
-  say(`ok    Settings: links lead to ${context.settings.publicUrl}`);
-  say(
-    `ok    Database: ${context.settings.databaseUrl ? 'PostgreSQL' : `embedded, in ${context.settings.dataDir}`}`,
-  );
   let failed = 0;
   for (const [name, check] of Object.entries(checks)) {
     try {

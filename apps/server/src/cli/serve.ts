@@ -12,12 +12,15 @@ import { acceptTasks } from './control';
 import { prepareCodeKey, prepareCourierKey } from './keys';
 import { explainListenFailure, GRACE_MS, stopOnSignal } from './lifetime';
 import { openBlobs, openCourier, openDatabase, openMail } from './parts';
+import { rememberAddress, requireAddressKept } from './public-address';
 import { runTask } from './tasks';
 
 export async function serveVault(settings: Settings): Promise<void> {
   const log = createLog(settings.logLevel);
   const database = await openDatabase(settings, log);
   await migrateToLatest(database);
+  await requireAddressKept(database.db, settings);
+  await rememberAddress(database.db, settings);
   const { codeKey, notes } = await prepareCodeKey(database.db, settings);
   notes.push(...(await prepareCourierKey(database.db, settings)));
   for (const note of notes) console.error(note);
