@@ -1,7 +1,7 @@
 import { createApi } from '@sealpost/client';
 import { routes } from '@sealpost/contract';
 import { randomBytes } from 'node:crypto';
-import { existsSync, readdirSync, renameSync } from 'node:fs';
+import { existsSync, readdirSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { vi } from 'vitest';
 import { expect, test } from '../support/api-test';
@@ -75,6 +75,9 @@ test('commands work on the embedded vault whether or not its server is running',
   expect(await site.run(['erase', owner.email, '--yes'])).toEqual(success('Erased'));
   expect(blobs()).toEqual([]);
   expect(await site.run(['plan', owner.email])).toEqual(failure('No account has the address'));
+
+  writeFileSync(join(site.dataDir, 'database/PG_VERSION'), '9\n');
+  expect(await site.run(['check'])).toEqual(failure('restore a daily backup'));
 });
 
 test('a public vault does not start on the local mailbox when its settings are left out', async ({

@@ -51,6 +51,7 @@ test.each([
     { SMTP_URL: 'smtp://me:100%@mail.example.org' },
     'SMTP_URL must have its user and password percent-encoded',
   ],
+  [{ SMTP_URL: 'smtp://me:100%fee@mail.example.org' }, 'percent-encoded'],
 ])('%j is refused', (variables, message) => {
   expect(() => readSettings(variables)).toThrow(message);
 });

@@ -1,3 +1,4 @@
+import { attempt } from 'es-toolkit';
 import { BlockList, isIP } from 'node:net';
 import { relative, resolve } from 'node:path';
 import { z } from 'zod';
@@ -84,7 +85,7 @@ function conflicts(env: Environment): string[] {
       'KEYS_DIR must be outside DATA_DIR: whoever has both can open link-only packages.',
     ],
     [
-      /%(?![\da-f]{2})/i.test(env.SMTP_URL ?? ''),
+      attempt(() => decodeURIComponent(env.SMTP_URL ?? ''))[0],
       'SMTP_URL must have its user and password percent-encoded.',
     ],
     [env.S3_ENDPOINT && !env.S3_BUCKET, 'S3_BUCKET is needed with S3_ENDPOINT.'],

@@ -13,7 +13,7 @@ import { heldSince } from '../operations/hold';
 import { counted, progress, type Say } from '../operations/report';
 import { OperatorError } from '../operator-error';
 import { packageItems, packageRecipients, packages } from '../packages/tables';
-import { fingerprint } from './keys';
+import { fingerprint, isNewVault } from './keys';
 import { readCodeKey } from './parts';
 import { requireAddressKept } from './public-address';
 
@@ -54,12 +54,12 @@ const storage: Check = async ({ blobs }) => {
 
 const keys: Check = async (context) => {
   const { db, settings } = context;
-  const known = await readFact(db, 'code_key');
-  if (!known && !settings.courierUrl) return 'none yet: the first start makes them';
+  if (!settings.courierUrl && (await isNewVault(db))) return 'none yet: the first start makes them';
   const keyId = await presentCourierKeyId(context);
   if (!keyId && settings.courierUrl)
     throw new Error('the courier does not answer, refuses COURIER_TOKEN, or has no key');
   if (!keyId) throw new Error(`courier.key is missing from ${settings.keysDir}`);
+  const known = await readFact(db, 'code_key');
   const codeKey = await readCodeKey(settings);
   if (known && known !== (codeKey && fingerprint(codeKey))) {
     throw new Error(`code.key in ${settings.keysDir} is missing, or is not the one that this vault uses`);

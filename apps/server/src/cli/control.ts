@@ -30,8 +30,9 @@ export async function acceptTasks(context: Context) {
       await runTask(context, (await json(incoming)) as TaskCall, (line) => send({ line }));
       send({ done: true });
     } catch (err) {
-      if (!(err instanceof OperatorError)) context.log.error({ err }, 'command failed');
-      send({ failed: plainMessage(err) ?? 'The command failed. The server’s log says why.' });
+      const message = plainMessage(err);
+      if (!message) context.log.error({ err }, 'command failed');
+      send({ failed: message ?? 'The command failed. The server’s log says why.' });
     }
     response.end();
   });
@@ -51,6 +52,8 @@ export async function askServer(settings: Settings, call: TaskCall, say: Say): P
     })
     .catch(() => undefined);
   if (response?.statusCode !== 200) return false;
+  if (call.task === 'check')
+    say('A server has this vault open, so these are the settings that it was started with.');
   for await (const line of createInterface({ input: response })) {
     const message: Message = JSON.parse(line);
     if ('done' in message) return true;

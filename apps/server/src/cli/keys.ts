@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
+import { users } from '../accounts/tables';
 import type { Database } from '../context';
 import { courierKeyPath, createCourierKey } from '../courier/key-file';
 import { readFact, writeFact } from '../operations/facts';
@@ -11,14 +12,17 @@ export const backUpKeysAdvice = ({ keysDir }: Settings) =>
 
 export const fingerprint = (key: Uint8Array) => createHash('sha256').update(key).digest('hex').slice(0, 16);
 
+export const isNewVault = async (db: Database) =>
+  !(await readFact(db, 'courier_key_made')) && (await db.$count(users)) === 0;
+
 /** A new key over old data would look healthy while every stored envelope stayed shut, so only a new vault gets one. */
 export async function prepareCourierKey(db: Database, settings: Settings): Promise<string[]> {
-  const isNewVault = !(await readFact(db, 'courier_key_made'));
+  const isNew = await isNewVault(db);
   const isMissing = !settings.courierUrl && !existsSync(courierKeyPath(settings));
-  if (isMissing && isNewVault) await createCourierKey(settings);
-  if (isNewVault) await writeFact(db, 'courier_key_made', 'yes');
+  if (isMissing && isNew) await createCourierKey(settings);
+  if (isNew) await writeFact(db, 'courier_key_made', 'yes');
   if (!isMissing) return [];
-  if (isNewVault) return [`Made the courier’s key. ${backUpKeysAdvice(settings)}`];
+  if (isNew) return [`Made the courier’s key. ${backUpKeysAdvice(settings)}`];
   return [
     `The courier’s key is missing, so deliveries are held. Put it back at ${courierKeyPath(settings)} and restart.`,
   ];

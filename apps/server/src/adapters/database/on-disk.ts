@@ -4,6 +4,7 @@ import fs from 'node:fs';
 import { open, readdir, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import pLimit from 'p-limit';
+import { OperatorError } from '../../operator-error';
 import { syncFolder } from '../disk';
 import type { OpenDatabase } from './database';
 import { openEmbedded } from './embedded';
@@ -71,5 +72,9 @@ async function createCluster(folder: string): Promise<void> {
 /** The caller holds the data folder's lock: two processes would both open this, and lose each other's commits. */
 export async function openOnDisk(folder: string): Promise<OpenDatabase> {
   if (!fs.existsSync(folder)) await createCluster(folder);
-  return openEmbedded({ fs: new SyncingFs(folder), startParams });
+  return openEmbedded({ fs: new SyncingFs(folder), startParams }).catch((error: Error) => {
+    throw new OperatorError(
+      `The database in ${folder} cannot be opened: ${error.message}. Check that its disk has room and that this user owns it. If it is damaged, move it away and restore a daily backup, as docs/operating.md describes.`,
+    );
+  });
 }
