@@ -1,9 +1,8 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { Clock } from '../adapters/clock';
 import type { Mail, Mailer, MailResult } from '../adapters/mail/mailer';
 import type { KeptMail, Mailbox } from '../mailbox/mailbox';
 
-/** Keeps mail in memory, and can play a mail server that refuses, defers, hangs or is down. */
+/** Keeps mail in memory, and can play a mail server that refuses, defers or is down. */
 export class CapturedMailbox implements Mailbox {
   /** Accepted mail, oldest first. */
   readonly mails: KeptMail[] = [];
@@ -27,11 +26,6 @@ export class CapturedMailbox implements Mailbox {
 
   defer(address: string): void {
     this.#answers.set(address, async () => ({ outcome: 'deferred', reason: '451' }));
-  }
-
-  /** Each try stalls for this much real time, then ends as a timeout does. */
-  hang(address: string, milliseconds = 1000): void {
-    this.#answers.set(address, () => sleep(milliseconds, { outcome: 'deferred', reason: 'ETIMEDOUT' }));
   }
 
   accept(address: string): void {
