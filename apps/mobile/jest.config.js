@@ -28,5 +28,4 @@ function project(platform) {
   };
 }
 
-// On a cold cache, the first test to start the app also waits for Babel to transform all of it.
 module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 300_000 };

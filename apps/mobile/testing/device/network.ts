@@ -1,8 +1,10 @@
 import axios from 'axios';
+import { Agent } from 'node:http';
 
 // The native halves of expo-network and of expo-file-system's uploads. Requests really go out.
 
 let connected = true;
+let unanswered = 0;
 
 const state = () => ({
   type: connected ? 'WIFI' : 'NONE',
@@ -17,6 +19,7 @@ export const ExpoNetwork = Object.assign(new globalThis.expo.NativeModule(), {
 export const network = {
   /** Each request that left the phone, as `POST http://…`. */
   requests: [] as string[],
+  isQuiet: () => unanswered === 0,
   setAirplaneMode(on: boolean) {
     connected = !on;
     ExpoNetwork.emit('onNetworkStateChanged', state());
@@ -28,13 +31,22 @@ export function resetNetwork() {
   network.requests = [];
 }
 
-axios.defaults.adapter = 'http';
-axios.defaults.proxy = false;
-axios.interceptors.request.use((request) => {
+function requireConnection() {
   if (!connected) throw new axios.AxiosError('Network Error', 'ERR_NETWORK');
+}
+
+axios.defaults.proxy = false;
+// The server could close a kept connection unnoticed, while a busy machine holds up the test.
+axios.defaults.httpAgent = new Agent({ keepAlive: false });
+axios.defaults.adapter = async (request) => {
+  requireConnection();
   network.requests.push(`${request.method.toUpperCase()} ${request.url}`);
-  return request;
-});
+  unanswered++;
+  const answer = axios.getAdapter('http')(request);
+  await answer.finally(() => unanswered--);
+  requireConnection();
+  return answer;
+};
 
 export class FileSystemUploadTask extends globalThis.expo.SharedObject {
   cancellation = new AbortController();

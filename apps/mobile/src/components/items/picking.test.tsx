@@ -66,6 +66,7 @@ test('after six minutes in the photo picker, the file is sealed behind the lock 
   const photo = photoOf(1000);
   let choose;
   await choosePhotos(new Promise((resolve) => (choose = resolve)));
+  await screen.findByText('Waiting for your files');
   stayAway(6);
   await screen.findByLabelText('Passphrase');
   choose([photo]);
