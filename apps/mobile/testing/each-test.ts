@@ -6,12 +6,14 @@ import { resetDisk } from './device/disk';
 import { resetKeychain } from './device/keychain';
 import { resetNetwork } from './device/network';
 import { resetPickers } from './device/pickers';
+import { resetScreenCapture } from './device/screen-capture';
 
 // Every test gets a new phone.
 beforeEach(async () => {
   resetKeychain();
   resetNetwork();
   resetPickers();
+  resetScreenCapture();
   setAppState('active');
   resetClocks();
   resetDisk();

@@ -7,6 +7,7 @@ import { ExpoCrypto, ExpoCryptoAES } from './device/crypto';
 import { ExpoLocalAuthentication, ExpoSecureStore } from './device/keychain';
 import { ExpoNetwork, FileSystemUploadTask } from './device/network';
 import { ExpoDocumentPicker, ExponentImagePicker, ExpoSharing } from './device/pickers';
+import { ExpoScreenCapture } from './device/screen-capture';
 import './device/app-state';
 
 // expo-file-system ships a working disk in memory, but its uploads go nowhere.
@@ -21,6 +22,7 @@ const standIns = {
   ExpoCryptoAES,
   ExpoLocalAuthentication,
   ExpoNetwork,
+  ExpoScreenCapture,
   ExpoSecureStore,
 };
 
