@@ -12,7 +12,15 @@ const folders =
     ? { cacheDirectory: `${APP_FOLDER}Library/Caches/`, documentDirectory: `${APP_FOLDER}Documents/` }
     : { cacheDirectory: `${APP_FOLDER}cache/`, documentDirectory: `${APP_FOLDER}files/` };
 
-export const disk = { ...memoryDisk, ...folders };
+class FileSystemFile extends memoryDisk.FileSystemFile {
+  /** Android reads an address with java.net.URI, which takes less in a path than a browser does. */
+  validatePath() {
+    if (process.env.EXPO_OS === 'android' && /[ "<>[\]\\^`{|}]/.test(this.uri))
+      throw new Error(`Illegal character in path: ${this.uri}`);
+  }
+}
+
+export const disk = { ...memoryDisk, ...folders, FileSystemFile };
 
 export function resetDisk() {
   disk.__resetMockFileSystem();

@@ -17,7 +17,8 @@ export const wipePlainCopies = () => wipe(allCopies());
 /** `fileName` must be safe to save under. If `pieces` fails, nothing is left behind. */
 export async function makePlainCopy({ fileName, mimeType }: ItemMeta, pieces: Pieces): Promise<PlainCopy> {
   const folder = new Directory(allCopies(), newId());
-  const file = new File(folder, fileName);
+  // The library's own escaping leaves brackets in an address, which Android refuses.
+  const file = new File(`${folder.uri}/${encodeURIComponent(fileName)}`);
   file.create({ intermediates: true });
   const handle = file.open(FileMode.WriteOnly);
   try {
