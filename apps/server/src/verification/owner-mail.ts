@@ -59,7 +59,11 @@ async function warn(context: Context, ownerId: string, compose: (open: Report[])
     },
     {
       small:
-        'You can also cancel by opening Sealpost. If you are reading this for someone who has died, we are sorry. You don’t need to do anything.',
+        'You can also unlock Sealpost and press the same button there. Signing in alone cancels nothing.',
+    },
+    {
+      small:
+        'If you are reading this for someone who has died, we are sorry, and there is nothing you need to do.',
     },
   ]);
 }
