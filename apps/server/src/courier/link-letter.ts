@@ -49,9 +49,7 @@ export function linkLetter(order: Order, content: EnvelopeContent, publicUrl: st
         'The package opens in your browser, where you can read and save everything. You need no app and no account.',
       ],
     },
-    {
-      small: `The link works until ${formatDay(order.expiresAt, timeZone)}. Please don’t forward this email.`,
-    },
+    `The link works until ${formatDay(order.expiresAt, timeZone)}. Please don’t forward this email.`,
   ];
 
   return {
