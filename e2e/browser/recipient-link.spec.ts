@@ -3,7 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
 import { expect, expectAccessible, test } from '../support/browser-test';
 import { askForCode, deliver, openLink, saveFrom, typeCode } from '../support/public-pages';
-import { DAY } from '../support/world';
+import { DAY, MINUTE } from '../support/world';
 
 const LETTER = 'With all my love.';
 const heading = (page) => page.getByRole('heading', { level: 1 });
@@ -36,6 +36,29 @@ test('acceptance 5: five wrong codes lock, and a new code opens files that match
   const fresh = await askForCode(page, world, address);
   await typeCode(page, ` ${fresh.slice(0, 3)} ${fresh.slice(3)}`);
   expect((await saveFrom(page, 'deeds.bin')).bytes.equals(original)).toBe(true);
+});
+
+test('a code typed too late says to ask for another, and each new one is announced', async ({
+  page,
+  world,
+  owner,
+}) => {
+  const { link, address } = await deliver(world, owner);
+  const announcement = page.getByText('A new code is on its way');
+  await page.goto(link);
+  const late = await askForCode(page, world, address);
+  await world.advanceBy(11 * MINUTE);
+  await typeCode(page, late);
+  await expect(page.getByRole('alert')).toContainText('ask for a new one');
+
+  await askForCode(page, world, address);
+  await expect(announcement).toBeVisible();
+  await typeCode(page, '123');
+  await expect(announcement).toBeHidden();
+  const newest = await askForCode(page, world, address);
+  await expect(announcement).toBeVisible();
+  await typeCode(page, newest);
+  await expect(page.getByText(LETTER)).toBeVisible();
 });
 
 test('acceptance 6: a link without its whole fragment cannot decrypt, and takes a pasted one', async ({

@@ -15,7 +15,7 @@ interface Visit {
 function CodeSteps({ visit, onPass }: { visit: Visit; onPass: (pass: string) => void }) {
   const [sent, setSent] = useRemembered('code-sent');
   const [code, setCode] = useState('');
-  const sending = useTask();
+  const sending = useTask<{ again: boolean }>();
   const entering = useTask();
   const address = <strong>{visit.maskedAddress}</strong>;
 
@@ -24,11 +24,13 @@ function CodeSteps({ visit, onPass }: { visit: Visit; onPass: (pass: string) => 
       await visit.requestCode();
       entering.stop();
       setCode('');
-      setSent(sent ? 'again' : 'once');
+      setSent('yes');
+      return { again: Boolean(sent) };
     });
 
   const enter = () =>
     entering.run(async () => {
+      sending.stop();
       const pass = await visit.enterCode(code);
       setSent('');
       onPass(pass);
@@ -42,7 +44,7 @@ function CodeSteps({ visit, onPass }: { visit: Visit; onPass: (pass: string) => 
         <Button busy={sending.busy} onPress={send}>
           Email me a code
         </Button>
-        <Button look="quiet" onPress={() => setSent('once')}>
+        <Button look="quiet" onPress={() => setSent('yes')}>
           I already have a code
         </Button>
       </section>
@@ -59,14 +61,17 @@ function CodeSteps({ visit, onPass }: { visit: Visit; onPass: (pass: string) => 
       ) : (
         <Form onSubmit={enter}>
           <p role="status">
-            Look for {sent === 'again' ? 'the newest' : 'our'} email to {address}, then come back and type its
-            code. It works for {CODE_MINUTES} minutes, and may be in your junk folder.
+            Look for our newest email to {address}, then come back and type its code. It works for{' '}
+            {CODE_MINUTES} minutes, and may be in your junk folder.
           </p>
           <Field label="Code" kind="code" value={code} onInput={setCode} error={entering.error} focused />
           <Button busy={entering.busy}>Continue</Button>
         </Form>
       )}
       <Failure error={sending.error} />
+      {sending.result?.again && (
+        <Notice tone="success">A new code is on its way. Earlier ones no longer work.</Notice>
+      )}
       <Button look={locked ? 'primary' : 'quiet'} busy={sending.busy} onPress={send}>
         Email me a new code
       </Button>

@@ -11,8 +11,9 @@ export const dayAndTime = (instant: string) =>
 export const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 export function messageOf(error: unknown): string {
-  if (isRefusal(error, 'wrong_code') && error.details.triesLeft) {
+  if (isRefusal(error, 'wrong_code')) {
     const { triesLeft } = error.details;
+    if (!triesLeft) return 'That code no longer works. Please ask for a new one.';
     return `That code is not right. You have ${triesLeft} more ${triesLeft === 1 ? 'try' : 'tries'}.`;
   }
   return error instanceof Error ? error.message : 'Something went wrong. Please try again.';
