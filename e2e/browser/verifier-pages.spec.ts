@@ -34,6 +34,11 @@ test('verifiers confirm, deny and withdraw, and see only how many are still need
   await expect(main).toContainText('2 confirmations needed');
   await expectAccessible(page);
 
+  await button(page, 'Not true').click();
+  await expect(main).toContainText('You answered “Not true”');
+  await expect(main).not.toContainText('cancel it');
+  await button(page, 'Withdraw my answer').click();
+
   await confirmDeath(page, 'yes');
   await expect(page.getByRole('alert')).toContainText('type the two words');
   await expectAccessible(page);
@@ -44,7 +49,8 @@ test('verifiers confirm, deny and withdraw, and see only how many are still need
 
   await openLink(page, world, verifiers[1]);
   await button(page, 'Not true').click();
-  await expect(main).toContainText('You answered “Not true”');
+  await expect(main).toContainText('ask Elena Rossi to open Sealpost and cancel it');
+  await expect(main).not.toContainText('sorry to ask');
   await expect(main).toContainText('1 more confirmation needed');
   await button(page, 'Withdraw my answer').click();
   await confirmDeath(page);
@@ -58,6 +64,17 @@ test('verifiers confirm, deny and withdraw, and see only how many are still need
   await expect(main).toContainText('1 more confirmation needed');
   await world.advanceBy(20 * DAY);
   expect(await world.linksTo(heir.email)).toEqual([]);
+});
+
+test('a verifier who comes during the wait is told of the report first', async ({ page, world, owner }) => {
+  const { verifiers } = await nameVerifiers(world, owner, 1);
+  await openLink(page, world, verifiers[0]);
+  await confirmDeath(page);
+  await expect(page.getByText('We are sorry for your loss')).toBeVisible();
+  await openLink(page, world, verifiers[1]);
+  await expect(page.getByRole('main')).toContainText(
+    /reported that Elena Rossi has died.*No more confirmations/,
+  );
 });
 
 test('the owner cancels from the warning email, which a scanner cannot do for them', async ({
@@ -117,6 +134,8 @@ test('a reader stops a sender’s mail, and allows it again', async ({ page, wor
     await owner.activatePackage({ recipientIds: [person.id] });
     return (await world.linksTo(address)).length;
   };
+  await page.goto('/stop/nothing');
+  await expect(page.getByText('the end of their newest email')).toBeVisible();
   await page.goto(await world.linkTo(address, 'stop'));
   await expect(heading(page)).toHaveText('Stop mail from Elena Rossi?');
   await expectAccessible(page);

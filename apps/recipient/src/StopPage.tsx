@@ -29,5 +29,10 @@ function Choice({ mail }: { mail: Awaited<ReturnType<typeof visitStopLink>> }) {
 }
 
 export const StopPage = () => (
-  <Loaded load={() => visitStopLink(location.href)}>{(mail) => <Choice mail={mail} />}</Loaded>
+  <Loaded
+    load={() => visitStopLink(location.href)}
+    whenInvalid={() => <p>To stop someone’s mail, use the link at the end of their newest email.</p>}
+  >
+    {(mail) => <Choice mail={mail} />}
+  </Loaded>
 );

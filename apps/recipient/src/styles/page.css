@@ -40,6 +40,7 @@ h1 {
   font-weight: 800;
   line-height: 1.2;
   letter-spacing: -0.01em;
+  text-wrap: balance;
 }
 
 h2 {

@@ -66,6 +66,8 @@ export function Answering({ verifier, pass, initial }: AnsweringProps) {
         <p>
           {status.answer === 'died' ? (
             <>You confirmed that {sender} has died. We are sorry for your loss.</>
+          ) : status.stage === 'quiet' ? (
+            'You answered “Not true”.'
           ) : (
             <>
               You answered “Not true”. That does not stop a report: if you can, ask {sender} to open Sealpost

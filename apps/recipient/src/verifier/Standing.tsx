@@ -7,6 +7,9 @@ export function Standing({ senderName, status }: { senderName: string; status: V
   const { confirmationsNeeded: count, waitingUntil } = status;
   const needed = (noun: string) => <strong>{counted(count, noun)} needed.</strong>;
   const wait = counted(status.waitingDays, 'day');
+  const news = status.answer === 'none' && (
+    <p>We are sorry to ask. Someone has reported that {sender} has died.</p>
+  );
 
   switch (status.stage) {
     case 'paused':
@@ -20,9 +23,7 @@ export function Standing({ senderName, status }: { senderName: string; status: V
           {status.stage === 'quiet' ? (
             <p>No report is open. If {sender} is alive, there is nothing for you to do.</p>
           ) : (
-            status.answer !== 'died' && (
-              <p>We are sorry to ask. Someone has reported that {sender} has died.</p>
-            )
+            news
           )}
           <p>
             {needed(status.stage === 'quiet' ? 'confirmation' : 'more confirmation')} Then we wait {wait}, in
@@ -32,11 +33,14 @@ export function Standing({ senderName, status }: { senderName: string; status: V
       );
     case 'waiting':
       return (
-        <p>
-          <strong>No more confirmations are needed.</strong> We now wait{' '}
-          {waitingUntil ? `until ${dayAndTime(waitingUntil)}` : wait}, in case there has been a mistake. After
-          that, what {sender} prepared is sent as they wished.
-        </p>
+        <>
+          {news}
+          <p>
+            <strong>No more confirmations are needed.</strong> We now wait{' '}
+            {waitingUntil ? `until ${dayAndTime(waitingUntil)}` : wait}, in case there has been a mistake.
+            After that, what {sender} prepared is sent as they wished.
+          </p>
+        </>
       );
     case 'confirmed':
       return (
