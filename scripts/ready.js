@@ -35,7 +35,7 @@ export const install = () =>
     inputs: ['package-lock.json'],
     output: 'node_modules/.package-lock.json',
     make() {
-      console.error('Installing dependencies…');
+      console.error('Installing dependencies, which can take a few minutes…');
       const command = existsSync(join(root, 'node_modules')) ? ['install', '--no-save'] : ['ci'];
       return npm(
         ...command,

@@ -17,4 +17,5 @@ The Sealpost demo is running, in memory, with a sample family.
   Mailbox     ${mailboxUrl}
 
 Its clock stands still. In the mailbox, jump to the next delivery: it is Maya's 18th birthday.
+A jump of years ends your session in the app, so sign in again afterwards.
 Press Ctrl+C to stop.`);
