@@ -32,7 +32,7 @@ export function SaveButton({ file, title }: SaveButtonProps) {
       {saving.status}
       {saving.result && (
         <Notice tone="success">
-          Look for <bdi>{file.fileName}</bdi> in your downloads.
+          Look for “<bdi>{file.fileName}</bdi>” in your downloads.
         </Notice>
       )}
     </>
