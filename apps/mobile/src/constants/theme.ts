@@ -8,6 +8,7 @@ export const size = {
   header: 60,
   narrowColumn: 480,
   column: 720,
+  crowdedWindow: 240,
   wideWindow: 840,
 } as const;
 

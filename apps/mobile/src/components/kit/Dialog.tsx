@@ -34,7 +34,7 @@ export function Backdrop({ onPress }: { onPress: () => void }) {
 export function DialogHeader({ title, onClose }: Pick<DialogProps, 'title' | 'onClose'>) {
   return (
     <View style={styles.header}>
-      <Text level={2} variant="header" numberOfLines={3} style={styles.fill}>
+      <Text level={2} variant="header" numberOfLines={3} style={styles.title}>
         {title}
       </Text>
       <IconButton icon="close" label="Close" colour="muted" onPress={onClose} />
@@ -131,6 +131,8 @@ const styles = StyleSheet.create({
     paddingLeft: space.lg,
     paddingRight: space.sm,
   },
+  // Without a minimum width, a browser lets one long word push Close off the screen.
+  title: { flex: 1, minWidth: 0, marginVertical: space.sm },
   body: { gap: space.lg, padding: space.lg, paddingTop: space.xs },
   footer: { gap: space.sm, padding: space.lg, paddingTop: space.sm },
 });

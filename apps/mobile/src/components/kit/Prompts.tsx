@@ -124,5 +124,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   cover: { alignItems: 'center', justifyContent: 'center' },
-  toastText: { flex: 1, paddingVertical: space.md },
+  toastText: { flex: 1, minWidth: 0, paddingVertical: space.md },
 });

@@ -2,6 +2,7 @@ import type { Tone } from '@sealpost/contract/colours';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '@/constants/theme';
+import { useCrowded } from '@/hooks/useCrowded';
 import { Icon, IconTile, type IconName } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
@@ -14,7 +15,7 @@ export interface RowProps extends Pick<
   subtitle?: string;
   icon?: IconName;
   tone?: Tone;
-  /** In place of the icon, such as an Avatar. */
+  /** In place of the icon, such as an Avatar. Either is left out where large text needs the room. */
   leading?: ReactNode;
   /** Shown at the end, inside the tappable area. A tappable row has a chevron unless this or `action` is given. */
   trailing?: ReactNode;
@@ -43,11 +44,19 @@ export function Row({
   onPress,
   ...props
 }: RowProps) {
+  const crowded = useCrowded();
+  // Greyed instead of faded, because its subtitle says why and has to stay legible.
+  const unavailable = props.disabled && !trailing;
+  const tile = icon && <IconTile name={icon} tone={unavailable ? 'neutral' : danger ? 'error' : tone} />;
   const body = (
     <>
-      {leading ?? (icon && <IconTile name={icon} tone={danger ? 'error' : tone} />)}
+      {!crowded && (leading ?? tile)}
       <View style={styles.words}>
-        <Text variant="strong" colour={danger ? 'error' : 'text'} numberOfLines={titleLines}>
+        <Text
+          variant="strong"
+          colour={unavailable ? 'muted' : danger ? 'error' : 'text'}
+          numberOfLines={titleLines}
+        >
           {title}
         </Text>
         {subtitle ? (
@@ -57,7 +66,7 @@ export function Row({
         ) : null}
         {children}
       </View>
-      {trailing === undefined && onPress && !action ? (
+      {trailing === undefined && onPress && !action && !unavailable ? (
         <Icon name="chevron-forward" size={18} colour="muted" />
       ) : (
         trailing
@@ -67,7 +76,7 @@ export function Row({
   return (
     <View style={styles.line}>
       {onPress ? (
-        <Tappable onPress={onPress} style={styles.row} {...props}>
+        <Tappable onPress={onPress} style={[styles.row, unavailable && styles.unfaded]} {...props}>
           {body}
         </Tappable>
       ) : (
@@ -90,5 +99,6 @@ const styles = StyleSheet.create({
     minHeight: size.input,
     paddingVertical: space.md,
   },
+  unfaded: { opacity: 1 },
   words: { flex: 1, gap: 2 },
 });

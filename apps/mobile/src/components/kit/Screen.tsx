@@ -87,7 +87,7 @@ function Frame({
             ) : null}
             <View style={styles.fill}>
               {title ? (
-                <Text level={1} variant="header" numberOfLines={1}>
+                <Text level={1} variant="header" numberOfLines={2} style={styles.title}>
                   {title}
                 </Text>
               ) : null}
@@ -203,6 +203,7 @@ const styles = StyleSheet.create({
   ruleBelow: { borderBottomWidth: 1 },
   ruleAbove: { borderTopWidth: 1 },
   header: { flexDirection: 'row', alignItems: 'center', gap: space.xs, minHeight: size.header - 1 },
+  title: { marginVertical: space.sm },
   back: { marginLeft: -space.md },
   actions: { flexDirection: 'row', alignItems: 'center', marginRight: -space.sm },
   body: { flexGrow: 1, paddingTop: space.lg },

@@ -5,6 +5,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Divider, IconTile, Inline, space, Text } from '@/components/kit';
 import { useContents } from '@/hooks/useContents';
+import { useCrowded } from '@/hooks/useCrowded';
 import { useNow } from '@/hooks/useNow';
 import { useReader } from '@/hooks/useReader';
 import { lookOf } from './look';
@@ -19,16 +20,18 @@ export const PackageCard = memo(function PackageCard({ planned }: { planned: Pac
   const recipients = peopleWith(planned.recipientIds, people);
   const next = nextSendOf(planned, people);
   const { icon, tone } = lookOf(planned.conditionTree);
+  const crowded = useCrowded();
+  const lines = crowded ? 4 : 2;
 
   return (
     <Card onPress={() => router.push(`/package/${planned.id}`)}>
       <View style={styles.top}>
-        <IconTile name={icon} tone={tone} />
+        {!crowded && <IconTile name={icon} tone={tone} />}
         <View style={styles.words}>
-          <Text variant="strong" numberOfLines={2}>
+          <Text variant="strong" numberOfLines={lines}>
             {planned.name}
           </Text>
-          <Text variant="small" colour="muted" numberOfLines={2}>
+          <Text variant="small" colour="muted" numberOfLines={lines}>
             {countsOf(planned)}
             {recipients.length > 0 && `: ${namesOf(recipients)}`}
           </Text>

@@ -85,7 +85,7 @@ export function Settings() {
             />
           }
         >
-          <Text variant="small" colour="muted" numberOfLines={1}>
+          <Text variant="small" colour="muted">
             {email}
           </Text>
         </Row>

@@ -1,6 +1,7 @@
 import { cardWords, type Condition } from '@sealpost/conditions';
 import { StyleSheet, View } from 'react-native';
 import { IconTile, radius, size, space, Tappable, Text, useTheme } from '@/components/kit';
+import { useCrowded } from '@/hooks/useCrowded';
 import { CONDITION_LOOKS } from '../kinds';
 import { StandingChip } from '../Standing';
 import { NodeMenu } from './NodeMenu';
@@ -9,6 +10,7 @@ import type { Workbench } from './workbench';
 
 export function ConditionCard({ condition, bench }: { condition: Condition; bench: Workbench }) {
   const { colours } = useTheme();
+  const crowded = useCrowded();
   const { title, detail } = cardWords(condition, bench.context);
   const { icon, tone } = CONDITION_LOOKS[condition.kind];
   const isWrong = bench.problems.some(
@@ -27,7 +29,7 @@ export function ConditionCard({ condition, bench }: { condition: Condition; benc
         style={styles.body}
       >
         <View style={styles.heading}>
-          <IconTile name={icon} tone={tone} size={32} />
+          {!crowded && <IconTile name={icon} tone={tone} size={32} />}
           <Text variant="strong" style={styles.title}>
             {title}
           </Text>
@@ -49,6 +51,6 @@ const styles = StyleSheet.create({
   card: { borderWidth: 1, borderRadius: radius.card, paddingHorizontal: space.sm },
   body: { gap: 6, paddingVertical: space.md, paddingHorizontal: space.xs },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingRight: size.target - space.md },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   menu: { position: 'absolute', top: 6, right: 0 },
 });

@@ -2,6 +2,7 @@ import { colours } from '@sealpost/contract/colours';
 import { StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import { radius, space, Text } from '@/components/kit';
+import { useCrowded } from '@/hooks/useCrowded';
 import type { KeyCard } from '@/services/keyCards';
 
 // Paper in both themes: it stands for the printed card, and a camera needs dark on light.
@@ -9,6 +10,7 @@ const paper = colours.light;
 const CODE_SIZE = 168;
 
 export function KeyCardFace({ card }: { card: KeyCard }) {
+  const crowded = useCrowded();
   return (
     <View style={styles.card}>
       <View>
@@ -24,7 +26,7 @@ export function KeyCardFace({ card }: { card: KeyCard }) {
       </View>
       <View role="list" aria-label="Key card words" style={styles.words}>
         {card.words.map((word, index) => (
-          <View key={index} role="listitem" style={styles.word}>
+          <View key={index} role="listitem" style={[styles.word, crowded && styles.alone]}>
             <Text variant="caption" style={[styles.faint, styles.number]}>
               {index + 1}
             </Text>
@@ -53,5 +55,6 @@ const styles = StyleSheet.create({
   code: { alignSelf: 'center' },
   words: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.xs, paddingLeft: space.lg },
   word: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm, minWidth: '50%' },
+  alone: { minWidth: '100%' },
   number: { minWidth: 18, textAlign: 'right' },
 });
