@@ -1,6 +1,7 @@
 import { formatZone, formatZoneGap, isTimeZone } from '@sealpost/conditions';
 import { useState } from 'react';
 import { FieldFrame, Sheet } from '@/components/kit';
+import { useNow } from '@/hooks/useNow';
 import { useReader } from '@/hooks/useReader';
 import { FieldButton } from './FieldButton';
 import { ZoneSearch, type ZoneSuggestion } from './ZoneSearch';
@@ -18,6 +19,7 @@ interface ZoneFieldProps {
 
 export function ZoneField({ label, value, onChange, hint, error, suggestions = [] }: ZoneFieldProps) {
   const reader = useReader();
+  const now = useNow();
   const [open, setOpen] = useState(false);
   const isKnown = isTimeZone(value);
   return (
@@ -25,7 +27,7 @@ export function ZoneField({ label, value, onChange, hint, error, suggestions = [
       <FieldButton
         label={label}
         value={isKnown ? formatZone(value) : ''}
-        detail={isKnown && value !== reader.timeZone ? formatZoneGap(value, reader, new Date()) : undefined}
+        detail={isKnown && value !== reader.timeZone ? formatZoneGap(value, reader, now) : undefined}
         placeholder="Choose a time zone"
         icon="globe-outline"
         invalid={Boolean(error)}

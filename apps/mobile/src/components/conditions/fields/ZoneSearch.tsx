@@ -4,6 +4,7 @@ import { useCallback, useDeferredValue, useEffect, useMemo, useState } from 'rea
 import { ScrollView } from 'react-native';
 import { Notice, Row, SearchField, Text } from '@/components/kit';
 import { keyboardDismissMode } from '@/constants/keyboard';
+import { useNow } from '@/hooks/useNow';
 import { useReader } from '@/hooks/useReader';
 
 export type ZoneSuggestion = Omit<Place, 'name'>;
@@ -30,7 +31,7 @@ export function ZoneSearch({
 }) {
   const reader = useReader();
   const { search, load } = useZoneSearch();
-  const [now] = useState(() => new Date());
+  const now = useNow();
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed).trim();
   const found = useMemo(() => (typeof search === 'function' ? search(query) : undefined), [search, query]);
