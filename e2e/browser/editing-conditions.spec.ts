@@ -78,6 +78,7 @@ test('at 25, or at 18 if I have died: “What if…” redraws the timeline, and
   await expect(next).toContainText('Monday 17 May 2038');
   await setField(page, 'Day my verifiers confirm it', '2040-01-01');
   await expect(next).toContainText('Sunday 15 January 2040');
+  await expect(shown(page, 'It would next send on Sunday 15 January 2040.')).toBeVisible();
 
   const built = await summaryLines(page);
   await button(page, /^and\. Switch to/).press('Enter');
@@ -108,6 +109,31 @@ test('a date that does not exist, or an age out of range, is named and never swa
   await page.keyboard.type('180');
   await button(page, 'Add').click();
   await expect(sheet(page, 'At an age').getByRole('alert')).toHaveText('The age must be from 1 to 120.');
+});
+
+test('a repeat from a past wedding day is offered an end still to come, and a refused end is said in sight', async ({
+  page,
+  owner,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await begin(page, owner, 'Jo', {}, allOf(every('yearly', '2015-06-14')));
+  await button(page, /^Every 14 June/).click();
+  await page.getByRole('switch', { name: 'Stop after a date' }).click();
+  await expect(page.getByLabel('Last day it can send')).toHaveValue('2032-01-10');
+
+  await setField(page, 'Last day it can send', '2001-01-01');
+  await choose(page, 'Yearly');
+  await button(page, 'Done').click();
+  await expect(shown(page, 'One of the fields needs fixing first.')).toBeInViewport();
+});
+
+test('one long word in a sheet’s title leaves Close on the screen', async ({ page, owner }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  const name = 'Keihanaikukauakahihuliheekahaunaele';
+  await begin(page, owner, name, MAYA);
+  await make(page, atAge(18));
+  await button(page, `Options for “${name} turns 18”`).click();
+  await expect(button(page, 'Close')).toBeInViewport({ ratio: 1 });
 });
 
 test('unsaved changes are asked about, outlast being offline, and never silently replace another device’s', async ({

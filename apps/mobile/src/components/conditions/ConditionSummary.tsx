@@ -4,14 +4,17 @@ import { Column, Icon, radius, space, Text, useTheme } from '@/components/kit';
 import { useConditionContext } from '@/hooks/useConditionContext';
 import type { PlanProps } from './plan';
 
-function Clauses({ clauses, nested }: { clauses: Clause[]; nested?: boolean }) {
+function Clauses({ clauses, depth = 0 }: { clauses: Clause[]; depth?: number }) {
   const { primary, neutral } = useTheme().colours.tones;
   return (
-    <Column role="list" gap={nested ? 'xs' : 'sm'}>
+    <Column
+      role="list"
+      gap={depth === 0 || clauses.some((clause) => clause.clauses.length > 0) ? 'sm' : 'xs'}
+    >
       {clauses.map((clause, index) => (
         <View key={index} role="listitem" style={styles.clause}>
           <Text aria-hidden style={{ color: primary.ink }}>
-            {nested ? '–' : '•'}
+            {depth % 2 ? '–' : '•'}
           </Text>
           <Column gap="xs" style={styles.fill}>
             <View>
@@ -22,7 +25,7 @@ function Clauses({ clauses, nested }: { clauses: Clause[]; nested?: boolean }) {
                 </Text>
               ) : null}
             </View>
-            {clause.clauses.length > 0 && <Clauses clauses={clause.clauses} nested={!nested} />}
+            {clause.clauses.length > 0 && <Clauses clauses={clause.clauses} depth={depth + 1} />}
           </Column>
         </View>
       ))}

@@ -20,7 +20,7 @@ import { useVault } from '@/hooks/useVault';
 import { SummaryCard } from '../ConditionSummary';
 import { ConditionEditor } from '../editors/ConditionEditor';
 import { startCondition } from '../editors/editor';
-import { joinsFor, titleOf } from './joins';
+import { joinsFor, shortTitleOf, titleOf } from './joins';
 import { KindList } from './KindList';
 
 export type SheetTask =
@@ -69,7 +69,8 @@ export function ConditionSheet({ task, tree, context, onDone, onClose }: Conditi
   };
 
   if (!condition) {
-    const title = target && target !== tree ? `Combine with ${titleOf(target, context)}` : 'Add a condition';
+    const title =
+      target && target !== tree ? `Combine with ${shortTitleOf(target, context)}` : 'Add a condition';
     return (
       <Sheet title={title} onClose={onClose}>
         <KindList tree={tree} onChoose={(kind) => startTransition(() => choose(kind))} />
@@ -123,12 +124,19 @@ export function ConditionSheet({ task, tree, context, onDone, onClose }: Conditi
   }
 
   const label = !target ? 'Done' : joinsAs ? 'Add' : 'Next';
+  // The field at fault may be scrolled out of sight, so a refusal also shows beside the button.
+  const footer = (
+    <>
+      {insists && !isSound(condition) && (
+        <Text variant="label" colour="error" centred>
+          One of the fields needs fixing first.
+        </Text>
+      )}
+      <Button label={label} onPress={() => finish(condition)} />
+    </>
+  );
   return (
-    <Sheet
-      title={CONDITION_NAMES[condition.kind]}
-      onClose={close}
-      footer={<Button label={label} onPress={() => finish(condition)} />}
-    >
+    <Sheet title={CONDITION_NAMES[condition.kind]} onClose={close} footer={footer}>
       <ConditionEditor
         condition={condition}
         onChange={setCondition}

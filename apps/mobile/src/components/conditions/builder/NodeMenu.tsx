@@ -14,15 +14,17 @@ import {
 import { useState } from 'react';
 import { type IconName, Menu, type MenuItem, MenuSheet } from '@/components/kit';
 import { groupMeaning } from '../kinds';
-import { titleOf } from './joins';
+import { shortTitleOf, titleOf } from './joins';
 import type { Workbench } from './workbench';
 
 export function NodeMenu({ node, bench }: { node: ConditionNode; bench: Workbench }) {
   const { tree, context, change, open } = bench;
   const [moving, setMoving] = useState(false);
-  const title = titleOf(node, context);
+  const title = shortTitleOf(node, context);
   const isFull = conditionsIn(tree).length >= CONDITION_LIMITS.conditions;
-  const fullHint = isFull ? `A package can have ${CONDITION_LIMITS.conditions} conditions` : undefined;
+  const fullHint = isFull
+    ? `A package can have at most ${CONDITION_LIMITS.conditions} conditions`
+    : undefined;
 
   const edit = (label: string, icon: IconName, edited: typeof tree, hint?: string): MenuItem | false =>
     edited !== tree && { label, icon, hint, onPress: () => change(edited) };
@@ -68,7 +70,7 @@ export function NodeMenu({ node, bench }: { node: ConditionNode; bench: Workbenc
 
   return (
     <>
-      <Menu label={`Options for ${title}`} title={capitalised(title)} items={items} />
+      <Menu label={`Options for ${titleOf(node, context)}`} title={capitalised(title)} items={items} />
       {moving && (
         <MenuSheet visible title={`Move ${title}`} items={moves()} onClose={() => setMoving(false)} />
       )}

@@ -5,6 +5,7 @@ import {
   type ConditionNode,
   conditionsIn,
   type ConditionTree,
+  countOf,
   findNode,
   formatList,
   type GroupKind,
@@ -25,6 +26,10 @@ export function titleOf(node: ConditionNode, context: WordingContext): string {
   const titles = conditionsIn(node).map((condition) => `“${cardWords(condition, context).title}”`);
   return isGroup(node) ? `the group of ${formatList(titles)}` : formatList(titles);
 }
+
+/** For the title of a node's own sheet, which has no room for all of a group's cards. */
+export const shortTitleOf = (node: ConditionNode, context: WordingContext): string =>
+  isGroup(node) ? `this group of ${countOf(conditionsIn(node).length, 'condition')}` : titleOf(node, context);
 
 /**
  * The ways in which a new condition can join a node. Joining the whole tree also offers each of its

@@ -1,4 +1,4 @@
-import { endOfMonth, isCalendarDate, yearsAfter } from '@sealpost/conditions';
+import { clockAt, endOfMonth, isCalendarDate, yearsAfter } from '@sealpost/conditions';
 import { View } from 'react-native';
 import { ChipGroup, FieldFrame, Toggle } from '@/components/kit';
 import { DateField } from '../fields/DateTimeFields';
@@ -15,6 +15,8 @@ export function RepeatEditor({ params, onChange, errorOf, context }: EditorProps
   const { frequency, startDate, endDate, lastDayOfMonth } = params;
   const change = (changes: Partial<typeof params>) => onChange({ ...params, ...changes });
   const hasStart = isCalendarDate(startDate);
+  const today = clockAt(context.now, context.reader.timeZone).date;
+  const suggestedEnd = hasStart ? yearsAfter(startDate > today ? startDate : today, 5) : '';
   const dateError = errorOf('no-date', 'no-such-date');
   return (
     <>
@@ -53,7 +55,7 @@ export function RepeatEditor({ params, onChange, errorOf, context }: EditorProps
         <Toggle
           label="Stop after a date"
           checked={endDate !== undefined}
-          onChange={(on) => change({ endDate: on ? (hasStart ? yearsAfter(startDate, 5) : '') : undefined })}
+          onChange={(on) => change({ endDate: on ? suggestedEnd : undefined })}
         />
         {endDate !== undefined && (
           <DateField

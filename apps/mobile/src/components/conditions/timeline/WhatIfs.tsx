@@ -13,17 +13,19 @@ interface WhatIfsProps {
   kinds: (keyof WhatIf)[];
   today: string;
   whatIf: WhatIf;
+  /** The day of the next send on these suppositions, if there is one. */
+  nextDay?: string;
   onChange: (whatIf: WhatIf) => void;
 }
 
-export function WhatIfs({ kinds, today, whatIf, onChange }: WhatIfsProps) {
+export function WhatIfs({ kinds, today, whatIf, nextDay, onChange }: WhatIfsProps) {
   return (
     <View>
       <Text variant="strong" level={3}>
         What if…
       </Text>
       <Text variant="small" colour="muted">
-        Try a day and watch the line. Nothing is saved or sent.
+        Try a day and see what changes. Nothing is saved or sent.
       </Text>
       {kinds.map((kind) => {
         const day = whatIf[kind];
@@ -39,6 +41,10 @@ export function WhatIfs({ kinds, today, whatIf, onChange }: WhatIfsProps) {
               <Column gap="sm">
                 <DateField label={QUESTIONS[kind].field} value={day} min={today} onChange={suppose} />
                 <DateJumps today={today} years={[1, 5, 15]} value={day} onChange={suppose} />
+                {/* On a phone the line is out of sight by now. */}
+                <Text variant="label" aria-live="polite">
+                  {nextDay ? `It would next send on ${nextDay}.` : 'It would still have no date.'}
+                </Text>
               </Column>
             )}
           </View>

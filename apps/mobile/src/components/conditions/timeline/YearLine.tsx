@@ -87,6 +87,7 @@ export function YearLine({ tree, recipientIds, saved }: PlanProps) {
             kinds={undated}
             today={clockAt(context.now, context.reader.timeZone).date}
             whatIf={whatIf}
+            nextDay={sends[0]?.day}
             onChange={setWhatIf}
           />
         </>
