@@ -106,7 +106,7 @@ function OpenPersonSheet({ person, role, needsBirthDate, onClose, onSaved }: Per
     >
       <Field
         label="Name"
-        hint="As you would greet them. It opens their email."
+        hint="As you would greet them. Their emails begin with it."
         value={form.name}
         error={shownErrors.name}
         autoFocus={!seen}

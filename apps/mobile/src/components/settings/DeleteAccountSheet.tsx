@@ -1,4 +1,4 @@
-import type { Person } from '@sealpost/client';
+import { namesOf, peopleWith, type Person } from '@sealpost/client';
 import { isLive } from '@sealpost/contract';
 import { useEffect, useState } from 'react';
 import {
@@ -19,8 +19,6 @@ import { useVault } from '@/hooks/useVault';
 import { signOut } from '@/store/session';
 import { blameCurrentPassphrase, currentPassphraseSchema } from './currentPassphrase';
 
-const namesOf = (people: (Person | undefined)[]) => people.flatMap((person) => person?.name ?? []).join(', ');
-
 function Losses({ linkHolders }: { linkHolders: Person[] }) {
   const { packages, peopleById } = useContents((contents) => contents);
   const waiting = packages.filter(({ state }) => isLive(state));
@@ -38,14 +36,14 @@ function Losses({ linkHolders }: { linkHolders: Person[] }) {
                 icon="gift-outline"
                 tone="error"
                 title={name}
-                subtitle={`To ${namesOf(recipientIds.map((personId) => peopleById.get(personId)))}`}
+                subtitle={`To ${namesOf(peopleWith(recipientIds, peopleById), Infinity)}`}
               />
             ))}
           </Card>
         </>
       )}
       {linkHolders.length > 0 && (
-        <Notice kind="warning">{`The links already sent to ${namesOf(linkHolders)} will stop working.`}</Notice>
+        <Notice kind="warning">{`The links already sent to ${namesOf(linkHolders, Infinity)} will stop working.`}</Notice>
       )}
     </>
   );

@@ -51,7 +51,7 @@ export function PackageContents({ planned }: { planned: Package }) {
       </LongCard>
       {planned.note || planned.greeting ? (
         <Card>
-          <Words label="Your private note" text={planned.note} />
+          <Words label="Your note to them" text={planned.note} />
           <Words label="In the email, not private" text={planned.greeting} />
         </Card>
       ) : null}

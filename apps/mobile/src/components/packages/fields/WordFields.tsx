@@ -28,7 +28,7 @@ export function NoteFields({ note, greeting, onChange }: NoteFieldsProps) {
     <>
       <Field
         label="Note (optional)"
-        hint="Private. It is the first thing they read once the package is open."
+        hint="Sealed inside. It is the first thing they read once the package is open."
         multiline
         value={note}
         onChangeText={(text) => onChange({ note: text })}

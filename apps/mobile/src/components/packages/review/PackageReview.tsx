@@ -106,7 +106,7 @@ export function PackageReview({ draft, onEdit }: { draft: PackageDraft; onEdit: 
         {repeats(draft) && <Aside>{repeatLine(draft)}</Aside>}
         {note.trim() ? (
           <Text variant="small" colour="muted" numberOfLines={3}>
-            Your private note: “{note.trim()}”
+            Your note to them: “{note.trim()}”
           </Text>
         ) : null}
         {greeting.trim() ? <Aside>In the email, not private: “{greeting.trim()}”</Aside> : null}
@@ -125,5 +125,5 @@ const styles = StyleSheet.create({
   },
   change: { marginRight: -space.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  words: { flex: 1 },
+  words: { flex: 1, minWidth: 0 },
 });
