@@ -102,7 +102,7 @@ export function formatOwnClock(instant: Instant, timeZone: string, reader: Reade
 /** "in 11 years", "3 days ago", "now". */
 export function formatCountdown(instant: Instant, now: Instant): string {
   const distance = Math.abs(millisOf(instant) - millisOf(now));
-  if (distance < MINUTE) return 'now';
+  if (distance < MINUTE) return millisOf(instant) > millisOf(now) ? 'in 1 minute' : 'now';
   // "In 1 month" for 44 days, or "in 1 year" for 17 months, is too rough to plan by.
   const months = distance < 700 * DAY ? 'month' : 'year';
   const unit = distance < DAY ? undefined : distance < 60 * DAY ? 'day' : months;

@@ -34,7 +34,8 @@ test('the line is marked in round years, or in months when it is short', () => {
 });
 
 test.each([
-  ['2027-01-10T12:00:30Z', 'now'],
+  ['2027-01-10T12:00:00Z', 'now'],
+  ['2027-01-10T12:00:30Z', 'in 1 minute'],
   ['2027-01-10T12:10:00Z', 'in 10 minutes'],
   ['2027-02-23T12:00:00Z', 'in 44 days'],
   ['2028-06-10T12:00:00Z', 'in 17 months'],
