@@ -109,6 +109,15 @@ test('a verifier of a paused package has nothing to answer', async ({ page, worl
   await expect(page.getByRole('button')).toHaveCount(0);
 });
 
+test('a verifier who knows only the server’s address finds where to report', async ({ page }) => {
+  await page.goto('/');
+  const [report] = await Promise.all([
+    page.context().waitForEvent('page'),
+    button(page, 'Report a death').click(),
+  ]);
+  await expect(button(report, 'Email me my link')).toBeVisible();
+});
+
 test('a lost link is mailed again, with the same reply for any address', async ({ page, world, owner }) => {
   const [{ address }] = (await nameVerifiers(world, owner, 1)).verifiers;
   await page.goto('/v/lost');

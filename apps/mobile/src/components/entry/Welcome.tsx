@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 import { Button, Card, Column, Notice, Row, Screen, space, Text } from '@/components/kit';
 import { Brand } from '@/components/navigation/Brand';
 import { serverChoice } from '@/constants/server';
@@ -66,7 +66,7 @@ export function Welcome() {
           10 GB free. No card, no ads, no tracking.
         </Text>
       </Column>
-      {serverChoice.open && (
+      {serverChoice.open ? (
         <Button
           variant="text"
           compact
@@ -74,6 +74,9 @@ export function Welcome() {
           label={server ? `Server: ${server.replace('https://', '')}` : 'Choose your server'}
           onPress={() => setChoosing({})}
         />
+      ) : (
+        // A verifier who has lost their email arrives here, at the server's own address.
+        <Button variant="text" compact label="Report a death" onPress={() => Linking.openURL('/report')} />
       )}
       {choosing && (
         <ServerSheet
