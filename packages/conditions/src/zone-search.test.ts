@@ -39,6 +39,10 @@ test('a country with several zones offers each', () => {
   ).toEqual(['Sydney', 'Brisbane', 'Perth', 'Adelaide']);
 });
 
+test('a country’s cities come before places that only begin like it', () => {
+  expect(searchZones('india', 5).map(({ timeZone }) => timeZone)).toEqual(Array(5).fill('Asia/Kolkata'));
+});
+
 test('every zone can be reached', () => {
   const unreachable = rawTimeZones.filter(
     ({ name }) => !searchZones(name).some(({ timeZone }) => timeZone === name),

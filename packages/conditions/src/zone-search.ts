@@ -107,6 +107,7 @@ const matchers = (query: string): Array<(entry: Entry) => boolean> => [
   ({ abbreviations }) => abbreviations?.includes(query) === true,
   ({ names }) => names[0] === query,
   ({ names }) => names.includes(query),
+  ({ around }) => ` ${around}`.endsWith(` ${query}`),
   ({ names }) => names[0]?.startsWith(query) === true,
   ({ names, around }) => {
     const words = ` ${names[0]} ${around}`;
