@@ -9,7 +9,7 @@ import { useCrowded } from '@/hooks/useCrowded';
 import { useNow } from '@/hooks/useNow';
 import { useReader } from '@/hooks/useReader';
 import { lookOf } from './look';
-import { countsOf, withoutDate } from './outlook';
+import { countsOf, mayGoSooner, withoutDate } from './outlook';
 import { PackageChip } from './PackageChip';
 
 /** A package in a list. It opens the package. */
@@ -42,6 +42,7 @@ export const PackageCard = memo(function PackageCard({ planned }: { planned: Pac
         <PackageChip planned={planned} />
         {next ? (
           <Text variant="small" colour="muted">
+            {mayGoSooner(planned) && 'By '}
             {formatDay(next, recipients[0]?.timeZone ?? reader.timeZone)} ·{' '}
             <Text variant="label">{formatCountdown(next, now)}</Text>
           </Text>

@@ -28,12 +28,17 @@ export function hasRunOut(planned: Package): boolean {
   return planned.itemIds.every((id) => sent.has(id));
 }
 
+/** A death or a tap could bring the first send ahead of its date. */
+export function mayGoSooner(planned: Package): boolean {
+  const awaitsDeath =
+    planned.quorumAt === null && conditionsOfKind(planned.conditionTree, 'death').length > 0;
+  return planned.occurrence === 0 && (awaitsDeath || waitsForTap(planned));
+}
+
 /** What stands above the date of the next send. */
 export function leadToDate(planned: Package): string {
   if (planned.occurrence > 0) return 'Goes again';
-  const awaitsDeath =
-    planned.quorumAt === null && conditionsOfKind(planned.conditionTree, 'death').length > 0;
-  return awaitsDeath || waitsForTap(planned) ? 'Goes at the latest' : 'Goes';
+  return mayGoSooner(planned) ? 'Goes at the latest' : 'Goes';
 }
 
 /** A moment on a recipient's clock and, on a line below if it differs, the owner's. */
