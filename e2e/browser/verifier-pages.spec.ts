@@ -110,7 +110,9 @@ test('a verifier of a paused package has nothing to answer', async ({ page, worl
 });
 
 test('a verifier who knows only the server’s address finds where to report', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
   await page.goto('/');
+  await expect(button(page, 'Report a death')).toBeInViewport();
   const [report] = await Promise.all([
     page.context().waitForEvent('page'),
     button(page, 'Report a death').click(),

@@ -28,6 +28,15 @@ export function Welcome() {
         <>
           <Button label="Create account" onPress={() => go('/sign-up')} />
           <Button variant="secondary" label="Sign in" onPress={() => go('/sign-in')} />
+          {/* A verifier who has lost their email arrives here, at the server's own address. */}
+          {!serverChoice.open && (
+            <Button
+              variant="text"
+              compact
+              label="Report a death"
+              onPress={() => Linking.openURL('/report')}
+            />
+          )}
         </>
       }
     >
@@ -66,7 +75,7 @@ export function Welcome() {
           10 GB free. No card, no ads, no tracking.
         </Text>
       </Column>
-      {serverChoice.open ? (
+      {serverChoice.open && (
         <Button
           variant="text"
           compact
@@ -74,9 +83,6 @@ export function Welcome() {
           label={server ? `Server: ${server.replace('https://', '')}` : 'Choose your server'}
           onPress={() => setChoosing({})}
         />
-      ) : (
-        // A verifier who has lost their email arrives here, at the server's own address.
-        <Button variant="text" compact label="Report a death" onPress={() => Linking.openURL('/report')} />
       )}
       {choosing && (
         <ServerSheet
