@@ -14,6 +14,7 @@ export { canSendAgain, dueSend, sendsAtOnce, upcomingDeliveries } from './schedu
 export { sendNowEffect, standingOf, stillMatters } from './schedule/standing';
 export {
   ageOn,
+  DAY,
   daysAfter,
   endOfMonth,
   FIRST_DATE,

@@ -2,6 +2,8 @@ import { StyleSheet } from 'react-native';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { control: 8, card: 12, sheet: 20, pill: 999 } as const;
+export const maxFontScale = 2;
+
 export const size = {
   target: 44,
   input: 52,

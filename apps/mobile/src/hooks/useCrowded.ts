@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { Dimensions } from 'react-native';
-import { size } from '@/constants/theme';
+import { maxFontScale, size } from '@/constants/theme';
 
 function subscribe(onChange: () => void) {
   const subscription = Dimensions.addEventListener('change', onChange);
@@ -9,7 +9,7 @@ function subscribe(onChange: () => void) {
 
 function isCrowded() {
   const { width, fontScale } = Dimensions.get('window');
-  return width / Math.min(2, fontScale) < size.crowdedWindow;
+  return width / Math.min(maxFontScale, fontScale) < size.crowdedWindow;
 }
 
 /** The text is so large for the window that decoration beside it would break words in two. */

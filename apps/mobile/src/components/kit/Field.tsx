@@ -1,7 +1,7 @@
 import { useId, useState, type ReactNode, type Ref } from 'react';
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { font, radius, size, space } from '@/constants/theme';
+import { font, maxFontScale, radius, size, space } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
@@ -59,7 +59,7 @@ export function Input({ invalid, leading, trailing, style, onFocus, onBlur, ...p
         aria-invalid={invalid}
         placeholderTextColor={colours.muted}
         keyboardAppearance={scheme}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={maxFontScale}
         onFocus={(event) => {
           setFocused(true);
           onFocus?.(event);

@@ -1,6 +1,6 @@
 import type { Colours } from '@sealpost/contract/colours';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { typeScale } from '@/constants/theme';
+import { maxFontScale, typeScale } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme';
 
 export type ColourName = Exclude<keyof Colours, 'tones'>;
@@ -25,7 +25,7 @@ export function Text({ variant = 'body', colour = 'text', centred, level, style,
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         typeScale[variant],
         { color: colours[colour] },

@@ -1,4 +1,4 @@
-import { formatCountdown } from '@sealpost/conditions';
+import { DAY, formatCountdown } from '@sealpost/conditions';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +10,6 @@ import { lookOf } from '../look';
 /** Sends closer together than one of this many parts of the line share a dot. */
 const PLACES = 24;
 const DOT = 14;
-const YEAR_MS = 365 * 24 * 3_600_000;
 
 /** The next send as one big figure, above all that are coming on one line of years. */
 export const YearsAheadCard = memo(function YearsAheadCard() {
@@ -67,7 +66,7 @@ export const YearsAheadCard = memo(function YearsAheadCard() {
             Today
           </Text>
           <Text variant="caption" colour="muted">
-            {span < YEAR_MS ? formatCountdown(last.at, now) : last.year}
+            {span < 365 * DAY ? formatCountdown(last.at, now) : last.year}
           </Text>
         </Inline>
       </View>
