@@ -1,4 +1,5 @@
 import { expect, onTestFinished, test } from 'vitest';
+import { newInstallation } from '../support/installation';
 import { until } from '../support/programs';
 import { startSmtpSink } from '../support/smtp-sink';
 import { DAY, HOUR, MINUTE, START, startWorld } from '../support/world';
@@ -28,6 +29,26 @@ test('an address that hangs keeps no other waiting', async () => {
     good.every((address) => smtp.received.some(({ to }) => to === address)),
   );
   expect(tries()).toEqual([]);
+});
+
+test('a code is mailed while every connection for links hangs', async () => {
+  const site = await newInstallation({ SMTP_TIMEOUT_SECONDS: '600' });
+  onTestFinished(site.close);
+  await site.serve();
+  for (let owners = 0; owners < 4; owners++) {
+    const owner = await site.newOwner();
+    const people = [];
+    for (let count = 0; count < 4; count++) people.push(await owner.addPerson('Reader'));
+    for (const { email } of people) site.smtp.answers.set(email, 'hang');
+    await owner.activatePackage({ recipientIds: people.map(({ id }) => id) });
+  }
+  await until(
+    '16 hanging links',
+    () => site.smtp.tries.filter((to) => site.smtp.answers.has(to)).length === 16,
+  );
+
+  const newcomer = await site.newOwner();
+  expect(site.smtp.received.at(-1).to).toBe(newcomer.email);
 });
 
 test.each([

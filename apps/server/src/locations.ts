@@ -6,6 +6,7 @@ const beside = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 export const locations = {
   migrations: beside('../migrations'),
   envelopeThread: beside('../dist/envelope-thread.js'),
+  smtpThread: beside('../dist/smtp-thread.js'),
   webApp: beside('../../mobile/dist'),
   publicPages: beside('../../recipient/dist'),
 };

@@ -11,6 +11,7 @@ import { createFileOnce, unlessMissing } from '../adapters/disk';
 import { lockFolder } from '../adapters/folder-lock';
 import type { Mailer } from '../adapters/mail/mailer';
 import { smtpMailer } from '../adapters/mail/smtp';
+import { smtpInThread } from '../adapters/mail/smtp-in-thread';
 import { courierFromKeyFile } from '../courier/key-file';
 import { remoteCourier } from '../courier/remote';
 import { openingInThreads } from '../courier/threads';
@@ -43,10 +44,11 @@ export const openMail = (settings: Settings) =>
 
 /** `sends` is false for a command, which only asks for the key. */
 export async function openCourier(settings: Settings, mail: Mailer, log: Log, { sends }: { sends: boolean }) {
-  const { courierUrl, courierToken } = settings;
-  return courierUrl && courierToken
-    ? remoteCourier(courierUrl, courierToken, log)
-    : courierFromKeyFile(mail, settings, sends ? openingInThreads() : undefined);
+  const { courierUrl, courierToken, smtp, mailFrom } = settings;
+  if (courierUrl && courierToken) return remoteCourier(courierUrl, courierToken, log);
+  if (!sends) return courierFromKeyFile(mail, settings);
+  // It has connections of its own, so a code never queues behind a rush of links.
+  return courierFromKeyFile(smtp ? smtpInThread(smtp, mailFrom) : mail, settings, openingInThreads());
 }
 
 const codeKeyPath = (settings: Settings) => join(settings.keysDir, 'code.key');

@@ -11,8 +11,9 @@ import { prepareOrders } from './orders';
 import { type Attempt, recordAttempts } from './outcomes';
 import type { StoredDelivery } from './tables';
 
-/** Enough to keep every mail connection busy, and few enough that a code never queues behind a rush. */
-const inTurn = pLimit(32);
+const BATCH_SIZE = 100;
+/** The courier is given a whole batch, so that it has work while this thread prepares the next. */
+const inTurn = pLimit(BATCH_SIZE);
 const oneAtATime = pLimit(1);
 const RECORD_EVERY_MS = 1000;
 
@@ -53,7 +54,7 @@ async function beginPosting(context: Context, batch: LinkMail[], ended: Attempt[
 
 export const postLinks: Job<LinkMail> = {
   name: 'post-links',
-  batchSize: 100,
+  batchSize: BATCH_SIZE,
   concurrency: 16,
   async run(context, batch) {
     const ended: Attempt[] = [];

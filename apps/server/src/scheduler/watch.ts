@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { clamp } from 'es-toolkit';
 import { FakeClock } from '../adapters/clock';
 import type { Context } from '../context';
 import type { Duty } from '../feature';
@@ -8,6 +9,12 @@ import { takeTurn } from './turns';
 const LOOK_AGAIN_MS = 1000;
 const SWEEP_MS = 5 * 60_000;
 const FAKE_CLOCK_ROUNDS = 500;
+
+/**
+ * A duty that stays due leaves half the time to other work, such as the mail that it queues. Work locked by another
+ * process stays due too, so even the shortest run is followed by a rest.
+ */
+const restAfter = (runMs: number) => sleep(clamp(runMs, 5, 250));
 
 /** Runs one duty whenever it is due. Each has a watch of its own, so a slow or failing duty delays no other. */
 export class Watch {
@@ -73,8 +80,7 @@ export class Watch {
       }
       const startedAt = performance.now();
       await this.#duty.run(this.#context);
-      // Work locked by another process stays due: a run that returned at once must not be repeated at full speed.
-      await (round > 0 && performance.now() - startedAt < 5 ? sleep(5) : takeTurn());
+      await (round > 0 ? restAfter(performance.now() - startedAt) : takeTurn());
     }
   }
 }

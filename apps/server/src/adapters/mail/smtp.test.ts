@@ -1,7 +1,25 @@
 import { once } from 'node:events';
 import { SMTPServer } from 'smtp-server';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { smtpMailer } from './smtp';
+
+async function mailerTo(handlers) {
+  const server = new SMTPServer({
+    disabledCommands: ['STARTTLS', 'AUTH'],
+    disableReverseLookup: true,
+    closeTimeout: 1,
+    ...handlers,
+  });
+  const listening = server.listen(0, '127.0.0.1');
+  await once(listening, 'listening');
+  const url = `smtp://127.0.0.1:${listening.address().port}`;
+  const mailer = smtpMailer({ url, timeoutSeconds: 60 }, 'post@example.org');
+  onTestFinished(() => {
+    mailer.close();
+    server.close();
+  });
+  return (to) => mailer.send({ to, subject: 'Hello', text: 'Hello', html: 'Hello' });
+}
 
 test.for([
   ['RCPT', '550 5.1.1 User unknown', 'refused'],
@@ -21,25 +39,22 @@ test.for([
   ['DATA', '554 Message rejected: Sending paused for this account', 'unreachable'],
   ['RCPT', '530 5.7.0 Authentication required', 'unreachable'],
   ['MAIL', '550 5.7.1 Not allowed', 'unreachable'],
-])('%s answered with “%s” counts as %s', async ([step, answer, outcome], { onTestFinished }) => {
+])('%s answered with “%s” counts as %s', async ([step, answer, outcome]) => {
   const at = (now) =>
     now === step ? Object.assign(new Error(answer.slice(4)), { responseCode: parseInt(answer) }) : undefined;
-  const server = new SMTPServer({
-    disabledCommands: ['STARTTLS', 'AUTH'],
-    disableReverseLookup: true,
-    closeTimeout: 1,
+  const send = await mailerTo({
     onMailFrom: (_address, _session, done) => done(at('MAIL')),
     onRcptTo: (_address, _session, done) => done(at('RCPT')),
     onData: (stream, _session, done) => stream.resume().on('end', () => done(at('DATA'))),
   });
-  const listening = server.listen(0, '127.0.0.1');
-  await once(listening, 'listening');
-  const url = `smtp://127.0.0.1:${listening.address().port}`;
-  const mailer = smtpMailer({ url, timeoutSeconds: 60 }, 'post@example.org');
-  onTestFinished(() => {
-    mailer.close();
-    server.close();
+  expect(await send('ana@example.org')).toEqual({ outcome, reason: answer.slice(0, 3) });
+});
+
+test('two mails to one address both go, however long the queue before them', async () => {
+  const send = await mailerTo({
+    onRcptTo: ({ address }, _session, done) => setTimeout(done, address.startsWith('slow') ? 3000 : 0),
   });
-  const mail = { to: 'ana@example.org', subject: 'Hello', text: 'Hello', html: 'Hello' };
-  expect(await mailer.send(mail)).toEqual({ outcome, reason: answer.slice(0, 3) });
+  const queue = Array.from({ length: 32 }, (_, index) => `slow${index}@example.org`);
+  const results = await Promise.all([...queue, 'ana@example.org', 'ana@example.org'].map(send));
+  expect(results).toEqual(Array(34).fill({ outcome: 'accepted' }));
 });

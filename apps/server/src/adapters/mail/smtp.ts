@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createTransport } from 'nodemailer';
+import pLimit from 'p-limit';
 import { isLoopback } from '../../settings';
 import { hasCode } from '../disk';
 import type { Mail, Mailer, MailFailure, MailResult } from './mailer';
@@ -97,6 +98,7 @@ export function smtpMailer(smtp: { url: string; timeoutSeconds: number }, from: 
     }
   }
 
+  const onConnection = pLimit(CONNECTIONS);
   // An address gets one connection at a time, so one that hangs cannot take them all.
   const underWay = new Map<string, { sending: Promise<unknown>; stalls: Promise<true> }>();
   return {
@@ -105,8 +107,14 @@ export function smtpMailer(smtp: { url: string; timeoutSeconds: number }, from: 
         const stalled = await Promise.race([ahead.sending.then(() => false), ahead.stalls]);
         if (stalled) return { outcome: 'unreachable', reason: 'an earlier mail to this address has stalled' };
       }
-      const sending = deliver(mail).finally(() => underWay.delete(mail.to));
-      underWay.set(mail.to, { sending, stalls: sleep(STALL_MS, true, { ref: false }) });
+      // Waiting for a free connection is no sign of a stall.
+      let timeStall: (timer: Promise<true>) => void;
+      const stalls = new Promise<true>((resolve) => (timeStall = resolve));
+      const sending = onConnection(() => {
+        timeStall(sleep(STALL_MS, true, { ref: false }));
+        return deliver(mail);
+      }).finally(() => underWay.delete(mail.to));
+      underWay.set(mail.to, { sending, stalls });
       return sending;
     },
     verify: () => transport.verify(),
