@@ -171,3 +171,33 @@ test('a person whom nothing needs can be deleted', async ({ page, owner }) => {
   await button(page, 'Delete').click();
   await expect(page.getByText('Who are you writing to?')).toBeVisible();
 });
+
+test('the list is out of the keyboard’s reach under a person’s page, and Back finds it as it was left', async ({
+  page,
+  owner,
+}) => {
+  for (const name of ['Ana', 'Jo', 'Raj', 'Sam', 'Zoe']) await owner.addPerson(name);
+  await openPeople(page, owner);
+  await page.setViewportSize({ width: 390, height: 420 });
+  const row = page.getByRole('button', { name: /^Zoe/ });
+  const unscrolled = await row.boundingBox();
+  await row.evaluate((element) => element.scrollIntoView());
+  const scrolled = await row.boundingBox();
+  expect(scrolled.y).toBeLessThan(unscrolled.y);
+
+  const search = await page.getByRole('searchbox').elementHandle();
+  const takesFocus = () =>
+    search.evaluate((input) => {
+      input.focus();
+      return document.activeElement === input;
+    });
+  await row.press('Enter');
+  await expect(button(page, 'Delete person')).toBeVisible();
+  await expect(row).toBeHidden();
+  expect(await takesFocus()).toBe(false);
+
+  await button(page, 'Back').click();
+  await expect(row).toBeVisible();
+  expect(await row.boundingBox()).toEqual(scrolled);
+  expect(await takesFocus()).toBe(true);
+});
