@@ -1,27 +1,16 @@
-import {
-  conditionContext,
-  namesOf,
-  peopleWith,
-  verifiersOf,
-  type Package,
-  type PackageDraft,
-} from '@sealpost/client';
-import type { ConditionTree } from '@sealpost/conditions';
+import { namesOf, peopleWith, verifiersOf, type Package, type PackageDraft } from '@sealpost/client';
 import { useState, type ReactNode } from 'react';
-import { BirthDateSheet } from '@/components/conditions/editors/BirthDateSheet';
 import { Button, Column, Notice, Screen, SectionHeading, toast, useAction } from '@/components/kit';
 import { useContents } from '@/hooks/useContents';
-import { useNow } from '@/hooks/useNow';
-import { useReader } from '@/hooks/useReader';
 import { useVault } from '@/hooks/useVault';
 import { activatePackages } from '@/store/packageMoves';
 import { OpeningChoice } from '../fields/OpeningChoice';
-import { findingsOf, type Finding, type Topic } from './findings';
+import { FindingNotes, useInspection, type Remedies } from './FindingNotes';
 import { PackageReview } from './PackageReview';
 import { Rehearsal } from './Rehearsal';
 import { Sealing } from './Sealing';
 
-interface ReviewProps<Draft> {
+interface ReviewProps<Draft> extends Remedies<Draft> {
   title: string;
   heading: ReactNode;
   back: true | (() => void);
@@ -30,9 +19,6 @@ interface ReviewProps<Draft> {
   save: () => Promise<Package[]>;
   /** An activation or a preview has ended, whether or not it worked. */
   onSettled?: () => void;
-  onEdit: (draft: Draft, topic: Topic) => void;
-  onConditions: (draft: Draft, tree: ConditionTree) => void;
-  onSplit: (draft: Draft) => void;
   onKeyCards: (keyCards: boolean) => void;
   otherAction?: ReactNode;
 }
@@ -43,11 +29,9 @@ const activateLabel = (count: number) => ['Activate', 'Activate both'][count - 1
 export function Review<Draft extends PackageDraft & { id: string }>(props: ReviewProps<Draft>) {
   const { packages, save, onSettled, onEdit } = props;
   const vault = useVault();
-  const contents = useContents((all) => all);
-  const now = useNow();
-  const reader = useReader();
+  const peopleById = useContents((contents) => contents.peopleById);
+  const inspect = useInspection();
   const [share, setShare] = useState<number>();
-  const [birthDateOf, setBirthDateOf] = useState<string>();
 
   const activation = useAction(async () => {
     try {
@@ -59,20 +43,13 @@ export function Review<Draft extends PackageDraft & { id: string }>(props: Revie
   });
   if (share !== undefined) return <Sealing share={share} />;
 
-  const { peopleById } = contents;
-  const reviews = packages.map((draft) => {
-    const context = { ...conditionContext(peopleById, draft.recipientIds, now), reader };
-    return { draft, findings: findingsOf(draft, contents, context) };
-  });
-  const blocker = reviews.flatMap(({ findings }) => findings).find(({ kind }) => kind === 'error');
   const verifiers = peopleWith([...new Set(packages.flatMap(verifiersOf))], peopleById);
   const untold = verifiers.filter(({ invitation }) => invitation !== 'sent');
 
-  function apply({ fix }: Finding, draft: Draft) {
-    if (fix.action === 'edit') props.onConditions(draft, fix.tree);
-    else if (fix.action === 'split') props.onSplit(draft);
-    else if (fix.action === 'add-birth-date') setBirthDateOf(fix.personId);
-    else onEdit(draft, fix.action === 'go' ? fix.topic : 'when');
+  function activate() {
+    const blocker = packages.flatMap(inspect).find(({ kind }) => kind === 'error');
+    if (blocker) toast.error(`Not ready yet. ${blocker.message}`);
+    else void activation.run();
   }
 
   return (
@@ -85,27 +62,17 @@ export function Review<Draft extends PackageDraft & { id: string }>(props: Revie
             icon="lock-closed-outline"
             label={activateLabel(packages.length)}
             busy={activation.busy}
-            onPress={() =>
-              blocker ? toast.error(`Not ready yet. ${blocker.message}`) : void activation.run()
-            }
+            onPress={activate}
           />
           {props.otherAction}
         </>
       }
     >
       {props.heading}
-      {reviews.map(({ draft, findings }) => (
+      {packages.map((draft) => (
         <Column key={draft.id}>
           <SectionHeading title={draft.name} />
-          {findings.map((finding, index) => (
-            <Notice
-              key={index}
-              kind={finding.kind}
-              action={{ label: finding.fix.label, onPress: () => apply(finding, draft) }}
-            >
-              {finding.message}
-            </Notice>
-          ))}
+          <FindingNotes draft={draft} remedies={props} />
           <PackageReview draft={draft} onEdit={(topic) => onEdit(draft, topic)} />
         </Column>
       ))}
@@ -121,7 +88,6 @@ export function Review<Draft extends PackageDraft & { id: string }>(props: Revie
         onChange={props.onKeyCards}
       />
       <Rehearsal packages={packages} save={save} onSettled={onSettled} />
-      {birthDateOf && <BirthDateSheet personId={birthDateOf} onClose={() => setBirthDateOf(undefined)} />}
     </Screen>
   );
 }
