@@ -1,6 +1,6 @@
 import type { Item } from '@sealpost/client';
 import { useIsFocused } from 'expo-router';
-import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { FlatList } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import {
@@ -83,8 +83,7 @@ function ItemChoices({ selectedIds, onChange, onClose, title = 'Choose items' }:
   const { items } = useItems();
   const [query, setQuery] = useState('');
   const [writing, setWriting] = useState(() => useDrafts.getState()[DRAFT_KEY] !== undefined);
-  const sought = useDeferredValue(query);
-  const shown = useMemo(() => search(items, sought, (item) => item.title), [items, sought]);
+  const shown = useMemo(() => search(items, query, (item) => item.title), [items, query]);
   const selected = useMemo(() => new Set(selectedIds), [selectedIds]);
   const add = useAddMenu(() => setWriting(true));
 

@@ -1,6 +1,6 @@
 import type { ItemType } from '@sealpost/contract';
 import { router } from 'expo-router';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { EmptyState, FilterChips, ListScreen, SearchField, SectionHeading } from '@/components/kit';
 import { useItems, usePackagesByItem } from '@/hooks/useItems';
 import { search } from '@/services/search';
@@ -25,15 +25,14 @@ export function VaultTab() {
   const packagesByItem = usePackagesByItem();
   const [filter, setFilter] = useState<Filter>('all');
   const [query, setQuery] = useState('');
-  const sought = useDeferredValue(query);
   const shown = useMemo(
     () =>
       search(
         filter === 'all' ? items : items.filter(({ type }) => type === filter),
-        sought,
+        query,
         ({ title }) => title,
       ),
-    [items, filter, sought],
+    [items, filter, query],
   );
 
   function showAll() {

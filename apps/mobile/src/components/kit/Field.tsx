@@ -1,4 +1,4 @@
-import { useId, useState, type ReactNode, type Ref } from 'react';
+import { startTransition, useId, useOptimistic, useState, type ReactNode, type Ref } from 'react';
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { font, maxFontScale, radius, size, space } from '@/constants/theme';
@@ -150,7 +150,14 @@ interface SearchFieldProps extends TextInputProps {
   onChangeText: (text: string) => void;
 }
 
-export function SearchField({ label, ...props }: SearchFieldProps) {
+/** A key shows at once. The search that it starts gives way to the next key. */
+export function SearchField({ label, value, onChangeText, ...props }: SearchFieldProps) {
+  const [typed, showTyped] = useOptimistic(value);
+  const type = (text: string) =>
+    startTransition(() => {
+      showTyped(text);
+      onChangeText(text);
+    });
   return (
     <Input
       role="searchbox"
@@ -165,16 +172,13 @@ export function SearchField({ label, ...props }: SearchFieldProps) {
         </View>
       }
       trailing={
-        props.value ? (
-          <IconButton
-            icon="close-circle"
-            label="Clear search"
-            colour="muted"
-            onPress={() => props.onChangeText('')}
-          />
+        typed ? (
+          <IconButton icon="close-circle" label="Clear search" colour="muted" onPress={() => type('')} />
         ) : null
       }
       style={styles.search}
+      value={typed}
+      onChangeText={type}
       {...props}
     />
   );

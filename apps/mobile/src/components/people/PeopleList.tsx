@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { EmptyState, ListScreen, SearchField, SectionHeading } from '@/components/kit';
 import { useAddingPerson } from '@/hooks/useAddingPerson';
 import { useContents } from '@/hooks/useContents';
@@ -10,8 +10,7 @@ export function PeopleList() {
   const people = useContents((contents) => contents.people);
   const adding = useAddingPerson();
   const [query, setQuery] = useState('');
-  const searched = useDeferredValue(query);
-  const found = useMemo(() => searchPeople(people, searched), [people, searched]);
+  const found = useMemo(() => searchPeople(people, query), [people, query]);
 
   const header = people.length > 0 && (
     <>

@@ -1,5 +1,5 @@
 import type { Person } from '@sealpost/client';
-import { memo, useDeferredValue, useState } from 'react';
+import { memo, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { Avatar, Button, Card, Choice, Column, SearchField, Text } from '@/components/kit';
 import { useContents } from '@/hooks/useContents';
@@ -49,14 +49,13 @@ export function PersonChoices({
 }: PersonChoicesProps) {
   const [query, setQuery] = useState('');
   const [count, setCount] = useState(PAGE);
-  const sought = useDeferredValue(query);
   // One function for good, so that a tick draws only its own row again.
   const toggle = useLatestCallback((id: string, checked: boolean) =>
     onChange(single ? [id] : checked ? [...selectedIds, id] : selectedIds.filter((other) => other !== id)),
   );
   if (people.length === 0) return null;
 
-  const found = searchPeople(people, sought);
+  const found = searchPeople(people, query);
   // Whoever is chosen stays in sight, however far down the list they are.
   const shown = found.filter(({ id }, index) => index < count || selectedIds.includes(id));
 

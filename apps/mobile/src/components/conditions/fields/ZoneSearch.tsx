@@ -1,6 +1,6 @@
 import { clockAt, formatTime, formatZone, formatZoneGap, zoneCity } from '@sealpost/conditions';
 import type { Place, searchZones } from '@sealpost/conditions/zone-search';
-import { useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { Notice, Row, SearchField, Text } from '@/components/kit';
 import { keyboardDismissMode } from '@/constants/keyboard';
@@ -33,7 +33,7 @@ export function ZoneSearch({
   const { search, load } = useZoneSearch();
   const now = useNow();
   const [typed, setTyped] = useState('');
-  const query = useDeferredValue(typed).trim();
+  const query = typed.trim();
   const found = useMemo(() => (typeof search === 'function' ? search(query) : undefined), [search, query]);
   const places = query ? found : suggestions.map((each) => ({ ...each, name: zoneCity(each.timeZone) }));
 

@@ -22,15 +22,14 @@ export function PackageList() {
 
   const states = PACKAGE_STATES.filter((state) => packages.some((planned) => planned.state === state));
   const filter = chosen !== 'all' && states.length > 1 && states.includes(chosen) ? chosen : 'all';
-  const sought = useDeferredValue(query);
   const shownState = useDeferredValue(filter);
   const sorted = useMemo(() => soonestFirst(packages, people), [packages, people]);
   const shown = useMemo(() => {
     const inState = sorted.filter(({ state }) => shownState === 'all' || state === shownState);
-    return search(inState, sought, ({ name, recipientIds }) =>
+    return search(inState, query, ({ name, recipientIds }) =>
       [name, ...peopleWith(recipientIds, people).map((person) => person.name)].join(' '),
     );
-  }, [sorted, shownState, sought, people]);
+  }, [sorted, shownState, query, people]);
 
   function showAll() {
     setQuery('');
