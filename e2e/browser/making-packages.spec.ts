@@ -32,8 +32,8 @@ async function addPhoto(page: Page, title: string) {
   await sheet(page, 'Add 1 file').waitFor({ state: 'detached' });
 }
 
-async function fillPerson(page: Page, fields: Record<string, string>) {
-  const form = page.getByRole('dialog').last();
+async function fillPerson(page: Page, title: string, fields: Record<string, string>) {
+  const form = sheet(page, title);
   for (const [label, value] of Object.entries(fields)) {
     await form.getByLabel(new RegExp(`^${label}( \\(optional\\))?$`)).fill(value);
   }
@@ -42,7 +42,7 @@ async function fillPerson(page: Page, fields: Record<string, string>) {
 
 async function addPerson(page: Page, fields: Record<string, string>) {
   await button(page, 'Add a person').click();
-  await button(await fillPerson(page, fields), 'Save').click();
+  await button(await fillPerson(page, 'Add a person', fields), 'Save').click();
   await sheet(page, 'Add a person').waitFor({ state: 'detached' });
 }
 
@@ -117,10 +117,11 @@ test('a parent of three sets them all up in at most 40 taps, and 18 years later 
   await addPerson(page, { Name: 'Maya', Email: 'maya@example.com', 'Birth date': '2021-05-17' });
   await addPerson(page, { Name: 'Leo', Email: 'leo@example.com', 'Birth date': '2024-02-29' });
   await button(page, 'Add a person').click();
-  await fillPerson(page, { Name: 'Noor', 'Birth date': '2027-01-02' });
+  await fillPerson(page, 'Add a person', { Name: 'Noor', 'Birth date': '2027-01-02' });
   await page.getByRole('radio', { name: 'Care of an adult' }).click();
   await button(page, 'Add an adult').click();
-  await button(await fillPerson(page, { Name: 'Sam', Email: 'sam@example.com' }), 'Save').click();
+  const adult = await fillPerson(page, 'Add an adult', { Name: 'Sam', Email: 'sam@example.com' });
+  await button(adult, 'Save').click();
   await sheet(page, 'Add an adult').waitFor({ state: 'detached' });
   await button(page, 'Save').click();
   await sheet(page, 'Add a person').waitFor({ state: 'detached' });
