@@ -1,11 +1,10 @@
-import { conditionContext, type PackageDraft } from '@sealpost/client';
+import type { PackageDraft } from '@sealpost/client';
 import type { ConditionTree } from '@sealpost/conditions';
 import { useState } from 'react';
 import { BirthDateSheet } from '@/components/conditions/editors/BirthDateSheet';
 import { Notice } from '@/components/kit';
+import { useConditionContextFor } from '@/hooks/useConditionContext';
 import { useContents } from '@/hooks/useContents';
-import { useNow } from '@/hooks/useNow';
-import { useReader } from '@/hooks/useReader';
 import { findingsOf, type Finding, type Topic } from './findings';
 
 export interface Remedies<Draft> {
@@ -16,13 +15,8 @@ export interface Remedies<Draft> {
 
 export function useInspection() {
   const contents = useContents((all) => all);
-  const now = useNow();
-  const reader = useReader();
-  return (draft: PackageDraft) =>
-    findingsOf(draft, contents, {
-      ...conditionContext(contents.peopleById, draft.recipientIds, now),
-      reader,
-    });
+  const contextFor = useConditionContextFor();
+  return (draft: PackageDraft) => findingsOf(draft, contents, contextFor(draft.recipientIds));
 }
 
 /** What is wrong with a package, each with a button that mends it. */
