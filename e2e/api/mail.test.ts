@@ -7,6 +7,9 @@ import { describe, expect, test } from '../support/api-test';
 import { addressOf, arrivals, every, lettersAt, newestDelivery, on, sentToAna } from '../support/sending';
 import { DAY, HOUR, MINUTE, START, startWorld } from '../support/world';
 
+/** More hourly tries than a mailbox has daily ones. */
+const LONG_OUTAGE = 2 * DAY;
+
 const minutesOfTries = (world, person) =>
   world.mailbox.attempts
     .filter(({ to }) => to === person.email)
@@ -36,6 +39,7 @@ describe('the delivery mail', () => {
     await world.advanceTo('2045-01-11T00:00:00Z');
     const [mail] = world.mailbox.to("o'neil+vault@example.co.uk");
     for (const part of [mail.text, mail.html]) {
+      expect(part).toContain('The link works until 9 February 2045, 22:00 Auckland time.');
       expect(part).toMatch(
         /Dear Ana,[^]*On 11 January 2027, Elena Rossi[^]*Thinking of you[^]*6-digit code[^]*never asks for a password/,
       );
@@ -84,38 +88,38 @@ describe('failed mail', () => {
     expect(failureNotices(world, owner)).toHaveLength(1);
   });
 
-  test('no outage of the mail server loses a delivery, and its 30 days begin when it goes', async ({
+  test('a delivery goes within an hour of the mail server’s return, and its 30 days begin then', async ({
     world,
     owner,
   }) => {
     const ana = await sendWhile(owner, () => (world.mailbox.unreachable = true));
-    await world.advanceBy(45 * DAY);
+    await world.advanceBy(LONG_OUTAGE);
     expect(await newestDelivery(world, owner)).toMatchObject({
       status: 'failed',
       failReason: 'mail_server_down',
     });
     world.mailbox.unreachable = false;
-    await world.advanceBy(DAY);
-    expect(await arrivals(world, ana)).toEqual(['2027-02-24T12:55']);
+    await world.advanceBy(HOUR);
+    expect(await arrivals(world, ana)).toEqual(['2027-01-12T12:55']);
     expect(await newestDelivery(world, owner)).toMatchObject({
       status: 'sent',
       failReason: null,
-      expiresAt: '2027-03-26T12:55:00.000Z',
+      expiresAt: '2027-02-11T12:55:00.000Z',
     });
   });
 
-  test('the days on which the mail server was down are not among a mailbox’s 30', async ({
+  test('the tries at which the mail server was down are not among a mailbox’s 30', async ({
     world,
     owner,
   }) => {
     const ana = await sendWhile(owner, () => (world.mailbox.unreachable = true));
-    await world.advanceBy(45 * DAY);
+    await world.advanceBy(LONG_OUTAGE);
     world.mailbox.unreachable = false;
     world.mailbox.defer(addressOf(ana));
     await world.advanceBy(DAY);
     world.mailbox.accept(addressOf(ana));
     await world.advanceBy(DAY);
-    expect(await arrivals(world, ana)).toEqual(['2027-02-25T12:55']);
+    expect(await arrivals(world, ana)).toEqual(['2027-01-13T12:55']);
   });
 
   test('an address that stalls keeps nobody else waiting', async ({ world, owner }) => {

@@ -84,7 +84,7 @@ test('a mail server that is down fails the health check, and its mail goes once 
 
   smtp.answers.clear();
   await smtp.start();
-  await world.advanceBy(DAY);
+  await world.advanceBy(HOUR);
   expect(await smtp.linksTo(bad)).toHaveLength(1);
   expect(await health()).toBe(200);
 });

@@ -5,7 +5,7 @@ const FAILURES: Record<FailReason, (address: string) => string> = {
   address_refused: (address) => `${address} was refused. Correct the address and it is sent again.`,
   address_deferred: (address) =>
     `${address} is not taking mail; the mailbox may be full. We try daily for 30 days.`,
-  mail_server_down: () => 'Our mail server could not be reached. We keep trying every day.',
+  mail_server_down: () => 'Our mail server could not be reached. We keep trying every hour.',
   mail_stopped: (address) => `${address} has stopped mail from you.`,
   envelope_unusable: () =>
     'Its sealed address could not be opened. Resend it, or send a copy of the package.',

@@ -5,7 +5,7 @@ import { useEffect, useMemo, useState } from 'preact/hooks';
 import { Button } from '../parts/controls';
 import { Screen } from '../parts/layout';
 import { forgetEverything } from '../parts/use-remembered';
-import { counted, day } from '../parts/wording';
+import { counted, dayAndTime } from '../parts/wording';
 import { deliveryZip } from '../saving/zip';
 import { FileCard } from './FileCard';
 import { Letter, Paper } from './Letter';
@@ -59,7 +59,8 @@ export function Contents({ delivery, note, items, confirmReceipt }: OpenDelivery
       ) : (
         <section class="card stack keeping">
           <p>
-            This link works until <strong>{day(delivery.expiresAt)}</strong>. Save what you want to keep.
+            This link works until <strong>{dayAndTime(delivery.expiresAt)}</strong>. Save what you want to
+            keep.
           </p>
           <SaveButton file={everything} />
           <p class="muted">

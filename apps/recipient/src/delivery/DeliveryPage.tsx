@@ -1,7 +1,7 @@
 import { IncompleteLink, visitDelivery, type Delivery } from '@sealpost/client/recipient';
 import { CodeGate } from '../parts/CodeGate';
 import { Loaded, Notice, Screen } from '../parts/layout';
-import { day } from '../parts/wording';
+import { day, dayAndTime } from '../parts/wording';
 import { Contents } from './Contents';
 import { KeyCardGate } from './KeyCardGate';
 import { CutLink, InvalidLink } from './link-trouble';
@@ -21,7 +21,7 @@ function Arrival({ delivery }: { delivery: Delivery }) {
           {delivery.keyCard && <p>You will also need the key card that {sender} gave you.</p>}
           <p class="muted">
             You need no account or app. We never ask for a password or payment. This link works until{' '}
-            {day(delivery.expiresAt)}.
+            {dayAndTime(delivery.expiresAt)}.
           </p>
         </Screen>
       )}

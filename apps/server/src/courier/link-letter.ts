@@ -1,4 +1,4 @@
-import { formatDay } from '@sealpost/conditions';
+import { formatDay, formatMoment, formatZone } from '@sealpost/conditions';
 import type { EnvelopeContent } from '@sealpost/sealing/envelopes';
 import { type Block, type LetterContent, stopUrl } from '../mail/layout';
 import type { Order } from './courier';
@@ -49,7 +49,7 @@ export function linkLetter(order: Order, content: EnvelopeContent, publicUrl: st
         'The package opens in your browser, where you can read and save everything. You need no app and no account.',
       ],
     },
-    `The link works until ${formatDay(order.expiresAt, timeZone)}. Please don’t forward this email.`,
+    `The link works until ${formatMoment(order.expiresAt, { timeZone })} ${formatZone(timeZone)}. Please don’t forward this email.`,
   ];
 
   return {

@@ -11,7 +11,7 @@ import { deliveries, isSend, type StoredDelivery } from './tables';
 const EXPLANATIONS: Record<FailReason, string> = {
   address_refused: 'the address was refused, so it may be mistyped or closed',
   address_deferred: 'the mailbox is not taking mail just now, so we try once a day for 30 days',
-  mail_server_down: 'our own mail could not get out, so we keep trying once a day',
+  mail_server_down: 'our own mail could not get out, so we keep trying every hour',
   mail_stopped: 'its reader has asked for no more mail from you',
   envelope_unusable: 'the sealed link could not be read, so please duplicate the package and send the copy',
 };

@@ -4,7 +4,7 @@ import type { MailFailure } from '../adapters/mail/mailer';
 const QUICK_RETRIES = [5, 15, 35];
 const DAILY_RETRIES = 30;
 
-/** Whether a mail that has failed this often counts as failed, though it may still be tried daily. */
+/** Whether a mail that has failed this often counts as failed, though it may still be tried again. */
 export const isPastQuickRetries = (failures: number) => failures > QUICK_RETRIES.length;
 
 /**
@@ -18,5 +18,6 @@ export const countFailure = (failures: number, outcome: string) =>
 export function usualRetryMinutes(failures: number, outcome: MailFailure): number | null {
   const quick = QUICK_RETRIES[failures - 1];
   if (quick !== undefined) return quick;
+  if (outcome === 'unreachable') return 60;
   return outcome !== 'refused' && failures <= QUICK_RETRIES.length + DAILY_RETRIES ? 24 * 60 : null;
 }
