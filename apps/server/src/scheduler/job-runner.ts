@@ -3,6 +3,7 @@ import type { Job as Entry, PgBoss } from 'pg-boss';
 import type { Context } from '../context';
 import type { Duty, Job } from '../feature';
 import { HEARTBEAT_SECONDS } from './job-queue';
+import { takeTurn } from './turns';
 
 interface Listener {
   finished(): void;
@@ -35,8 +36,10 @@ export class JobRunner implements Duty {
   async nextDueAt(context: Context): Promise<Date | null> {
     if (this.underWay.size >= this.#job.concurrency) return null;
     // Asked of one state at a time, this is the first entry of an index, however long the queue.
+    // `min` would find the same, and take nearly twice as long to plan.
     const firstIn = (state: SQL) =>
-      sql`(select min(start_after) from pgboss.job where name = ${this.name} and state = ${state} and not blocked)`;
+      sql`(select start_after from pgboss.job where name = ${this.name} and state = ${state} and not blocked
+           order by start_after limit 1)`;
     return momentIn(context, sql`least(${firstIn(sql`'created'`)}, ${firstIn(sql`'retry'`)})`);
   }
 
@@ -59,10 +62,11 @@ export class JobRunner implements Duty {
   async #work(context: Context, entries: Entry<object>[]): Promise<void> {
     // Naming the attempt keeps a process that was thought dead from settling a job that another has taken over.
     const attempts = entries.map(({ id, retryCount }) => ({ id, retryCount }));
-    const heartbeat = setInterval(
-      () => this.#boss.touch(this.name, attempts).catch((err) => context.log.warn({ err }, 'heartbeat lost')),
-      (HEARTBEAT_SECONDS * 1000) / 4,
-    );
+    const beat = () =>
+      takeTurn()
+        .then(() => this.#boss.touch(this.name, attempts))
+        .catch((err) => context.log.warn({ err }, 'heartbeat lost'));
+    const heartbeat = setInterval(beat, (HEARTBEAT_SECONDS * 1000) / 4);
     try {
       await this.#job.run(
         context,

@@ -80,7 +80,8 @@ export class Watch {
       }
       const startedAt = performance.now();
       await this.#duty.run(this.#context);
-      await (round > 0 ? restAfter(performance.now() - startedAt) : takeTurn());
+      if (round > 0) await restAfter(performance.now() - startedAt);
+      await takeTurn();
     }
   }
 }
