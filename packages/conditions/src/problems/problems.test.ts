@@ -139,7 +139,7 @@ const warnings = [
   [
     'never-matters',
     anyOf(allOf(on('2027-06-01'), on('2027-05-01')), allOf(on('2027-07-01'), death())),
-    'Another group is met by 1 June 2027 at the latest, so this group never matters.',
+    'Another group always comes first (by 1 June 2027), so this group never matters.',
     'Remove it',
   ],
   [

@@ -53,7 +53,7 @@ function overtakenMessage(
   const later = subject(node, context);
   if (first && isGroup(first)) {
     const sureAt = trueFrom(first, { ...factsOf(context), manualAt: null, quorumAt: null });
-    return `Another group is met by ${formatDay(sureAt, context.reader.timeZone)} at the latest, so ${later} never matters.`;
+    return `Another group always comes first (by ${formatDay(sureAt, context.reader.timeZone)}), so ${later} never matters.`;
   }
   const earlier = subject(first, context);
   if (earlier === later) return `This never comes before the other “${earlier}”, so it never matters.`;
