@@ -22,6 +22,14 @@ function ticksWithRoom(ticks: Timeline['ticks'], width: number, labelWidth: numb
   });
 }
 
+/** How far a flag leans from its pole to clear the other one. Of two on one day, the first leans left. */
+function leanOf(index: number, flags: Timeline['supposed'], width: number) {
+  const [own, other] = [flags[index], flags[1 - index]];
+  if (!own || !other) return 0;
+  const apart = (own.position - other.position) * width;
+  return (Math.sign(apart || index - 0.5) * Math.max(0, FLAG - Math.abs(apart))) / 2;
+}
+
 /** The drawing. The list beneath says all of it in words, so screen readers skip it. */
 export function Line({ sends, ticks, supposed }: Timeline) {
   const { colours } = useTheme();
@@ -45,9 +53,11 @@ export function Line({ sends, ticks, supposed }: Timeline) {
       <View
         style={[styles.dot, styles.today, { borderColor: colours.primary, backgroundColor: colours.surface }]}
       />
-      {supposed.map(({ kind, position }) => (
+      {supposed.map(({ kind, position }, index) => (
         <View key={kind} style={[styles.flag, left(position)]}>
-          <IconTile name={CONDITION_LOOKS[kind].icon} tone={CONDITION_LOOKS[kind].tone} size={FLAG} />
+          <View style={{ left: leanOf(index, supposed, width) }}>
+            <IconTile name={CONDITION_LOOKS[kind].icon} tone={CONDITION_LOOKS[kind].tone} size={FLAG} />
+          </View>
           <View style={[styles.pole, { backgroundColor: colours.outline }]} />
         </View>
       ))}
