@@ -1,4 +1,4 @@
-import { ageCondition, allOf, manualCondition } from '@sealpost/conditions';
+import { ageCondition, allOf, anyOf, manualCondition } from '@sealpost/conditions';
 import { newCourierKeyFile } from '@sealpost/server/courier/local-courier';
 import { expect, expectAccessible, signIn, test } from '../support/browser-test';
 import { giveCourier } from '../support/courier';
@@ -43,6 +43,43 @@ test('the list is soonest first, and can be searched, filtered and seen as a lin
   await expect(page.getByRole('heading', { level: 2 })).toHaveText(['2027', '2039', 'No date yet']);
   await expect(button(page, /^Grown up/)).toContainText('To Maya, aged 18');
   await expectAccessible(page);
+});
+
+test('Upcoming says when a date is only the latest that a package can go', async ({ page, owner }) => {
+  const recipientIds = [(await owner.addPerson('Ana')).id];
+  const conditionTree = anyOf(on('2030-06-01'), manualCondition());
+  await owner.activatePackage({ name: 'Sooner if I say', recipientIds, conditionTree });
+  await owner.activatePackage({ name: 'On the day', recipientIds, conditionTree: allOf(on('2030-06-01')) });
+  await signIn(page, owner);
+  await openTab(page, 'Packages');
+  await button(page, /Upcoming/).click();
+  await page.getByRole('heading', { name: '2030' }).waitFor();
+  await expect(button(page, /^Sooner if I say/)).toContainText('AnaBy 1 June 2030');
+  await expect(button(page, /^On the day/)).toContainText('Ana1 June 2030');
+});
+
+test('items ticked faster than the screen can follow are all kept, in order', async ({ page, owner }) => {
+  const titles = ['First', 'Second', 'Third'];
+  const added = [];
+  for (const title of titles) added.push((await owner.addMessage(title)).id);
+  const { id, itemIds } = await owner.addPackage({ name: 'Letters' });
+  await signIn(page, owner);
+  await openPackage(page, 'Letters');
+  await button(page, 'Edit contents').click();
+  await button(page, 'Add items').click();
+  const boxes = await Promise.all(
+    titles.map((title) => page.getByRole('checkbox', { name: new RegExp(`^${title}`) }).elementHandle()),
+  );
+  // All in one task, so no background drawing can come between them.
+  await page.evaluate(async ([first, second, third]) => {
+    for (const box of [third, second, first, second]) await box.click();
+  }, boxes);
+  await expect(button(page, 'Done')).toHaveText(`Done (${itemIds.length + 2})`);
+  await button(page, 'Done').click();
+  await button(page, /^Save/).click();
+  await button(page, 'Edit contents').waitFor();
+  await owner.vault.refresh();
+  expect(owner.vault.contents.packagesById.get(id).itemIds).toEqual([...itemIds, added[2], added[0]]);
 });
 
 test('a pause holds a send back, and resuming offers it', async ({ page, world, owner }) => {

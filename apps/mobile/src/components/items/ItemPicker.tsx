@@ -1,6 +1,6 @@
 import type { Item } from '@sealpost/client';
 import { useIsFocused } from 'expo-router';
-import { memo, useMemo, useState } from 'react';
+import { createContext, memo, startTransition, useContext, useMemo, useOptimistic, useState } from 'react';
 import { FlatList } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import {
@@ -57,13 +57,16 @@ function MessageSheet({ onSaved, onClose }: { onSaved: (itemId: string) => void;
   );
 }
 
+/** Reaches the rows past the list, so that a tick does not draw the list again. */
+const Ticked = createContext<string[]>([]);
+
 interface ItemChoiceProps {
   item: Item;
-  checked: boolean;
   onToggle: (id: string, checked: boolean) => void;
 }
 
-const ItemChoice = memo(function ItemChoice({ item, checked, onToggle }: ItemChoiceProps) {
+const ItemChoice = memo(function ItemChoice({ item, onToggle }: ItemChoiceProps) {
+  const checked = useContext(Ticked).includes(item.id);
   const { icon, tone } = itemLook(item.type);
   return (
     <Choice
@@ -84,17 +87,21 @@ function ItemChoices({ selectedIds, onChange, onClose, title = 'Choose items' }:
   const [query, setQuery] = useState('');
   const [writing, setWriting] = useState(() => useDrafts.getState()[DRAFT_KEY] !== undefined);
   const shown = useMemo(() => search(items, query, (item) => item.title), [items, query]);
-  const selected = useMemo(() => new Set(selectedIds), [selectedIds]);
+  const [tickedIds, showTicked] = useOptimistic(selectedIds);
   const add = useAddMenu(() => setWriting(true));
 
-  // One function for good, so that a tick draws only its own row again.
+  // A tick shows at once, and the screen under the sheet follows.
   const toggle = useLatestCallback((id: string, checked: boolean) =>
-    onChange(checked ? [...selectedIds, id] : selectedIds.filter((other) => other !== id)),
+    startTransition(() => {
+      const ids = checked ? [...tickedIds, id] : tickedIds.filter((other) => other !== id);
+      showTicked(ids);
+      onChange(ids);
+    }),
   );
 
   function selectNew(itemIds: string[]) {
     setQuery('');
-    onChange([...selectedIds, ...itemIds]);
+    onChange([...tickedIds, ...itemIds]);
   }
 
   return (
@@ -104,7 +111,7 @@ function ItemChoices({ selectedIds, onChange, onClose, title = 'Choose items' }:
       onClose={onClose}
       footer={
         <Button
-          label={selected.size > 0 ? `Done (${selected.size})` : 'Done'}
+          label={tickedIds.length > 0 ? `Done (${tickedIds.length})` : 'Done'}
           aria-label="Done"
           onPress={onClose}
         />
@@ -113,22 +120,23 @@ function ItemChoices({ selectedIds, onChange, onClose, title = 'Choose items' }:
       <Button variant="secondary" compact icon="add" label="New message or file" onPress={add.open} />
       {add.progress}
       {items.length > 0 && <SearchField label="Search titles" value={query} onChangeText={setQuery} />}
-      <FlatList
-        data={shown}
-        extraData={selected}
-        keyExtractor={({ id }) => id}
-        keyboardShouldPersistTaps="handled"
-        {...listWindow}
-        ItemSeparatorComponent={Divider}
-        ListEmptyComponent={
-          <Text colour="muted" centred>
-            {items.length > 0 ? 'No title matches.' : 'Your vault is empty — add a file or write a message.'}
-          </Text>
-        }
-        renderItem={({ item }) => (
-          <ItemChoice item={item} checked={selected.has(item.id)} onToggle={toggle} />
-        )}
-      />
+      <Ticked value={tickedIds}>
+        <FlatList
+          data={shown}
+          keyExtractor={({ id }) => id}
+          keyboardShouldPersistTaps="handled"
+          {...listWindow}
+          ItemSeparatorComponent={Divider}
+          ListEmptyComponent={
+            <Text colour="muted" centred>
+              {items.length > 0
+                ? 'No title matches.'
+                : 'Your vault is empty — add a file or write a message.'}
+            </Text>
+          }
+          renderItem={({ item }) => <ItemChoice item={item} onToggle={toggle} />}
+        />
+      </Ticked>
       {add.menu}
       {writing && (
         <MessageSheet onSaved={(itemId) => selectNew([itemId])} onClose={() => setWriting(false)} />

@@ -1,4 +1,4 @@
-import { namesOf, peopleWith, type Package, type Stop } from '@sealpost/client';
+import { namesOf, nextSendOf, peopleWith, type Package, type Stop } from '@sealpost/client';
 import { ageOn, clockAt, countOf, formatCountdown } from '@sealpost/conditions';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -9,7 +9,7 @@ import { useNow } from '@/hooks/useNow';
 import { useReader } from '@/hooks/useReader';
 import { useUpcoming } from '@/hooks/useUpcoming';
 import { lookOf } from '../look';
-import { twoClocks, withoutDate } from '../outlook';
+import { mayGoSooner, twoClocks, withoutDate } from '../outlook';
 
 type Entry = Stop | { planned: Package; at?: undefined; year?: undefined };
 
@@ -64,7 +64,10 @@ function EntryCard({ entry }: { entry: Entry }) {
           subtitle={`To ${namesOf(recipients)}${age}`}
           onPress={() => router.push(`/package/${planned.id}`)}
         >
-          <Text variant="small">{at ? twoClocks(at, timeZone, reader) : withoutDate(planned)}</Text>
+          <Text variant="small">
+            {at && at === nextSendOf(planned, people) && mayGoSooner(planned) && 'By '}
+            {at ? twoClocks(at, timeZone, reader) : withoutDate(planned)}
+          </Text>
           {entry.at && (
             <Text variant="label" colour="primary">
               {formatCountdown(entry.at, now)}
