@@ -14,7 +14,7 @@ export function openingInThreads(): typeof openEnvelope {
     minThreads: OPENING_THREADS,
     maxThreads: OPENING_THREADS,
     // Otherwise a thread sits idle after each envelope, until the busy main thread hands it the next.
-    concurrentTasksPerWorker: 50,
+    concurrentTasksPerWorker: 100,
   });
   return (opening) => pool.run(opening);
 }

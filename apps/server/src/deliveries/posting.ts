@@ -12,8 +12,8 @@ import { type Attempt, recordAttempts } from './outcomes';
 import type { StoredDelivery } from './tables';
 
 const BATCH_SIZE = 100;
-/** The courier is given a whole batch, so that it has work while this thread prepares the next. */
-const inTurn = pLimit(BATCH_SIZE);
+/** The courier is given two batches, so that it has work while this thread releases and prepares the next. */
+const inTurn = pLimit(2 * BATCH_SIZE);
 const oneAtATime = pLimit(1);
 const RECORD_EVERY_MS = 1000;
 
