@@ -8,6 +8,12 @@ import { useVault } from './useVault';
 
 const PREFIX = 'package-plan:';
 
+type PlanParams = { planId?: string; recipientId?: string; copyOf?: string };
+
+/** A new plan gets its id now, because changing the address later draws every navigator again. */
+export const openPlan = (params: PlanParams = {}) =>
+  router.push({ pathname: '/package/new', params: { planId: newId(), ...params } });
+
 export const discardPlan = (planId: string) => useDrafts.setState({ [PREFIX + planId]: undefined });
 
 const isWorthKeeping = ({ recipientIds, itemIds, note }: PackagePlan) =>
@@ -29,7 +35,7 @@ export function useUnfinishedPlans() {
 /** The plan that this screen's address names. Each has its own id, so starting another never overwrites one. */
 export function usePackagePlan() {
   const vault = useVault();
-  const params = useLocalSearchParams<{ planId?: string; recipientId?: string; copyOf?: string }>();
+  const params = useLocalSearchParams<PlanParams>();
   const [{ planId, start }] = useState(() => {
     const { packagesById, peopleById } = vault.contents;
     const original = params.copyOf ? packagesById.get(params.copyOf) : undefined;

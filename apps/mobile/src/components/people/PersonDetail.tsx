@@ -1,11 +1,11 @@
 import { isLive } from '@sealpost/contract';
 import type { Person } from '@sealpost/client';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { DeliveryHistory } from '@/components/deliveries/DeliveryHistory';
 import { Button, Column, goBack, Notice, Screen, SectionHeading, Text, useAction } from '@/components/kit';
 import { PackageCard } from '@/components/packages/PackageCard';
 import { useContents } from '@/hooks/useContents';
+import { openPlan } from '@/hooks/usePackagePlan';
 import { useVault } from '@/hooks/useVault';
 import { deletePerson, whatKeeps } from '@/store/personMoves';
 import { PersonFacts } from './PersonFacts';
@@ -45,7 +45,7 @@ export function PersonDetail({ person }: { person: Person }) {
             label: 'New',
             'aria-label': `New package for ${person.name}`,
             icon: 'add',
-            onPress: () => router.push(`/package/new?recipientId=${person.id}`),
+            onPress: () => openPlan({ recipientId: person.id }),
           }}
         />
         {coming.length === 0 && <Text colour="muted">Nothing is planned for {person.name} yet.</Text>}

@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { Button, goBack, Menu, Notice, space, toast, useAction } from '@/components/kit';
 import { hasStandingApproval, waitsForTap } from '../outlook';
+import { openPlan } from '@/hooks/usePackagePlan';
 import { useReader } from '@/hooks/useReader';
 import { useVault } from '@/hooks/useVault';
 import { deletePackage, pausePackage, resumePackage, sendPackageNow } from '@/store/packageMoves';
@@ -13,7 +14,7 @@ interface MovesProps {
   planned: Package;
 }
 
-const duplicate = ({ id }: Package) => router.push({ pathname: '/package/new', params: { copyOf: id } });
+const duplicate = ({ id }: Package) => openPlan({ copyOf: id });
 
 /** The moves that suit the package's state, at the foot of its page. */
 export function MainMoves({ planned }: MovesProps) {

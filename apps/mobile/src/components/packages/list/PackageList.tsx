@@ -1,17 +1,17 @@
 import { peopleWith, soonestFirst, type Package } from '@sealpost/client';
 import { countOf } from '@sealpost/conditions';
 import { PACKAGE_STATES, type PackageState } from '@sealpost/contract';
-import { router } from 'expo-router';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { EmptyState, FilterChips, ListScreen, SearchField, SectionHeading } from '@/components/kit';
 import { useContents } from '@/hooks/useContents';
+import { openPlan } from '@/hooks/usePackagePlan';
 import { search } from '@/services/search';
 import { STATE_LOOK } from '../look';
 import { PackageCard } from '../PackageCard';
 import { UnfinishedPlans } from './UnfinishedPlans';
 import { YearsAheadCard } from './YearsAheadCard';
 
-const create = { label: 'Create package', icon: 'add', onPress: () => router.push('/package/new') } as const;
+const create = { label: 'Create package', icon: 'add', onPress: () => openPlan() } as const;
 const renderPackage = ({ item }: { item: Package }) => <PackageCard planned={item} />;
 
 export function PackageList() {

@@ -1,8 +1,7 @@
 import { namesOf, peopleWith, TEMPLATES } from '@sealpost/client';
-import { router } from 'expo-router';
 import { Card, confirm, IconButton, Row } from '@/components/kit';
 import { useContents } from '@/hooks/useContents';
-import { discardPlan, useUnfinishedPlans } from '@/hooks/usePackagePlan';
+import { discardPlan, openPlan, useUnfinishedPlans } from '@/hooks/usePackagePlan';
 
 async function askToDiscard(planId: string) {
   const agreed = await confirm({
@@ -31,7 +30,7 @@ export function UnfinishedPlans() {
             tone="warning"
             title="Carry on where you left off"
             subtitle={names ? `${kind}, for ${names}` : kind}
-            onPress={() => router.push({ pathname: '/package/new', params: { planId } })}
+            onPress={() => openPlan({ planId })}
             action={
               <IconButton
                 icon="trash-outline"
