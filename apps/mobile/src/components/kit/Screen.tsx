@@ -57,7 +57,7 @@ function Frame({
   const bottom = useBottomInset();
   const { banner } = useContext(ScreenSurroundings);
   const focused = useIsFocused();
-  // The header answers a tap at once, and the body follows, drawn in slices. A narrow screen is too small to need it.
+  // The title answers a tap at once, and the rest follows, drawn in slices. A narrow screen is too small to need it.
   const withBody = useDeferredValue(true, Boolean(narrow));
   const headroom = useWideWindow() && narrow ? size.header : 0;
   const column = [styles.column, narrow && styles.narrow];
@@ -92,13 +92,13 @@ function Frame({
                 </Text>
               ) : null}
             </View>
-            {actions ? <View style={styles.actions}>{actions}</View> : null}
+            {actions && withBody ? <View style={styles.actions}>{actions}</View> : null}
           </View>
         </View>
       )}
       {focused && banner}
       {withBody ? children : <View style={styles.fill} />}
-      {footer ? (
+      {footer && withBody ? (
         <KeyboardStickyView offset={{ opened: bottom }}>
           <View
             onLayout={(event) => onFooterHeight?.(event.nativeEvent.layout.height)}
