@@ -24,6 +24,15 @@ async function sendWhile(owner, trouble) {
   return ana;
 }
 
+/** Leaves the one delivery as a crash just after sending would, and gives its queued mail. */
+async function forgetSending(world) {
+  const [{ id, ownerId }] = await world.context.db
+    .update(deliveries)
+    .set({ status: 'pending', sentAt: null, expiresAt: null, followUpAt: null })
+    .returning();
+  return { ownerId, deliveryId: id, round: 0, occasion: 'delivery', failures: 0 };
+}
+
 describe('the delivery mail', () => {
   test('says who, when and what next, and nothing of what is inside', async ({ world, owner }) => {
     const ana = await owner.addPerson('Ana', {
@@ -144,11 +153,7 @@ describe('failed mail', () => {
     owner,
   }) => {
     const { ana } = await sentToAna(world, owner);
-    const [{ id, ownerId }] = await world.context.db
-      .update(deliveries)
-      .set({ status: 'pending', sentAt: null, expiresAt: null, followUpAt: null })
-      .returning();
-    const queued = { ownerId, deliveryId: id, round: 0, occasion: 'delivery', failures: 0 };
+    const queued = await forgetSending(world);
     expect((await visitDelivery(await world.linkTo(addressOf(ana)))).packageName).toBe('For you');
     await postLinks.run(world.context, [queued]);
     await postLinks.run(world.context, [queued]);
@@ -203,4 +208,17 @@ test('the daily cap defers deliveries, drops none, and holds back no code', asyn
   expect(all.sort()).toEqual(
     ['10T12', '10T12', '11T00', '11T00', '12T00'].map((when) => `2027-01-${when}:00`),
   );
+});
+
+test('a mail that crashes repeat counts once against the daily cap', async () => {
+  const world = await startWorld({ env: { DAILY_MAIL_CAP: '2' } });
+  onTestFinished(() => world.close());
+  const owner = await world.newOwner();
+  await sentToAna(world, owner);
+  for (let crash = 0; crash < 3; crash++) await postLinks.run(world.context, [await forgetSending(world)]);
+  expect(await newestDelivery(world, owner)).toMatchObject({ status: 'sent' });
+
+  const raj = await owner.addPerson('Raj');
+  await owner.activatePackage({ recipientIds: [raj.id] });
+  expect(await arrivals(world, raj)).toEqual(['2027-01-10T12:00']);
 });

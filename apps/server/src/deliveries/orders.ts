@@ -1,10 +1,11 @@
 import { isTimeZone } from '@sealpost/conditions';
+import { and, gte } from 'drizzle-orm';
 import { lockOwners } from '../accounts/owner-lock';
 import { among, insertRows } from '../adapters/database/many-rows';
 import { hashToken, newToken } from '../codes/tokens';
 import type { Context, Transaction } from '../context';
 import type { Order } from '../courier/courier';
-import { overDailyCap } from '../mail/daily-cap';
+import { countBeganAt, overDailyCap } from '../mail/daily-cap';
 import { stoppedAmong, stopTokenFor } from '../mail/stops';
 import { expiryOfLinkSent, isStillWanted, type LinkMail } from './link-mail';
 import type { Attempt } from './outcomes';
@@ -40,6 +41,18 @@ function orderFor(context: Context, wanted: Wanted, now: Date): Order {
 /** A preview or a renewal is what its reader has just asked for, so no stop or cap applies to it. */
 const isUnasked = ({ mail }: Wanted) => mail.occasion !== 'preview' && mail.occasion !== 'renewal';
 
+/** A mail that was given a link today has been counted. Counting it after each crash would use up the cap. */
+async function uncounted(tx: Transaction, rows: Wanted[], now: Date): Promise<Wanted[]> {
+  const ids = rows.map(({ mail }) => mail.deliveryId);
+  const keyOf = ({ deliveryId, round }: Pick<LinkMail, 'deliveryId' | 'round'>) => `${deliveryId} ${round}`;
+  const tried = await tx
+    .select({ deliveryId: links.deliveryId, round: links.round })
+    .from(links)
+    .where(and(among(links.deliveryId, ids), gte(links.createdAt, countBeganAt(now))));
+  const counted = new Set(tried.map(keyOf));
+  return rows.filter(({ mail }) => mail.failures === 0 && !counted.has(keyOf(mail)));
+}
+
 /**
  * Turns queued mail into orders for the courier, apart from what must be withheld. Each order's link is stored
  * before its mail leaves, so that it works even if this process dies the moment after.
@@ -72,14 +85,7 @@ export async function prepareOrders(
   };
   withhold('held', new Set(ready.filter(({ wraps }) => wraps.courierKeyId !== courierKeyId)));
   withhold('stopped', await stoppedAmong(context, tx, ready.filter(isUnasked)));
-  withhold(
-    'capped',
-    await overDailyCap(
-      context,
-      tx,
-      ready.filter((row) => isUnasked(row) && row.mail.failures === 0),
-    ),
-  );
+  withhold('capped', await overDailyCap(context, tx, await uncounted(tx, ready.filter(isUnasked), now)));
 
   const orders = ready.map((wanted) => ({ mail: wanted.mail, order: orderFor(context, wanted, now) }));
   await insertRows(

@@ -6,6 +6,8 @@ import { mailTallies } from './tables';
 
 const dayOf = (instant: Date) => Math.floor(instant.getTime() / DAY);
 
+export const countBeganAt = (now: Date) => new Date(dayOf(now) * DAY);
+
 /** When mail that passed the cap may try again. */
 export const capLiftsAt = (now: Date) => new Date((dayOf(now) + 1) * DAY);
 
