@@ -96,7 +96,7 @@ export default defineConfig(
 
   {
     files: ['apps/server/src/**/*.ts', 'packages/conditions/src/**/*.ts'],
-    ignores: [...TESTS, 'apps/server/src/adapters/clock.ts'],
+    ignores: [...TESTS, 'apps/server/src/platform/clock/clock.ts'],
     rules: {
       'no-restricted-syntax': [
         'error',

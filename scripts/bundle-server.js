@@ -12,7 +12,7 @@ await build({
   entryPoints: {
     sealpost: join(root, 'apps/server/src/cli/main.ts'),
     'envelope-thread': join(root, 'apps/server/src/courier/open-envelope.ts'),
-    'smtp-thread': join(root, 'apps/server/src/adapters/mail/smtp-thread.ts'),
+    'smtp-thread': join(root, 'apps/server/src/platform/mail/smtp-thread.ts'),
   },
   outdir,
   bundle: true,

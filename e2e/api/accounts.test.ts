@@ -1,6 +1,6 @@
 import { createApi, requestSignInCode, signInWithCode, signInWithPassword } from '@sealpost/client';
 import { routes } from '@sealpost/contract';
-import { itemVersions } from '@sealpost/server/items/tables';
+import { itemVersions } from '@sealpost/server/features/items/tables';
 import { describe, expect, test } from '../support/api-test';
 import { refusal } from '../support/sending';
 import { databaseDump } from '../support/stored';

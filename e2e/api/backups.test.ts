@@ -1,6 +1,6 @@
 import { allOf } from '@sealpost/conditions';
-import { backUp } from '@sealpost/server/backups/back-up';
-import { dailyBackup } from '@sealpost/server/backups/daily';
+import { backUp } from '@sealpost/server/workflows/backups/back-up';
+import { dailyBackup } from '@sealpost/server/workflows/backups/daily';
 import { runTask } from '@sealpost/server/cli/tasks';
 import { cpSync, readdirSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';

@@ -2,7 +2,7 @@ import { createApi } from '@sealpost/client';
 import { visitDelivery } from '@sealpost/client/recipient';
 import { ageCondition, allOf, manualCondition } from '@sealpost/conditions';
 import { routes } from '@sealpost/contract';
-import { deliveries } from '@sealpost/server/deliveries/tables';
+import { deliveries } from '@sealpost/server/features/deliveries/tables';
 import { vi } from 'vitest';
 import { describe, expect, test } from '../support/api-test';
 import { openDelivery } from '../support/recipient';

@@ -1,7 +1,7 @@
 import { allOf, manualCondition } from '@sealpost/conditions';
-import { items } from '@sealpost/server/items/tables';
-import { users } from '@sealpost/server/accounts/tables';
-import { packageRecipients } from '@sealpost/server/packages/tables';
+import { items } from '@sealpost/server/features/items/tables';
+import { users } from '@sealpost/server/features/accounts/tables';
+import { packageRecipients } from '@sealpost/server/features/packages/tables';
 import { generateCourierKey, loadCourierKey } from '@sealpost/sealing/envelopes';
 import { eq } from 'drizzle-orm';
 import { vi } from 'vitest';

@@ -3,9 +3,9 @@ import { openRecord, parseFragment, parseKeyCard, unwrapPackageKey } from '@seal
 import { loadCourierKey } from '@sealpost/sealing/envelopes';
 import { courierProblem } from '@sealpost/server/courier/key-check';
 import { newCourierKeyFile } from '@sealpost/server/courier/local-courier';
-import { deliveryWraps } from '@sealpost/server/deliveries/tables';
-import { packageRecipients, packages } from '@sealpost/server/packages/tables';
-import { people } from '@sealpost/server/people/tables';
+import { deliveryWraps } from '@sealpost/server/features/deliveries/tables';
+import { packageRecipients, packages } from '@sealpost/server/features/packages/tables';
+import { people } from '@sealpost/server/features/people/tables';
 import { eq } from 'drizzle-orm';
 import { expect, test } from '../support/api-test';
 import { giveCourier } from '../support/courier';

@@ -1,7 +1,7 @@
 import { visitDelivery, visitStopLink } from '@sealpost/client/recipient';
 import { allOf, anyOf, nowCondition } from '@sealpost/conditions';
-import { postLinks } from '@sealpost/server/deliveries/posting';
-import { deliveries } from '@sealpost/server/deliveries/tables';
+import { postLinks } from '@sealpost/server/features/deliveries/posting';
+import { deliveries } from '@sealpost/server/features/deliveries/tables';
 import { onTestFinished } from 'vitest';
 import { describe, expect, test } from '../support/api-test';
 import { addressOf, arrivals, every, lettersAt, newestDelivery, on, sentToAna } from '../support/sending';

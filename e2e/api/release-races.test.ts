@@ -1,6 +1,6 @@
 import { visitDelivery } from '@sealpost/client/recipient';
 import { allOf } from '@sealpost/conditions';
-import { releaseDuePackages } from '@sealpost/server/packages/due';
+import { releaseDuePackages } from '@sealpost/server/workflows/packages/due';
 import { expect, test } from '../support/api-test';
 import {
   addressOf,

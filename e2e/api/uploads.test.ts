@@ -1,5 +1,5 @@
 import { MAX_BLOB_BYTES, MAX_FILE_BYTES, routes, type NewItem } from '@sealpost/contract';
-import { itemVersions } from '@sealpost/server/items/tables';
+import { itemVersions } from '@sealpost/server/features/items/tables';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { request } from 'node:http';
 import { vi } from 'vitest';

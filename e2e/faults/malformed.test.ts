@@ -1,8 +1,8 @@
 import { allOf, anyOf, ageCondition, deathCondition, manualCondition } from '@sealpost/conditions';
 import { isRefusal, refusalSchema, routes } from '@sealpost/contract';
 import { SealingError } from '@sealpost/sealing';
-import { itemVersions } from '@sealpost/server/items/tables';
-import { packageRecipients } from '@sealpost/server/packages/tables';
+import { itemVersions } from '@sealpost/server/features/items/tables';
+import { packageRecipients } from '@sealpost/server/features/packages/tables';
 import { visitDelivery } from '@sealpost/client/recipient';
 import fc from 'fast-check';
 import { randomBytes, randomUUID } from 'node:crypto';

@@ -1,5 +1,5 @@
 import { allOf, deathCondition } from '@sealpost/conditions';
-import { backUp } from '@sealpost/server/backups/back-up';
+import { backUp } from '@sealpost/server/workflows/backups/back-up';
 import { rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { version } from '../../package.json';

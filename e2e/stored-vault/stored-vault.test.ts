@@ -1,6 +1,6 @@
 import { createApi, fetchSnapshot, signInWithPassword, unlockVault } from '@sealpost/client';
 import { visitVerifier } from '@sealpost/client/recipient';
-import { endHold } from '@sealpost/server/operations/hold';
+import { endHold } from '@sealpost/server/platform/operations/hold';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';

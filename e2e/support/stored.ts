@@ -1,4 +1,4 @@
-import { itemVersions } from '@sealpost/server/items/tables';
+import { itemVersions } from '@sealpost/server/features/items/tables';
 import { sql } from 'drizzle-orm';
 import { buffer } from 'node:stream/consumers';
 import type { World } from './world';

@@ -9,10 +9,10 @@ import {
   recurringCondition,
 } from '@sealpost/conditions';
 import { isRefusal, type VerifierStatus } from '@sealpost/contract';
-import { passes } from '@sealpost/server/codes/tables';
-import { hashToken, newToken } from '@sealpost/server/codes/tokens';
-import { deliveries } from '@sealpost/server/deliveries/tables';
-import { verifierLinks, verifiers } from '@sealpost/server/verification/tables';
+import { passes } from '@sealpost/server/features/accounts/code-tables';
+import { hashToken, newToken } from '@sealpost/server/platform/tokens';
+import { deliveries } from '@sealpost/server/features/deliveries/tables';
+import { verifierLinks, verifiers } from '@sealpost/server/features/verification/tables';
 import { eq } from 'drizzle-orm';
 import { expect } from 'vitest';
 import { linkIn } from '../../support/mail';

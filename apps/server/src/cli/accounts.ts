@@ -1,13 +1,13 @@
 import { emailSchema, LIVE_STATES, type Plan } from '@sealpost/contract';
 import { and, eq, inArray } from 'drizzle-orm';
-import { eraseAccount } from '../accounts/erase';
-import { users } from '../accounts/tables';
-import { forEachBlob } from '../backups/copy-blob';
-import type { Context } from '../context';
-import { items, itemVersions } from '../items/tables';
-import { counted, progress, type Say } from '../operations/report';
-import { OperatorError } from '../operator-error';
-import { packages } from '../packages/tables';
+import { eraseAccount } from '../workflows/accounts/erase';
+import { users } from '../features/accounts/tables';
+import { forEachBlob } from '../workflows/backups/copy-blob';
+import type { Context } from '../platform/context';
+import { items, itemVersions } from '../features/items/tables';
+import { counted, progress, type Say } from '../platform/operations/report';
+import { OperatorError } from '../platform/operator-error';
+import { packages } from '../features/packages/tables';
 
 async function accountOf({ db }: Context, typed: string) {
   const email = emailSchema.safeParse(typed).data ?? typed;

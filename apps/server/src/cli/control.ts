@@ -6,12 +6,12 @@ import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { json } from 'node:stream/consumers';
-import { replaceFile } from '../adapters/disk';
-import type { Context } from '../context';
-import { carriesToken } from '../http/bearer';
-import type { Say } from '../operations/report';
-import { OperatorError, plainMessage } from '../operator-error';
-import type { Settings } from '../settings';
+import { replaceFile } from '../platform/disk';
+import type { Context } from '../platform/context';
+import { carriesToken } from '../platform/http/bearer';
+import type { Say } from '../platform/operations/report';
+import { OperatorError, plainMessage } from '../platform/operator-error';
+import type { Settings } from '../platform/settings';
 import { runTask, type TaskCall } from './tasks';
 
 // Only one process can open the embedded database. While a server has it, commands ask that server to do their work,

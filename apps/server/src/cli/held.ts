@@ -1,11 +1,11 @@
 import { and, eq, lte, notInArray } from 'drizzle-orm';
-import { users } from '../accounts/tables';
-import type { Context } from '../context';
-import { awaitsSending, deliveries } from '../deliveries/tables';
-import { endHold, heldSince } from '../operations/hold';
-import type { Say } from '../operations/report';
-import { packages } from '../packages/tables';
-import { reports } from '../verification/tables';
+import { users } from '../features/accounts/tables';
+import type { Context } from '../platform/context';
+import { awaitsSending, deliveries } from '../features/deliveries/tables';
+import { endHold, heldSince } from '../platform/operations/hold';
+import type { Say } from '../platform/operations/report';
+import { packages } from '../features/packages/tables';
+import { reports } from '../features/verification/tables';
 
 const NOT_HELD = 'This vault is not held: deliveries go out as they fall due.';
 

@@ -1,10 +1,10 @@
 import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { users } from '../accounts/tables';
-import type { Database } from '../context';
+import { users } from '../features/accounts/tables';
+import type { Database } from '../platform/context';
 import { courierKeyPath, createCourierKey } from '../courier/key-file';
-import { readFact, writeFact } from '../operations/facts';
-import type { Settings } from '../settings';
+import { readFact, writeFact } from '../platform/operations/facts';
+import type { Settings } from '../platform/settings';
 import { createCodeKey, readCodeKey } from './parts';
 
 export const backUpKeysAdvice = ({ keysDir }: Settings) =>

@@ -1,6 +1,6 @@
-import { hasCode } from '../adapters/disk';
-import type { Log } from '../log';
-import { OperatorError } from '../operator-error';
+import { hasCode } from '../platform/disk';
+import type { Log } from '../platform/log';
+import { OperatorError } from '../platform/operator-error';
 
 /** For requests under way to finish. */
 export const GRACE_MS = 10_000;

@@ -3,11 +3,11 @@ import { PLANS } from '@sealpost/contract/limits';
 import { Argument, Command } from 'commander';
 import { resolve } from 'node:path';
 import { version } from '../../../../package.json';
-import { plainMessage } from '../operator-error';
+import { plainMessage } from '../platform/operator-error';
 import type { TaskCall } from './tasks';
 
 // A command loads only what it needs, so help and mistakes are answered at once.
-const settings = async () => (await import('../settings')).readSettings(process.env);
+const settings = async () => (await import('../platform/settings')).readSettings(process.env);
 
 const onVault = async (call: TaskCall) => (await import('./on-vault')).onVault(await settings(), call);
 

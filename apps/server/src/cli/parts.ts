@@ -1,24 +1,24 @@
 import { randomBytes } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import type { BlobStore } from '../adapters/blobs/blob-store';
-import { folderBlobs } from '../adapters/blobs/folder';
-import { realClock } from '../adapters/clock';
-import type { OpenDatabase } from '../adapters/database/database';
-import { openOnDisk } from '../adapters/database/on-disk';
-import { openPostgres } from '../adapters/database/postgres';
-import { createFileOnce, unlessMissing } from '../adapters/disk';
-import { lockFolder } from '../adapters/folder-lock';
-import type { Mailer } from '../adapters/mail/mailer';
-import { smtpMailer } from '../adapters/mail/smtp';
-import { smtpInThread } from '../adapters/mail/smtp-in-thread';
+import type { BlobStore } from '../platform/blobs/blob-store';
+import { folderBlobs } from '../platform/blobs/folder';
+import { realClock } from '../platform/clock/clock';
+import type { OpenDatabase } from '../platform/database/database';
+import { openOnDisk } from '../platform/database/on-disk';
+import { openPostgres } from '../platform/database/postgres';
+import { createFileOnce, unlessMissing } from '../platform/disk';
+import { lockFolder } from '../platform/folder-lock';
+import type { Mailer } from '../platform/mail/mailer';
+import { smtpMailer } from '../platform/mail/smtp';
+import { smtpInThread } from '../platform/mail/smtp-in-thread';
 import { courierFromKeyFile } from '../courier/key-file';
 import { remoteCourier } from '../courier/remote';
 import { openingInThreads } from '../courier/threads';
-import type { Log } from '../log';
-import { folderMailbox } from '../mailbox/mailbox';
-import { OperatorError } from '../operator-error';
-import type { Settings } from '../settings';
+import type { Log } from '../platform/log';
+import { folderMailbox } from '../platform/mailbox/mailbox';
+import { OperatorError } from '../platform/operator-error';
+import type { Settings } from '../platform/settings';
 
 // Which adapter each setting stands for.
 
@@ -34,7 +34,7 @@ export async function openDatabase(settings: Settings, log: Log): Promise<OpenDa
 export async function openBlobs(settings: Settings): Promise<BlobStore> {
   if (!settings.s3) return folderBlobs(join(settings.dataDir, 'blobs'));
   // The SDK takes a noticeable part of a second to load.
-  return (await import('../adapters/blobs/s3')).s3Blobs(settings.s3);
+  return (await import('../platform/blobs/s3')).s3Blobs(settings.s3);
 }
 
 export const openMail = (settings: Settings) =>

@@ -1,7 +1,7 @@
-import type { Database } from '../context';
-import { readFact, writeFact } from '../operations/facts';
-import { OperatorError } from '../operator-error';
-import { isPublic, type Settings } from '../settings';
+import type { Database } from '../platform/context';
+import { readFact, writeFact } from '../platform/operations/facts';
+import { OperatorError } from '../platform/operator-error';
+import { isPublic, type Settings } from '../platform/settings';
 
 /** Started without its settings, a public vault would put what is due in the local mailbox, and count it as sent. */
 export async function requireAddressKept(db: Database, settings: Settings): Promise<void> {

@@ -1,9 +1,9 @@
 import { formatSize, type Plan } from '@sealpost/contract';
 import { sumBy } from 'es-toolkit';
-import { backUp } from '../backups/back-up';
-import type { Context } from '../context';
-import { counted, type Say } from '../operations/report';
-import { OperatorError } from '../operator-error';
+import { backUp } from '../workflows/backups/back-up';
+import type { Context } from '../platform/context';
+import { counted, type Say } from '../platform/operations/report';
+import { OperatorError } from '../platform/operator-error';
 import { eraseByEmail, showOrSetPlan } from './accounts';
 import { checkVault } from './check';
 import { listHeld, releaseHeld } from './held';

@@ -3,9 +3,9 @@ import { courierKeyId } from '@sealpost/sealing';
 import { envelopeKeyId } from '@sealpost/sealing/envelopes';
 import { eq, inArray, max, min } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
-import type { Context } from '../context';
-import { deliveries, deliveryWraps } from '../deliveries/tables';
-import { packages } from '../packages/tables';
+import type { Context } from '../platform/context';
+import { deliveries, deliveryWraps } from '../features/deliveries/tables';
+import { packages } from '../features/packages/tables';
 
 /** The id of the key that the courier holds now, or null while it has none or is away. */
 export async function presentCourierKeyId({ courier }: Pick<Context, 'courier'>): Promise<string | null> {

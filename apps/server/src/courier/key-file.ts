@@ -1,9 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { createFileOnce, unlessMissing } from '../adapters/disk';
-import type { Mailer } from '../adapters/mail/mailer';
-import { OperatorError } from '../operator-error';
-import type { Settings } from '../settings';
+import { createFileOnce, unlessMissing } from '../platform/disk';
+import type { Mailer } from '../platform/mail/mailer';
+import { OperatorError } from '../platform/operator-error';
+import type { Settings } from '../platform/settings';
 import { localCourier, newCourierKeyFile } from './local-courier';
 import type openEnvelope from './open-envelope';
 

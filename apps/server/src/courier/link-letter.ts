@@ -1,6 +1,6 @@
 import { formatDay, formatMoment, formatZone } from '@sealpost/conditions';
 import type { EnvelopeContent } from '@sealpost/sealing/envelopes';
-import { type Block, type LetterContent, stopUrl } from '../mail/layout';
+import { type Block, type LetterContent, stopUrl } from '../platform/mail/layout';
 import type { Order } from './courier';
 
 function subjectOf({ occasion, senderName }: Order, forWhom: string | undefined): string {

@@ -1,6 +1,6 @@
 import { loadCourierKey } from '@sealpost/sealing/envelopes';
-import type { Mailer } from '../adapters/mail/mailer';
-import { layOut } from '../mail/layout';
+import type { Mailer } from '../platform/mail/mailer';
+import { layOut } from '../platform/mail/layout';
 import type { Courier } from './courier';
 import { linkLetter } from './link-letter';
 import openEnvelope from './open-envelope';

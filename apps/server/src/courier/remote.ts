@@ -1,10 +1,10 @@
 import { Refusal } from '@sealpost/contract';
 import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
-import { createHttpServer } from '../http/app';
-import { carriesToken } from '../http/bearer';
-import type { Log } from '../log';
-import type { Settings } from '../settings';
+import { createHttpServer } from '../platform/http/app';
+import { carriesToken } from '../platform/http/bearer';
+import type { Log } from '../platform/log';
+import type { Settings } from '../platform/settings';
 import { orderSchema, resultSchema, type Courier } from './courier';
 
 const keySchema = z.object({ publicKey: z.string().nullable() });

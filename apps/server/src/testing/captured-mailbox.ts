@@ -1,6 +1,6 @@
-import type { Clock } from '../adapters/clock';
-import type { Mail, Mailer, MailResult } from '../adapters/mail/mailer';
-import type { KeptMail, Mailbox } from '../mailbox/mailbox';
+import type { Clock } from '../platform/clock/clock';
+import type { Mail, Mailer, MailResult } from '../platform/mail/mailer';
+import type { KeptMail, Mailbox } from '../platform/mailbox/mailbox';
 
 /** Keeps mail in memory, and can play a mail server that refuses, defers or is down. */
 export class CapturedMailbox implements Mailbox {

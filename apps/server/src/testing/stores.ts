@@ -2,14 +2,14 @@ import { PGlite } from '@electric-sql/pglite';
 import { randomUUID } from 'node:crypto';
 import { readFile, rename, writeFile, mkdir } from 'node:fs/promises';
 import pg from 'pg';
-import { memoryBlobs } from '../adapters/blobs/memory';
-import type { OpenDatabase } from '../adapters/database/database';
-import { openEmbedded } from '../adapters/database/embedded';
-import { openPostgres } from '../adapters/database/postgres';
-import { unlessMissing } from '../adapters/disk';
-import { smtpMailer } from '../adapters/mail/smtp';
-import type { Log } from '../log';
-import { readSettings, type Settings } from '../settings';
+import { memoryBlobs } from '../platform/blobs/memory';
+import type { OpenDatabase } from '../platform/database/database';
+import { openEmbedded } from '../platform/database/embedded';
+import { openPostgres } from '../platform/database/postgres';
+import { unlessMissing } from '../platform/disk';
+import { smtpMailer } from '../platform/mail/smtp';
+import type { Log } from '../platform/log';
+import { readSettings, type Settings } from '../platform/settings';
 
 /** `npm run test:services` names its servers as TEST_DATABASE_URL, TEST_S3_BUCKET and so on. */
 const services = readSettings(
@@ -60,7 +60,7 @@ export async function openTestDatabase(log: Log): Promise<OpenDatabase> {
 }
 
 export const openTestBlobs = async () =>
-  services.s3 ? (await import('../adapters/blobs/s3')).s3Blobs(services.s3) : memoryBlobs();
+  services.s3 ? (await import('../platform/blobs/s3')).s3Blobs(services.s3) : memoryBlobs();
 
 /** The real mail server, if there is one, that captured mail must get through first. */
 export const openTestRelay = ({ smtp = services.smtp, mailFrom }: Settings) =>

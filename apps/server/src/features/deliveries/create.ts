@@ -1,0 +1,72 @@
+import { randomUUID } from 'node:crypto';
+import type { Sealing } from '@sealpost/contract';
+import { insertRows } from '../../platform/database/many-rows';
+import type { Context, Transaction } from '../../platform/context';
+import type { StoredPackage } from '../packages/tables';
+import { queueLinkMail } from './posting';
+import { presentSealingOf } from './sealed';
+import { deliveries, deliveryWraps, snapshotItems, snapshots, type StoredDelivery } from './tables';
+
+export interface Send {
+  /** The package, its `occurrence` already counting this send. */
+  of: StoredPackage;
+  itemIds: string[];
+}
+
+interface Consignment extends Omit<typeof snapshots.$inferInsert, 'id'> {
+  courierKeyId: string;
+  keyCards: boolean;
+  items: Pick<typeof snapshotItems.$inferInsert, 'versionId' | 'encTitle' | 'wrappedItemKey'>[];
+  recipients: Sealing['recipients'];
+  delivery: Pick<StoredDelivery, 'ownerId' | 'occurrence'> &
+    Partial<Pick<StoredDelivery, 'expiresAt' | 'followUpAt'>>;
+}
+
+/** Stores a snapshot of each consignment, with a delivery and its queued mail for each recipient. */
+export async function consign(
+  context: Context,
+  tx: Transaction,
+  wanted: Consignment[],
+  occasion: 'delivery' | 'preview',
+) {
+  const createdAt = context.clock.now();
+  const taken = wanted.map((snapshot) => ({ ...snapshot, id: randomUUID() }));
+  await insertRows(tx, snapshots, taken);
+  await insertRows(
+    tx,
+    snapshotItems,
+    taken.flatMap(({ id, items }) => items.map((item, position) => ({ ...item, snapshotId: id, position }))),
+  );
+  const made = taken.flatMap(({ id, packageId, courierKeyId, keyCards, items, recipients, delivery }) =>
+    recipients.map((recipient) => ({
+      ...recipient,
+      ...delivery,
+      id: randomUUID(),
+      packageId,
+      snapshotId: id,
+      courierKeyId,
+      keyCards,
+      status: 'pending' as const,
+      itemCount: items.length,
+      round: 0,
+      createdAt,
+    })),
+  );
+  await insertRows(tx, deliveries, made);
+  await insertRows(tx, deliveryWraps, made);
+  await queueLinkMail(context, tx, made, occasion);
+}
+
+export async function createDeliveries(context: Context, tx: Transaction, sends: Send[]): Promise<void> {
+  if (sends.length === 0) return;
+  const sealingOf = await presentSealingOf(
+    tx,
+    sends.map(({ of }) => of),
+  );
+  const consignments = sends.map(({ of, itemIds }) => {
+    const { heading, items, recipients } = sealingOf(of);
+    const delivery = { ownerId: of.ownerId, occurrence: of.occurrence };
+    return { ...heading, recipients, delivery, items: itemIds.flatMap((id) => items.get(id) ?? []) };
+  });
+  await consign(context, tx, consignments, 'delivery');
+}

@@ -1,0 +1,39 @@
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import type { Database, Transaction } from '../../platform/context';
+import { itemVersions } from '../items/tables';
+import { dropWraps } from './snapshots';
+import { deliveries, deliveryWraps, links, snapshotItems } from './tables';
+
+/** Ends every link of these deliveries, and any mail still queued for them. The owner can still resend. */
+export async function revokeDeliveries(tx: Transaction, where: SQL | undefined): Promise<void> {
+  const ids = tx.select({ id: deliveries.id }).from(deliveries).where(where);
+  await tx.delete(links).where(inArray(links.deliveryId, ids));
+  await tx
+    .update(deliveries)
+    .set({ status: 'revoked', failReason: null, round: sql`${deliveries.round} + 1` })
+    .where(where);
+}
+
+/** Revokes deliveries for good, dropping their wraps and envelopes. Their lines in the log remain. */
+export async function endDeliveries(tx: Transaction, where: SQL | undefined): Promise<void> {
+  await revokeDeliveries(tx, where);
+  await dropWraps(tx, where);
+}
+
+/** True of a delivery that holds this item and meets `also`, a condition on its wraps. */
+export function holds(db: Database, itemId: string, also?: SQL): SQL {
+  const snapshotIds = db
+    .select({ id: snapshotItems.snapshotId })
+    .from(snapshotItems)
+    .innerJoin(itemVersions, eq(itemVersions.id, snapshotItems.versionId))
+    .where(eq(itemVersions.itemId, itemId));
+  const holders = db
+    .select({ id: deliveryWraps.id })
+    .from(deliveryWraps)
+    .where(and(inArray(deliveryWraps.snapshotId, snapshotIds), also));
+  return inArray(deliveries.id, holders);
+}
+
+/** True of a delivery that holds this item and nothing else. */
+export const holdsOnly = (db: Database, itemId: string): SQL =>
+  holds(db, itemId, eq(db.$count(snapshotItems, eq(snapshotItems.snapshotId, deliveryWraps.snapshotId)), 1));

@@ -1,0 +1,57 @@
+import { routes } from '@sealpost/contract';
+import type { Feature } from '../../platform/feature';
+import { serve } from '../../platform/http/serve';
+import { lanes } from '../../platform/outbox/outbox';
+import { listDeliveries, listLinkHolders, resendDelivery, revokeDelivery } from './activity';
+import { followUpDeliveries } from './follow-ups';
+import { postLinks } from './posting';
+import { listSnapshots } from './resealing';
+import { readerOfStopLink, setMailStopped } from './stop-link';
+import {
+  confirmReceipt,
+  enterLinkCode,
+  linkBlob,
+  linkContents,
+  renewLink,
+  requestLinkCode,
+  summariseLink,
+} from './visits';
+
+export const deliveriesFeature: Feature = {
+  routes: [
+    serve(routes.listDeliveries, ({ db }, { session, query }) => listDeliveries(db, session.ownerId, query)),
+    serve(routes.listLinkHolders, ({ db }, { session, query }) =>
+      listLinkHolders(db, session.ownerId, query),
+    ),
+    serve(routes.listSnapshots, ({ db }, { session, query }) =>
+      listSnapshots(db, session.ownerId, query.deliveryId),
+    ),
+    serve(routes.resendDelivery, (context, { session, params, body }) =>
+      resendDelivery(context, session.ownerId, params.id, body.sealing),
+    ),
+    serve(routes.revokeDelivery, (context, { session, params }) =>
+      revokeDelivery(context, session.ownerId, params.id),
+    ),
+
+    serve(routes.getLink, (context, { params }) => summariseLink(context, params.token)),
+    serve(routes.requestLinkCode, (context, { params }) => requestLinkCode(context, params.token)),
+    serve(routes.enterLinkCode, (context, { params, body }) =>
+      enterLinkCode(context, params.token, body.code),
+    ),
+    serve(routes.getLinkContents, (context, { params, pass }) => linkContents(context, params.token, pass)),
+    serve(routes.getLinkBlob, (context, { params, pass }) =>
+      linkBlob(context, params.token, pass, params.itemId),
+    ),
+    serve(routes.confirmReceipt, (context, { params, pass, body }) =>
+      confirmReceipt(context, params.token, pass, body.itemIds),
+    ),
+    serve(routes.renewLink, (context, { params }) => renewLink(context, params.token)),
+
+    serve(routes.getStopLink, ({ db }, { params }) => readerOfStopLink(db, params.token)),
+    serve(routes.setMailStopped, (context, { params, body }) =>
+      setMailStopped(context, params.token, body.stopped),
+    ),
+  ],
+  duties: [followUpDeliveries],
+  jobs: [postLinks, lanes.urgent, lanes.ordinary],
+};

@@ -1,0 +1,86 @@
+// Sealing an existing delivery anew: for a corrected address, another courier key, or a resend. Its snapshot and
+// package key stay, so it shows what it always did. Only its link secret and envelope are new.
+import { type DeliverySealing, Refusal } from '@sealpost/contract';
+import { and, eq, ne } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit';
+import { among, updateRows } from '../../platform/database/many-rows';
+import type { Context, Database, Transaction } from '../../platform/context';
+import { presentCourierKeyId } from '../../courier/key-check';
+import { type AddressBook, requireCourierKey } from '../packages/checks';
+import { packageRecipients } from '../packages/tables';
+import { revokeDeliveries } from './ending';
+import { isUnsent } from './link-mail';
+import { mailAgain } from './reissue';
+import { awaitsSending, deliveries, deliveryWraps, isSend, snapshots, type StoredDelivery } from './tables';
+
+/** What the owner needs to seal one delivery anew or, with no id, all that are unsent. */
+export async function listSnapshots(db: Database, ownerId: string, deliveryId?: string) {
+  const { snapshotId, courierKeyId } = deliveryWraps;
+  const found = await db
+    .select({ id: deliveries.id, recipientId: deliveries.recipientId, snapshotId, courierKeyId })
+    .from(deliveries)
+    .innerJoin(deliveryWraps, eq(deliveryWraps.id, deliveries.id))
+    .where(
+      and(
+        eq(deliveries.ownerId, ownerId),
+        isSend,
+        deliveryId ? eq(deliveries.id, deliveryId) : awaitsSending,
+      ),
+    );
+  const sharing = groupBy(found, (row) => row.snapshotId);
+  const rows = await db
+    .select()
+    .from(snapshots)
+    .where(among(snapshots.id, Object.keys(sharing)));
+  return { snapshots: rows.map((row) => ({ ...row, deliveries: sharing[row.id] ?? [] })) };
+}
+
+/** Stores a new sealing for each of these deliveries. It must be made out to its person's present address. */
+export async function resealDeliveries(
+  context: Context,
+  tx: Transaction,
+  rows: Pick<StoredDelivery, 'id' | 'recipientId'>[],
+  sealings: Map<string, DeliverySealing>,
+  book: AddressBook,
+): Promise<void> {
+  if (rows.length === 0) return;
+  const courierKeyId = await presentCourierKeyId(context);
+  const resealed = rows.map(({ id, recipientId }) => {
+    const sealing = sealings.get(id);
+    if (!sealing || sealing.address !== book.get(recipientId ?? '')?.email)
+      throw new Refusal('stale', { deliveryId: id });
+    requireCourierKey(sealing, courierKeyId);
+    return { ...sealing, id };
+  });
+  const wraps = ['courierKeyId', 'keyCards', 'wrappedPackageKey', 'encName', 'envelope'] as const;
+  await updateRows(tx, deliveryWraps, wraps, resealed);
+  await updateRows(tx, deliveries, ['address'], resealed);
+}
+
+/**
+ * Ends the links sent to these people's old addresses. What had not arrived there goes to the new ones, unless
+ * the person has since been taken out of its package.
+ */
+export async function followAddresses(
+  context: Context,
+  tx: Transaction,
+  personIds: string[],
+  sealings: Map<string, DeliverySealing>,
+  book: AddressBook,
+): Promise<void> {
+  const { id, packageId, recipientId, address, status } = deliveries;
+  const open = await tx
+    .select({ id, recipientId, address, status, stillIn: packageRecipients.packageId })
+    .from(deliveries)
+    .leftJoin(
+      packageRecipients,
+      and(eq(packageRecipients.packageId, packageId), eq(packageRecipients.recipientId, recipientId)),
+    )
+    .where(and(among(recipientId, personIds), isSend, ne(status, 'revoked')));
+  const astray = open.filter((row) => row.address !== book.get(row.recipientId ?? '')?.email);
+  if (astray.length === 0) return;
+  await revokeDeliveries(tx, among(id, astray));
+  const following = astray.filter((row) => isUnsent(row) && row.stillIn !== null);
+  await resealDeliveries(context, tx, following, sealings, book);
+  await mailAgain(context, tx, following, 'delivery');
+}

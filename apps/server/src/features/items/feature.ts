@@ -1,0 +1,27 @@
+import { routes } from '@sealpost/contract';
+import type { Feature } from '../../platform/feature';
+import { serve } from '../../platform/http/serve';
+import { discardUnneededVersions, removeBlobs } from './discard';
+import { blobOf, deleteItem, renameItem } from './items';
+import { appendChunk, createItem, createVersion } from './uploads';
+
+export const itemsFeature: Feature = {
+  routes: [
+    serve(routes.createItem, (context, { session, body }) => createItem(context, session.ownerId, body)),
+    serve(routes.createItemVersion, (context, { session: { ownerId }, params: { id }, body }) =>
+      createVersion(context, { ownerId, id }, body),
+    ),
+    serve(routes.uploadChunk, (context, { session: { ownerId }, params: { id }, query, body }) =>
+      appendChunk(context, { ownerId, id }, { ...query, bytes: body }),
+    ),
+    serve(routes.getItemBlob, (context, { session, params }) => blobOf(context, session.ownerId, params.id)),
+    serve(routes.renameItem, (context, { session, params, body }) =>
+      renameItem(context, session.ownerId, params.id, body.encTitle),
+    ),
+    serve(routes.deleteItem, (context, { session, params }) =>
+      deleteItem(context, session.ownerId, params.id),
+    ),
+  ],
+  jobs: [removeBlobs],
+  chores: [discardUnneededVersions],
+};

@@ -1,0 +1,31 @@
+import { Refusal } from '@sealpost/contract';
+import { eq } from 'drizzle-orm';
+import { withOwner } from '../accounts/owner-lock';
+import type { Context } from '../../platform/context';
+import type { BlobReply } from '../../platform/http/blob-reply';
+import { detachItem } from '../../workflows/packages/dependents';
+import { discardVersions } from './discard';
+import { findItem, isComplete, itemRow } from './rows';
+import { items, itemVersions } from './tables';
+
+export async function blobOf({ db }: Context, ownerId: string, id: string): Promise<BlobReply> {
+  const { version } = await findItem(db, ownerId, id);
+  if (!isComplete(version)) throw new Refusal('not_found', {}, 'This item has not finished uploading.');
+  return version;
+}
+
+export const renameItem = (context: Context, ownerId: string, id: string, encTitle: string) =>
+  withOwner(context, ownerId, async (tx) => {
+    const { item, version } = await findItem(tx, ownerId, id);
+    const changes = { encTitle, updatedAt: context.clock.now() };
+    await tx.update(items).set(changes).where(eq(items.id, id));
+    return itemRow({ item: { ...item, ...changes }, version });
+  });
+
+export const deleteItem = (context: Context, ownerId: string, id: string) =>
+  withOwner(context, ownerId, async (tx) => {
+    await findItem(tx, ownerId, id);
+    await detachItem(tx, ownerId, id);
+    await discardVersions(context, tx, eq(itemVersions.itemId, id));
+    await tx.delete(items).where(eq(items.id, id));
+  });

@@ -1,0 +1,43 @@
+import { Refusal, type ItemRow } from '@sealpost/contract';
+import { and, eq } from 'drizzle-orm';
+import type { Database } from '../../platform/context';
+import { items, itemVersions, type Item, type ItemVersion } from './tables';
+
+interface StoredItem {
+  item: Item;
+  /** The current one. */
+  version: ItemVersion;
+}
+
+export function storedItems(db: Database, ownerId: string, id?: string): Promise<StoredItem[]> {
+  return db
+    .select({ item: items, version: itemVersions })
+    .from(items)
+    .innerJoin(itemVersions, eq(itemVersions.id, items.versionId))
+    .where(and(eq(items.ownerId, ownerId), id ? eq(items.id, id) : undefined))
+    .orderBy(items.createdAt, items.id);
+}
+
+export async function findItem(db: Database, ownerId: string, id: string): Promise<StoredItem> {
+  const [stored] = await storedItems(db, ownerId, id);
+  if (!stored) throw new Refusal('not_found');
+  return stored;
+}
+
+export const isComplete = (version: ItemVersion) => version.receivedBytes === version.sizeBytes;
+
+export const itemRow = ({ item, version }: StoredItem): ItemRow => ({
+  id: item.id,
+  type: item.type,
+  encTitle: item.encTitle,
+  wrappedItemKey: item.wrappedItemKey,
+  versionId: version.id,
+  sizeBytes: version.sizeBytes,
+  encMeta: version.encMeta,
+  uploaded: isComplete(version),
+  createdAt: item.createdAt.toISOString(),
+  updatedAt: item.updatedAt.toISOString(),
+});
+
+export const itemRows = async (db: Database, ownerId: string) =>
+  (await storedItems(db, ownerId)).map(itemRow);

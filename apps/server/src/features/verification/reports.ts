@@ -1,0 +1,107 @@
+import { and, eq, gte } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import { withOwner } from '../accounts/owner-lock';
+import { users } from '../accounts/tables';
+import type { Context, Database, Transaction } from '../../platform/context';
+import { notifyOwner } from '../accounts/notices';
+import { awaitedWarning, endedMail, reminderMail, reportedMail } from './owner-mail';
+import { ended, isEnded } from './stages';
+import { storeReports } from './store';
+import { reports, type Report } from './tables';
+import { tellVerifiers, type Ending } from './verifier-mail';
+import { liveReports, watchedPackages } from './watched';
+
+export interface ReportMove {
+  /** Absent for a new report. */
+  before?: Report;
+  after: Report;
+}
+
+/**
+ * Stores what became of some of one owner's reports, and sends what follows from it. However many packages are
+ * concerned, each person gets one mail. The caller holds the owner's lock.
+ */
+export async function moveReports(context: Context, tx: Transaction, moves: ReportMove[], ending?: Ending) {
+  const ownerId = moves[0]?.after.ownerId;
+  if (!ownerId) return;
+  const entering = (stage: Report['stage']) =>
+    moves
+      .filter(({ before, after }) => after.stage === stage && before?.stage !== stage)
+      .map(({ after }) => after);
+  const opened = moves.filter(({ before }) => !before).map(({ after }) => after);
+  const warned = entering('warning');
+  const lastReminded = entering('last_reminder');
+  const reminded = moves
+    .filter(
+      ({ before, after }) =>
+        after.stage === 'waiting' && Number(after.nextStepAt) !== Number(before?.nextStepAt),
+    )
+    .map(({ after }) => after);
+
+  const warningIds = new Map<Report, string>();
+  for (const awaiting of [warned, lastReminded].filter((group) => group.length > 0)) {
+    const warningId = randomUUID();
+    for (const report of awaiting) warningIds.set(report, warningId);
+    await awaitedWarning.queue(context, tx, [{ ownerId, warningId }]);
+  }
+  await storeReports(
+    context,
+    tx,
+    moves.map(({ before, after }) => ({
+      before,
+      after: { ...after, warningId: warningIds.get(after) ?? after.warningId },
+    })),
+  );
+
+  if (opened.length > 0 && warned.length === 0) await reportedMail.queue(context, tx, [{ ownerId }]);
+  if (reminded.length > 0 && lastReminded.length === 0) await reminderMail.queue(context, tx, [{ ownerId }]);
+  const pushes = [
+    ['death_reported', opened[0]],
+    ['death_wait_began', warned[0]],
+    ['death_reminder', lastReminded[0] ?? reminded[0]],
+  ] as const;
+  for (const [kind, report] of pushes) {
+    if (report) await notifyOwner(context, tx, { ownerId, kind, packageId: report.packageId });
+  }
+
+  const over = moves.map(({ after }) => after).filter(isEnded);
+  if (ending && over.length > 0) {
+    await tellVerifiers(context, tx, over, ending);
+    if (ending === 'withdrawn' || ending === 'lapsed')
+      await endedMail.queue(context, tx, [{ ownerId, ending }]);
+  }
+}
+
+export const cancelReports = (context: Context, tx: Transaction, standing: Report[], ending?: Ending) =>
+  moveReports(
+    context,
+    tx,
+    standing.map((before) => ({ before, after: ended(before, 'cancelled') })),
+    ending,
+  );
+
+/** "I'm alive". It takes the lock that a release takes, so it comes wholly before a send or wholly after it. */
+export const cancelAllReports = (
+  context: Context,
+  ownerId: string,
+  check?: (tx: Transaction) => Promise<unknown>,
+) =>
+  withOwner(context, ownerId, async (tx) => {
+    await check?.(tx);
+    await cancelReports(context, tx, liveReports(await watchedPackages(tx, ownerId)), 'alive');
+  });
+
+const confirmsDeathOf = (ownerId: string) =>
+  and(eq(reports.ownerId, ownerId), eq(reports.stage, 'confirmed'));
+
+export async function isDeathConfirmed(db: Database, ownerId: string): Promise<boolean> {
+  return (await db.$count(reports, confirmsDeathOf(ownerId))) > 0;
+}
+
+/** A report that has sent its package can no longer be cancelled, so a later use of the account counts against it. */
+export async function isOwnerGone(db: Database, ownerId: string): Promise<boolean> {
+  const lastActiveAt = db.select({ at: users.lastActiveAt }).from(users).where(eq(users.id, ownerId));
+  return (
+    (await db.$count(reports, and(confirmsDeathOf(ownerId), gte(reports.waitingUntil, lastActiveAt)))) > 0
+  );
+}

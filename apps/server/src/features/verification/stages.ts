@@ -1,0 +1,103 @@
+// How a report moves from the first confirmation to a confirmed death. Pure: no database and no clock of its own.
+import type { MailTry } from '../../platform/outbox/outbox';
+import { DAY, HOUR, later, MINUTE } from '../../platform/time';
+import type { Report } from './tables';
+
+/** In order. `warning` and `last_reminder` have no deadline: they end only when that mail to the owner is out. */
+export const OPEN_STAGES = ['gathering', 'warning', 'waiting', 'last_reminder', 'last_day'] as const;
+export type Stage = (typeof OPEN_STAGES)[number] | 'confirmed' | 'rejected' | 'cancelled';
+
+export const isOpen = ({ stage }: Report) => OPEN_STAGES.some((open) => open === stage);
+export const isEnded = ({ stage }: Report) => stage === 'rejected' || stage === 'cancelled';
+
+export const GATHERING_DAYS = 90;
+/** Days before the end of a wait on which the owner is reminded. */
+const REMINDER_DAYS = [60, 30, 14, 7, 3, 1];
+/** A mailbox that puts a warning off for this long is taken to be full for good. */
+const DEFERRAL_MS = 72 * HOUR;
+/** An awaited mail is tried hourly, and a try can be slow. A longer gap shows that the server was down. */
+const MISSED_TRY_MS = 2 * HOUR;
+/** Through the last day the server looks in this often. A look that comes late shows that it was down. */
+const LOOK_MS = 3 * HOUR;
+const LATE_MS = 10 * MINUTE;
+
+const nothingAwaited = { warningId: null, deferredSince: null, nextStepAt: null };
+const earlier = (a: Date, b: Date) => (a < b ? a : b);
+
+export const gathering = (now: Date) => ({
+  ...nothingAwaited,
+  stage: 'gathering' as const,
+  waitingUntil: null,
+  nextStepAt: later(now, GATHERING_DAYS * DAY),
+});
+
+export const ended = (report: Report, stage: 'rejected' | 'cancelled'): Report => ({
+  ...report,
+  ...nothingAwaited,
+  stage,
+  waitingUntil: null,
+});
+
+/** After a vote, a pause or a resume. A wait that stops is never taken up again: the next one starts from day one. */
+export function recounted(report: Report, packageIsActive: boolean, now: Date): Report {
+  if (report.confirmedBy.length === 0) return ended(report, 'rejected');
+  const hasQuorum = report.confirmedBy.length >= report.quorum;
+  if (report.stage === 'gathering') {
+    return hasQuorum && packageIsActive ? { ...report, ...nothingAwaited, stage: 'warning' } : report;
+  }
+  const holds = hasQuorum && (packageIsActive || report.stage === 'confirmed');
+  return holds ? report : { ...report, ...gathering(now) };
+}
+
+/** The owner always has a whole day after the last reminder, however late that goes. */
+export function earliestEnd({ stage, waitingUntil, waitingDays }: Report, now: Date): Date {
+  const end = waitingUntil ?? later(now, waitingDays * DAY);
+  const dayFromNow = later(now, DAY);
+  return (stage === 'waiting' || stage === 'last_reminder') && end < dayFromNow ? dayFromNow : end;
+}
+
+function waitingFor(report: Report, waitingUntil: Date, now: Date): Report {
+  const nextReminder = REMINDER_DAYS.map((days) => later(waitingUntil, -days * DAY)).find(
+    (moment) => moment > now,
+  );
+  return {
+    ...report,
+    ...nothingAwaited,
+    waitingUntil,
+    stage: nextReminder ? 'waiting' : 'last_day',
+    nextStepAt: nextReminder ?? earlier(later(now, LOOK_MS), waitingUntil),
+  };
+}
+
+/** Minutes until an awaited mail is tried again: three times within the first hour, then hourly. */
+export const warningRetryMinutes = (failures: number) => [5, 15, 40][failures - 1] ?? 60;
+
+/** After a try at the awaited mail. Time in which we or our mail server were down is no part of a deferral. */
+export function afterWarningTry(report: Report, { outcome, waitedMs }: MailTry, now: Date): Report {
+  const out = waitingFor(report, earliestEnd(report, now), now);
+  if (outcome === 'accepted' || outcome === 'refused') return out;
+  if (!report.deferredSince) return outcome === 'deferred' ? { ...report, deferredSince: now } : report;
+  if (outcome !== 'deferred' || waitedMs > MISSED_TRY_MS)
+    return { ...report, deferredSince: earlier(later(report.deferredSince, waitedMs), now) };
+  return now < later(report.deferredSince, DEFERRAL_MS) ? report : out;
+}
+
+/** When `nextStepAt` has come. */
+export function stepped(report: Report, now: Date): Report {
+  const { stage, waitingUntil, nextStepAt } = report;
+  if (stage === 'gathering') return ended(report, 'rejected');
+  if (!waitingUntil || !nextStepAt) return { ...report, nextStepAt: null };
+
+  const lastReminder: Report = { ...report, ...nothingAwaited, stage: 'last_reminder' };
+  if (stage === 'waiting')
+    return later(now, DAY) >= waitingUntil ? lastReminder : waitingFor(report, waitingUntil, now);
+
+  // Nobody can cancel while the server is down, so that time is given back: after a long outage, with a new reminder.
+  const lateBy = now.getTime() - nextStepAt.getTime();
+  if (lateBy >= DAY - LOOK_MS) return lastReminder;
+  if (lateBy > LATE_MS)
+    return waitingFor(report, earlier(later(waitingUntil, lateBy + LOOK_MS), later(now, DAY)), now);
+  return now < waitingUntil
+    ? waitingFor(report, waitingUntil, now)
+    : { ...report, ...nothingAwaited, stage: 'confirmed' };
+}

@@ -1,0 +1,45 @@
+import { lte, min } from 'drizzle-orm';
+import { lockOwner } from '../accounts/owner-lock';
+import type { Context } from '../../platform/context';
+import type { Duty } from '../../platform/feature';
+import { moveReports } from './reports';
+import { stepped } from './stages';
+import { reports } from './tables';
+import { standingReports } from './watched';
+
+const OWNERS_A_RUN = 100;
+
+const stepReportsOf = (context: Context, ownerId: string) =>
+  context.db.transaction(async (tx) => {
+    await lockOwner(tx, ownerId);
+    // Read under the lock: a cancel, a vote or another server may have come first.
+    const now = context.clock.now();
+    const due = (await standingReports(tx, ownerId)).filter(
+      ({ nextStepAt }) => nextStepAt && nextStepAt <= now,
+    );
+    await moveReports(
+      context,
+      tx,
+      due.map((before) => ({ before, after: stepped(before, now) })),
+      'lapsed',
+    );
+  });
+
+/** Reminds owners, ends waits, and closes reports that never reached their quorum. */
+export const stepReports: Duty = {
+  name: 'step-death-reports',
+  async nextDueAt({ db }) {
+    const [row] = await db.select({ at: min(reports.nextStepAt) }).from(reports);
+    return row?.at ?? null;
+  },
+  async run(context) {
+    const owners = await context.db
+      .selectDistinct({ id: reports.ownerId })
+      .from(reports)
+      .where(lte(reports.nextStepAt, context.clock.now()))
+      .limit(OWNERS_A_RUN);
+    const failures: unknown[] = [];
+    for (const { id } of owners) await stepReportsOf(context, id).catch((error) => failures.push(error));
+    if (failures.length > 0) throw failures[0];
+  },
+};

@@ -1,0 +1,87 @@
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { ownerColumn } from '../accounts/tables';
+import { instant } from '../../platform/database/columns';
+import { packageColumn } from '../packages/tables';
+import type { Stage } from './stages';
+
+/** An address that an owner's packages name as a verifier. The row, and its links, last while it is named. */
+export const verifiers = pgTable(
+  'verifiers',
+  {
+    id: uuid('id').primaryKey(),
+    ownerId: ownerColumn().notNull(),
+    address: text('address').notNull(),
+    invitation: text('invitation', { enum: ['pending', 'sent', 'failed'] }).notNull(),
+    /** They said "Not true" when nothing had been reported. It is no vote, and is forgotten at the next report. */
+    deniedUnasked: boolean('denied_unasked').notNull().default(false),
+  },
+  (table) => [unique().on(table.ownerId, table.address), index().on(table.address)],
+);
+
+export type Verifier = typeof verifiers.$inferSelect;
+
+export const verifierLinks = pgTable(
+  'verifier_links',
+  {
+    tokenHash: text('token_hash').primaryKey(),
+    verifierId: uuid('verifier_id')
+      .notNull()
+      .references(() => verifiers.id, { onDelete: 'cascade' }),
+  },
+  (table) => [index().on(table.verifierId)],
+);
+
+/** A report of the owner's death, for one package. Editing the condition ends it, so its terms never change. */
+export const reports = pgTable(
+  'verification_requests',
+  {
+    id: uuid('id').primaryKey(),
+    ownerId: ownerColumn().notNull(),
+    packageId: packageColumn(),
+    stage: text('stage').$type<Stage>().notNull(),
+    quorum: integer('quorum').notNull(),
+    waitingDays: integer('waiting_days').notNull(),
+    /** Person ids, in the order of their answers. */
+    confirmedBy: uuid('confirmed_by').array().notNull(),
+    deniedBy: uuid('denied_by').array().notNull(),
+    startedAt: instant('started_at').notNull(),
+    /** The mail that must be out before the report can go on, and since when the owner's mailbox has put it off. */
+    warningId: uuid('warning_id'),
+    deferredSince: instant('deferred_since'),
+    waitingUntil: instant('waiting_until'),
+    nextStepAt: instant('next_step_at'),
+  },
+  (table) => [
+    index().on(table.ownerId),
+    index().on(table.nextStepAt),
+    index().on(table.packageId),
+    uniqueIndex('one_standing_report')
+      .on(table.packageId)
+      .where(sql`stage not in ('rejected', 'cancelled')`),
+  ],
+);
+
+export type Report = typeof reports.$inferSelect;
+
+/** The "I'm alive" link of a warning. It works while any report that was open when it was written still is. */
+export const aliveLinks = pgTable(
+  'alive_links',
+  {
+    tokenHash: text('token_hash').notNull(),
+    reportId: uuid('report_id')
+      .notNull()
+      .references(() => reports.id, { onDelete: 'cascade' }),
+  },
+  (table) => [primaryKey({ columns: [table.tokenHash, table.reportId] }), index().on(table.reportId)],
+);

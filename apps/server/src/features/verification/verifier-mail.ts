@@ -1,0 +1,179 @@
+// Mail to verifiers. The reader may be grieving, and may have been named years ago. None of it tells of contents,
+// of recipients or of who else was named.
+import { and, eq, inArray, ne } from 'drizzle-orm';
+import { users } from '../accounts/tables';
+import { hashToken, newToken } from '../../platform/tokens';
+import type { Context, Database, Transaction } from '../../platform/context';
+import type { Block } from '../../platform/mail/layout';
+import { defineMail, type Letter } from '../../platform/outbox/outbox';
+import { packages } from '../packages/tables';
+import { addressesOf, storedPeople } from '../people/rows';
+import { GATHERING_DAYS, isOpen } from './stages';
+import { verifierLinks, verifiers, type Report, type Verifier } from './tables';
+import { deathTermsOf, watchedPackages } from './watched';
+
+type Named = { verifier: Verifier; name: string };
+
+function namedBy(db: Database, verifierIds: string[]): Promise<Named[]> {
+  return db
+    .select({ verifier: verifiers, name: users.displayName })
+    .from(verifiers)
+    .innerJoin(users, eq(users.id, verifiers.ownerId))
+    .where(inArray(verifiers.id, verifierIds));
+}
+
+async function newLink({ db, settings }: Context, verifierId: string): Promise<string> {
+  const token = newToken();
+  await db.transaction(async (tx) => {
+    // The owner may drop this verifier while the mail is being written, which ends this link like their others.
+    const [named] = await tx.select().from(verifiers).where(eq(verifiers.id, verifierId)).for('key share');
+    if (named) await tx.insert(verifierLinks).values({ tokenHash: hashToken(token), verifierId });
+  });
+  return `${settings.publicUrl}/v/${token}`;
+}
+
+const letterTo = ({ verifier, name }: Named, subject: string, blocks: Block[]): Letter => ({
+  to: verifier.address,
+  sender: { id: verifier.ownerId, name },
+  subject,
+  heading: subject,
+  blocks,
+});
+
+async function reportsBefore(db: Database, { ownerId, address }: Verifier): Promise<Report[]> {
+  return (await watchedPackages(db, ownerId)).flatMap(({ voters, report }) =>
+    report && voters.has(address) ? report : [],
+  );
+}
+
+export const invitationMail = defineMail<{ verifierId: string }>({
+  name: 'verifier-invitation',
+  lane: 'ordinary',
+  async write(context, { verifierId }) {
+    const [named] = await namedBy(context.db, [verifierId]);
+    if (!named) return null;
+    const { name } = named;
+    return letterTo(named, `${name} has named you as someone they trust`, [
+      `Nothing has happened, and there is nothing to do now. Please keep this email.`,
+      `${name} keeps something in Sealpost that is to be passed on after their death, and has asked that you be one who can confirm it.`,
+      `If ${name} dies, open the link below. We will email you a code and ask you one question. Opening it by itself reports nothing.`,
+      { button: 'Open your verifier page', url: await newLink(context, verifierId) },
+      {
+        small: `If you lose this email, you can have the link sent again at ${context.settings.publicUrl}/report`,
+      },
+    ]);
+  },
+  async tried({ db }, { verifierId }, { outcome, last }) {
+    const invitation = outcome === 'accepted' ? 'sent' : last || outcome === 'refused' ? 'failed' : 'pending';
+    await db
+      .update(verifiers)
+      .set({ invitation })
+      .where(and(eq(verifiers.id, verifierId), ne(verifiers.invitation, 'sent')));
+  },
+});
+
+export const askMail = defineMail<{ verifierId: string }>({
+  name: 'verifier-asked',
+  lane: 'urgent',
+  async write(context, { verifierId }) {
+    const [named] = await namedBy(context.db, [verifierId]);
+    if (!named || !(await reportsBefore(context.db, named.verifier)).some(isOpen)) return null;
+    const { name } = named;
+    return letterTo(named, `A question about ${name}`, [
+      `We have been told that ${name} has died. If this is how you are hearing it, we are very sorry. It may also be a mistake.`,
+      `${name} once named you in Sealpost as someone who would know. When you are ready, please tell us whether it is true. If you aren’t sure, find out first.`,
+      { button: 'Give your answer', url: await newLink(context, verifierId) },
+      `We are also trying to reach ${name}. Nothing is passed on until they have had time to reply.`,
+    ]);
+  },
+});
+
+const ENDINGS = {
+  alive: (name: string) =>
+    `${name} has told us that they are alive, so the report of their death is cancelled.`,
+  changed: (name: string) =>
+    `${name} has changed their arrangements in Sealpost, which cancels the report of their death.`,
+  withdrawn: (name: string) => `The report that ${name} had died has been taken back.`,
+  lapsed: (name: string) =>
+    `The report that ${name} had died was not confirmed within ${GATHERING_DAYS} days, so it is closed.`,
+};
+export type Ending = keyof typeof ENDINGS;
+
+const endingMail = defineMail<{ verifierId: string; ending: Ending }>({
+  name: 'verifier-told-of-ending',
+  lane: 'ordinary',
+  async write(context, { verifierId, ending }) {
+    const [named] = await namedBy(context.db, [verifierId]);
+    if (!named) return null;
+    const { name, verifier } = named;
+    if (ending !== 'alive' && (await reportsBefore(context.db, verifier)).length > 0) return null;
+    return letterTo(named, ending === 'alive' ? `${name} is alive` : `The report about ${name} is closed`, [
+      ENDINGS[ending](name),
+      ...(ending === 'lapsed'
+        ? [
+            'If it was true, you can report it again.',
+            { button: 'Open your verifier page', url: await newLink(context, verifierId) },
+          ]
+        : [
+            'Every answer has been cleared, and there is nothing more to do. Your link still works if it is ever needed.',
+          ]),
+    ]);
+  },
+});
+
+/** Tells everyone who was asked about these reports, all of one owner, that they are over. */
+export async function tellVerifiers(
+  context: Context,
+  tx: Transaction,
+  over: Report[],
+  ending: Ending,
+): Promise<void> {
+  const ownerId = over[0]?.ownerId;
+  if (!ownerId) return;
+  const trees = await tx
+    .select({ tree: packages.conditionTree })
+    .from(packages)
+    .where(
+      inArray(
+        packages.id,
+        over.map(({ packageId }) => packageId),
+      ),
+    );
+  const addresses = addressesOf(await storedPeople(tx, ownerId));
+  const asked = trees
+    .flatMap(({ tree }) => deathTermsOf(tree)?.verifierIds ?? [])
+    .flatMap((id) => addresses.get(id) ?? []);
+  const told = await tx
+    .select({ verifierId: verifiers.id })
+    .from(verifiers)
+    .where(and(eq(verifiers.ownerId, ownerId), inArray(verifiers.address, [...new Set(asked)])));
+  await endingMail.queue(
+    context,
+    tx,
+    told.map(({ verifierId }) => ({ verifierId, ending })),
+  );
+}
+
+/** Asked for by its reader, so it is from nobody in particular and goes even where a sender's mail is stopped. */
+export const lostLinksMail = defineMail<{ verifierIds: string[] }>({
+  name: 'verifier-links',
+  lane: 'urgent',
+  async write(context, { verifierIds }) {
+    const named = await namedBy(context.db, verifierIds);
+    const to = named[0]?.verifier.address;
+    if (!to) return null;
+    const buttons: Block[] = [];
+    for (const { verifier, name } of named)
+      buttons.push({ button: `Answer about ${name}`, url: await newLink(context, verifier.id) });
+    return {
+      to,
+      subject: 'Your Sealpost verifier link',
+      heading: 'Here is your link',
+      blocks: [
+        'If you have lost someone, we are very sorry. Open the link when you are ready. We will email you a code and ask you one question.',
+        ...buttons,
+        { small: 'If you didn’t ask for this, you can ignore it. Nothing has been reported by asking.' },
+      ],
+    };
+  },
+});

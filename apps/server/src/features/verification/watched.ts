@@ -1,0 +1,52 @@
+import { conditionsOfKind, type ConditionOf, type ConditionTree } from '@sealpost/conditions';
+import { isLive, LIVE_STATES, type PackageState } from '@sealpost/contract';
+import { and, eq, inArray, notInArray, or } from 'drizzle-orm';
+import type { Database } from '../../platform/context';
+import { packages } from '../packages/tables';
+import { addressesOf, storedPeople } from '../people/rows';
+import { reports, type Report } from './tables';
+
+/** A package with a death condition that is live, or that was delivered after a confirmed death. */
+export interface WatchedPackage {
+  id: string;
+  state: PackageState;
+  terms: ConditionOf<'death'>['params'];
+  /** Its verifiers' person ids, by address: one address is one vote. */
+  voters: Map<string, string>;
+  report: Report | undefined;
+}
+
+export const deathTermsOf = (tree: ConditionTree) => conditionsOfKind(tree, 'death')[0]?.params;
+
+export const standingReports = (db: Database, ownerId: string): Promise<Report[]> =>
+  db
+    .select()
+    .from(reports)
+    .where(and(eq(reports.ownerId, ownerId), notInArray(reports.stage, ['rejected', 'cancelled'])));
+
+export async function watchedPackages(db: Database, ownerId: string): Promise<WatchedPackage[]> {
+  const { id, state, conditionTree, deathConfirmed, deleted } = packages;
+  const rows = await db
+    .select({ id, state, conditionTree })
+    .from(packages)
+    .where(
+      and(eq(packages.ownerId, ownerId), eq(deleted, false), or(inArray(state, LIVE_STATES), deathConfirmed)),
+    );
+  const addresses = addressesOf(await storedPeople(db, ownerId));
+  const standing = new Map((await standingReports(db, ownerId)).map((report) => [report.packageId, report]));
+
+  return rows.flatMap((row) => {
+    const terms = deathTermsOf(row.conditionTree);
+    if (!terms) return [];
+    const voters = new Map<string, string>();
+    for (const personId of terms.verifierIds) {
+      const address = addresses.get(personId);
+      if (address) voters.set(address, personId);
+    }
+    return { id: row.id, state: row.state, terms, voters, report: standing.get(row.id) };
+  });
+}
+
+/** The reports that can still lead to a send. */
+export const liveReports = (watched: WatchedPackage[]): Report[] =>
+  watched.flatMap(({ state, report }) => (report && isLive(state) ? report : []));

@@ -1,0 +1,35 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import type { Log } from '../log';
+import { OperatorError } from '../operator-error';
+import type { OpenDatabase } from './database';
+
+const MIGRATION_LOCK = 0x5ea1;
+
+export async function openPostgres(connectionString: string, log: Log): Promise<OpenDatabase> {
+  const connection = { connectionString, connectionTimeoutMillis: 30_000, keepAlive: true };
+  const pool = new pg.Pool({ ...connection, max: 16 });
+  // A connection that drops while no query is under way emits an error, which would otherwise end the process.
+  pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'database connection lost')));
+  pool.on('error', () => undefined);
+  await pool.query('select 1').catch((error: Error & { code?: string }) => {
+    throw new OperatorError(`PostgreSQL at DATABASE_URL cannot be used: ${error.message || error.code}`);
+  });
+
+  return {
+    db: drizzle(pool),
+    jobQueueOptions: { ...connection, max: 4 },
+    async migrate(migrationsFolder) {
+      const client = await pool.connect();
+      try {
+        // Processes that start together take turns. Ending the connection frees the lock.
+        await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
+        await migrate(drizzle(client), { migrationsFolder });
+      } finally {
+        client.release(true);
+      }
+    },
+    close: () => pool.end(),
+  };
+}

@@ -1,0 +1,106 @@
+import { eq, gt, sql, type SQL } from 'drizzle-orm';
+import { readdir } from 'node:fs/promises';
+import { pipeline } from 'node:stream/promises';
+import { createGzip } from 'node:zlib';
+import { versionOf } from '../../platform/database/migrations';
+import { replaceFile, unlessMissing } from '../../platform/disk';
+import type { Context, Transaction } from '../../platform/context';
+import { itemVersions } from '../../features/items/tables';
+import { byteProgress, counted, progress, type Say } from '../../platform/operations/report';
+import { OperatorError } from '../../platform/operator-error';
+import { copyBlob, forEachBlob } from './copy-blob';
+import { BACKUP_FORMAT, blobsIn, dumpPath, manifestPath, type Manifest } from './format';
+
+export async function tableNames(tx: Transaction): Promise<string[]> {
+  const { rows } = await tx.execute<{ name: string }>(
+    sql`select tablename as name from pg_tables where schemaname = 'public' order by 1`,
+  );
+  return rows.map(({ name }) => name);
+}
+
+/** The database writes the JSON, so that no value depends on how a driver reads its type. */
+async function* entries(tx: Transaction): AsyncGenerator<string[]> {
+  const sources: SQL[] = [
+    ...(await tableNames(tx)).map(
+      (name) => sql`select ${name}::text as "table", to_jsonb(t.*) as "row" from ${sql.identifier(name)} t`,
+    ),
+    sql`select sequencename as "sequence", last_value as "value" from pg_sequences
+        where schemaname = 'public' and last_value is not null`,
+    sql`select name as "job", data, start_after as "startAfter" from pgboss.job where state <= 'active'`,
+  ];
+  for (const source of sources) {
+    await tx.execute(
+      sql`declare dump no scroll cursor for select to_jsonb(e.*)::text as line from (${source}) e`,
+    );
+    for (;;) {
+      const { rows } = await tx.execute<{ line: string }>(sql`fetch 200 from dump`);
+      if (rows.length === 0) break;
+      yield rows.map(({ line }) => line);
+    }
+    await tx.execute(sql`close dump`);
+  }
+}
+
+async function dumpDatabase(tx: Transaction, folder: string, say: Say): Promise<number> {
+  const tell = progress(say);
+  let count = 0;
+  async function* text() {
+    for await (const lines of entries(tx)) {
+      tell(`Writing the database: ${counted((count += lines.length), 'row')}`);
+      yield `${lines.join('\n')}\n`;
+    }
+  }
+  await pipeline(text, createGzip({ level: 1 }), (packed) => replaceFile(dumpPath(folder), packed));
+  return count;
+}
+
+async function copyBlobs(
+  context: Context,
+  wanted: { key: string; size: number }[],
+  folder: string,
+  say: Say,
+) {
+  const onBytes = byteProgress(say, 'Copying blobs', wanted);
+  const copied: NonNullable<Manifest['blobs']> = [];
+  const lost: string[] = [];
+  await forEachBlob(wanted, async (blob) => {
+    try {
+      copied.push({ ...blob, sha256: await copyBlob(blob, context.blobs, blobsIn(folder), onBytes) });
+    } catch (error) {
+      if ((await context.blobs.size(blob.key)) >= blob.size) throw error;
+      // Its owner may have deleted it since the database was written.
+      if (await context.db.$count(itemVersions, eq(itemVersions.blobKey, blob.key))) lost.push(blob.key);
+    }
+  });
+  return { copied, lost };
+}
+
+/** Writes the vault as it was at one moment, while it stays in use. `lost` names blobs that the vault itself lacks. */
+export async function backUp(
+  context: Context,
+  folder: string,
+  { withBlobs }: { withBlobs: boolean },
+  say: Say,
+) {
+  if ((await unlessMissing(readdir(folder)))?.length) {
+    throw new OperatorError(`${folder} is not empty. Name a new folder, so that no backup is overwritten.`);
+  }
+  const createdAt = context.clock.now().toISOString();
+  const { wanted, ...dumped } = await context.db.transaction(
+    async (tx) => ({
+      tablesVersion: await versionOf(tx),
+      entries: await dumpDatabase(tx, folder, say),
+      wanted: await tx
+        .select({ key: itemVersions.blobKey, size: itemVersions.receivedBytes })
+        .from(itemVersions)
+        .where(gt(itemVersions.receivedBytes, 0)),
+    }),
+    { isolationLevel: 'repeatable read', accessMode: 'read only' },
+  );
+  const { copied, lost } = withBlobs
+    ? await copyBlobs(context, wanted, folder, say)
+    : { copied: null, lost: [] };
+  const manifest: Manifest = { format: BACKUP_FORMAT, createdAt, ...dumped, blobs: copied };
+  await replaceFile(manifestPath(folder), `${JSON.stringify(manifest, null, 2)}\n`);
+  return { manifest, lost };
+}

@@ -1,0 +1,18 @@
+import { accountsFeature } from './accounts/feature';
+import { deliveriesFeature } from '../features/deliveries/feature';
+import type { Feature } from '../platform/feature';
+import { itemsFeature } from '../features/items/feature';
+import { operationsFeature } from './operations/feature';
+import { packagesFeature } from './packages/feature';
+import { peopleFeature } from './people/feature';
+import { verificationFeature } from '../features/verification/feature';
+
+export const features: Feature[] = [
+  operationsFeature,
+  accountsFeature,
+  itemsFeature,
+  peopleFeature,
+  packagesFeature,
+  deliveriesFeature,
+  verificationFeature,
+];

@@ -1,0 +1,11 @@
+import type { ServerInfo } from '@sealpost/contract';
+import type { Context } from '../../platform/context';
+
+export async function serverInfo({ clock, courier, settings }: Context): Promise<ServerInfo> {
+  return {
+    courierKey: await courier.publicKey(),
+    now: clock.now().toISOString(),
+    mailboxUrl: settings.mailboxUrl ?? null,
+    selfServePlans: settings.selfServePlans,
+  };
+}

@@ -1,0 +1,60 @@
+import { and, eq, lte, min, sql } from 'drizzle-orm';
+import { lockOwners } from '../../features/accounts/owner-lock';
+import { among } from '../../platform/database/many-rows';
+import type { Context } from '../../platform/context';
+import type { Duty } from '../../platform/feature';
+import { later, MINUTE } from '../../platform/time';
+import { releasePackages } from './release';
+import { BATCH } from '../../features/packages/schedule';
+import { packages } from '../../features/packages/tables';
+import { settleMovedRepeats } from './zone-rules';
+
+type Due = { id: string; ownerId: string };
+
+const SET_ASIDE_MINUTES = 5;
+
+const release = (context: Context, due: Due[]) =>
+  context.db.transaction(async (tx) => {
+    await lockOwners(tx, due);
+    // Read again under the locks: an edit, a cancel or another server may have come first.
+    const rows = await tx.select().from(packages).where(among(packages.id, due));
+    const now = context.clock.now();
+    await releasePackages(context, tx, await settleMovedRepeats(tx, rows, now), now);
+  });
+
+/** One damaged package must not hold up those that are due with it, or after it. */
+async function releaseOrSetAside(context: Context, one: Due): Promise<void> {
+  try {
+    await release(context, [one]);
+  } catch (err) {
+    context.log.error({ err, packageId: one.id }, 'package could not be released');
+    const now = context.clock.now();
+    await context.db
+      .update(packages)
+      .set({
+        nextDueAt: later(now, SET_ASIDE_MINUTES * MINUTE),
+        stuckSince: sql`coalesce(${packages.stuckSince}, ${packages.nextDueAt})`,
+      })
+      .where(and(eq(packages.id, one.id), lte(packages.nextDueAt, now)));
+  }
+}
+
+export const releaseDuePackages: Duty = {
+  name: 'release-packages',
+  async nextDueAt({ db }) {
+    const [row] = await db.select({ at: min(packages.nextDueAt) }).from(packages);
+    return row?.at ?? null;
+  },
+  async run(context) {
+    const due = await context.db
+      .select({ id: packages.id, ownerId: packages.ownerId })
+      .from(packages)
+      .where(lte(packages.nextDueAt, context.clock.now()))
+      .orderBy(packages.nextDueAt)
+      .limit(BATCH);
+    if (due.length === 0) return;
+    await release(context, due).catch(async () => {
+      for (const one of due) await releaseOrSetAside(context, one);
+    });
+  },
+};

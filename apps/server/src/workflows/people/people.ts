@@ -1,0 +1,94 @@
+import { clockAt } from '@sealpost/conditions';
+import { Refusal, type PersonFields, type routes } from '@sealpost/contract';
+import { eq } from 'drizzle-orm';
+import { withOwner } from '../../features/accounts/owner-lock';
+import { requireRoom } from '../../features/accounts/usage';
+import type { Context } from '../../platform/context';
+import type { Call } from '../../platform/http/serve';
+import { applyPersonChange, detachPerson } from '../packages/dependents';
+import { packageRows } from '../../features/packages/rows';
+import { addressesChanged } from '../../features/verification/review';
+import { addressesOf, personRows, storedPeople } from '../../features/people/rows';
+import { people, type Person } from '../../features/people/tables';
+
+const invalid = (message: string) => new Refusal('invalid_request', {}, message);
+
+function requireNobodyInCare(id: string, everyone: Person[]): void {
+  const personIds = everyone.filter(({ careOfId }) => careOfId === id).map((person) => person.id);
+  if (personIds.length > 0)
+    throw new Refusal('in_use', { personIds }, 'Someone else’s mail goes care of this person.');
+}
+
+/** Care is one step deep, so everyone's mail always has an address to go to. */
+function requireAddress(id: string, { email, careOfId, isVerifier }: PersonFields, everyone: Person[]): void {
+  if ((email === null) === (careOfId === null)) {
+    throw invalid('Give either an email address or someone whose care the mail goes to.');
+  }
+  if (email !== null) return;
+  if (isVerifier) throw invalid('A verifier needs an email address of their own.');
+  if (careOfId === id || !everyone.find((person) => person.id === careOfId)?.email) {
+    throw invalid('Mail can only go care of another person who has an email address.');
+  }
+  requireNobodyInCare(id, everyone);
+}
+
+/** The first zone to reach each day, so that a child born today anywhere is accepted. */
+const EARLIEST_ZONE = 'Pacific/Kiritimati';
+
+function requirePastBirth({ birthDate }: PersonFields, now: Date): void {
+  if (birthDate !== null && birthDate > clockAt(now, EARLIEST_ZONE).date) {
+    throw invalid('That birth date is in the future. Check the year.');
+  }
+}
+
+type PersonEdit = Call<typeof routes.savePerson>['body'];
+
+export const savePerson = (context: Context, ownerId: string, id: string, edit: PersonEdit) =>
+  withOwner(context, ownerId, async (tx, owner) => {
+    const { revision, fields } = edit;
+    const now = context.clock.now();
+    const everyone = await storedPeople(tx, ownerId);
+    const before = everyone.find((person) => person.id === id);
+    if (revision !== (before?.revision ?? 0)) throw new Refusal(before ? 'stale' : 'not_found');
+    requireAddress(id, fields, everyone);
+    requirePastBirth(fields, now);
+
+    const after = { ...fields, id, ownerId, revision: revision + 1, createdAt: before?.createdAt ?? now };
+    let clearedIds: string[] = [];
+    if (before) {
+      await tx.update(people).set(after).where(eq(people.id, id));
+      const old = addressesOf(everyone);
+      const present = addressesOf(everyone.map((person) => (person === before ? after : person)));
+      const movedIds = [...present.keys()].filter((personId) => present.get(personId) !== old.get(personId));
+      // Votes go first, so that nothing below can send on the strength of one that no longer counts.
+      if (movedIds.length > 0) clearedIds = await addressesChanged(context, tx, ownerId, movedIds);
+    } else {
+      await requireRoom(tx, owner, { people: 1 });
+      const created = await tx
+        .insert(people)
+        .values(after)
+        .onConflictDoNothing()
+        .returning({ id: people.id });
+      if (created.length === 0) throw new Refusal('already_exists');
+    }
+
+    const changed = await applyPersonChange(context, tx, { ...edit, ownerId, before, after });
+    const onlyCleared = clearedIds.filter((packageId) => !changed.some((row) => row.id === packageId));
+    const person = (await personRows(tx, ownerId)).find((row) => row.id === id);
+    if (!person) throw new Error('The person was not stored.');
+    return {
+      person,
+      packages:
+        onlyCleared.length > 0 ? [...changed, ...(await packageRows(tx, ownerId, onlyCleared))] : changed,
+    };
+  });
+
+export const deletePerson = (context: Context, ownerId: string, id: string) =>
+  withOwner(context, ownerId, async (tx) => {
+    const everyone = await storedPeople(tx, ownerId);
+    if (!everyone.some((person) => person.id === id)) throw new Refusal('not_found');
+    requireNobodyInCare(id, everyone);
+    await detachPerson(tx, ownerId, id);
+    await tx.delete(people).where(eq(people.id, id));
+    await addressesChanged(context, tx, ownerId, [id]);
+  });
