@@ -1,5 +1,5 @@
 import { isLive, Refusal, routes, type User } from '@sealpost/contract';
-import { courierKeyId, sealRecord } from '@sealpost/sealing';
+import { courierKeyId } from '@sealpost/sealing';
 import type { Package } from './contents';
 import { openTrusted, type Trusted } from './owner-records';
 import { storedKeysOf, type VaultSession } from './vault-session';
@@ -29,7 +29,7 @@ export async function pinCourierKey(
   const keyId = courierKeyId(offeredKey(session));
   const { user } = session.snapshot;
   const trusted: Trusted = { ...trustedOf(session), courierKeyId: keyId };
-  const encTrusted = sealRecord(session.masterKey, 'trusted', user.id, trusted);
+  const encTrusted = session.sealOwnerRecord('trusted', user.id, trusted);
   const keep = (changed: User) => session.apply((snapshot) => ({ ...snapshot, user: changed }));
   keep({ ...user, keys: { ...storedKeysOf(session.snapshot), encTrusted } });
   try {

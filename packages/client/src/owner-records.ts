@@ -27,6 +27,12 @@ export type PackageRecord = z.infer<typeof packageRecordSchema>;
 type PackageKeys = z.infer<typeof packageKeysSchema>;
 export type Trusted = z.infer<typeof trustedSchema>;
 
+export interface OwnerRecords {
+  person: PersonRecord;
+  package: PackageRecord;
+  trusted: Trusted;
+}
+
 export const openPersonRecord = (masterKey: Key, id: string, sealed: string): PersonRecord =>
   openRecord(masterKey, 'person', id, sealed, personRecordSchema);
 

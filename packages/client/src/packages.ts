@@ -8,7 +8,7 @@ import {
   type PackageFields,
   type PackageRow,
 } from '@sealpost/contract';
-import { newId, sealRecord } from '@sealpost/sealing';
+import { newId } from '@sealpost/sealing';
 import * as z from 'zod';
 import type { Package } from './contents';
 import { pinCourierKey, trustedOf } from './courier-trust';
@@ -52,7 +52,7 @@ export function packageActions(session: VaultSession) {
 
   function fieldsOf(id: string, { conditionTree, repeatContents, ...record }: PackageDraft): PackageFields {
     const { itemIds, recipientIds, keyCards } = record satisfies PackageRecord;
-    const encRecord = sealRecord(session.masterKey, 'package', id, record);
+    const encRecord = session.sealOwnerRecord('package', id, record);
     return { encRecord, conditionTree, itemIds, recipientIds, repeatContents, keyCards };
   }
 

@@ -1,6 +1,6 @@
 import { calendarDateSchema, timeZoneSchema } from '@sealpost/conditions';
 import { emailSchema, isRefusal, limitPassed, nameSchema, Refusal, routes } from '@sealpost/contract';
-import { keyCardWords, newId, sealRecord } from '@sealpost/sealing';
+import { keyCardWords, newId } from '@sealpost/sealing';
 import * as z from 'zod';
 import { mailAddressOf, type Person } from './contents';
 import { sealDeliveries } from './delivery-sealing';
@@ -59,7 +59,7 @@ export function peopleActions(session: VaultSession) {
       params: { id },
       body: {
         revision: seen?.revision ?? 0,
-        fields: { ...open, encRecord: sealRecord(session.masterKey, 'person', id, record) },
+        fields: { ...open, encRecord: session.sealOwnerRecord('person', id, record) },
         ...(seen ? await resealsFor(seen, { ...seen, ...record }, options) : { reseals: [] }),
         sendAtOnce: options.sendAtOnce,
       },

@@ -1,7 +1,8 @@
 import { isRefusal, routes, type Snapshot, type StoredKeys } from '@sealpost/contract';
-import { keyProof, type Key, type Platform } from '@sealpost/sealing';
+import { keyProof, sealRecord, type Key, type Platform } from '@sealpost/sealing';
 import type { Api } from './api';
 import { contentsReader, type Contents } from './contents';
+import type { OwnerRecords } from './owner-records';
 import { reusing, type Change } from './snapshot-changes';
 
 export interface Connection {
@@ -49,6 +50,15 @@ export class VaultSession {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
   };
+
+  /** Every record that says what goes to whom is sealed here. */
+  sealOwnerRecord<Kind extends keyof OwnerRecords>(
+    kind: Kind,
+    id: string,
+    record: OwnerRecords[Kind],
+  ): string {
+    return sealRecord(this.masterKey, kind, id, record);
+  }
 
   apply(change: Change): void {
     this.changesDuringRefresh?.push(change);
