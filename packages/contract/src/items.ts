@@ -14,6 +14,11 @@ const versionSchema = z.object({
   encMeta: sealedSchema(),
 });
 
+const editSchema = versionSchema.extend({
+  /** The version that the edit was made from. Without it, the edit replaces whatever is there. */
+  baseVersionId: idSchema.optional(),
+});
+
 export const newItemSchema = versionSchema.extend({
   id: idSchema,
   type: z.enum(ITEM_TYPES),
@@ -31,6 +36,7 @@ export const itemRowSchema = newItemSchema.extend({
 const uploadSchema = z.object({ receivedBytes: z.number(), item: itemRowSchema });
 
 export type NewItem = z.infer<typeof newItemSchema>;
+export type ItemEdit = z.infer<typeof editSchema>;
 export type ItemRow = z.infer<typeof itemRowSchema>;
 export type UploadState = z.infer<typeof uploadSchema>;
 
@@ -47,9 +53,11 @@ export const itemRoutes = {
     method: 'POST',
     path: '/items/:id/versions',
     access: 'owner',
-    summary: 'Begin new content for a message. It takes effect with its last byte. Safe to repeat.',
+    summary:
+      'Begin new content for a message. It takes effect with its last byte. Safe to repeat. ' +
+      'Refused as `stale` if `baseVersionId` is no longer the current version.',
     params: byId,
-    body: versionSchema,
+    body: editSchema,
     response: uploadSchema,
   },
   uploadChunk: {

@@ -1,4 +1,4 @@
-import { Refusal, type NewItem, type UploadState } from '@sealpost/contract';
+import { Refusal, type ItemEdit, type NewItem, type UploadState } from '@sealpost/contract';
 import { and, eq, not, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { withOwner } from '../accounts/owner-lock';
@@ -93,7 +93,7 @@ export const createItem = (context: Context, ownerId: string, item: NewItem) =>
     return begin(context, tx, target, item);
   });
 
-export const createVersion = (context: Context, target: ItemTarget, next: NewVersion) =>
+export const createVersion = (context: Context, target: ItemTarget, next: ItemEdit) =>
   withOwner(context, target.ownerId, async (tx, owner) => {
     const { item, version } = await findItem(tx, target.ownerId, target.id);
     if (item.type !== 'message')
@@ -101,8 +101,9 @@ export const createVersion = (context: Context, target: ItemTarget, next: NewVer
     const begun = await findVersion(tx, target, next.versionId);
     if (begun) return resume(tx, target, begun, next);
 
+    if (next.baseVersionId && next.baseVersionId !== version.id) throw new Refusal('stale');
     requireMessageSize(next);
-    // One upload at a time for an item: the latest edit takes the place of any that never finished.
+    // The latest edit takes the place of any that never finished, so its base is still current at its last byte.
     await discardVersions(context, tx, sql`${eq(itemVersions.itemId, item.id)} and ${not(isUploaded)}`);
     if (!isComplete(version))
       await tx.update(items).set({ versionId: next.versionId }).where(eq(items.id, item.id));
