@@ -11,7 +11,7 @@ import {
   type Verification,
 } from '@sealpost/contract';
 import { plainSize, SealingError, unwrapKey, type Key } from '@sealpost/sealing';
-import { openItemMeta, openItemTitle, type ItemMeta } from './item-records';
+import { openItemMeta, openItemTitle, type ItemMeta } from './items/records';
 import { openPackageRecord, openPersonRecord, type PackageRecord, type PersonRecord } from './owner-records';
 import { remembered } from './remembered';
 

@@ -19,7 +19,7 @@ export {
   unlockVault,
   type VaultSecret,
 } from './entry';
-export type { ItemMeta } from './item-records';
+export type { ItemMeta } from './items/records';
 export type { OpenVault } from './open-vault';
 export { blockersOf, conditionContext } from './package-outlook';
 export { packageDraftSchema, type PackageDraft, type SaveOptions } from './packages';
@@ -39,7 +39,7 @@ export {
   UPLOAD_CHUNK_BYTES,
   uploadSchema,
   type Upload,
-} from './uploads';
+} from './items/upload';
 export type { Connection } from './vault-session';
 export { savedNameOf } from './file-names';
 export { mapYielding } from './yielding';

@@ -2,7 +2,7 @@ import { keyToText, openRecord, sealRecord } from '@sealpost/sealing';
 import type * as z from 'zod';
 import { accountActions } from './account';
 import { deliveryActions } from './deliveries';
-import { itemActions } from './items';
+import { itemActions } from './items/actions';
 import { packageActions } from './packages';
 import { peopleActions } from './people';
 import type { VaultSession } from './vault-session';

@@ -2,7 +2,7 @@ import { linkRoutes, type ItemType, type LinkContents } from '@sealpost/contract
 import { joinPieces, plainSize, unwrapKey, type Bytes, type Key } from '@sealpost/sealing';
 import type { Api } from '../api';
 import { distinctNames, savedNameOf } from '../file-names';
-import { openItemMeta, openItemTitle } from '../item-records';
+import { openItemMeta, openItemTitle } from '../items/records';
 import { openRemoteFile, type RemoteFile } from '../remote-file';
 import { mapYielding } from '../yielding';
 

@@ -1,6 +1,6 @@
 import { isRefusal, newItemSchema, routes, type UploadState } from '@sealpost/contract';
 import * as z from 'zod';
-import type { Api } from './api';
+import type { Api } from '../api';
 
 // Nothing here needs a key, so an upload can go on while the vault is locked.
 

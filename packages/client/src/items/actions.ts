@@ -22,14 +22,14 @@ import {
   type FileBinding,
   type Pieces,
 } from '@sealpost/sealing';
-import { itemKeyOf, openItem, type Item } from './contents';
-import { inRanges } from './download';
-import type { ItemMeta } from './item-records';
-import type { RemoteFile } from './remote-file';
-import { withRows } from './snapshot-changes';
-import { checked } from './typed-input';
-import { chunkRequest, reserveUpload, sendUpload, UPLOAD_CHUNK_BYTES, type Upload } from './uploads';
-import type { VaultSession } from './vault-session';
+import { itemKeyOf, openItem, type Item } from '../contents';
+import { inRanges } from '../download';
+import type { ItemMeta } from './records';
+import type { RemoteFile } from '../remote-file';
+import { withRows } from '../snapshot-changes';
+import { checked } from '../typed-input';
+import { chunkRequest, reserveUpload, sendUpload, UPLOAD_CHUNK_BYTES, type Upload } from './upload';
+import type { VaultSession } from '../vault-session';
 
 const MESSAGE_META: ItemMeta = { fileName: '', mimeType: 'text/plain' };
 
