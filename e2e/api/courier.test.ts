@@ -1,7 +1,7 @@
 import { allOf, anyOf, nowCondition } from '@sealpost/conditions';
 import { openRecord, parseFragment, parseKeyCard, unwrapPackageKey } from '@sealpost/sealing';
 import { loadCourierKey } from '@sealpost/sealing/envelopes';
-import { courierProblem } from '@sealpost/server/courier/key-check';
+import { courierProblem } from '@sealpost/server/features/deliveries/courier-problem';
 import { newCourierKeyFile } from '@sealpost/server/courier/local-courier';
 import { deliveryWraps } from '@sealpost/server/features/deliveries/tables';
 import { packageRecipients, packages } from '@sealpost/server/features/packages/tables';

@@ -1,7 +1,7 @@
 import { formatDay, formatMoment, formatZone } from '@sealpost/conditions';
 import type { EnvelopeContent } from '@sealpost/sealing/envelopes';
 import { type Block, type LetterContent, stopUrl } from '../platform/mail/layout';
-import type { Order } from './courier';
+import type { Order } from '../platform/mail/courier';
 
 function subjectOf({ occasion, senderName }: Order, forWhom: string | undefined): string {
   const sent = forWhom

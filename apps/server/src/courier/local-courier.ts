@@ -1,7 +1,7 @@
 import { loadCourierKey } from '@sealpost/sealing/envelopes';
 import type { Mailer } from '../platform/mail/mailer';
 import { layOut } from '../platform/mail/layout';
-import type { Courier } from './courier';
+import type { Courier } from '../platform/mail/courier';
 import { linkLetter } from './link-letter';
 import openEnvelope from './open-envelope';
 

@@ -5,7 +5,7 @@ import { createHttpServer } from '../platform/http/app';
 import { carriesToken } from '../platform/http/bearer';
 import type { Log } from '../platform/log';
 import type { Settings } from '../platform/settings';
-import { orderSchema, resultSchema, type Courier } from './courier';
+import { orderSchema, resultSchema, type Courier } from '../platform/mail/courier';
 
 const keySchema = z.object({ publicKey: z.string().nullable() });
 const KEY_TIMEOUT_MS = 3000;

@@ -2,7 +2,7 @@ import type { BlobStore } from './blobs/blob-store';
 import type { Clock } from './clock/clock';
 import type { Database } from './database/database';
 import type { Mailer } from './mail/mailer';
-import type { Courier } from '../courier/courier';
+import type { Courier } from './mail/courier';
 import type { Log } from './log';
 import type { JobQueue } from './jobs/job-queue';
 import type { Settings } from './settings';

@@ -1,5 +1,5 @@
 import { accountsFeature } from './accounts/feature';
-import { deliveriesFeature } from '../features/deliveries/feature';
+import { deliveriesFeature } from './deliveries/feature';
 import type { Feature } from '../platform/feature';
 import { itemsFeature } from '../features/items/feature';
 import { operationsFeature } from './operations/feature';

@@ -1,5 +1,5 @@
 import { LINK_DAYS } from '@sealpost/contract';
-import type { Occasion } from '../../courier/courier';
+import type { Occasion } from '../../platform/mail/courier';
 import type { Blockable } from '../../platform/feature';
 import { DAY, later } from '../../platform/time';
 import type { StoredDelivery } from './tables';

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { groupBy } from 'es-toolkit';
 import pLimit from 'p-limit';
 import type { Context, Database } from '../../platform/context';
-import type { Occasion } from '../../courier/courier';
+import type { Occasion } from '../../platform/mail/courier';
 import { presentCourierKeyId } from '../../courier/key-check';
 import type { Job } from '../../platform/feature';
 import { takeTurn } from '../../platform/jobs/turns';

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { among } from '../../platform/database/many-rows';
 import type { Context, Transaction } from '../../platform/context';
-import type { Occasion } from '../../courier/courier';
+import type { Occasion } from '../../platform/mail/courier';
 import { queueLinkMail } from './posting';
 import { deliveries, links } from './tables';
 

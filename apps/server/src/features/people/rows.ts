@@ -1,7 +1,7 @@
 import { addressOf, type PersonRow } from '@sealpost/contract';
 import { eq } from 'drizzle-orm';
 import type { Database } from '../../platform/context';
-import { stoppedAddresses } from '../../platform/outbox/stops';
+import { stoppedAddresses } from './mail-stops';
 import { verifiers } from '../verification/tables';
 import { people, type Person } from './tables';
 

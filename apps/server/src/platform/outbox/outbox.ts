@@ -4,10 +4,10 @@ import type { MailFailure, MailResult } from '../mail/mailer';
 import type { Context, Database } from '../context';
 import type { Blockable, Job } from '../feature';
 import { later, MINUTE } from '../time';
-import { capLiftsAt, overDailyCap } from './daily-cap';
+import { capLiftsAt, overDailyCap } from '../../features/people/mail-cap';
 import { layOut, type LetterContent, stopUrl } from '../mail/layout';
 import { countFailure, usualRetryMinutes } from './retries';
-import { stoppedAmong, stopTokenFor } from './stops';
+import { stoppedAmong, stopTokenFor } from '../../features/people/mail-stops';
 
 export interface Letter extends Pick<LetterContent, 'to' | 'subject' | 'heading' | 'blocks'> {
   /** Set for mail to someone else on an owner's behalf. Its reader can stop it. */

@@ -1,6 +1,6 @@
 import { and, lt, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
-import { courierProblem } from '../../courier/key-check';
+import { courierProblem } from '../../features/deliveries/courier-problem';
 import { awaitsMailServer, deliveries } from '../../features/deliveries/tables';
 import type { Duty } from '../../platform/feature';
 import { packages } from '../../features/packages/tables';

@@ -1,5 +1,5 @@
 import { boolean, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
-import { ownerColumn } from '../../features/accounts/tables';
+import { ownerColumn } from '../accounts/tables';
 
 /** An address that an owner's mail has gone to, and whether its reader has stopped that mail. */
 export const mailReaders = pgTable(

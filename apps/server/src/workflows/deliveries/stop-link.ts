@@ -1,12 +1,12 @@
 import { Refusal } from '@sealpost/contract';
 import { and, eq } from 'drizzle-orm';
-import { lockOwner } from '../accounts/owner-lock';
-import { users } from '../accounts/tables';
+import { lockOwner } from '../../features/accounts/owner-lock';
+import { users } from '../../features/accounts/tables';
 import { hashToken } from '../../platform/tokens';
 import type { Context, Database } from '../../platform/context';
-import { mailReaders } from '../../platform/outbox/tables';
-import { mailAgain } from './reissue';
-import { deliveries } from './tables';
+import { mailReaders } from '../../features/people/mail-tables';
+import { mailAgain } from '../../features/deliveries/reissue';
+import { deliveries } from '../../features/deliveries/tables';
 
 const withToken = (token: string) => eq(mailReaders.stopTokenHash, hashToken(token));
 

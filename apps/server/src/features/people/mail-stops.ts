@@ -1,9 +1,9 @@
 import { createHmac } from 'node:crypto';
 import { and, eq, sql } from 'drizzle-orm';
 import { uniqBy } from 'es-toolkit';
-import { hashToken } from '../tokens';
-import type { Context, Database } from '../context';
-import { mailReaders } from './tables';
+import { hashToken } from '../../platform/tokens';
+import type { Context, Database } from '../../platform/context';
+import { mailReaders } from './mail-tables';
 
 interface Reader {
   ownerId: string;

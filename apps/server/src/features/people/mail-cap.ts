@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { groupBy, takeRight } from 'es-toolkit';
-import type { Context, Database } from '../context';
-import { DAY } from '../time';
-import { mailTallies } from './tables';
+import type { Context, Database } from '../../platform/context';
+import { DAY } from '../../platform/time';
+import { mailTallies } from './mail-tables';
 
 const dayOf = (instant: Date) => Math.floor(instant.getTime() / DAY);
 

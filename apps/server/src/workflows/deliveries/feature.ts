@@ -2,10 +2,10 @@ import { routes } from '@sealpost/contract';
 import type { Feature } from '../../platform/feature';
 import { serve } from '../../platform/http/serve';
 import { lanes } from '../../platform/outbox/outbox';
-import { listDeliveries, listLinkHolders, resendDelivery, revokeDelivery } from './activity';
-import { followUpDeliveries } from './follow-ups';
-import { postLinks } from './posting';
-import { listSnapshots } from './resealing';
+import { listDeliveries, listLinkHolders, resendDelivery, revokeDelivery } from '../../features/deliveries/activity';
+import { followUpDeliveries } from '../../features/deliveries/follow-ups';
+import { postLinks } from '../../features/deliveries/posting';
+import { listSnapshots } from '../../features/deliveries/resealing';
 import { readerOfStopLink, setMailStopped } from './stop-link';
 import {
   confirmReceipt,

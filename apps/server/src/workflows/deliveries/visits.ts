@@ -1,22 +1,22 @@
 // What a recipient can do with a link.
 import { type LinkContents, type LinkSummary, Refusal } from '@sealpost/contract';
 import { and, eq, sql } from 'drizzle-orm';
-import { lockOwner } from '../accounts/owner-lock';
+import { lockOwner } from '../../features/accounts/owner-lock';
 import { among, idArray } from '../../platform/database/many-rows';
-import { requestCode } from '../accounts/codes';
-import { exchangeCode, requirePass } from '../accounts/passes';
+import { requestCode } from '../../features/accounts/codes';
+import { exchangeCode, requirePass } from '../../features/accounts/passes';
 import { hashToken } from '../../platform/tokens';
 import type { Context, Database, Transaction } from '../../platform/context';
 import type { BlobReply } from '../../platform/http/blob-reply';
-import { items } from '../items/tables';
+import { items } from '../../features/items/tables';
 import { maskedAddress } from '../../platform/mail/masked-address';
 import { heldSince } from '../../platform/operations/hold';
 import { HOUR, later } from '../../platform/time';
-import { isDeathConfirmed } from '../verification/reports';
-import { expiryOfLinkSent } from './link-mail';
-import { mailAgain } from './reissue';
-import { selectSnapshotItems, selectWhole } from './snapshots';
-import { deliveries, links, snapshotItems } from './tables';
+import { isDeathConfirmed } from '../../features/verification/reports';
+import { expiryOfLinkSent } from '../../features/deliveries/link-mail';
+import { mailAgain } from '../../features/deliveries/reissue';
+import { selectSnapshotItems, selectWhole } from '../../features/deliveries/snapshots';
+import { deliveries, links, snapshotItems } from '../../features/deliveries/tables';
 
 const invalid = (canRenew = false) => new Refusal('link_invalid', { canRenew });
 
