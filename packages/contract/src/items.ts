@@ -29,6 +29,8 @@ export const newItemSchema = versionSchema.extend({
 export const itemRowSchema = newItemSchema.extend({
   /** False until the last byte of the first version is stored. */
   uploaded: z.boolean(),
+  /** True while the server's copy of the content is missing, or is not what was uploaded. */
+  damaged: z.boolean().optional(),
   createdAt: instantSchema,
   updatedAt: instantSchema,
 });

@@ -1,7 +1,7 @@
 import { accountsFeature } from './accounts/feature';
 import { deliveriesFeature } from './deliveries/feature';
 import type { Feature } from '../platform/feature';
-import { itemsFeature } from '../features/items/feature';
+import { itemsFeature } from './items/feature';
 import { operationsFeature } from './operations/feature';
 import { packagesFeature } from './packages/feature';
 import { peopleFeature } from './people/feature';

@@ -3,10 +3,8 @@ import { eq } from 'drizzle-orm';
 import { withOwner } from '../accounts/owner-lock';
 import type { Context } from '../../platform/context';
 import type { BlobReply } from '../../platform/http/blob-reply';
-import { detachItem } from '../../workflows/packages/dependents';
-import { discardVersions } from './discard';
 import { findItem, isComplete, itemRow } from './rows';
-import { items, itemVersions } from './tables';
+import { items } from './tables';
 
 export async function blobOf({ db }: Context, ownerId: string, id: string): Promise<BlobReply> {
   const { version } = await findItem(db, ownerId, id);
@@ -20,12 +18,4 @@ export const renameItem = (context: Context, ownerId: string, id: string, encTit
     const changes = { encTitle, updatedAt: context.clock.now() };
     await tx.update(items).set(changes).where(eq(items.id, id));
     return itemRow({ item: { ...item, ...changes }, version });
-  });
-
-export const deleteItem = (context: Context, ownerId: string, id: string) =>
-  withOwner(context, ownerId, async (tx) => {
-    await findItem(tx, ownerId, id);
-    await detachItem(tx, ownerId, id);
-    await discardVersions(context, tx, eq(itemVersions.itemId, id));
-    await tx.delete(items).where(eq(items.id, id));
   });

@@ -35,6 +35,7 @@ export const itemRow = ({ item, version }: StoredItem): ItemRow => ({
   sizeBytes: version.sizeBytes,
   encMeta: version.encMeta,
   uploaded: isComplete(version),
+  damaged: version.damage !== null,
   createdAt: item.createdAt.toISOString(),
   updatedAt: item.updatedAt.toISOString(),
 });

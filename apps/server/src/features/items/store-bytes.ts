@@ -1,5 +1,6 @@
 import { Refusal } from '@sealpost/contract';
 import { release } from '@sealpost/sealing/release';
+import { crc32 } from 'node:zlib';
 import type { BlobStore } from '../../platform/blobs/blob-store';
 import type { ItemVersion } from './tables';
 
@@ -8,18 +9,19 @@ const STEP_BYTES = 9 * 1024 * 1024;
 
 /**
  * Writes a request's body after the acknowledged bytes, each step while the next arrives, in two buffers that take
- * turns. Gives the offset up to which the blob is now durable.
+ * turns. Gives the offset up to which the blob is now durable, and the checksum of the bytes as they arrived.
  */
 export async function storeBytes(
   blobs: BlobStore,
-  { blobKey, receivedBytes, sizeBytes }: ItemVersion,
+  { blobKey, receivedBytes, sizeBytes, checksum: checksumSoFar }: ItemVersion,
   body: AsyncIterable<Buffer>,
-): Promise<number> {
+): Promise<Pick<ItemVersion, 'receivedBytes' | 'checksum'>> {
   const newBuffer = () => Buffer.allocUnsafeSlow(Math.min(STEP_BYTES, sizeBytes - receivedBytes));
   let filling = newBuffer();
   let spare: Buffer<ArrayBuffer> | undefined;
   let filled = 0;
   let offset = receivedBytes;
+  let checksum = receivedBytes === 0 ? 0 : checksumSoFar;
   let writing = Promise.resolve();
 
   async function writeStep() {
@@ -40,6 +42,7 @@ export async function storeBytes(
           'This upload is larger than the room that was reserved for it.',
         );
       }
+      if (checksum !== null) checksum = crc32(piece, checksum);
       for (let at = 0; at < piece.length;) {
         if (filled === filling.length) {
           await writeStep();
@@ -57,5 +60,5 @@ export async function storeBytes(
   }
   release(filling);
   if (spare) release(spare);
-  return offset;
+  return { receivedBytes: offset, checksum };
 }

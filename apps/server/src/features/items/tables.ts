@@ -1,6 +1,6 @@
 import { ITEM_TYPES } from '@sealpost/contract';
 import { sql } from 'drizzle-orm';
-import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { ownerColumn } from '../accounts/tables';
 import { byteCount, instant } from '../../platform/database/columns';
 
@@ -35,12 +35,23 @@ export const itemVersions = pgTable(
     touchedAt: instant('touched_at').notNull(),
     /** A message's earlier version, kept because a delivery listed it. */
     kept: boolean('kept').notNull().default(false),
+    /**
+     * The CRC-32 of the received bytes. Unlike SHA-256, it can be carried on from one chunk to the next by any process.
+     * Null for an upload that release 0.1.0 began, until the blob is first read through.
+     */
+    checksum: bigint('checksum', { mode: 'number' }),
+    /** When the blob was last read through. */
+    checkedAt: instant('checked_at'),
+    damage: text('damage', { enum: ['missing', 'changed'] }),
+    /** The operator has no good copy, so the damage holds up no delivery and raises no alarm. */
+    writtenOff: boolean('written_off').notNull().default(false),
   },
   (table) => [
     index().on(table.itemId),
     index('item_versions_kept')
       .on(table.id)
       .where(sql`kept`),
+    index('item_versions_damaged').on(table.id).where(sql`damage is not null`),
     index('item_versions_unfinished')
       .on(table.touchedAt)
       .where(sql`received_bytes <> size_bytes`),

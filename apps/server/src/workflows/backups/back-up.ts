@@ -102,5 +102,5 @@ export async function backUp(
     : { copied: null, lost: [] };
   const manifest: Manifest = { format: BACKUP_FORMAT, createdAt, ...dumped, blobs: copied };
   await replaceFile(manifestPath(folder), `${JSON.stringify(manifest, null, 2)}\n`);
-  return { manifest, lost };
+  return { manifest, lost, blobKeys: wanted.map(({ key }) => key) };
 }

@@ -1,7 +1,8 @@
 import { readdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { users } from '../../features/accounts/tables';
-import { syncFolder, unlessMissing } from '../../platform/disk';
+import { dailyBackupsFolder, DRAFT_NAME, isDayName, listNeededBlobs } from '../../platform/blobs/needed-by-backups';
+import { makeFolder, syncFolder, unlessMissing } from '../../platform/disk';
 import type { Chore } from '../../platform/feature';
 import { backUp } from './back-up';
 
@@ -11,17 +12,19 @@ const DAYS_KEPT = 7;
 export const dailyBackup: Chore = {
   name: 'daily-backup',
   async run(context) {
-    const root = join(context.settings.dataDir, 'backups');
+    const root = dailyBackupsFolder(context.settings);
     const today = context.clock.now().toISOString().slice(0, 10);
     const earlier = ((await unlessMissing(readdir(root))) ?? [])
-      .filter((name) => /^\d{4}-\d\d-\d\d$/.test(name))
+      .filter(isDayName)
       .sort();
-    // An empty database, as after a loss, must not push out the backups that could mend it.
-    if (earlier.includes(today) || (await context.db.$count(users)) === 0) return;
+    if (earlier.includes(today)) return;
+    if (earlier.length === 0 && (await context.db.$count(users)) === 0) return;
 
-    const draft = join(root, 'partial');
+    const draft = join(root, DRAFT_NAME);
     await rm(draft, { recursive: true, force: true });
-    const { manifest } = await backUp(context, draft, { withBlobs: false }, () => undefined);
+    await makeFolder(draft);
+    const { manifest, blobKeys } = await backUp(context, draft, { withBlobs: false }, () => undefined);
+    await listNeededBlobs(draft, blobKeys);
     await rename(draft, join(root, today));
     await syncFolder(root);
     for (const name of earlier.slice(0, 1 - DAYS_KEPT)) await rm(join(root, name), { recursive: true });

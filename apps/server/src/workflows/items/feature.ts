@@ -1,8 +1,11 @@
 import { routes } from '@sealpost/contract';
 import type { Feature } from '../../platform/feature';
 import { serve } from '../../platform/http/serve';
-import { discardUnneededVersions, removeBlobs } from './discard';
-import { blobOf, deleteItem, renameItem } from './items';
+import { removeBlobs } from '../../features/items/discard';
+import { blobOf, renameItem } from '../../features/items/items';
+import { scrubBlobs } from '../../features/items/scrub';
+import { deleteItem } from './delete';
+import { discardUnneededVersions } from './unneeded-versions';
 import { appendChunk, createItem, createVersion } from './uploads';
 
 export const itemsFeature: Feature = {
@@ -23,5 +26,5 @@ export const itemsFeature: Feature = {
     ),
   ],
   jobs: [removeBlobs],
-  chores: [discardUnneededVersions],
+  chores: [discardUnneededVersions, scrubBlobs],
 };

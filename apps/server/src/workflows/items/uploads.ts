@@ -1,13 +1,14 @@
 import { Refusal, type ItemEdit, type NewItem, type UploadState } from '@sealpost/contract';
 import { and, eq, not, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
-import { withOwner } from '../accounts/owner-lock';
-import { requireRoom } from '../accounts/usage';
+import { withOwner } from '../../features/accounts/owner-lock';
+import { requireRoom } from '../../features/accounts/usage';
 import type { Context, Database, Transaction } from '../../platform/context';
-import { discardUnneeded, discardVersions } from './discard';
-import { findItem, isComplete, itemRow, storedItems } from './rows';
-import { storeBytes } from './store-bytes';
-import { isUploaded, items, itemVersions, type ItemVersion } from './tables';
+import { discardVersions } from '../../features/items/discard';
+import { findItem, isComplete, itemRow, storedItems } from '../../features/items/rows';
+import { storeBytes } from '../../features/items/store-bytes';
+import { isUploaded, items, itemVersions, type ItemVersion } from '../../features/items/tables';
+import { discardUnneeded } from './unneeded-versions';
 
 /** Room for 50,000 of the longest characters. Earlier versions are kept free of charge, so they must stay small. */
 const MAX_MESSAGE_BYTES = 4 * 1024 * 1024;
@@ -129,7 +130,7 @@ async function versionAwaiting(db: Database, target: ItemTarget, { versionId, of
 /** The bytes are made durable first and acknowledged second. No lock is held while the line or the store is slow. */
 export async function appendChunk(context: Context, target: ItemTarget, chunk: Chunk): Promise<UploadState> {
   const begun = await versionAwaiting(context.db, target, chunk);
-  const receivedBytes = await storeBytes(context.blobs, begun, chunk.bytes);
+  const { receivedBytes, checksum } = await storeBytes(context.blobs, begun, chunk.bytes);
 
   return withOwner(context, target.ownerId, async (tx) => {
     const version = await versionAwaiting(tx, target, chunk);
@@ -138,7 +139,7 @@ export async function appendChunk(context: Context, target: ItemTarget, chunk: C
     const now = context.clock.now();
     await tx
       .update(itemVersions)
-      .set({ receivedBytes, touchedAt: now })
+      .set({ receivedBytes, checksum, touchedAt: now })
       .where(eq(itemVersions.id, version.id));
     if (receivedBytes === version.sizeBytes) {
       const { item } = await findItem(tx, target.ownerId, target.id);
