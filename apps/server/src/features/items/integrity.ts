@@ -59,7 +59,9 @@ export async function recordFindings(context: Context, found: StoredBlob[]): Pro
   const checkedAt = context.clock.now();
   await context.db.transaction(async (tx) => {
     await lockOwners(tx, found);
-    const before = new Map((await selectBlobs(tx, among(itemVersions.id, found))).map((one) => [one.id, one]));
+    const before = new Map(
+      (await selectBlobs(tx, among(itemVersions.id, found))).map((one) => [one.id, one]),
+    );
     const rows = found.map((blob) => ({
       ...blob,
       checkedAt,

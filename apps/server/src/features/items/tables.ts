@@ -51,7 +51,9 @@ export const itemVersions = pgTable(
     index('item_versions_kept')
       .on(table.id)
       .where(sql`kept`),
-    index('item_versions_damaged').on(table.id).where(sql`damage is not null`),
+    index('item_versions_damaged')
+      .on(table.id)
+      .where(sql`damage is not null`),
     index('item_versions_unfinished')
       .on(table.touchedAt)
       .where(sql`received_bytes <> size_bytes`),

@@ -1,7 +1,12 @@
 import { readdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { users } from '../../features/accounts/tables';
-import { dailyBackupsFolder, DRAFT_NAME, isDayName, listNeededBlobs } from '../../platform/blobs/needed-by-backups';
+import {
+  dailyBackupsFolder,
+  DRAFT_NAME,
+  isDayName,
+  listNeededBlobs,
+} from '../../platform/blobs/needed-by-backups';
 import { makeFolder, syncFolder, unlessMissing } from '../../platform/disk';
 import type { Chore } from '../../platform/feature';
 import { backUp } from './back-up';
@@ -14,9 +19,7 @@ export const dailyBackup: Chore = {
   async run(context) {
     const root = dailyBackupsFolder(context.settings);
     const today = context.clock.now().toISOString().slice(0, 10);
-    const earlier = ((await unlessMissing(readdir(root))) ?? [])
-      .filter(isDayName)
-      .sort();
+    const earlier = ((await unlessMissing(readdir(root))) ?? []).filter(isDayName).sort();
     if (earlier.includes(today)) return;
     if (earlier.length === 0 && (await context.db.$count(users)) === 0) return;
 
