@@ -11,6 +11,7 @@ rmSync(outdir, { recursive: true, force: true });
 await build({
   entryPoints: {
     sealpost: join(root, 'apps/server/src/cli/main.ts'),
+    'database-thread': join(root, 'apps/server/src/platform/database/thread.ts'),
     'envelope-thread': join(root, 'apps/server/src/courier/open-envelope.ts'),
     'smtp-thread': join(root, 'apps/server/src/platform/mail/smtp-thread.ts'),
   },

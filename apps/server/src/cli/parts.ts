@@ -27,7 +27,7 @@ export const embeddedFolder = (settings: Settings) => join(settings.dataDir, 'da
 export async function openDatabase(settings: Settings, log: Log): Promise<OpenDatabase> {
   if (settings.databaseUrl) return openPostgres(settings.databaseUrl, log);
   const unlock = await lockFolder(settings.dataDir);
-  const database = await openOnDisk(embeddedFolder(settings));
+  const database = await openOnDisk(embeddedFolder(settings), log);
   return { ...database, close: () => database.close().finally(unlock) };
 }
 

@@ -4,13 +4,14 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { FolderInUse, lockFolder } from '../folder-lock';
-import { openOnDisk } from './on-disk';
+import { openCluster } from './cluster';
+import { databaseOver } from './embedded';
 import { followGrowth, vacuum } from './upkeep';
 
 const folder = fs.mkdtempSync(join(tmpdir(), 'sealpost-'));
 let database;
 beforeAll(async () => {
-  database = await openOnDisk(join(folder, 'database'));
+  database = databaseOver(await openCluster(join(folder, 'database'), expect.unreachable));
   await database.db.execute(
     sql`create table notes as select n, repeat('x', 200) as text from generate_series(1, 5000) n`,
   );
