@@ -10,6 +10,9 @@ export default defineConfig({
       'e2e/{api,stored-vault}/**/*.test.ts',
       ...withServices,
     ],
+    // A worker loads the server and starts its database once, for all its files.
+    isolate: false,
+    restoreMocks: true,
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },

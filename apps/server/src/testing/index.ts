@@ -15,7 +15,7 @@ import { startServer, withContext } from '../cli/server';
 import { readSettings, type Settings } from '../platform/settings';
 import { reports } from '../features/verification/tables';
 import { CapturedMailbox } from './captured-mailbox';
-import { openTestBlobs, openTestDatabase, openTestRelay } from './stores';
+import { openMigratedDatabase, openTestBlobs, openTestDatabase, openTestRelay } from './stores';
 
 export interface TestServerOptions {
   /** Where the fake clock starts: the present, unless given. `real` uses the machine's clock, which cannot be moved. */
@@ -56,7 +56,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const relay = openTestRelay(settings);
   const mailbox = new CapturedMailbox(clock, relay);
   const [database, blobs, courier] = await Promise.all([
-    openTestDatabase(log),
+    restoreFrom ? openTestDatabase(log) : openMigratedDatabase(),
     openTestBlobs(),
     courierWithKey(keys.courier, mailbox, settings),
   ]);

@@ -8,8 +8,9 @@ import { openEmbedded } from '../platform/database/embedded';
 import { openPostgres } from '../platform/database/postgres';
 import { unlessMissing } from '../platform/disk';
 import { smtpMailer } from '../platform/mail/smtp';
-import type { Log } from '../platform/log';
+import { createLog, type Log } from '../platform/log';
 import { readSettings, type Settings } from '../platform/settings';
+import { reusing } from './reused-database';
 
 /** `npm run test:services` names its servers as TEST_DATABASE_URL, TEST_S3_BUCKET and so on. */
 const services = readSettings(
@@ -52,12 +53,16 @@ export async function createDatabase(serverUrl: string) {
   };
 }
 
+/** A new database with no tables, as a restore or a migration needs it. */
 export async function openTestDatabase(log: Log): Promise<OpenDatabase> {
   if (!services.databaseUrl) return openEmbedded({ loadDataDir: await emptyCluster() });
   const { url, drop } = await createDatabase(services.databaseUrl);
   const database = await openPostgres(url, log);
   return { ...database, close: () => database.close().then(drop) };
 }
+
+/** A database with the latest tables and no rows. */
+export const openMigratedDatabase = reusing(() => openTestDatabase(createLog('error')));
 
 export const openTestBlobs = async () =>
   services.s3 ? (await import('../platform/blobs/s3')).s3Blobs(services.s3) : memoryBlobs();
