@@ -2,7 +2,7 @@ import { emailSchema, LIVE_STATES, type Plan } from '@sealpost/contract';
 import { and, eq, inArray } from 'drizzle-orm';
 import { eraseAccount } from '../workflows/accounts/erase';
 import { users } from '../features/accounts/tables';
-import { forEachBlob } from '../workflows/backups/copy-blob';
+import { forEachBlob } from '../platform/blobs/for-each-blob';
 import type { Context } from '../platform/context';
 import { items, itemVersions } from '../features/items/tables';
 import { counted, progress, type Say } from '../platform/operations/report';

@@ -3,7 +3,7 @@ import { LIVE_STATES } from '@sealpost/contract';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
 import { smtpMailer } from '../platform/mail/smtp';
-import { forEachBlob } from '../workflows/backups/copy-blob';
+import { forEachBlob } from '../platform/blobs/for-each-blob';
 import type { Context } from '../platform/context';
 import { presentCourierKeyId, sealedToOtherKey } from '../courier/key-check';
 import { awaitsSending, deliveries, deliveryWraps, snapshotItems } from '../features/deliveries/tables';

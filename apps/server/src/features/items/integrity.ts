@@ -1,7 +1,7 @@
 // Whether the store still holds what was uploaded. Call these outside a transaction: they read blobs.
 import { and, eq, isNotNull, not, type SQL } from 'drizzle-orm';
-import pLimit from 'p-limit';
 import { checksumOf, type OnPiece } from '../../platform/blobs/checksum';
+import { forEachBlob } from '../../platform/blobs/for-each-blob';
 import type { Context, Database } from '../../platform/context';
 import { among, updateRows } from '../../platform/database/many-rows';
 import { hasCode } from '../../platform/disk';
@@ -83,7 +83,7 @@ export async function unusableVersions(context: Context, versionIds: string[]): 
   const news: StoredBlob[] = [];
   let allowance = READ_BEFORE_SEND_BYTES;
 
-  await pLimit(8).map(blobs, async (blob) => {
+  await forEachBlob(blobs, async (blob) => {
     try {
       const isRead = (allowance -= blob.size) >= 0 || blob.damage !== null;
       if (!isRead && (await context.blobs.size(blob.key)) >= blob.size) return;

@@ -8,7 +8,8 @@ import type { Context, Transaction } from '../../platform/context';
 import { itemVersions } from '../../features/items/tables';
 import { byteProgress, counted, progress, type Say } from '../../platform/operations/report';
 import { OperatorError } from '../../platform/operator-error';
-import { copyBlob, forEachBlob } from './copy-blob';
+import { forEachBlob } from '../../platform/blobs/for-each-blob';
+import { copyBlob } from './copy-blob';
 import { BACKUP_FORMAT, blobsIn, dumpPath, manifestPath, type Manifest } from './format';
 
 export async function tableNames(tx: Transaction): Promise<string[]> {

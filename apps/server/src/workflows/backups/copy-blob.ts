@@ -1,17 +1,7 @@
 import { createHash } from 'node:crypto';
-import pLimit from 'p-limit';
 import type { BlobStore } from '../../platform/blobs/blob-store';
 
 const STEP_BYTES = 16 * 1024 * 1024;
-
-/** Most of a small blob's time is spent waiting for the disk or the network, so several are handled at once. */
-export async function forEachBlob<Blob>(
-  blobs: Blob[],
-  handle: (blob: Blob) => Promise<unknown>,
-): Promise<void> {
-  const inTurn = pLimit(8);
-  await Promise.all(blobs.map((blob) => inTurn(handle, blob))).finally(inTurn.clearQueue);
-}
 
 /** Reads a blob in steps, writing each to `to` if there is one, and gives its SHA-256. */
 export async function copyBlob(

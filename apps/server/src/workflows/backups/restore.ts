@@ -13,7 +13,8 @@ import { writeFact } from '../../platform/operations/facts';
 import { byteProgress, counted, progress, type Say } from '../../platform/operations/report';
 import { OperatorError } from '../../platform/operator-error';
 import { tableNames } from './back-up';
-import { copyBlob, forEachBlob } from './copy-blob';
+import { forEachBlob } from '../../platform/blobs/for-each-blob';
+import { copyBlob } from './copy-blob';
 import { blobsIn, dumpPath, entrySchema, readManifest, type Entry, type Manifest } from './format';
 
 const BATCH_CHARACTERS = 2_000_000;

@@ -2,6 +2,7 @@ import { and, lt, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { courierProblem } from '../../features/deliveries/courier-problem';
 import { awaitsMailServer, deliveries } from '../../features/deliveries/tables';
+import { damageProblem } from '../../features/items/integrity';
 import type { Duty } from '../../platform/feature';
 import { packages } from '../../features/packages/tables';
 import { later, MINUTE } from '../../platform/time';
@@ -34,6 +35,7 @@ export async function healthProblems(context: Context, duties: Duty[]): Promise<
     const overdue = await overdueWork(context, duties, before);
     return [
       await courierProblem(context),
+      await damageProblem(db),
       (await heldSince(db)) && 'Deliveries are held after a restore.',
       overdue.length > 0 && `Work is overdue: ${overdue.join(', ')}.`,
       (await db.$count(packages, lt(packages.stuckSince, before))) > 0 &&

@@ -1,0 +1,10 @@
+import pLimit from 'p-limit';
+
+/** Most of a small blob's time is spent waiting for the disk or the network, so several are handled at once. */
+export async function forEachBlob<Blob>(
+  blobs: Blob[],
+  handle: (blob: Blob) => Promise<unknown>,
+): Promise<void> {
+  const inTurn = pLimit(8);
+  await Promise.all(blobs.map((blob) => inTurn(handle, blob))).finally(inTurn.clearQueue);
+}
