@@ -53,6 +53,8 @@ export async function sampleRequests(
   return {
     getServerInfo: {},
     sync: {},
+    addDeletionProof: { body: { id: item.id, proof: 'AAAA' } },
+    listDeletionProofs: {},
     requestSignInCode: { body: { email: owner.email } },
     verifySignInCode: { body: { email: owner.email, code: '000000', password: 'another password' } },
     login: { body: { email: owner.email, password: 'another password' } },

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { userSchema } from './accounts';
-import { instantSchema } from './fields';
+import { idSchema, instantSchema, sealedSchema } from './fields';
 import { itemRowSchema } from './items';
 import { packageRowSchema } from './packages';
 import { personRowSchema } from './people';
@@ -27,6 +27,11 @@ export const snapshotSchema = z.object({
   verifications: z.array(verificationSchema),
 });
 
+/** An account keeps this many, the newest. */
+export const MAX_DELETION_PROOFS = 10_000;
+
+const deletionProofSchema = z.object({ id: idSchema, proof: sealedSchema(128) });
+
 export type ServerInfo = z.infer<typeof serverInfoSchema>;
 export type Snapshot = z.infer<typeof snapshotSchema>;
 
@@ -46,5 +51,20 @@ export const vaultRoutes = {
       'The whole encrypted vault. Reading it changes nothing. If `tag` equals `known`, the items, people and packages are as they were, and are left empty.',
     query: z.object({ known: z.string().max(64).optional() }),
     response: snapshotSchema.extend({ tag: z.string() }),
+  },
+  addDeletionProof: {
+    method: 'POST',
+    path: '/deletion-proofs',
+    access: 'owner',
+    summary:
+      'Before deleting an item, person or package, leave sealed word that the owner meant to. Without it, their other devices report the row as missing.',
+    body: deletionProofSchema,
+  },
+  listDeletionProofs: {
+    method: 'GET',
+    path: '/deletion-proofs',
+    access: 'signedIn',
+    summary: 'The account’s newest 10,000 proofs of deletion.',
+    response: z.object({ proofs: z.array(deletionProofSchema) }),
   },
 } as const satisfies Record<string, Route>;

@@ -23,6 +23,8 @@ type RecordPurpose =
   | 'package-note' //         package key               package id
   | 'link-name' //            recipient's secret        package id
   | 'trusted' //              master key                account id
+  | 'deletion' //             master key                the deleted row's id
+  | 'known-row' //            master key                the row's kind and id
   | 'draft'; //               master key                the draft's name
 
 /** Any zod schema fits. */
