@@ -4,6 +4,8 @@ import type { ServedRoute } from './http/serve';
 /** Work that falls due at moments stored in the database. Several processes may run one duty at once. */
 export interface Duty {
   name: string;
+  /** A restored vault holds all timed work but this. */
+  runsWhileHeld?: boolean;
   /** The earliest moment with work to do, or null for none. Asked often, so it must be one indexed query. */
   nextDueAt(context: Context): Promise<Date | null>;
   /** Does some or all of what is due now. It is called again for as long as `nextDueAt` is not in the future. */
@@ -29,15 +31,20 @@ export interface Blockable {
   blockedSince?: string;
 }
 
-/** Tidying whose exact moment matters to nobody. It runs hourly, and once at the end of a move of the fake clock. */
+/** Tidying whose exact moment matters to nobody. It runs hourly, and one that throws fails `/health` until it next succeeds. */
 export interface Chore {
   name: string;
-  run(context: Context): Promise<void>;
+  /** A long one should end early once `stopping` is aborted. */
+  run(context: Context, stopping: AbortSignal): Promise<void>;
 }
+
+/** Gives what is wrong, if anything, in words that tell a stranger nothing about any account. It must be quick. */
+export type HealthCheck = (context: Context) => Promise<string | false | null | undefined>;
 
 export interface Feature {
   routes?: ServedRoute[];
   duties?: Duty[];
   jobs?: Job[];
   chores?: Chore[];
+  health?: HealthCheck[];
 }

@@ -5,7 +5,7 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import type { Context } from '../context';
 import type { Feature } from '../feature';
 import type { Log } from '../log';
-import { healthProblems } from '../../workflows/operations/health';
+import { healthProblems } from '../operations/health';
 import type { Scheduler } from '../jobs/scheduler';
 import type { Settings } from '../settings';
 import { acceptByteBodies } from './byte-body';
@@ -50,9 +50,9 @@ export async function createApp(context: Context, features: Feature[], scheduler
   });
 
   for (const served of features.flatMap((feature) => feature.routes ?? [])) served.mount(app, context);
-  const duties = features.flatMap((feature) => feature.duties ?? []);
+  const checks = [...features.flatMap((feature) => feature.health ?? []), ...scheduler.health];
   app.get('/health', async (_request, reply) => {
-    const problems = await healthProblems(context, duties);
+    const problems = await healthProblems(context, checks);
     return reply.code(problems.length > 0 ? 503 : 200).send({ ok: problems.length === 0, problems });
   });
   app.register(publicPages);

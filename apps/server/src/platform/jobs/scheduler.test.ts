@@ -1,5 +1,6 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startTestServer } from '../../testing';
+import { Chores } from './chores';
 
 const DAY = 86_400_000;
 const moments = [];
@@ -26,11 +27,19 @@ const duty = {
   },
 };
 
+let diskIsBad = false;
+const chore = {
+  name: 'test-chore',
+  async run() {
+    if (diskIsBad) throw new Error('bad disk');
+  },
+};
+
 let server;
 beforeAll(async () => {
   server = await startTestServer({
     now: '2030-01-01T00:00:00Z',
-    extraFeatures: [{ duties: [duty], jobs: [note] }],
+    extraFeatures: [{ duties: [duty], jobs: [note], chores: [chore] }],
   });
 });
 afterAll(() => server.close());
@@ -84,6 +93,18 @@ test('a slow job holds up no other', async () => {
   release();
   await settled;
   expect(ran.splice(0).map(([label]) => label)).toEqual(['quick', 'slow']);
+});
+
+test('a chore that fails is held against the health of every process, until it next succeeds', async () => {
+  const problems = async () => (await (await fetch(`${server.url}/health`)).json()).problems;
+  const another = new Chores(server.context, [chore], () => undefined);
+  diskIsBad = true;
+  await expect(server.advanceBy(1)).rejects.toThrow('test-chore failed');
+  expect(await problems()).toEqual(['Upkeep failed at its last run: test-chore. The log says why.']);
+  expect(await another.failing()).toEqual(['test-chore']);
+  diskIsBad = false;
+  await another.run();
+  expect(await problems()).toEqual([]);
 });
 
 test('the clock does not go back', async () => {

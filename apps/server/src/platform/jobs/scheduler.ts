@@ -1,9 +1,12 @@
+import { sql } from 'drizzle-orm';
 import type { PgBoss } from 'pg-boss';
 import type { FakeClock } from '../clock/clock';
 import type { Context } from '../context';
-import type { Chore, Duty, Feature } from '../feature';
+import type { Duty, Feature, HealthCheck } from '../feature';
+import { overdueBefore } from '../operations/health';
 import { unlessHeld } from '../operations/hold';
 import { HOUR } from '../time';
+import { Chores } from './chores';
 import { JobRunner, rescueJobs } from './job-runner';
 import { Watch } from './watch';
 
@@ -14,23 +17,28 @@ const NUDGE_MS = 100;
 /** Does the features' timed work. The database says what is due; nothing here needs to survive a restart. */
 export class Scheduler {
   readonly #context: Context;
-  readonly #chores: Chore[];
+  readonly #chores: Chores;
+  readonly #duties: Duty[];
   readonly #runners: JobRunner[];
   readonly #watches: Watch[];
   #failure?: Error;
   #wokenAt = 0;
   #nudgeTimer?: NodeJS.Timeout;
   #choreTimer?: NodeJS.Timeout;
-  #tidying?: Promise<void>;
   #moves: Promise<unknown> = Promise.resolve();
 
   constructor(context: Context, boss: PgBoss, features: Feature[]) {
     this.#context = context;
-    this.#chores = features.flatMap((feature) => feature.chores ?? []);
+    this.#chores = new Chores(
+      context,
+      features.flatMap((feature) => feature.chores ?? []),
+      this.#failed,
+    );
+    this.#duties = features.flatMap((feature) => feature.duties ?? []);
     this.#runners = [];
     const jobs = features.flatMap((feature) => feature.jobs ?? []);
     const duties = [
-      ...features.flatMap((feature) => feature.duties ?? []).map(unlessHeld),
+      ...this.#duties.map((duty) => (duty.runsWhileHeld ? duty : unlessHeld(duty))),
       rescueJobs(boss, jobs),
     ];
     this.#watches = duties.map((duty) => this.#watch(duty));
@@ -46,10 +54,30 @@ export class Scheduler {
     }
   }
 
+  readonly health: HealthCheck[] = [
+    async (context) => {
+      const before = overdueBefore(context.clock);
+      const { rows } = await context.db.execute<{ name: string }>(sql`
+        select distinct name from pgboss.job
+        where state <= 'active' and (
+          least(start_after, (data->>'blockedSince')::timestamptz) < ${before.toISOString()} or retry_count >= 15)`);
+      const names = rows.map(({ name }) => name);
+      for (const duty of this.#duties) {
+        const dueAt = await duty.nextDueAt(context);
+        if (dueAt && dueAt < before) names.push(duty.name);
+      }
+      return names.length > 0 && `Work is overdue: ${names.join(', ')}.`;
+    },
+    async () => {
+      const names = await this.#chores.failing();
+      return names.length > 0 && `Upkeep failed at its last run: ${names.join(', ')}. The log says why.`;
+    },
+  ];
+
   start(): void {
     this.#wakeAll();
-    void this.#tidy();
-    this.#choreTimer = setInterval(() => this.#tidy(), CHORE_MS);
+    void this.#chores.run();
+    this.#choreTimer = setInterval(() => this.#chores.run(), CHORE_MS);
   }
 
   /** Says that something may have become due. */
@@ -64,7 +92,7 @@ export class Scheduler {
   async stop(): Promise<void> {
     clearInterval(this.#choreTimer);
     await Promise.all(this.#watches.map((watch) => watch.stop()));
-    await Promise.all([this.#tidying, ...this.#underWay()]);
+    await Promise.all([this.#chores.stop(), ...this.#underWay()]);
   }
 
   /** Resolves once nothing is due or under way. Rejects if a duty or job has thrown since the last call. */
@@ -105,8 +133,8 @@ export class Scheduler {
       await onTheWay();
       await clock.set(until);
       await this.settle();
-      await this.#tidying;
-      await this.#tidy();
+      await this.#chores.busy;
+      await this.#chores.run();
       await this.settle();
     });
     this.#moves = move.catch(() => undefined);
@@ -132,15 +160,6 @@ export class Scheduler {
       ...this.#watches.flatMap((watch) => watch.busy ?? []),
       ...this.#runners.flatMap((runner) => [...runner.underWay]),
     ];
-  }
-
-  #tidy(): Promise<void> {
-    const runAll = async () => {
-      for (const chore of this.#chores) {
-        await chore.run(this.#context).catch((error) => this.#failed(chore.name, error));
-      }
-    };
-    return (this.#tidying ??= runAll().finally(() => (this.#tidying = undefined)));
   }
 
   readonly #failed = (name: string, err: unknown): void => {
