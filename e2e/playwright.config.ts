@@ -1,17 +1,25 @@
 import { defineConfig } from '@playwright/test';
-import { launchOptions, PHONE } from './support/chromium';
+import { headlessShellOptions, launchOptions, PHONE } from './support/chromium';
+
+/** The tag of a test that needs what the headless shell lacks, such as the PDF viewer. */
+const FULL_BROWSER = /@full-browser/;
 
 export default defineConfig({
   testDir: 'browser',
   outputDir: '../test-results',
   fullyParallel: true,
+  // A test keeps about one core busy, between its page and its server.
+  workers: '100%',
   forbidOnly: Boolean(process.env.CI),
   timeout: 180_000,
   expect: { timeout: 20_000 },
   retries: process.env.CI ? 1 : 0,
   reporter: 'list',
+  projects: [
+    { name: 'shell', grepInvert: FULL_BROWSER, use: { launchOptions: headlessShellOptions } },
+    { name: 'full', grep: FULL_BROWSER, use: { launchOptions } },
+  ],
   use: {
-    launchOptions,
     viewport: PHONE,
     locale: 'en-GB',
     timezoneId: 'America/Toronto',

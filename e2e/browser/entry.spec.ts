@@ -1,6 +1,6 @@
 import { expect, expectAccessible, test } from '../support/browser-test';
 import { button, field, heading } from '../support/screen';
-import { enterPassword, keepRecoveryWords, signIn, unlock } from '../support/sign-in';
+import { enterPassword, keepRecoveryWords, signInByHand, unlock } from '../support/sign-in';
 
 test('a newcomer signs up, is stopped at each mistake, and opens the vault on another keyboard', async ({
   page,
@@ -88,7 +88,7 @@ test('a code signs in without the password, and replaces a forgotten one', async
   await field(page, 'New password').fill('a brand new password');
   await answerMail();
 
-  await signIn(page, { ...owner, password: 'a brand new password' });
+  await signInByHand(page, { ...owner, password: 'a brand new password' });
   await expect(heading(page, 'Vault')).toBeVisible();
 });
 

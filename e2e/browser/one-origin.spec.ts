@@ -3,7 +3,7 @@ import { expect, test } from '../support/browser-test';
 import { addressFor } from '../support/owner';
 import { deliver, openLink, saveFrom } from '../support/public-pages';
 import { button, heading, openTab } from '../support/screen';
-import { signIn, signUpInBrowser } from '../support/sign-in';
+import { signInByHand, signUpInBrowser } from '../support/sign-in';
 
 test('neither the app nor the public pages ask anything of another origin', async ({
   page,
@@ -32,7 +32,7 @@ test('neither the app nor the public pages ask anything of another origin', asyn
     'image/jpeg',
   );
   const delivery = await deliver(world, owner, { itemIds: [photo.id] });
-  await signIn(page, owner);
+  await signInByHand(page, owner);
   await button(page, /lake\.jpg/).click();
   await expect(page.locator('img[src^="blob:"]').first()).toBeAttached();
   await button(page, 'Back').click();

@@ -76,42 +76,42 @@ test('letters stay text, run in their own direction, fit a small phone and print
   await expect(page.getByRole('button')).toHaveCount(0);
 });
 
-test('photos, video and PDFs can be viewed; what the browser cannot show is offered to save', async ({
-  page,
-  world,
-  owner,
-}) => {
-  await page.setContent('<h1>The will</h1>');
-  const svg = Buffer.from('<svg xmlns="http://www.w3.org/2000/svg"/>');
-  const items = [
-    await owner.addFile('beach.jpg', await page.screenshot({ type: 'jpeg' }), 'image/jpeg'),
-    await owner.addFile('steps.webm', await webm(page), 'video/webm'),
-    await owner.addFile('will.pdf', await page.pdf(), 'application/pdf'),
-    await owner.addFile('cake.heic', randomBytes(999), 'image/heic'),
-    await owner.addFile('party.mov', randomBytes(999), 'video/quicktime'),
-    await owner.addFile('page.html', Buffer.from('<h1>Hello</h1>'), 'text/html'),
-    await owner.addFile('logo.svg', svg, 'image/svg+xml'),
-  ];
-  await receive({ page, world, owner }, items, { note: 'A few things.' });
-  const card = (name) => page.getByRole('article').filter({ hasText: name });
+test(
+  'photos, video and PDFs can be viewed; what the browser cannot show is offered to save',
+  { tag: '@full-browser' },
+  async ({ page, world, owner }) => {
+    await page.setContent('<h1>The will</h1>');
+    const svg = Buffer.from('<svg xmlns="http://www.w3.org/2000/svg"/>');
+    const items = [
+      await owner.addFile('beach.jpg', await page.screenshot({ type: 'jpeg' }), 'image/jpeg'),
+      await owner.addFile('steps.webm', await webm(page), 'video/webm'),
+      await owner.addFile('will.pdf', await page.pdf(), 'application/pdf'),
+      await owner.addFile('cake.heic', randomBytes(999), 'image/heic'),
+      await owner.addFile('party.mov', randomBytes(999), 'video/quicktime'),
+      await owner.addFile('page.html', Buffer.from('<h1>Hello</h1>'), 'text/html'),
+      await owner.addFile('logo.svg', svg, 'image/svg+xml'),
+    ];
+    await receive({ page, world, owner }, items, { note: 'A few things.' });
+    const card = (name) => page.getByRole('article').filter({ hasText: name });
 
-  await expect(page.getByAltText('beach.jpg')).toHaveJSProperty('naturalWidth', 390);
-  await press(page, 'Play steps.webm');
-  await expect(page.locator('video')).toHaveJSProperty('videoWidth', 300);
-  await press(page, 'Play party.mov');
-  await expect(card('party.mov')).toContainText('can’t play this kind of video');
-  await expect(card('cake.heic')).toContainText('can’t show this kind of photo');
-  await expect(card('page.html').getByRole('button')).toHaveText(['Save']);
-  expect((await saveFrom(page, 'logo.svg')).bytes.equals(svg)).toBe(true);
-  await expect(card('logo.svg').locator('img, a')).toHaveCount(0);
-  await expectAccessible(page);
+    await expect(page.getByAltText('beach.jpg')).toHaveJSProperty('naturalWidth', 390);
+    await press(page, 'Play steps.webm');
+    await expect(page.locator('video')).toHaveJSProperty('videoWidth', 300);
+    await press(page, 'Play party.mov');
+    await expect(card('party.mov')).toContainText('can’t play this kind of video');
+    await expect(card('cake.heic')).toContainText('can’t show this kind of photo');
+    await expect(card('page.html').getByRole('button')).toHaveText(['Save']);
+    expect((await saveFrom(page, 'logo.svg')).bytes.equals(svg)).toBe(true);
+    await expect(card('logo.svg').locator('img, a')).toHaveCount(0);
+    await expectAccessible(page);
 
-  await press(page, 'Read will.pdf');
-  const opened = page.context().waitForEvent('page');
-  await page.getByRole('link', { name: 'Read it full screen' }).click();
-  const reader = await opened;
-  await expect.poll(() => reader.evaluate(() => document.contentType)).toBe('application/pdf');
-});
+    await press(page, 'Read will.pdf');
+    const opened = page.context().waitForEvent('page');
+    await page.getByRole('link', { name: 'Read it full screen' }).click();
+    const reader = await opened;
+    await expect.poll(() => reader.evaluate(() => document.contentType)).toBe('application/pdf');
+  },
+);
 
 test('a large file streams to disk, and a long recording plays from its middle', async ({
   page,

@@ -1,9 +1,9 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import type { Owner } from './owner';
 import { startWorld, type World } from './world';
 
 export { expect };
+export { expectAccessible } from './accessibility';
 export { signIn } from './sign-in';
 
 interface Fixtures {
@@ -41,14 +41,3 @@ export const test = base.extend<Fixtures>({
     expect(errors).toEqual([]);
   },
 });
-
-/** Runs axe on the page as it is, in light and in dark. */
-export async function expectAccessible(page: Page) {
-  for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
-    await expect(async () => {
-      const { violations } = await new AxeBuilder({ page }).analyze();
-      expect(violations.map(({ id, nodes }) => ({ id, html: nodes.map(({ html }) => html) }))).toEqual([]);
-    }).toPass({ timeout: 20_000 });
-  }
-}

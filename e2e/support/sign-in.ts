@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { createApi, signInWithPassword } from '@sealpost/client';
 import type { Inbox } from './mail';
 import type { Owner } from './owner';
 
@@ -18,16 +19,39 @@ export async function enterPassword(page: Page, owner: Pick<Owner, 'email' | 'pa
   await page.getByRole('heading', { name: 'Unlock your vault' }).waitFor();
 }
 
-/** Opens the web app as an owner who already has a vault, at `path` or else on the Vault tab. */
-export async function signIn(
-  page: Page,
-  owner: Pick<Owner, 'email' | 'password' | 'passphrase'>,
-  path?: string,
-) {
-  await enterPassword(page, owner);
-  if (path) await page.goto(path);
+type Returning = Pick<Owner, 'email' | 'password' | 'passphrase'>;
+
+async function unlockAndWait(page: Page, owner: Returning) {
   await unlock(page, owner);
   await page.getByRole('heading', { level: 1 }).first().waitFor();
+}
+
+/** Through the sign-in form and the Unlock screen to the Vault tab. */
+export async function signInByHand(page: Page, owner: Returning) {
+  await enterPassword(page, owner);
+  await unlockAndWait(page, owner);
+}
+
+/** Opens the web app at `path` or else on the Vault tab, as an owner who signed in on this browser earlier. */
+export async function signIn(page: Page, owner: Returning, path = '/') {
+  // Any small document of the server's gives access to the app's storage.
+  await page.goto('/health');
+  const server = new URL(page.url()).origin;
+  const { token, user } = await signInWithPassword(
+    createApi({ baseUrl: server }),
+    owner.email,
+    owner.password,
+  );
+  const account = {
+    server,
+    token,
+    user: { id: user.id, email: user.email },
+    hasVault: true,
+    biometrics: 'off',
+  };
+  await page.evaluate((text) => localStorage.setItem('sealpost.account.v1', text), JSON.stringify(account));
+  await page.goto(path);
+  await unlockAndWait(page, owner);
 }
 
 /** Reads the recovery words off the screen and types back the three that are asked for. */
