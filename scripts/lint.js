@@ -1,7 +1,8 @@
 import { existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { install } from './ready.js';
-import { root, run } from './run.js';
+import { root } from './run.js';
+import { cores, runSideBySide } from './steps.js';
 
 const workspaces = ['packages', 'apps'].flatMap((group) =>
   readdirSync(join(root, group)).map((name) => `${group}/${name}`),
@@ -11,6 +12,11 @@ const projects = [...workspaces, 'packages/saving/relay', 'e2e', 'bench'].filter
 );
 
 await install();
-await run('npx', ['prettier', '--check', '.']);
-await run('npx', ['eslint', '--max-warnings', '0']);
-for (const project of projects) await run('npx', ['tsc', '--project', project]);
+await runSideBySide(
+  [
+    'npx eslint --max-warnings 0',
+    'npx prettier --check .',
+    ...projects.map((project) => `npx tsc --project ${project}`),
+  ],
+  cores,
+);

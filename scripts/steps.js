@@ -1,0 +1,37 @@
+import { availableParallelism } from 'node:os';
+import { PassThrough } from 'node:stream';
+import { exitOf, launch } from './run.js';
+
+export const cores = availableParallelism();
+
+async function runStep(step) {
+  const began = Date.now();
+  const child = launch(`${step.command} 2>&1`, [], { shell: true, stdio: ['ignore', 'pipe', 'inherit'] });
+  child.stdout.pipe(step.output);
+  step.passed = (await exitOf(child)) === 0;
+  step.seconds = Math.round((Date.now() - began) / 1000);
+}
+
+/**
+ * Runs shell commands side by side, beginning them in order, and fails this process once all have ended if any
+ * failed. Their output is shown whole and in the same order: one as it comes, while the later ones are kept.
+ */
+export async function runSideBySide(commands, atOnce = commands.length) {
+  const steps = commands.map((command) => ({ command, output: new PassThrough({ highWaterMark: 2 ** 30 }) }));
+  const waiting = [...steps];
+  const lanes = Array.from({ length: atOnce }, async () => {
+    while (waiting.length > 0) await runStep(waiting.shift());
+  });
+  for (const { command, output } of steps) {
+    console.log(`\n━━ ${command}`);
+    for await (const chunk of output) process.stdout.write(chunk);
+  }
+  await Promise.all(lanes);
+
+  console.log();
+  for (const { command, passed, seconds } of steps) {
+    console.log(`${passed ? 'passed' : 'FAILED'} ${String(seconds).padStart(4)} s  ${command}`);
+  }
+  // Not `process.exit`, which would drop output that is still on its way down a pipe.
+  if (!steps.every(({ passed }) => passed)) process.exitCode = 1;
+}
