@@ -130,13 +130,14 @@ describe('a changed address', () => {
     expect(await lettersAt(world, await world.linkTo(NEW))).toEqual(LETTER);
   });
 
-  test('is refused unless every activated package comes sealed again', async ({ world, owner }) => {
-    const { ana, sent, link } = await sentToAna(world, owner);
+  test('is refused unless every package that waits comes sealed again', async ({ world, owner }) => {
+    const { ana, link } = await sentToAna(world, owner);
+    const waiting = await owner.activatePackage({ recipientIds: [ana.id], conditionTree: allOf(on('2040-01-01')) });
     const row = owner.vault.snapshot.people.find(({ id }) => id === ana.id);
     const body = { revision: ana.revision, fields: { ...row, email: NEW }, reseals: [] };
     const api = createApi({ baseUrl: world.url, token: owner.token });
     await expect(api.call(routes.savePerson, { params: { id: ana.id }, body })).rejects.toMatchObject(
-      refusal('stale', { packageIds: [sent.id] }),
+      refusal('stale', { packageIds: [waiting.id] }),
     );
     expect(await lettersAt(world, link)).toEqual(LETTER);
   });

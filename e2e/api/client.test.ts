@@ -1,4 +1,4 @@
-import { allOf, manualCondition } from '@sealpost/conditions';
+import { anyOf, manualCondition } from '@sealpost/conditions';
 import { items } from '@sealpost/server/features/items/tables';
 import { users } from '@sealpost/server/features/accounts/tables';
 import { packageRecipients } from '@sealpost/server/features/packages/tables';
@@ -7,6 +7,7 @@ import { eq } from 'drizzle-orm';
 import { vi } from 'vitest';
 import { describe, expect, test } from '../support/api-test';
 import { openDelivery } from '../support/recipient';
+import { on } from '../support/sending';
 
 test('a refresh keeps the identity of whatever did not change', async ({ owner }) => {
   const item = await owner.addMessage();
@@ -84,7 +85,7 @@ describe('against a server whose rows were altered', () => {
   });
 
   test('nothing is sealed to another courier key until the owner accepts it', async ({ world, owner }) => {
-    const active = await owner.activatePackage({ conditionTree: allOf(manualCondition()) });
+    const active = await owner.activatePackage({ conditionTree: anyOf(manualCondition(), on('2040-01-01')) });
     const other = await loadCourierKey(generateCourierKey());
     const offered = vi.spyOn(world.context.courier, 'publicKey').mockResolvedValue(other.publicKey);
 

@@ -1,7 +1,7 @@
 import { allOf } from '@sealpost/conditions';
 import { releaseDuePackages } from '@sealpost/server/workflows/packages/due';
 import { packageRecipients, packages } from '@sealpost/server/features/packages/tables';
-import { followZoneRules } from '@sealpost/server/workflows/packages/zone-rules';
+import { followZoneRules } from '@sealpost/server/features/packages/zone-rules';
 import { eq } from 'drizzle-orm';
 import { PgDialect } from 'drizzle-orm/pg-core';
 import { onTestFinished, vi } from 'vitest';

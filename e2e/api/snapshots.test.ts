@@ -3,6 +3,7 @@ import { visitDelivery } from '@sealpost/client/recipient';
 import { ageCondition, allOf, anyOf, nowCondition } from '@sealpost/conditions';
 import { routes } from '@sealpost/contract';
 import { describe, expect, test } from '../support/api-test';
+import { openDelivery } from '../support/recipient';
 import {
   addressOf,
   every,
@@ -120,7 +121,8 @@ describe('a preview', () => {
     const link = await world.linkTo(owner.email);
     expect((await world.mailTo(owner.email)).at(-1)?.text).toMatch(/Dear Ana,[^]*Happy birthday!/);
     expect(await visitDelivery(link)).toMatchObject({ isPreview: true, packageName: 'For you' });
-    expect(await lettersAt(world, link)).toEqual(['A letter: With all my love.']);
+    const keyCard = owner.vault.packages.previewWords(draft).join(' ');
+    expect((await openDelivery(world, link, { keyCard })).items).toMatchObject([{ title: 'A letter', text: 'With all my love.' }]);
     expect(await owner.latest(draft)).toEqual(draft);
     expect((await owner.vault.deliveries.list()).deliveries).toEqual([]);
 

@@ -191,7 +191,7 @@ test('a key card opens its package by words or by a photo, and nothing else does
   await expect(page.getByRole('alert')).toContainText('Word 5');
   await expectAccessible(page);
   await tryWords(owner.vault.people.keyCardWords(await owner.addPerson('Ben')));
-  await expect(page.getByRole('alert')).toContainText('not the key card');
+  await expect(page.getByRole('alert')).toContainText('not the words');
   await tryWords(words);
   await expect(page.getByText(LETTER)).toBeVisible();
   await page.reload();

@@ -100,6 +100,7 @@ export async function signUp(baseUrl: string, mail: Inbox, options: OwnerOptions
         conditionTree: allOf(nowCondition()),
         repeatContents: 'everything',
         keyCards: false,
+        openingChosen: true,
         ...draft,
         itemIds: draft.itemIds ?? [(await owner.addMessage()).id],
         recipientIds: draft.recipientIds ?? [(await owner.addPerson('Ana')).id],

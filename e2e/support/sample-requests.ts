@@ -75,6 +75,7 @@ export async function sampleRequests(
     renameItem: { ...row(item), body: { encTitle: item.encMeta } },
     deleteItem: row(item),
     savePerson: change(person, { fields: { ...person, email: 'someone@example.com' }, reseals: [] }),
+    stageReseals: { ...row(item), body: { reseals: [{ packageId: active.id, revision: active.revision, sealing }] } },
     deletePerson: row(person),
     savePackage: change(draft, { fields: { ...draft, keyCards: true } }),
     activatePackage: change(draft, { sealing }),

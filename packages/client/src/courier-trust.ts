@@ -1,4 +1,4 @@
-import { isLive, Refusal, routes, type User } from '@sealpost/contract';
+import { goesByItself, Refusal, routes, type User } from '@sealpost/contract';
 import { courierKeyId } from '@sealpost/sealing';
 import type { Package } from './contents';
 import { openTrusted, type Trusted } from './owner-records';
@@ -53,5 +53,5 @@ export async function pinnedCourierKey(session: VaultSession): Promise<string> {
 /** Whether a package that is still to go is sealed to a key that the server's courier does not have. */
 export function awaitsNewCourier(packages: Package[], courierKey: string | null): boolean {
   const offered = courierKey && courierKeyId(courierKey);
-  return offered !== null && packages.some((one) => isLive(one.state) && one.courierKeyId !== offered);
+  return offered !== null && packages.some((one) => goesByItself(one) && one.courierKeyId !== offered);
 }

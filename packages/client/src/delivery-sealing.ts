@@ -1,5 +1,5 @@
-import { routes, type DeliverySealing, type SentSnapshot } from '@sealpost/contract';
-import { courierKeyId, randomKey } from '@sealpost/sealing';
+import { Refusal, routes, type DeliverySealing, type SentSnapshot } from '@sealpost/contract';
+import { courierKeyId, digestOf, randomKey } from '@sealpost/sealing';
 import { pinnedCourierKey } from './courier-trust';
 import { openPackageKeys, openPackageRecord } from './owner-records';
 import { sealLink, type SealingOptions } from './package-sealing';
@@ -24,7 +24,10 @@ export async function sealDeliveries(
     if (chosen.length === 0) continue;
     const courierKey = await pinnedCourierKey(session);
     const record = openPackageRecord(masterKey, id, encRecord);
-    const { packageKey } = openPackageKeys(masterKey, id, wrappedKeys);
+    const { packageKey, madeFor } = openPackageKeys(masterKey, id, wrappedKeys);
+    if (madeFor && madeFor.record !== digestOf(encRecord)) {
+      throw new Refusal('wrong_state', {}, 'The server’s copy of this delivery is not the one that you sealed.');
+    }
     // A card is asked for as the owner wants it now.
     const { keyCards } = session.contents.packagesById.get(id) ?? record;
     for (const { id: chosenId, recipientId } of chosen) {

@@ -21,14 +21,14 @@ export {
 } from './entry';
 export type { ItemMeta } from './items/records';
 export type { OpenVault } from './open-vault';
-export { blockersOf, conditionContext } from './package-outlook';
+export { blockersOf, conditionContext, outcomeOf } from './package-outlook';
 export { packageDraftSchema, type PackageDraft, type SaveOptions } from './packages';
 export { personDraftSchema, type PersonDraft } from './people';
 export {
   inCareOf,
   movedByBirthDate,
+  packagesMailedTo,
   packagesNeeding,
-  packagesSealedFor,
   type MovedDelivery,
 } from './person-outlook';
 export * from './planning';

@@ -15,10 +15,17 @@ const packageRecordSchema = z.object({
   itemIds: z.array(z.string()),
   recipientIds: z.array(z.string()),
   keyCards: z.boolean(),
+  /** The owner has been asked about key cards, and `keyCards` is their answer. */
+  openingChosen: z.boolean().optional(),
 });
 
 const keySchema = z.string().transform((text) => keyFromText(text));
-const packageKeysSchema = z.object({ packageKey: keySchema, linkSecret: keySchema });
+const packageKeysSchema = z.object({
+  packageKey: keySchema,
+  linkSecret: keySchema,
+  /** Digests of the record and of the addresses that these keys were made for. Release 0.1.0 wrote none. */
+  madeFor: z.object({ record: z.string(), addresses: z.string() }).optional(),
+});
 
 const trustedSchema = z.object({ email: z.string(), courierKeyId: z.string().nullable() });
 

@@ -1,13 +1,13 @@
-// What the app can tell of a package's future without asking the server. Both run the same engine.
+// What the app can tell of a package's future without asking the server. Both run `changePackage`.
 import {
   findProblems,
-  peopleIn,
   upcomingDeliveries,
   type ConditionPerson,
   type Facts,
   type Problem,
   type ProblemContext,
 } from '@sealpost/conditions';
+import { changePackage, factsAt, type Outcome, type PackageChange, type Progress } from '@sealpost/contract';
 import { mailAddressOf, type Contents, type Package } from './contents';
 import type { PackageDraft } from './packages';
 import { remembered } from './remembered';
@@ -19,11 +19,27 @@ const conditionPeople = remembered((people: People): ConditionPerson[] =>
   [...people.values()].map((person) => ({ ...person, email: mailAddressOf(person, people) ?? '' })),
 );
 
-function factsOfPackage(planned: Package, people: People, activatedAt: Facts['activatedAt']): Facts {
-  const { manualAt, quorumAt, evaluatedUntil, onceSent, conditionTree } = planned;
-  const birthDates = Object.fromEntries(peopleIn(conditionTree).map((id) => [id, people.get(id)?.birthDate]));
-  return { activatedAt, manualAt, quorumAt, evaluatedUntil, onceSent, birthDates };
-}
+const birthDatesOf = remembered((people: People) =>
+  Object.fromEntries([...people.values()].map(({ id, birthDate }) => [id, birthDate])),
+);
+
+const dateOf = (instant: string | null) => (instant ? new Date(instant) : null);
+
+const progressOf = (planned: Package): Progress => ({
+  ...planned,
+  activatedAt: dateOf(planned.activatedAt),
+  evaluatedUntil: dateOf(planned.evaluatedUntil),
+  manualAt: dateOf(planned.manualAt),
+  quorumAt: dateOf(planned.quorumAt),
+});
+
+/** What the server will make of a change. */
+export const outcomeOf = (planned: Package, change: PackageChange, people: People, now: Date): Outcome =>
+  changePackage(progressOf(planned), change, birthDatesOf(people), now);
+
+/** A forecast takes it that a wait after a reported death will run to its end. */
+const expectedFacts = (planned: Package, people: People, now: Date): Facts =>
+  factsAt({ ...progressOf(planned), deathConfirmed: true }, birthDatesOf(people), now);
 
 /** What the engine needs to check, word or draw a tree. `saved` is the package being edited, if there is one. */
 export function conditionContext(
@@ -37,7 +53,7 @@ export function conditionContext(
     recipientIds,
     now,
     saved: saved?.activatedAt
-      ? { tree: saved.conditionTree, facts: factsOfPackage(saved, people, saved.activatedAt) }
+      ? { tree: saved.conditionTree, facts: expectedFacts(saved, people, now) }
       : undefined,
   };
 }
@@ -45,7 +61,7 @@ export function conditionContext(
 /** The next sends that have a date: for a paused package as if resumed now, for a draft as if activated now. */
 export function nextSends(planned: Package, people: People, now: Date, limit: number): Date[] {
   if (planned.state === 'delivered' || planned.state === 'cancelled') return [];
-  const facts = factsOfPackage(planned, people, planned.activatedAt ?? now);
+  const facts = expectedFacts(planned, people, now);
   const settled = planned.state === 'paused' ? { ...facts, evaluatedUntil: now } : facts;
   return upcomingDeliveries(planned.conditionTree, settled, limit);
 }

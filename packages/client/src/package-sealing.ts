@@ -2,6 +2,7 @@ import { Refusal, type Sealing } from '@sealpost/contract';
 import {
   courierKeyId,
   keyCard,
+  previewCard,
   keyToText,
   randomKey,
   recipientSecret,
@@ -15,7 +16,8 @@ import {
 import { Unreachable } from './api';
 import { itemKeyOf, mailAddressOf, type Contents, type Package } from './contents';
 import { pinnedCourierKey } from './courier-trust';
-import { openPackageKeys, type PackageRecord } from './owner-records';
+import type { PackageRecord } from './owner-records';
+import { madeFor } from './package-binding';
 import type { VaultSession } from './vault-session';
 import { mapYielding } from './yielding';
 
@@ -23,12 +25,10 @@ import { mapYielding } from './yielding';
 export type OnProgress = (share: number) => void;
 
 export interface SealingOptions {
-  /** Makes a new package key and link secret, so that nothing sealed before opens what is sealed now. */
-  rotate?: boolean;
   /** The people as they will be, when a change to one of them is saved with this sealing. */
   people?: Contents['peopleById'];
-  /** Sends the link here instead of to the recipient. */
-  address?: string;
+  /** Makes a preview: the link goes to this address, and opens only with the preview's words. */
+  previewTo?: string;
   onProgress?: OnProgress;
 }
 
@@ -41,7 +41,7 @@ function found<T>(value: T | null | undefined): T {
   return value;
 }
 
-interface Link extends Pick<SealingOptions, 'address'> {
+interface Link extends Pick<SealingOptions, 'previewTo'> {
   recipientId: string;
   secret: Key;
   packageKey: Key;
@@ -53,12 +53,13 @@ interface Link extends Pick<SealingOptions, 'address'> {
 export async function sealLink(
   masterKey: Key,
   { id: packageId, name, greeting, keyCards }: PackageRecord & Pick<Package, 'id'>,
-  { recipientId, secret, packageKey, courierKey, people, address }: Link,
+  { recipientId, secret, packageKey, courierKey, people, previewTo }: Link,
 ) {
   const person = found(people.get(recipientId));
-  const card = keyCards ? keyCard(masterKey, recipientId) : undefined;
+  const ownCard = keyCards ? keyCard(masterKey, recipientId) : undefined;
+  const card = previewTo ? previewCard(masterKey, packageId) : ownCard;
   const content = {
-    address: address ?? found(mailAddressOf(person, people)),
+    address: previewTo ?? found(mailAddressOf(person, people)),
     secret: toFragment(secret),
     name: person.name,
     greeting,
@@ -73,19 +74,19 @@ export async function sealLink(
   };
 }
 
-/** Makes all that a send needs, so that it can happen years after the owner last opened the app. */
+/**
+ * Makes all that a send needs, so that it can happen years after the owner last opened the app. The keys are new each
+ * time, so nothing that was sealed before, for other people or without a card, opens what is sealed now.
+ */
 export async function sealPackage(
   session: VaultSession,
-  sealed: PackageRecord & Pick<Package, 'id' | 'wrappedKeys'>,
-  { rotate, people = session.contents.peopleById, address, onProgress }: SealingOptions,
+  sealed: PackageRecord & Pick<Package, 'id' | 'encRecord'>,
+  { people = session.contents.peopleById, previewTo, onProgress }: SealingOptions,
 ): Promise<Sealing> {
   const { masterKey } = session;
-  const { id: packageId, wrappedKeys } = sealed;
+  const { id: packageId } = sealed;
   const courierKey = await pinnedCourierKey(session);
-  const { packageKey, linkSecret } =
-    rotate || wrappedKeys === null
-      ? { packageKey: randomKey(), linkSecret: randomKey() }
-      : openPackageKeys(masterKey, packageId, wrappedKeys);
+  const [packageKey, linkSecret] = [randomKey(), randomKey()];
 
   function wrapItem(itemId: string) {
     const itemKey = itemKeyOf(masterKey, found(session.contents.itemsById.get(itemId)));
@@ -94,7 +95,7 @@ export async function sealPackage(
 
   function sealFor(recipientId: string) {
     const secret = recipientSecret(linkSecret, recipientId);
-    return sealLink(masterKey, sealed, { recipientId, secret, packageKey, courierKey, people, address });
+    return sealLink(masterKey, sealed, { recipientId, secret, packageKey, courierKey, people, previewTo });
   }
 
   // Loading is a long task of its own, so it is kept apart from the first envelope's.
@@ -109,6 +110,7 @@ export async function sealPackage(
     wrappedKeys: sealRecord(masterKey, 'package-keys', packageId, {
       packageKey: keyToText(packageKey),
       linkSecret: keyToText(linkSecret),
+      madeFor: madeFor(sealed, people),
     }),
     encNote: sealRecord(packageKey, 'package-note', packageId, sealed.note),
     items,

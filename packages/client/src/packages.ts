@@ -1,19 +1,23 @@
 import { conditionTreeSchema } from '@sealpost/conditions';
 import {
+  goesByItself,
   greetingSchema,
   noteSchema,
   packageNameSchema,
   REPEAT_CONTENTS,
   routes,
+  type PackageChange,
   type PackageFields,
   type PackageRow,
 } from '@sealpost/contract';
-import { newId } from '@sealpost/sealing';
+import { newId, previewWords } from '@sealpost/sealing';
 import * as z from 'zod';
 import type { Package } from './contents';
 import { pinCourierKey, trustedOf } from './courier-trust';
 import { resendDeliveries } from './delivery-sealing';
 import type { PackageRecord } from './owner-records';
+import { isAsSealed, requireAsSealed } from './package-binding';
+import { outcomeOf } from './package-outlook';
 import { sealPackage, type OnProgress } from './package-sealing';
 import { splitByRecipient } from './planning/handover';
 import { peopleWith } from './planning/names';
@@ -32,6 +36,8 @@ export const packageDraftSchema = z.object({
   recipientIds: z.array(z.string()),
   repeatContents: z.enum(REPEAT_CONTENTS),
   keyCards: z.boolean(),
+  /** The owner has been asked about key cards, and `keyCards` is their answer. */
+  openingChosen: z.boolean().optional(),
 });
 
 export type PackageDraft = z.infer<typeof packageDraftSchema>;
@@ -61,18 +67,20 @@ export function packageActions(session: VaultSession) {
     body: { revision, ...(extra as Extra) },
   });
 
+  /** The keys for the courier, if the change leaves the package able to go without its owner. */
+  function sealingFor(seen: Package, change: PackageChange, onProgress?: OnProgress, after = seen) {
+    if (!outcomeOf(seen, change, session.contents.peopleById, session.now()).needsSealing) return undefined;
+    requireAsSealed(session, seen);
+    return sealPackage(session, after, { onProgress });
+  }
+
   async function update(seen: Package, changes: Partial<PackageDraft>, options: SaveOptions = {}) {
     const draft = checked(packageDraftSchema, { ...seen, ...changes });
-    const staying = new Set(draft.recipientIds);
-    const rotate = draft.keyCards !== seen.keyCards || seen.recipientIds.some((id) => !staying.has(id));
+    const fields = fieldsOf(seen.id, draft);
     const { sendAtOnce, onProgress } = options;
-    const sealing =
-      seen.state === 'draft'
-        ? undefined
-        : await sealPackage(session, { ...seen, ...draft }, { rotate, onProgress });
-    return keep(
-      session.call(routes.savePackage, at(seen, { fields: fieldsOf(seen.id, draft), sealing, sendAtOnce })),
-    );
+    const edited = { ...seen, ...draft, ...fields };
+    const sealing = await sealingFor(seen, { kind: 'edit', schedule: draft }, onProgress, edited);
+    return keep(session.call(routes.savePackage, at(seen, { fields, sealing, sendAtOnce })));
   }
 
   async function create(draft: PackageDraft, id: string = newId()) {
@@ -109,7 +117,7 @@ export function packageActions(session: VaultSession) {
     },
 
     async activate(seen: Package, { sendAtOnce, onProgress }: SaveOptions = {}) {
-      const sealing = await sealPackage(session, seen, { onProgress });
+      const sealing = await sealingFor(seen, { kind: 'activate' }, onProgress);
       return keep(session.call(routes.activatePackage, at(seen, { sealing, sendAtOnce })));
     },
 
@@ -118,19 +126,32 @@ export function packageActions(session: VaultSession) {
     resume: (seen: Package, { sendAtOnce }: SaveOptions = {}) =>
       keep(session.call(routes.resumePackage, at(seen, { sendAtOnce }))),
 
-    /** Makes the Manual condition true. */
-    approve: (seen: Package, { sendAtOnce }: SaveOptions = {}) =>
-      keep(session.call(routes.approvePackage, at(seen, { sendAtOnce }))),
+    /** Makes the Manual condition true. A package that could not go without that gets its keys only now. */
+    async approve(seen: Package, { sendAtOnce, onProgress }: SaveOptions = {}) {
+      const sealing = await sealingFor(seen, { kind: 'approve' }, onProgress);
+      return keep(session.call(routes.approvePackage, at(seen, { sealing, sendAtOnce })));
+    },
 
     withdrawApproval: (seen: Package) => keep(session.call(routes.withdrawApproval, at(seen))),
 
     sendToday: (seen: Package) => keep(session.call(routes.sendPackageToday, at(seen))),
 
-    /** Mails the owner what this recipient will get. Its keys open nothing else. */
+    /** Mails the owner what this recipient will get. It opens only with `previewWords`. */
     async preview(seen: Package, recipientId: string) {
-      const options = { rotate: true, address: trustedOf(session).email };
+      const options = { previewTo: trustedOf(session).email };
       const sealing = await sealPackage(session, { ...seen, recipientIds: [recipientId] }, options);
       await session.call(routes.previewPackage, at(seen, { sealing }));
+    },
+
+    previewWords: ({ id }: Pick<Package, 'id'>) => previewWords(session.masterKey, id),
+
+    isAsSealed: (seen: Package, people = session.contents.peopleById) => isAsSealed(session.masterKey, seen, people),
+
+    /** For a package that is not as it was sealed: the owner has looked, and wants it as it is shown. */
+    async sealAsShown(seen: Package) {
+      const fields = fieldsOf(seen.id, checked(packageDraftSchema, seen));
+      const sealing = await sealPackage(session, { ...seen, ...fields }, {});
+      return keep(session.call(routes.savePackage, at(seen, { fields, sealing })));
     },
 
     async remove({ id }: Pick<Package, 'id'>) {
@@ -141,10 +162,11 @@ export function packageActions(session: VaultSession) {
     trustCourier: () =>
       pinCourierKey(session, async (courierKeyId) => {
         for (const seen of session.contents.packages) {
-          if (seen.courierKeyId === null || seen.courierKeyId === courierKeyId) continue;
-          await keep(
-            session.call(routes.resealPackage, at(seen, { sealing: await sealPackage(session, seen, {}) })),
-          );
+          if (!goesByItself(seen) || seen.courierKeyId === courierKeyId) continue;
+          // One that is not as it was sealed says so on its page, and is sealed when its owner has checked it.
+          if (!isAsSealed(session.masterKey, seen, session.contents.peopleById)) continue;
+          const sealing = await sealPackage(session, seen, {});
+          await keep(session.call(routes.resealPackage, at(seen, { sealing })));
         }
         // Last, since a package may fall due under the old key until its turn has come.
         await resendDeliveries(session, { where: (unsent) => unsent.courierKeyId !== courierKeyId });

@@ -2,12 +2,10 @@ import { calendarDateSchema, timeZoneSchema } from '@sealpost/conditions';
 import { emailSchema, isRefusal, limitPassed, nameSchema, Refusal, routes } from '@sealpost/contract';
 import { keyCardWords, newId } from '@sealpost/sealing';
 import * as z from 'zod';
-import { mailAddressOf, type Person } from './contents';
-import { sealDeliveries } from './delivery-sealing';
+import type { Person } from './contents';
 import type { PersonRecord } from './owner-records';
-import { sealPackage } from './package-sealing';
 import type { SaveOptions } from './packages';
-import { inCareOf, packagesSealedFor } from './person-outlook';
+import { resealsFor } from './reseals';
 import { withRows } from './snapshot-changes';
 import { checked } from './typed-input';
 import type { VaultSession } from './vault-session';
@@ -29,29 +27,6 @@ export const personDraftSchema = z
 export type PersonDraft = z.infer<typeof personDraftSchema>;
 
 export function peopleActions(session: VaultSession) {
-  async function resealsFor(seen: Person, changed: Person, { onProgress }: SaveOptions) {
-    const { contents } = session;
-    const people = new Map(contents.peopleById).set(seen.id, changed);
-    const rotate = mailAddressOf(seen, contents.peopleById) !== mailAddressOf(changed, people);
-    if (!rotate && seen.name === changed.name && seen.careOfId === changed.careOfId) return { reseals: [] };
-
-    const packages = packagesSealedFor(seen.id, contents);
-    const reseals = [];
-    for (const [index, sealed] of packages.entries()) {
-      const sealing = await sealPackage(session, sealed, {
-        rotate,
-        people,
-        onProgress: (share) => onProgress?.((index + share) / packages.length),
-      });
-      reseals.push({ packageId: sealed.id, revision: sealed.revision, sealing });
-    }
-    const household = new Set<string | null>([seen, ...inCareOf(seen.id, contents)].map(({ id }) => id));
-    const resends = rotate
-      ? await sealDeliveries(session, { people, where: ({ recipientId }) => household.has(recipientId) })
-      : [];
-    return { reseals, resends };
-  }
-
   async function save(id: string, seen: Person | null, typed: PersonDraft, options: SaveOptions = {}) {
     const { name, ...open } = checked(personDraftSchema, typed);
     const record: PersonRecord = { name, email: open.email, careOfId: open.careOfId };
@@ -60,7 +35,7 @@ export function peopleActions(session: VaultSession) {
       body: {
         revision: seen?.revision ?? 0,
         fields: { ...open, encRecord: session.sealOwnerRecord('person', id, record) },
-        ...(seen ? await resealsFor(seen, { ...seen, ...record }, options) : { reseals: [] }),
+        ...(seen ? await resealsFor(session, seen, { ...seen, ...record }, options.onProgress) : { reseals: [] }),
         sendAtOnce: options.sendAtOnce,
       },
     });

@@ -1,6 +1,6 @@
 // What depends on a person, so that the owner sees what a change to them would do before making it.
 import { conditionsOfKind, peopleIn } from '@sealpost/conditions';
-import { isLive } from '@sealpost/contract';
+import { goesByItself, isLive } from '@sealpost/contract';
 import type { Contents, Package, Person } from './contents';
 import { nextSends } from './package-outlook';
 
@@ -10,13 +10,17 @@ const SENDS_COMPARED = 1000;
 export const inCareOf = (personId: string, { people }: Contents): Person[] =>
   people.filter(({ careOfId }) => careOfId === personId);
 
-/** The activated packages whose envelopes name this person, or someone in their care. */
-export function packagesSealedFor(personId: string, contents: Contents): Package[] {
+/** The activated packages that go, or went, to this person or to someone in their care. */
+export function packagesMailedTo(personId: string, contents: Contents): Package[] {
   const named = new Set([personId, ...inCareOf(personId, contents).map(({ id }) => id)]);
   return contents.packages.filter(
     ({ state, recipientIds }) => state !== 'draft' && recipientIds.some((id) => named.has(id)),
   );
 }
+
+/** Those of them that have envelopes waiting. */
+export const packagesSealedFor = (personId: string, contents: Contents): Package[] =>
+  packagesMailedTo(personId, contents).filter(goesByItself);
 
 /** The active and paused packages of which a person is a recipient, a verifier or the one who comes of age. */
 export const packagesNeeding = (personId: string, { packages }: Contents): Package[] =>

@@ -13,6 +13,7 @@ export * from './fields';
 export * from './items';
 export * from './limits';
 export * from './links';
+export * from './package-change';
 export * from './package-states';
 export * from './packages';
 export * from './people';

@@ -24,8 +24,6 @@ export const MAX_UPLOAD_CHUNK_BYTES = 64 * MB;
 export const DEFAULT_BODY_BYTES = 64 * KB;
 /** For a package with its wraps and one envelope a recipient. */
 export const PACKAGE_BODY_BYTES = 16 * MB;
-/** For a changed person with all of their packages. */
-export const RESEAL_BODY_BYTES = 64 * MB;
 
 export const LINK_DAYS = 30;
 export const CODE_MINUTES = 10;

@@ -61,7 +61,7 @@ export const packageRowSchema = packageFieldsSchema.extend({
   id: idSchema,
   revision: revisionSchema,
   state: z.enum(PACKAGE_STATES),
-  /** From the latest sealing; null for a draft. */
+  /** Null unless the package can go by itself: a draft, one that awaits a tap and one that is done hold no keys. */
   wrappedKeys: sealedSchema().nullable(),
   courierKeyId: z.string().nullable(),
   activatedAt: instantSchema.nullable(),
@@ -70,6 +70,8 @@ export const packageRowSchema = packageFieldsSchema.extend({
   manualAt: instantSchema.nullable(),
   /** When the wait after a confirmed death began, moved later by any outage. */
   quorumAt: instantSchema.nullable(),
+  /** That wait is over, and the owner had their chance to cancel. */
+  deathConfirmed: z.boolean().default(false),
   /** How many times it has been sent. */
   occurrence: z.int(),
   /** The items that have gone out at least once. */
@@ -98,7 +100,7 @@ export const packageRoutes = {
     method: 'PUT',
     path: '/packages/:id',
     summary:
-      'Create a draft (revision 0) or edit a package. Once activated, every edit brings a new sealing.',
+      'Create a draft (revision 0) or edit a package. Once activated, every edit brings a new sealing, unless the package then awaits a tap.',
     body: atRevision.extend({
       fields: packageFieldsSchema,
       sealing: sealingSchema.optional(),
@@ -110,15 +112,15 @@ export const packageRoutes = {
     ...change,
     method: 'POST',
     path: '/packages/:id/activate',
-    summary: 'Activate a draft.',
-    body: atRevision.extend({ sealing: sealingSchema, sendAtOnce: consentSchema }),
+    summary: 'Activate a draft. It brings a sealing, unless it cannot go without a tap.',
+    body: atRevision.extend({ sealing: sealingSchema.optional(), sendAtOnce: consentSchema }),
     maxBodyBytes: PACKAGE_BODY_BYTES,
   },
   resealPackage: {
     ...change,
     method: 'PUT',
     path: '/packages/:id/sealing',
-    summary: 'Seal an activated package, even a delivered one, to a new courier key.',
+    summary: 'Seal an activated package again, as for a new courier key.',
     body: atRevision.extend({ sealing: sealingSchema }),
     maxBodyBytes: PACKAGE_BODY_BYTES,
   },
@@ -141,8 +143,9 @@ export const packageRoutes = {
     ...change,
     method: 'POST',
     path: '/packages/:id/approval',
-    summary: 'Make the Manual condition true.',
-    body: atRevision.extend({ sendAtOnce: consentSchema }),
+    summary: 'Make the Manual condition true. A package that could not go without that brings its sealing now.',
+    body: atRevision.extend({ sealing: sealingSchema.optional(), sendAtOnce: consentSchema }),
+    maxBodyBytes: PACKAGE_BODY_BYTES,
   },
   withdrawApproval: {
     ...change,
@@ -163,7 +166,7 @@ export const packageRoutes = {
     path: '/packages/:id/preview',
     access: 'owner',
     summary:
-      'Mail the owner what one recipient will get, sealed under throwaway keys. The package is unchanged.',
+      'Mail the owner what one recipient will get, sealed under throwaway keys and the preview’s words, which take a key card’s place. The package is unchanged.',
     params: byId,
     body: atRevision.extend({
       sealing: sealingSchema.extend({ recipients: z.array(recipientSealingSchema).length(1) }),

@@ -1,7 +1,7 @@
 import { calendarDateSchema, timeZoneSchema } from '@sealpost/conditions';
 import * as z from 'zod';
 import { byId, emailSchema, idSchema, instantSchema, revisionSchema, sealedSchema } from './fields';
-import { MAX_PACKAGES, RESEAL_BODY_BYTES } from './limits';
+import { MAX_PACKAGE_RECIPIENTS, MAX_PACKAGES, PACKAGE_BODY_BYTES } from './limits';
 import { consentSchema, deliverySealingSchema, packageRowSchema, sealingSchema } from './packages';
 import type { Route } from './route';
 import { sealedLengthOf, TEXT_LIMITS } from './text';
@@ -27,6 +27,18 @@ export const personRowSchema = personFieldsSchema.extend({
   createdAt: instantSchema,
 });
 
+/** What is sealed again when a person's name or address changes. */
+const resealsSchema = z.object({
+  reseals: z
+    .array(z.object({ packageId: idSchema, revision: revisionSchema, sealing: sealingSchema }))
+    .max(MAX_PACKAGES),
+  resends: z
+    .array(z.object({ deliveryId: idSchema, sealing: deliverySealingSchema }))
+    .max(MAX_PACKAGE_RECIPIENTS)
+    .default([]),
+});
+
+export type Reseals = z.infer<typeof resealsSchema>;
 export type PersonFields = z.infer<typeof personFieldsSchema>;
 export type PersonRow = z.infer<typeof personRowSchema>;
 
@@ -44,20 +56,29 @@ export const peopleRoutes = {
     path: '/people/:id',
     access: 'owner',
     summary:
-      'Create (revision 0) or edit a person. A changed address must bring a new sealing of every activated package ' +
+      'Create (revision 0) or edit a person. A changed address must bring a new sealing of every package that holds one ' +
       'and unsent delivery that goes to them or to someone in their care, and revokes the links sent to the old one.',
     params: byId,
-    body: z.object({
+    body: resealsSchema.extend({
       revision: revisionSchema,
       fields: personFieldsSchema,
-      reseals: z
-        .array(z.object({ packageId: idSchema, revision: revisionSchema, sealing: sealingSchema }))
-        .max(MAX_PACKAGES),
-      resends: z.array(z.object({ deliveryId: idSchema, sealing: deliverySealingSchema })).default([]),
+      /** The sealings that were sent ahead, and how many packages and deliveries they were for. */
+      staged: z.object({ id: idSchema, count: z.int32().min(1) }).optional(),
       sendAtOnce: consentSchema,
     }),
-    maxBodyBytes: RESEAL_BODY_BYTES,
+    maxBodyBytes: PACKAGE_BODY_BYTES,
     response: z.object({ person: personRowSchema, packages: z.array(packageRowSchema) }),
+  },
+  stageReseals: {
+    method: 'POST',
+    path: '/reseals/:id',
+    access: 'owner',
+    summary:
+      'Send ahead some of the sealings for a change to a person, under an id of your choosing. They change nothing ' +
+      'until the person is saved with that id, and are dropped after a day.',
+    params: byId,
+    body: resealsSchema,
+    maxBodyBytes: PACKAGE_BODY_BYTES,
   },
   deletePerson: {
     method: 'DELETE',

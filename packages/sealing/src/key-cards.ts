@@ -12,4 +12,11 @@ export const keyCard = (masterKey: Key, personId: string): Bytes =>
 export const keyCardWords = (masterKey: Key, personId: string): string[] =>
   toWords(keyCard(masterKey, personId));
 
+/** Takes a key card's place in the previews of one package, and opens nothing else. */
+export const previewCard = (masterKey: Key, packageId: string): Bytes =>
+  deriveKey(masterKey, 'preview-card', packageId).slice(0, KEY_CARD_BYTES);
+
+export const previewWords = (masterKey: Key, packageId: string): string[] =>
+  toWords(previewCard(masterKey, packageId));
+
 export const parseKeyCard = (typed: string): Bytes => fromWords(typed, KEY_CARD_WORD_COUNT);

@@ -28,7 +28,7 @@ test("a key-card package needs both the link and that person's card", () => {
   expect(unwrapPackageKey(secret, packageId, wrapped, card)).toEqual(packageKey);
   expect(() => unwrapPackageKey(secret, packageId, wrapped)).toThrow('cannot be decrypted');
   expect(() => unwrapPackageKey(secret, packageId, wrapped, keyCard(masterKey, leo))).toThrow(
-    'not the key card',
+    'not the words',
   );
   expect(() => unwrapPackageKey(randomKey(), packageId, wrapped, card)).toThrow();
 });

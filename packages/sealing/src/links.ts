@@ -26,7 +26,7 @@ export const wrapPackageKey = (secret: Key, packageId: string, packageKey: Key, 
 
 export function unwrapPackageKey(secret: Key, packageId: string, wrapped: string, card?: Bytes): Key {
   const unwrap = () => unwrapKey(wrappingKey(secret, card), 'link-package-key', packageId, wrapped);
-  return card ? blaming('wrong-key-card', 'This is not the key card for this package.', unwrap) : unwrap();
+  return card ? blaming('wrong-key-card', 'These are not the words for this package.', unwrap) : unwrap();
 }
 
 /** The name needs only the link, so that the page can show it before the code and without a key card. */

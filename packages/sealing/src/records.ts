@@ -1,5 +1,6 @@
 import { gcm } from '@noble/ciphers/aes.js';
 import { bytesToUtf8, concatBytes, utf8ToBytes } from '@noble/ciphers/utils.js';
+import { sha256 } from '@noble/hashes/sha2.js';
 import { cannotOpen } from './errors';
 import { checkVersion, FORMAT_VERSION, fromText, label, NONCE_BYTES, toText } from './format';
 import { deriveKey, randomBytes, type Bytes, type Key } from './keys';
@@ -67,6 +68,9 @@ export function paddedJson(value: unknown): Bytes {
   padded.set(json);
   return padded;
 }
+
+/** The SHA-256 of a text, by which one record names another. */
+export const digestOf = (text: string): string => toText(sha256(utf8ToBytes(text)));
 
 export const sealRecord = (key: Key, purpose: RecordPurpose, rowId: string, value: unknown): string =>
   seal(key, purpose, rowId, paddedJson(value));

@@ -3,8 +3,10 @@ import {
   beforeDeleting,
   beforePausing,
   beforeRequiringCards,
+  beforeSaving,
   beforeSendingAtOnce,
   beforeSendNow,
+  outcomeOf,
   sendsOnActivation,
   type MoveQuestion,
   type OpenVault,
@@ -35,13 +37,18 @@ export async function savePackageEdit(
   onProgress?: OnProgress,
 ) {
   const edited = { ...seen, ...changes };
-  const { peopleById } = vault.contents;
+  const { peopleById, verifications } = vault.contents;
   const needCards = edited.recipientIds.filter((id) => !seen.keyCards || !seen.recipientIds.includes(id));
   if (isLive(seen.state) && edited.keyCards && needCards.length > 0) {
     if (!(await confirm(beforeRequiringCards([{ ...edited, recipientIds: needCards }], peopleById)))) return;
   }
+  const outcome = outcomeOf(seen, { kind: 'edit', schedule: edited }, peopleById, vault.now());
+  const isReported = verifications.some(({ packageId, cancellable }) => packageId === seen.id && cancellable);
+  const question = beforeSaving(edited, outcome, isReported, peopleById);
+  if (question && !(await confirm(question))) return;
+  const isAgreed = Boolean(outcome.sentItemIds?.length);
   return withConsent(beforeSendingAtOnce('edit', [edited], peopleById), (sendAtOnce) =>
-    vault.packages.update(seen, changes, { sendAtOnce, onProgress }),
+    vault.packages.update(seen, changes, { sendAtOnce: sendAtOnce || isAgreed, onProgress }),
   );
 }
 
@@ -49,20 +56,22 @@ export async function savePackageEdit(
 export async function activatePackages(
   vault: OpenVault,
   drafts: (PackageDraft & { id: string })[],
+  keyCards: boolean,
   save: () => Promise<Package[]>,
   onProgress: OnProgress,
 ): Promise<boolean> {
   const { peopleById } = vault.contents;
-  const carded = drafts.filter(({ keyCards }) => keyCards);
   const immediate = drafts.filter((draft) => sendsOnActivation(draft, peopleById, vault.now()));
-  if (carded.length > 0 && !(await confirm(beforeRequiringCards(carded, peopleById)))) return false;
+  if (keyCards && !(await confirm(beforeRequiringCards(drafts, peopleById)))) return false;
   if (immediate.length > 0 && !(await confirm(beforeSendingAtOnce('activate', immediate, peopleById)))) {
     return false;
   }
 
   onProgress?.(0);
   const saved = (await save()).filter(({ state }) => state === 'draft');
-  for (const [index, seen] of saved.entries()) {
+  for (const [index, draft] of saved.entries()) {
+    const isAsShown = draft.openingChosen && draft.keyCards === keyCards;
+    const seen = isAsShown ? draft : await vault.packages.update(draft, { keyCards, openingChosen: true });
     await vault.packages.activate(seen, {
       sendAtOnce: immediate.some(({ id }) => id === seen.id),
       onProgress: (share) => onProgress?.((index + share) / saved.length),

@@ -4,8 +4,8 @@ import {
   likelyMeant,
   mailAddressOf,
   packagesFollowing,
+  packagesMailedTo,
   packagesNeeding,
-  packagesSealedFor,
   type OpenVault,
   type Person,
   type PersonDraft,
@@ -30,12 +30,12 @@ function agreesToNewAddress(vault: OpenVault, seen: Person, draft: PersonDraft) 
   const { contents } = vault;
   const before = mailAddressOf(seen, contents.peopleById);
   const after = mailAddressOf({ ...seen, ...draft }, contents.peopleById);
-  const sealed = packagesSealedFor(seen.id, contents);
-  if (before === after || sealed.length === 0) return true;
+  const mailed = packagesMailedTo(seen.id, contents);
+  if (before === after || mailed.length === 0) return true;
   return confirm({
     title: `Send to ${after} from now on?`,
     message:
-      `${quoted(sealed)} will be sealed again for this address. Links already sent to ${before} stop working; ` +
+      `This holds for ${quoted(mailed)}. Links already sent to ${before} stop working; ` +
       'you can resend them from Activity.',
     confirmLabel: 'Change address',
   });

@@ -1,5 +1,6 @@
 import type { Delivery, OpenDelivery } from '@sealpost/client/recipient';
 import { KEY_CARD_WORD_COUNT } from '@sealpost/sealing';
+import type { ComponentChildren } from 'preact';
 import { useEffect, useRef } from 'preact/hooks';
 import { Button, Field, Form } from '../parts/controls';
 import { Screen } from '../parts/layout';
@@ -37,26 +38,44 @@ export function KeyCardGate({ delivery, pass }: { delivery: Delivery; pass: stri
   }
 
   if (opening.result) return <Contents delivery={delivery} {...opening.result} />;
+  const form = (other?: ComponentChildren) => (
+    <Form onSubmit={open}>
+      <Field
+        label={`The ${KEY_CARD_WORD_COUNT} words, in order`}
+        kind="lines"
+        value={words}
+        onInput={setWords}
+        error={opening.error}
+      />
+      <Button busy={opening.busy}>Open the package</Button>
+      {other}
+    </Form>
+  );
+  if (delivery.isPreview) {
+    return (
+      <Screen icon="key" title="Now the preview’s words">
+        <p>
+          The app showed them when you asked for this preview, and shows the same ones if you ask again. Your
+          recipient is never asked for them.
+        </p>
+        {form()}
+      </Screen>
+    );
+  }
   return (
     <Screen icon="key" title="Now your key card">
       <p>
         <bdi>{delivery.senderName}</bdi> gave you a card with {KEY_CARD_WORD_COUNT} words and a square code.
         What is on it stays on this device.
       </p>
-      <Form onSubmit={open}>
-        <Field
-          label={`The ${KEY_CARD_WORD_COUNT} words, in order`}
-          kind="lines"
-          value={words}
-          onInput={setWords}
-          error={opening.error}
-        />
-        <Button busy={opening.busy}>Open the package</Button>
-        <Button look="plain" icon="photo" onPress={() => camera.current?.click()}>
-          Use a photo of the card
-        </Button>
-        <input ref={camera} type="file" accept="image/*" hidden onChange={openFromPhoto} />
-      </Form>
+      {form(
+        <>
+          <Button look="plain" icon="photo" onPress={() => camera.current?.click()}>
+            Use a photo of the card
+          </Button>
+          <input ref={camera} type="file" accept="image/*" hidden onChange={openFromPhoto} />
+        </>,
+      )}
       <p class="muted">
         Can’t find it? It may be with family papers, or with a solicitor. Only the sender can print another;
         nobody can open this package without it.

@@ -31,6 +31,7 @@ export function linkLetter(order: Order, content: EnvelopeContent, publicUrl: st
   const { name, careOfName, greeting } = content;
   const child = careOfName ? name : undefined;
   const isPreview = occasion === 'preview';
+  const words = isPreview ? 'that the app showed you for this preview' : `on the key card from ${senderName}`;
 
   const blocks: (Block | false | undefined)[] = [
     `Dear ${careOfName ?? name},`,
@@ -45,7 +46,7 @@ export function linkLetter(order: Order, content: EnvelopeContent, publicUrl: st
     {
       list: [
         'The page emails a 6-digit code to this address, to be sure that it is you.',
-        ...(order.keyCard ? [`It then asks for the 12 words on the key card from ${senderName}.`] : []),
+        ...(order.keyCard ? [`It then asks for the 12 words ${words}.`] : []),
         'The package opens in your browser, where you can read and save everything. You need no app and no account.',
       ],
     },

@@ -4,3 +4,4 @@ export * from './questions';
 export { packagesFollowing } from './relocation';
 export { afterDeath, TEMPLATE_IDS, TEMPLATES, type TemplateId } from './templates';
 export * from './upcoming';
+export * from './opening';

@@ -51,6 +51,7 @@ export const packagePlanSchema = z.object({
   greeting: z.string(),
   repeatContents: z.enum(REPEAT_CONTENTS),
   keyCards: z.boolean(),
+  openingChosen: z.boolean().optional(),
   /** By person, and under `TOGETHER` for the one package that all recipients share. */
   parts: z.record(z.string(), partSchema),
 });
@@ -122,14 +123,15 @@ export const newPlan = (recipientIds: string[] = []): PackagePlan =>
 
 /** The same package for someone else, who is still to be chosen. */
 export function planOfCopy(original: Package, people: Contents['peopleById']): PackagePlan {
-  const { name, conditionTree, itemIds, note, greeting, repeatContents, keyCards, recipientIds } = original;
+  const { name, conditionTree, itemIds, note, greeting, repeatContents, recipientIds } = original;
+  const { keyCards, openingChosen } = original;
   const source = {
     name,
     madeFor: namesOf(peopleWith(recipientIds, people)),
     conditionTree,
     birthdayIds: birthdayPeopleIn(conditionTree).filter((id) => recipientIds.includes(id)),
   };
-  return { ...newPlan(), step: 'who', source, itemIds, note, greeting, repeatContents, keyCards };
+  return { ...newPlan(), step: 'who', source, itemIds, note, greeting, repeatContents, keyCards, openingChosen };
 }
 
 /** Turns a plan's one package into one for each recipient, on their own birthday. */
@@ -166,7 +168,7 @@ export function packagesOf(
   }: Pick<Contents, 'people' | 'peopleById'> & { itemsById: ReadonlyMap<string, unknown> },
   now: Date,
 ): PlannedPackage[] {
-  const { age, note, greeting, repeatContents, keyCards } = plan;
+  const { age, note, greeting, repeatContents, keyCards, openingChosen } = plan;
   const [first, ...others] = peopleWith(plan.recipientIds, peopleById);
   if (!first) return [];
 
@@ -184,6 +186,7 @@ export function packagesOf(
       greeting,
       repeatContents,
       keyCards,
+      openingChosen,
     };
   }
 

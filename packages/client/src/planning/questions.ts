@@ -1,13 +1,12 @@
 // What an owner is told, and asked, before each move that cannot be taken back.
 import {
-  conditionsOfKind,
   describeNode,
   factsOf,
   sendNowEffect,
   sendsAtOnce,
   type Reader,
 } from '@sealpost/conditions';
-import { isLive } from '@sealpost/contract';
+import { isLive, repeats, type Outcome } from '@sealpost/contract';
 import type { Contents, Package, Person } from '../contents';
 import { conditionContext } from '../package-outlook';
 import type { PackageDraft } from '../packages';
@@ -31,12 +30,6 @@ const everyoneIn = (drafts: PackageDraft[], people: People) =>
 
 const paragraphs = (...all: (string | false)[]) => all.filter(Boolean).join('\n\n');
 
-export const repeats = ({ conditionTree }: Pick<PackageDraft, 'conditionTree'>) =>
-  conditionsOfKind(conditionTree, 'recurring').length > 0;
-
-export const verifiersOf = ({ conditionTree }: Pick<PackageDraft, 'conditionTree'>) =>
-  conditionsOfKind(conditionTree, 'death').flatMap(({ params }) => params.verifierIds);
-
 export const sendsOnActivation = (draft: PackageDraft, people: People, now: Date): boolean =>
   sendsAtOnce(draft.conditionTree, factsOf(conditionContext(people, draft.recipientIds, now)), now);
 
@@ -54,6 +47,31 @@ export function beforeSendingAtOnce(move: keyof typeof AT_ONCE, drafts: PackageD
   const { cause, ...labels } = AT_ONCE[move];
   const message = `${cause} sends it to ${everyoneIn(drafts, people)} straight away. ${FINAL}`;
   return { title: 'This sends at once', message, ...labels } satisfies MoveQuestion;
+}
+
+/** Undefined if saving an edit does no more than the edit says. `isReported` is whether a death report stands on it. */
+export function beforeSaving(
+  edited: PackageDraft,
+  { sentItemIds, clearsApproval, cancelsReport, ends }: Outcome,
+  isReported: boolean,
+  people: People,
+): MoveQuestion | undefined {
+  const sending = sentItemIds?.length ? beforeSendingAtOnce('edit', [edited], people) : undefined;
+  const consequences = [
+    clearsApproval && 'Your approval is cleared, because the tap that it was given to is gone.',
+    cancelsReport &&
+      isReported &&
+      'The report of your death is cancelled for this package, and its verifiers are told. They would have to confirm again.',
+    ends && !sending && 'Nothing is left to send, so the package ends for good and can no longer be changed.',
+  ].filter((line) => line !== false);
+  if (sending) return { ...sending, message: paragraphs(sending.message, ...consequences) };
+  if (consequences.length === 0) return undefined;
+  return {
+    title: ends ? 'End this package?' : 'Save this change?',
+    message: paragraphs(...consequences),
+    confirmLabel: ends ? 'Save and end it' : 'Save',
+    cancelLabel: 'Keep editing',
+  };
 }
 
 /** A card that was never handed over makes a package unopenable just when the owner can no longer help. */

@@ -1,4 +1,4 @@
-import { repeats, type Package } from '@sealpost/client';
+import type { Package } from '@sealpost/client';
 import {
   conditionsOfKind,
   countOf,
@@ -9,7 +9,7 @@ import {
   stillMatters,
   type Reader,
 } from '@sealpost/conditions';
-import { isLive } from '@sealpost/contract';
+import { isLive, itemsToSend } from '@sealpost/contract';
 
 export const waitsForTap = ({ conditionTree, manualAt }: Package) =>
   manualAt === null && conditionsOfKind(conditionTree, 'manual').length > 0;
@@ -21,12 +21,7 @@ export const hasStandingApproval = ({ state, conditionTree, manualAt, onceSent }
   conditionsOfKind(conditionTree, 'manual').some((tap) => stillMatters(conditionTree, tap, { onceSent }));
 
 /** A repeat that sends each item once, and has sent them all. */
-export function hasRunOut(planned: Package): boolean {
-  if (planned.state !== 'active' || !repeats(planned) || planned.repeatContents === 'everything')
-    return false;
-  const sent = new Set(planned.sentItemIds);
-  return planned.itemIds.every((id) => sent.has(id));
-}
+export const hasRunOut = (planned: Package) => planned.state === 'active' && itemsToSend(planned).length === 0;
 
 /** A death or a tap could bring the first send ahead of its date. */
 export function mayGoSooner(planned: Package): boolean {

@@ -1,4 +1,5 @@
-import { repeats, type Contents, type Person } from '@sealpost/client';
+import type { Contents, Person } from '@sealpost/client';
+import { repeats } from '@sealpost/contract';
 import { conditionsIn, type ConditionTree, type Reader } from '@sealpost/conditions';
 import { twoClocks } from './outlook';
 

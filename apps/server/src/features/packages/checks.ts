@@ -1,12 +1,11 @@
-import { findProblems, peopleIn, sendsAtOnce } from '@sealpost/conditions';
-import { addressOf, Refusal, type RefusalDetails, type Sealing } from '@sealpost/contract';
+import { findProblems, peopleIn } from '@sealpost/conditions';
+import { addressOf, factsAt, type Outcome, Refusal, type RefusalDetails, type Sealing } from '@sealpost/contract';
 import { and, eq } from 'drizzle-orm';
 import { among } from '../../platform/database/many-rows';
 import type { Database } from '../../platform/context';
 import { isUploaded, items, itemVersions } from '../items/tables';
 import { people } from '../people/tables';
-import type { Contents } from './contents';
-import { birthDatesFor, factsFor } from './schedule';
+import type { Contents, WholePackage } from './contents';
 import type { StoredPackage } from './tables';
 
 type Problems = NonNullable<RefusalDetails['problems']>;
@@ -22,6 +21,9 @@ export async function addressBookOf(db: Database, ownerId: string) {
 }
 
 export type AddressBook = Awaited<ReturnType<typeof addressBookOf>>;
+
+export const birthDatesIn = (book: AddressBook) =>
+  Object.fromEntries([...book.values()].map(({ id, birthDate }) => [id, birthDate]));
 
 /** Refuses items and people that are not this owner's, and gives what else would stop these contents being sent. */
 export async function checkContents(
@@ -57,7 +59,7 @@ export function treeErrors(
     now,
     people: peopleIn(row.conditionTree).flatMap((id) => book.get(id) ?? []),
     recipientIds: [],
-    saved: saved && { tree: saved.conditionTree, facts: factsFor(saved, {}, now) },
+    saved: saved && { tree: saved.conditionTree, facts: factsAt(saved, {}, now) },
   })
     .filter(({ severity }) => severity === 'error')
     .map(({ code, nodeId, personId }) => ({ code, nodeId, personId }));
@@ -66,13 +68,6 @@ export function treeErrors(
 export function requireReady(packageId: string, problems: Problems): void {
   if (problems.length > 0) throw new Refusal('not_ready', { problems, packageIds: [packageId] });
 }
-
-export const nothingNew = () =>
-  new Refusal(
-    'wrong_state',
-    {},
-    'Everything in this package has already been sent. Add something new first.',
-  );
 
 export function requireCourierKey(
   { courierKeyId }: Pick<Sealing, 'courierKeyId'>,
@@ -108,16 +103,8 @@ export function requireWholeSealing(
   if (!whole) throw new Refusal('stale', { packageIds: [packageId] });
 }
 
-/** Refuses a change that leaves one of these packages due now, unless the owner has agreed to that. */
-export async function requireConsent(
-  db: Database,
-  rows: StoredPackage[],
-  now: Date,
-  given: boolean,
-): Promise<void> {
-  if (given) return;
-  const active = rows.filter(({ state }) => state === 'active');
-  const birthDates = await birthDatesFor(db, active);
-  const sending = active.filter((row) => sendsAtOnce(row.conditionTree, factsFor(row, birthDates, now), now));
-  if (sending.length > 0) throw new Refusal('consent_needed', { packageIds: sending.map(({ id }) => id) });
+/** Refuses a change that sends one of these packages at once, unless the owner has agreed to that. */
+export function requireConsent(outcomes: Outcome<WholePackage>[], given: boolean): void {
+  const packageIds = outcomes.filter(({ sentItemIds }) => sentItemIds?.length).map(({ after }) => after.id);
+  if (!given && packageIds.length > 0) throw new Refusal('consent_needed', { packageIds });
 }

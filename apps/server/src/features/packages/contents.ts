@@ -1,4 +1,3 @@
-import { conditionsOfKind } from '@sealpost/conditions';
 import type { PackageFields, Sealing } from '@sealpost/contract';
 import { inArray } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
@@ -9,9 +8,9 @@ import { packageItems, packageRecipients, packages, type StoredPackage } from '.
 export type Contents = Pick<PackageFields, 'itemIds' | 'recipientIds'>;
 
 /** Reads the items and recipients of many packages, and gives a look-up by package id. */
-export async function contentsOf(
+async function contentsOf(
   db: Database,
-  of: (string | { id: string })[],
+  of: StoredPackage[],
 ): Promise<(packageId: string) => Contents> {
   const items = await db
     .select({ packageId: packageItems.packageId, id: packageItems.itemId })
@@ -31,20 +30,17 @@ export async function contentsOf(
   });
 }
 
-export const repeats = ({ conditionTree }: StoredPackage) =>
-  conditionsOfKind(conditionTree, 'recurring').length > 0;
+/** A package with what it holds. */
+export type WholePackage = StoredPackage & Contents;
 
-/** What a send would hold now. It may be nothing. */
-export function itemsToSend(row: StoredPackage, itemIds: string[]): string[] {
-  if (!repeats(row) || row.repeatContents === 'everything') return itemIds;
-  const sent = new Set(row.sentItemIds);
-  const unsent = itemIds.filter((id) => !sent.has(id));
-  return row.repeatContents === 'next' ? unsent.slice(0, 1) : unsent;
+export async function withContents(db: Database, rows: StoredPackage[]): Promise<WholePackage[]> {
+  const contents = await contentsOf(db, rows);
+  return rows.map((row) => ({ ...row, ...contents(row.id) }));
 }
 
 interface NewContents extends Contents {
   packageId: string;
-  /** Absent for a draft. */
+  /** Absent unless the package can go by itself. */
   sealing?: Sealing;
 }
 
@@ -70,4 +66,18 @@ export async function storeContents(tx: Transaction, all: NewContents[]): Promis
     ['wrappedKeys', 'courierKeyId', 'encNote'],
     all.map(({ packageId, sealing }) => ({ ...sealing, id: packageId })),
   );
+}
+
+/** Deletes the wraps and envelopes of packages that can no longer go by themselves. Deliveries keep their own. */
+export async function dropSealings(tx: Transaction, rows: StoredPackage[]): Promise<void> {
+  if (rows.length === 0) return;
+  await tx.update(packageItems).set({ wrappedItemKey: null }).where(among(packageItems.packageId, rows));
+  await tx
+    .update(packageRecipients)
+    .set({ address: null, wrappedPackageKey: null, encName: null, envelope: null })
+    .where(among(packageRecipients.packageId, rows));
+  await tx
+    .update(packages)
+    .set({ wrappedKeys: null, courierKeyId: null, encNote: null })
+    .where(among(packages.id, rows));
 }

@@ -1,25 +1,18 @@
-import {
-  canSendAgain,
-  conditionsOfKind,
-  type Facts,
-  upcomingDeliveries,
-  ZONE_DATA_VERSION,
-} from '@sealpost/conditions';
+import { conditionsOfKind, upcomingDeliveries, ZONE_DATA_VERSION } from '@sealpost/conditions';
+import { type BirthDates, factsAt, isFinished } from '@sealpost/contract';
 import { among, updateRows } from '../../platform/database/many-rows';
 import type { Context, Database, Transaction } from '../../platform/context';
 import { people } from '../people/tables';
-import { later } from '../../platform/time';
-import { repeats } from './contents';
 import { packages, type StoredPackage } from './tables';
 
-/** Few enough that the embedded database, which works on the server's own thread, keeps no request waiting long. */
+/** Few enough that the embedded database, which does one thing at a time, keeps no request waiting long. */
 export const BATCH = 100;
 
-export const ageSubjectsOf = ({ conditionTree }: StoredPackage) =>
+const ageSubjectsOf = ({ conditionTree }: StoredPackage) =>
   conditionsOfKind(conditionTree, 'age').map(({ params }) => params.recipientId);
 
 /** Only for activated packages, whose trees are known to name their owner's own people. */
-export async function birthDatesFor(db: Database, rows: StoredPackage[]): Promise<Facts['birthDates']> {
+export async function birthDatesFor(db: Database, rows: StoredPackage[]): Promise<BirthDates> {
   const ids = rows.flatMap(ageSubjectsOf);
   if (ids.length === 0) return {};
   const found = await db
@@ -29,37 +22,15 @@ export async function birthDatesFor(db: Database, rows: StoredPackage[]): Promis
   return Object.fromEntries(found.map(({ id, birthDate }) => [id, birthDate]));
 }
 
-export const factsFor = (row: StoredPackage, birthDates: Facts['birthDates'], now: Date): Facts => ({
-  birthDates,
-  activatedAt: row.activatedAt ?? now,
-  evaluatedUntil: row.evaluatedUntil,
-  onceSent: row.onceSent,
-  manualAt: row.manualAt,
-  quorumAt: row.deathConfirmed ? row.quorumAt : null,
-});
-
-/** A package that does not repeat is finished only by its send, whatever its tree seems to say. */
-export const isFinished = (row: StoredPackage, facts: Facts) =>
-  (row.onceSent || repeats(row)) && !canSendAgain(row.conditionTree, facts);
-
 /** The columns that `scheduled` sets. */
 export const SCHEDULE = ['nextDueAt', 'stuckSince', 'zoneData'] as const;
 
 /** The package with the moment at which the scheduler must next look at it. */
-export function scheduled(row: StoredPackage, birthDates: Facts['birthDates'], now: Date): StoredPackage {
+export function scheduled(row: StoredPackage, birthDates: BirthDates, now: Date): StoredPackage {
   if (row.state !== 'active') return { ...row, nextDueAt: null, stuckSince: null };
-  const facts = factsFor(row, birthDates, now);
+  const facts = factsAt(row, birthDates, now);
   const [next = isFinished(row, facts) ? now : null] = upcomingDeliveries(row.conditionTree, facts, 1);
   return { ...row, nextDueAt: next, stuckSince: null, zoneData: ZONE_DATA_VERSION };
-}
-
-/**
- * The `evaluatedUntil` for an owner's change, which looks only forward. A send that has fallen due but not yet
- * gone stays in view, so that a change made in that instant cannot lose it.
- */
-export function lookingForward({ nextDueAt, stuckSince }: StoredPackage, now: Date): Date {
-  const dueAt = stuckSince ?? nextDueAt;
-  return dueAt && dueAt <= now ? later(dueAt, -1) : now;
 }
 
 export async function reschedule(context: Context, tx: Transaction, rows: StoredPackage[]): Promise<void> {

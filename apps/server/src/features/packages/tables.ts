@@ -81,7 +81,7 @@ export const packageItems = pgTable(
       .notNull()
       .references(() => items.id, { onDelete: 'cascade' }),
     position: integer('position').notNull(),
-    /** Under the package key; null in a draft. */
+    /** Under the package key; null while the package holds no sealing. */
     wrappedItemKey: text('wrapped_item_key'),
   },
   (table) => [
@@ -98,7 +98,7 @@ export const packageRecipients = pgTable(
       .notNull()
       .references(() => people.id, { onDelete: 'cascade' }),
     position: integer('position').notNull(),
-    // These four are null in a draft.
+    // These four are null while the package holds no sealing.
     address: text('address'),
     wrappedPackageKey: text('wrapped_package_key'),
     encName: text('enc_name'),

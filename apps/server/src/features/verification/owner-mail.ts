@@ -9,7 +9,7 @@ import type { Block } from '../../platform/mail/layout';
 import { defineMail, type Letter } from '../../platform/outbox/outbox';
 import { addressesOf, storedPeople } from '../people/rows';
 import { afterWarningTry, earliestEnd, GATHERING_DAYS, isOpen, warningRetryMinutes } from './stages';
-import { storeReports } from './store';
+import { passOnWaits, storeReports } from './store';
 import { aliveLinks, type Report } from './tables';
 import { daysInWords } from './wording';
 import { standingReports } from './watched';
@@ -140,7 +140,8 @@ export const awaitedWarning = defineMail<{ ownerId: string; warningId: string }>
       const moves = (await standingReports(tx, ownerId))
         .filter((report) => report.warningId === warningId)
         .map((before) => ({ before, after: afterWarningTry(before, mailTry, context.clock.now()) }));
-      await storeReports(context, tx, moves);
+      await storeReports(tx, moves);
+      await passOnWaits(context, tx, moves);
     }),
 });
 

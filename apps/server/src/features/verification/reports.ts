@@ -6,22 +6,18 @@ import type { Context, Database, Transaction } from '../../platform/context';
 import { notifyOwner } from '../accounts/notices';
 import { awaitedWarning, endedMail, reminderMail, reportedMail } from './owner-mail';
 import { ended, isEnded } from './stages';
-import { storeReports } from './store';
+import { passOnWaits, storeReports, type ReportMove } from './store';
 import { reports, type Report } from './tables';
 import { tellVerifiers, type Ending } from './verifier-mail';
 import { liveReports, watchedPackages } from './watched';
 
-export interface ReportMove {
-  /** Absent for a new report. */
-  before?: Report;
-  after: Report;
-}
+export type { ReportMove };
 
 /**
  * Stores what became of some of one owner's reports, and sends what follows from it. However many packages are
  * concerned, each person gets one mail. The caller holds the owner's lock.
  */
-export async function moveReports(context: Context, tx: Transaction, moves: ReportMove[], ending?: Ending) {
+export async function storeMoves(context: Context, tx: Transaction, moves: ReportMove[], ending?: Ending) {
   const ownerId = moves[0]?.after.ownerId;
   if (!ownerId) return;
   const entering = (stage: Report['stage']) =>
@@ -45,7 +41,6 @@ export async function moveReports(context: Context, tx: Transaction, moves: Repo
     await awaitedWarning.queue(context, tx, [{ ownerId, warningId }]);
   }
   await storeReports(
-    context,
     tx,
     moves.map(({ before, after }) => ({
       before,
@@ -72,13 +67,11 @@ export async function moveReports(context: Context, tx: Transaction, moves: Repo
   }
 }
 
-export const cancelReports = (context: Context, tx: Transaction, standing: Report[], ending?: Ending) =>
-  moveReports(
-    context,
-    tx,
-    standing.map((before) => ({ before, after: ended(before, 'cancelled') })),
-    ending,
-  );
+/** For a move that begins with the reports, as a vote or the end of a wait does, and that their packages follow. */
+export async function moveReports(context: Context, tx: Transaction, moves: ReportMove[], ending?: Ending) {
+  await storeMoves(context, tx, moves, ending);
+  await passOnWaits(context, tx, moves);
+}
 
 /** "I'm alive". It takes the lock that a release takes, so it comes wholly before a send or wholly after it. */
 export const cancelAllReports = (
@@ -88,7 +81,9 @@ export const cancelAllReports = (
 ) =>
   withOwner(context, ownerId, async (tx) => {
     await check?.(tx);
-    await cancelReports(context, tx, liveReports(await watchedPackages(tx, ownerId)), 'alive');
+    const standing = liveReports(await watchedPackages(tx, ownerId));
+    const moves = standing.map((before) => ({ before, after: ended(before, 'cancelled') }));
+    await moveReports(context, tx, moves, 'alive');
   });
 
 const confirmsDeathOf = (ownerId: string) =>

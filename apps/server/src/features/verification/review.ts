@@ -1,18 +1,17 @@
 // What an owner's own changes do to reports and verifiers. The caller holds the owner's lock.
-import { sameConditions } from '@sealpost/conditions';
-import { isLive } from '@sealpost/contract';
+import { isLive, type Outcome } from '@sealpost/contract';
 import { eq, inArray } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Context, Transaction } from '../../platform/context';
-import type { StoredPackage } from '../packages/tables';
-import { cancelReports, moveReports } from './reports';
-import { recounted } from './stages';
+import type { WholePackage } from '../packages/contents';
+import { storeMoves } from './reports';
+import { ended, recounted } from './stages';
 import { verifiers } from './tables';
 import { invitationMail } from './verifier-mail';
-import { deathTermsOf, liveReports, standingReports, watchedPackages } from './watched';
+import { deathTermsOf, standingReports, watchedPackages } from './watched';
 
 /** Invites each address that has come to be named, and ends the links of each that no longer is. */
-async function followNames(context: Context, tx: Transaction, ownerId: string): Promise<void> {
+export async function followNames(context: Context, tx: Transaction, ownerId: string): Promise<void> {
   const watched = await watchedPackages(tx, ownerId);
   const addressesIn = (some: typeof watched) => new Set(some.flatMap(({ voters }) => [...voters.keys()]));
   const known = await tx.select().from(verifiers).where(eq(verifiers.ownerId, ownerId));
@@ -38,40 +37,24 @@ async function followNames(context: Context, tx: Transaction, ownerId: string): 
   );
 }
 
-/** Call it once a package's activation, edit, pause, resumption, completion or deletion is written. */
-export async function packageChanged(
+/** Brings a package's report into line with the package, which is already written and is left as it is. */
+export async function followPackage(
   context: Context,
   tx: Transaction,
-  { before, after }: { before: StoredPackage; after: StoredPackage },
+  { before, after, cancelsReport }: Outcome<WholePackage> & { before: WholePackage },
 ): Promise<void> {
-  if (!deathTermsOf(before.conditionTree) && !deathTermsOf(after.conditionTree)) return;
+  if (after.state === 'draft' || !(deathTermsOf(before.conditionTree) || deathTermsOf(after.conditionTree))) return;
+  const gainsVerifiers = !deathTermsOf(before.conditionTree);
+  if (!cancelsReport && !gainsVerifiers && after.state === before.state) return;
+
   const report = (await standingReports(tx, after.ownerId)).find(({ packageId }) => packageId === after.id);
-  if (report) {
-    if (after.deleted || !sameConditions(before.conditionTree, after.conditionTree)) {
-      await cancelReports(context, tx, [report], 'changed');
-    } else if (isLive(after.state)) {
-      const recount = recounted(report, after.state === 'active', context.clock.now());
-      await moveReports(context, tx, [{ before: report, after: recount }]);
-    } else if (report.stage !== 'confirmed') {
-      // Another condition sent the package first, so the report has nothing left to decide.
-      await cancelReports(context, tx, [report]);
-    }
+  if (report && (cancelsReport || isLive(after.state) || report.stage !== 'confirmed')) {
+    // A package that another condition has finished leaves its report nothing to decide.
+    const moved =
+      cancelsReport || !isLive(after.state)
+        ? ended(report, 'cancelled')
+        : recounted(report, after.state === 'active', context.clock.now());
+    await storeMoves(context, tx, [{ before: report, after: moved }], cancelsReport ? 'changed' : undefined);
   }
   await followNames(context, tx, after.ownerId);
-}
-
-/** Call it once these people's mail goes somewhere else. Gives the packages whose votes that cleared. */
-export async function addressesChanged(
-  context: Context,
-  tx: Transaction,
-  ownerId: string,
-  personIds: string[],
-) {
-  const watched = await watchedPackages(tx, ownerId);
-  const naming = watched.filter(({ terms }) => terms.verifierIds.some((id) => personIds.includes(id)));
-  if (naming.length === 0) return [];
-  const cleared = liveReports(naming);
-  await cancelReports(context, tx, cleared, 'changed');
-  await followNames(context, tx, ownerId);
-  return cleared.map(({ packageId }) => packageId);
 }

@@ -17,18 +17,22 @@ const asInserted = Object.fromEntries(
   ]),
 );
 
-/** The one place that writes reports, so that their packages never believe anything else. */
-export async function storeReports(
-  context: Context,
-  tx: Transaction,
-  moves: { before?: Report; after: Report }[],
-) {
+export interface ReportMove {
+  /** Absent for a new report. */
+  before?: Report;
+  after: Report;
+}
+
+export async function storeReports(tx: Transaction, moves: ReportMove[]): Promise<void> {
   if (moves.length === 0) return;
   await tx
     .insert(reports)
     .values(moves.map(({ after }) => after))
     .onConflictDoUpdate({ target: reports.id, set: asInserted });
+}
 
+/** Tells packages where their waits now stand. A change to a package needs none of this: it works that out itself. */
+export async function passOnWaits(context: Context, tx: Transaction, moves: ReportMove[]): Promise<void> {
   // Reports move together, so most come to the same wait. A package with two moves is left with its last.
   const waits = new Map<string, ReturnType<typeof waitOf>>();
   for (const { before, after } of moves) {

@@ -4,7 +4,7 @@ import type { Context } from '../../platform/context';
 import { itemRows } from '../../features/items/rows';
 import { serverInfo } from '../operations/server-info';
 import { packageRows } from '../../features/packages/rows';
-import { personRows } from '../../features/people/rows';
+import { personRows } from '../people/rows';
 import { verificationRows } from '../../features/verification/rows';
 import { findOwner, userRecord } from '../../features/accounts/account';
 

@@ -7,6 +7,7 @@ import type { Duty } from '../../platform/feature';
 import { defineOwnerMail } from '../../features/accounts/owner-mail';
 import { DAY, later } from '../../platform/time';
 import { isOwnerGone } from '../../features/verification/reports';
+import { addressBookOf } from '../../features/packages/checks';
 import { BATCH } from '../../features/packages/schedule';
 import { addressChecks, packageRecipients, packages } from '../../features/packages/tables';
 
@@ -20,16 +21,17 @@ const aYearAfter = (now: Date) => later(now, 365 * DAY);
 
 const addressCheckMail = defineOwnerMail('address-check', async ({ db }, ownerId) => {
   const found = await db
-    .selectDistinct({ address: packageRecipients.address })
+    .selectDistinct({ id: packageRecipients.recipientId })
     .from(packageRecipients)
     .innerJoin(packages, eq(packages.id, packageRecipients.packageId))
     .where(and(eq(packages.ownerId, ownerId), isLivePackage, isFarOff));
+  const book = await addressBookOf(db, ownerId);
   if (found.length === 0 || (await isOwnerGone(db, ownerId))) return null;
   return {
     subject: 'Are these addresses still right?',
     blocks: [
       'You have packages waiting to be sent, and addresses change over the years. They will go to:',
-      { list: found.flatMap(({ address }) => address ?? []).sort() },
+      { list: [...new Set(found.flatMap(({ id }) => book.get(id)?.email ?? []))].sort() },
       'If one is out of date, change it under People, and check your verifiers’ addresses there too. If all are right, there is nothing to do.',
     ],
   };

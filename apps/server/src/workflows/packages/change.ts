@@ -1,76 +1,105 @@
-import { canMove, type PackageMove, type PackageRow, Refusal, stateAfter } from '@sealpost/contract';
+import {
+  changePackage,
+  type PackageChange,
+  type PackageFields,
+  type PackageRow,
+  Refusal,
+  type Sealing,
+} from '@sealpost/contract';
 import { eq } from 'drizzle-orm';
-import type { Context, Transaction } from '../../platform/context';
-import { packageChanged } from '../../features/verification/review';
-import { requireConsent } from '../../features/packages/checks';
-import { releasePackages } from './release';
-import { packageRows, storedPackages } from '../../features/packages/rows';
-import { packages, type StoredPackage } from '../../features/packages/tables';
+import { presentCourierKeyId } from '../../courier/key-check';
+import { withOwner } from '../../features/accounts/owner-lock';
+import { endDeliveries } from '../../features/deliveries/ending';
+import { deliveries } from '../../features/deliveries/tables';
+import {
+  addressBookOf,
+  birthDatesIn,
+  checkContents,
+  requireConsent,
+  requireCourierKey,
+  requireReady,
+  requireWholeSealing,
+  treeErrors,
+} from '../../features/packages/checks';
+import { storeContents } from '../../features/packages/contents';
+import { packageFor, packageRow, type PackageTarget } from '../../features/packages/rows';
+import { packages } from '../../features/packages/tables';
+import { settleMovedRepeats } from '../../features/packages/zone-rules';
+import type { Context } from '../../platform/context';
+import { watchAddresses } from './address-checks';
+import { storeOutcomes } from './outcomes';
 
-export interface PackageTarget {
-  ownerId: string;
-  id: string;
-  /** The revision that the owner was looking at. Only a deletion goes ahead without one. */
-  revision?: number;
-}
+type OwnerChange = Exclude<PackageChange, { kind: 'edit' | 'people' | 'time' }> | { kind: 'edit'; schedule: PackageFields };
 
-/** The package that a request is about, if it is this owner's, unchanged since they saw it, and open to the move. */
-export async function packageFor(
-  tx: Transaction,
-  { ownerId, id, revision }: PackageTarget,
-  move: PackageMove,
-) {
-  const [row] = await storedPackages(tx, ownerId, [id]);
-  if (!row || row.deleted) throw new Refusal('not_found');
-  if (revision !== undefined && revision !== row.revision) throw new Refusal('stale', { packageIds: [id] });
-  if (!canMove(row.state, move)) throw new Refusal('wrong_state');
-  return row;
-}
-
-export async function packageRow(tx: Transaction, { ownerId, id }: PackageTarget): Promise<PackageRow> {
-  const [row] = await packageRows(tx, ownerId, [id]);
-  if (!row) throw new Refusal('not_found');
-  return row;
-}
-
-export interface Change {
-  move: PackageMove;
-  now: Date;
-  set?: Partial<StoredPackage>;
+interface Brought {
+  sealing?: Sealing;
   /** The owner has agreed to a send at once. */
   sendAtOnce?: boolean;
-  demanded?: { once: boolean };
 }
 
-/** The end of every owner's move: store it, tell verification, and send whatever it made due. */
-export async function commitChange(
-  context: Context,
-  tx: Transaction,
-  before: StoredPackage,
-  { move, now, set, sendAtOnce = false, demanded }: Change,
-): Promise<PackageRow> {
-  const state = stateAfter(before.state, move) ?? before.state;
-  const changes = {
-    ...set,
-    state,
-    revision: before.revision + 1,
-    updatedAt: now,
-    nextDueAt: null,
-    stuckSince: null,
-  };
-  await tx.update(packages).set(changes).where(eq(packages.id, before.id));
-  if (before.state === 'draft' && move !== 'activate') return packageRow(tx, before);
-
-  await packageChanged(context, tx, { before, after: { ...before, ...changes } });
-  // Verification may have cleared the votes, so the package is read again.
-  const rows = await storedPackages(tx, before.ownerId, [before.id]);
-  await requireConsent(tx, rows, now, sendAtOnce);
-  await releasePackages(
-    context,
-    tx,
-    rows.filter((row) => row.state === 'active'),
-    now,
-    demanded,
+const sealingMissing = () =>
+  new Refusal(
+    'invalid_request',
+    {},
+    'This change must bring a new sealing of the package. If the app sent none, update it.',
   );
-  return packageRow(tx, before);
+
+/** Every change that an owner makes to one package: checks it, stores it, and sends whatever it made due. */
+export async function applyChange(
+  context: Context,
+  target: PackageTarget,
+  change: OwnerChange,
+  { sealing: offered, sendAtOnce = false }: Brought = {},
+): Promise<PackageRow> {
+  const courierKeyId = offered ? await presentCourierKeyId(context) : null;
+  return withOwner(context, target.ownerId, async (tx) => {
+    const { id, ownerId } = target;
+    const now = context.clock.now();
+    const book = await addressBookOf(tx, ownerId);
+    const birthDates = birthDatesIn(book);
+    const before = settleMovedRepeats(await packageFor(tx, target), birthDates, now);
+    const outcome = changePackage(before, change, birthDates, now);
+    const { kind } = change;
+
+    const sealing = outcome.needsSealing ? offered : undefined;
+    if (outcome.needsSealing && !sealing) throw sealingMissing();
+    if (sealing) requireCourierKey(sealing, courierKeyId);
+    const { encRecord, keyCards, recipientIds } = kind === 'edit' ? change.schedule : before;
+    const { wrappedKeys, encNote, courierKeyId: sealedTo } = sealing ?? before;
+    const own = {
+      encRecord,
+      keyCards,
+      conditionTree: outcome.after.conditionTree,
+      repeatContents: outcome.after.repeatContents,
+      activatedAt: outcome.after.activatedAt,
+      deleted: kind === 'delete',
+      revision: before.revision + 1,
+      updatedAt: now,
+    };
+    const after = {
+      ...outcome.after,
+      ...own,
+      wrappedKeys,
+      encNote,
+      courierKeyId: sealedTo,
+      recipientIds: own.deleted ? [] : recipientIds,
+    };
+
+    if (kind === 'edit' || kind === 'activate') {
+      const problems = await checkContents(tx, ownerId, after, book);
+      if (after.state !== 'draft') {
+        const saved = kind === 'edit' ? before : undefined;
+        requireReady(id, [...problems, ...treeErrors(after, saved, book, now)]);
+      }
+    }
+    if (sealing) requireWholeSealing(id, sealing, after, (recipientId) => book.get(recipientId)?.email);
+    requireConsent([outcome], sendAtOnce);
+
+    await tx.update(packages).set(own).where(eq(packages.id, id));
+    if (sealing || kind === 'edit' || own.deleted) await storeContents(tx, [{ ...after, packageId: id, sealing }]);
+    if (kind === 'activate') await watchAddresses(tx, ownerId, now);
+    if (own.deleted) await endDeliveries(tx, eq(deliveries.packageId, id));
+    await storeOutcomes(context, tx, [{ ...outcome, before, after }], birthDates, now);
+    return packageRow(tx, target);
+  });
 }

@@ -1,13 +1,15 @@
+import { changePackage } from '@sealpost/contract';
 import { and, eq, lte, min, sql } from 'drizzle-orm';
 import { lockOwners } from '../../features/accounts/owner-lock';
 import { among } from '../../platform/database/many-rows';
 import type { Context } from '../../platform/context';
 import type { Duty } from '../../platform/feature';
 import { later, MINUTE } from '../../platform/time';
-import { releasePackages } from './release';
-import { BATCH } from '../../features/packages/schedule';
+import { storeOutcomes } from './outcomes';
+import { withContents } from '../../features/packages/contents';
+import { BATCH, birthDatesFor } from '../../features/packages/schedule';
 import { packages } from '../../features/packages/tables';
-import { settleMovedRepeats } from './zone-rules';
+import { settleMovedRepeats } from '../../features/packages/zone-rules';
 
 type Due = { id: string; ownerId: string };
 
@@ -19,7 +21,11 @@ const release = (context: Context, due: Due[]) =>
     // Read again under the locks: an edit, a cancel or another server may have come first.
     const rows = await tx.select().from(packages).where(among(packages.id, due));
     const now = context.clock.now();
-    await releasePackages(context, tx, await settleMovedRepeats(tx, rows, now), now);
+    const birthDates = await birthDatesFor(tx, rows);
+    const outcomes = (await withContents(tx, rows))
+      .map((row) => settleMovedRepeats(row, birthDates, now))
+      .map((before) => ({ before, ...changePackage(before, { kind: 'time' }, birthDates, now) }));
+    await storeOutcomes(context, tx, outcomes, birthDates, now);
   });
 
 /** One damaged package must not hold up those that are due with it, or after it. */

@@ -3,21 +3,13 @@ import type { Session } from '../../features/accounts/sessions';
 import type { Feature } from '../../platform/feature';
 import { serve } from '../../platform/http/serve';
 import { askToCheckAddresses } from './address-checks';
-import type { PackageTarget } from './change';
+import { createDraft, forgetDeletedDrafts } from '../../features/packages/drafts';
+import type { PackageTarget } from '../../features/packages/rows';
+import { applyChange } from './change';
 import { releaseDuePackages } from './due';
-import { activatePackage, savePackage } from './editing';
-import {
-  approvePackage,
-  deletePackage,
-  forgetDeletedDrafts,
-  pausePackage,
-  resumePackage,
-  sendPackageToday,
-  withdrawApproval,
-} from './moves';
 import { previewPackage } from './preview';
 import { resealPackage } from './reseal';
-import { followZoneRules } from './zone-rules';
+import { followZoneRules } from '../../features/packages/zone-rules';
 
 const target = (call: {
   session: Session;
@@ -31,22 +23,27 @@ const target = (call: {
 
 export const packagesFeature: Feature = {
   routes: [
-    serve(routes.savePackage, (context, call) => savePackage(context, target(call), call.body)),
-    serve(routes.activatePackage, (context, call) => activatePackage(context, target(call), call.body)),
+    serve(routes.savePackage, (context, call) =>
+      call.body.revision === 0
+        ? createDraft(context, target(call), call.body.fields)
+        : applyChange(context, target(call), { kind: 'edit', schedule: call.body.fields }, call.body),
+    ),
+    serve(routes.activatePackage, (context, call) => applyChange(context, target(call), { kind: 'activate' }, call.body)),
+    serve(routes.pausePackage, (context, call) => applyChange(context, target(call), { kind: 'pause' })),
+    serve(routes.resumePackage, (context, call) => applyChange(context, target(call), { kind: 'resume' }, call.body)),
+    serve(routes.approvePackage, (context, call) => applyChange(context, target(call), { kind: 'approve' }, call.body)),
+    // Taking a tap back makes nothing due, so whatever goes now was going anyway.
+    serve(routes.withdrawApproval, (context, call) =>
+      applyChange(context, target(call), { kind: 'withdrawApproval' }, { sendAtOnce: true }),
+    ),
+    serve(routes.sendPackageToday, (context, call) =>
+      applyChange(context, target(call), { kind: 'sendToday' }, { sendAtOnce: true }),
+    ),
+    serve(routes.deletePackage, (context, call) => applyChange(context, target(call), { kind: 'delete' })),
     serve(routes.resealPackage, (context, { session, params, body }) =>
       resealPackage(context, session.ownerId, { ...body, packageId: params.id }),
     ),
-    serve(routes.pausePackage, (context, call) => pausePackage(context, target(call))),
-    serve(routes.resumePackage, (context, call) =>
-      resumePackage(context, target(call), call.body.sendAtOnce),
-    ),
-    serve(routes.approvePackage, (context, call) =>
-      approvePackage(context, target(call), call.body.sendAtOnce),
-    ),
-    serve(routes.withdrawApproval, (context, call) => withdrawApproval(context, target(call))),
-    serve(routes.sendPackageToday, (context, call) => sendPackageToday(context, target(call))),
     serve(routes.previewPackage, (context, call) => previewPackage(context, target(call), call.body.sealing)),
-    serve(routes.deletePackage, (context, call) => deletePackage(context, target(call))),
   ],
   duties: [releaseDuePackages, askToCheckAddresses],
   chores: [followZoneRules, forgetDeletedDrafts],

@@ -1,4 +1,4 @@
-import { Refusal, type Sealing } from '@sealpost/contract';
+import { canMove, itemsToSend, nothingNew, Refusal, type Sealing } from '@sealpost/contract';
 import { withOwner } from '../../features/accounts/owner-lock';
 import { among } from '../../platform/database/many-rows';
 import type { Context } from '../../platform/context';
@@ -7,16 +7,14 @@ import { consign } from '../../features/deliveries/create';
 import { items } from '../../features/items/tables';
 import { countUse } from '../../platform/operations/rate-counts';
 import { DAY, later } from '../../platform/time';
-import { packageFor, type PackageTarget } from './change';
+import { packageFor, type PackageTarget } from '../../features/packages/rows';
 import {
   addressBookOf,
   checkContents,
-  nothingNew,
   requireCourierKey,
   requireReady,
   requireWholeSealing,
 } from '../../features/packages/checks';
-import { contentsOf, itemsToSend } from '../../features/packages/contents';
 
 const PREVIEWS_A_DAY = 30;
 
@@ -28,13 +26,13 @@ export async function previewPackage(
 ): Promise<void> {
   const presentKeyId = await presentCourierKeyId(context);
   await withOwner(context, target.ownerId, async (tx, owner) => {
-    const row = await packageFor(tx, target, 'edit');
-    const contents = (await contentsOf(tx, [row]))(row.id);
+    const row = await packageFor(tx, target);
+    if (!canMove(row.state, 'edit')) throw new Refusal('wrong_state');
     requireCourierKey(sealing, presentKeyId);
-    requireReady(row.id, await checkContents(tx, owner.id, contents, await addressBookOf(tx, owner.id)));
-    const recipientIds = contents.recipientIds.filter((id) => id === sealing.recipients[0]?.recipientId);
-    requireWholeSealing(row.id, sealing, { ...contents, recipientIds }, () => owner.email);
-    const itemIds = itemsToSend(row, contents.itemIds);
+    requireReady(row.id, await checkContents(tx, owner.id, row, await addressBookOf(tx, owner.id)));
+    const recipientIds = row.recipientIds.filter((id) => id === sealing.recipients[0]?.recipientId);
+    requireWholeSealing(row.id, sealing, { ...row, recipientIds }, () => owner.email);
+    const itemIds = itemsToSend(row);
     if (itemIds.length === 0) throw nothingNew();
     if ((await countUse(context, `preview:${owner.id}`, DAY, tx)).count > PREVIEWS_A_DAY)
       throw new Refusal('rate_limited');
@@ -49,7 +47,8 @@ export async function previewPackage(
       ...sealing,
       packageId: row.id,
       encRecord: row.encRecord,
-      keyCards: row.keyCards,
+      // The preview's words take a card's place, so neither the courier nor the mailbox holds a key to any item.
+      keyCards: true,
       preparedAt: row.activatedAt ?? now,
       items: itemIds.flatMap((id) => {
         const [item, wrappedItemKey] = [current.get(id), wraps.get(id)];

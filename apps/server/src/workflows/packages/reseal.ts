@@ -1,60 +1,48 @@
-import { type PackageRow, Refusal, type Sealing } from '@sealpost/contract';
+import { goesByItself, type PackageRow, Refusal, type Reseals } from '@sealpost/contract';
 import { sql } from 'drizzle-orm';
-import { withOwner } from '../../features/accounts/owner-lock';
-import { among } from '../../platform/database/many-rows';
-import type { Context, Transaction } from '../../platform/context';
 import { presentCourierKeyId } from '../../courier/key-check';
-import { packageRow } from './change';
-import {
-  type AddressBook,
-  addressBookOf,
-  requireCourierKey,
-  requireWholeSealing,
-} from '../../features/packages/checks';
-import { contentsOf, storeContents } from '../../features/packages/contents';
-import { storedPackages } from '../../features/packages/rows';
-import { packages, type StoredPackage } from '../../features/packages/tables';
+import { withOwner } from '../../features/accounts/owner-lock';
+import { type AddressBook, addressBookOf, requireCourierKey, requireWholeSealing } from '../../features/packages/checks';
+import { storeContents, withContents } from '../../features/packages/contents';
+import { packageFor, packageRow, storedPackages } from '../../features/packages/rows';
+import { packages } from '../../features/packages/tables';
+import type { Context, Transaction } from '../../platform/context';
+import { among } from '../../platform/database/many-rows';
 
-export interface Reseal {
-  packageId: string;
-  revision: number;
-  sealing: Sealing;
-}
+type Reseal = Reseals['reseals'][number];
 
-/** Replaces the wraps and envelopes of activated packages, delivered ones too, and nothing else about them. */
+/** Replaces the wraps and envelopes of packages, and nothing else. One that no longer holds any is left without. */
 export async function applyReseals(
   context: Context,
   tx: Transaction,
-  all: StoredPackage[],
+  ownerId: string,
   reseals: Reseal[],
   book: AddressBook,
-) {
+): Promise<void> {
+  if (reseals.length === 0) return;
   const ids = reseals.map(({ packageId }) => packageId);
   if (new Set(ids).size < ids.length) throw new Refusal('invalid_request', {}, 'A package is listed twice.');
   const courierKeyId = await presentCourierKeyId(context);
-  const byId = new Map(all.map((row) => [row.id, row]));
-  const contents = await contentsOf(tx, ids);
-  for (const { packageId, revision, sealing } of reseals) {
+  const rows = await withContents(tx, await storedPackages(tx, ownerId, ids));
+  const byId = new Map(rows.map((row) => [row.id, row]));
+  const sealed = reseals.flatMap(({ packageId, revision, sealing }) => {
     const row = byId.get(packageId);
-    if (!row?.wrappedKeys || row.revision !== revision)
-      throw new Refusal('stale', { packageIds: [packageId] });
+    if (row?.revision !== revision) throw new Refusal('stale', { packageIds: [packageId] });
+    if (!goesByItself(row)) return [];
     requireCourierKey(sealing, courierKeyId);
-    requireWholeSealing(packageId, sealing, contents(packageId), (id) => book.get(id)?.email);
-  }
-  await storeContents(
-    tx,
-    reseals.map(({ packageId, sealing }) => ({ ...contents(packageId), packageId, sealing })),
-  );
+    requireWholeSealing(packageId, sealing, row, (id) => book.get(id)?.email);
+    return { ...row, packageId, sealing };
+  });
+  await storeContents(tx, sealed);
   await tx
     .update(packages)
     .set({ revision: sql`${packages.revision} + 1`, updatedAt: context.clock.now() })
-    .where(among(packages.id, ids));
+    .where(among(packages.id, sealed));
 }
 
 export const resealPackage = (context: Context, ownerId: string, reseal: Reseal): Promise<PackageRow> =>
   withOwner(context, ownerId, async (tx) => {
-    const found = await storedPackages(tx, ownerId, [reseal.packageId]);
-    if (found.length === 0) throw new Refusal('not_found');
-    await applyReseals(context, tx, found, [reseal], await addressBookOf(tx, ownerId));
-    return packageRow(tx, { ownerId, id: reseal.packageId });
+    const row = await packageFor(tx, { ownerId, id: reseal.packageId });
+    await applyReseals(context, tx, ownerId, [reseal], await addressBookOf(tx, ownerId));
+    return packageRow(tx, row);
   });

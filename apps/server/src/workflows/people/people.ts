@@ -1,14 +1,16 @@
 import { clockAt } from '@sealpost/conditions';
-import { Refusal, type PersonFields, type routes } from '@sealpost/contract';
+import { Refusal, type PersonFields } from '@sealpost/contract';
 import { eq } from 'drizzle-orm';
 import { withOwner } from '../../features/accounts/owner-lock';
 import { requireRoom } from '../../features/accounts/usage';
 import type { Context } from '../../platform/context';
-import type { Call } from '../../platform/http/serve';
-import { applyPersonChange, detachPerson } from '../packages/dependents';
+import { followPersonChange, type PersonEdit } from './follow-change';
+import { personRows } from './rows';
+import { addressBookOf } from '../../features/packages/checks';
+import { detachPerson } from '../packages/dependents';
 import { packageRows } from '../../features/packages/rows';
-import { addressesChanged } from '../../features/verification/review';
-import { addressesOf, personRows, storedPeople } from '../../features/people/rows';
+import { followNames } from '../../features/verification/review';
+import { storedPeople } from '../../features/people/rows';
 import { people, type Person } from '../../features/people/tables';
 
 const invalid = (message: string) => new Refusal('invalid_request', {}, message);
@@ -41,8 +43,6 @@ function requirePastBirth({ birthDate }: PersonFields, now: Date): void {
   }
 }
 
-type PersonEdit = Call<typeof routes.savePerson>['body'];
-
 export const savePerson = (context: Context, ownerId: string, id: string, edit: PersonEdit) =>
   withOwner(context, ownerId, async (tx, owner) => {
     const { revision, fields } = edit;
@@ -54,14 +54,11 @@ export const savePerson = (context: Context, ownerId: string, id: string, edit: 
     requirePastBirth(fields, now);
 
     const after = { ...fields, id, ownerId, revision: revision + 1, createdAt: before?.createdAt ?? now };
-    let clearedIds: string[] = [];
+    let changedIds: string[] = [];
     if (before) {
+      const oldBook = await addressBookOf(tx, ownerId);
       await tx.update(people).set(after).where(eq(people.id, id));
-      const old = addressesOf(everyone);
-      const present = addressesOf(everyone.map((person) => (person === before ? after : person)));
-      const movedIds = [...present.keys()].filter((personId) => present.get(personId) !== old.get(personId));
-      // Votes go first, so that nothing below can send on the strength of one that no longer counts.
-      if (movedIds.length > 0) clearedIds = await addressesChanged(context, tx, ownerId, movedIds);
+      changedIds = await followPersonChange(context, tx, after, oldBook, edit);
     } else {
       await requireRoom(tx, owner, { people: 1 });
       const created = await tx
@@ -72,15 +69,9 @@ export const savePerson = (context: Context, ownerId: string, id: string, edit: 
       if (created.length === 0) throw new Refusal('already_exists');
     }
 
-    const changed = await applyPersonChange(context, tx, { ...edit, ownerId, before, after });
-    const onlyCleared = clearedIds.filter((packageId) => !changed.some((row) => row.id === packageId));
     const person = (await personRows(tx, ownerId)).find((row) => row.id === id);
     if (!person) throw new Error('The person was not stored.');
-    return {
-      person,
-      packages:
-        onlyCleared.length > 0 ? [...changed, ...(await packageRows(tx, ownerId, onlyCleared))] : changed,
-    };
+    return { person, packages: changedIds.length > 0 ? await packageRows(tx, ownerId, changedIds) : [] };
   });
 
 export const deletePerson = (context: Context, ownerId: string, id: string) =>
@@ -90,5 +81,5 @@ export const deletePerson = (context: Context, ownerId: string, id: string) =>
     requireNobodyInCare(id, everyone);
     await detachPerson(tx, ownerId, id);
     await tx.delete(people).where(eq(people.id, id));
-    await addressesChanged(context, tx, ownerId, [id]);
+    await followNames(context, tx, ownerId);
   });

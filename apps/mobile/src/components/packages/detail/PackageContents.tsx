@@ -1,4 +1,5 @@
-import { repeats, type Package } from '@sealpost/client';
+import type { Package } from '@sealpost/client';
+import { repeats } from '@sealpost/contract';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { View } from 'react-native';

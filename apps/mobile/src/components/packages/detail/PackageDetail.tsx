@@ -8,7 +8,8 @@ import { Column, Notice, Screen, SectionHeading } from '@/components/kit';
 import { PackageVerification } from '@/components/verification/PackageVerification';
 import { KeyCards } from '../cards/KeyCards';
 import { hasRunOut } from '../outlook';
-import { Rehearsal } from '../review/Rehearsal';
+import { Preview } from '../review/Preview';
+import { Mismatch } from './Mismatch';
 import { Approval, MainMoves, MoreMoves } from './Moves';
 import { PackageContents } from './PackageContents';
 import { Recipients } from './Recipients';
@@ -45,6 +46,7 @@ export function PackageDetail({ planned }: { planned: Package }) {
           Everything inside has been sent. Add something, or the next send is skipped.
         </Notice>
       )}
+      <Mismatch planned={planned} />
       <Approval planned={planned} />
 
       <Column>
@@ -73,7 +75,7 @@ export function PackageDetail({ planned }: { planned: Package }) {
               <KeyCards recipientIds={recipientIds} />
             </Column>
           )}
-          {canMove(state, 'edit') && <Rehearsal packages={[planned]} save={async () => [planned]} />}
+          {canMove(state, 'edit') && <Preview packages={[planned]} save={async () => [planned]} />}
           {state !== 'draft' && <DeliveryHistory packageId={id} />}
         </>
       )}

@@ -1,5 +1,5 @@
-import { packageDraftSchema, peopleWith, repeats, type Package } from '@sealpost/client';
-import { canMove, isLive } from '@sealpost/contract';
+import { packageDraftSchema, keyCardsFor, peopleWith, type Package } from '@sealpost/client';
+import { canMove, isLive, repeats } from '@sealpost/contract';
 import { useState } from 'react';
 import * as z from 'zod';
 import { ItemPicker } from '@/components/items';
@@ -164,9 +164,9 @@ export function PackageEditor({ planned }: { planned: Package }) {
       )}
       <NoteFields note={fields.note} greeting={fields.greeting} onChange={set} />
       <OpeningChoice
-        keyCards={fields.keyCards}
-        recipientIds={fields.recipientIds}
-        onChange={(keyCards) => set({ keyCards })}
+        packages={[{ ...planned, ...fields }]}
+        keyCards={live ? fields.keyCards : keyCardsFor([fields], contents)}
+        onChange={set}
       />
 
       <ItemPicker

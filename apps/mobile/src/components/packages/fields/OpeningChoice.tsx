@@ -1,15 +1,21 @@
-import { Card, Choice, Column, SectionHeading } from '@/components/kit';
+import { openingAdvice, type PackageDraft } from '@sealpost/client';
+import { Card, Choice, Column, SectionHeading, Text } from '@/components/kit';
+import { useContents } from '@/hooks/useContents';
+import { useNow } from '@/hooks/useNow';
 import { KeyCards } from '../cards/KeyCards';
 
 const TITLE = 'How it opens';
 
 interface OpeningChoiceProps {
-  keyCards: boolean;
-  recipientIds: string[];
-  onChange: (keyCards: boolean) => void;
+  packages: PackageDraft[];
+  /** Undefined until the owner has chosen. */
+  keyCards: boolean | undefined;
+  onChange: (choice: { keyCards: boolean; openingChosen: true }) => void;
 }
 
-export function OpeningChoice({ keyCards, recipientIds, onChange }: OpeningChoiceProps) {
+export function OpeningChoice({ packages, keyCards, onChange }: OpeningChoiceProps) {
+  const contents = useContents((all) => all);
+  const advice = openingAdvice(packages, contents, useNow());
   return (
     <Column>
       <SectionHeading title={TITLE} />
@@ -18,21 +24,24 @@ export function OpeningChoice({ keyCards, recipientIds, onChange }: OpeningChoic
           kind="radio"
           icon="link-outline"
           label="Link only"
-          hint="Nothing for them to keep. Whoever runs this server, or can read their email, could open it too."
-          checked={!keyCards}
-          onChange={() => onChange(false)}
+          hint="They need only their email. The risk: whoever runs this server, or can read their email, could open it too."
+          checked={keyCards === false}
+          onChange={() => onChange({ keyCards: false, openingChosen: true })}
         />
         <Choice
           kind="radio"
           icon="key-outline"
           tone="accent"
           label="Link and key card"
-          hint="They also need a card that you print and hand over. No server ever holds it."
-          checked={keyCards}
-          onChange={() => onChange(true)}
+          hint="They also need a card that you print and hand over, which the server does not have. The risk: if it is lost after you are gone, nobody can open this."
+          checked={keyCards === true}
+          onChange={() => onChange({ keyCards: true, openingChosen: true })}
         />
       </Card>
-      {keyCards && <KeyCards recipientIds={recipientIds} />}
+      <Text variant="small" colour="muted">
+        For this one we suggest {advice.keyCards ? 'a key card' : 'link only'}. {advice.reason}
+      </Text>
+      {keyCards && <KeyCards recipientIds={[...new Set(packages.flatMap(({ recipientIds }) => recipientIds))]} />}
     </Column>
   );
 }

@@ -1,5 +1,6 @@
-import { peopleWith, repeats, type PackageDraft } from '@sealpost/client';
+import { peopleWith, type PackageDraft } from '@sealpost/client';
 import { countOf, factsOf, upcomingDeliveries } from '@sealpost/conditions';
+import { repeats } from '@sealpost/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ConditionSummary } from '@/components/conditions';

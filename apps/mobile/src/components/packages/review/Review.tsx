@@ -1,13 +1,14 @@
-import { namesOf, peopleWith, verifiersOf, type Package, type PackageDraft } from '@sealpost/client';
+import { keyCardsFor, namesOf, peopleWith, type Package, type PackageDraft } from '@sealpost/client';
+import { verifiersOf } from '@sealpost/contract';
 import { useState, type ReactNode } from 'react';
-import { Button, Column, Notice, Screen, SectionHeading, toast, useAction } from '@/components/kit';
+import { Button, Column, Notice, Screen, SectionHeading, Sheet, Text, toast, useAction } from '@/components/kit';
 import { useContents } from '@/hooks/useContents';
 import { useVault } from '@/hooks/useVault';
 import { activatePackages } from '@/store/packageMoves';
 import { OpeningChoice } from '../fields/OpeningChoice';
 import { FindingNotes, useInspection, type Remedies } from './FindingNotes';
 import { PackageReview } from './PackageReview';
-import { Rehearsal } from './Rehearsal';
+import { Preview } from './Preview';
 import { Sealing } from './Sealing';
 
 interface ReviewProps<Draft> extends Remedies<Draft> {
@@ -19,7 +20,7 @@ interface ReviewProps<Draft> extends Remedies<Draft> {
   save: () => Promise<Package[]>;
   /** An activation or a preview has ended, whether or not it worked. */
   onSettled?: () => void;
-  onKeyCards: (keyCards: boolean) => void;
+  onOpening: (choice: Pick<PackageDraft, 'keyCards' | 'openingChosen'>) => void;
   otherAction?: ReactNode;
 }
 
@@ -33,9 +34,13 @@ export function Review<Draft extends PackageDraft & { id: string }>(props: Revie
   const inspect = useInspection();
   const [share, setShare] = useState<number>();
 
-  const activation = useAction(async () => {
+  const packagesById = useContents((contents) => contents.packagesById);
+  const keyCards = keyCardsFor(packages, { packagesById });
+  const [asking, setAsking] = useState(false);
+
+  const activation = useAction(async (withCards: boolean) => {
     try {
-      await activatePackages(vault, packages, save, setShare);
+      await activatePackages(vault, packages, withCards, save, setShare);
     } finally {
       setShare(undefined);
       onSettled?.();
@@ -49,7 +54,8 @@ export function Review<Draft extends PackageDraft & { id: string }>(props: Revie
   function activate() {
     const blocker = packages.flatMap(inspect).find(({ kind }) => kind === 'error');
     if (blocker) toast.error(`Not ready yet. ${blocker.message}`);
-    else void activation.run();
+    else if (keyCards === undefined) setAsking(true);
+    else void activation.run(keyCards);
   }
 
   return (
@@ -82,12 +88,27 @@ export function Review<Draft extends PackageDraft & { id: string }>(props: Revie
           nothing of what is inside, or who gets it. You may want to tell them yourself first.
         </Notice>
       )}
-      <OpeningChoice
-        keyCards={packages.some(({ keyCards }) => keyCards)}
-        recipientIds={[...new Set(packages.flatMap(({ recipientIds }) => recipientIds))]}
-        onChange={props.onKeyCards}
-      />
-      <Rehearsal packages={packages} save={save} onSettled={onSettled} />
+      {!asking && <OpeningChoice packages={packages} keyCards={keyCards} onChange={props.onOpening} />}
+      <Sheet
+        title="One thing to decide"
+        visible={asking}
+        onClose={() => setAsking(false)}
+        footer={
+          <Button
+            icon="lock-closed-outline"
+            label={activateLabel(packages.length)}
+            disabled={keyCards === undefined}
+            onPress={() => {
+              setAsking(false);
+              activate();
+            }}
+          />
+        }
+      >
+        <Text colour="muted">Your next package starts with the same answer, and you can always change it.</Text>
+        <OpeningChoice packages={packages} keyCards={keyCards} onChange={props.onOpening} />
+      </Sheet>
+      <Preview packages={packages} save={save} onSettled={onSettled} />
     </Screen>
   );
 }

@@ -37,7 +37,7 @@ export function SavedReview({ ids }: { ids: string[] }) {
       onEdit={({ id }, topic) => router.push(`/package/${id}/${topic === 'when' ? 'conditions' : 'edit'}`)}
       onConditions={(draft, conditionTree) => void update.run([draft], { conditionTree })}
       onSplit={(draft) => void split.run(draft)}
-      onKeyCards={(keyCards) => void update.run(drafts, { keyCards })}
+      onOpening={(choice) => void update.run(drafts, choice)}
     />
   );
 }

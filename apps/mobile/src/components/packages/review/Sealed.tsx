@@ -1,4 +1,5 @@
 import type { Package } from '@sealpost/client';
+import { goesByItself } from '@sealpost/contract';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { Button, Column, IconTile, Screen, space, Text } from '@/components/kit';
@@ -13,6 +14,12 @@ function wordsFor(packages: Package[]) {
     };
   }
   const [subject, object] = packages.length > 1 ? ['They go', 'them'] : ['It goes', 'it'];
+  if (!packages.some(goesByItself)) {
+    return {
+      title: 'Ready when you are',
+      message: `Nothing goes until you tap Send now, and until then the server has no key to ${object}.`,
+    };
+  }
   return {
     title: 'Sealed',
     message: `${subject} when the time comes, even with the app closed. Until then you can change ${object} or pause ${object}.`,

@@ -9,7 +9,7 @@ export function Sealing({ share }: { share: number }) {
         <EmptyState
           icon="lock-closed-outline"
           title="Sealing…"
-          message="This device is making the keys that let it go without you. Keep the app open."
+          message="This device is making the package ready. Keep the app open."
         />
         <ProgressBar value={share} label="Sealing" />
       </View>

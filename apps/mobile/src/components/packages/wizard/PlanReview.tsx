@@ -51,7 +51,7 @@ export function PlanReview({ packages, change, heading, onBack, onSaved }: PlanR
       onEdit={({ part }, step) => change((plan) => ({ ...plan, step, whenPart: part, reviewed: true }))}
       onConditions={({ part }, conditionTree) => change((plan) => withPart(plan, part, { conditionTree }))}
       onSplit={(together) => change((plan) => withOneEach(plan, together, vault.contents.peopleById))}
-      onKeyCards={(keyCards) => change((plan) => ({ ...plan, keyCards }))}
+      onOpening={(choice) => change((plan) => ({ ...plan, ...choice }))}
       otherAction={
         <Button
           variant="text"

@@ -1,4 +1,5 @@
-import { repeats, withPart, type PackagePlan } from '@sealpost/client';
+import { withPart, type PackagePlan } from '@sealpost/client';
+import { repeats } from '@sealpost/contract';
 import { useState } from 'react';
 import { ItemPicker } from '@/components/items';
 import { SectionHeading } from '@/components/kit';

@@ -1,4 +1,5 @@
-import { repeats, withOneEach, withPart, type PlannedPackage } from '@sealpost/client';
+import { withOneEach, withPart, type PlannedPackage } from '@sealpost/client';
+import { repeats } from '@sealpost/contract';
 import { useState } from 'react';
 import { ConditionBuilder } from '@/components/conditions';
 import { useVault } from '@/hooks/useVault';

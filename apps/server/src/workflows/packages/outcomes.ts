@@ -1,0 +1,50 @@
+import { type BirthDates, goesByItself, type Outcome } from '@sealpost/contract';
+import { createDeliveries } from '../../features/deliveries/create';
+import { dropSealings, type WholePackage } from '../../features/packages/contents';
+import { SCHEDULE, scheduled } from '../../features/packages/schedule';
+import { packages } from '../../features/packages/tables';
+import { followPackage } from '../../features/verification/review';
+import type { Context, Transaction } from '../../platform/context';
+import { updateRows } from '../../platform/database/many-rows';
+import { tellOfSkippedSends } from './skipped-sends';
+
+const PROGRESS = [
+  'state',
+  'evaluatedUntil',
+  'onceSent',
+  'manualAt',
+  'quorumAt',
+  'deathConfirmed',
+  'occurrence',
+  'sentItemIds',
+] as const;
+
+/**
+ * Carries out what `changePackage` worked out. The caller holds the owners' locks. Deliveries, their queued mail
+ * and the packages' progress commit together, so a send is never lost or doubled.
+ */
+export async function storeOutcomes(
+  context: Context,
+  tx: Transaction,
+  outcomes: (Outcome<WholePackage> & { before: WholePackage })[],
+  birthDates: BirthDates,
+  now: Date,
+): Promise<void> {
+  const rows = outcomes.map(({ after }) => scheduled(after, birthDates, now));
+  await updateRows(tx, packages, [...PROGRESS, ...SCHEDULE], rows);
+  await createDeliveries(
+    context,
+    tx,
+    outcomes.flatMap(({ after, sentItemIds }) => (sentItemIds?.length ? { of: after, itemIds: sentItemIds } : [])),
+  );
+  await tellOfSkippedSends(
+    context,
+    tx,
+    outcomes.filter(({ sentItemIds }) => sentItemIds?.length === 0).map(({ after }) => after),
+  );
+  await dropSealings(
+    tx,
+    rows.filter((row) => row.wrappedKeys !== null && !goesByItself(row)),
+  );
+  for (const outcome of outcomes) await followPackage(context, tx, outcome);
+}

@@ -1,0 +1,81 @@
+// What a change to a person does to packages, deliveries and reports. The caller holds the owner's lock.
+import { peopleIn } from '@sealpost/conditions';
+import { changePackage, type DeliverySealing, isLive, Refusal, type Reseals, type routes } from '@sealpost/contract';
+import { and, isNotNull } from 'drizzle-orm';
+import { followAddresses } from '../../features/deliveries/resealing';
+import {
+  type AddressBook,
+  addressBookOf,
+  birthDatesIn,
+  requireConsent,
+  requireReady,
+  treeErrors,
+} from '../../features/packages/checks';
+import { withContents } from '../../features/packages/contents';
+import { storedPackages } from '../../features/packages/rows';
+import { packageRecipients } from '../../features/packages/tables';
+import { settleMovedRepeats } from '../../features/packages/zone-rules';
+import { followNames } from '../../features/verification/review';
+import type { Context, Transaction } from '../../platform/context';
+import { among } from '../../platform/database/many-rows';
+import type { Call } from '../../platform/http/serve';
+import { storeOutcomes } from '../packages/outcomes';
+import { applyReseals } from '../packages/reseal';
+import { takeStaged } from './staging';
+
+export type PersonEdit = Call<typeof routes.savePerson>['body'];
+
+/** An envelope left with an old address would one day take the link there. */
+async function requireNoOldAddress(tx: Transaction, personIds: string[], book: AddressBook): Promise<void> {
+  const { packageId, recipientId, address } = packageRecipients;
+  const sealed = await tx
+    .select({ packageId, recipientId, address })
+    .from(packageRecipients)
+    .where(and(among(recipientId, personIds), isNotNull(address)));
+  const outdated = sealed.filter((row) => row.address !== book.get(row.recipientId)?.email);
+  if (outdated.length > 0)
+    throw new Refusal('stale', { packageIds: [...new Set(outdated.map((row) => row.packageId))] });
+}
+
+/** Call it once the person is written, with the address book from before. Gives the packages that may have changed. */
+export async function followPersonChange(
+  context: Context,
+  tx: Transaction,
+  { ownerId, id: personId }: { ownerId: string; id: string },
+  oldBook: AddressBook,
+  edit: PersonEdit,
+): Promise<string[]> {
+  const now = context.clock.now();
+  const book = await addressBookOf(tx, ownerId);
+  const household = [...book.values()]
+    .filter(({ id, careOfId }) => id === personId || careOfId === personId)
+    .map(({ id }) => id);
+
+  const resealedIds: string[] = [];
+  const sealings = new Map<string, DeliverySealing>();
+  async function take({ reseals, resends }: Reseals) {
+    await applyReseals(context, tx, ownerId, reseals, book);
+    resealedIds.push(...reseals.map(({ packageId }) => packageId));
+    for (const { deliveryId, sealing } of resends) sealings.set(deliveryId, sealing);
+  }
+  if (edit.staged) for await (const piece of takeStaged(tx, ownerId, edit.staged)) await take(piece);
+  await take(edit);
+  await requireNoOldAddress(tx, household, book);
+  await followAddresses(context, tx, household, sealings, book);
+
+  const naming = (await storedPackages(tx, ownerId)).filter(
+    (row) => isLive(row.state) && peopleIn(row.conditionTree).some((id) => household.includes(id)),
+  );
+  for (const row of naming) requireReady(row.id, treeErrors(row, row, book, now));
+  const [oldDates, birthDates] = [birthDatesIn(oldBook), birthDatesIn(book)];
+  const movedIds = household.filter((id) => book.get(id)?.email !== oldBook.get(id)?.email);
+  if (movedIds.length === 0 && oldDates[personId] === birthDates[personId]) return resealedIds;
+
+  const outcomes = (await withContents(tx, naming))
+    .map((row) => settleMovedRepeats(row, oldDates, now))
+    .map((before) => ({ before, ...changePackage(before, { kind: 'people', birthDates, movedIds }, oldDates, now) }));
+  requireConsent(outcomes, edit.sendAtOnce);
+  await storeOutcomes(context, tx, outcomes, birthDates, now);
+  if (movedIds.length > 0) await followNames(context, tx, ownerId);
+  return [...resealedIds, ...naming.map(({ id }) => id)];
+}
