@@ -54,7 +54,7 @@ test('a code is mailed while every connection for links hangs', async () => {
 test.each([
   [451, 'address_deferred', 5],
   [550, 'address_refused', 4],
-  ['hang', 'address_deferred', 5],
+  ['hang', 'mail_server_down', 4 + 24],
 ])(
   'an answer of %s is retried 3 times in an hour, then the owner is told',
   async (answer, failReason, triesByNextDay) => {

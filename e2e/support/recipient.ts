@@ -14,12 +14,11 @@ export async function openDelivery(world: World, link: string, { keyCard }: { ke
 export async function openAs(mail: Inbox, address: string, link: string, keyCard?: string) {
   const visit = await visitDelivery(link);
   const pass = await visit.enterCode(await mail.codeAfter(address, visit.requestCode));
-  const { note, items, confirmReceipt } = await visit.open(pass, keyCard);
+  const { note, items } = await visit.open(pass, keyCard);
   const read = async ({ title, fileName, type, bytes: download }: (typeof items)[number]) => {
     const bytes = await download();
     return { title, fileName, bytes, text: type === 'message' ? new TextDecoder().decode(bytes) : undefined };
   };
   const received = await Promise.all(items.map(read));
-  await confirmReceipt();
   return { senderName: visit.senderName, name: visit.packageName, note, items: received };
 }

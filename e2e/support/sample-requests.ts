@@ -102,7 +102,6 @@ export async function sampleRequests(
     enterLinkCode: { ...link, ...wrongCode },
     getLinkContents: link,
     getLinkBlob: { params: { ...link.params, itemId: item.id } },
-    confirmReceipt: { ...link, body: { itemIds: [item.id] } },
     renewLink: guessed,
     getVerifierLink: guessed,
     requestVerifierCode: guessed,

@@ -13,6 +13,8 @@ export interface ReceivedMail extends ReadableMail {
 
 export type SmtpSink = Awaited<ReturnType<typeof startSmtpSink>>;
 
+const WORDS: Record<number, string> = { 451: 'Mailbox full', 550: 'No such user' };
+
 /** A real mail server on loopback that keeps what it is sent, and can be told to misbehave. */
 export async function startSmtpSink(options: SMTPServerOptions = {}) {
   const port = await freePort();
@@ -31,7 +33,9 @@ export async function startSmtpSink(options: SMTPServerOptions = {}) {
         tries.push(address);
         const answer = answers.get(address);
         if (answer !== 'hang')
-          done(answer ? Object.assign(new Error('No'), { responseCode: answer }) : undefined);
+          done(
+            answer ? Object.assign(new Error(WORDS[answer] ?? 'No'), { responseCode: answer }) : undefined,
+          );
       },
       onData(stream, { envelope }, done) {
         buffer(stream).then((raw) => {

@@ -1,29 +1,61 @@
 import { visitStopLink } from '@sealpost/client/recipient';
+import type { MailStop } from '@sealpost/contract/links';
 import { useState } from 'preact/hooks';
 import { Button } from './parts/controls';
-import { Failure, Loaded, Screen } from './parts/layout';
+import { Failure, Loaded, Notice, Screen } from './parts/layout';
 import { useTask } from './parts/use-task';
 
 function Choice({ mail }: { mail: Awaited<ReturnType<typeof visitStopLink>> }) {
-  const [stopped, setStopped] = useState(mail.stopped);
+  const [{ stopped, childrenStopped, isCarer, isVerifier }, setStop] = useState<MailStop>(mail);
   const saving = useTask();
   const sender = <bdi>{mail.senderName}</bdi>;
-  const change = () => saving.run(async () => setStopped((await mail.setStopped(!stopped)).stopped));
+  const choose = (stop: boolean, children = false) =>
+    saving.run(async () => setStop(await mail.setStopped(stop, { children })));
   return (
     <Screen
-      key={stopped}
+      key={`${stopped} ${childrenStopped}`}
       icon={stopped ? 'done' : 'letter'}
       title={stopped ? <>Mail from {sender} is stopped</> : <>Stop mail from {sender}?</>}
     >
       <p>
         {stopped
-          ? 'We will send you nothing more from them. Keep the email that brought you here, in case you change your mind.'
-          : 'You would get nothing more from them through Sealpost, including anything they have prepared for later years.'}
+          ? 'We will send nothing more that they meant for you. If you allow it again, you get what has waited. Keep the email that brought you here, in case you change your mind.'
+          : 'You would get nothing more that they meant for you, including anything they have prepared for later years.'}
       </p>
+      {isVerifier && (
+        <Notice tone="info">
+          {sender} has named you as someone who can confirm their death. While their mail is stopped, we
+          cannot ask you when it is reported, and without your answer what they have left for others may never
+          be sent.
+        </Notice>
+      )}
       <Failure error={saving.error} />
-      <Button look={stopped ? 'plain' : 'danger'} busy={saving.busy} onPress={change}>
+      <Button look={stopped ? 'plain' : 'danger'} busy={saving.busy} onPress={() => choose(!stopped)}>
         {stopped ? 'Allow their mail again' : 'Stop their mail'}
       </Button>
+      {(isCarer || childrenStopped) && (
+        <section class="card stack">
+          <h2>Mail for children in your care</h2>
+          {childrenStopped ? (
+            <p>
+              That is stopped too. Nothing that {sender} has prepared for them can reach them through you.
+            </p>
+          ) : (
+            <p>
+              That still comes to you, even when your own is stopped. If you stop it too, they get nothing
+              more from {sender} through you, not even what was written for their birthdays. Nobody else would
+              get it for them, and {sender} may not be there to change that.
+            </p>
+          )}
+          <Button look="plain" onPress={() => choose(true, !childrenStopped)}>
+            {childrenStopped
+              ? 'Allow only the children’s mail'
+              : stopped
+                ? 'Stop the children’s mail too'
+                : 'Stop mine and the children’s'}
+          </Button>
+        </section>
+      )}
     </Screen>
   );
 }

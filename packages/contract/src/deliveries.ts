@@ -14,6 +14,8 @@ export const FAIL_REASONS = [
   'mail_stopped',
   /** The courier found the envelope damaged, or made out to another address. */
   'envelope_unusable',
+  /** The delivery is held until a missing or damaged item is whole again. */
+  'item_damaged',
 ] as const;
 export type FailReason = (typeof FAIL_REASONS)[number];
 
@@ -32,6 +34,8 @@ const deliverySchema = z.object({
   openedAt: instantSchema.nullable(),
   /** Null until the mail has gone. */
   expiresAt: instantSchema.nullable(),
+  /** The recipient has asked for a new link, which goes then. Resend sends it now, and Revoke refuses it. */
+  renewsAt: instantSchema.nullable(),
 });
 
 const deliveryFilterSchema = z

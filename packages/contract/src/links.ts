@@ -1,7 +1,6 @@
 // The routes behind emailed links. The public pages import this file alone, which keeps them small.
 import * as z from 'zod';
 import { codeSchema, emailSchema, idSchema, instantSchema, ITEM_TYPES } from './fields';
-import { MAX_PACKAGE_ITEMS } from './limits';
 import type { Route } from './route';
 
 export { requestedRange } from './byte-range';
@@ -10,6 +9,9 @@ export { CODE_MINUTES, CODE_TRIES, LINK_DAYS } from './limits';
 export * from './refusal';
 export * from './route';
 export * from './sizes';
+
+/** How long an owner has to refuse a new link to a package that has been opened. */
+export const RENEWAL_WAIT_DAYS = 7;
 
 /** What a verifier types to confirm a death. */
 export const DEATH_CONFIRMATION = 'I confirm';
@@ -60,8 +62,28 @@ const verifierStatusSchema = z.object({
   waitingUntil: instantSchema.nullable(),
 });
 
-const stoppedSchema = senderSchema.extend({ stopped: z.boolean() });
+const renewalSchema = z.object({
+  /** When the new link goes unless the sender refuses. Null if it has gone at once. */
+  renewsAt: instantSchema.nullable(),
+});
 
+const stopChoiceSchema = z.object({
+  stopped: z.boolean(),
+  /** Also stop the mail of those in the reader's care. */
+  children: z.boolean().optional(),
+});
+
+const stoppedSchema = senderSchema.extend({
+  stopped: z.boolean(),
+  childrenStopped: z.boolean(),
+  /** The sender has sent something to this address for someone in its reader's care. */
+  isCarer: z.boolean(),
+  isVerifier: z.boolean(),
+});
+
+export type Renewal = z.infer<typeof renewalSchema>;
+export type StopChoice = z.infer<typeof stopChoiceSchema>;
+export type MailStop = z.infer<typeof stoppedSchema>;
 export type LinkSummary = z.infer<typeof linkSummarySchema>;
 export type LinkContents = z.infer<typeof linkContentsSchema>;
 export type VerifierStatus = z.infer<typeof verifierStatusSchema>;
@@ -102,18 +124,12 @@ export const linkRoutes = {
     params: byToken.extend({ itemId: idSchema }),
     response: 'bytes',
   },
-  confirmReceipt: {
-    ...afterCode,
-    method: 'POST',
-    path: '/r/:token/receipts',
-    summary: 'Say that items were saved or read whole. Until all were, an expired link can be renewed.',
-    body: z.object({ itemIds: z.array(idSchema).max(MAX_PACKAGE_ITEMS) }),
-  },
   renewLink: {
     ...open,
     method: 'POST',
     path: '/r/:token/renew',
-    summary: 'Mail a new link, to the sealed address, in place of an expired one.',
+    summary: 'Mail a new link to the sealed address: at once, or after the sender has had a week to refuse.',
+    response: renewalSchema,
   },
 
   getVerifierLink: {
@@ -180,7 +196,7 @@ export const linkRoutes = {
     method: 'PUT',
     path: '/stop/:token/choice',
     summary: 'Stop mail from a sender, or allow it again.',
-    body: z.object({ stopped: z.boolean() }),
+    body: stopChoiceSchema,
     response: stoppedSchema,
   },
 } as const satisfies Record<string, Route>;

@@ -53,6 +53,9 @@ const detailsSchema = z
     triesLeft: z.number(),
     /** With `link_invalid`: whether the visitor can have a new link mailed. */
     canRenew: z.boolean(),
+    /** With `canRenew`: whether the sender has a say first and, once asked, when the new link goes. */
+    asksSender: z.boolean(),
+    renewsAt: z.string(),
   })
   .partial();
 

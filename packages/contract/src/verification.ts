@@ -27,6 +27,9 @@ export const NOTICE_KINDS = [
   'death_wait_began',
   'death_reminder',
   'delivery_failed',
+  'link_unopened',
+  'link_expired',
+  'renewal_asked',
   'send_skipped',
 ] as const;
 

@@ -13,11 +13,11 @@ import { SaveButton } from './SaveButton';
 
 const ITEMS_A_FRAME = 6;
 
-export function Contents({ delivery, note, items, confirmReceipt }: OpenDelivery & { delivery: Delivery }) {
+export function Contents({ delivery, note, items }: OpenDelivery & { delivery: Delivery }) {
   const { senderName, packageName } = delivery;
   const noteTitle = `A note from ${senderName}`;
   const everything = useMemo(
-    () => ({ ...deliveryZip(packageName, items, { title: noteTitle, text: note }), confirmReceipt }),
+    () => deliveryZip(packageName, items, { title: noteTitle, text: note }),
     [items],
   );
   const cards = useMemo(

@@ -42,7 +42,7 @@ function Arrival({ delivery }: { delivery: Delivery }) {
 export const DeliveryPage = () => (
   <Loaded
     load={() => visitDelivery(location.href)}
-    whenInvalid={(canRenew) => <InvalidLink canRenew={canRenew} />}
+    whenInvalid={(details) => <InvalidLink {...details} />}
     explain={(error) => error instanceof IncompleteLink && <CutLink />}
   >
     {(delivery) => <Arrival delivery={delivery} />}

@@ -57,11 +57,7 @@ export function Paper({ title, text, actions, children }: PaperProps) {
 }
 
 export function Letter({ item }: { item: DeliveredItem }) {
-  const { result, error, retry } = useLoaded(async () => {
-    const text = await inTurn(item.text);
-    void inTurn(item.confirmReceipt);
-    return text;
-  });
+  const { result, error, retry } = useLoaded(() => inTurn(item.text));
   return (
     <Paper title={item.title} text={result} actions={<SaveButton file={item} title={item.title} />}>
       <Failure error={error} />

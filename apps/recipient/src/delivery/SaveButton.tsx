@@ -1,11 +1,10 @@
-import type { DeliveredItem } from '@sealpost/client/recipient';
-import { save, type Outgoing, type Transfer } from '@sealpost/saving';
+import { save, type Outgoing } from '@sealpost/saving';
 import { Button } from '../parts/controls';
 import { Notice } from '../parts/layout';
 import { useTransfer } from './use-transfer';
 
 interface SaveButtonProps {
-  file: Outgoing & Pick<DeliveredItem, 'confirmReceipt'>;
+  file: Outgoing;
   /** Without one, this is the page's main button, which saves everything. */
   title?: string;
 }
@@ -13,19 +12,13 @@ interface SaveButtonProps {
 export function SaveButton({ file, title }: SaveButtonProps) {
   const saving = useTransfer<boolean>(file, 'This was not saved.');
 
-  async function saveAndConfirm(transfer: Transfer) {
-    await save(file, transfer);
-    void file.confirmReceipt();
-    return true;
-  }
-
   return (
     <>
       <Button
         look={title ? 'plain' : 'primary'}
         icon="save"
         label={title && `Save ${title}`}
-        onPress={() => saving.run(saveAndConfirm)}
+        onPress={() => saving.run((transfer) => save(file, transfer).then(() => true))}
       >
         {title ? 'Save' : 'Save everything'}
       </Button>

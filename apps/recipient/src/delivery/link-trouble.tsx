@@ -1,29 +1,46 @@
 import { pathOfLink, readDeliveryLink, renewDelivery } from '@sealpost/client/recipient';
-import { LINK_DAYS } from '@sealpost/contract/links';
+import { LINK_DAYS, type RefusalDetails, type Renewal, RENEWAL_WAIT_DAYS } from '@sealpost/contract/links';
 import { useState } from 'preact/hooks';
 import { Button, Field, Form } from '../parts/controls';
 import { Failure, Notice, Screen } from '../parts/layout';
 import { useTask } from '../parts/use-task';
+import { dayAndTime } from '../parts/wording';
 
-export function InvalidLink({ canRenew }: { canRenew: boolean }) {
-  const renewal = useTask<boolean>();
+const Asked = ({ renewsAt }: Renewal) => (
+  <Notice tone="success">
+    {renewsAt
+      ? `We have asked the sender. Unless they refuse, a new link comes to the same address by ${dayAndTime(renewsAt)}.`
+      : 'A new link is on its way to the same address.'}{' '}
+    You can close this page.
+  </Notice>
+);
+
+export function InvalidLink({ canRenew, asksSender, renewsAt }: RefusalDetails) {
+  const renewal = useTask<Renewal>();
   if (!canRenew) {
     return <p>Look for a newer email from Sealpost, or ask the person who sent this to send it again.</p>;
   }
+  const asked = renewal.result ?? (renewsAt && { renewsAt });
   return (
     <>
       <p>Links last {LINK_DAYS} days, but what was sent to you is still here.</p>
       <Failure error={renewal.error} />
-      {renewal.result ? (
-        <Notice tone="success">A new link is on its way to the same address. You can close this page.</Notice>
+      {asked ? (
+        <Asked {...asked} />
       ) : (
-        <Button
-          busy={renewal.busy}
-          onPress={() => renewal.run(() => renewDelivery(location.href).then(() => true))}
-        >
-          Email me a new link
-        </Button>
+        <>
+          {asksSender && (
+            <p>
+              It has been opened before, so we check with the sender first. Unless they refuse, you have a new
+              link within {RENEWAL_WAIT_DAYS} days.
+            </p>
+          )}
+          <Button busy={renewal.busy} onPress={() => renewal.run(() => renewDelivery(location.href))}>
+            {asksSender ? 'Ask for a new link' : 'Email me a new link'}
+          </Button>
+        </>
       )}
+      <p class="muted">If you have a newer email about this package, its link may still work.</p>
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { isRefusal } from '@sealpost/contract/links';
+import { isRefusal, type RefusalDetails } from '@sealpost/contract/links';
 import type { ComponentChildren } from 'preact';
 import { useLayoutEffect, useRef } from 'preact/hooks';
 import { Button } from './controls';
@@ -62,7 +62,7 @@ export const Waiting = () => (
 interface LoadedProps<Result> {
   load: () => Promise<Result>;
   /** What to do about a link that is no longer valid. */
-  whenInvalid?: (canRenew: boolean) => ComponentChildren;
+  whenInvalid?: (details: RefusalDetails) => ComponentChildren;
   /** A screen for a failure that trying again won't cure. */
   explain?: (error: unknown) => ComponentChildren;
   children: (result: Result) => ComponentChildren;
@@ -76,7 +76,7 @@ export function Loaded<Result>({ load, whenInvalid, explain, children }: LoadedP
   if (isRefusal(error, 'link_invalid')) {
     return (
       <Screen icon="alert" title={error.message}>
-        {whenInvalid?.(error.details.canRenew === true)}
+        {whenInvalid?.(error.details)}
       </Screen>
     );
   }

@@ -2,7 +2,7 @@ import { eq, gt, inArray, sql } from 'drizzle-orm';
 import { LIVE_STATES } from '@sealpost/contract';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
-import { smtpMailer } from '../platform/mail/smtp';
+import { checkMail } from '../platform/mail/check';
 import { forEachBlob } from '../platform/blobs/for-each-blob';
 import type { Context } from '../platform/context';
 import { presentCourierKeyId, sealedToOtherKey } from '../courier/key-check';
@@ -36,12 +36,7 @@ const address: Check = async ({ db, settings }) => {
 const database: Check = async ({ settings }) =>
   settings.databaseUrl ? 'PostgreSQL' : `embedded, in ${settings.dataDir}`;
 
-const mail: Check = async ({ settings }) => {
-  if (!settings.smtp) return 'kept in the local mailbox, since SMTP_URL is not set';
-  const mailer = smtpMailer(settings.smtp, settings.mailFrom);
-  await mailer.verify().finally(() => mailer.close());
-  return 'the mail server lets us in';
-};
+const mail: Check = ({ settings }) => checkMail(settings);
 
 const storage: Check = async ({ blobs }) => {
   const [key, written] = [randomUUID(), randomBytes(64)];

@@ -11,7 +11,6 @@ import { createFileOnce, unlessMissing } from '../platform/disk';
 import { lockFolder } from '../platform/folder-lock';
 import type { Mailer } from '../platform/mail/mailer';
 import { smtpMailer } from '../platform/mail/smtp';
-import { smtpInThread } from '../platform/mail/smtp-in-thread';
 import { courierFromKeyFile } from '../courier/key-file';
 import { remoteCourier } from '../courier/remote';
 import { openingInThreads } from '../courier/threads';
@@ -44,11 +43,11 @@ export const openMail = (settings: Settings) =>
 
 /** `sends` is false for a command, which only asks for the key. */
 export async function openCourier(settings: Settings, mail: Mailer, log: Log, { sends }: { sends: boolean }) {
-  const { courierUrl, courierToken, smtp, mailFrom } = settings;
+  const { courierUrl, courierToken } = settings;
   if (courierUrl && courierToken) return remoteCourier(courierUrl, courierToken, log);
   if (!sends) return courierFromKeyFile(mail, settings);
   // It has connections of its own, so a code never queues behind a rush of links.
-  return courierFromKeyFile(smtp ? smtpInThread(smtp, mailFrom) : mail, settings, openingInThreads());
+  return courierFromKeyFile(openMail(settings), settings, openingInThreads());
 }
 
 const codeKeyPath = (settings: Settings) => join(settings.keysDir, 'code.key');

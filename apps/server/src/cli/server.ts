@@ -1,4 +1,5 @@
 import type { AddressInfo } from 'node:net';
+import { mailGate } from '../features/people/mail-gate';
 import type { OpenDatabase } from '../platform/database/database';
 import type { Context } from '../platform/context';
 import type { Feature } from '../platform/feature';
@@ -7,14 +8,14 @@ import { jobQueue, startBoss } from '../platform/jobs/job-queue';
 import { Scheduler } from '../platform/jobs/scheduler';
 
 /** The adapters that a server is put together from. The database has been migrated. */
-export interface Parts extends Omit<Context, 'db' | 'jobs'> {
+export interface Parts extends Omit<Context, 'db' | 'jobs' | 'mailGate'> {
   database: OpenDatabase;
 }
 
 async function openContext({ database, ...parts }: Parts, features: Feature[]) {
   const jobs = features.flatMap((feature) => feature.jobs ?? []);
   const boss = await startBoss(database, jobs, parts.clock, parts.log);
-  const context: Context = { ...parts, db: database.db, jobs: jobQueue(boss, parts.clock) };
+  const context: Context = { ...parts, mailGate, db: database.db, jobs: jobQueue(boss, parts.clock) };
   return { context, boss };
 }
 

@@ -3,6 +3,7 @@ import type { Clock } from './clock/clock';
 import type { Database } from './database/database';
 import type { Mailer } from './mail/mailer';
 import type { Courier } from './mail/courier';
+import type { MailGate } from './outbox/gate';
 import type { Log } from './log';
 import type { JobQueue } from './jobs/job-queue';
 import type { Settings } from './settings';
@@ -16,6 +17,7 @@ export interface Context {
   clock: Clock;
   blobs: BlobStore;
   mail: Mailer;
+  mailGate: MailGate;
   jobs: JobQueue;
   courier: Courier;
   settings: Settings;

@@ -18,15 +18,7 @@ export interface DeliveredItem {
   content: RemoteFile;
   bytes(): Promise<Bytes>;
   text(): Promise<string>;
-  /** Call this once the recipient has all of it for good: a file on their disk, or a letter before their eyes. */
-  confirmReceipt(): Promise<void>;
 }
-
-/** Never fails, because all that a lost receipt does is leave the link renewable. */
-export const confirmReceiptOf = (api: Api, token: string, items: { id: string }[]) =>
-  api
-    .call(linkRoutes.confirmReceipt, { params: { token }, body: { itemIds: items.map(({ id }) => id) } })
-    .catch(() => undefined);
 
 export function openItems(
   api: Api,
@@ -56,7 +48,6 @@ export function openItems(
       content,
       bytes,
       text: async () => new TextDecoder().decode(await bytes()),
-      confirmReceipt: () => confirmReceiptOf(api, token, [row]),
     };
   });
 }

@@ -1,4 +1,4 @@
-import { codeSchema, linkRoutes, Refusal } from '@sealpost/contract/links';
+import { codeSchema, linkRoutes, Refusal, type Renewal } from '@sealpost/contract/links';
 import {
   openLinkName,
   openRecord,
@@ -10,7 +10,7 @@ import {
 import * as z from 'zod';
 import { createApi } from '../api';
 import { checked } from '../typed-input';
-import { confirmReceiptOf, openItems, type DeliveredItem } from './delivered-items';
+import { openItems, type DeliveredItem } from './delivered-items';
 import { readDeliveryLink } from './link-text';
 
 /** The link's secret is missing, cut or not this delivery's. Known before any code is sent. */
@@ -25,8 +25,6 @@ export class IncompleteLink extends Error {
 export interface OpenDelivery {
   note: string;
   items: DeliveredItem[];
-  /** For every item at once. */
-  confirmReceipt(): Promise<void>;
 }
 
 export type Delivery = Awaited<ReturnType<typeof visitDelivery>>;
@@ -72,14 +70,13 @@ export async function visitDelivery(link: string) {
       return {
         note: openRecord(packageKey, 'package-note', summary.packageId, contents.encNote, z.string()),
         items: await openItems(admitted, token, packageKey, contents.items),
-        confirmReceipt: () => confirmReceiptOf(admitted, token, contents.items),
       };
     },
   };
 }
 
-/** Has a new link mailed in place of an expired one. */
-export async function renewDelivery(link: string): Promise<void> {
+/** Asks for a new link in place of an expired one. */
+export async function renewDelivery(link: string): Promise<Renewal> {
   const { baseUrl, token } = locate(link);
-  await createApi({ baseUrl }).call(linkRoutes.renewLink, { params: { token } });
+  return createApi({ baseUrl }).call(linkRoutes.renewLink, { params: { token } });
 }

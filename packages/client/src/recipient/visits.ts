@@ -49,6 +49,7 @@ export async function visitStopLink(link: string) {
   const { api, params } = locate(link);
   return {
     ...(await api.call(linkRoutes.getStopLink, { params })),
-    setStopped: (stopped: boolean) => api.call(linkRoutes.setMailStopped, { params, body: { stopped } }),
+    setStopped: (stopped: boolean, { children = false } = {}) =>
+      api.call(linkRoutes.setMailStopped, { params, body: { stopped, children } }),
   };
 }

@@ -1,14 +1,18 @@
 import { mailAddressOf } from '@sealpost/client';
-import { countOf } from '@sealpost/conditions';
+import { countOf, formatMoment } from '@sealpost/conditions';
 import type { Delivery, DeliveryStatus } from '@sealpost/contract';
 import type { Tone } from '@sealpost/contract/colours';
 import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
 import {
+  Button,
   Card,
   confirm,
   Inline,
   Menu,
+  Notice,
   Row,
+  space,
   StateChip,
   Text,
   toast,
@@ -29,6 +33,8 @@ export const STATUS_LOOKS: Record<DeliveryStatus, { label: string; tone: Tone; i
   revoked: { label: 'Revoked', tone: 'neutral', icon: 'close-circle-outline' },
 };
 
+const HELD = { label: 'Held', tone: 'error', icon: 'pause-circle-outline' } as const;
+
 interface DeliveryCardProps {
   delivery: Delivery;
   /** On the package's own screen, the card names only the person and leads nowhere. */
@@ -41,7 +47,8 @@ export function DeliveryCard({ delivery, inPackage, onChange }: DeliveryCardProp
   const reader = useReader();
   const sent = useContents(({ packagesById }) => packagesById.get(delivery.packageId));
   const person = useContents(({ peopleById }) => peopleById.get(delivery.recipientId ?? ''));
-  const { label, tone, icon } = STATUS_LOOKS[delivery.status];
+  const isHeld = delivery.status === 'pending' && delivery.failReason === 'item_damaged';
+  const { label, tone, icon } = isHeld ? HELD : STATUS_LOOKS[delivery.status];
   const name = person?.name ?? delivery.address;
   const packageName = sent?.name ?? 'A package';
   const exists = sent !== undefined && !sent.deleted;
@@ -58,6 +65,12 @@ export function DeliveryCard({ delivery, inPackage, onChange }: DeliveryCardProp
     if (!(await confirm({ title: `Revoke ${name}’s link?`, message, confirmLabel: 'Revoke', danger: true })))
       return;
     onChange(await vault.deliveries.revoke(delivery));
+  });
+
+  const refuse = useAction(async () => {
+    const message = 'No new link goes, and they cannot ask again. You can still resend it yourself.';
+    if (await confirm({ title: `Refuse ${name} a new link?`, message, confirmLabel: 'Refuse', danger: true }))
+      onChange(await vault.deliveries.revoke(delivery));
   });
 
   const menu = exists && person && (
@@ -96,6 +109,31 @@ export function DeliveryCard({ delivery, inPackage, onChange }: DeliveryCardProp
           {deliveryLine(delivery, reader)}
         </Text>
       </Row>
+      {delivery.renewsAt && (
+        <View style={styles.request}>
+          <Notice title={`${name} has asked for a new link`}>
+            {`Unless you refuse, it goes to ${delivery.address} on ${formatMoment(delivery.renewsAt, reader)}.`}
+          </Notice>
+          <Inline>
+            <Button
+              compact
+              variant="secondary"
+              label="Send it now"
+              busy={resend.busy}
+              onPress={() => void resend.run()}
+            />
+            <Button
+              compact
+              variant="dangerText"
+              label="Refuse"
+              busy={refuse.busy}
+              onPress={() => void refuse.run()}
+            />
+          </Inline>
+        </View>
+      )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ request: { gap: space.sm, padding: space.md, paddingTop: 0 } });

@@ -26,13 +26,14 @@ export function withOwner<Result>(
   });
 }
 
-/** For work on many accounts at once. The locks are taken in one order, so two batches cannot deadlock. */
-export async function lockOwners(tx: Transaction, rows: { ownerId: string }[]): Promise<void> {
+/** Locks many accounts, in one order so that two batches cannot deadlock. Gives the ids of those that exist. */
+export async function lockOwners(tx: Transaction, rows: { ownerId: string }[]): Promise<Set<string>> {
   const ids = rows.map((row) => row.ownerId);
-  await tx
+  const found = await tx
     .select({ id: users.id })
     .from(users)
     .where(among(users.id, ids))
     .orderBy(users.id)
     .for('no key update');
+  return new Set(found.map(({ id }) => id));
 }

@@ -31,6 +31,7 @@ const shown = (row: StoredDelivery): Delivery => ({
   sentAt: row.sentAt?.toISOString() ?? null,
   openedAt: row.openedAt?.toISOString() ?? null,
   expiresAt: row.expiresAt?.toISOString() ?? null,
+  renewsAt: row.renewsAt?.toISOString() ?? null,
 });
 
 function olderThan(cursor: string) {
@@ -64,7 +65,7 @@ export async function listDeliveries(
   return { deliveries: page, nextCursor: last ? `${last.createdAt}_${last.id}` : null };
 }
 
-/** An expired link counts too: it may be renewed, if not now then after the owner's death. */
+/** An expired link counts too: it can be renewed. */
 export async function listLinkHolders(
   db: Database,
   ownerId: string,

@@ -4,17 +4,18 @@ import { itemVersions } from '../items/tables';
 import { dropWraps } from './snapshots';
 import { deliveries, deliveryWraps, links, snapshotItems } from './tables';
 
-/** Ends every link of these deliveries, and any mail still queued for them. The owner can still resend. */
+/** Ends these deliveries' links and queued mail, and deletes their envelopes. The owner can still resend. */
 export async function revokeDeliveries(tx: Transaction, where: SQL | undefined): Promise<void> {
   const ids = tx.select({ id: deliveries.id }).from(deliveries).where(where);
   await tx.delete(links).where(inArray(links.deliveryId, ids));
+  await tx.update(deliveryWraps).set({ envelope: null }).where(inArray(deliveryWraps.id, ids));
   await tx
     .update(deliveries)
-    .set({ status: 'revoked', failReason: null, round: sql`${deliveries.round} + 1` })
+    .set({ status: 'revoked', failReason: null, renewsAt: null, round: sql`${deliveries.round} + 1` })
     .where(where);
 }
 
-/** Revokes deliveries for good, dropping their wraps and envelopes. Their lines in the log remain. */
+/** Revokes deliveries for good, dropping their wraps. Their lines in the log remain. */
 export async function endDeliveries(tx: Transaction, where: SQL | undefined): Promise<void> {
   await revokeDeliveries(tx, where);
   await dropWraps(tx, where);

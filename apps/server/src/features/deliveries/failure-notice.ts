@@ -13,6 +13,7 @@ const EXPLANATIONS: Record<FailReason, string> = {
   address_deferred: 'the mailbox is not taking mail just now, so we try once a day for 30 days',
   mail_server_down: 'our own mail could not get out, so we keep trying every hour',
   mail_stopped: 'its reader has asked for no more mail from you',
+  item_damaged: 'something in it is damaged on our server, so it waits until that is mended',
   envelope_unusable: 'the sealed link could not be read, so please duplicate the package and send the copy',
 };
 

@@ -4,24 +4,34 @@ import { among, updateRows } from '../../platform/database/many-rows';
 import type { Duty } from '../../platform/feature';
 import { DAY, later } from '../../platform/time';
 import { REMINDER_DAYS } from './link-mail';
+import { tellOfSilence } from './link-notices';
 import { queueLinkMail } from './posting';
+import { mailAgain } from './reissue';
 import { dropWraps } from './snapshots';
 import { deliveries, isSend, type StoredDelivery } from './tables';
 
 const BATCH = 500;
 
-/** After an outage only the latest step is taken, so nobody gets two reminders at once. */
-function followUp(row: StoredDelivery, now: Date): StoredDelivery & { remind?: keyof typeof REMINDER_DAYS } {
-  const { status, sentAt, expiresAt } = row;
-  if (status !== 'sent' || !sentAt || !expiresAt) return { ...row, followUpAt: null };
-  if (expiresAt <= now) return { ...row, status: 'expired', followUpAt: null };
-  const lastReminderAt = later(sentAt, REMINDER_DAYS.last_reminder * DAY);
-  return lastReminderAt <= now
-    ? { ...row, remind: 'last_reminder', followUpAt: expiresAt }
-    : { ...row, remind: 'reminder', followUpAt: lastReminderAt };
+interface Step extends StoredDelivery {
+  step?: keyof typeof REMINDER_DAYS | 'expiry' | 'renewal';
+  /** No earlier step has been taken for this link. */
+  isFirst?: boolean;
 }
 
-/** Reminds of unopened deliveries, marks them expired, and removes previews. */
+/** After an outage only the latest step is taken, so nobody gets two reminders at once. */
+function followUp(row: StoredDelivery, now: Date): Step {
+  const { status, sentAt, expiresAt, renewsAt, followUpAt } = row;
+  if (renewsAt) return { ...row, step: 'renewal' };
+  if (status !== 'sent' || !sentAt || !expiresAt) return { ...row, followUpAt: null };
+  if (expiresAt <= now) return { ...row, step: 'expiry', status: 'expired', followUpAt: null };
+  const lastReminderAt = later(sentAt, REMINDER_DAYS.last_reminder * DAY);
+  const isFirst = Number(followUpAt) < Number(lastReminderAt);
+  return lastReminderAt <= now
+    ? { ...row, step: 'last_reminder', isFirst, followUpAt: expiresAt }
+    : { ...row, step: 'reminder', isFirst, followUpAt: lastReminderAt };
+}
+
+/** Reminds of unopened links and marks them expired, sends renewals that nobody refused, and removes previews. */
 export const followUpDeliveries: Duty = {
   name: 'follow-up-deliveries',
   async nextDueAt({ db }) {
@@ -44,13 +54,12 @@ export const followUpDeliveries: Duty = {
       await tx.delete(deliveries).where(previews);
       const steps = (await tx.select().from(deliveries).where(inBatch)).map((row) => followUp(row, now));
       await updateRows(tx, deliveries, ['status', 'followUpAt'], steps);
-      for (const occasion of ['reminder', 'last_reminder'] as const) {
-        await queueLinkMail(
-          context,
-          tx,
-          steps.filter(({ remind }) => remind === occasion),
-          occasion,
-        );
-      }
+      const taking = (wanted: Step['step']) => steps.filter(({ step }) => step === wanted);
+      await queueLinkMail(context, tx, taking('reminder'), 'reminder');
+      await queueLinkMail(context, tx, taking('last_reminder'), 'last_reminder');
+      await mailAgain(context, tx, taking('renewal'), 'renewal');
+      const unopened = steps.filter(({ isFirst }) => isFirst);
+      await tellOfSilence(context, tx, 'link_unopened', unopened);
+      await tellOfSilence(context, tx, 'link_expired', taking('expiry'));
     }),
 };

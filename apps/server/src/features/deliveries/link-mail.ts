@@ -1,16 +1,15 @@
 import { LINK_DAYS } from '@sealpost/contract';
 import type { Occasion } from '../../platform/mail/courier';
-import type { Blockable } from '../../platform/feature';
+import type { Queued } from '../../platform/outbox/lane';
 import { DAY, later } from '../../platform/time';
 import type { StoredDelivery } from './tables';
 
 /** A queued mail with a link. The token is made only when it is sent. */
-export interface LinkMail extends Blockable {
+export interface LinkMail extends Queued {
   ownerId: string;
   deliveryId: string;
   round: number;
   occasion: Occasion;
-  failures: number;
 }
 
 export const REMINDER_DAYS = { reminder: 7, last_reminder: 23 } as const;

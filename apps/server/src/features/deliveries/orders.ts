@@ -1,25 +1,22 @@
 import { isTimeZone } from '@sealpost/conditions';
-import { and, gte } from 'drizzle-orm';
-import { lockOwners } from '../accounts/owner-lock';
+import { eq } from 'drizzle-orm';
+import { uniq } from 'es-toolkit';
+import { presentCourierKeyId } from '../../courier/key-check';
+import type { Context } from '../../platform/context';
 import { among, insertRows } from '../../platform/database/many-rows';
-import { hashToken, newToken } from '../../platform/tokens';
-import type { Context, Transaction } from '../../platform/context';
 import type { Order } from '../../platform/mail/courier';
-import { countBeganAt, overDailyCap } from '../people/mail-cap';
-import { stoppedAmong, stopTokenFor } from '../people/mail-stops';
+import { stopTokenFor } from '../../platform/outbox/gate';
+import type { Draft } from '../../platform/outbox/lane';
+import { hashToken, newToken } from '../../platform/tokens';
+import { lockOwners } from '../accounts/owner-lock';
+import { unusableVersions } from '../items/integrity';
 import { expiryOfLinkSent, isStillWanted, type LinkMail } from './link-mail';
-import type { Attempt } from './outcomes';
 import { selectWhole, type WholeDelivery } from './snapshots';
-import { deliveries, links } from './tables';
+import { deliveries, deliveryWraps, links, snapshotItems } from './tables';
 
-interface Wanted extends WholeDelivery {
-  mail: LinkMail;
-  ownerId: string;
-  address: string;
-}
-
-function orderFor(context: Context, wanted: Wanted, now: Date): Order {
-  const { mail, delivery, wraps, snapshot, recipient } = wanted;
+function orderFor(context: Context, mail: LinkMail, whole: WholeDelivery, now: Date): Order {
+  const { delivery, wraps, snapshot, recipient } = whole;
+  if (wraps.envelope === null) throw new Error(`Delivery ${delivery.id} has no envelope.`);
   return {
     occasion: mail.occasion,
     packageId: delivery.packageId,
@@ -28,9 +25,9 @@ function orderFor(context: Context, wanted: Wanted, now: Date): Order {
     courierKeyId: wraps.courierKeyId,
     address: delivery.address,
     token: newToken(),
-    stopToken: stopTokenFor(context, wanted),
+    stopToken: stopTokenFor(context, delivery),
     messageId: `${delivery.id}.${mail.round}.${mail.occasion.replace('_', '-')}`,
-    senderName: wanted.senderName,
+    senderName: whole.senderName,
     keyCard: wraps.keyCards,
     preparedAt: snapshot.preparedAt.toISOString(),
     expiresAt: (delivery.expiresAt ?? expiryOfLinkSent(now)).toISOString(),
@@ -38,60 +35,63 @@ function orderFor(context: Context, wanted: Wanted, now: Date): Order {
   };
 }
 
-/** A preview or a renewal is what its reader has just asked for, so no stop or cap applies to it. */
-const isUnasked = ({ mail }: Wanted) => mail.occasion !== 'preview' && mail.occasion !== 'renewal';
-
-/** A mail that was given a link today has been counted. Counting it after each crash would use up the cap. */
-async function uncounted(tx: Transaction, rows: Wanted[], now: Date): Promise<Wanted[]> {
-  const ids = rows.map(({ mail }) => mail.deliveryId);
-  const keyOf = ({ deliveryId, round }: Pick<LinkMail, 'deliveryId' | 'round'>) => `${deliveryId} ${round}`;
-  const tried = await tx
-    .select({ deliveryId: links.deliveryId, round: links.round })
-    .from(links)
-    .where(and(among(links.deliveryId, ids), gte(links.createdAt, countBeganAt(now))));
-  const counted = new Set(tried.map(keyOf));
-  return rows.filter(({ mail }) => mail.failures === 0 && !counted.has(keyOf(mail)));
+function draftOf({ courier }: Context, mail: LinkMail, { recipient }: WholeDelivery, order: Order): Draft {
+  const { ownerId, occasion, failures } = mail;
+  const { address, messageId } = order;
+  const forChild = recipient.careOfId !== null;
+  // Its reader has asked for a preview or a renewal, so no stop or cap applies to it.
+  const isAsked = occasion === 'preview' || occasion === 'renewal';
+  return {
+    unasked: isAsked ? undefined : { ownerId, address, messageId, forChild, countsTowardCap: failures === 0 },
+    send: () => courier.post(order),
+  };
 }
 
+/** The snapshots of these deliveries that hold an item which could not be opened now. */
+async function damagedSnapshots(context: Context, deliveryIds: string[]): Promise<Set<string>> {
+  const held = await context.db
+    .selectDistinct({ snapshotId: snapshotItems.snapshotId, versionId: snapshotItems.versionId })
+    .from(deliveryWraps)
+    .innerJoin(snapshotItems, eq(snapshotItems.snapshotId, deliveryWraps.snapshotId))
+    .where(among(deliveryWraps.id, deliveryIds));
+  const unusable = await unusableVersions(context, uniq(held.map(({ versionId }) => versionId)));
+  return new Set(held.filter(({ versionId }) => unusable.has(versionId)).map(({ snapshotId }) => snapshotId));
+}
+
+const heldFor = (reason: string): Draft => ({ send: async () => ({ outcome: 'held', reason }) });
+
 /**
- * Turns queued mail into orders for the courier, apart from what must be withheld. Each order's link is stored
- * before its mail leaves, so that it works even if this process dies the moment after.
+ * Turns queued mail into orders for the courier. Each order's link is stored before its mail leaves, so that it
+ * works even if this process dies the moment after.
  */
-export async function prepareOrders(
-  context: Context,
-  tx: Transaction,
-  batch: LinkMail[],
-  courierKeyId: string | null,
-) {
-  await lockOwners(tx, batch);
-  const now = context.clock.now();
-  const found = await selectWhole(
-    tx,
-    among(
-      deliveries.id,
-      batch.map(({ deliveryId }) => deliveryId),
-    ),
-  );
-  let ready = found.flatMap((whole): Wanted[] => {
-    const { delivery } = whole;
-    const mail = batch.findLast((one) => one.deliveryId === delivery.id && isStillWanted(one, delivery, now));
-    return mail ? [{ ...whole, mail, ownerId: delivery.ownerId, address: delivery.address }] : [];
+export async function prepareOrders(context: Context, batch: LinkMail[]): Promise<Map<LinkMail, Draft>> {
+  const courierKeyId = await presentCourierKeyId(context);
+  const ids = batch.map(({ deliveryId }) => deliveryId);
+  const damaged = await damagedSnapshots(context, ids);
+  return context.db.transaction(async (tx) => {
+    await lockOwners(tx, batch);
+    const now = context.clock.now();
+    const found = await selectWhole(tx, among(deliveries.id, ids));
+
+    const drafts = new Map<LinkMail, Draft>();
+    const made: (typeof links.$inferInsert)[] = [];
+    for (const whole of found) {
+      const { delivery, wraps } = whole;
+      const mail = batch.findLast(
+        (one) => one.deliveryId === delivery.id && isStillWanted(one, delivery, now),
+      );
+      if (!mail) continue;
+      if (wraps.courierKeyId !== courierKeyId) {
+        drafts.set(mail, heldFor('courier_key'));
+      } else if (damaged.has(wraps.snapshotId)) {
+        drafts.set(mail, heldFor('item_damaged'));
+      } else {
+        const order = orderFor(context, mail, whole, now);
+        drafts.set(mail, draftOf(context, mail, whole, order));
+        made.push({ ...mail, tokenHash: hashToken(order.token), createdAt: now });
+      }
+    }
+    await insertRows(tx, links, made);
+    return drafts;
   });
-
-  const withheld: Attempt[] = [];
-  const withhold = (outcome: Attempt['outcome'], these: Set<Wanted>) => {
-    withheld.push(...[...these].map(({ mail }) => ({ mail, outcome })));
-    ready = ready.filter((row) => !these.has(row));
-  };
-  withhold('held', new Set(ready.filter(({ wraps }) => wraps.courierKeyId !== courierKeyId)));
-  withhold('stopped', await stoppedAmong(context, tx, ready.filter(isUnasked)));
-  withhold('capped', await overDailyCap(context, tx, await uncounted(tx, ready.filter(isUnasked), now)));
-
-  const orders = ready.map((wanted) => ({ mail: wanted.mail, order: orderFor(context, wanted, now) }));
-  await insertRows(
-    tx,
-    links,
-    orders.map(({ mail, order }) => ({ ...mail, tokenHash: hashToken(order.token), createdAt: now })),
-  );
-  return { orders, withheld };
 }

@@ -1,105 +1,74 @@
 import type { FailReason } from '@sealpost/contract';
-import { lockOwners } from '../accounts/owner-lock';
-import { among, updateRows } from '../../platform/database/many-rows';
 import type { Context, Transaction } from '../../platform/context';
-import type { CourierResult } from '../../platform/mail/courier';
-import { capLiftsAt } from '../people/mail-cap';
-import { countFailure, isPastQuickRetries, usualRetryMinutes } from '../../platform/outbox/retries';
-import { DAY, later, MINUTE } from '../../platform/time';
+import { among, updateRows } from '../../platform/database/many-rows';
+import type { MailTry } from '../../platform/outbox/lane';
+import { isPastQuickRetries, type Outcome } from '../../platform/outbox/retries';
+import { DAY, later } from '../../platform/time';
+import { lockOwners } from '../accounts/owner-lock';
 import { tellOfFailures } from './failure-notice';
 import { expiryOfLinkSent, isReminder, isStillWanted, type LinkMail, REMINDER_DAYS } from './link-mail';
 import { deliveries, type StoredDelivery } from './tables';
 
-export interface Attempt {
-  mail: LinkMail;
-  outcome: CourierResult['outcome'] | 'stopped' | 'capped';
-}
-
-interface Retry {
-  mail: LinkMail;
-  at: Date;
-}
-
-const HELD_RETRY_MINUTES = 5;
-
-const REASONS = {
+const REASONS: Partial<Record<Outcome, FailReason>> = {
   refused: 'address_refused',
   deferred: 'address_deferred',
   unreachable: 'mail_server_down',
   stopped: 'mail_stopped',
   unusable: 'envelope_unusable',
-} as const satisfies Record<string, FailReason>;
+};
 
-/** What an attempt makes of its delivery, and when to try again. Being held or capped uses up no try. */
-function consequences(
-  { mail: { blockedSince, ...mail }, outcome }: Attempt,
+function afterTry(
   before: StoredDelivery,
+  { outcome, reason, failures, last }: MailTry,
   now: Date,
-): { after?: StoredDelivery; retry?: Retry } {
-  if (outcome === 'held') {
-    // Nobody seals a reminder to a new key, so one that is held is nothing that the operator could mend.
-    const held = isReminder(mail) ? mail : { ...mail, blockedSince: blockedSince ?? now.toISOString() };
-    return { retry: { mail: held, at: later(now, HELD_RETRY_MINUTES * MINUTE) } };
-  }
-  if (outcome === 'capped') return { retry: { mail, at: capLiftsAt(now) } };
+): StoredDelivery {
   if (outcome === 'accepted') {
     // A preview has had both from the start.
     const expiresAt = before.expiresAt ?? expiryOfLinkSent(now);
     const followUpAt = before.followUpAt ?? later(now, REMINDER_DAYS.reminder * DAY);
-    return { after: { ...before, status: 'sent', failReason: null, sentAt: now, expiresAt, followUpAt } };
+    return { ...before, status: 'sent', failReason: null, sentAt: now, expiresAt, followUpAt };
   }
-  const failures = countFailure(mail.failures, outcome);
-  const minutes =
-    outcome === 'stopped' || outcome === 'unusable' ? null : usualRetryMinutes(failures, outcome);
-  const status = minutes === null || isPastQuickRetries(failures) ? 'failed' : 'pending';
-  return {
-    after: { ...before, status, failures, failReason: REASONS[outcome] },
-    retry: minutes === null ? undefined : { mail: { ...mail, failures }, at: later(now, minutes * MINUTE) },
-  };
+  const failReason = REASONS[outcome];
+  if (failReason)
+    return {
+      ...before,
+      failures,
+      failReason,
+      status: last || isPastQuickRetries(failures) ? 'failed' : 'pending',
+    };
+  if (before.status !== 'pending') return before;
+  return { ...before, failReason: reason === 'item_damaged' ? reason : null };
 }
 
-/** Writes down how attempts ended, tells owners of new failures, and gives the mail to queue again. */
-export async function recordAttempts(
+/** Writes down how the mail of deliveries fared, and tells owners of new failures. */
+export async function recordTries(
   context: Context,
   tx: Transaction,
-  attempts: Attempt[],
-): Promise<Retry[]> {
-  await lockOwners(
-    tx,
-    attempts.map(({ mail }) => mail),
-  );
+  tries: (MailTry & { mail: LinkMail })[],
+) {
+  // A reminder's link has already arrived, so how it fares changes nothing.
+  const telling = tries.filter(({ mail }) => !isReminder(mail));
+  const mails = telling.map(({ mail }) => mail);
+  await lockOwners(tx, mails);
   const now = context.clock.now();
-  const rows = await tx
-    .select()
-    .from(deliveries)
-    .where(
-      among(
-        deliveries.id,
-        attempts.map(({ mail }) => mail.deliveryId),
-      ),
-    );
+  const ids = mails.map(({ deliveryId }) => deliveryId);
+  const rows = await tx.select().from(deliveries).where(among(deliveries.id, ids));
   const byId = new Map(rows.map((row) => [row.id, row]));
 
-  const changed: StoredDelivery[] = [];
-  const failed: StoredDelivery[] = [];
-  const retries: Retry[] = [];
-  for (const attempt of attempts) {
-    const before = byId.get(attempt.mail.deliveryId);
-    if (!before || !isStillWanted(attempt.mail, before, now)) continue;
-    const { after, retry } = consequences(attempt, before, now);
-    if (retry) retries.push(retry);
-    // The link has already arrived, so how its reminder fares changes nothing.
-    if (!after || isReminder(attempt.mail)) continue;
-    changed.push(after);
-    if (after.status === 'failed' && before.status !== 'failed' && after.occurrence !== null)
-      failed.push(after);
-  }
+  const moves = telling.flatMap((tried) => {
+    const before = byId.get(tried.mail.deliveryId);
+    return before && isStillWanted(tried.mail, before, now)
+      ? { before, after: afterTry(before, tried, now) }
+      : [];
+  });
   await updateRows(
     tx,
     deliveries,
     ['status', 'failReason', 'failures', 'sentAt', 'expiresAt', 'followUpAt'],
-    changed,
+    moves.map(({ after }) => after),
+  );
+  const failed = moves.flatMap(({ before, after }) =>
+    after.status === 'failed' && before.status !== 'failed' && after.occurrence !== null ? after : [],
   );
   await tellOfFailures(context, tx, failed);
-  return retries;
 }

@@ -25,8 +25,9 @@ export async function mailAgain(
       failReason: null,
       sentAt: null,
       expiresAt: null,
+      renewsAt: null,
       followUpAt: null,
-      ...(!isRenewal && { openedAt: null, fetchedItemIds: [] }),
+      ...(!isRenewal && { openedAt: null }),
     })
     .where(among(deliveries.id, rows))
     .returning();

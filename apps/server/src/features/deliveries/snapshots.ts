@@ -15,7 +15,7 @@ export const selectWhole = (db: Database, where: SQL | undefined) =>
       wraps: deliveryWraps,
       snapshot: { id: snapshots.id, encNote: snapshots.encNote, preparedAt: snapshots.preparedAt },
       senderName: users.displayName,
-      recipient: { id: people.id, timeZone: people.timeZone },
+      recipient: { id: people.id, timeZone: people.timeZone, careOfId: people.careOfId },
     })
     .from(deliveries)
     .innerJoin(deliveryWraps, eq(deliveryWraps.id, deliveries.id))

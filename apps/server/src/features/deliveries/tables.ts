@@ -61,16 +61,13 @@ export const deliveries = pgTable(
     round: integer('round').notNull().default(0),
     /** Failed tries in this round. */
     failures: integer('failures').notNull().default(0),
-    /** The items that the recipient's page has confirmed as saved or read. */
-    fetchedItemIds: uuid('fetched_item_ids')
-      .array()
-      .notNull()
-      .default(sql`'{}'`),
     createdAt: instant('created_at').notNull(),
     sentAt: instant('sent_at'),
     openedAt: instant('opened_at'),
     expiresAt: instant('expires_at'),
-    /** The next reminder, or the expiry. */
+    /** When a new link that was asked for goes, unless the owner refuses. */
+    renewsAt: instant('renews_at'),
+    /** The next reminder, the expiry or the renewal. */
     followUpAt: instant('follow_up_at'),
   },
   (table) => [
@@ -105,7 +102,8 @@ export const deliveryWraps = pgTable(
     keyCards: boolean('key_cards').notNull(),
     wrappedPackageKey: text('wrapped_package_key').notNull(),
     encName: text('enc_name').notNull(),
-    envelope: text('envelope').notNull(),
+    /** Null once revoked. A resend brings a new one. */
+    envelope: text('envelope'),
   },
   (table) => [index().on(table.snapshotId)],
 );

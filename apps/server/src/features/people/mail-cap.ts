@@ -1,37 +1,49 @@
-import { sql } from 'drizzle-orm';
-import { groupBy, takeRight } from 'es-toolkit';
-import type { Context, Database } from '../../platform/context';
+import { and, count, eq, inArray, lt } from 'drizzle-orm';
+import type { Context, Transaction } from '../../platform/context';
+import { among, insertRows } from '../../platform/database/many-rows';
+import type { Chore } from '../../platform/feature';
+import type { UnaskedMail } from '../../platform/outbox/gate';
 import { DAY } from '../../platform/time';
-import { mailTallies } from './mail-tables';
+import { countedMails } from './mail-tables';
 
-const dayOf = (instant: Date) => Math.floor(instant.getTime() / DAY);
+const { messageId, ownerId, day } = countedMails;
+const REMEMBERED_DAYS = 30;
 
-export const countBeganAt = (now: Date) => new Date(dayOf(now) * DAY);
+const today = ({ clock }: Context) => Math.floor(clock.now().getTime() / DAY);
 
-/** When mail that passed the cap may try again. */
-export const capLiftsAt = (now: Date) => new Date((dayOf(now) + 1) * DAY);
+/**
+ * Counts mails against their owners' daily caps, and returns those that must wait for tomorrow. A mail that a crash
+ * repeats is known by its Message-ID, and not counted again. The caller holds the owners' locks.
+ */
+export async function overDailyCap(context: Context, tx: Transaction, mails: UnaskedMail[]) {
+  if (mails.length === 0) return [];
+  const ids = mails.map((mail) => mail.messageId);
+  const ownerIds = mails.map((mail) => mail.ownerId);
+  const now = today(context);
+  const repeats = await tx.select({ messageId }).from(countedMails).where(inArray(messageId, ids));
+  const counts = await tx
+    .select({ ownerId, count: count() })
+    .from(countedMails)
+    .where(and(among(ownerId, ownerIds), eq(day, now)))
+    .groupBy(ownerId);
+  const counted = new Set(repeats.map((row) => row.messageId));
+  const used = new Map(counts.map((row) => [row.ownerId, row.count]));
 
-/** Counts mails against their owners' daily caps, and returns those that must wait for tomorrow. */
-export async function overDailyCap<Mail extends { ownerId: string }>(
-  { clock, settings }: Context,
-  db: Database,
-  mails: Mail[],
-): Promise<Set<Mail>> {
-  if (mails.length === 0) return new Set();
-  const day = dayOf(clock.now());
-  const wanted = groupBy(mails, ({ ownerId }) => ownerId);
-  const tallies = await db
-    .insert(mailTallies)
-    .values(Object.entries(wanted).map(([ownerId, { length }]) => ({ ownerId, day, count: length })))
-    .onConflictDoUpdate({
-      target: mailTallies.ownerId,
-      set: {
-        day,
-        count: sql`excluded.count + case when ${mailTallies.day} = excluded.day then ${mailTallies.count} else 0 end`,
-      },
-    })
-    .returning();
-  return new Set(
-    tallies.flatMap(({ ownerId, count }) => takeRight(wanted[ownerId] ?? [], count - settings.dailyMailCap)),
-  );
+  const over: UnaskedMail[] = [];
+  const within: (typeof countedMails.$inferInsert)[] = [];
+  for (const mail of mails.filter((one) => !counted.has(one.messageId))) {
+    const place = (used.get(mail.ownerId) ?? 0) + 1;
+    used.set(mail.ownerId, place);
+    if (place > context.settings.dailyMailCap) over.push(mail);
+    else within.push({ ...mail, day: now });
+  }
+  await insertRows(tx, countedMails, within);
+  return over;
 }
+
+export const forgetCountedMails: Chore = {
+  name: 'forget-counted-mails',
+  async run(context) {
+    await context.db.delete(countedMails).where(lt(day, today(context) - REMEMBERED_DAYS));
+  },
+};

@@ -1,32 +1,24 @@
-import { createHmac } from 'node:crypto';
 import { and, eq, sql } from 'drizzle-orm';
 import { uniqBy } from 'es-toolkit';
-import { hashToken } from '../../platform/tokens';
 import type { Context, Database } from '../../platform/context';
+import { type Reader, stopTokenFor, type UnaskedMail } from '../../platform/outbox/gate';
+import { hashToken } from '../../platform/tokens';
 import { mailReaders } from './mail-tables';
 
-interface Reader {
-  ownerId: string;
-  address: string;
-}
+type Stop = Pick<typeof mailReaders.$inferSelect, 'stopped' | 'childrenStopped'>;
 
-/** The same in every mail from one owner to one address, so a reader has one row however much they are sent. */
-export const stopTokenFor = ({ codeKey }: Context, { ownerId, address }: Reader) =>
-  createHmac('sha256', codeKey).update(`stop ${ownerId} ${address}`).digest('hex').slice(0, 40);
+/** Whether a stop covers a reader's own mail or, with `forChild`, that of someone in their care. */
+export const covers = (stop: Stop | undefined, forChild: boolean) =>
+  (forChild ? stop?.childrenStopped : stop?.stopped) ?? false;
 
-/** Makes these readers' stop links work, and returns the readers who have already used theirs. */
-export async function stoppedAmong<R extends Reader>(
-  context: Context,
-  db: Database,
-  readers: R[],
-): Promise<Set<R>> {
-  if (readers.length === 0) return new Set();
+/** Makes these mails' stop links work, and returns the mails that their readers have stopped. */
+export async function stoppedAmong(context: Context, db: Database, mails: UnaskedMail[]) {
+  if (mails.length === 0) return [];
   const key = ({ ownerId, address }: Reader) => `${ownerId} ${address}`;
-  const distinct = uniqBy(readers, key);
   const rows = await db
     .insert(mailReaders)
     .values(
-      distinct.map(({ ownerId, address }) => ({
+      uniqBy(mails, key).map(({ ownerId, address }) => ({
         ownerId,
         address,
         stopTokenHash: hashToken(stopTokenFor(context, { ownerId, address })),
@@ -37,8 +29,8 @@ export async function stoppedAmong<R extends Reader>(
       set: { stopTokenHash: sql`excluded.stop_token_hash` },
     })
     .returning();
-  const stopped = new Set(rows.filter((row) => row.stopped).map(key));
-  return new Set(readers.filter((reader) => stopped.has(key(reader))));
+  const stops = new Map(rows.map((row) => [key(row), row]));
+  return mails.filter((mail) => covers(stops.get(key(mail)), mail.forChild));
 }
 
 /** The addresses whose readers want no more mail from this owner. */

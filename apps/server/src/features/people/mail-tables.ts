@@ -9,6 +9,8 @@ export const mailReaders = pgTable(
     address: text('address').notNull(),
     stopTokenHash: text('stop_token_hash').notNull(),
     stopped: boolean('stopped').notNull().default(false),
+    /** The stop also covers mail for those in the reader's care. */
+    childrenStopped: boolean('children_stopped').notNull().default(false),
   },
   (table) => [
     primaryKey({ columns: [table.ownerId, table.address] }),
@@ -16,10 +18,14 @@ export const mailReaders = pgTable(
   ],
 );
 
-/** How much mail an owner has caused on the latest day that they caused any. */
-export const mailTallies = pgTable('mail_tallies', {
-  ownerId: ownerColumn().primaryKey(),
-  /** Whole UTC days since 1970. */
-  day: integer('day').notNull(),
-  count: integer('count').notNull(),
-});
+/** The mails that have been counted against their owners' daily caps. */
+export const countedMails = pgTable(
+  'counted_mails',
+  {
+    messageId: text('message_id').primaryKey(),
+    ownerId: ownerColumn().notNull(),
+    /** Whole UTC days since 1970. */
+    day: integer('day').notNull(),
+  },
+  (table) => [index().on(table.ownerId, table.day)],
+);

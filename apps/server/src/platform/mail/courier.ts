@@ -37,7 +37,7 @@ export const resultSchema = z.object({
    * `unusable`: the envelope is damaged or names another address.
    */
   outcome: z.enum(['accepted', 'refused', 'deferred', 'unreachable', 'held', 'unusable']),
-  /** The mail server's status code, for the log. */
+  /** The mail server's status code, or why the mail is held. */
   reason: z.string().optional(),
 });
 

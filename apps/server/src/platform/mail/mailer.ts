@@ -14,9 +14,9 @@ export type MailResult =
   | { outcome: 'accepted' }
   | {
       /**
-       * `refused`: this address was rejected for good.
-       * `deferred`: the mail server is up, but put this mail off, stalled on it, or rejected it for a cause that may pass.
-       * `unreachable`: nothing was learnt about the address: no connection, or the mail server will not send for us.
+       * `refused`: the mail server says that this address does not exist.
+       * `deferred`: it says that this mailbox is full, or cannot be found just now.
+       * `unreachable`: any other failure, which is ours to mend.
        */
       outcome: 'refused' | 'deferred' | 'unreachable';
       /** A status code at most. A mail server's own words may quote the message, so they are never kept. */

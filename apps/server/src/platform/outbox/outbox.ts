@@ -1,25 +1,16 @@
+// Mail that the vault writes itself and gives straight to the mail server.
 import { randomUUID } from 'node:crypto';
-import { lockOwner } from '../../features/accounts/owner-lock';
-import type { MailFailure, MailResult } from '../mail/mailer';
 import type { Context, Database } from '../context';
-import type { Blockable, Job } from '../feature';
-import { later, MINUTE } from '../time';
-import { capLiftsAt, overDailyCap } from '../../features/people/mail-cap';
 import { layOut, type LetterContent, stopUrl } from '../mail/layout';
-import { countFailure, usualRetryMinutes } from './retries';
-import { stoppedAmong, stopTokenFor } from '../../features/people/mail-stops';
+import { stopTokenFor } from './gate';
+import { defineLane, type Draft, type MailTry, type Queued } from './lane';
+import { isPostponed, type RetryMinutes } from './retries';
+
+export type { MailTry } from './lane';
 
 export interface Letter extends Pick<LetterContent, 'to' | 'subject' | 'heading' | 'blocks'> {
   /** Set for mail to someone else on an owner's behalf. Its reader can stop it. */
   sender?: { id: string; name: string };
-}
-
-export interface MailTry {
-  outcome: MailResult['outcome'] | 'stopped';
-  /** No further try will be made. */
-  last: boolean;
-  /** Since the try before this one; 0 for the first. */
-  waitedMs: number;
 }
 
 /** `Data` is stored in the queue, so it holds ids and never a token or code. */
@@ -30,88 +21,64 @@ interface MailKind<Data> {
   lane: keyof typeof lanes;
   /** Called at each try, which is when tokens and codes are made. Null if the mail is no longer needed. */
   write(context: Context, data: Data): Promise<Letter | null>;
-  /** Minutes until the next try, or null to give up. */
-  retryMinutes?(failures: number, outcome: MailFailure): number | null;
-  /** Called after each try. If it throws, the mail is sent again. */
+  retryMinutes?: RetryMinutes;
+  /** Called after each try, with `context.db` the transaction that queues the next. */
   tried?(context: Context, data: Data, result: MailTry): Promise<void>;
 }
 
-interface QueuedMail extends Blockable {
+interface QueuedLetter extends Queued {
   kind: string;
   data: unknown;
   messageId: string;
-  failures: number;
-  triedAt?: number;
 }
 
 const kinds = new Map<string, MailKind<unknown>>();
 
-async function clearanceFor(context: Context, ownerId: string, address: string, counts: boolean) {
-  const reader = { ownerId, address };
-  return context.db.transaction(async (tx) => {
-    if (!(await lockOwner(tx, ownerId))) return 'erased';
-    if ((await stoppedAmong(context, tx, [reader])).has(reader)) return 'stopped';
-    return counts && (await overDailyCap(context, tx, [reader])).has(reader) ? 'capped' : 'clear';
+async function draftOf(context: Context, { kind: name, data, messageId, failures }: QueuedLetter) {
+  const kind = kinds.get(name);
+  if (!kind) throw new Error(`No mail is called ${name}.`);
+  const letter = await kind.write(context, data);
+  if (!letter) return null;
+  const unasked = letter.sender && {
+    ownerId: letter.sender.id,
+    address: letter.to,
+    messageId,
+    forChild: false,
+    countsTowardCap: kind.lane === 'ordinary' && failures === 0,
+  };
+  const mail = layOut({
+    ...letter,
+    messageId,
+    senderName: letter.sender?.name,
+    stopUrl: unasked && stopUrl(context.settings.publicUrl, stopTokenFor(context, unasked)),
   });
+  return { unasked, send: () => context.mail.send(mail) };
 }
 
-async function send(context: Context, queued: QueuedMail): Promise<void> {
-  const kind = kinds.get(queued.kind);
-  if (!kind) throw new Error(`No mail is called ${queued.kind}.`);
-  const letter = await kind.write(context, queued.data);
-  if (!letter) return;
-  const { sender, to } = letter;
-  const queueAgain = (at: Date, changes?: Partial<QueuedMail>) =>
-    context.jobs.add(context.db, lanes[kind.lane], [{ ...queued, ...changes }], at);
-
-  if (sender) {
-    const clearance = await clearanceFor(
-      context,
-      sender.id,
-      to,
-      kind.lane === 'ordinary' && queued.failures === 0,
-    );
-    if (clearance === 'erased') return;
-    if (clearance === 'stopped')
-      return kind.tried?.(context, queued.data, { outcome: 'stopped', last: true, waitedMs: 0 });
-    if (clearance === 'capped') return queueAgain(capLiftsAt(context.clock.now()));
-  }
-
-  const stopToken = sender && stopTokenFor(context, { ownerId: sender.id, address: to });
-  const result = await context.mail.send(
-    layOut({
-      ...letter,
-      messageId: queued.messageId,
-      senderName: sender?.name,
-      stopUrl: stopToken && stopUrl(context.settings.publicUrl, stopToken),
-    }),
-  );
-  const { outcome } = result;
-  const failures = countFailure(queued.failures, outcome);
-  const minutes = outcome === 'accepted' ? null : (kind.retryMinutes ?? usualRetryMinutes)(failures, outcome);
-  if (outcome !== 'accepted') context.log.warn({ mail: kind.name, ...result, failures }, 'mail not sent');
-  const now = context.clock.now();
-  const triedAt = now.getTime();
-  const waitedMs = triedAt - (queued.triedAt ?? triedAt);
-  await kind.tried?.(context, queued.data, { outcome, last: minutes === null, waitedMs });
-  if (minutes === null) return;
-  const blockedSince = outcome === 'unreachable' ? (queued.blockedSince ?? now.toISOString()) : undefined;
-  await queueAgain(later(now, minutes * MINUTE), { failures, triedAt, blockedSince });
-}
-
-// One mail a job, so that one that throws or stalls is never repeated or waited for with another.
-const lane = (name: string): Job<QueuedMail> => ({
-  name,
-  batchSize: 1,
-  concurrency: 16,
-  async run(context, batch) {
-    for (const queued of batch) await send(context, queued);
-  },
-});
+// One mail a job, so that a crash repeats no other with it.
+const letterLane = (name: string, runsWhileHeld: boolean) =>
+  defineLane<QueuedLetter>({
+    name,
+    runsWhileHeld,
+    batchSize: 1,
+    async prepare(context, batch) {
+      const drafts = new Map<QueuedLetter, Draft>();
+      for (const queued of batch) {
+        const draft = await draftOf(context, queued);
+        if (draft) drafts.set(queued, draft);
+      }
+      return drafts;
+    },
+    retryRule: ({ kind }) => kinds.get(kind)?.retryMinutes,
+    async record(context, tx, tries) {
+      for (const { mail, ...result } of tries.filter(({ outcome }) => !isPostponed(outcome)))
+        await kinds.get(mail.kind)?.tried?.({ ...context, db: tx }, mail.data, result);
+    },
+  });
 
 export const lanes = {
-  urgent: { ...lane('urgent-mail'), runsWhileHeld: true },
-  ordinary: lane('ordinary-mail'),
+  urgent: letterLane('urgent-mail', true),
+  ordinary: letterLane('ordinary-mail', false),
 };
 
 /** Declares a kind of mail. What is queued is sent at least once, if and only if the transaction commits. */

@@ -2,20 +2,18 @@ import { routes } from '@sealpost/contract';
 import type { Feature } from '../../platform/feature';
 import { serve } from '../../platform/http/serve';
 import { lanes } from '../../platform/outbox/outbox';
-import { listDeliveries, listLinkHolders, resendDelivery, revokeDelivery } from '../../features/deliveries/activity';
+import {
+  listDeliveries,
+  listLinkHolders,
+  resendDelivery,
+  revokeDelivery,
+} from '../../features/deliveries/activity';
 import { followUpDeliveries } from '../../features/deliveries/follow-ups';
+import { forgetCountedMails } from '../../features/people/mail-cap';
 import { postLinks } from '../../features/deliveries/posting';
 import { listSnapshots } from '../../features/deliveries/resealing';
-import { readerOfStopLink, setMailStopped } from './stop-link';
-import {
-  confirmReceipt,
-  enterLinkCode,
-  linkBlob,
-  linkContents,
-  renewLink,
-  requestLinkCode,
-  summariseLink,
-} from './visits';
+import { setMailStopped, summariseStop } from './stop-link';
+import { enterLinkCode, linkBlob, linkContents, renewLink, requestLinkCode, summariseLink } from './visits';
 
 export const deliveriesFeature: Feature = {
   routes: [
@@ -42,16 +40,12 @@ export const deliveriesFeature: Feature = {
     serve(routes.getLinkBlob, (context, { params, pass }) =>
       linkBlob(context, params.token, pass, params.itemId),
     ),
-    serve(routes.confirmReceipt, (context, { params, pass, body }) =>
-      confirmReceipt(context, params.token, pass, body.itemIds),
-    ),
     serve(routes.renewLink, (context, { params }) => renewLink(context, params.token)),
 
-    serve(routes.getStopLink, ({ db }, { params }) => readerOfStopLink(db, params.token)),
-    serve(routes.setMailStopped, (context, { params, body }) =>
-      setMailStopped(context, params.token, body.stopped),
-    ),
+    serve(routes.getStopLink, ({ db }, { params }) => summariseStop(db, params.token)),
+    serve(routes.setMailStopped, (context, { params, body }) => setMailStopped(context, params.token, body)),
   ],
   duties: [followUpDeliveries],
   jobs: [postLinks, lanes.urgent, lanes.ordinary],
+  chores: [forgetCountedMails],
 };

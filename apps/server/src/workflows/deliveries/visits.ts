@@ -1,8 +1,14 @@
 // What a recipient can do with a link.
-import { type LinkContents, type LinkSummary, Refusal } from '@sealpost/contract';
-import { and, eq, sql } from 'drizzle-orm';
+import {
+  type LinkContents,
+  type LinkSummary,
+  Refusal,
+  type Renewal,
+  RENEWAL_WAIT_DAYS,
+} from '@sealpost/contract';
+import { and, eq } from 'drizzle-orm';
 import { lockOwner } from '../../features/accounts/owner-lock';
-import { among, idArray } from '../../platform/database/many-rows';
+import { among } from '../../platform/database/many-rows';
 import { requestCode } from '../../features/accounts/codes';
 import { exchangeCode, requirePass } from '../../features/accounts/passes';
 import { hashToken } from '../../platform/tokens';
@@ -11,14 +17,15 @@ import type { BlobReply } from '../../platform/http/blob-reply';
 import { items } from '../../features/items/tables';
 import { maskedAddress } from '../../platform/mail/masked-address';
 import { heldSince } from '../../platform/operations/hold';
-import { HOUR, later } from '../../platform/time';
-import { isDeathConfirmed } from '../../features/verification/reports';
+import { DAY, HOUR, later } from '../../platform/time';
+import { isOwnerGone } from '../../features/verification/reports';
 import { expiryOfLinkSent } from '../../features/deliveries/link-mail';
+import { tellOfRenewal } from '../../features/deliveries/link-notices';
 import { mailAgain } from '../../features/deliveries/reissue';
 import { selectSnapshotItems, selectWhole } from '../../features/deliveries/snapshots';
 import { deliveries, links, snapshotItems } from '../../features/deliveries/tables';
 
-const invalid = (canRenew = false) => new Refusal('link_invalid', { canRenew });
+const invalid = () => new Refusal('link_invalid', { canRenew: false });
 
 async function findLink(db: Database, token: string, now: Date) {
   const [link] = await db
@@ -43,19 +50,22 @@ const itemsBehind = (db: Database, { snapshot }: Link, itemIds?: string[]) =>
     and(eq(snapshotItems.snapshotId, snapshot.id), itemIds && among(items.id, itemIds)),
   );
 
-/** A dead owner cannot resend, and nobody should lose what they never got. */
-async function isRenewable(db: Database, link: Link, now: Date): Promise<boolean> {
-  const { occurrence, status, fetchedItemIds, ownerId } = link.delivery;
-  const newerLinkInUse = status === 'opened' && now < link.expiresAt;
-  if (occurrence === null || newerLinkInUse) return false;
-  const fetched = new Set(fetchedItemIds);
-  return (await itemsBehind(db, link)).some(({ id }) => !fetched.has(id)) || isDeathConfirmed(db, ownerId);
+/** The owner has a say only over a second look at what was opened, and only while they are there to have it. */
+async function needsOwner(db: Database, { delivery, expiresAt }: Link, now: Date): Promise<boolean> {
+  const { status, openedAt, ownerId } = delivery;
+  // A renewal has been granted, and its mail may have been lost.
+  const isGranted = status !== 'opened' && (delivery.expiresAt === null || now < expiresAt);
+  return openedAt !== null && !isGranted && !(await isOwnerGone(db, ownerId));
 }
 
 async function liveLink({ db, clock }: Context, token: string): Promise<Link> {
   const link = await findLink(db, token, clock.now());
-  if (!link.isLive) throw invalid(await isRenewable(db, link, clock.now()));
-  return link;
+  if (link.isLive) return link;
+  const { occurrence, renewsAt } = link.delivery;
+  if (occurrence === null) throw invalid();
+  const asksSender = await needsOwner(db, link, clock.now());
+  const awaited = asksSender ? renewsAt?.toISOString() : undefined;
+  throw new Refusal('link_invalid', { canRenew: true, asksSender, renewsAt: awaited });
 }
 
 async function openedLink(context: Context, token: string, pass: string): Promise<Link> {
@@ -65,16 +75,16 @@ async function openedLink(context: Context, token: string, pass: string): Promis
 }
 
 /** Reads the link again under its owner's lock, as a revoke or a resend may have come in between. */
-function withLink(
+function withLink<Result>(
   context: Context,
   token: string,
   { delivery }: Link,
-  change: (tx: Transaction, link: Link, now: Date) => Promise<void>,
+  change: (tx: Transaction, link: Link, now: Date) => Promise<Result>,
 ) {
   return context.db.transaction(async (tx) => {
     await lockOwner(tx, delivery.ownerId);
     const now = context.clock.now();
-    await change(tx, await findLink(tx, token, now), now);
+    return change(tx, await findLink(tx, token, now), now);
   });
 }
 
@@ -144,25 +154,22 @@ export async function linkBlob(
   return item.version;
 }
 
-/** Only the page can tell that an item was had: bytes that left the server may be a glimpse, or never reach a disk. */
-export async function confirmReceipt(context: Context, token: string, pass: string, itemIds: string[]) {
-  const link = await openedLink(context, token, pass);
-  const received = await itemsBehind(context.db, link, itemIds);
-  const added = idArray(received.map(({ id }) => id));
-  await context.db
-    .update(deliveries)
-    .set({ fetchedItemIds: sql`array(select distinct unnest(${deliveries.fetchedItemIds} || ${added}))` })
-    .where(and(eq(deliveries.id, link.delivery.id), eq(deliveries.round, link.delivery.round)));
-}
-
-export async function renewLink(context: Context, token: string): Promise<void> {
+/** Asking twice sends once, so whoever holds an old link can flood neither the recipient nor the owner. */
+export async function renewLink(context: Context, token: string): Promise<Renewal> {
   const found = await findLink(context.db, token, context.clock.now());
-  await withLink(context, token, found, async (tx, link, now) => {
-    if (link.isLive) return;
-    if (!(await isRenewable(tx, link, now))) throw invalid();
-    // Asking twice sends once, so whoever holds an old link cannot flood the mailbox.
-    const { id, status, sentAt } = link.delivery;
+  return withLink(context, token, found, async (tx, link, now) => {
+    const { delivery } = link;
+    const { id, status, sentAt, occurrence } = delivery;
+    if (link.isLive) return { renewsAt: null };
+    if (occurrence === null) throw invalid();
+    if (await needsOwner(tx, link, now)) {
+      const renewsAt = delivery.renewsAt ?? later(now, RENEWAL_WAIT_DAYS * DAY);
+      await tx.update(deliveries).set({ renewsAt, followUpAt: renewsAt }).where(eq(deliveries.id, id));
+      if (!delivery.renewsAt) await tellOfRenewal(context, tx, delivery);
+      return { renewsAt: renewsAt.toISOString() };
+    }
     const justSent = sentAt !== null && now < later(sentAt, HOUR);
     if (status !== 'pending' && !justSent) await mailAgain(context, tx, [{ id }], 'renewal');
+    return { renewsAt: null };
   });
 }

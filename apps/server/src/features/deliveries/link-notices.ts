@@ -1,0 +1,101 @@
+// A mail server that took a mail may still fail to deliver it, and we read no bounces. So the owner hears of silence.
+import { formatDay, formatMoment } from '@sealpost/conditions';
+import { and, desc, eq, inArray, isNotNull, lte, type SQL } from 'drizzle-orm';
+import { uniq, uniqBy } from 'es-toolkit';
+import type { Context, Database, Transaction } from '../../platform/context';
+import { countUse } from '../../platform/operations/rate-counts';
+import { DAY, later, MINUTE } from '../../platform/time';
+import { notifyOwner } from '../accounts/notices';
+import { defineOwnerMail } from '../accounts/owner-mail';
+import { REMINDER_DAYS } from './link-mail';
+import { deliveries, isSend, type StoredDelivery } from './tables';
+
+/** The links of one send go out within moments of each other, and make one notice. */
+const TOGETHER_MS = 10 * MINUTE;
+
+const sendsWhere = (db: Database, ownerId: string, ...conditions: SQL[]) =>
+  db
+    .select()
+    .from(deliveries)
+    .where(and(eq(deliveries.ownerId, ownerId), isSend, ...conditions))
+    .orderBy(desc(deliveries.sentAt));
+
+const listed = (rows: StoredDelivery[]) => ({
+  list: uniq(rows.map((row) => `${row.address}, sent on ${formatDay(row.sentAt ?? row.createdAt, 'UTC')}`)),
+});
+
+const WHAT_TO_DO =
+  'The email may have bounced or gone to spam, so it is worth asking them. If an address is wrong, correct it under People, then choose Resend under Activity.';
+
+const unopenedMail = defineOwnerMail('link-unopened', async ({ db, clock }, ownerId) => {
+  const aWeekAgo = later(clock.now(), TOGETHER_MS - REMINDER_DAYS.reminder * DAY);
+  const rows = await sendsWhere(db, ownerId, eq(deliveries.status, 'sent'), lte(deliveries.sentAt, aWeekAgo));
+  if (rows.length === 0) return null;
+  return {
+    subject: 'A package has not been opened yet',
+    blocks: [
+      'A week or more has passed, and nobody has opened the link that went to:',
+      listed(rows),
+      WHAT_TO_DO,
+    ],
+  };
+});
+
+const expiredMail = defineOwnerMail('link-expired', async ({ db, clock }, ownerId) => {
+  const rows = await sendsWhere(
+    db,
+    ownerId,
+    inArray(deliveries.status, ['sent', 'expired']),
+    lte(deliveries.expiresAt, later(clock.now(), TOGETHER_MS)),
+  );
+  if (rows.length === 0) return null;
+  return {
+    subject: 'A link has run out unopened',
+    blocks: [
+      'Nobody opened the link that went to:',
+      listed(uniqBy(rows, ({ address }) => address)),
+      'Nothing is lost: whoever finds that email can still ask for a new link.',
+      WHAT_TO_DO,
+    ],
+  };
+});
+
+const renewalMail = defineOwnerMail('renewal-asked', async ({ db }, ownerId) => {
+  const list = (await sendsWhere(db, ownerId, isNotNull(deliveries.renewsAt))).flatMap(
+    ({ address, renewsAt }) =>
+      renewsAt ? `${address}, on ${formatMoment(renewsAt, { timeZone: 'UTC' })} UTC` : [],
+  );
+  if (list.length === 0) return null;
+  return {
+    subject: 'Someone has asked for a new link',
+    blocks: [
+      'A package of yours was opened, and its link has since ended. Unless you refuse, a new link goes to the same address:',
+      { list },
+      'If that is fine, there is nothing to do. Under Activity you can send it now, or refuse.',
+    ],
+  };
+});
+
+export async function tellOfRenewal(
+  context: Context,
+  tx: Transaction,
+  { ownerId, packageId }: StoredDelivery,
+) {
+  await notifyOwner(context, tx, { ownerId, packageId, kind: 'renewal_asked' });
+  await renewalMail.queue(context, tx, [{ ownerId }]);
+}
+
+export async function tellOfSilence(
+  context: Context,
+  tx: Transaction,
+  kind: 'link_unopened' | 'link_expired',
+  rows: StoredDelivery[],
+) {
+  const untold = [];
+  for (const { ownerId, packageId } of uniqBy(rows, (row) => row.ownerId)) {
+    const { count } = await countUse(context, `${kind}:${ownerId}`, TOGETHER_MS, tx);
+    if (count === 1) untold.push({ ownerId, packageId, kind });
+  }
+  await notifyOwner(context, tx, ...untold);
+  await (kind === 'link_unopened' ? unopenedMail : expiredMail).queue(context, tx, untold);
+}

@@ -1,0 +1,19 @@
+import type { Bar, MailGate, UnaskedMail } from '../../platform/outbox/gate';
+import { lockOwners } from '../accounts/owner-lock';
+import { overDailyCap } from './mail-cap';
+import { stoppedAmong } from './mail-stops';
+
+/** Applies readers' stops and then owners' daily caps, so that a stopped mail uses up nothing. */
+export const mailGate: MailGate = async (context, tx, mails) => {
+  const bars = new Map<UnaskedMail, Bar>();
+  const bar = (why: Bar, these: UnaskedMail[]) => these.forEach((mail) => bars.set(mail, why));
+  const unbarred = () => mails.filter((mail) => !bars.has(mail));
+
+  const owners = await lockOwners(tx, mails);
+  const ownerless = mails.filter(({ ownerId }) => !owners.has(ownerId));
+  bar('erased', ownerless);
+  bar('stopped', await stoppedAmong(context, tx, unbarred()));
+  const counting = unbarred().filter(({ countsTowardCap }) => countsTowardCap);
+  bar('capped', await overDailyCap(context, tx, counting));
+  return bars;
+};
