@@ -116,7 +116,7 @@ test('check and backup both name a blob that a pending delivery has lost', async
   expect(report).toMatch(new RegExp(`FAIL  Blobs.*${rows[0].blob_key} .*a pending delivery needs`, 's'));
   expect(report).toMatch(/FAIL {2}Envelopes.*package /s);
   expect(await said(world, { task: 'backup', folder: newFolder(), withBlobs: true })).toMatch(
-    'has lost 1 blob',
+    'has 1 missing or damaged blob',
   );
 });
 

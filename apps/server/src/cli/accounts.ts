@@ -1,8 +1,10 @@
 import { emailSchema, LIVE_STATES, type Plan } from '@sealpost/contract';
 import { and, eq, inArray } from 'drizzle-orm';
+import { partition } from 'es-toolkit';
 import { eraseAccount } from '../workflows/accounts/erase';
 import { users } from '../features/accounts/tables';
 import { forEachBlob } from '../platform/blobs/for-each-blob';
+import { neededByBackups } from '../platform/blobs/needed-by-backups';
 import type { Context } from '../platform/context';
 import { items, itemVersions } from '../features/items/tables';
 import { counted, progress, type Say } from '../platform/operations/report';
@@ -50,11 +52,18 @@ export async function eraseByEmail(
     .where(eq(items.ownerId, owner.id));
   await eraseAccount(context, owner.id);
   // Their removal is queued too, but no server may be running to do it.
+  const isNeeded = await neededByBackups(context.settings);
+  const [spared, unneeded] = partition(blobs, ({ key }) => isNeeded(key));
   const tell = progress(say);
   let removed = 0;
-  await forEachBlob(blobs, ({ key }) => {
-    tell(`Removing blobs: ${removed++} of ${blobs.length}`);
+  await forEachBlob(unneeded, ({ key }) => {
+    tell(`Removing blobs: ${removed++} of ${unneeded.length}`);
     return context.blobs.remove(key);
   });
   say(`Erased ${loss}.`);
+  if (spared.length > 0) {
+    say(
+      `The daily backups still hold the account and name ${counted(spared.length, 'blob')} of it. A running server removes both within about a week.`,
+    );
+  }
 }

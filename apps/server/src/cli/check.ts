@@ -1,35 +1,29 @@
-import { eq, gt, inArray, sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import { LIVE_STATES } from '@sealpost/contract';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
 import { checkMail } from '../platform/mail/check';
-import { forEachBlob } from '../platform/blobs/for-each-blob';
 import type { Context } from '../platform/context';
 import { presentCourierKeyId, sealedToOtherKey } from '../courier/key-check';
-import { awaitsSending, deliveries, deliveryWraps, snapshotItems } from '../features/deliveries/tables';
-import { items, itemVersions } from '../features/items/tables';
+import { awaitsSending, deliveries, deliveryWraps } from '../features/deliveries/tables';
 import { readFact } from '../platform/operations/facts';
 import { heldSince } from '../platform/operations/hold';
-import { counted, progress, type Say } from '../platform/operations/report';
+import { counted, listed, type Say } from '../platform/operations/report';
 import { OperatorError } from '../platform/operator-error';
-import { packageItems, packageRecipients, packages } from '../features/packages/tables';
+import { packageRecipients, packages } from '../features/packages/tables';
+import { checkBlobs } from './blobs';
 import { fingerprint, isNewVault } from './keys';
+import { requireOwnKeys } from './own-vault';
 import { readCodeKey } from './parts';
-import { requireAddressKept } from './public-address';
+import { requireMailSettingsKept } from './kept-settings';
 
 /** Resolves to what it found in order, or rejects with what is wrong. */
 type Check = (context: Context, say: Say) => Promise<string>;
 
-const LISTED = 20;
-const listed = (names: string[]) =>
-  [...names.slice(0, LISTED), ...(names.length > LISTED ? [`and ${names.length - LISTED} more`] : [])]
-    .map((name) => `\n        ${name}`)
-    .join('');
-
 const isLive = inArray(packages.state, LIVE_STATES);
 
 const address: Check = async ({ db, settings }) => {
-  await requireAddressKept(db, settings);
+  await requireMailSettingsKept(db, settings);
   return `links lead to ${settings.publicUrl}`;
 };
 
@@ -50,6 +44,7 @@ const storage: Check = async ({ blobs }) => {
 const keys: Check = async (context) => {
   const { db, settings } = context;
   if (!settings.courierUrl && (await isNewVault(db))) return 'none yet: the first start makes them';
+  await requireOwnKeys(db, settings);
   const keyId = await presentCourierKeyId(context);
   if (!keyId && settings.courierUrl)
     throw new Error('the courier does not answer, refuses COURIER_TOKEN, or has no key');
@@ -88,44 +83,6 @@ const envelopes: Check = async (context) => {
   return `${counted(waiting.length, 'envelope')} waiting, none sealed to another key`;
 };
 
-const blobs: Check = async (context, say) => {
-  const { db } = context;
-  const inLivePackages = db
-    .select({ id: items.versionId })
-    .from(packageItems)
-    .innerJoin(packages, eq(packages.id, packageItems.packageId))
-    .innerJoin(items, eq(items.id, packageItems.itemId))
-    .where(isLive);
-  const inUnsentDeliveries = db
-    .select({ id: snapshotItems.versionId })
-    .from(deliveries)
-    .innerJoin(deliveryWraps, eq(deliveryWraps.id, deliveries.id))
-    .innerJoin(snapshotItems, eq(snapshotItems.snapshotId, deliveryWraps.snapshotId))
-    .where(awaitsSending);
-  const versions = await db
-    .select({
-      itemId: itemVersions.itemId,
-      key: itemVersions.blobKey,
-      size: itemVersions.receivedBytes,
-      awaited: sql<boolean>`${inArray(itemVersions.id, inLivePackages)} or ${inArray(itemVersions.id, inUnsentDeliveries)}`,
-    })
-    .from(itemVersions)
-    .where(gt(itemVersions.receivedBytes, 0));
-
-  const tell = progress(say);
-  const lost: string[] = [];
-  let seen = 0;
-  await forEachBlob(versions, async ({ itemId, key, size, awaited }) => {
-    tell(`Looking for blobs: ${seen++} of ${versions.length}`);
-    if ((await context.blobs.size(key)) >= size) return;
-    lost[awaited ? 'unshift' : 'push'](
-      `${key} of item ${itemId}${awaited ? ', which a pending delivery needs' : ''}`,
-    );
-  });
-  if (lost.length > 0) throw new Error(`missing or cut short:${listed(lost)}`);
-  return `${counted(versions.length, 'blob')}, none missing or cut short`;
-};
-
 const hold: Check = async ({ db }) => {
   if (await heldSince(db)) throw new Error('held since a restore; see “sealpost held”');
   return 'not held';
@@ -138,7 +95,7 @@ const checks = {
   Storage: storage,
   Keys: keys,
   Envelopes: envelopes,
-  Blobs: blobs,
+  Blobs: checkBlobs,
   Deliveries: hold,
 };
 

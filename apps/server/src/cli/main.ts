@@ -59,6 +59,18 @@ program
   .action(async (folder) => (await import('./on-vault')).restoreVault(await settings(), resolve(folder)));
 
 program
+  .command('repair')
+  .description('put back missing or damaged blobs from a backup; the server may keep running')
+  .argument('<folder>')
+  .action((folder) => onVault({ task: 'repair', folder: resolve(folder) }));
+
+program
+  .command('write-off')
+  .description('let deliveries go although no backup has a sound copy of this blob')
+  .argument('<blob>')
+  .action((key) => onVault({ task: 'write-off', key }));
+
+program
   .command('held')
   .description('list what a restored vault would send if it were released')
   .action(() => onVault({ task: 'held' }));

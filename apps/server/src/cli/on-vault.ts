@@ -13,15 +13,17 @@ import { OperatorError } from '../platform/operator-error';
 import { withContext, type Parts } from './server';
 import type { Settings } from '../platform/settings';
 import { askServer } from './control';
+import { openOwnDatabase } from './own-vault';
 import { embeddedFolder, openBlobs, openCourier, openDatabase, openMail, readCodeKey } from './parts';
 import { runTask, type TaskCall } from './tasks';
 
 async function withVault(
   settings: Settings,
+  open: typeof openDatabase,
   work: (context: Context, parts: Parts) => Promise<void>,
 ): Promise<void> {
   const log = createLog('error', process.stderr);
-  const database = await openDatabase(settings, log);
+  const database = await open(settings, log);
   try {
     const mail = openMail(settings);
     const [blobs, courier] = await Promise.all([
@@ -46,7 +48,7 @@ export async function onVault(settings: Settings, call: TaskCall): Promise<void>
   const needsVault = call.task !== 'check';
   if (needsVault && !settings.databaseUrl && !existsSync(embeddedFolder(settings))) throw noVault;
   try {
-    await withVault(settings, async (context, { database }) => {
+    await withVault(settings, openOwnDatabase, async (context, { database }) => {
       const version = await versionOf(context.db);
       if (version === 0 && needsVault) throw noVault;
       if (version === 0) await migrateToLatest(database);
@@ -64,7 +66,7 @@ export async function onVault(settings: Settings, call: TaskCall): Promise<void>
 
 export async function restoreVault(settings: Settings, folder: string): Promise<void> {
   await readManifest(folder);
-  await withVault(settings, async (context, { database }) => {
+  await withVault(settings, openDatabase, async (context, { database }) => {
     const { entries, blobs } = await restore(context, database, folder, console.log);
     console.log(
       `Restored ${counted(entries, 'row')} and ${blobs ? counted(blobs.length, 'blob') : 'no blobs, which this backup leaves where they are'}.`,

@@ -1,4 +1,3 @@
-import { randomBytes } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { BlobStore } from '../platform/blobs/blob-store';
@@ -50,10 +49,10 @@ export async function openCourier(settings: Settings, mail: Mailer, log: Log, { 
   return courierFromKeyFile(openMail(settings), settings, openingInThreads());
 }
 
-const codeKeyPath = (settings: Settings) => join(settings.keysDir, 'code.key');
+export const codeKeyPath = (settings: Settings) => join(settings.keysDir, 'code.key');
 
-export const createCodeKey = (settings: Settings) =>
-  createFileOnce(codeKeyPath(settings), `${randomBytes(32).toString('hex')}\n`);
+export const createCodeKey = (settings: Settings, key: Buffer) =>
+  createFileOnce(codeKeyPath(settings), `${key.toString('hex')}\n`);
 
 export async function readCodeKey(settings: Settings): Promise<Uint8Array | undefined> {
   const text = (await unlessMissing(readFile(codeKeyPath(settings), 'utf8')))?.trim();

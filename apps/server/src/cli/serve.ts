@@ -9,18 +9,20 @@ import { heldSince } from '../platform/operations/hold';
 import { startServer } from './server';
 import type { Settings } from '../platform/settings';
 import { acceptTasks } from './control';
+import { rememberMailSettings, requireMailSettingsKept } from './kept-settings';
 import { prepareCodeKey, prepareCourierKey } from './keys';
 import { explainListenFailure, GRACE_MS, stopOnSignal } from './lifetime';
-import { openBlobs, openCourier, openDatabase, openMail } from './parts';
-import { rememberAddress, requireAddressKept } from './public-address';
+import { openOwnDatabase, requireOwnKeys } from './own-vault';
+import { openBlobs, openCourier, openMail } from './parts';
 import { runTask } from './tasks';
 
 export async function serveVault(settings: Settings): Promise<void> {
   const log = createLog(settings.logLevel);
-  const database = await openDatabase(settings, log);
+  const database = await openOwnDatabase(settings, log);
   await migrateToLatest(database);
-  await requireAddressKept(database.db, settings);
-  await rememberAddress(database.db, settings);
+  await requireOwnKeys(database.db, settings);
+  await requireMailSettingsKept(database.db, settings);
+  await rememberMailSettings(database.db, settings);
   const { codeKey, notes } = await prepareCodeKey(database.db, settings);
   notes.push(...(await prepareCourierKey(database.db, settings)));
   for (const note of notes) console.error(note);

@@ -5,6 +5,7 @@ import type { Context } from '../platform/context';
 import { counted, type Say } from '../platform/operations/report';
 import { OperatorError } from '../platform/operator-error';
 import { eraseByEmail, showOrSetPlan } from './accounts';
+import { repairFromBackup, writeOff } from './blobs';
 import { checkVault } from './check';
 import { listHeld, releaseHeld } from './held';
 import { backUpKeysAdvice } from './keys';
@@ -13,6 +14,8 @@ import { backUpKeysAdvice } from './keys';
 export type TaskCall =
   | { task: 'check' | 'held' | 'release' }
   | { task: 'backup'; folder: string; withBlobs: boolean }
+  | { task: 'repair'; folder: string }
+  | { task: 'write-off'; key: string }
   | { task: 'plan'; email: string; plan?: Plan }
   | { task: 'erase'; email: string; confirmed: boolean };
 
@@ -25,7 +28,7 @@ async function backUpAndReport(context: Context, folder: string, withBlobs: bool
   say(`The keys are not in it. ${backUpKeysAdvice(context.settings)}`);
   if (lost.length > 0) {
     throw new OperatorError(
-      `The vault has lost ${counted(lost.length, 'blob')}, which this backup lacks too. Run “sealpost check”.`,
+      `The vault has ${counted(lost.length, 'missing or damaged blob')}, which this backup lacks. Keep your earlier backups, and run “sealpost repair” with one.`,
     );
   }
 }
@@ -40,6 +43,10 @@ export function runTask(context: Context, call: TaskCall, say: Say): Promise<voi
       return releaseHeld(context, say);
     case 'backup':
       return backUpAndReport(context, call.folder, call.withBlobs, say);
+    case 'repair':
+      return repairFromBackup(context, call.folder, say);
+    case 'write-off':
+      return writeOff(context, call.key, say);
     case 'plan':
       return showOrSetPlan(context, call, say);
     case 'erase':

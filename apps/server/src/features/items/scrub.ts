@@ -1,10 +1,10 @@
-import { isNotNull, isNull, lte, or, sql } from 'drizzle-orm';
+import { isNull, lte, or, sql } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from '../../platform/context';
 import type { Chore } from '../../platform/feature';
 import { DAY, later, MINUTE } from '../../platform/time';
-import { inspect, recordFindings, selectBlobs, type StoredBlob } from './integrity';
+import { awaitsRepair, inspect, recordFindings, selectBlobs, type StoredBlob } from './integrity';
 import { itemVersions } from './tables';
 
 const READ_EVERY_MS = 30 * DAY;
@@ -37,10 +37,10 @@ async function spotCheckFails({ db, blobs }: Context): Promise<boolean> {
 }
 
 async function dueBlobs(context: Context): Promise<StoredBlob[]> {
-  const { checkedAt, damage } = itemVersions;
+  const { checkedAt } = itemVersions;
   const isDue = or(
     isNull(checkedAt),
-    isNotNull(damage),
+    awaitsRepair,
     lte(checkedAt, later(context.clock.now(), -READ_EVERY_MS)),
   );
   return selectBlobs(context.db, (await spotCheckFails(context)) ? undefined : isDue)

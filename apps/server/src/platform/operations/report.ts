@@ -26,3 +26,11 @@ export function byteProgress(say: Say, doing: string, blobs: { size: number }[])
   let done = 0;
   return (count: number) => tell(`${doing}: ${formatSize((done += count))} of ${formatSize(total)}`);
 }
+
+const LISTED = 20;
+
+/** The first few names, each on a line of its own. */
+export const listed = (names: string[]) =>
+  [...names.slice(0, LISTED), ...(names.length > LISTED ? [`and ${names.length - LISTED} more`] : [])]
+    .map((name) => `\n        ${name}`)
+    .join('');

@@ -1,4 +1,4 @@
-import { eq, gt, sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { readdir } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
@@ -6,10 +6,9 @@ import { versionOf } from '../../platform/database/migrations';
 import { replaceFile, unlessMissing } from '../../platform/disk';
 import type { Context, Transaction } from '../../platform/context';
 import { itemVersions } from '../../features/items/tables';
-import { byteProgress, counted, progress, type Say } from '../../platform/operations/report';
+import { counted, progress, type Say } from '../../platform/operations/report';
 import { OperatorError } from '../../platform/operator-error';
-import { forEachBlob } from '../../platform/blobs/for-each-blob';
-import { copyBlob } from './copy-blob';
+import { BlobCopies } from './blob-copies';
 import { BACKUP_FORMAT, blobsIn, dumpPath, manifestPath, type Manifest } from './format';
 
 export async function tableNames(tx: Transaction): Promise<string[]> {
@@ -55,28 +54,28 @@ async function dumpDatabase(tx: Transaction, folder: string, say: Say): Promise<
   return count;
 }
 
-async function copyBlobs(
-  context: Context,
-  wanted: { key: string; size: number }[],
-  folder: string,
-  say: Say,
-) {
-  const onBytes = byteProgress(say, 'Copying blobs', wanted);
-  const copied: NonNullable<Manifest['blobs']> = [];
-  const lost: string[] = [];
-  await forEachBlob(wanted, async (blob) => {
-    try {
-      copied.push({ ...blob, sha256: await copyBlob(blob, context.blobs, blobsIn(folder), onBytes) });
-    } catch (error) {
-      if ((await context.blobs.size(blob.key)) >= blob.size) throw error;
-      // Its owner may have deleted it since the database was written.
-      if (await context.db.$count(itemVersions, eq(itemVersions.blobKey, blob.key))) lost.push(blob.key);
-    }
-  });
-  return { copied, lost };
+/** The database at one moment, and the blobs that it named then. */
+async function dumpVault({ db, clock }: Context, folder: string, say: Say) {
+  const createdAt = clock.now().toISOString();
+  return db.transaction(
+    async (tx) => ({
+      described: {
+        createdAt,
+        tablesVersion: await versionOf(tx),
+        entries: await dumpDatabase(tx, folder, say),
+      },
+      named: await tx
+        .select({ key: itemVersions.blobKey, size: itemVersions.receivedBytes })
+        .from(itemVersions),
+    }),
+    { isolationLevel: 'repeatable read', accessMode: 'read only' },
+  );
 }
 
-/** Writes the vault as it was at one moment, while it stays in use. `lost` names blobs that the vault itself lacks. */
+/**
+ * Writes the vault as it was at one moment, while it stays in use. `lost` names the blobs that the vault itself has
+ * no sound copy of, which are left out.
+ */
 export async function backUp(
   context: Context,
   folder: string,
@@ -86,22 +85,16 @@ export async function backUp(
   if ((await unlessMissing(readdir(folder)))?.length) {
     throw new OperatorError(`${folder} is not empty. Name a new folder, so that no backup is overwritten.`);
   }
-  const createdAt = context.clock.now().toISOString();
-  const { wanted, ...dumped } = await context.db.transaction(
-    async (tx) => ({
-      tablesVersion: await versionOf(tx),
-      entries: await dumpDatabase(tx, folder, say),
-      wanted: await tx
-        .select({ key: itemVersions.blobKey, size: itemVersions.receivedBytes })
-        .from(itemVersions)
-        .where(gt(itemVersions.receivedBytes, 0)),
-    }),
-    { isolationLevel: 'repeatable read', accessMode: 'read only' },
-  );
-  const { copied, lost } = withBlobs
-    ? await copyBlobs(context, wanted, folder, say)
-    : { copied: null, lost: [] };
-  const manifest: Manifest = { format: BACKUP_FORMAT, createdAt, ...dumped, blobs: copied };
+  const copies = withBlobs ? new BlobCopies(context, blobsIn(folder), say) : undefined;
+  let dump = await dumpVault(context, folder, say);
+  // If a letter is edited meanwhile, the dump names a blob that has gone. The next names its successor.
+  while (copies && !(await copies.bringUpTo(dump.named))) dump = await dumpVault(context, folder, say);
+
+  const manifest: Manifest = { format: BACKUP_FORMAT, ...dump.described, blobs: copies?.list() ?? null };
   await replaceFile(manifestPath(folder), `${JSON.stringify(manifest, null, 2)}\n`);
-  return { manifest, lost, blobKeys: wanted.map(({ key }) => key) };
+  return {
+    manifest,
+    lost: (await copies?.recordFindings()) ?? [],
+    blobKeys: dump.named.map(({ key }) => key),
+  };
 }

@@ -28,6 +28,7 @@ export const entrySchema = z.union([
 ]);
 
 export type Manifest = z.infer<typeof manifestSchema>;
+export type CopiedBlob = NonNullable<Manifest['blobs']>[number];
 export type Entry = z.infer<typeof entrySchema>;
 
 export const manifestPath = (folder: string) => join(folder, 'manifest.json');

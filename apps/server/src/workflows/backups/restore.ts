@@ -15,7 +15,15 @@ import { OperatorError } from '../../platform/operator-error';
 import { tableNames } from './back-up';
 import { forEachBlob } from '../../platform/blobs/for-each-blob';
 import { copyBlob } from './copy-blob';
-import { blobsIn, dumpPath, entrySchema, readManifest, type Entry, type Manifest } from './format';
+import {
+  blobsIn,
+  dumpPath,
+  entrySchema,
+  readManifest,
+  type CopiedBlob,
+  type Entry,
+  type Manifest,
+} from './format';
 
 const BATCH_CHARACTERS = 2_000_000;
 
@@ -36,12 +44,12 @@ async function* readEntries(folder: string, manifest: Manifest): AsyncGenerator<
 }
 
 /** Every blob is checked before any is written, so a damaged backup cannot overwrite a good copy. */
-async function restoreBlobs(folder: string, blobs: NonNullable<Manifest['blobs']>, to: BlobStore, say: Say) {
+async function restoreBlobs(folder: string, blobs: CopiedBlob[], to: BlobStore, say: Say) {
   const from = blobsIn(folder);
   const onChecked = byteProgress(say, 'Checking blobs', blobs);
   await forEachBlob(blobs, async (blob) => {
-    const sha256 = await copyBlob(blob, from, null, onChecked).catch(() => undefined);
-    if (sha256 !== blob.sha256) {
+    const found = await copyBlob(blob, from, null, onChecked).catch(() => undefined);
+    if (found?.sha256 !== blob.sha256) {
       throw new OperatorError(
         `Blob ${blob.key} in the backup is missing or damaged. Nothing was restored. To go on without it, remove its entry from manifest.json.`,
       );
