@@ -20,6 +20,12 @@ test('back up, wipe, restore onto PostgreSQL: a pending package is held, release
   await embedded.stop('SIGKILL');
   rmSync(site.dataDir, { recursive: true });
 
+  for (const command of ['serve', 'check']) {
+    expect(await site.run([command], onPostgres)).toEqual({
+      code: 1,
+      output: expect.stringContaining('There is no vault in the database at DATABASE_URL'),
+    });
+  }
   expect(await site.run(['restore', 'backup'], onPostgres)).toMatchObject({ code: 0 });
   // Its moment is moved into the past, so that nothing depends on how long all this has taken.
   await query(

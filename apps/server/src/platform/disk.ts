@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { link, mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
+import { link, mkdir, open, rename, rm, statfs, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 
 export const hasCode = (error: unknown, ...codes: string[]) =>
@@ -47,4 +47,14 @@ export async function createFileOnce(path: string, content: string): Promise<voi
     await rm(candidate);
   }
   await syncFolder(dirname(path));
+}
+
+const RESERVED_BYTES = 256 * 1024 * 1024;
+
+/** Uploads and backups stop short of filling the disk, which the database may share and needs in order to deliver. */
+export async function requireRoom(folder: string, bytes: number): Promise<void> {
+  const { bavail, blocks, bsize } = await statfs(folder);
+  if (bavail * bsize - bytes < Math.min(RESERVED_BYTES, (blocks * bsize) / 5)) {
+    throw Object.assign(new Error(`The disk that holds ${folder} is nearly full.`), { code: 'ENOSPC' });
+  }
 }

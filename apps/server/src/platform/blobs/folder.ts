@@ -1,21 +1,11 @@
 import { constants, createReadStream } from 'node:fs';
-import { open, rm, stat, statfs } from 'node:fs/promises';
+import { open, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { Readable } from 'node:stream';
-import { makeFolder, syncFolder, unlessMissing } from '../disk';
+import { makeFolder, requireRoom, syncFolder, unlessMissing } from '../disk';
 import { checkedKey, requireBytes, type BlobStore } from './blob-store';
 
 const READ_BYTES = 1024 * 1024;
-
-const RESERVED_BYTES = 256 * 1024 * 1024;
-
-/** Uploads stop short of filling the disk, which the database may share and needs in order to deliver. */
-async function requireRoom(folder: string, bytes: number): Promise<void> {
-  const { bavail, blocks, bsize } = await statfs(folder);
-  if (bavail * bsize - bytes < Math.min(RESERVED_BYTES, (blocks * bsize) / 5)) {
-    throw Object.assign(new Error(`The disk that holds ${folder} is nearly full.`), { code: 'ENOSPC' });
-  }
-}
 
 /** One file a blob, spread over subfolders by the first two characters of its key. */
 export function folderBlobs(root: string): BlobStore {

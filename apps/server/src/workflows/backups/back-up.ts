@@ -3,7 +3,7 @@ import { readdir } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import { versionOf } from '../../platform/database/migrations';
-import { replaceFile, unlessMissing } from '../../platform/disk';
+import { makeFolder, replaceFile, requireRoom, unlessMissing } from '../../platform/disk';
 import type { Context, Transaction } from '../../platform/context';
 import { itemVersions } from '../../features/items/tables';
 import { counted, progress, type Say } from '../../platform/operations/report';
@@ -47,7 +47,9 @@ async function dumpDatabase(tx: Transaction, folder: string, say: Say): Promise<
   async function* text() {
     for await (const lines of entries(tx)) {
       tell(`Writing the database: ${counted((count += lines.length), 'row')}`);
-      yield `${lines.join('\n')}\n`;
+      const batch = `${lines.join('\n')}\n`;
+      await requireRoom(folder, batch.length);
+      yield batch;
     }
   }
   await pipeline(text, createGzip({ level: 1 }), (packed) => replaceFile(dumpPath(folder), packed));
@@ -85,6 +87,7 @@ export async function backUp(
   if ((await unlessMissing(readdir(folder)))?.length) {
     throw new OperatorError(`${folder} is not empty. Name a new folder, so that no backup is overwritten.`);
   }
+  await makeFolder(folder);
   const copies = withBlobs ? new BlobCopies(context, blobsIn(folder), say) : undefined;
   let dump = await dumpVault(context, folder, say);
   // If a letter is edited meanwhile, the dump names a blob that has gone. The next names its successor.

@@ -7,7 +7,7 @@ import {
   isDayName,
   listNeededBlobs,
 } from '../../platform/blobs/needed-by-backups';
-import { makeFolder, syncFolder, unlessMissing } from '../../platform/disk';
+import { syncFolder, unlessMissing } from '../../platform/disk';
 import type { Chore } from '../../platform/feature';
 import { backUp } from './back-up';
 
@@ -25,12 +25,16 @@ export const dailyBackup: Chore = {
 
     const draft = join(root, DRAFT_NAME);
     await rm(draft, { recursive: true, force: true });
-    await makeFolder(draft);
-    const { manifest, blobKeys } = await backUp(context, draft, { withBlobs: false }, () => undefined);
-    await listNeededBlobs(draft, blobKeys);
-    await rename(draft, join(root, today));
+    try {
+      const { blobKeys } = await backUp(context, draft, { withBlobs: false }, () => undefined);
+      await listNeededBlobs(draft, blobKeys);
+      await rename(draft, join(root, today));
+    } finally {
+      // One that failed would take up room, and keep every deleted blob from being removed.
+      await rm(draft, { recursive: true, force: true });
+    }
     await syncFolder(root);
     for (const name of earlier.slice(0, 1 - DAYS_KEPT)) await rm(join(root, name), { recursive: true });
-    context.log.info({ rows: manifest.entries }, 'daily backup made');
+    context.log.info('daily backup made');
   },
 };
