@@ -5,6 +5,7 @@ import { forEachBlob } from '../../platform/blobs/for-each-blob';
 import type { Context, Database } from '../../platform/context';
 import { among, updateRows } from '../../platform/database/many-rows';
 import { hasCode } from '../../platform/disk';
+import type { HealthCheck } from '../../platform/feature';
 import { lockOwners } from '../accounts/owner-lock';
 import { damageMail } from './damage-mail';
 import { isUploaded, items, itemVersions } from './tables';
@@ -99,7 +100,6 @@ export async function unusableVersions(context: Context, versionIds: string[]): 
   return unusable;
 }
 
-/** For `/health`. */
-export const damageProblem = async (db: Database) =>
+export const damageProblem: HealthCheck = async ({ db }) =>
   (await db.$count(itemVersions, awaitsRepair)) > 0 &&
   'A blob is missing or damaged. “sealpost check” names it.';

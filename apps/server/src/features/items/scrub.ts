@@ -17,13 +17,13 @@ const MOST_BLOBS_A_RUN = 20_000;
 const SPOT_CHECKS = 5;
 
 /** Gives a function to call with each count of bytes read. It waits whenever the reading is a second ahead. */
-function pacer(signal: AbortSignal | undefined) {
+function pacer(stopping: AbortSignal) {
   const startedAt = performance.now();
   let read = 0;
   return async (bytes: number) => {
-    signal?.throwIfAborted();
+    stopping.throwIfAborted();
     const aheadMs = ((read += bytes) / BYTES_PER_SECOND) * 1000 - (performance.now() - startedAt);
-    if (aheadMs > 1000) await sleep(aheadMs, undefined, { signal });
+    if (aheadMs > 1000) await sleep(aheadMs, undefined, { signal: stopping });
   };
 }
 
@@ -51,10 +51,10 @@ async function dueBlobs(context: Context): Promise<StoredBlob[]> {
 /** Reads each blob through soon after its upload and monthly from then on, and a damaged one hourly until it is mended. */
 export const scrubBlobs: Chore = {
   name: 'scrub-blobs',
-  async run(context, signal?: AbortSignal) {
+  async run(context, stopping) {
     const endsAt = performance.now() + LONGEST_RUN_MS;
-    const isOver = () => signal?.aborted || performance.now() > endsAt;
-    const pace = pacer(signal);
+    const isOver = () => stopping.aborted || performance.now() > endsAt;
+    const pace = pacer(stopping);
     let failure: unknown;
     for (const batch of chunk(await dueBlobs(context), 100)) {
       const found: StoredBlob[] = [];
@@ -65,7 +65,7 @@ export const scrubBlobs: Chore = {
           found.push(await inspect(context, blob, (piece) => pace(piece.length)));
         } catch (error) {
           // One blob that cannot be read must not keep the rest from their turn.
-          if (!signal?.aborted) failure ??= error;
+          if (!stopping.aborted) failure ??= error;
         }
       }
       await recordFindings(context, found);

@@ -2,6 +2,7 @@ import { routes } from '@sealpost/contract';
 import type { Feature } from '../../platform/feature';
 import { serve } from '../../platform/http/serve';
 import { removeBlobs } from '../../features/items/discard';
+import { damageProblem } from '../../features/items/integrity';
 import { blobOf, renameItem } from '../../features/items/items';
 import { scrubBlobs } from '../../features/items/scrub';
 import { deleteItem } from './delete';
@@ -27,4 +28,5 @@ export const itemsFeature: Feature = {
   ],
   jobs: [removeBlobs],
   chores: [discardUnneededVersions, scrubBlobs],
+  health: [damageProblem],
 };

@@ -1,7 +1,6 @@
 import { and, lt } from 'drizzle-orm';
 import { courierProblem } from '../../features/deliveries/courier-problem';
 import { awaitsMailServer, deliveries } from '../../features/deliveries/tables';
-import { damageProblem } from '../../features/items/integrity';
 import { packages } from '../../features/packages/tables';
 import type { HealthCheck } from '../../platform/feature';
 import { overdueBefore } from '../../platform/operations/health';
@@ -9,7 +8,6 @@ import { heldSince } from '../../platform/operations/hold';
 
 export const deliveryChecks: HealthCheck[] = [
   courierProblem,
-  ({ db }) => damageProblem(db),
   async ({ db }) => (await heldSince(db)) && 'Deliveries are held after a restore.',
   async ({ db, clock }) =>
     (await db.$count(packages, lt(packages.stuckSince, overdueBefore(clock)))) > 0 &&
