@@ -98,3 +98,12 @@ test('once the owner has died, an opened link is renewed at once', async ({ worl
   expect(await renewDelivery(link)).toEqual({ renewsAt: null });
   expect(await lettersAt(world, (await links())[1])).toHaveLength(1);
 });
+
+test('a preview that has run out leaves no envelope, and cannot be renewed', async ({ world, owner }) => {
+  const draft = await owner.addPackage();
+  await owner.vault.packages.preview(draft, draft.recipientIds[0]);
+  const link = await world.linkTo(owner.email);
+  await world.advanceBy(DAY);
+  expect(await world.context.db.select().from(deliveryWraps)).toEqual([]);
+  await expect(renewDelivery(link)).rejects.toMatchObject(refusal('link_invalid', { canRenew: false }));
+});

@@ -30,6 +30,8 @@ test('a carer’s stop covers their own mail, and the child’s only by a second
 
   await stop.setStopped(true);
   expect(await statusesAfter(7 * DAY)).toEqual(['failed', 'sent']);
+  await owner.vault.refresh();
+  expect(owner.vault.contents.people.map(({ mailStopped }) => mailStopped)).toEqual([true, false]);
   expect(await stop.setStopped(true, { children: true })).toMatchObject({ childrenStopped: true });
   expect(await statusesAfter(7 * DAY)).toEqual(['failed', 'failed']);
   await stop.setStopped(true);

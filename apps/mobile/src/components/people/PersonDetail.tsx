@@ -33,7 +33,14 @@ export function PersonDetail({ person }: { person: Person }) {
       actions={<Button variant="text" compact label="Edit" onPress={() => setEditing(true)} />}
     >
       {person.mailStopped && (
-        <Notice kind="error" title={`${person.name} has stopped mail from you`}>
+        <Notice
+          kind="error"
+          title={
+            person.careOfId
+              ? `The adult who gets ${person.name}’s mail has stopped it`
+              : `${person.name} has stopped mail from you`
+          }
+        >
           Nothing reaches them until they allow it again, by the link at the foot of any email from you.
         </Notice>
       )}

@@ -21,7 +21,7 @@ interface Step extends StoredDelivery {
 /** After an outage only the latest step is taken, so nobody gets two reminders at once. */
 function followUp(row: StoredDelivery, now: Date): Step {
   const { status, sentAt, expiresAt, renewsAt, followUpAt } = row;
-  if (renewsAt) return { ...row, step: 'renewal' };
+  if (renewsAt) return renewsAt <= now ? { ...row, step: 'renewal' } : { ...row, followUpAt: renewsAt };
   if (status !== 'sent' || !sentAt || !expiresAt) return { ...row, followUpAt: null };
   if (expiresAt <= now) return { ...row, step: 'expiry', status: 'expired', followUpAt: null };
   const lastReminderAt = later(sentAt, REMINDER_DAYS.last_reminder * DAY);

@@ -1,5 +1,6 @@
 // A mail server that took a mail may still fail to deliver it, and we read no bounces. So the owner hears of silence.
 import { formatDay, formatMoment } from '@sealpost/conditions';
+import { LINK_DAYS } from '@sealpost/contract';
 import { and, desc, eq, inArray, isNotNull, lte, type SQL } from 'drizzle-orm';
 import { uniq, uniqBy } from 'es-toolkit';
 import type { Context, Database, Transaction } from '../../platform/context';
@@ -49,11 +50,13 @@ const expiredMail = defineOwnerMail('link-expired', async ({ db, clock }, ownerI
     lte(deliveries.expiresAt, later(clock.now(), TOGETHER_MS)),
   );
   if (rows.length === 0) return null;
+  // After an outage, all that were out at the same time have ended together.
+  const recent = rows.filter(({ sentAt }) => Number(rows[0]?.sentAt) - Number(sentAt) < LINK_DAYS * DAY);
   return {
     subject: 'A link has run out unopened',
     blocks: [
       'Nobody opened the link that went to:',
-      listed(uniqBy(rows, ({ address }) => address)),
+      listed(recent),
       'Nothing is lost: whoever finds that email can still ask for a new link.',
       WHAT_TO_DO,
     ],

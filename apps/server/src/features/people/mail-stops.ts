@@ -33,11 +33,11 @@ export async function stoppedAmong(context: Context, db: Database, mails: Unaske
   return mails.filter((mail) => covers(stops.get(key(mail)), mail.forChild));
 }
 
-/** The addresses whose readers want no more mail from this owner. */
-export async function stoppedAddresses(db: Database, ownerId: string): Promise<Set<string>> {
+/** The stops that readers have put on this owner's mail, by address. */
+export async function stopsOf(db: Database, ownerId: string): Promise<Map<string, Stop>> {
   const rows = await db
-    .select({ address: mailReaders.address })
+    .select()
     .from(mailReaders)
     .where(and(eq(mailReaders.ownerId, ownerId), eq(mailReaders.stopped, true)));
-  return new Set(rows.map((row) => row.address));
+  return new Map(rows.map((row) => [row.address, row]));
 }

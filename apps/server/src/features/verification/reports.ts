@@ -86,17 +86,9 @@ export const cancelAllReports = (
     await moveReports(context, tx, moves, 'alive');
   });
 
-const confirmsDeathOf = (ownerId: string) =>
-  and(eq(reports.ownerId, ownerId), eq(reports.stage, 'confirmed'));
-
-export async function isDeathConfirmed(db: Database, ownerId: string): Promise<boolean> {
-  return (await db.$count(reports, confirmsDeathOf(ownerId))) > 0;
-}
-
 /** A report that has sent its package can no longer be cancelled, so a later use of the account counts against it. */
 export async function isOwnerGone(db: Database, ownerId: string): Promise<boolean> {
   const lastActiveAt = db.select({ at: users.lastActiveAt }).from(users).where(eq(users.id, ownerId));
-  return (
-    (await db.$count(reports, and(confirmsDeathOf(ownerId), gte(reports.waitingUntil, lastActiveAt)))) > 0
-  );
+  const confirmed = and(eq(reports.ownerId, ownerId), eq(reports.stage, 'confirmed'));
+  return (await db.$count(reports, and(confirmed, gte(reports.waitingUntil, lastActiveAt)))) > 0;
 }

@@ -14,5 +14,5 @@ export const deliveryChecks: HealthCheck[] = [
     'A package that is due cannot be released. The log names it.',
   async ({ db, clock }) =>
     (await db.$count(deliveries, and(awaitsMailServer, lt(deliveries.createdAt, overdueBefore(clock))))) >
-      0 && 'Deliveries are overdue: the mail server could not be reached.',
+      0 && 'Deliveries are overdue: the mail server is away, or will not send for us.',
 ];
