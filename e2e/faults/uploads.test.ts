@@ -1,11 +1,10 @@
 import { createApi, Unreachable } from '@sealpost/client';
 import { routes } from '@sealpost/contract';
-import { spawnSync } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
-import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, test } from '../support/api-test';
 import { LETTER_AND_PHOTO, sendLetterAndPhoto } from '../support/installation';
+import { canMount, smallDisk } from '../support/small-disk';
 
 const MB = 2 ** 20;
 const CHUNK = 3 * MB;
@@ -61,8 +60,8 @@ test('ten kills during an upload lose no acknowledged byte', async ({ site }) =>
 test('a write that the disk cuts off halfway is refused, and resumed once there is room', async ({
   site,
 }) => {
-  // The shell counts in blocks of 512 bytes. No file may pass 20 MB, which falls inside the seventh chunk.
-  const server = await site.serve({}, ['sh', '-c', 'ulimit -f 40960; exec "$@"', 'sh']);
+  // The shell counts in blocks of 512 bytes. No file may pass 40 MB, which falls inside the fourteenth chunk.
+  const server = await site.serve({}, ['sh', '-c', 'ulimit -f 81920; exec "$@"', 'sh']);
   const upload = await beginUpload(site, await site.newOwner(), 50 * MB);
   await expect(upload.resume()).rejects.toMatchObject({ code: 'disk_full', status: 507 });
   expect(upload.acknowledged).toBeGreaterThan(0);
@@ -72,17 +71,13 @@ test('a write that the disk cuts off halfway is refused, and resumed once there 
   expect(await upload.isIntact()).toBe(true);
 });
 
-const inOwnMounts = ['unshare', '--map-root-user', '--mount'];
-const canMount = spawnSync(inOwnMounts[0], [...inOwnMounts.slice(1), 'true']).status === 0;
-
 test.runIf(canMount)(
   'an upload that fills the database’s disk is refused, and deliveries go on',
-  async ({ site }) => {
-    mkdirSync(site.dataDir);
-    const smallDisk = 'mount -t tmpfs -o size=200m tmpfs "$DATA_DIR" && exec "$@"';
-    const server = await site.serve({}, [...inOwnMounts, 'sh', '-c', smallDisk, 'sh']);
-    const filler = `/proc/${server.pid}/root${site.dataDir}/filler`;
-    writeFileSync(filler, Buffer.alloc(70 * MB));
+  async ({ site, onTestFinished }) => {
+    const disk = await smallDisk(site, 240);
+    onTestFinished(disk.remove);
+    await site.serve({}, disk.under);
+    disk.leave(90);
     const owner = await site.newOwner();
     const upload = await beginUpload(site, owner, 70 * MB);
     const address = await sendLetterAndPhoto(owner);
@@ -93,7 +88,7 @@ test.runIf(canMount)(
     });
     expect(upload.acknowledged).toBeGreaterThan(0);
     expect(await site.receive(address)).toMatchObject(LETTER_AND_PHOTO);
-    rmSync(filler);
+    disk.makeRoom();
     await upload.resume();
     expect(await upload.isIntact()).toBe(true);
   },

@@ -46,6 +46,7 @@ export const itemRoutes = {
   createItem: {
     method: 'POST',
     path: '/items',
+    addsData: true,
     access: 'owner',
     summary: 'Reserve room for an item. Repeating the call tells how much has arrived.',
     body: newItemSchema,
@@ -54,6 +55,7 @@ export const itemRoutes = {
   createItemVersion: {
     method: 'POST',
     path: '/items/:id/versions',
+    addsData: true,
     access: 'owner',
     summary:
       'Begin new content for a message. It takes effect with its last byte. Safe to repeat. ' +

@@ -23,7 +23,15 @@ export const MAX_BLOB_BYTES = MAX_FILE_BYTES + MB;
 export const MAX_UPLOAD_CHUNK_BYTES = 64 * MB;
 export const DEFAULT_BODY_BYTES = 64 * KB;
 /** For a package with its wraps and one envelope a recipient. */
-export const PACKAGE_BODY_BYTES = 16 * MB;
+export const PACKAGE_BODY_BYTES = 8 * MB;
+
+/** The largest package has about 11,000. */
+export const MAX_JSON_VALUES = 25_000;
+/** Bodies over DEFAULT_BODY_BYTES that may be under way at once. A device sends two at a time. */
+export const LARGE_BODIES_PER_ACCOUNT = 6;
+export const LARGE_BODIES_PER_SERVER = 32;
+/** Other bodies that may be arriving at once from one account, or from one address without an account. */
+export const SMALL_BODIES_PER_CALLER = 200;
 
 export const LINK_DAYS = 30;
 export const CODE_MINUTES = 10;

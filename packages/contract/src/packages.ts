@@ -99,6 +99,7 @@ export const packageRoutes = {
     ...change,
     method: 'PUT',
     path: '/packages/:id',
+    addsData: true,
     summary:
       'Create a draft (revision 0) or edit a package. Once activated, every edit brings a new sealing, unless the package then awaits a tap.',
     body: atRevision.extend({
@@ -112,6 +113,7 @@ export const packageRoutes = {
     ...change,
     method: 'POST',
     path: '/packages/:id/activate',
+    addsData: true,
     summary: 'Activate a draft. It brings a sealing, unless it cannot go without a tap.',
     body: atRevision.extend({ sealing: sealingSchema.optional(), sendAtOnce: consentSchema }),
     maxBodyBytes: PACKAGE_BODY_BYTES,
@@ -143,7 +145,8 @@ export const packageRoutes = {
     ...change,
     method: 'POST',
     path: '/packages/:id/approval',
-    summary: 'Make the Manual condition true. A package that could not go without that brings its sealing now.',
+    summary:
+      'Make the Manual condition true. A package that could not go without that brings its sealing now.',
     body: atRevision.extend({ sealing: sealingSchema.optional(), sendAtOnce: consentSchema }),
     maxBodyBytes: PACKAGE_BODY_BYTES,
   },
@@ -164,6 +167,7 @@ export const packageRoutes = {
   previewPackage: {
     method: 'POST',
     path: '/packages/:id/preview',
+    addsData: true,
     access: 'owner',
     summary:
       'Mail the owner what one recipient will get, sealed under throwaway keys and the preview’s words, which take a key card’s place. The package is unchanged.',

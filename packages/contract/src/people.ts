@@ -54,6 +54,7 @@ export const peopleRoutes = {
   savePerson: {
     method: 'PUT',
     path: '/people/:id',
+    addsData: true,
     access: 'owner',
     summary:
       'Create (revision 0) or edit a person. A changed address must bring a new sealing of every package that holds one ' +
@@ -72,6 +73,7 @@ export const peopleRoutes = {
   stageReseals: {
     method: 'POST',
     path: '/reseals/:id',
+    addsData: true,
     access: 'owner',
     summary:
       'Send ahead some of the sealings for a change to a person, under an id of your choosing. They change nothing ' +

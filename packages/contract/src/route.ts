@@ -22,6 +22,8 @@ export interface Route {
   response?: z.ZodType | 'bytes';
   /** Absent for DEFAULT_BODY_BYTES. */
   maxBodyBytes?: number;
+  /** Refused while the server's disk is nearly full, which leaves the room to deliveries and to whatever stops one. */
+  addsData?: true;
 }
 
 type Part<R, Name extends 'params' | 'query' | 'body'> =

@@ -5,6 +5,7 @@ import type { Context } from '../platform/context';
 import type { Feature } from '../platform/feature';
 import { createApp } from '../platform/http/app';
 import { jobQueue, startBoss } from '../platform/jobs/job-queue';
+import { findSession } from '../features/accounts/sessions';
 import { Scheduler } from '../platform/jobs/scheduler';
 
 /** The adapters that a server is put together from. The database has been migrated. */
@@ -33,7 +34,12 @@ export async function startServer(parts: Parts, features: Feature[]) {
   const { settings } = parts;
   const { context, boss } = await openContext(parts, features);
   const scheduler = new Scheduler(context, boss, features);
-  const app = await createApp(context, features, scheduler);
+  const app = await createApp(context, features, {
+    findSession,
+    hasRoom: parts.database.hasRoom,
+    changed: () => scheduler.nudge(),
+    health: scheduler.health,
+  });
   await app.listen({ port: settings.port, host: settings.host });
   const { port } = app.server.address() as AddressInfo;
   settings.publicUrl = settings.publicUrl.replace(/^http:\/\/localhost:0$/, `http://127.0.0.1:${port}`);

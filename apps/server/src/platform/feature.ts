@@ -1,5 +1,5 @@
+import type { Route } from '@sealpost/contract';
 import type { Context } from './context';
-import type { ServedRoute } from './http/serve';
 
 /** Work that falls due at moments stored in the database. Several processes may run one duty at once. */
 export interface Duty {
@@ -40,6 +40,12 @@ export interface Chore {
 
 /** Gives what is wrong, if anything, in words that tell a stranger nothing about any account. It must be quick. */
 export type HealthCheck = (context: Context) => Promise<string | false | null | undefined>;
+
+/** Made by `serve`, which gives the call its type. */
+export interface ServedRoute {
+  route: Route;
+  handle(context: Context, call: unknown): Promise<unknown>;
+}
 
 export interface Feature {
   routes?: ServedRoute[];

@@ -14,6 +14,8 @@ export interface OpenDatabase {
   db: Database;
   /** How the job queue reaches the same database. */
   jobQueueOptions: ConstructorOptions;
+  /** False while the disk is nearly full. Only the embedded database can tell. */
+  hasRoom?(): Promise<boolean>;
   migrate(migrationsFolder: string): Promise<void>;
   close(): Promise<void>;
 }

@@ -5,7 +5,10 @@ import type { Log } from '../log';
 import { OperatorError } from '../operator-error';
 import type { OpenDatabase } from './database';
 import { databaseOver, type EmbeddedClient, type Statements } from './embedded';
+import { diskReserve } from './reserve';
 import type { Answer, Call, Calls } from './thread';
+
+const WATCH_DISK_MS = 5000;
 
 type Caller = <Name extends keyof Calls>(name: Name, ...args: Parameters<Calls[Name]>) => Promise<unknown>;
 
@@ -72,11 +75,7 @@ function clientOf(thread: Worker, callThread: Caller): EmbeddedClient {
   };
 }
 
-/**
- * The embedded database, on a thread of its own so that its work holds up no request that can do without it.
- * The caller holds the data folder's lock: two processes would both open this, and lose each other's commits.
- */
-export function openOnDisk(folder: string, log: Log): Promise<OpenDatabase> {
+function startThread(folder: string, log: Log): Promise<EmbeddedClient> {
   const thread = new Worker(locations.databaseThread, { workerData: folder });
   return new Promise((resolve, reject) => {
     let hasOpened = false;
@@ -90,7 +89,35 @@ export function openOnDisk(folder: string, log: Log): Promise<OpenDatabase> {
     });
     call('ready').then(() => {
       hasOpened = true;
-      resolve(databaseOver(clientOf(thread, call)));
+      resolve(clientOf(thread, call));
     }, reject);
   });
+}
+
+/**
+ * The embedded database, on a thread of its own so that its work holds up no request that can do without it.
+ * The caller holds the data folder's lock: two processes would both open this, and lose each other's commits.
+ */
+export async function openOnDisk(folder: string, log: Log): Promise<OpenDatabase> {
+  const hasRoom = diskReserve(`${folder}.reserve`, log);
+  // Recovery after a crash writes, so on a full disk the reserve has to go first.
+  await hasRoom();
+  const client = await startThread(folder, log);
+
+  async function watchDisk() {
+    // After a checkpoint the write-ahead log reuses its old files, and makes no new ones.
+    if (!(await hasRoom())) await client.exec('checkpoint');
+  }
+  const timer = setInterval(
+    () => watchDisk().catch((err) => log.error({ err }, 'the disk could not be looked after')),
+    WATCH_DISK_MS,
+  ).unref();
+  return {
+    ...databaseOver(client),
+    hasRoom,
+    close() {
+      clearInterval(timer);
+      return client.close();
+    },
+  };
 }

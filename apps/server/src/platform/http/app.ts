@@ -1,15 +1,18 @@
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
+import { normalizeIP } from '@fastify/rate-limit';
 import { DEFAULT_BODY_BYTES, Refusal } from '@sealpost/contract';
 import Fastify, { type FastifyInstance } from 'fastify';
 import type { Context } from '../context';
-import type { Feature } from '../feature';
+import type { Feature, HealthCheck } from '../feature';
 import type { Log } from '../log';
 import { healthProblems } from '../operations/health';
-import type { Scheduler } from '../jobs/scheduler';
 import type { Settings } from '../settings';
+import { limitBodies } from './body-places';
 import { acceptByteBodies } from './byte-body';
 import { answerFailures, refuse } from './failures';
+import { acceptJsonBodies } from './json-body';
+import { mount, type Admission } from './mount';
 import { publicPages, webApp } from './web-files';
 
 /** What the vault's server and a separate courier share: limits, refusals, headers and a log without secrets. */
@@ -24,6 +27,8 @@ export async function createHttpServer(settings: Settings, log: Log): Promise<Fa
     frameworkErrors: (_error, _request, reply) => void refuse(reply, new Refusal('invalid_request')),
   });
   answerFailures(app, log);
+  limitBodies(app, ({ caller, ip }) => caller?.session?.ownerId ?? normalizeIP(ip ?? ''));
+  acceptJsonBodies(app);
   await app.register(helmet, {
     contentSecurityPolicy: {
       useDefaults: false,
@@ -40,17 +45,30 @@ export async function createHttpServer(settings: Settings, log: Log): Promise<Fa
   return app;
 }
 
-export async function createApp(context: Context, features: Feature[], scheduler: Scheduler) {
+/** What the routes need from the rest of the server. */
+interface Surroundings extends Admission {
+  /** Told of every request that may have made some work due. */
+  changed(): void;
+  /** Checks besides the features' own. */
+  health: HealthCheck[];
+}
+
+export async function createApp(context: Context, features: Feature[], server: Surroundings) {
   const app = await createHttpServer(context.settings, context.log);
   // Callers prove themselves with a bearer token and never a cookie, so another origin gains nothing.
   await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
   acceptByteBodies(app);
   app.addHook('onSend', async (request) => {
-    if (request.method !== 'GET') scheduler.nudge();
+    if (request.method !== 'GET') server.changed();
   });
 
-  for (const served of features.flatMap((feature) => feature.routes ?? [])) served.mount(app, context);
-  const checks = [...features.flatMap((feature) => feature.health ?? []), ...scheduler.health];
+  for (const served of features.flatMap((feature) => feature.routes ?? []))
+    mount(app, context, server, served);
+  const checks: HealthCheck[] = [
+    ...features.flatMap((feature) => feature.health ?? []),
+    ...server.health,
+    async () => (await server.hasRoom?.()) === false && 'The database’s disk is nearly full.',
+  ];
   app.get('/health', async (_request, reply) => {
     const problems = await healthProblems(context, checks);
     return reply.code(problems.length > 0 ? 503 : 200).send({ ok: problems.length === 0, problems });

@@ -38,8 +38,7 @@ export class ByteBody {
 }
 
 export function acceptByteBodies(app: FastifyInstance): void {
-  app.addContentTypeParser('application/octet-stream', ({ headers, routeOptions }, stream, done) => {
-    if (Number(headers['content-length']) > routeOptions.bodyLimit) done(new Refusal('too_large'));
-    else done(null, new ByteBody(stream, routeOptions.bodyLimit));
-  });
+  app.addContentTypeParser('application/octet-stream', ({ routeOptions }, stream, done) =>
+    done(null, new ByteBody(stream, routeOptions.bodyLimit)),
+  );
 }
