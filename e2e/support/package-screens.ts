@@ -46,11 +46,15 @@ export async function writeLetter(page: Page, title: string, text: string) {
   await sheet(page, 'New message').waitFor({ state: 'detached' });
 }
 
-/** Activates from the review, once nothing is still uploading. */
+/** Activates from the review, once nothing is still uploading. An owner who has yet to choose takes link only. */
 export async function activate(page: Page) {
   await page.getByRole('heading', { name: 'One last look' }).waitFor();
   await shown(page, /Still uploading/)
     .first()
     .waitFor({ state: 'detached' });
+  const chosen = page.getByRole('radio', { checked: true });
+  await page.getByRole('radiogroup', { name: 'How it opens' }).waitFor();
+  if ((await chosen.count()) === 0) await page.getByRole('radio', { name: /^Link only/ }).click();
+  await chosen.waitFor();
   await button(page, /^Activate/).click();
 }

@@ -80,8 +80,7 @@ export function Preview({ packages, save, onSettled }: PreviewProps) {
         footer={<Button icon="copy-outline" label="Copy the words" onPress={() => void copy.run()} />}
       >
         <Text>
-          It is going to {email}. Its page asks for these words, so that neither the server nor anyone who reads your
-          email can open it. They are only for previews of this package.
+          It is going to {email}. Its page asks for these words, so that the email opens nothing by itself. They are only for previews of this package.
         </Text>
         <Card>
           <Text variant="strong" selectable testID="preview-words">

@@ -16,8 +16,15 @@ test('a printed key card opens the package, and the link alone does not', async 
   await signIn(page, owner);
   await fillPackage(page, 'When I say', '<b>Al', 'The safe');
   await button(page, 'Review').click();
-  await expect(page.getByRole('radio', { name: /^Link only/ })).toBeChecked();
-  await page.getByRole('radio', { name: /^Link and key card/ }).click();
+
+  await button(page, 'Activate').click();
+  const question = sheet(page, 'One thing to decide');
+  await expect(question).toContainText('For this one we suggest link only.');
+  await expect(question.getByRole('radio', { checked: true })).toHaveCount(0);
+  await expect(button(question, 'Activate')).toBeDisabled();
+  await question.getByRole('radio', { name: /^Link and key card/ }).click();
+  await expectAccessible(page);
+  await button(question, 'Close').click();
   await button(page, /^Key card for/).click();
   await expectAccessible(page);
   await button(page, 'Print').click();
@@ -58,12 +65,15 @@ test('a preview mails the owner the recipient’s email and page, and changes no
   await button(page, 'Send me a preview').click();
   await button(sheet(page, 'Whose email?'), 'Raj').click();
 
+  const words = await page.getByTestId('preview-words').innerText();
   const link = await world.linkTo(owner.email);
   const { text } = (await world.mailTo(owner.email)).at(-1) ?? {};
   expect(text).toContain('Raj');
   expect(text).toContain('It’s me, Elena.');
   const asRaj = await anotherBrowser();
   await openLink(asRaj, world, { link, address: owner.email });
+  await asRaj.getByLabel('The 12 words').fill(words);
+  await button(asRaj, 'Open the package').click();
   await expect(asRaj.getByText('With all my love.')).toBeVisible();
 
   expect(await owner.latest(active)).toEqual(active);
@@ -83,7 +93,9 @@ test('a preview from the wizard keeps the package as a draft, ready to activate'
   await button(page, 'Review').click();
   await button(page, 'Send me a preview').click();
 
-  expect((await openDelivery(world, await world.linkTo(owner.email))).name).toBe('For Ana');
+  const keyCard = await page.getByTestId('preview-words').innerText();
+  expect((await openDelivery(world, await world.linkTo(owner.email), { keyCard })).name).toBe('For Ana');
+  await button(sheet(page, 'Your preview is on its way'), 'Close').click();
   await expect(shown(page, /^Saved as a draft/)).toBeVisible();
   await activate(page);
   await button(page, 'Done').click();
