@@ -10,6 +10,7 @@ export default defineConfig({
       'e2e/{api,stored-vault}/**/*.test.ts',
       ...withServices,
     ],
+    tags: [{ name: 'race', description: 'Requests that meet. These always run on PostgreSQL too.' }],
     // A worker loads the server and starts its database once, for all its files.
     isolate: false,
     restoreMocks: true,

@@ -48,19 +48,19 @@ describe('answers', () => {
     expect((await subjectsFor(world, ana)).slice(1)).toEqual([]);
   });
 
-  test('one address is one vote, however often and however fast it is given', async ({
-    world,
-    owner,
-    family: { ana, maya, leave },
-  }) => {
-    const will = await leave();
-    const { answer } = await admitVerifier(world, ana);
-    await Promise.all([answer('died'), answer('died'), answer('died')]);
-    await answerAs(world, ana, 'died');
-    expect((await reportOn(owner, will))?.confirmedBy).toEqual([ana.id]);
-    await world.advanceBy(30 * DAY);
-    expect(await arrivals(world, maya)).toEqual([]);
-  });
+  test(
+    'one address is one vote, however often and however fast it is given',
+    { tags: ['race'] },
+    async ({ world, owner, family: { ana, maya, leave } }) => {
+      const will = await leave();
+      const { answer } = await admitVerifier(world, ana);
+      await Promise.all([answer('died'), answer('died'), answer('died')]);
+      await answerAs(world, ana, 'died');
+      expect((await reportOn(owner, will))?.confirmedBy).toEqual([ana.id]);
+      await world.advanceBy(30 * DAY);
+      expect(await arrivals(world, maya)).toEqual([]);
+    },
+  );
 
   test('two verifiers cannot come to share an address, however it is typed', async ({ owner }) => {
     const { ana, raj, leave } = await addFamily(owner);

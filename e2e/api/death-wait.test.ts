@@ -109,33 +109,42 @@ describe('“I’m alive”', () => {
     expect(await arrivals(world, family.maya)).toEqual([]);
   });
 
-  test('racing the release, either stops it or is told that it came too late', async ({ world }) => {
-    const races = [];
-    for (let index = 0; index < 6; index++) {
-      const owner = await world.newOwner();
-      const { ana, maya, leave } = await addFamily(owner);
-      const will = await leave({ quorum: 1 });
-      await confirmAs(world, ana);
-      races.push({ owner, maya, will, link: await visitAliveLink(await world.linkTo(owner.email, 'alive')) });
-    }
-    await world.advanceTo('2027-01-24T11:59:59.999Z');
-    const releasing = world.advanceBy(1);
-    const cancels = races.map(async (race, index) => {
-      await new Promise((resolve) => setTimeout(resolve, index * index * 4));
-      if (index % 2 === 0)
-        return race.link.cancel().then(
-          () => true,
-          (error) => !isRefusal(error, 'link_invalid'),
-        );
-      await race.owner.vault.account.cancelDeathReports();
-      return (await reportOn(race.owner, race.will))?.state === 'cancelled';
-    });
-    const stopped = await Promise.all(cancels);
-    await releasing;
-    await world.advanceBy(DAY);
-    for (const [index, { maya }] of races.entries())
-      expect(await arrivals(world, maya)).toEqual(stopped[index] ? [] : [END]);
-  });
+  test(
+    'racing the release, either stops it or is told that it came too late',
+    { tags: ['race'] },
+    async ({ world }) => {
+      const races = [];
+      for (let index = 0; index < 6; index++) {
+        const owner = await world.newOwner();
+        const { ana, maya, leave } = await addFamily(owner);
+        const will = await leave({ quorum: 1 });
+        await confirmAs(world, ana);
+        races.push({
+          owner,
+          maya,
+          will,
+          link: await visitAliveLink(await world.linkTo(owner.email, 'alive')),
+        });
+      }
+      await world.advanceTo('2027-01-24T11:59:59.999Z');
+      const releasing = world.advanceBy(1);
+      const cancels = races.map(async (race, index) => {
+        await new Promise((resolve) => setTimeout(resolve, index * index * 4));
+        if (index % 2 === 0)
+          return race.link.cancel().then(
+            () => true,
+            (error) => !isRefusal(error, 'link_invalid'),
+          );
+        await race.owner.vault.account.cancelDeathReports();
+        return (await reportOn(race.owner, race.will))?.state === 'cancelled';
+      });
+      const stopped = await Promise.all(cancels);
+      await releasing;
+      await world.advanceBy(DAY);
+      for (const [index, { maya }] of races.entries())
+        expect(await arrivals(world, maya)).toEqual(stopped[index] ? [] : [END]);
+    },
+  );
 });
 
 describe('trouble never uses up the owner’s time', () => {

@@ -159,13 +159,17 @@ describe('Send now', () => {
     expect(await arrivals(world, ana)).toEqual(['2027-01-10T12:00']);
   });
 
-  test('on a repeating package it is one extra send, even when tapped twice', async ({ world, owner }) => {
-    const { ana, active } = await scheduleFor(owner, allOf(every('monthly', '2027-01-15')));
-    const taps = await Promise.allSettled([1, 2].map(() => owner.vault.packages.sendToday(active)));
-    expect(taps.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
-    await world.advanceTo('2027-01-20T00:00:00Z');
-    expect(await arrivals(world, ana)).toEqual(['2027-01-10T12:00', '2027-01-15T09:00']);
-  });
+  test(
+    'on a repeating package it is one extra send, even when tapped twice',
+    { tags: ['race'] },
+    async ({ world, owner }) => {
+      const { ana, active } = await scheduleFor(owner, allOf(every('monthly', '2027-01-15')));
+      const taps = await Promise.allSettled([1, 2].map(() => owner.vault.packages.sendToday(active)));
+      expect(taps.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
+      await world.advanceTo('2027-01-20T00:00:00Z');
+      expect(await arrivals(world, ana)).toEqual(['2027-01-10T12:00', '2027-01-15T09:00']);
+    },
+  );
 });
 
 describe('pausing', () => {

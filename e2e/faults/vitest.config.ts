@@ -7,6 +7,7 @@ export default defineConfig({
     testTimeout: 40 * 60_000,
     hookTimeout: 120_000,
     maxWorkers: 2,
+    isolate: false,
     disableConsoleIntercept: true,
   },
 });

@@ -1,7 +1,7 @@
 import { readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { LETTER_AND_PHOTO, newInstallation, root, sendLetterAndPhoto } from '../support/installation';
 import { mustRun, scratchFolder } from '../support/programs';
 
@@ -30,10 +30,10 @@ async function expectPageWithItsScripts(url) {
     expect((await fetch(file, { method: 'HEAD' })).status, file.href).toBe(200);
 }
 
-test.each([
+test.concurrent.for([
   ['the tarball', tarball],
   ['the last commit, by git', () => `git+${pathToFileURL(root)}`],
-])('installed from %s, `sealpost serve` does the main job', async (_name, source) => {
+])('installed from %s, `sealpost serve` does the main job', async ([, source], { onTestFinished }) => {
   const folder = scratchFolder();
   onTestFinished(folder.remove);
   writeFileSync(join(folder.path, 'package.json'), '{}');
