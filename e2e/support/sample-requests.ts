@@ -53,7 +53,7 @@ export async function sampleRequests(
   return {
     getServerInfo: {},
     sync: {},
-    addDeletionProof: { body: { id: item.id, proof: 'AAAA' } },
+    addDeletionProof: { body: { id: crypto.randomUUID(), proof: 'AAAA' } },
     listDeletionProofs: {},
     requestSignInCode: { body: { email: owner.email } },
     verifySignInCode: { body: { email: owner.email, code: '000000', password: 'another password' } },
