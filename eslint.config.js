@@ -1,6 +1,8 @@
 import expo from 'eslint-config-expo/flat.js';
+import imports from 'eslint-plugin-import';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import { builtinModules } from 'node:module';
+import { join } from 'node:path';
 import typescript from 'typescript-eslint';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/*.spec.ts', '**/test/**', '**/testing/**'];
@@ -40,6 +42,51 @@ const appLayers = layers.slice(1).map((layer, index) =>
     message: `In the app, imports go one way: ${layers.join(' → ')}.`,
   }),
 );
+
+const SERVER = 'apps/server/src';
+
+// An entry of one of these folders imports only the entries before it, so nothing runs upward or in a cycle.
+const serverOrder = {
+  platform: [
+    ...['time.ts', 'tokens.ts', 'log.ts', 'disk.ts', 'operator-error.ts', 'folder-lock.ts', 'settings.ts'],
+    ...['database', 'clock', 'blobs', 'mail', 'mailbox', 'context.ts', 'feature.ts'],
+    ...['operations', 'jobs', 'outbox', 'journal', 'http'],
+  ],
+  features: ['accounts', 'items', 'people', 'packages', 'deliveries', 'verification'],
+  workflows: [
+    'packages',
+    'deliveries',
+    'items',
+    'people',
+    'operations',
+    'accounts',
+    'features.ts',
+    'backups',
+  ],
+};
+const floorsBelow = {
+  platform: [],
+  courier: ['platform'],
+  features: ['platform'],
+  workflows: ['platform', 'features'],
+  cli: ['platform', 'features', 'workflows', 'courier'],
+};
+const serverZones = [
+  ...Object.entries(floorsBelow).map(([floor, below]) => ({
+    target: floor,
+    from: '.',
+    except: ['locations.ts', floor, ...below],
+    message: 'Imports go down: cli → workflows → features → platform. The courier stands apart, on platform.',
+  })),
+  ...Object.entries(serverOrder).flatMap(([floor, order]) =>
+    order.map((entry, index) => ({
+      target: `${floor}/${entry}`,
+      from: floor,
+      except: order.slice(0, index + 1),
+      message: `${floor}/${entry} may import only what comes before it in serverOrder, in eslint.config.js.`,
+    })),
+  ),
+];
 
 const clockMessage = 'Take the time from the clock that is passed in.';
 
@@ -93,6 +140,25 @@ export default defineConfig(
   forbid('apps/server/src/courier', workspaces(...apps, 'saving', 'client'), react),
   forbid('apps/mobile/src', workspaces(...apps), node),
   appLayers,
+  {
+    files: [`${SERVER}/**/*.ts`],
+    ignores: [
+      ...TESTS,
+      // Temporary: these still import upward.
+      `${SERVER}/platform/context.ts`,
+      `${SERVER}/features/accounts/usage.ts`,
+      `${SERVER}/features/deliveries/{courier-problem,orders,resealing}.ts`,
+      `${SERVER}/workflows/packages/{change,preview,reseal}.ts`,
+    ],
+    plugins: { import: imports },
+    settings: { 'import/resolver': { node: { extensions: ['.ts'] } } },
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        { basePath: join(import.meta.dirname, SERVER), zones: serverZones },
+      ],
+    },
+  },
 
   {
     files: ['apps/server/src/**/*.ts', 'packages/conditions/src/**/*.ts'],

@@ -25,7 +25,7 @@ export const DEFAULT_BODY_BYTES = 64 * KB;
 /** For a package with its wraps and one envelope a recipient. */
 export const PACKAGE_BODY_BYTES = 8 * MB;
 
-/** The largest package has about 11,000. */
+/** The largest package has about 11,000, and a megabyte of sealings at most 21,000. */
 export const MAX_JSON_VALUES = 25_000;
 /** Bodies over DEFAULT_BODY_BYTES that may be under way at once. A device sends two at a time. */
 export const LARGE_BODIES_PER_ACCOUNT = 6;

@@ -1,6 +1,6 @@
 import { realClock } from '../platform/clock/clock';
 import { migrateToLatest } from '../platform/database/migrations';
-import { followGrowth, vacuum } from '../platform/database/upkeep';
+import { followGrowth, vacuum } from '../platform/operations/upkeep';
 import { dailyBackup } from '../workflows/backups/daily';
 import { features } from '../workflows/features';
 import { createLog } from '../platform/log';

@@ -6,7 +6,7 @@ import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { FolderInUse, lockFolder } from '../folder-lock';
 import { openCluster } from './cluster';
 import { databaseOver } from './embedded';
-import { followGrowth, vacuum } from './upkeep';
+import { followGrowth, vacuum } from '../operations/upkeep';
 
 const folder = fs.mkdtempSync(join(tmpdir(), 'sealpost-'));
 let database;
