@@ -51,12 +51,15 @@ test('a link that was opened is renewed 7 days after the owner is asked', async 
   await expect(visitDelivery(link)).rejects.toMatchObject(renewable({ renewsAt: A_WEEK_ON }));
   expect(await newestDelivery(world, owner)).toMatchObject({ status: 'opened', renewsAt: A_WEEK_ON });
   expect(await subjectsFor(world, owner)).toEqual([ASKED]);
+  const asked = async () => (await owner.vault.deliveries.list({ status: 'renewal_asked' })).deliveries;
+  expect(await asked()).toHaveLength(1);
   expect(await links()).toEqual([link]);
 
   // Its mail fails, and asking again takes no second week.
   world.mailbox.refuse(addressOf(ana));
   await world.advanceBy(2 * HOUR);
   expect(await newestDelivery(world, owner)).toMatchObject({ status: 'failed', renewsAt: null });
+  expect(await asked()).toEqual([]);
   world.mailbox.accept(addressOf(ana));
   expect(await renewDelivery(link)).toEqual({ renewsAt: null });
   expect(await lettersAt(world, (await links())[1])).toEqual(['A letter: With all my love.']);

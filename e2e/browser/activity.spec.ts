@@ -1,7 +1,8 @@
+import { renewDelivery } from '@sealpost/client/recipient';
 import { expect, expectAccessible, signIn, test } from '../support/browser-test';
 import { button, openTab } from '../support/screen';
 import { openDelivery } from '../support/recipient';
-import { HOUR } from '../support/world';
+import { DAY, HOUR } from '../support/world';
 
 const deliveryTo = (page, name) => page.getByTestId('delivery').filter({ hasText: `to ${name}` });
 
@@ -54,6 +55,23 @@ test('Activity tells what was sent, opened and refused, and resends and revokes'
 
   await deliveryTo(page, 'Ana').getByText('Summer photos').click();
   await expect(page).toHaveURL(/\/package\//);
+});
+
+test('a request for a new link leads Activity, and can be refused', async ({ page, owner, world }) => {
+  const [ana, raj] = [await owner.addPerson('Ana'), await owner.addPerson('Raj')];
+  await owner.activatePackage({ recipientIds: [ana.id] });
+  const link = await world.linkTo(ana.email);
+  await openDelivery(world, link);
+  await world.advanceBy(DAY);
+  await owner.activatePackage({ recipientIds: [raj.id] });
+  await world.advanceBy(29 * DAY);
+  await renewDelivery(link);
+
+  await openActivity(page, owner);
+  await expect(page.getByTestId('delivery')).toContainText([/Ana has asked.*16 February 2027/, /to Raj/]);
+  await button(page, 'Refuse').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Refuse' }).click();
+  await expect(page.getByTestId('delivery')).toContainText([/to Raj/, /Revoked/]);
 });
 
 test('Activity comes in pages', async ({ page, world }) => {

@@ -42,7 +42,8 @@ const deliveryFilterSchema = z
   .object({
     packageId: idSchema,
     recipientId: idSchema,
-    status: z.enum(DELIVERY_STATUSES),
+    /** `renewal_asked`: those with a `renewsAt`, whatever their status. */
+    status: z.enum([...DELIVERY_STATUSES, 'renewal_asked']),
     cursor: z.string().max(200),
   })
   .partial();

@@ -1,4 +1,4 @@
-import type { DeliveryStatus } from '@sealpost/contract';
+import type { Delivery, DeliveryStatus } from '@sealpost/contract';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -20,8 +20,17 @@ const FILTERS = [
 export function ActivityList() {
   const [filter, setFilter] = useState<DeliveryStatus | 'all'>('all');
   const log = useDeliveries({ status: filter === 'all' ? undefined : filter });
+  // A request for a new link leads the list, however old its delivery is.
+  const asked = useDeliveries({ status: 'renewal_asked' });
+  const requests = (filter === 'all' && asked.deliveries) || [];
+  const others = log.deliveries?.filter(({ id }) => !requests.some((request) => request.id === id));
   const pending = useContents((contents) => contents.verifications).filter(({ cancellable }) => cancellable);
   const isBlank = filter === 'all' && !log.deliveries?.length;
+
+  function replace(changed: Delivery) {
+    log.replace(changed);
+    asked.replace(changed);
+  }
 
   const header = (pending.length > 0 || !isBlank) && (
     <>
@@ -51,9 +60,9 @@ export function ActivityList() {
       title="Activity"
       header={header}
       empty={log.deliveries && pending.length === 0 && empty}
-      data={log.deliveries}
+      data={others && [...requests, ...others]}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <DeliveryCard delivery={item} onChange={log.replace} />}
+      renderItem={({ item }) => <DeliveryCard delivery={item} onChange={replace} />}
       ListFooterComponent={<LogEnd log={log} />}
       ListFooterComponentStyle={styles.end}
     />

@@ -136,4 +136,4 @@ export function DeliveryCard({ delivery, inPackage, onChange }: DeliveryCardProp
   );
 }
 
-const styles = StyleSheet.create({ request: { gap: space.sm, padding: space.md, paddingTop: 0 } });
+const styles = StyleSheet.create({ request: { gap: space.sm, paddingVertical: space.md } });

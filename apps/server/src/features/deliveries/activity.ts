@@ -8,7 +8,7 @@ import {
   nothingToResend,
   Refusal,
 } from '@sealpost/contract';
-import { and, desc, eq, ne, sql } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, ne, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import { withOwner } from '../accounts/owner-lock';
 import type { Context, Database, Transaction } from '../../platform/context';
@@ -54,7 +54,7 @@ export async function listDeliveries(
         sendsOf(ownerId),
         packageId ? eq(deliveries.packageId, packageId) : undefined,
         recipientId ? eq(deliveries.recipientId, recipientId) : undefined,
-        status ? eq(deliveries.status, status) : undefined,
+        status === 'renewal_asked' ? isNotNull(deliveries.renewsAt) : status && eq(deliveries.status, status),
         cursor ? olderThan(cursor) : undefined,
       ),
     )
