@@ -14,6 +14,7 @@ import { platform, platformWithProgress } from './platform';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: jest.fn(() => false) }));
 
+// On Android its decryption can return more bytes than were sealed.
 const phoneAes = platform.aes;
 
 /** The browser's cipher, given Web Crypto only while it picks that up. */
