@@ -1,7 +1,8 @@
-import { createApi, requestSignInCode, signInWithCode, signInWithPassword } from '@sealpost/client';
+import { createApi, requestSignInCode, signInWithPassword } from '@sealpost/client';
 import { routes } from '@sealpost/contract';
 import { itemVersions } from '@sealpost/server/features/items/tables';
 import { describe, expect, test } from '../support/api-test';
+import { visitorOf } from '../support/code-sign-in';
 import { refusal } from '../support/sending';
 import { databaseDump } from '../support/stored';
 import { addFamily, confirmAs } from '../support/verifiers';
@@ -9,11 +10,10 @@ import { DAY, HOUR, MINUTE, startWorld, type World } from '../support/world';
 
 const ANN = 'ann@example.com';
 
-const visitorOf = ({ url }: World) => createApi({ baseUrl: url });
 const askForCode = (world: World, email = ANN) => requestSignInCode(visitorOf(world), email);
 const codeFor = (world: World, email = ANN) => world.codeAfter(email, () => askForCode(world, email));
 const enter = (world: World, code: string, email = ANN, password?: string) =>
-  signInWithCode(visitorOf(world), { email, code, password });
+  visitorOf(world).call(routes.verifySignInCode, { body: { email, code, password } });
 const otherThan = (code: string) => (code === '000000' ? '000001' : '000000');
 
 describe('a code', () => {

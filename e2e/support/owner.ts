@@ -3,6 +3,7 @@ import {
   createVault,
   fetchSnapshot,
   requestSignInCode,
+  resetPassword,
   signInWithCode,
   signInWithPassword,
   unlockVault,
@@ -43,8 +44,10 @@ export async function signUp(baseUrl: string, mail: Inbox, options: OwnerOptions
   const connect = (token: string) => ({ api: createApi({ baseUrl, token }), platform: nodePlatform });
 
   const code = await mail.codeAfter(email, () => requestSignInCode(visitor, email));
-  const session = await signInWithCode(visitor, { email, code, password });
+  const session = await signInWithCode(visitor, { email, code });
   const { recoveryWords, finish } = await createVault(connect(session.token), session.user, passphrase);
+  // After the passphrase, which spares every test the hashing that compares the two.
+  await resetPassword(connect(session.token), session.user, password);
 
   const owner = {
     name,

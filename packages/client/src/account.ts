@@ -1,5 +1,12 @@
-import { routes, type Plan, type User } from '@sealpost/contract';
-import { openWithPassphrase, showRecoveryWords, wrapUnderPassphrase } from '@sealpost/sealing';
+import { emailSchema, routes, type Mailbox, type Plan, type User } from '@sealpost/contract';
+import {
+  createRecoveryKey,
+  openWithPassphrase,
+  showRecoveryWords,
+  wrapUnderPassphrase,
+} from '@sealpost/sealing';
+import { trustedOf } from './courier-trust';
+import { refusePassphraseAsPassword, refusePasswordAsPassphrase } from './secrets-apart';
 import { storedKeysOf, type VaultSession } from './vault-session';
 
 export function accountActions(session: VaultSession) {
@@ -26,6 +33,7 @@ export function accountActions(session: VaultSession) {
 
     /** Ends the other sessions. The caller has checked the old passphrase or the recovery words. */
     async setPassphrase(passphrase: string) {
+      await refusePasswordAsPassphrase(session, passphrase);
       const body = await wrapUnderPassphrase(platform, id, masterKey, passphrase);
       await keep(session.call(routes.changePassphrase, { body }));
     },
@@ -34,6 +42,38 @@ export function accountActions(session: VaultSession) {
       await checkPassphrase(passphrase);
       return showRecoveryWords(id, storedKeysOf(session.snapshot), masterKey);
     },
+
+    /** The old words work until `confirm`, which also ends the other sessions. The caller has checked the passphrase. */
+    newRecoveryWords() {
+      const { recoveryWords, wraps } = createRecoveryKey(id, masterKey);
+      return {
+        words: recoveryWords,
+        confirm: () => keep(session.call(routes.replaceRecoveryKey, { body: wraps })),
+      };
+    },
+
+    /** Ends the other sessions. The caller has checked the passphrase. */
+    async setPassword(password: string) {
+      await refusePassphraseAsPassword(platform, session.snapshot.user, password);
+      await session.call(routes.changePassword, { body: { password } });
+    },
+
+    requestAddressCode: (mailbox: Mailbox, email: string) =>
+      session.call(routes.requestAddressCode, { body: { mailbox, email } }),
+
+    /** Ends the other sessions if it replaces an address. */
+    async setAddress(mailbox: Mailbox, typed: string, code: string) {
+      const email = emailSchema.parse(typed);
+      let encTrusted: string | undefined;
+      if (mailbox === 'main') {
+        // The record also holds the courier's key, which another device may have pinned meanwhile.
+        await session.refresh();
+        encTrusted = session.sealOwnerRecord('trusted', id, { ...trustedOf(session), email });
+      }
+      await keep(session.call(routes.changeAddress, { body: { mailbox, email, code, encTrusted } }));
+    },
+
+    removeSecondAddress: () => keep(session.call(routes.removeSecondAddress, {})),
 
     async cancelDeathReports() {
       await session.call(routes.cancelDeathReports, {});

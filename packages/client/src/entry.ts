@@ -1,25 +1,30 @@
-import { routes, type RequestOf, type Snapshot, type User } from '@sealpost/contract';
-import {
-  courierKeyId,
-  createVaultKeys,
-  keyFromText,
-  keyProof,
-  openWithPassphrase,
-  openWithRecoveryWords,
-  sealRecord,
-  type Key,
-} from '@sealpost/sealing';
+import { routes, type Mailbox, type RequestOf, type Snapshot, type User } from '@sealpost/contract';
+import { keyFromText, openWithPassphrase, openWithRecoveryWords, type Key } from '@sealpost/sealing';
 import type { Api } from './api';
-import { openVault, type OpenVault } from './open-vault';
-import { openTrusted, type Trusted } from './owner-records';
+import { openVault } from './open-vault';
+import { openTrusted } from './owner-records';
+import { refusePassphraseAsPassword } from './secrets-apart';
 import { storedKeysOf, VaultSession, type Connection } from './vault-session';
 
-export const requestSignInCode = (api: Api, email: string) =>
-  api.call(routes.requestSignInCode, { body: { email } });
+/** `second` sends it to the account's second address, for an owner who has lost the main mailbox. */
+export const requestSignInCode = (api: Api, email: string, mailbox?: Mailbox) =>
+  api.call(routes.requestSignInCode, { body: { email, mailbox } });
 
-/** Makes the account if it is new. A password given here becomes the account's. */
-export const signInWithCode = (api: Api, body: RequestOf<typeof routes.verifySignInCode>['body']) =>
-  api.call(routes.verifySignInCode, { body });
+/** Makes the account if it is new, unless `create` is false. To set a password, follow it with `resetPassword`. */
+export const signInWithCode = (
+  api: Api,
+  body: Omit<RequestOf<typeof routes.verifySignInCode>['body'], 'password'>,
+) => api.call(routes.verifySignInCode, { body });
+
+/** For a session that has just begun with a code. Only then does the device have the keys to check the password against. */
+export async function resetPassword(
+  { api, platform }: Connection,
+  user: User,
+  password: string,
+): Promise<void> {
+  await refusePassphraseAsPassword(platform, user, password);
+  await api.call(routes.resetPassword, { body: { password } });
+}
 
 export const signInWithPassword = (api: Api, email: string, password: string) =>
   api.call(routes.login, { body: { email, password } });
@@ -27,34 +32,6 @@ export const signInWithPassword = (api: Api, email: string, password: string) =>
 export const signOut = (api: Api) => api.call(routes.logout, {});
 
 export const fetchSnapshot = (api: Api) => api.call(routes.sync, { query: {} });
-
-/** Makes a vault's keys. Nothing is stored until `finish`, once the owner has shown that they kept the words. */
-export async function createVault(
-  connection: Connection,
-  user: Pick<User, 'id' | 'email'>,
-  passphrase: string,
-) {
-  const { api, platform } = connection;
-  const { masterKey, recoveryWords, stored } = await createVaultKeys(platform, user.id, passphrase);
-
-  async function finish(displayName: string): Promise<OpenVault> {
-    const snapshot = await fetchSnapshot(api);
-    // An earlier try may have been stored although its answer was lost.
-    if (snapshot.user.keys?.wrappedMasterKey !== stored.wrappedMasterKey) {
-      const { courierKey } = snapshot.server;
-      const trusted: Trusted = { email: user.email, courierKeyId: courierKey && courierKeyId(courierKey) };
-      const keys = { ...stored, encTrusted: sealRecord(masterKey, 'trusted', user.id, trusted) };
-      snapshot.user = await api.call(routes.createKeys, {
-        body: { keys, keyProof: keyProof(masterKey), displayName },
-      });
-    }
-    const vault = openVault(new VaultSession(connection, masterKey, snapshot));
-    await vault.refresh();
-    return vault;
-  }
-
-  return { recoveryWords, finish };
-}
 
 export type VaultSecret = { passphrase: string } | { recoveryWords: string } | { deviceKey: string };
 

@@ -10,9 +10,9 @@ export {
 } from './contents';
 export { awaitsNewCourier } from './courier-trust';
 export {
-  createVault,
   fetchSnapshot,
   requestSignInCode,
+  resetPassword,
   signInWithCode,
   signInWithPassword,
   signOut,
@@ -20,6 +20,8 @@ export {
   type VaultSecret,
 } from './entry';
 export type { ItemMeta } from './items/records';
+export { createVault, type UnstoredVault } from './new-vault';
+export { SameSecret } from './secrets-apart';
 export type { OpenVault } from './open-vault';
 export { blockersOf, conditionContext, outcomeOf } from './package-outlook';
 export { packageDraftSchema, type PackageDraft, type SaveOptions } from './packages';

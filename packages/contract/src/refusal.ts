@@ -13,6 +13,8 @@ export const REFUSALS = {
   locked: [403, 'Unlock your vault first.'],
   wrong_key: [403, 'That key does not belong to this vault.'],
   plan_not_offered: [403, 'On this server, paid plans are set by the person who runs it.'],
+  not_invited: [403, 'This server takes new accounts by invitation. Ask the person who runs it.'],
+  no_account: [404, 'There is no account with that address on this server.'],
   not_found: [404, 'That no longer exists.'],
   link_invalid: [404, 'This link is no longer valid.'],
   already_exists: [409, 'That already exists.'],
@@ -47,6 +49,8 @@ const detailsSchema = z
     problems: z.array(
       z.object({ code: z.string(), nodeId: z.string().nullish(), personId: z.string().nullish() }),
     ),
+    /** With `signed_out`: the session’s account has been deleted. */
+    accountErased: z.boolean(),
     /** With `wrong_offset`. */
     receivedBytes: z.number(),
     /** With `wrong_code`, on the public pages. */

@@ -10,7 +10,14 @@ export {
   type FileBinding,
 } from './files';
 export { fromText as keyFromText, toText as keyToText } from './format';
-export { KEY_CARD_WORD_COUNT, keyCard, keyCardWords, parseKeyCard, previewCard, previewWords } from './key-cards';
+export {
+  KEY_CARD_WORD_COUNT,
+  keyCard,
+  keyCardWords,
+  parseKeyCard,
+  previewCard,
+  previewWords,
+} from './key-cards';
 export { newId, randomKey, type Bytes, type Key } from './keys';
 export {
   openLinkName,
@@ -23,10 +30,12 @@ export {
 } from './links';
 export { nobleArgon2id } from './noble-argon2id';
 export { MIN_PASSPHRASE_LENGTH, normalisePassphrase } from './passphrase';
+export { matchesHash } from './password-match';
 export { joinPieces, type Pieces } from './pieces';
 export { nobleAes, webCryptoAes, type Aes, type Argon2id, type KdfParams, type Platform } from './platform';
 export { digestOf, openRecord, sealRecord, unwrapKey, wrapKey } from './records';
 export {
+  createRecoveryKey,
   createVaultKeys,
   KDF_PARAMS,
   keyProof,

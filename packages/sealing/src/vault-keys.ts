@@ -21,7 +21,7 @@ export interface StoredKeys extends PassphraseWrap {
 
 export const RECOVERY_WORD_COUNT = 24;
 export const KDF_PARAMS: KdfParams = { memoryKiB: 64 * 1024, iterations: 3, parallelism: 1 };
-const COSTLIEST_KDF: KdfParams = { memoryKiB: 1024 * 1024, iterations: 16, parallelism: 8 };
+export const COSTLIEST_KDF: KdfParams = { memoryKiB: 1024 * 1024, iterations: 16, parallelism: 8 };
 const SALT_BYTES = 16;
 
 /** The parameters come from the server, which must be able neither to weaken them nor to hang the device. */
@@ -56,15 +56,22 @@ export async function wrapUnderPassphrase(
   };
 }
 
-export async function createVaultKeys(platform: Platform, accountId: string, passphrase: string) {
-  const masterKey = randomKey();
+/** New recovery words for a master key, with the wraps that make them work. */
+export function createRecoveryKey(accountId: string, masterKey: Key) {
   const recoveryKey = randomKey();
-  const stored: StoredKeys = {
-    ...(await wrapUnderPassphrase(platform, accountId, masterKey, passphrase)),
+  const wraps = {
     recoveryWrappedMasterKey: wrapKey(recoveryKey, 'recovery-master-key', accountId, masterKey),
     wrappedRecoveryKey: wrapKey(masterKey, 'recovery-key', accountId, recoveryKey),
   };
-  return { masterKey, recoveryWords: toWords(recoveryKey), stored };
+  return { recoveryWords: toWords(recoveryKey), wraps };
+}
+
+export async function createVaultKeys(platform: Platform, accountId: string, passphrase: string) {
+  const masterKey = randomKey();
+  const passphraseWrap = await wrapUnderPassphrase(platform, accountId, masterKey, passphrase);
+  const { recoveryWords, wraps } = createRecoveryKey(accountId, masterKey);
+  const stored: StoredKeys = { ...passphraseWrap, ...wraps };
+  return { masterKey, recoveryWords, stored };
 }
 
 export async function openWithPassphrase(

@@ -9,7 +9,13 @@ import { useConnection } from './connection';
 import { dismissPrompts } from './prompts';
 import { PATIENCE_MS, serverAddress } from './server';
 
-export type SignOutReason = 'ended' | 'failed-unlocks' | 'deleted';
+export type SignOutReason = 'ended' | 'failed-unlocks' | 'deleted' | 'deleted-elsewhere';
+
+/** What became of a password that was typed with a code, for an account that already existed. */
+export interface SignInNews {
+  meantToSignUp: boolean;
+  password: 'replaced' | 'was-passphrase';
+}
 
 interface SessionState {
   /** Whether the stored account has been read. */
@@ -20,8 +26,8 @@ interface SessionState {
   signedOutBecause?: SignOutReason;
   /** Where the owner was when the vault locked. */
   returnTo?: string;
-  /** Held from sign-in to unlock, so that a new passphrase can be refused if the server has seen it. */
-  typedPassword?: string;
+  /** Shown from sign-in to unlock. */
+  signInNews?: SignInNews;
 }
 
 export const useSession = create<SessionState>(() => ({ ready: false, account: null, vault: null }));
@@ -53,7 +59,7 @@ export function currentAccount(): Account {
   return account;
 }
 
-export const apiOf = ({ server, token }: Account) =>
+export const apiOf = ({ server, token }: Pick<Account, 'server' | 'token'>) =>
   createApi({
     baseUrl: server,
     token,
@@ -61,7 +67,8 @@ export const apiOf = ({ server, token }: Account) =>
     onOutcome(failure) {
       if (useSession.getState().account?.token !== token) return;
       useConnection.setState({ online: !(failure instanceof Unreachable) });
-      if (isRefusal(failure, 'signed_out')) void signOut('ended');
+      if (isRefusal(failure, 'signed_out'))
+        void signOut(failure.details.accountErased ? 'deleted-elsewhere' : 'ended');
     },
   });
 
@@ -69,7 +76,7 @@ export async function restoreSession() {
   useSession.setState({ account: await storedAccount.load(), ready: true });
 }
 
-export async function startSession({ token, user }: Session, typedPassword?: string) {
+export async function startSession({ token, user }: Session, signInNews?: SignInNews) {
   const account: Account = {
     server: serverAddress(),
     token,
@@ -80,10 +87,10 @@ export async function startSession({ token, user }: Session, typedPassword?: str
   await storedAccount.save(account);
   if (account.hasVault) useAppearance.setState({ theme: user.theme });
   useConnection.setState({ online: true });
-  useSession.setState({ account, typedPassword, signedOutBecause: undefined });
+  useSession.setState({ account, signInNews, signedOutBecause: undefined });
 }
 
-export async function updateAccount(change: Partial<Pick<Account, 'hasVault' | 'biometrics'>>) {
+export async function updateAccount(change: Partial<Pick<Account, 'user' | 'hasVault' | 'biometrics'>>) {
   const account = { ...currentAccount(), ...change };
   useSession.setState({ account });
   await storedAccount.save(account);
@@ -103,16 +110,16 @@ export async function signOut(reason?: SignOutReason) {
     account: null,
     signedOutBecause: reason,
     returnTo: undefined,
-    typedPassword: undefined,
+    signInNews: undefined,
   });
+  const deleted = reason === 'deleted' || reason === 'deleted-elsewhere';
   // Without a connection the server's session simply lapses: its token is gone from here either way.
-  if (reason !== 'ended' && reason !== 'deleted') endServerSession(apiOf(account)).catch(() => undefined);
+  if (reason !== 'ended' && !deleted) endServerSession(apiOf(account)).catch(() => undefined);
   await Promise.all([
     lock(),
     storedAccount.clear(),
     biometrics.forget(),
     vaultCache(account.user.id).clear(),
   ]);
-  if (reason === 'deleted')
-    await Promise.all([...forgetListeners].map((listener) => listener(account.user.id)));
+  if (deleted) await Promise.all([...forgetListeners].map((listener) => listener(account.user.id)));
 }

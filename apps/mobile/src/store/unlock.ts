@@ -2,14 +2,23 @@ import { fetchSnapshot, unlockVault, type OpenVault, type VaultSecret } from '@s
 import { routes } from '@sealpost/contract';
 import { SealingError, type Platform } from '@sealpost/sealing';
 import { biometrics } from '@/security/biometrics';
+import { interruptedSetUp } from '@/services/interruptedSetUp';
 import { storedAccount, type Account } from '@/services/storedAccount';
 import { vaultCache } from '@/services/vaultCache';
 import { keepDeviceCopy, openDrafts } from './deviceCopy';
-import { apiOf, currentAccount, signOut, updateAccount, useSession } from './session';
+import { apiOf, currentAccount, onForget, signOut, updateAccount, useSession } from './session';
 
 export const UNLOCK_TRIES = 5;
 
+onForget((accountId) => interruptedSetUp(accountId).clear());
+
 const isCurrent = ({ token }: Account) => useSession.getState().account?.token === token;
+
+/** Unlock names the address before any record is opened, so the device keeps a copy of it. */
+async function followAddress({ id, email }: Account['user']) {
+  const { account } = useSession.getState();
+  if (account?.user.id === id && account.user.email !== email) await updateAccount({ user: { id, email } });
+}
 
 /** Learns, before anything is typed, whether the session has ended or the vault's keys have changed. */
 export async function checkSession() {
@@ -19,7 +28,12 @@ export async function checkSession() {
   const cached = await cache.load();
   if (!isCurrent(account) || useSession.getState().vault || !user.keys) return;
   if (!account.hasVault) await updateAccount({ hasVault: true });
-  if (cached && cached.user.keys?.wrappedMasterKey !== user.keys.wrappedMasterKey)
+  const { wrappedMasterKey, recoveryWrappedMasterKey } = cached?.user.keys ?? user.keys;
+  if (
+    cached &&
+    (wrappedMasterKey !== user.keys.wrappedMasterKey ||
+      recoveryWrappedMasterKey !== user.keys.recoveryWrappedMasterKey)
+  )
     await cache.save({ ...cached, user });
 }
 
@@ -29,8 +43,10 @@ export async function enterVault(vault: OpenVault, account: Account) {
   // The session may have ended, or biometrics may have won, while the key was being worked out.
   if (!isCurrent(account) || useSession.getState().vault) return;
   keepDeviceCopy(vault, drafts);
-  useSession.setState({ vault, typedPassword: undefined });
+  useSession.setState({ vault, signInNews: undefined });
+  vault.subscribe(() => void followAddress(vault.snapshot.user));
   if (!account.hasVault) await updateAccount({ hasVault: true });
+  await interruptedSetUp(account.user.id).clear();
 }
 
 /** From the device's copy when there is one, so that no connection is needed. */

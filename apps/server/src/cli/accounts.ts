@@ -50,7 +50,7 @@ export async function eraseByEmail(
     .from(itemVersions)
     .innerJoin(items, eq(items.id, itemVersions.itemId))
     .where(eq(items.ownerId, owner.id));
-  await eraseAccount(context, owner.id);
+  await eraseAccount(context, owner.id, 'operator');
   // Their removal is queued too, but no server may be running to do it.
   const isNeeded = await neededByBackups(context.settings);
   const [spared, unneeded] = partition(blobs, ({ key }) => isNeeded(key));

@@ -81,6 +81,13 @@ program
   .action(() => onVault({ task: 'release' }));
 
 program
+  .command('invite')
+  .description('let an address make an account, and mail it the invitation')
+  .argument('<email>')
+  .option('--withdraw', 'take an unused invitation back')
+  .action((email, { withdraw = false }) => onVault({ task: 'invite', email, withdraw }));
+
+program
   .command('plan')
   .description('show an account’s plan, or set it')
   .argument('<email>')

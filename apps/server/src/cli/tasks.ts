@@ -8,6 +8,7 @@ import { eraseByEmail, showOrSetPlan } from './accounts';
 import { repairFromBackup, writeOff } from './blobs';
 import { checkVault } from './check';
 import { listHeld, releaseHeld } from './held';
+import { inviteByEmail } from './invite';
 import { backUpKeysAdvice } from './keys';
 
 /** A command that works on an existing vault. It is plain data, so that it can be handed to a running server. */
@@ -16,6 +17,7 @@ export type TaskCall =
   | { task: 'backup'; folder: string; withBlobs: boolean }
   | { task: 'repair'; folder: string }
   | { task: 'write-off'; key: string }
+  | { task: 'invite'; email: string; withdraw: boolean }
   | { task: 'plan'; email: string; plan?: Plan }
   | { task: 'erase'; email: string; confirmed: boolean };
 
@@ -47,6 +49,8 @@ export function runTask(context: Context, call: TaskCall, say: Say): Promise<voi
       return repairFromBackup(context, call.folder, say);
     case 'write-off':
       return writeOff(context, call.key, say);
+    case 'invite':
+      return inviteByEmail(context, call, say);
     case 'plan':
       return showOrSetPlan(context, call, say);
     case 'erase':

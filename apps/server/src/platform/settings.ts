@@ -33,6 +33,7 @@ const environment = z.object({
   MAILBOX_PORT: wholeNumber(0, 65535).optional(),
   DAILY_MAIL_CAP: wholeNumber(1, 1_000_000).default(2000),
   REQUESTS_PER_MINUTE: wholeNumber(1, 1_000_000_000).default(120),
+  OPEN_SIGN_UP: z.stringbool('must be true or false').optional(),
   SELF_SERVE_PLANS: z.stringbool('must be true or false').optional(),
   COURIER_URL: origin('https://courier.example.org').optional(),
   COURIER_TOKEN: z.string().min(32, 'must be at least 32 characters').optional(),
@@ -137,6 +138,8 @@ export function readSettings(variables: Record<string, string | undefined>) {
     /** The most mails that one account may cause in a day. */
     dailyMailCap: env.DAILY_MAIL_CAP,
     requestsPerMinute: env.REQUESTS_PER_MINUTE,
+    /** Whether anyone may make an account. An account can mail anyone, so a public server says no. */
+    openSignUp: env.OPEN_SIGN_UP ?? !isPublic(env.PUBLIC_URL),
     /** Whether owners may grant themselves a paid plan. No payment is taken, so a public server says no. */
     selfServePlans: env.SELF_SERVE_PLANS ?? !isPublic(env.PUBLIC_URL),
     courierUrl: env.COURIER_URL,

@@ -1,13 +1,14 @@
 import { requestSignInCode } from '@sealpost/client';
-import { emailSchema, isRefusal, MIN_PASSWORD_LENGTH, passwordSchema } from '@sealpost/contract';
+import { emailSchema, isRefusal, MIN_PASSWORD_LENGTH, passwordSchema, routes } from '@sealpost/contract';
 import { useState } from 'react';
 import * as z from 'zod';
-import { Button, FormField } from '@/components/kit';
+import { Button, FormField, Notice } from '@/components/kit';
 import { useSubmit } from '@/hooks/useSubmit';
 import { publicApi } from '@/store/server';
 import { CodeStep, type Claim } from './CodeStep';
 import { EntryStep } from './EntryStep';
 import { emailInput } from './fieldKinds';
+import { usePublicAnswer } from './usePublicAnswer';
 
 const purposes = {
   'sign-up': {
@@ -43,13 +44,17 @@ export function CodeSignIn({
   onBack: () => void;
 }) {
   const { password: passwordLabel, ...heading } = purposes[purpose];
+  const signingUp = purpose === 'sign-up';
+  const signUp = usePublicAnswer(routes.getSignUp);
   const [claim, setClaim] = useState<Claim>();
   const { form, control, submit, busy } = useSubmit(
     z.object({ email: emailSchema, password: passwordSchema.optional() }),
     { email, password: passwordLabel ? '' : undefined },
     async (typed) => {
+      // Asked afresh, because an open server closes for the day once it has mailed too many codes.
+      const { open } = await publicApi().call(routes.getSignUp, {});
       await requestSignInCode(publicApi(), typed.email);
-      setClaim(typed);
+      setClaim({ ...typed, signingUp, openToAll: open });
     },
     (failure) => isRefusal(failure, 'rate_limited') && 'email',
   );
@@ -79,6 +84,11 @@ export function CodeSignIn({
           autoComplete="new-password"
           onSubmitEditing={submit}
         />
+      )}
+      {signingUp && signUp?.open === false && (
+        <Notice title="New accounts are by invitation">
+          Use the address that your invitation went to. If you have none, ask the person who runs this server.
+        </Notice>
       )}
     </EntryStep>
   );

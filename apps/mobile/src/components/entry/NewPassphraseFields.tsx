@@ -1,9 +1,9 @@
+import { SameSecret } from '@sealpost/client';
 import { countCharacters } from '@sealpost/contract';
 import { MIN_PASSPHRASE_LENGTH, normalisePassphrase } from '@sealpost/sealing';
 import type { FieldPathByValue, UseFormReturn } from 'react-hook-form';
 import * as z from 'zod';
 import { FormField } from '@/components/kit';
-import { useSession } from '@/store/session';
 
 const alike = (one: string, other: string) => normalisePassphrase(one) === normalisePassphrase(other);
 
@@ -18,16 +18,15 @@ const passphraseSchema = z
 /** Extend it with `safeExtend`, which keeps the check that the two agree. */
 export const newPassphraseSchema = z
   .object({
-    passphrase: passphraseSchema.refine(
-      (typed) => !alike(typed, useSession.getState().typedPassword ?? ''),
-      'Choose something other than your password. The server sees your password, and must never see this.',
-    ),
+    passphrase: passphraseSchema,
     again: z.string(),
   })
   .refine(({ passphrase, again }) => alike(passphrase, again), {
     path: ['again'],
     message: 'The two passphrases don’t match.',
   });
+
+export const blameNewPassphrase = (failure: Error) => failure instanceof SameSecret && 'passphrase';
 
 type Pair = z.input<typeof newPassphraseSchema>;
 

@@ -1,22 +1,43 @@
-import { createVault } from '@sealpost/client';
+import { createVault, type UnstoredVault } from '@sealpost/client';
 import { nameSchema } from '@sealpost/contract';
+import type { Platform } from '@sealpost/sealing';
 import { useEffect, useState } from 'react';
 import { Button, FormField, Notice } from '@/components/kit';
 import { useKeyProgress } from '@/hooks/useKeyProgress';
 import { useSubmit } from '@/hooks/useSubmit';
+import { interruptedSetUp } from '@/services/interruptedSetUp';
 import { apiOf, currentAccount, signOut } from '@/store/session';
 import { checkSession, enterVault } from '@/store/unlock';
 import { EntryStep } from './EntryStep';
 import { KeyProgress } from './KeyProgress';
-import { NewPassphraseFields, newPassphraseSchema } from './NewPassphraseFields';
+import { blameNewPassphrase, NewPassphraseFields, newPassphraseSchema } from './NewPassphraseFields';
 import { RecoveryWords } from './RecoveryWords';
+import { SignInNotice } from './SignInNotice';
 import { WordsCheck } from './WordsCheck';
 
 const schema = newPassphraseSchema.safeExtend({ name: nameSchema });
 
-type Made = Awaited<ReturnType<typeof createVault>> & { passphrase: string };
+interface Made {
+  vault: UnstoredVault;
+  passphrase: string;
+  /** Other words were shown before an interruption, under a passphrase that was not typed again. */
+  replacesWords: boolean;
+}
 
-/** Passphrase, recovery words, three of them back. Nothing is stored until the last step is passed. */
+/** Keeps the recovery words that were shown before wherever it can, since they may be written down already. */
+async function makeKeys(passphrase: string, platform: Platform, made?: Made): Promise<Made> {
+  if (made?.passphrase === passphrase) return made;
+  const account = currentAccount();
+  const kept = interruptedSetUp(account.user.id);
+  const earlier = await kept.load();
+  const vault = await (made?.vault.withPassphrase(passphrase) ??
+    createVault({ api: apiOf(account), platform }, account.user, passphrase, earlier));
+  await kept.save(vault.stored);
+  const differs = earlier !== undefined && earlier.wrappedRecoveryKey !== vault.stored.wrappedRecoveryKey;
+  return { vault, passphrase, replacesWords: made?.replacesWords ?? differs };
+}
+
+/** Passphrase, recovery words, three of them back. The server stores nothing until the last step is passed. */
 export function NewVault() {
   const [step, setStep] = useState<'passphrase' | 'words' | 'check'>('passphrase');
   const [made, setMade] = useState<Made>();
@@ -25,22 +46,16 @@ export function NewVault() {
     schema,
     { name: '', passphrase: '', again: '' },
     async ({ passphrase }) => {
-      const account = currentAccount();
-      // Going back to correct only the name must not change words that are already written down.
-      if (made?.passphrase !== passphrase) {
-        setMade({
-          ...(await createVault({ api: apiOf(account), platform }, account.user, passphrase)),
-          passphrase,
-        });
-      }
+      setMade(await makeKeys(passphrase, platform, made));
       setStep('words');
     },
+    blameNewPassphrase,
   );
   useEffect(() => void checkSession().catch(() => undefined), []);
 
   if (made && step === 'check') {
-    const finish = async () => enterVault(await made.finish(form.getValues('name')), currentAccount());
-    return <WordsCheck words={made.recoveryWords} onBack={() => setStep('words')} onPassed={finish} />;
+    const finish = async () => enterVault(await made.vault.finish(form.getValues('name')), currentAccount());
+    return <WordsCheck words={made.vault.recoveryWords} onBack={() => setStep('words')} onPassed={finish} />;
   }
   if (made && step === 'words') {
     return (
@@ -51,7 +66,12 @@ export function NewVault() {
         onBack={() => setStep('passphrase')}
         footer={<Button label="I’ve written them down" onPress={() => setStep('check')} />}
       >
-        <RecoveryWords words={made.recoveryWords} />
+        {made.replacesWords && (
+          <Notice kind="warning" title="These are new words">
+            You chose another passphrase than last time, so throw away any words that you wrote down then.
+          </Notice>
+        )}
+        <RecoveryWords words={made.vault.recoveryWords} />
       </EntryStep>
     );
   }
@@ -67,6 +87,7 @@ export function NewVault() {
         </>
       }
     >
+      <SignInNotice />
       <FormField
         control={control}
         name="name"

@@ -6,7 +6,7 @@ import { useSubmit } from '@/hooks/useSubmit';
 import { resetPassphrase } from '@/store/unlock';
 import { EntryStep } from './EntryStep';
 import { KeyProgress } from './KeyProgress';
-import { NewPassphraseFields, newPassphraseSchema } from './NewPassphraseFields';
+import { blameNewPassphrase, NewPassphraseFields, newPassphraseSchema } from './NewPassphraseFields';
 
 const schema = newPassphraseSchema.safeExtend({
   words: z.string().regex(/\S/, 'Enter your recovery words.'),
@@ -21,7 +21,7 @@ export function Recover() {
       await resetPassphrase(words, passphrase, platform);
       toast.success('Your new passphrase is set.');
     },
-    (failure) => failure instanceof SealingError && 'words',
+    (failure) => (failure instanceof SealingError ? 'words' : blameNewPassphrase(failure)),
   );
   return (
     <EntryStep

@@ -18,8 +18,7 @@ export function SignIn() {
   const { form, control, submit, busy } = useSubmit(
     schema,
     { email: '', password: '' },
-    async ({ email, password }) =>
-      startSession(await signInWithPassword(publicApi(), email, password), password),
+    async ({ email, password }) => startSession(await signInWithPassword(publicApi(), email, password)),
     (failure) => isRefusal(failure, 'wrong_credentials', 'rate_limited') && 'password',
   );
   if (byCode)

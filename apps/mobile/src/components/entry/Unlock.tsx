@@ -9,6 +9,7 @@ import { signOut, useSession } from '@/store/session';
 import { checkSession, unlockWithBiometrics, unlockWithPassphrase } from '@/store/unlock';
 import { EntryStep } from './EntryStep';
 import { KeyProgress } from './KeyProgress';
+import { SignInNotice } from './SignInNotice';
 
 const schema = z.object({ passphrase: z.string().min(1, 'Enter your passphrase.') });
 
@@ -61,6 +62,7 @@ export function Unlock() {
         </>
       }
     >
+      <SignInNotice />
       {account?.biometrics === 'changed' && (
         <Notice>
           The fingerprints or faces on this device have changed, so your passphrase is needed this time.

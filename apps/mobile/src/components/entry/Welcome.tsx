@@ -10,9 +10,12 @@ import { UNLOCK_TRIES } from '@/store/unlock';
 import { ServerSheet } from './ServerSheet';
 
 const explanations: Record<SignOutReason, string> = {
-  ended: 'Your session has ended. Sign in again; nothing in your vault has changed.',
+  ended:
+    'Your session has ended. That happens after 90 days away, or when your password, passphrase, recovery words or address are changed on another device. Sign in again.',
   'failed-unlocks': `You were signed out after ${UNLOCK_TRIES} wrong passphrases. Sign in to try again, or to use your recovery words.`,
   deleted: 'Your account and everything in it have been deleted.',
+  'deleted-elsewhere':
+    'Your account has been deleted, with everything in it. Its drafts and waiting uploads have been removed from this device.',
 };
 
 export function Welcome() {

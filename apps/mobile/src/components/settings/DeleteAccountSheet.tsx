@@ -5,7 +5,6 @@ import {
   Button,
   Card,
   describeFailure,
-  FormField,
   Loading,
   Notice,
   Row,
@@ -17,7 +16,11 @@ import { useContents } from '@/hooks/useContents';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useVault } from '@/hooks/useVault';
 import { signOut } from '@/store/session';
-import { blameCurrentPassphrase, currentPassphraseSchema } from './currentPassphrase';
+import {
+  blameCurrentPassphrase,
+  CurrentPassphraseField,
+  currentPassphraseSchema,
+} from './CurrentPassphraseField';
 
 function Losses({ linkHolders }: { linkHolders: Person[] }) {
   const { packages, peopleById } = useContents((contents) => contents);
@@ -96,14 +99,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
       ) : (
         <>
           <Losses linkHolders={found} />
-          <FormField
-            control={control}
-            name="current"
-            label="Passphrase"
-            hint="Enter it to confirm."
-            secret
-            autoComplete="off"
-          />
+          <CurrentPassphraseField control={control} hint="Enter it to confirm." />
         </>
       )}
     </Sheet>

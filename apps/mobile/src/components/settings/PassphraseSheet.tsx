@@ -1,8 +1,17 @@
-import { NewPassphraseFields, newPassphraseSchema } from '@/components/entry/NewPassphraseFields';
-import { Button, FormField, Sheet, Text, toast } from '@/components/kit';
+import {
+  blameNewPassphrase,
+  NewPassphraseFields,
+  newPassphraseSchema,
+} from '@/components/entry/NewPassphraseFields';
+import { Button, Sheet, Text, toast } from '@/components/kit';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useVault } from '@/hooks/useVault';
-import { blameCurrentPassphrase, currentPassphraseSchema } from './currentPassphrase';
+import {
+  blameCurrentPassphrase,
+  CurrentPassphraseField,
+  currentPassphraseSchema,
+} from './CurrentPassphraseField';
+import { OfflineDeviceNotice } from './OfflineDeviceNotice';
 
 const schema = newPassphraseSchema.safeExtend(currentPassphraseSchema.shape);
 
@@ -17,7 +26,7 @@ export function PassphraseSheet({ onClose }: { onClose: () => void }) {
       toast.success('Your passphrase is changed.');
       onClose();
     },
-    blameCurrentPassphrase,
+    (failure) => blameNewPassphrase(failure) || blameCurrentPassphrase(failure),
   );
   return (
     <Sheet
@@ -25,17 +34,18 @@ export function PassphraseSheet({ onClose }: { onClose: () => void }) {
       onClose={onClose}
       footer={<Button label="Save new passphrase" busy={busy} onPress={submit} />}
     >
-      <Text colour="muted">Your other devices will be signed out. Your recovery words stay the same.</Text>
-      <FormField
+      <Text colour="muted">
+        Your other devices will be signed out. Your recovery words stay the same, and whoever knew this
+        passphrase could have read them: if it has leaked, get new words next.
+      </Text>
+      <CurrentPassphraseField
         control={control}
-        name="current"
         label="Current passphrase"
-        secret
-        autoComplete="off"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('passphrase')}
       />
       <NewPassphraseFields form={form} label="New passphrase" onSubmit={submit} />
+      <OfflineDeviceNotice />
     </Sheet>
   );
 }

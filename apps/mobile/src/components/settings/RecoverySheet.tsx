@@ -1,9 +1,13 @@
 import { useState } from 'react';
 import { RecoveryWords } from '@/components/entry/RecoveryWords';
-import { Button, FormField, Sheet, Text } from '@/components/kit';
+import { Button, Sheet, Text } from '@/components/kit';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useVault } from '@/hooks/useVault';
-import { blameCurrentPassphrase, currentPassphraseSchema } from './currentPassphrase';
+import {
+  blameCurrentPassphrase,
+  CurrentPassphraseField,
+  currentPassphraseSchema,
+} from './CurrentPassphraseField';
 
 export function RecoverySheet({ onClose }: { onClose: () => void }) {
   const { account } = useVault();
@@ -32,15 +36,7 @@ export function RecoverySheet({ onClose }: { onClose: () => void }) {
       {words ? (
         <RecoveryWords words={words} />
       ) : (
-        <FormField
-          control={control}
-          name="current"
-          label="Passphrase"
-          secret
-          autoComplete="off"
-          autoFocus
-          onSubmitEditing={submit}
-        />
+        <CurrentPassphraseField control={control} autoFocus onSubmitEditing={submit} />
       )}
     </Sheet>
   );

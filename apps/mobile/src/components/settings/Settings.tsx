@@ -22,11 +22,15 @@ import { itemListCsv } from '@/services/itemList';
 import { saveFile } from '@/services/items/receivers';
 import { useAppearance, type ThemeChoice } from '@/store/appearance';
 import { lock, signOut } from '@/store/session';
+import { AddressSheet } from './AddressSheet';
 import { BiometricToggle } from './BiometricToggle';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { NameSheet } from './NameSheet';
+import { NewWordsSheet } from './NewWordsSheet';
 import { PassphraseSheet } from './PassphraseSheet';
+import { PasswordSheet } from './PasswordSheet';
 import { RecoverySheet } from './RecoverySheet';
+import { RemoveAddressSheet } from './RemoveAddressSheet';
 
 const themes = [
   { value: 'system', label: 'System' },
@@ -34,10 +38,17 @@ const themes = [
   { value: 'dark', label: 'Dark' },
 ] as const;
 
+type SheetProps = { onClose: () => void };
+
 const sheets = {
   name: NameSheet,
+  address: (props: SheetProps) => <AddressSheet mailbox="main" {...props} />,
+  secondAddress: (props: SheetProps) => <AddressSheet mailbox="second" {...props} />,
+  removeAddress: RemoveAddressSheet,
+  password: PasswordSheet,
   passphrase: PassphraseSheet,
   recovery: RecoverySheet,
+  newWords: NewWordsSheet,
   delete: DeleteAccountSheet,
 };
 
@@ -53,7 +64,7 @@ async function askToSignOut() {
 
 export function Settings() {
   const vault = useVault();
-  const { displayName, email, plan } = useContents(({ account }) => account);
+  const { displayName, email, secondEmail, plan } = useContents(({ account }) => account);
   const theme = useAppearance((appearance) => appearance.theme);
   const [open, setOpen] = useState<keyof typeof sheets>();
   const OpenSheet = open && sheets[open];
@@ -100,11 +111,34 @@ export function Settings() {
         <UsageBars />
       </Card>
 
+      <SectionHeading small title="Signing in and warnings" />
+      <Card rows>
+        <Row icon="mail-outline" title="Change email address" onPress={() => setOpen('address')} />
+        <Row
+          icon="notifications-outline"
+          title={secondEmail ? 'Second address' : 'Add a second address'}
+          subtitle={secondEmail ?? 'So that warnings still reach you if you lose a mailbox.'}
+          onPress={() => setOpen('secondAddress')}
+          action={
+            secondEmail && (
+              <IconButton
+                icon="trash-outline"
+                label="Remove second address"
+                colour="muted"
+                onPress={() => setOpen('removeAddress')}
+              />
+            )
+          }
+        />
+        <Row icon="log-in-outline" title="Change password" onPress={() => setOpen('password')} />
+      </Card>
+
       <SectionHeading small title="Security" />
       <Card rows>
         <BiometricToggle />
         <Row icon="key-outline" title="Change passphrase" onPress={() => setOpen('passphrase')} />
         <Row icon="document-text-outline" title="Show recovery words" onPress={() => setOpen('recovery')} />
+        <Row icon="refresh-outline" title="Get new recovery words" onPress={() => setOpen('newWords')} />
         <Row
           icon="lock-closed-outline"
           title="Lock now"

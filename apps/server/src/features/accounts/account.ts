@@ -1,11 +1,13 @@
-import { Refusal, type Plan, type StoredKeys, type User } from '@sealpost/contract';
-import { and, eq, ne } from 'drizzle-orm';
+import { Refusal, type Plan, type StoredKeys } from '@sealpost/contract';
+import { eq } from 'drizzle-orm';
+import { isDeepStrictEqual } from 'node:util';
 import { hashToken } from '../../platform/tokens';
 import type { Context, Database, Transaction } from '../../platform/context';
+import type { Session } from '../../platform/http/session';
 import { withOwner } from './owner-lock';
-import { markKeyProved, type Session } from './sessions';
-import { sessions, users, type Owner } from './tables';
-import { storageUsedBy } from './usage';
+import { tellOfChange, type SecurityEvent } from './security-mail';
+import { endOtherSessions, markKeyProved } from './sessions';
+import { users, type Owner } from './tables';
 
 export async function findOwner(db: Database, ownerId: string): Promise<Owner> {
   const [owner] = await db.select().from(users).where(eq(users.id, ownerId));
@@ -13,28 +15,12 @@ export async function findOwner(db: Database, ownerId: string): Promise<Owner> {
   return owner;
 }
 
-export async function userRecord(db: Database, owner: Owner): Promise<User> {
-  const { id, email, displayName, plan, biometricEnabled, theme, keys, createdAt } = owner;
-  const storageUsedBytes = await storageUsedBy(db, id);
-  return {
-    id,
-    email,
-    displayName,
-    plan,
-    biometricEnabled,
-    theme,
-    keys,
-    storageUsedBytes,
-    createdAt: createdAt.toISOString(),
-  };
-}
-
-async function store(tx: Transaction, owner: Owner, changes: Partial<Owner>): Promise<User> {
+export async function storeOwner(tx: Transaction, owner: Owner, changes: Partial<Owner>): Promise<Owner> {
   await tx.update(users).set(changes).where(eq(users.id, owner.id));
-  return userRecord(tx, { ...owner, ...changes });
+  return { ...owner, ...changes };
 }
 
-function keysOf({ keys }: Owner): StoredKeys {
+export function keysOf({ keys }: Owner): StoredKeys {
   if (!keys) throw new Refusal('locked');
   return keys;
 }
@@ -63,16 +49,28 @@ export const createKeys = (context: Context, session: Session, { keys, keyProof,
       );
     }
     await markKeyProved(tx, session);
-    return owner.keys ? userRecord(tx, owner) : store(tx, owner, { keys, keyProofHash, displayName });
+    return owner.keys ? owner : storeOwner(tx, owner, { keys, keyProofHash, displayName });
+  });
+
+/** Other devices hold the old wrap, and drop it only when they are signed out. */
+const rewrap = (context: Context, session: Session, wraps: Partial<StoredKeys>, event: SecurityEvent) =>
+  withOwner(context, session.ownerId, async (tx, owner) => {
+    const keys = { ...keysOf(owner), ...wraps };
+    // A repeat after a lost reply.
+    if (isDeepStrictEqual(keys, owner.keys)) return owner;
+    await endOtherSessions(context, tx, session);
+    await tellOfChange(context, tx, event, owner);
+    return storeOwner(tx, owner, { keys });
   });
 
 type PassphraseWrap = Pick<StoredKeys, 'kdfSalt' | 'kdfParams' | 'wrappedMasterKey'>;
+type RecoveryWraps = Pick<StoredKeys, 'recoveryWrappedMasterKey' | 'wrappedRecoveryKey'>;
 
-export const changePassphrase = (context: Context, { ownerId, tokenHash }: Session, wrap: PassphraseWrap) =>
-  withOwner(context, ownerId, async (tx, owner) => {
-    await tx.delete(sessions).where(and(eq(sessions.ownerId, ownerId), ne(sessions.tokenHash, tokenHash)));
-    return store(tx, owner, { keys: { ...keysOf(owner), ...wrap } });
-  });
+export const changePassphrase = (context: Context, session: Session, wrap: PassphraseWrap) =>
+  rewrap(context, session, wrap, 'passphrase-changed');
+
+export const replaceRecoveryKey = (context: Context, session: Session, wraps: RecoveryWraps) =>
+  rewrap(context, session, wraps, 'words-replaced');
 
 type Preferences = Partial<
   Pick<Owner, 'displayName' | 'theme' | 'biometricEnabled'> & Pick<StoredKeys, 'encTrusted'>
@@ -85,7 +83,10 @@ export const updateAccount = (
 ) =>
   withOwner(context, ownerId, (tx, owner) => {
     const keys = keysOf(owner);
-    return store(tx, owner, { ...preferences, keys: { ...keys, encTrusted: encTrusted ?? keys.encTrusted } });
+    return storeOwner(tx, owner, {
+      ...preferences,
+      keys: { ...keys, encTrusted: encTrusted ?? keys.encTrusted },
+    });
   });
 
 /** Nothing proves a purchase, so unless the operator allows it an owner can only keep their plan or go back to free. */
@@ -93,5 +94,5 @@ export const choosePlan = (context: Context, ownerId: string, plan: Plan) =>
   withOwner(context, ownerId, (tx, owner) => {
     const allowed = context.settings.selfServePlans || plan === 'free' || plan === owner.plan;
     if (!allowed) throw new Refusal('plan_not_offered');
-    return store(tx, owner, { plan });
+    return storeOwner(tx, owner, { plan });
   });

@@ -1,8 +1,9 @@
-// One mechanism proves a mailbox for a sign-in, a delivery and a verifier. A subject names which, as in `link:<id>`.
+// One mechanism proves a mailbox for a sign-in, a new address, a delivery and a verifier.
+// A subject names which, as in `link:<id>`.
 import { CODE_MINUTES, CODE_TRIES, Refusal } from '@sealpost/contract';
 import { and, eq, gt } from 'drizzle-orm';
 import { createHmac, randomInt, randomUUID } from 'node:crypto';
-import type { Context } from '../../platform/context';
+import type { Context, Database } from '../../platform/context';
 import { defineMail } from '../../platform/outbox/outbox';
 import { countUse } from '../../platform/operations/rate-counts';
 import { DAY, HOUR, later, MINUTE } from '../../platform/time';
@@ -18,6 +19,19 @@ const hashCode = ({ codeKey }: Context, requestId: string, code: string) =>
 
 const expiryFrom = (now: Date) => later(now, CODE_MINUTES * MINUTE);
 
+const ON_A_PAGE = {
+  subject: 'Your Sealpost code',
+  use: 'Enter this code on the page where you asked for it.',
+};
+/** By the first part of a subject. */
+const IN_THE_APP: Partial<Record<string, typeof ON_A_PAGE>> = {
+  'sign-in': { subject: 'Your Sealpost sign-in code', use: 'Enter this code in Sealpost to sign in.' },
+  address: {
+    subject: 'Your Sealpost address code',
+    use: 'Enter this code in Sealpost’s Settings to use this address for your account.',
+  },
+};
+
 const codeMail = defineMail<{ requestId: string }>({
   name: 'code',
   lane: 'urgent',
@@ -29,16 +43,14 @@ const codeMail = defineMail<{ requestId: string }>({
       .set({ codeHash: hashCode(context, requestId, code), expiresAt: expiryFrom(now) })
       .where(and(eq(emailCodes.id, requestId), gt(emailCodes.expiresAt, now)))
       .returning();
-    if (!request) return null;
-    const signingIn = request.ownerId === null;
+    if (!request?.address) return null;
+    const { subject, use } = IN_THE_APP[request.subject.replace(/:.*/, '')] ?? ON_A_PAGE;
     return {
       to: request.address,
-      subject: signingIn ? 'Your Sealpost sign-in code' : 'Your Sealpost code',
+      subject,
       heading: 'Your code',
       blocks: [
-        signingIn
-          ? 'Enter this code in Sealpost to sign in.'
-          : 'Enter this code on the page where you asked for it.',
+        use,
         { code },
         `It works for ${CODE_MINUTES} minutes. Don’t share it with anyone.`,
         { small: 'If you didn’t ask for a code, you can ignore this email.' },
@@ -51,8 +63,9 @@ const codeMail = defineMail<{ requestId: string }>({
 
 interface CodeRequest {
   subject: string;
-  address: string;
-  /** Whose link the code opens. Absent for a sign-in. */
+  /** With null nothing is mailed, but limits and wrong tries are answered just as if it had been. */
+  address: string | null;
+  /** Whose link or account the code is for. Absent for a sign-in. */
   ownerId?: string;
 }
 
@@ -79,20 +92,25 @@ export function requestCode(context: Context, { subject, address, ownerId }: Cod
   });
 }
 
-/** Uses up the subject's code, or refuses. Tries take the row's lock in turn, so parallel guesses gain nothing. */
+export async function endCode(db: Database, subject: string): Promise<void> {
+  await db.delete(emailCodes).where(eq(emailCodes.subject, subject));
+}
+
+/** Uses up the subject's code unless told to `keep` it, or refuses. Tries take the row's lock in turn, so parallel guesses gain nothing. */
 export async function redeemCode(
   context: Context,
   subject: string,
   code: string,
-): Promise<{ ownerId: string | null }> {
+  { keep = false } = {},
+): Promise<{ ownerId: string | null; address: string | null }> {
   // A refusal is returned and thrown later, because throwing here would roll the counted try back.
   const outcome = await context.db.transaction(async (tx) => {
     const ofSubject = eq(emailCodes.subject, subject);
     const [request] = await tx.select().from(emailCodes).where(ofSubject).for('update');
     if (!request || request.expiresAt <= context.clock.now()) return new Refusal('wrong_code');
     if (request.tries >= CODE_TRIES) return new Refusal('code_locked');
-    if (request.codeHash === hashCode(context, request.id, code)) {
-      await tx.delete(emailCodes).where(ofSubject);
+    if (request.address && request.codeHash === hashCode(context, request.id, code)) {
+      if (!keep) await endCode(tx, subject);
       return request;
     }
     await tx

@@ -1,7 +1,6 @@
-import { eq } from 'drizzle-orm';
-import { users } from './tables';
 import type { Context, Database } from '../../platform/context';
-import { defineMail, type Letter } from '../../platform/outbox/outbox';
+import type { Letter } from '../../platform/outbox/outbox';
+import { defineMailToOwner, ownerAddress } from './mailboxes';
 
 type News = Pick<Letter, 'subject' | 'blocks'>;
 
@@ -10,29 +9,22 @@ export function defineOwnerMail(
   name: string,
   write: (context: Context, ownerId: string) => Promise<News | null>,
 ) {
-  const mail = defineMail<{ ownerId: string }>({
+  const mail = defineMailToOwner({
     name,
     lane: 'ordinary',
-    async write(context, { ownerId }) {
-      const [owner] = await context.db
-        .select({ email: users.email })
-        .from(users)
-        .where(eq(users.id, ownerId));
-      const news = owner && (await write(context, ownerId));
+    async write(context, reader) {
+      const to = await ownerAddress(context.db, reader);
+      const news = to && (await write(context, reader.ownerId));
       if (!news) return null;
       const blocks = [...news.blocks, { button: 'Open Sealpost', url: context.settings.publicUrl }];
-      return { to: owner.email, subject: news.subject, heading: news.subject, blocks };
+      return { to, subject: news.subject, heading: news.subject, blocks };
     },
   });
   return {
-    /** One mail for each owner, however many of the rows are theirs. */
-    queue(context: Context, tx: Database, rows: { ownerId: string }[]): Promise<void> {
-      const ownerIds = new Set(rows.map(({ ownerId }) => ownerId));
-      return mail.queue(
-        context,
-        tx,
-        [...ownerIds].map((ownerId) => ({ ownerId })),
-      );
+    /** One mail for each of an owner's addresses, however many of the rows are theirs. */
+    queue(context: Context, tx: Database, rows: { ownerId: string }[], startAfter?: Date): Promise<void> {
+      const owners = [...new Set(rows.map(({ ownerId }) => ownerId))].map((ownerId) => ({ ownerId }));
+      return mail.queue(context, tx, owners, startAfter);
     },
   };
 }

@@ -1,24 +1,34 @@
-import { and, eq, gt, lte } from 'drizzle-orm';
+import { Refusal } from '@sealpost/contract';
+import { and, eq, gt, isNull, lte, ne, sql, type SQL } from 'drizzle-orm';
 import { hashToken, newToken } from '../../platform/tokens';
 import type { Context, Database } from '../../platform/context';
 import type { Chore } from '../../platform/feature';
+import type { Session } from '../../platform/http/session';
 import { DAY, HOUR, later } from '../../platform/time';
-import { sessions, users } from './tables';
+import { endedSessions, sessions, users } from './tables';
 
-export interface Session {
-  ownerId: string;
-  /** Signing in proves only the mailbox or the password. Changing anything needs the master key too. */
-  provedKey: boolean;
-  tokenHash: string;
-}
+/** How long a device can stay away and still be told that its account was erased. */
+const ENDED_KEPT_MS = 5 * 365 * DAY;
 
 const oldestUse = (now: Date) => later(now, -90 * DAY);
 
-export async function startSession({ db, clock }: Context, ownerId: string): Promise<string> {
+export async function startSession(
+  { db, clock }: Context,
+  ownerId: string,
+  mayResetUntil?: Date,
+): Promise<string> {
   const token = newToken();
-  await db.insert(sessions).values({ tokenHash: hashToken(token), ownerId, lastUsedAt: clock.now() });
+  await db
+    .insert(sessions)
+    .values({ tokenHash: hashToken(token), ownerId, mayResetUntil, lastUsedAt: clock.now() });
   await db.update(users).set({ lastActiveAt: clock.now() }).where(eq(users.id, ownerId));
   return token;
+}
+
+async function refuseIfErased(db: Database, token: string): Promise<void> {
+  const erased = and(eq(endedSessions.tokenHash, hashToken(token)), isNull(endedSessions.ownerId));
+  if ((await db.$count(endedSessions, erased)) > 0)
+    throw new Refusal('signed_out', { accountErased: true }, 'This account has been deleted.');
 }
 
 export async function findSession({ db, clock }: Context, token: string): Promise<Session | undefined> {
@@ -28,12 +38,18 @@ export async function findSession({ db, clock }: Context, token: string): Promis
     .select()
     .from(sessions)
     .where(and(ofToken, gt(sessions.lastUsedAt, oldestUse(now))));
+  if (!session) await refuseIfErased(db, token);
   // Use is recorded to the hour, so that most requests write nothing.
   if (session && session.lastUsedAt <= later(now, -HOUR)) {
     await db.update(sessions).set({ lastUsedAt: now }).where(ofToken);
     await db.update(users).set({ lastActiveAt: now }).where(eq(users.id, session.ownerId));
   }
   return session;
+}
+
+export async function mayResetPassword({ db, clock }: Context, { tokenHash }: Session): Promise<boolean> {
+  const fresh = and(eq(sessions.tokenHash, tokenHash), gt(sessions.mayResetUntil, clock.now()));
+  return (await db.$count(sessions, fresh)) > 0;
 }
 
 export async function markKeyProved(db: Database, { tokenHash }: Session): Promise<void> {
@@ -44,9 +60,28 @@ export async function endSession(db: Database, { tokenHash }: Session): Promise<
   await db.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
 }
 
+/** Ends sessions behind their devices' backs. */
+async function endSessions({ clock }: Context, tx: Database, which: SQL | undefined): Promise<void> {
+  const endedAt = sql<Date>`${clock.now().toISOString()}::timestamptz`.as('ended_at');
+  const ending = tx
+    .select({ tokenHash: sessions.tokenHash, ownerId: sessions.ownerId, endedAt })
+    .from(sessions)
+    .where(which);
+  await tx.insert(endedSessions).select(ending).onConflictDoNothing();
+  await tx.delete(sessions).where(which);
+}
+
+export const endOtherSessions = (context: Context, tx: Database, { ownerId, tokenHash }: Session) =>
+  endSessions(context, tx, and(eq(sessions.ownerId, ownerId), ne(sessions.tokenHash, tokenHash)));
+
+export const endAllSessions = (context: Context, tx: Database, ownerId: string) =>
+  endSessions(context, tx, eq(sessions.ownerId, ownerId));
+
 export const forgetUnusedSessions: Chore = {
   name: 'forget-unused-sessions',
-  async run({ db, clock }) {
-    await db.delete(sessions).where(lte(sessions.lastUsedAt, oldestUse(clock.now())));
+  async run(context) {
+    const { db, clock } = context;
+    await endSessions(context, db, lte(sessions.lastUsedAt, oldestUse(clock.now())));
+    await db.delete(endedSessions).where(lte(endedSessions.endedAt, later(clock.now(), -ENDED_KEPT_MS)));
   },
 };

@@ -1,16 +1,17 @@
 // Mail to an owner who has been reported dead. Each has the link that cancels, and needs no sign-in to use it.
 import { formatMoment } from '@sealpost/conditions';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
+import { defineMailToOwner, ownerAddress, toEachMailbox, type ToOwner } from '../accounts/mailboxes';
 import { lockOwner } from '../accounts/owner-lock';
-import { users } from '../accounts/tables';
 import { hashToken, newToken } from '../../platform/tokens';
-import type { Context } from '../../platform/context';
+import type { Context, Database } from '../../platform/context';
 import type { Block } from '../../platform/mail/layout';
 import { defineMail, type Letter } from '../../platform/outbox/outbox';
 import { addressesOf, storedPeople } from '../people/rows';
 import { afterWarningTry, earliestEnd, GATHERING_DAYS, isOpen, warningRetryMinutes } from './stages';
 import { passOnWaits, storeReports } from './store';
 import { aliveLinks, type Report } from './tables';
+import { unwarnedMailboxes } from './warning-tables';
 import { daysInWords } from './wording';
 import { standingReports } from './watched';
 
@@ -21,17 +22,18 @@ interface Warning {
 
 async function toOwner(
   { db }: Context,
-  ownerId: string,
+  reader: ToOwner,
   subject: string,
   blocks: Block[],
 ): Promise<Letter | null> {
-  const [owner] = await db.select({ email: users.email }).from(users).where(eq(users.id, ownerId));
-  return owner ? { to: owner.email, subject, heading: subject, blocks } : null;
+  const to = await ownerAddress(db, reader);
+  return to ? { to, subject, heading: subject, blocks } : null;
 }
 
 /** `compose` is given the open reports, and gives null if it has nothing to say of them any more. */
-async function warn(context: Context, ownerId: string, compose: (open: Report[]) => Warning | null) {
+async function warn(context: Context, reader: ToOwner, compose: (open: Report[]) => Warning | null) {
   const { db, settings } = context;
+  const { ownerId } = reader;
   const open = (await standingReports(db, ownerId)).filter(isOpen);
   const warning = open.length > 0 && compose(open);
   if (!warning) return null;
@@ -42,7 +44,7 @@ async function warn(context: Context, ownerId: string, compose: (open: Report[])
   const addresses = addressesOf(await storedPeople(db, ownerId));
   const answers = (ids: string[], said: string) =>
     [...new Set(ids)].map((id) => `${addresses.get(id)} ${said}`);
-  return toOwner(context, ownerId, warning.subject, [
+  return toOwner(context, reader, warning.subject, [
     ...warning.paragraphs,
     { button: 'I’m alive: cancel this', url: `${settings.publicUrl}/alive/${token}` },
     {
@@ -88,10 +90,10 @@ function reminder(waiting: Report[], now: Date): Warning | null {
 }
 
 const defineWarning = (name: string, compose: (open: Report[], now: Date) => Warning | null) =>
-  defineMail<{ ownerId: string }>({
+  defineMailToOwner({
     name,
     lane: 'urgent',
-    write: (context, { ownerId }) => warn(context, ownerId, (open) => compose(open, context.clock.now())),
+    write: (context, reader) => warn(context, reader, (open) => compose(open, context.clock.now())),
   });
 
 export const reportedMail = defineWarning('death-reported', () => ({
@@ -107,6 +109,11 @@ export const deniedMail = defineWarning('death-denied', () => ({
   paragraphs: ['Their answer does not cancel the report. Only you can do that.'],
 }));
 
+export const newAddressMail = defineWarning('death-new-address', () => ({
+  subject: 'A report of your death is still open',
+  paragraphs: ['The addresses of your account have changed, so here is a new link to cancel it with.'],
+}));
+
 export const reminderMail = defineWarning('death-reminder', (open, now) =>
   reminder(
     open.filter(({ stage }) => stage === 'waiting'),
@@ -114,44 +121,78 @@ export const reminderMail = defineWarning('death-reminder', (open, now) =>
   ),
 );
 
-/** The warning at quorum, and the last reminder. A report stands still until this mail is out. */
-export const awaitedWarning = defineMail<{ ownerId: string; warningId: string }>({
+function awaitedText(awaiting: Report[], now: Date): Warning | null {
+  if (!awaiting.some(({ stage }) => stage === 'warning')) return reminder(awaiting, now);
+  const { left, sentence } = deadline(awaiting, now);
+  return {
+    subject: `Your death has been reported: ${left} to cancel`,
+    paragraphs: [
+      'Enough of the people you named as verifiers have told Sealpost that you have died.',
+      sentence,
+    ],
+  };
+}
+
+type AwaitedCopy = ToOwner & { warningId: string };
+
+/** Stops waiting for one mailbox, and says whether it was the last. */
+async function tickOff(db: Database, { warningId, mailbox = 'main' }: AwaitedCopy): Promise<boolean> {
+  const ofWarning = eq(unwarnedMailboxes.warningId, warningId);
+  await db.delete(unwarnedMailboxes).where(and(ofWarning, eq(unwarnedMailboxes.mailbox, mailbox)));
+  return (await db.$count(unwarnedMailboxes, ofWarning)) === 0;
+}
+
+const awaitedCopy = defineMail<AwaitedCopy>({
   name: 'death-warning',
   lane: 'urgent',
-  write: (context, { ownerId, warningId }) =>
-    warn(context, ownerId, (open) => {
-      const now = context.clock.now();
-      const awaiting = open.filter((report) => report.warningId === warningId);
-      if (!awaiting.some(({ stage }) => stage === 'warning')) return reminder(awaiting, now);
-      const { left, sentence } = deadline(awaiting, now);
-      return {
-        subject: `Your death has been reported: ${left} to cancel`,
-        paragraphs: [
-          'Enough of the people you named as verifiers have told Sealpost that you have died.',
-          sentence,
-        ],
-      };
-    }),
+  async write(context, copy) {
+    const letter = await warn(context, copy, (open) =>
+      awaitedText(
+        open.filter((report) => report.warningId === copy.warningId),
+        context.clock.now(),
+      ),
+    );
+    if (!letter) await tickOff(context.db, copy);
+    return letter;
+  },
   // It never gives up by count: it ends when no report awaits it.
   retryMinutes: (failures, outcome) => (outcome === 'refused' ? null : warningRetryMinutes(failures)),
-  tried: (context, { ownerId, warningId }, mailTry) =>
+  tried: (context, copy, mailTry) =>
     context.db.transaction(async (tx) => {
-      await lockOwner(tx, ownerId);
-      const moves = (await standingReports(tx, ownerId))
-        .filter((report) => report.warningId === warningId)
+      await lockOwner(tx, copy.ownerId);
+      const moves = (await standingReports(tx, copy.ownerId))
+        .filter((report) => report.warningId === copy.warningId)
         .map((before) => ({ before, after: afterWarningTry(before, mailTry, context.clock.now()) }));
+      const isOutHere = moves.every(({ after }) => after.warningId === null);
+      if (isOutHere && !(await tickOff(tx, copy))) return;
       await storeReports(tx, moves);
       await passOnWaits(context, tx, moves);
     }),
 });
 
-export const endedMail = defineMail<{ ownerId: string; ending: 'withdrawn' | 'lapsed' }>({
+/**
+ * The warning at quorum, and the last reminder. A report stands still until this mail is out at every one of the
+ * owner's addresses, because a mailbox that they have lost still accepts mail.
+ */
+export const awaitedWarning = {
+  async queue(
+    context: Context,
+    tx: Database,
+    warnings: { ownerId: string; warningId: string }[],
+  ): Promise<void> {
+    const copies = await toEachMailbox(tx, warnings);
+    await tx.insert(unwarnedMailboxes).values(copies);
+    await awaitedCopy.queue(context, tx, copies);
+  },
+};
+
+export const endedMail = defineMailToOwner<{ ownerId: string; ending: 'withdrawn' | 'lapsed' }>({
   name: 'death-report-ended',
   lane: 'ordinary',
-  async write(context, { ownerId, ending }) {
+  async write(context, { ending, ...reader }) {
     // It would be false comfort while another report stands.
-    if ((await standingReports(context.db, ownerId)).length > 0) return null;
-    return toOwner(context, ownerId, 'The report of your death is closed', [
+    if ((await standingReports(context.db, reader.ownerId)).length > 0) return null;
+    return toOwner(context, reader, 'The report of your death is closed', [
       ending === 'withdrawn' ? 'It was taken back.' : `It was not confirmed within ${GATHERING_DAYS} days.`,
       'Nothing will be sent because of it, and you don’t need to do anything.',
     ]);

@@ -1,4 +1,4 @@
-import { eq, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import { createHmac } from 'node:crypto';
 import type { Context, Database } from '../context';
 import type { Chore } from '../feature';
@@ -34,6 +34,16 @@ export async function countUse(
     })
     .returning({ count: rateCounts.count, resetsAt: rateCounts.resetsAt });
   return row;
+}
+
+/** The count so far, without adding to it. */
+export async function usesOf(context: Context, subject: string): Promise<number> {
+  const running = and(
+    eq(rateCounts.key, keyOf(context, subject)),
+    gt(rateCounts.resetsAt, context.clock.now()),
+  );
+  const [row] = await context.db.select({ count: rateCounts.count }).from(rateCounts).where(running);
+  return row?.count ?? 0;
 }
 
 export async function resetCount(context: Context, subject: string): Promise<void> {

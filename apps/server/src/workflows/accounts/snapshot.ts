@@ -6,7 +6,8 @@ import { serverInfo } from '../operations/server-info';
 import { packageRows } from '../../features/packages/rows';
 import { personRows } from '../people/rows';
 import { verificationRows } from '../../features/verification/rows';
-import { findOwner, userRecord } from '../../features/accounts/account';
+import { findOwner } from '../../features/accounts/account';
+import { userRecord } from './user-record';
 
 /** Read as of one moment, so that no package names an item or person that the same reply lacks. */
 async function snapshotOf(context: Context, ownerId: string): Promise<Snapshot> {

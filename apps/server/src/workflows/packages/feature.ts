@@ -1,5 +1,5 @@
 import { routes } from '@sealpost/contract';
-import type { Session } from '../../features/accounts/sessions';
+import type { Session } from '../../platform/http/session';
 import type { Feature } from '../../platform/feature';
 import { serve } from '../../platform/http/serve';
 import { askToCheckAddresses } from './address-checks';
@@ -28,10 +28,16 @@ export const packagesFeature: Feature = {
         ? createDraft(context, target(call), call.body.fields)
         : applyChange(context, target(call), { kind: 'edit', schedule: call.body.fields }, call.body),
     ),
-    serve(routes.activatePackage, (context, call) => applyChange(context, target(call), { kind: 'activate' }, call.body)),
+    serve(routes.activatePackage, (context, call) =>
+      applyChange(context, target(call), { kind: 'activate' }, call.body),
+    ),
     serve(routes.pausePackage, (context, call) => applyChange(context, target(call), { kind: 'pause' })),
-    serve(routes.resumePackage, (context, call) => applyChange(context, target(call), { kind: 'resume' }, call.body)),
-    serve(routes.approvePackage, (context, call) => applyChange(context, target(call), { kind: 'approve' }, call.body)),
+    serve(routes.resumePackage, (context, call) =>
+      applyChange(context, target(call), { kind: 'resume' }, call.body),
+    ),
+    serve(routes.approvePackage, (context, call) =>
+      applyChange(context, target(call), { kind: 'approve' }, call.body),
+    ),
     // Taking a tap back makes nothing due, so whatever goes now was going anyway.
     serve(routes.withdrawApproval, (context, call) =>
       applyChange(context, target(call), { kind: 'withdrawApproval' }, { sendAtOnce: true }),
