@@ -132,7 +132,10 @@ describe('a changed address', () => {
 
   test('is refused unless every package that waits comes sealed again', async ({ world, owner }) => {
     const { ana, link } = await sentToAna(world, owner);
-    const waiting = await owner.activatePackage({ recipientIds: [ana.id], conditionTree: allOf(on('2040-01-01')) });
+    const waiting = await owner.activatePackage({
+      recipientIds: [ana.id],
+      conditionTree: allOf(on('2040-01-01')),
+    });
     const row = owner.vault.snapshot.people.find(({ id }) => id === ana.id);
     const body = { revision: ana.revision, fields: { ...row, email: NEW }, reseals: [] };
     const api = createApi({ baseUrl: world.url, token: owner.token });

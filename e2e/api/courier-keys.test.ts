@@ -34,9 +34,12 @@ describe('a package that cannot go without a tap', () => {
     const calls = vi.spyOn(api, 'call');
     const ana = await owner.addPerson('Ana');
     const conditionTree = allOf(on('2027-01-12'), manualCondition());
-    const waiting = await packages.update(await owner.activatePackage({ recipientIds: [ana.id], conditionTree }), {
-      note: 'Edited',
-    });
+    const waiting = await packages.update(
+      await owner.activatePackage({ recipientIds: [ana.id], conditionTree }),
+      {
+        note: 'Edited',
+      },
+    );
     const moved = await people.update(ana, { email: 'ana.new@example.org' });
     expect(JSON.stringify(calls.mock.calls.map(([, request]) => request))).not.toContain('envelope');
 
@@ -53,7 +56,10 @@ describe('a package that cannot go without a tap', () => {
     expect(await lettersAt(world, await world.linkTo(addressOf(moved)))).toEqual(LETTER);
   });
 
-  test('gets keys when an edit lets it go by itself, and loses them when one does not', async ({ world, owner }) => {
+  test('gets keys when an edit lets it go by itself, and loses them when one does not', async ({
+    world,
+    owner,
+  }) => {
     const tap = manualCondition();
     let planned = await owner.activatePackage({ conditionTree: allOf(tap) });
     planned = await owner.vault.packages.update(planned, { conditionTree: anyOf(tap, on('2040-01-01')) });
@@ -77,7 +83,10 @@ describe('a package that cannot go without a tap', () => {
   });
 });
 
-test('a package that is done keeps no envelope, and its delivery can still be resent', async ({ world, owner }) => {
+test('a package that is done keeps no envelope, and its delivery can still be resent', async ({
+  world,
+  owner,
+}) => {
   const ana = await owner.addPerson('Ana');
   const sent = await owner.activatePackage({ recipientIds: [ana.id] });
   expect(await keysHeldFor(world, sent)).toEqual([]);
@@ -102,9 +111,15 @@ test('a preview opens with its words, and not with all that the courier and the 
 });
 
 describe('a device that has never seen the vault', () => {
-  test('does not seal from a link-only record that was put back beside key-card keys', async ({ world, owner }) => {
+  test('does not seal from a link-only record that was put back beside key-card keys', async ({
+    world,
+    owner,
+  }) => {
     const ana = await owner.addPerson('Ana');
-    const linkOnly = await owner.activatePackage({ recipientIds: [ana.id], conditionTree: allOf(on('2027-01-12')) });
+    const linkOnly = await owner.activatePackage({
+      recipientIds: [ana.id],
+      conditionTree: allOf(on('2027-01-12')),
+    });
     await owner.vault.packages.update(linkOnly, { keyCards: true });
     await world.context.db.update(packages).set({ encRecord: linkOnly.encRecord, keyCards: false });
 
@@ -116,7 +131,10 @@ describe('a device that has never seen the vault', () => {
     await expect(openDelivery(world, await world.linkTo(addressOf(ana)))).rejects.toThrow();
   });
 
-  test('does not seal to an address that was put back, until the owner has looked', async ({ world, owner }) => {
+  test('does not seal to an address that was put back, until the owner has looked', async ({
+    world,
+    owner,
+  }) => {
     const ana = await owner.addPerson('Ana');
     await owner.activatePackage({ recipientIds: [ana.id], conditionTree: allOf(on('2027-01-12')) });
     await owner.vault.people.update(ana, { email: 'ana.new@example.org' });
@@ -153,7 +171,8 @@ test('a change of address too large for one request goes in pieces, and takes ef
   const planned = { recipientIds: [ana.id], itemIds, note, conditionTree: allOf(on('2027-01-12')) };
   for (let made = 0; made < 20; made++) await owner.activatePackage(planned);
   const { db } = world.context;
-  const addresses = async () => new Set((await db.select().from(packageRecipients)).map((row) => row.address));
+  const addresses = async () =>
+    new Set((await db.select().from(packageRecipients)).map((row) => row.address));
 
   const call = api.call;
   const calls = vi.spyOn(api, 'call');

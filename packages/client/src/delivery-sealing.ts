@@ -26,7 +26,11 @@ export async function sealDeliveries(
     const record = openPackageRecord(masterKey, id, encRecord);
     const { packageKey, madeFor } = openPackageKeys(masterKey, id, wrappedKeys);
     if (madeFor && madeFor.record !== digestOf(encRecord)) {
-      throw new Refusal('wrong_state', {}, 'The server’s copy of this delivery is not the one that you sealed.');
+      throw new Refusal(
+        'wrong_state',
+        {},
+        'The server’s copy of this delivery is not the one that you sealed.',
+      );
     }
     // A card is asked for as the owner wants it now.
     const { keyCards } = session.contents.packagesById.get(id) ?? record;

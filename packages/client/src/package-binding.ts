@@ -8,7 +8,10 @@ import type { VaultSession } from './vault-session';
 
 type People = Contents['peopleById'];
 
-export function madeFor({ encRecord, recipientIds }: Pick<Package, 'encRecord' | 'recipientIds'>, people: People) {
+export function madeFor(
+  { encRecord, recipientIds }: Pick<Package, 'encRecord' | 'recipientIds'>,
+  people: People,
+) {
   const addresses = recipientIds.map((id) => {
     const person = people.get(id);
     return `${id} ${person && mailAddressOf(person, people)}`;

@@ -145,7 +145,8 @@ export function packageActions(session: VaultSession) {
 
     previewWords: ({ id }: Pick<Package, 'id'>) => previewWords(session.masterKey, id),
 
-    isAsSealed: (seen: Package, people = session.contents.peopleById) => isAsSealed(session.masterKey, seen, people),
+    isAsSealed: (seen: Package, people = session.contents.peopleById) =>
+      isAsSealed(session.masterKey, seen, people),
 
     /** For a package that is not as it was sealed: the owner has looked, and wants it as it is shown. */
     async sealAsShown(seen: Package) {

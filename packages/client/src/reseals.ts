@@ -32,7 +32,12 @@ function inPieces(session: VaultSession) {
 }
 
 /** Seals again whatever holds a person's name or address. Nothing takes effect until the person is saved with it. */
-export async function resealsFor(session: VaultSession, seen: Person, changed: Person, onProgress?: OnProgress) {
+export async function resealsFor(
+  session: VaultSession,
+  seen: Person,
+  changed: Person,
+  onProgress?: OnProgress,
+) {
   const { contents } = session;
   const pieces = inPieces(session);
   const people = new Map(contents.peopleById).set(seen.id, changed);
@@ -51,7 +56,8 @@ export async function resealsFor(session: VaultSession, seen: Person, changed: P
   if (hasMoved) {
     const household = new Set<string | null>([seen, ...inCareOf(seen.id, contents)].map(({ id }) => id));
     const where = ({ recipientId }: { recipientId: string | null }) => household.has(recipientId);
-    for (const resend of await sealDeliveries(session, { people, where })) await pieces.add({ resends: [resend] });
+    for (const resend of await sealDeliveries(session, { people, where }))
+      await pieces.add({ resends: [resend] });
   }
   return pieces.rest();
 }

@@ -95,7 +95,11 @@ export function itemsToSend(planned: Schedule & Pick<Progress, 'sentItemIds'>): 
 }
 
 export const nothingNew = () =>
-  new Refusal('wrong_state', {}, 'Everything in this package has already been sent. Add something new first.');
+  new Refusal(
+    'wrong_state',
+    {},
+    'Everything in this package has already been sent. Add something new first.',
+  );
 
 type Timing = Omit<Progress, 'itemIds'>;
 

@@ -18,7 +18,9 @@ function Arrival({ delivery }: { delivery: Delivery }) {
             <Notice tone="info">This is a preview. Nothing has gone to your recipient.</Notice>
           )}
           {steps}
-          {delivery.keyCard && !delivery.isPreview && <p>You will also need the key card that {sender} gave you.</p>}
+          {delivery.keyCard && !delivery.isPreview && (
+            <p>You will also need the key card that {sender} gave you.</p>
+          )}
           <p class="muted">
             You need no account or app. We never ask for a password or payment. This link works until{' '}
             {dayAndTime(delivery.expiresAt)}.

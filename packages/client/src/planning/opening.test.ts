@@ -8,7 +8,9 @@ const CARDS = { keyCards: true, openingChosen: true };
 
 /** A vault whose packages were activated in this order. */
 const after = (...answers) => ({
-  packagesById: new Map(answers.map((answer, day) => [day, { ...answer, activatedAt: `2027-01-1${day}T00:00:00Z` }])),
+  packagesById: new Map(
+    answers.map((answer, day) => [day, { ...answer, activatedAt: `2027-01-1${day}T00:00:00Z` }]),
+  ),
 });
 
 test('nothing is preselected until the owner has answered, whatever 0.1.0 preselected for them', () => {

@@ -11,10 +11,14 @@ type Opening = Pick<PackageDraft, 'keyCards' | 'openingChosen'>;
 const isChosen = ({ keyCards, openingChosen }: Opening) => keyCards || openingChosen === true;
 
 /** Whether these packages need key cards: as chosen for them, or else for the last one activated. Undefined until asked. */
-export function keyCardsFor(drafts: Opening[], { packagesById }: Pick<Contents, 'packagesById'>): boolean | undefined {
+export function keyCardsFor(
+  drafts: Opening[],
+  { packagesById }: Pick<Contents, 'packagesById'>,
+): boolean | undefined {
   if (drafts.some(isChosen)) return drafts.some(({ keyCards }) => keyCards);
   const answers = [...packagesById.values()].filter((one) => one.activatedAt !== null && isChosen(one));
-  return answers.sort((a, b) => Date.parse(b.activatedAt ?? '') - Date.parse(a.activatedAt ?? ''))[0]?.keyCards;
+  return answers.sort((a, b) => Date.parse(b.activatedAt ?? '') - Date.parse(a.activatedAt ?? ''))[0]
+    ?.keyCards;
 }
 
 /** Time enough to print a card and get it to someone. */
@@ -24,11 +28,18 @@ const ADVICE = {
   tap: { keyCards: false, reason: 'The server gets no key to it until you tap Send now.' },
   soon: { keyCards: false, reason: 'It goes soon, perhaps before a card could reach them.' },
   papers: { keyCards: true, reason: 'It holds papers, and will wait on this server for a long time.' },
-  keepsakes: { keyCards: false, reason: 'A card is easily lost while it waits, and what matters most is that it arrives.' },
+  keepsakes: {
+    keyCards: false,
+    reason: 'A card is easily lost while it waits, and what matters most is that it arrives.',
+  },
 };
 
 /** Which of the two suits these packages, and why. */
-export function openingAdvice(drafts: PackageDraft[], contents: Pick<Contents, 'peopleById' | 'itemsById'>, now: Date) {
+export function openingAdvice(
+  drafts: PackageDraft[],
+  contents: Pick<Contents, 'peopleById' | 'itemsById'>,
+  now: Date,
+) {
   const waiting = drafts.filter((draft) => !needsTap(draft));
   if (waiting.length === 0) return ADVICE.tap;
   const facts = factsOf(conditionContext(contents.peopleById, [], now));

@@ -131,7 +131,17 @@ export function planOfCopy(original: Package, people: Contents['peopleById']): P
     conditionTree,
     birthdayIds: birthdayPeopleIn(conditionTree).filter((id) => recipientIds.includes(id)),
   };
-  return { ...newPlan(), step: 'who', source, itemIds, note, greeting, repeatContents, keyCards, openingChosen };
+  return {
+    ...newPlan(),
+    step: 'who',
+    source,
+    itemIds,
+    note,
+    greeting,
+    repeatContents,
+    keyCards,
+    openingChosen,
+  };
 }
 
 /** Turns a plan's one package into one for each recipient, on their own birthday. */

@@ -1,11 +1,5 @@
 // What an owner is told, and asked, before each move that cannot be taken back.
-import {
-  describeNode,
-  factsOf,
-  sendNowEffect,
-  sendsAtOnce,
-  type Reader,
-} from '@sealpost/conditions';
+import { describeNode, factsOf, sendNowEffect, sendsAtOnce, type Reader } from '@sealpost/conditions';
 import { isLive, repeats, type Outcome } from '@sealpost/contract';
 import type { Contents, Package, Person } from '../contents';
 import { conditionContext } from '../package-outlook';

@@ -21,7 +21,8 @@ export const hasStandingApproval = ({ state, conditionTree, manualAt, onceSent }
   conditionsOfKind(conditionTree, 'manual').some((tap) => stillMatters(conditionTree, tap, { onceSent }));
 
 /** A repeat that sends each item once, and has sent them all. */
-export const hasRunOut = (planned: Package) => planned.state === 'active' && itemsToSend(planned).length === 0;
+export const hasRunOut = (planned: Package) =>
+  planned.state === 'active' && itemsToSend(planned).length === 0;
 
 /** A death or a tap could bring the first send ahead of its date. */
 export function mayGoSooner(planned: Package): boolean {

@@ -1,5 +1,12 @@
 import { findProblems, peopleIn } from '@sealpost/conditions';
-import { addressOf, factsAt, type Outcome, Refusal, type RefusalDetails, type Sealing } from '@sealpost/contract';
+import {
+  addressOf,
+  factsAt,
+  type Outcome,
+  Refusal,
+  type RefusalDetails,
+  type Sealing,
+} from '@sealpost/contract';
 import { and, eq } from 'drizzle-orm';
 import { among } from '../../platform/database/many-rows';
 import type { Database } from '../../platform/context';

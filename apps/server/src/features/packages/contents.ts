@@ -8,10 +8,7 @@ import { packageItems, packageRecipients, packages, type StoredPackage } from '.
 export type Contents = Pick<PackageFields, 'itemIds' | 'recipientIds'>;
 
 /** Reads the items and recipients of many packages, and gives a look-up by package id. */
-async function contentsOf(
-  db: Database,
-  of: StoredPackage[],
-): Promise<(packageId: string) => Contents> {
+async function contentsOf(db: Database, of: StoredPackage[]): Promise<(packageId: string) => Contents> {
   const items = await db
     .select({ packageId: packageItems.packageId, id: packageItems.itemId })
     .from(packageItems)

@@ -50,7 +50,10 @@ export interface PackageTarget {
 }
 
 /** The package that a request is about, if it is this owner's and unchanged since they saw it. */
-export async function packageFor(db: Database, { ownerId, id, revision }: PackageTarget): Promise<WholePackage> {
+export async function packageFor(
+  db: Database,
+  { ownerId, id, revision }: PackageTarget,
+): Promise<WholePackage> {
   const [row] = await withContents(db, await storedPackages(db, ownerId, [id]));
   if (!row || row.deleted) throw new Refusal('not_found');
   if (revision !== undefined && revision !== row.revision) throw new Refusal('stale', { packageIds: [id] });

@@ -10,15 +10,27 @@ import { packages } from './tables';
 
 const tap = manualCondition();
 const day = dateCondition({ date: '2040-01-01', time: '09:00', timeZone: 'UTC' });
-const TREES = [allOf(tap), anyOf(tap), allOf(day), allOf(tap, day), anyOf(tap, day), anyOf(allOf(day, tap)), allOf(day, anyOf(tap, day))];
+const TREES = [
+  allOf(tap),
+  anyOf(tap),
+  allOf(day),
+  allOf(tap, day),
+  anyOf(tap, day),
+  anyOf(allOf(day, tap)),
+  allOf(day, anyOf(tap, day)),
+];
 
-test('of what 0.1.0 sealed, only packages that go by themselves keep their keys', async ({ onTestFinished }) => {
+test('of what 0.1.0 sealed, only packages that go by themselves keep their keys', async ({
+  onTestFinished,
+}) => {
   const database = await openTestDatabase(createLog('error'));
   onTestFinished(() => database.close());
   const { db } = database;
   await migrateTo(database, 1);
   const ownerId = randomUUID();
-  await db.execute(sql`insert into users (id, email, display_name, created_at, last_active_at) values (${ownerId}, 'a@example.com', 'A', now(), now())`);
+  await db.execute(
+    sql`insert into users (id, email, display_name, created_at, last_active_at) values (${ownerId}, 'a@example.com', 'A', now(), now())`,
+  );
   for (const tree of TREES) {
     await db.execute(sql`
       insert into packages (id, owner_id, revision, state, enc_record, condition_tree, repeat_contents, key_cards,

@@ -18,7 +18,11 @@ const MOST_REPEATS = 10;
  * Keeps a repeat that has gone from going again. Say it went at 09:00 on 1 June, and the new rules put that moment
  * an hour later: it now looks due. But the old rules had 8 June next, so anything over a shift before that has gone.
  */
-export function settleMovedRepeats<Row extends StoredPackage>(row: Row, birthDates: BirthDates, now: Date): Row {
+export function settleMovedRepeats<Row extends StoredPackage>(
+  row: Row,
+  birthDates: BirthDates,
+  now: Date,
+): Row {
   if (row.state !== 'active' || row.zoneData === ZONE_DATA_VERSION) return row;
   const latest = Math.min(
     Number(row.evaluatedUntil ?? row.activatedAt) + LONGEST_SHIFT_MS,
@@ -53,7 +57,11 @@ export const followZoneRules: Chore = {
           .from(packages)
           .where(and(outdated, among(packages.id, found)));
         const birthDates = await birthDatesFor(tx, rows);
-        await reschedule(context, tx, rows.map((row) => settleMovedRepeats(row, birthDates, context.clock.now())));
+        await reschedule(
+          context,
+          tx,
+          rows.map((row) => settleMovedRepeats(row, birthDates, context.clock.now())),
+        );
         return true;
       });
     }

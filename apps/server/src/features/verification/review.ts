@@ -43,7 +43,8 @@ export async function followPackage(
   tx: Transaction,
   { before, after, cancelsReport }: Outcome<WholePackage> & { before: WholePackage },
 ): Promise<void> {
-  if (after.state === 'draft' || !(deathTermsOf(before.conditionTree) || deathTermsOf(after.conditionTree))) return;
+  if (after.state === 'draft' || !(deathTermsOf(before.conditionTree) || deathTermsOf(after.conditionTree)))
+    return;
   const gainsVerifiers = !deathTermsOf(before.conditionTree);
   if (!cancelsReport && !gainsVerifiers && after.state === before.state) return;
 

@@ -29,7 +29,8 @@ import type { Context } from '../../platform/context';
 import { watchAddresses } from './address-checks';
 import { storeOutcomes } from './outcomes';
 
-type OwnerChange = Exclude<PackageChange, { kind: 'edit' | 'people' | 'time' }> | { kind: 'edit'; schedule: PackageFields };
+type OwnerChange =
+  Exclude<PackageChange, { kind: 'edit' | 'people' | 'time' }> | { kind: 'edit'; schedule: PackageFields };
 
 interface Brought {
   sealing?: Sealing;
@@ -96,7 +97,8 @@ export async function applyChange(
     requireConsent([outcome], sendAtOnce);
 
     await tx.update(packages).set(own).where(eq(packages.id, id));
-    if (sealing || kind === 'edit' || own.deleted) await storeContents(tx, [{ ...after, packageId: id, sealing }]);
+    if (sealing || kind === 'edit' || own.deleted)
+      await storeContents(tx, [{ ...after, packageId: id, sealing }]);
     if (kind === 'activate') await watchAddresses(tx, ownerId, now);
     if (own.deleted) await endDeliveries(tx, eq(deliveries.packageId, id));
     await storeOutcomes(context, tx, [{ ...outcome, before, after }], birthDates, now);

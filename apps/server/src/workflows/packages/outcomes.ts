@@ -35,7 +35,9 @@ export async function storeOutcomes(
   await createDeliveries(
     context,
     tx,
-    outcomes.flatMap(({ after, sentItemIds }) => (sentItemIds?.length ? { of: after, itemIds: sentItemIds } : [])),
+    outcomes.flatMap(({ after, sentItemIds }) =>
+      sentItemIds?.length ? { of: after, itemIds: sentItemIds } : [],
+    ),
   );
   await tellOfSkippedSends(
     context,

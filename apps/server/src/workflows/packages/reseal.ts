@@ -2,7 +2,12 @@ import { goesByItself, type PackageRow, Refusal, type Reseals } from '@sealpost/
 import { sql } from 'drizzle-orm';
 import { presentCourierKeyId } from '../../courier/key-check';
 import { withOwner } from '../../features/accounts/owner-lock';
-import { type AddressBook, addressBookOf, requireCourierKey, requireWholeSealing } from '../../features/packages/checks';
+import {
+  type AddressBook,
+  addressBookOf,
+  requireCourierKey,
+  requireWholeSealing,
+} from '../../features/packages/checks';
 import { storeContents, withContents } from '../../features/packages/contents';
 import { packageFor, packageRow, storedPackages } from '../../features/packages/rows';
 import { packages } from '../../features/packages/tables';

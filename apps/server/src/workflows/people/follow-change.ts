@@ -1,6 +1,13 @@
 // What a change to a person does to packages, deliveries and reports. The caller holds the owner's lock.
 import { peopleIn } from '@sealpost/conditions';
-import { changePackage, type DeliverySealing, isLive, Refusal, type Reseals, type routes } from '@sealpost/contract';
+import {
+  changePackage,
+  type DeliverySealing,
+  isLive,
+  Refusal,
+  type Reseals,
+  type routes,
+} from '@sealpost/contract';
 import { and, isNotNull } from 'drizzle-orm';
 import { followAddresses } from '../../features/deliveries/resealing';
 import {
@@ -73,7 +80,10 @@ export async function followPersonChange(
 
   const outcomes = (await withContents(tx, naming))
     .map((row) => settleMovedRepeats(row, oldDates, now))
-    .map((before) => ({ before, ...changePackage(before, { kind: 'people', birthDates, movedIds }, oldDates, now) }));
+    .map((before) => ({
+      before,
+      ...changePackage(before, { kind: 'people', birthDates, movedIds }, oldDates, now),
+    }));
   requireConsent(outcomes, edit.sendAtOnce);
   await storeOutcomes(context, tx, outcomes, birthDates, now);
   if (movedIds.length > 0) await followNames(context, tx, ownerId);

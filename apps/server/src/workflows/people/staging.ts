@@ -13,7 +13,12 @@ import { stagedReseals } from './tables';
 /** How many sealings are in memory at once. One can be a few megabytes. */
 const PAGE = 10;
 
-export const stageReseals = (context: Context, ownerId: string, changeId: string, { reseals, resends }: Reseals) =>
+export const stageReseals = (
+  context: Context,
+  ownerId: string,
+  changeId: string,
+  { reseals, resends }: Reseals,
+) =>
   withOwner(context, ownerId, async (tx) => {
     const ownedIn = (table: typeof packages | typeof deliveries, ids: string[]) =>
       tx.$count(table, and(eq(table.ownerId, ownerId), among(table.id, ids)));
@@ -48,7 +53,10 @@ export async function* takeStaged(
   if ((await tx.$count(stagedReseals, ofChange)) !== count) throw new Refusal('stale');
   for (let taken = 0; taken < count; taken += PAGE) {
     const page = tx.select({ targetId }).from(stagedReseals).where(ofChange).limit(PAGE);
-    const rows = await tx.delete(stagedReseals).where(and(ofChange, inArray(targetId, page))).returning({ entry });
+    const rows = await tx
+      .delete(stagedReseals)
+      .where(and(ofChange, inArray(targetId, page)))
+      .returning({ entry });
     yield {
       reseals: rows.flatMap((row) => ('packageId' in row.entry ? row.entry : [])),
       resends: rows.flatMap((row) => ('deliveryId' in row.entry ? row.entry : [])),

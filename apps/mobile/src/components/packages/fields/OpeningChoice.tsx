@@ -41,7 +41,9 @@ export function OpeningChoice({ packages, keyCards, onChange }: OpeningChoicePro
       <Text variant="small" colour="muted">
         For this one we suggest {advice.keyCards ? 'a key card' : 'link only'}. {advice.reason}
       </Text>
-      {keyCards && <KeyCards recipientIds={[...new Set(packages.flatMap(({ recipientIds }) => recipientIds))]} />}
+      {keyCards && (
+        <KeyCards recipientIds={[...new Set(packages.flatMap(({ recipientIds }) => recipientIds))]} />
+      )}
     </Column>
   );
 }

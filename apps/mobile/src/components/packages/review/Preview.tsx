@@ -40,10 +40,13 @@ export function Preview({ packages, save, onSettled }: PreviewProps) {
     setWords(undefined);
     onSettled?.();
   }
-  const copy = useAction(async () => {
-    await setStringAsync(words ?? '');
-    close();
-  }, { success: 'Copied. Paste them into the preview’s page.' });
+  const copy = useAction(
+    async () => {
+      await setStringAsync(words ?? '');
+      close();
+    },
+    { success: 'Copied. Paste them into the preview’s page.' },
+  );
 
   const [first, second] = choices;
   if (!first) return null;
@@ -80,7 +83,8 @@ export function Preview({ packages, save, onSettled }: PreviewProps) {
         footer={<Button icon="copy-outline" label="Copy the words" onPress={() => void copy.run()} />}
       >
         <Text>
-          It is going to {email}. Its page asks for these words, so that the email opens nothing by itself. They are only for previews of this package.
+          It is going to {email}. Its page asks for these words, so that the email opens nothing by itself.
+          They are only for previews of this package.
         </Text>
         <Card>
           <Text variant="strong" selectable testID="preview-words">

@@ -1,7 +1,17 @@
 import { keyCardsFor, namesOf, peopleWith, type Package, type PackageDraft } from '@sealpost/client';
 import { verifiersOf } from '@sealpost/contract';
 import { useState, type ReactNode } from 'react';
-import { Button, Column, Notice, Screen, SectionHeading, Sheet, Text, toast, useAction } from '@/components/kit';
+import {
+  Button,
+  Column,
+  Notice,
+  Screen,
+  SectionHeading,
+  Sheet,
+  Text,
+  toast,
+  useAction,
+} from '@/components/kit';
 import { useContents } from '@/hooks/useContents';
 import { useVault } from '@/hooks/useVault';
 import { activatePackages } from '@/store/packageMoves';
@@ -105,7 +115,9 @@ export function Review<Draft extends PackageDraft & { id: string }>(props: Revie
           />
         }
       >
-        <Text colour="muted">Your next package starts with the same answer, and you can always change it.</Text>
+        <Text colour="muted">
+          Your next package starts with the same answer, and you can always change it.
+        </Text>
         <OpeningChoice packages={packages} keyCards={keyCards} onChange={props.onOpening} />
       </Sheet>
       <Preview packages={packages} save={save} onSettled={onSettled} />
