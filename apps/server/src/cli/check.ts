@@ -11,6 +11,7 @@ import { heldSince } from '../platform/operations/hold';
 import { counted, listed, type Say } from '../platform/operations/report';
 import { OperatorError } from '../platform/operator-error';
 import { packageRecipients, packages } from '../features/packages/tables';
+import { clockProblem } from '../workflows/operations/clock';
 import { checkBlobs } from './blobs';
 import { fingerprint, isNewVault } from './keys';
 import { requireOwnKeys } from './own-vault';
@@ -29,6 +30,12 @@ const address: Check = async ({ db, settings }) => {
 
 const database: Check = async ({ settings }) =>
   settings.databaseUrl ? 'PostgreSQL' : `embedded, in ${settings.dataDir}`;
+
+const clock: Check = async (context) => {
+  const problem = await clockProblem(context);
+  if (problem) throw new Error(problem);
+  return `it is ${context.clock.now().toISOString()}`;
+};
 
 const mail: Check = ({ settings }) => checkMail(settings);
 
@@ -91,6 +98,7 @@ const hold: Check = async ({ db }) => {
 const checks = {
   Settings: address,
   Database: database,
+  Clock: clock,
   Mail: mail,
   Storage: storage,
   Keys: keys,

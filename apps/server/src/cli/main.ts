@@ -88,6 +88,12 @@ program
   .action((email, { withdraw = false }) => onVault({ task: 'invite', email, withdraw }));
 
 program
+  .command('confirm-time')
+  .description('say that this machine’s clock is right, after a long outage or a jump')
+  .argument('<today>', 'today’s date as YYYY-MM-DD, from your own calendar')
+  .action((today) => onVault({ task: 'confirm-time', today }));
+
+program
   .command('plan')
   .description('show an account’s plan, or set it')
   .argument('<email>')

@@ -1,11 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { realClock } from '../platform/clock/clock';
 import { latestVersion, migrateToLatest, versionOf } from '../platform/database/migrations';
 import { FolderInUse } from '../platform/folder-lock';
 import { readManifest } from '../workflows/backups/format';
 import { restore } from '../workflows/backups/restore';
 import type { Context } from '../platform/context';
+import { vaultClock } from '../workflows/operations/clock';
 import { features } from '../workflows/features';
 import { createLog } from '../platform/log';
 import { counted } from '../platform/operations/report';
@@ -32,7 +32,7 @@ async function withVault(
     ]);
     // No command makes or checks a code, so none is stopped by a lost key.
     const codeKey = (await readCodeKey(settings)) ?? randomBytes(32);
-    const parts = { database, clock: realClock, blobs, mail, courier, settings, log, codeKey };
+    const parts = { database, clock: vaultClock(), blobs, mail, courier, settings, log, codeKey };
     await withContext(parts, features, (context) => work(context, parts));
   } finally {
     await database.close();

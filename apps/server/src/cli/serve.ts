@@ -1,7 +1,7 @@
-import { realClock } from '../platform/clock/clock';
 import { migrateToLatest } from '../platform/database/migrations';
 import { followGrowth, vacuum } from '../platform/operations/upkeep';
 import { dailyBackup } from '../workflows/backups/daily';
+import { vaultClock } from '../workflows/operations/clock';
 import { features } from '../workflows/features';
 import { createLog } from '../platform/log';
 import { startMailboxSite } from '../platform/mailbox/site';
@@ -39,7 +39,7 @@ export async function serveVault(settings: Settings): Promise<void> {
     openBlobs(settings),
     openCourier(settings, mail, log, { sends: true }),
   ]);
-  const parts = { database, clock: realClock, blobs, mail, courier, settings, log, codeKey };
+  const parts = { database, clock: vaultClock(), blobs, mail, courier, settings, log, codeKey };
   const upkeep = settings.databaseUrl ? [] : [{ duties: [followGrowth()], chores: [dailyBackup, vacuum] }];
   const server = await startServer(parts, [...features, ...upkeep]).catch(
     explainListenFailure('PORT', settings.port),

@@ -1,10 +1,11 @@
 import type { AddressInfo } from 'node:net';
 import { mailGate } from '../features/people/mail-gate';
 import type { OpenDatabase } from '../platform/database/database';
+import { versionOf } from '../platform/database/migrations';
 import type { Context } from '../platform/context';
 import type { Feature } from '../platform/feature';
 import { createApp } from '../platform/http/app';
-import { jobQueue, startBoss } from '../platform/jobs/job-queue';
+import { openJobQueue } from '../platform/jobs/job-queue';
 import { findSession } from '../features/accounts/sessions';
 import { Scheduler } from '../platform/jobs/scheduler';
 
@@ -15,8 +16,9 @@ export interface Parts extends Omit<Context, 'db' | 'jobs' | 'mailGate'> {
 
 async function openContext({ database, ...parts }: Parts, features: Feature[]) {
   const jobs = features.flatMap((feature) => feature.jobs ?? []);
-  const boss = await startBoss(database, jobs, parts.clock, parts.log);
-  const context: Context = { ...parts, mailGate, db: database.db, jobs: jobQueue(boss, parts.clock) };
+  if ((await versionOf(database.db)) > 0) await parts.clock.recall(database.db);
+  const { boss, queue } = await openJobQueue(database, jobs, parts.clock, parts.log);
+  const context: Context = { ...parts, mailGate, db: database.db, jobs: queue };
   return { context, boss };
 }
 
@@ -33,11 +35,12 @@ export async function withContext<T>(
 export async function startServer(parts: Parts, features: Feature[]) {
   const { settings } = parts;
   const { context, boss } = await openContext(parts, features);
+  const stopClock = await context.clock.keep(context);
   const scheduler = new Scheduler(context, boss, features);
   const app = await createApp(context, features, {
     findSession,
     hasRoom: parts.database.hasRoom,
-    changed: () => scheduler.nudge(),
+    changed: scheduler.nudge,
     health: scheduler.health,
   });
   await app.listen({ port: settings.port, host: settings.host });
@@ -55,6 +58,7 @@ export async function startServer(parts: Parts, features: Feature[]) {
       await Promise.all([app.close(), scheduler.stop()]);
       clearTimeout(cutOff);
       await boss.stop({ graceful: false });
+      await stopClock();
     },
   };
 }

@@ -7,6 +7,7 @@ import { OperatorError } from '../platform/operator-error';
 import { eraseByEmail, showOrSetPlan } from './accounts';
 import { repairFromBackup, writeOff } from './blobs';
 import { checkVault } from './check';
+import { confirmTime, sayIfInDoubt } from './confirm-time';
 import { listHeld, releaseHeld } from './held';
 import { inviteByEmail } from './invite';
 import { backUpKeysAdvice } from './keys';
@@ -14,6 +15,7 @@ import { backUpKeysAdvice } from './keys';
 /** A command that works on an existing vault. It is plain data, so that it can be handed to a running server. */
 export type TaskCall =
   | { task: 'check' | 'held' | 'release' }
+  | { task: 'confirm-time'; today: string }
   | { task: 'backup'; folder: string; withBlobs: boolean }
   | { task: 'repair'; folder: string }
   | { task: 'write-off'; key: string }
@@ -40,9 +42,11 @@ export function runTask(context: Context, call: TaskCall, say: Say): Promise<voi
     case 'check':
       return checkVault(context, say);
     case 'held':
-      return listHeld(context, say);
+      return listHeld(context, say).then(() => sayIfInDoubt(context, say));
     case 'release':
-      return releaseHeld(context, say);
+      return releaseHeld(context, say).then(() => sayIfInDoubt(context, say));
+    case 'confirm-time':
+      return confirmTime(context, call.today, say);
     case 'backup':
       return backUpAndReport(context, call.folder, call.withBlobs, say);
     case 'repair':

@@ -1,5 +1,5 @@
 import type { BlobStore } from './blobs/blob-store';
-import type { Clock } from './clock/clock';
+import type { VaultClock } from './clock/vault-clock';
 import type { Database } from './database/database';
 import type { Mailer } from './mail/mailer';
 import type { Courier } from './mail/courier';
@@ -14,7 +14,7 @@ export type { Database, Transaction } from './database/database';
 export interface Context {
   /** Inside `db.transaction(tx => …)` use only `tx`: the embedded database has one connection and would wait forever. */
   db: Database;
-  clock: Clock;
+  clock: VaultClock;
   blobs: BlobStore;
   mail: Mailer;
   mailGate: MailGate;

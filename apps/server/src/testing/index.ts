@@ -1,6 +1,6 @@
 import { min } from 'drizzle-orm';
 import { randomBytes } from 'node:crypto';
-import { FakeClock, realClock } from '../platform/clock/clock';
+import type { Host } from '../platform/clock/clock';
 import { migrateToLatest } from '../platform/database/migrations';
 import { restore } from '../workflows/backups/restore';
 import type { Context } from '../platform/context';
@@ -14,12 +14,17 @@ import { packages } from '../features/packages/tables';
 import { startServer, withContext } from '../cli/server';
 import { readSettings, type Settings } from '../platform/settings';
 import { reports } from '../features/verification/tables';
+import { vaultClock } from '../workflows/operations/clock';
 import { CapturedMailbox } from './captured-mailbox';
+import { FakeClock } from './fake-clock';
 import { openMigratedDatabase, openTestBlobs, openTestDatabase, openTestRelay } from './stores';
+import { timeTravel, withRunsLimited } from './time-travel';
 
 export interface TestServerOptions {
   /** Where the fake clock starts: the present, unless given. `real` uses the machine's clock, which cannot be moved. */
   now?: Date | string;
+  /** A simulated machine, on which the real clock runs in place of the fake one. */
+  host?: Host;
   /** Environment variables, as an operator would set them. The process's own are not read. */
   env?: Record<string, string>;
   /** Also serves the mailbox page, at `context.settings.mailboxUrl`. */
@@ -42,10 +47,10 @@ async function nextDeliveryAt({ db }: Context): Promise<Date | null> {
 
 /** The real server on a loopback port, with everything in memory and a clock that stands still until moved. */
 export async function startTestServer(options: TestServerOptions = {}) {
-  const { now = new Date(), restoreFrom, extraFeatures = [] } = options;
+  const { now = new Date(), host, restoreFrom, extraFeatures = [] } = options;
   const { keys = { courier: newCourierKeyFile(), code: randomBytes(32).toString('hex') } } = options;
   const settings: Settings = readSettings({ PORT: '0', REQUESTS_PER_MINUTE: '1000000', ...options.env });
-  const clock = now === 'real' ? realClock : new FakeClock(new Date(now));
+  const clock = host || now === 'real' ? vaultClock(host) : new FakeClock(new Date(now));
   const logs: string[] = [];
   const log = createLog('debug', {
     write(line) {
@@ -76,13 +81,18 @@ export async function startTestServer(options: TestServerOptions = {}) {
     ).catch((error) => database.close().then(() => Promise.reject(error)));
   }
   await migrateToLatest(database);
-  const { context, scheduler, port, stop } = await startServer(parts, [...features, ...extraFeatures]);
 
-  function fakeClock(): FakeClock {
-    if (clock instanceof FakeClock) return clock;
-    throw new Error('This server runs on the real clock.');
+  async function setClock(instant: Date) {
+    if (!(clock instanceof FakeClock)) throw new Error('This server runs on the real clock.');
+    await clock.set(instant);
   }
-  const advanceTo = (instant: Date | string) => scheduler.advance(fakeClock(), new Date(instant));
+  async function serve() {
+    const started = await startServer(parts, withRunsLimited([...features, ...extraFeatures]));
+    return { ...started, ...timeTravel(started, logs, setClock) };
+  }
+  let server = await serve();
+  const { context, port } = server;
+  const advanceTo = (instant: Date | string) => server.advanceTo(instant);
   const view = async () => ({ now: clock.now(), nextDeliveryAt: await nextDeliveryAt(context) });
   const control = clock instanceof FakeClock ? { view, advanceTo } : undefined;
   const site = options.mailboxPage
@@ -102,12 +112,19 @@ export async function startTestServer(options: TestServerOptions = {}) {
     advanceTo,
     advanceBy: (milliseconds: number) => advanceTo(new Date(clock.now().getTime() + milliseconds)),
     /** Moves the clock as if the server had been down, then lets it catch up. */
-    outageUntil: (instant: Date | string) => scheduler.jump(fakeClock(), new Date(instant)),
-    /** Waits for all work that is due now, such as queued mail. */
-    settle: () => scheduler.settle(),
+    outageUntil: (instant: Date | string) => server.outageUntil(instant),
+    /** Waits for all work that is due now, such as queued mail. Rejects if any has thrown since the last call. */
+    settle: () => server.settle(),
+    /** Stops the server, and starts another at the same address on the same stores. */
+    async restart(whileDown: () => Promise<unknown>) {
+      await server.stop(0);
+      await whileDown();
+      settings.port = port;
+      server = await serve();
+    },
     async close() {
       await site?.close();
-      await stop(0);
+      await server.stop(0);
       relay?.close();
       await database.close();
     },

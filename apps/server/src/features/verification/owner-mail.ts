@@ -159,6 +159,7 @@ const awaitedCopy = defineMail<AwaitedCopy>({
   retryMinutes: (failures, outcome) => (outcome === 'refused' ? null : warningRetryMinutes(failures)),
   tried: (context, copy, mailTry) =>
     context.db.transaction(async (tx) => {
+      await context.clock.hold(tx);
       await lockOwner(tx, copy.ownerId);
       const moves = (await standingReports(tx, copy.ownerId))
         .filter((report) => report.warningId === copy.warningId)

@@ -9,8 +9,13 @@ import { standingReports } from './watched';
 
 const OWNERS_A_RUN = 100;
 
+/** A clock that is ahead may be right, after an outage in which the owner could not cancel. Its leap makes up for that. */
+const mayHaveBeenDown = ({ clock }: Context) => (clock.doubt()?.aheadMs ?? 0) > 0;
+
 const stepReportsOf = (context: Context, ownerId: string) =>
   context.db.transaction(async (tx) => {
+    await context.clock.hold(tx);
+    if (mayHaveBeenDown(context)) return;
     await lockOwner(tx, ownerId);
     // Read under the lock: a cancel, a vote or another server may have come first.
     const now = context.clock.now();
@@ -28,8 +33,9 @@ const stepReportsOf = (context: Context, ownerId: string) =>
 /** Reminds owners, ends waits, and closes reports that never reached their quorum. */
 export const stepReports: Duty = {
   name: 'step-death-reports',
-  async nextDueAt({ db }) {
-    const [row] = await db.select({ at: min(reports.nextStepAt) }).from(reports);
+  async nextDueAt(context) {
+    if (mayHaveBeenDown(context)) return null;
+    const [row] = await context.db.select({ at: min(reports.nextStepAt) }).from(reports);
     return row?.at ?? null;
   },
   async run(context) {

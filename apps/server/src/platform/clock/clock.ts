@@ -1,26 +1,22 @@
-import { TestClock } from 'pg-boss';
-
 /** The only source of time for a rule: never `Date.now()` or SQL's `now()`. */
 export interface Clock {
   now(): Date;
 }
 
+/** The machine's own word, for what no rule depends on. */
 export const realClock: Clock = { now: () => new Date() };
 
-/** Stands still until it is set. Move it through the scheduler, which does the work that falls due on the way. */
-export class FakeClock implements Clock {
-  /** The job queue compares times in SQL, and reads this same moment there. */
-  readonly forJobQueue: TestClock;
-
-  constructor(start: Date) {
-    this.forJobQueue = new TestClock(start);
-  }
-
-  now(): Date {
-    return new Date(this.forJobQueue.now());
-  }
-
-  set(instant: Date): Promise<void> {
-    return this.forJobQueue.setTime(instant);
-  }
+/** What a machine offers for telling time, in milliseconds. */
+export interface Host {
+  /** Since 1970, as the machine believes. It can be wrong, and can jump. */
+  time(): number;
+  /** Since the process started. It never jumps, but may stand still while the machine sleeps. */
+  elapsed(): number;
+  setTimeout(callback: () => void, milliseconds: number): NodeJS.Timeout | undefined;
 }
+
+export const thisHost: Host = {
+  time: () => Date.now(),
+  elapsed: () => performance.now(),
+  setTimeout: (callback, milliseconds) => setTimeout(callback, milliseconds),
+};

@@ -1,5 +1,5 @@
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
-import type { ConstructorOptions } from 'pg-boss';
+import type { BackendProfile, Db } from 'pg-boss';
 
 /** The part of a raw query's result that both drivers have. */
 interface RawResult extends PgQueryResultHKT {
@@ -13,7 +13,7 @@ export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 export interface OpenDatabase {
   db: Database;
   /** How the job queue reaches the same database. */
-  jobQueueOptions: ConstructorOptions;
+  jobQueueOptions: { db: Db; backend: BackendProfile };
   /** False while the disk is nearly full. Only the embedded database can tell. */
   hasRoom?(): Promise<boolean>;
   migrate(migrationsFolder: string): Promise<void>;

@@ -8,18 +8,26 @@ import type { OpenDatabase } from './database';
 const MIGRATION_LOCK = 0x5ea1;
 
 export async function openPostgres(connectionString: string, log: Log): Promise<OpenDatabase> {
-  const connection = { connectionString, connectionTimeoutMillis: 30_000, keepAlive: true };
-  const pool = new pg.Pool({ ...connection, max: 16 });
-  // A connection that drops while no query is under way emits an error, which would otherwise end the process.
-  pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'database connection lost')));
-  pool.on('error', () => undefined);
+  function openPool(max: number) {
+    const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 30_000, keepAlive: true, max });
+    // A connection that drops while no query is under way emits an error, which would otherwise end the process.
+    pool.on('connect', (client) =>
+      client.on('error', (err) => log.warn({ err }, 'database connection lost')),
+    );
+    return pool.on('error', () => undefined);
+  }
+  // The job queue has its own, so that its heartbeats never wait behind requests.
+  const [pool, jobPool] = [openPool(16), openPool(4)];
   await pool.query('select 1').catch((error: Error & { code?: string }) => {
     throw new OperatorError(`PostgreSQL at DATABASE_URL cannot be used: ${error.message || error.code}`);
   });
 
   return {
     db: drizzle(pool),
-    jobQueueOptions: { ...connection, max: 4 },
+    jobQueueOptions: {
+      db: { executeSql: (text, values) => jobPool.query(text, values) },
+      backend: 'postgres',
+    },
     async migrate(migrationsFolder) {
       const client = await pool.connect();
       try {
@@ -30,6 +38,6 @@ export async function openPostgres(connectionString: string, log: Log): Promise<
         client.release(true);
       }
     },
-    close: () => pool.end(),
+    close: () => pool.end().then(() => jobPool.end()),
   };
 }

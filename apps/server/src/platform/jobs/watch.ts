@@ -1,14 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { clamp } from 'es-toolkit';
-import { FakeClock } from '../clock/clock';
 import type { Context } from '../context';
 import type { Duty } from '../feature';
-import { takeTurn } from './turns';
+import { MINUTE } from '../time';
 
-/** Another process may have stored an earlier moment, or the machine may have slept. */
-const LOOK_AGAIN_MS = 1000;
-const SWEEP_MS = 5 * 60_000;
-const FAKE_CLOCK_ROUNDS = 500;
+/** Another process may have stored an earlier moment, or the clock may have leapt. */
+export const LOOK_AGAIN_MS = 1000;
+const SWEEP_MS = 5 * MINUTE;
 
 /**
  * A duty that stays due leaves half the time to other work, such as the mail that it queues. Work locked by another
@@ -20,9 +18,8 @@ const restAfter = (runMs: number) => sleep(clamp(runMs, 5, 250));
 export class Watch {
   /** When the duty was next due at the last look. */
   dueAt: Date | null = null;
-  /** The look that is under way, if any. */
-  busy?: Promise<void>;
-  #nudged = false;
+  #busy?: Promise<void>;
+  #lookAgain = false;
   #stopped = false;
   #sweptAt = performance.now();
   #timer?: NodeJS.Timeout;
@@ -36,52 +33,47 @@ export class Watch {
     this.#failed = failed;
   }
 
-  nudge(): void {
+  /** Resolves once the duty is no longer due, or has failed. */
+  async look(): Promise<void> {
     if (this.#stopped) return;
-    this.#nudged = true;
-    this.busy ??= this.#look();
+    this.#lookAgain = true;
+    await (this.#busy ??= this.#keepLooking());
   }
 
   async stop(): Promise<void> {
     this.#stopped = true;
+    await this.#busy;
     clearTimeout(this.#timer);
-    await this.busy;
   }
 
-  async #look(): Promise<void> {
+  async #keepLooking(): Promise<void> {
+    const { clock } = this.#context;
     clearTimeout(this.#timer);
     let wait = LOOK_AGAIN_MS;
     try {
-      do {
-        await takeTurn();
-        this.#nudged = false;
+      while (this.#lookAgain) {
+        this.#lookAgain = false;
         await this.#catchUp();
-      } while (this.#nudged && !this.#stopped);
-      if (this.dueAt) wait = Math.min(wait, this.dueAt.getTime() - this.#context.clock.now().getTime());
+      }
+      if (this.dueAt) wait = clamp(this.dueAt.getTime() - clock.now().getTime(), 0, wait);
     } catch (error) {
       this.#failed(this.#duty.name, error);
     }
-    this.busy = undefined;
-    if (this.#stopped || this.#context.clock instanceof FakeClock) return;
-    this.#timer = setTimeout(() => this.nudge(), wait);
+    this.#busy = undefined;
+    this.#timer = clock.setTimeout(() => this.look(), wait);
   }
 
   async #catchUp(): Promise<void> {
-    const { clock } = this.#context;
     if (performance.now() - this.#sweptAt >= SWEEP_MS) {
       this.#sweptAt = performance.now();
       await this.#duty.run(this.#context);
     }
     for (let round = 0; !this.#stopped; round++) {
       this.dueAt = await this.#duty.nextDueAt(this.#context);
-      if (!this.dueAt || this.dueAt > clock.now()) return;
-      if (clock instanceof FakeClock && round > FAKE_CLOCK_ROUNDS) {
-        throw new Error(`The duty ${this.#duty.name} stays due however often it runs.`);
-      }
+      if (!this.dueAt || this.dueAt > this.#context.clock.now()) return;
       const startedAt = performance.now();
       await this.#duty.run(this.#context);
       if (round > 0) await restAfter(performance.now() - startedAt);
-      await takeTurn();
     }
   }
 }

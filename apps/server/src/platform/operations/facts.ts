@@ -3,7 +3,13 @@ import type { Database } from '../context';
 import { serverFacts } from './tables';
 
 type Fact =
-  'courier_key_made' | 'code_key' | 'held_since' | 'public_url' | 'smtp_used' | `code_key:${string}`;
+  | 'clock'
+  | 'courier_key_made'
+  | 'code_key'
+  | 'held_since'
+  | 'public_url'
+  | 'smtp_used'
+  | `code_key:${string}`;
 
 export async function readFact(db: Database, name: Fact): Promise<string | undefined> {
   const [row] = await db.select().from(serverFacts).where(eq(serverFacts.name, name));

@@ -19,14 +19,13 @@ export async function tableNames(tx: Transaction): Promise<string[]> {
 }
 
 /** The database writes the JSON, so that no value depends on how a driver reads its type. */
-async function* entries(tx: Transaction): AsyncGenerator<string[]> {
+async function* entries({ jobs }: Context, tx: Transaction): AsyncGenerator<string[]> {
   const sources: SQL[] = [
     ...(await tableNames(tx)).map(
       (name) => sql`select ${name}::text as "table", to_jsonb(t.*) as "row" from ${sql.identifier(name)} t`,
     ),
     sql`select sequencename as "sequence", last_value as "value" from pg_sequences
         where schemaname = 'public' and last_value is not null`,
-    sql`select name as "job", data, start_after as "startAfter" from pgboss.job where state <= 'active'`,
   ];
   for (const source of sources) {
     await tx.execute(
@@ -39,13 +38,15 @@ async function* entries(tx: Transaction): AsyncGenerator<string[]> {
     }
     await tx.execute(sql`close dump`);
   }
+  for (const { job, data, startAfter } of await jobs.entries(tx))
+    yield [JSON.stringify({ job: job.name, data, startAfter })];
 }
 
-async function dumpDatabase(tx: Transaction, folder: string, say: Say): Promise<number> {
+async function dumpDatabase(context: Context, tx: Transaction, folder: string, say: Say): Promise<number> {
   const tell = progress(say);
   let count = 0;
   async function* text() {
-    for await (const lines of entries(tx)) {
+    for await (const lines of entries(context, tx)) {
       tell(`Writing the database: ${counted((count += lines.length), 'row')}`);
       const batch = `${lines.join('\n')}\n`;
       await requireRoom(folder, batch.length);
@@ -57,14 +58,15 @@ async function dumpDatabase(tx: Transaction, folder: string, say: Say): Promise<
 }
 
 /** The database at one moment, and the blobs that it named then. */
-async function dumpVault({ db, clock }: Context, folder: string, say: Say) {
+async function dumpVault(context: Context, folder: string, say: Say) {
+  const { db, clock } = context;
   const createdAt = clock.now().toISOString();
   return db.transaction(
     async (tx) => ({
       described: {
         createdAt,
         tablesVersion: await versionOf(tx),
-        entries: await dumpDatabase(tx, folder, say),
+        entries: await dumpDatabase(context, tx, folder, say),
       },
       named: await tx
         .select({ key: itemVersions.blobKey, size: itemVersions.receivedBytes })

@@ -138,5 +138,6 @@ export async function restore(
     await writeFact(tx, 'held_since', manifest.createdAt);
   });
   await migrateToLatest(database);
+  await context.clock.recall(database.db);
   return manifest;
 }

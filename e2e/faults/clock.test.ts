@@ -1,0 +1,190 @@
+// The real server on a simulated machine, whose clock jumps and which sleeps and goes down. CLOCK_RUNS sets more runs.
+import { allOf } from '@sealpost/conditions';
+import { SimulatedHost } from '@sealpost/server/testing/simulated-host';
+import { sql } from 'drizzle-orm';
+import fc from 'fast-check';
+import { globalAgent } from 'node:http';
+import { expect, onTestFinished, test } from 'vitest';
+import { treeDueAt } from '../support/installation';
+import { addressOf, every, lettersAt, on, scheduleFor } from '../support/sending';
+import { addFamily, confirmAs, subjectsFor } from '../support/verifiers';
+import { DAY, HOUR, MINUTE, START, startWorld } from '../support/world';
+
+const RUNS = Number(process.env.CLOCK_RUNS ?? 8);
+const YEAR = 365 * DAY;
+/** The most that docs/operating.md allows a clock to gain unnoticed. */
+const UNNOTICED_MS = 30_000;
+
+async function startMachine(host = new SimulatedHost(START)) {
+  const world = await startWorld({ host });
+  onTestFinished(world.close);
+  const machine = {
+    host,
+    world,
+    /** Called whenever the server has done all that it takes to be due. */
+    look: async () => undefined,
+    problems: async () => (await (await fetch(`${world.url}/health`)).json()).problems,
+    async run(milliseconds, stepMs = 3 * HOUR) {
+      for (let left = milliseconds, step = 0; left > 0; left -= step, step = Math.min(left, stepMs)) {
+        await host.run(step);
+        await world.settle();
+        await machine.look();
+      }
+    },
+    async restart(downMs, whileDown = async () => undefined) {
+      await world.restart(async () => (host.stayDown(downMs), whileDown()));
+      // The client would try a connection to the server that has gone.
+      globalAgent.destroy();
+      await world.settle();
+      await machine.look();
+    },
+    has: async (person) => (await world.linksTo(addressOf(person))).length > 0,
+  };
+  return machine;
+}
+
+const between = (min, max) => fc.integer({ min, max });
+const fault = fc.record({
+  errorMs: fc.oneof(
+    fc.constant(0),
+    between(2 * DAY, 30 * YEAR),
+    between(-30 * YEAR, -MINUTE),
+    between(MINUTE, DAY - MINUTE),
+  ),
+  how: fc.constantFrom('running', 'restart', 'suspend'),
+  awayMs: fc.oneof(between(1000, HOUR), between(HOUR, DAY), between(DAY, 12 * DAY)),
+  wrongForMs: fc.oneof(between(1000, 9 * MINUTE), between(10 * MINUTE, 3 * DAY - MINUTE)),
+  thenRunsMs: fc.oneof(between(1000, HOUR), between(HOUR, 4 * DAY)),
+});
+const plan = fc.record({
+  faults: fc.array(fault, { minLength: 8, maxLength: 8 }),
+  dueInMinutes: fc.array(between(60, 30 * 1440), { minLength: 8, maxLength: 8 }),
+  reportedAtFault: between(0, 5),
+  waitingDays: between(1, 7),
+});
+
+test.each(fc.sample(plan, { seed: 2047, numRuns: RUNS, unbiased: true }).map((each, run) => [run, each]))(
+  'random run %i: nothing goes early beyond the bound, and everything goes in the end',
+  async (_, { faults, dueInMinutes, reportedAtFault, waitingDays }) => {
+    const machine = await startMachine();
+    const { host, world } = machine;
+    const owner = await world.newOwner({ plan: 'personal' });
+    const family = await addFamily(owner);
+    await family.leave({ waitingDays });
+    const letters = [];
+    for (const dueAt of dueInMinutes.map((minutes) => host.trueTime + minutes * MINUTE))
+      letters.push({ dueAt, ...(await scheduleFor(owner, treeDueAt(dueAt))) });
+    const distant = await scheduleFor(owner, allOf(on('2045-03-14')));
+    const weekly = await scheduleFor(owner, allOf(every('weekly', '2027-01-11')));
+
+    // No wrong clock here lasts three days, so only one that is under a day ahead can send early, and by no more.
+    let mostEarlyMs = UNNOTICED_MS;
+    let waitEndsAt = Infinity;
+    machine.look = async () => {
+      const reached = new Set(world.mailbox.mails.map(({ to }) => to));
+      for (const { ana, dueAt } of letters)
+        if (reached.has(ana.email)) expect(dueAt - host.trueTime).toBeLessThanOrEqual(mostEarlyMs);
+      if (reached.has(family.maya.email))
+        expect(waitEndsAt - host.trueTime).toBeLessThanOrEqual(UNNOTICED_MS);
+      expect(reached).not.toContain(distant.ana.email);
+    };
+
+    for (const [index, { errorMs, how, awayMs, wrongForMs, thenRunsMs }] of faults.entries()) {
+      host.errorMs = errorMs;
+      const canBeBelieved = errorMs < DAY && (how === 'restart' || wrongForMs >= 10 * MINUTE);
+      if (canBeBelieved) mostEarlyMs = Math.max(mostEarlyMs, errorMs + UNNOTICED_MS);
+      if (how === 'restart') await machine.restart(awayMs);
+      if (how === 'suspend') host.sleep(awayMs);
+      if (index === reportedAtFault) {
+        waitEndsAt = host.trueTime + waitingDays * DAY;
+        await confirmAs(world, family.ana, family.raj);
+      }
+      await machine.run(wrongForMs);
+      host.errorMs = 0;
+      await machine.run(thenRunsMs);
+    }
+
+    const lastDueAt = Math.max(...letters.map(({ dueAt }) => dueAt));
+    await machine.run((waitingDays + 5) * DAY);
+    await machine.run(lastDueAt - host.trueTime, 12 * HOUR);
+    const weeklySends = async () =>
+      new Set(
+        (await world.mailTo(addressOf(weekly.ana)))
+          .map((mail) => mail.messageId)
+          .filter((id) => id.endsWith('.delivery')),
+      ).size;
+    const before = await weeklySends();
+    await machine.run(7 * DAY, DAY);
+    expect(await weeklySends()).toBe(before + 1);
+    for (const person of [...letters.map(({ ana }) => ana), family.maya])
+      expect(await machine.has(person)).toBe(true);
+    expect(await machine.problems()).toEqual([]);
+  },
+);
+
+test('after years away with nobody watching, it delivers in three days, and what began meanwhile keeps its length', async () => {
+  const machine = await startMachine();
+  const { world } = machine;
+  const owner = await world.newOwner({ plan: 'personal' });
+  const family = await addFamily(owner);
+  await family.leave({ waitingDays: 5 });
+  const soon = await scheduleFor(owner, allOf(on('2027-01-11')));
+  const missed = await scheduleFor(owner, allOf(on('2028-06-01')));
+
+  await machine.restart(3 * YEAR);
+  await confirmAs(world, family.ana, family.raj);
+  await machine.run(3 * DAY - MINUTE);
+  expect(await machine.problems()).toEqual([expect.stringMatching('1,095 days ahead.*another 60 seconds')]);
+  expect([await machine.has(soon.ana), await machine.has(missed.ana)]).toEqual([true, false]);
+  await machine.run(MINUTE);
+  expect([await machine.problems(), await machine.has(missed.ana)]).toEqual([[], true]);
+  expect(await lettersAt(world, await world.linkTo(addressOf(soon.ana)))).toHaveLength(1);
+
+  await machine.run(2 * DAY - HOUR, HOUR);
+  expect(await machine.has(family.maya)).toBe(false);
+  await machine.run(DAY, HOUR);
+  expect(await machine.has(family.maya)).toBe(true);
+});
+
+test('a long outage in the last day of a wait brings a new reminder and a whole day', async () => {
+  const machine = await startMachine();
+  const { world } = machine;
+  const owner = await world.newOwner();
+  const family = await addFamily(owner);
+  await family.leave({ waitingDays: 1 });
+  await confirmAs(world, family.ana, family.raj);
+  await machine.run(23 * HOUR, HOUR);
+  await machine.restart(30 * DAY);
+  await machine.run(3 * DAY);
+  expect((await subjectsFor(world, owner)).at(-1)).toMatch('24 hours left');
+  await machine.run(23 * HOUR, HOUR);
+  expect(await machine.has(family.maya)).toBe(false);
+  await machine.run(HOUR);
+  expect(await machine.has(family.maya)).toBe(true);
+});
+
+test('a vault first started under a wrong clock follows its correction, having no account yet', async () => {
+  const host = new SimulatedHost(START);
+  host.errorMs = 20 * YEAR;
+  const machine = await startMachine(host);
+  host.errorMs = 0;
+  await machine.run(5000);
+  expect(await machine.problems()).toEqual([]);
+  const { ana } = await scheduleFor(await machine.world.newOwner(), allOf(on('2027-01-11')));
+  await machine.run(20 * HOUR);
+  expect(await machine.has(ana)).toBe(false);
+  await machine.run(HOUR);
+  expect(await machine.has(ana)).toBe(true);
+});
+
+test.each([
+  ['believes a clock months after its last use', 200 * DAY, true],
+  ['doubts a clock 20 years after it', 20 * YEAR, false],
+])('a vault that stored no time, as in release 0.1.0, %s', async (_, gapMs, sends) => {
+  const machine = await startMachine();
+  const { ana } = await scheduleFor(await machine.world.newOwner(), allOf(on('2027-06-01')));
+  await machine.restart(gapMs, () =>
+    machine.world.context.db.execute(sql`delete from server_facts where name = 'clock'`),
+  );
+  expect([await machine.has(ana), (await machine.problems()).length === 0]).toEqual([sends, sends]);
+});
