@@ -54,14 +54,8 @@ const serverOrder = {
   ],
   features: ['accounts', 'items', 'people', 'packages', 'deliveries', 'verification'],
   workflows: [
-    'packages',
-    'deliveries',
-    'items',
-    'people',
-    'operations',
-    'accounts',
-    'features.ts',
-    'backups',
+    ...['usage.ts', 'packages', 'deliveries', 'items', 'people', 'operations', 'accounts'],
+    ...['features.ts', 'backups'],
   ],
 };
 const floorsBelow = {
@@ -146,7 +140,6 @@ export default defineConfig(
       ...TESTS,
       // Temporary: these still import upward.
       `${SERVER}/platform/context.ts`,
-      `${SERVER}/features/accounts/usage.ts`,
       `${SERVER}/features/deliveries/{courier-problem,orders,resealing}.ts`,
       `${SERVER}/workflows/packages/{change,preview,reseal}.ts`,
     ],

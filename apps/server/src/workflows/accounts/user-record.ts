@@ -1,7 +1,7 @@
 import type { User } from '@sealpost/contract';
 import type { SignedIn } from '../../features/accounts/sign-in';
 import type { Owner } from '../../features/accounts/tables';
-import { storageUsedBy } from './usage';
+import { storageUsedBy } from '../usage';
 import type { Database } from '../../platform/context';
 
 export async function userRecord(db: Database, owner: Owner): Promise<User> {

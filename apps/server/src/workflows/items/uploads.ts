@@ -2,7 +2,7 @@ import { Refusal, type ItemEdit, type NewItem, type UploadState } from '@sealpos
 import { and, eq, not, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { withOwner } from '../../features/accounts/owner-lock';
-import { requireRoom } from '../accounts/usage';
+import { requireRoom } from '../usage';
 import type { Context, Database, Transaction } from '../../platform/context';
 import { discardVersions } from '../../features/items/discard';
 import { findItem, isComplete, itemRow, storedItems } from '../../features/items/rows';

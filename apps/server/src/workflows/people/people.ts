@@ -2,7 +2,7 @@ import { clockAt } from '@sealpost/conditions';
 import { Refusal, type PersonFields } from '@sealpost/contract';
 import { eq } from 'drizzle-orm';
 import { withOwner } from '../../features/accounts/owner-lock';
-import { requireRoom } from '../accounts/usage';
+import { requireRoom } from '../usage';
 import type { Context } from '../../platform/context';
 import { followPersonChange, type PersonEdit } from './follow-change';
 import { personRows } from './rows';

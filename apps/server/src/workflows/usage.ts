@@ -1,9 +1,9 @@
 import { limitPassed, Refusal, type Usage } from '@sealpost/contract';
 import { and, eq, not, or, sum } from 'drizzle-orm';
-import type { Database, Transaction } from '../../platform/context';
-import { isUploaded, items, itemVersions } from '../../features/items/tables';
-import { people } from '../../features/people/tables';
-import type { Owner } from '../../features/accounts/tables';
+import type { Database, Transaction } from '../platform/context';
+import { isUploaded, items, itemVersions } from '../features/items/tables';
+import { people } from '../features/people/tables';
+import type { Owner } from '../features/accounts/tables';
 
 /** An upload counts in full from its start. A message's earlier versions, kept for old links, do not count. */
 export async function storageUsedBy(db: Database, ownerId: string): Promise<number> {
