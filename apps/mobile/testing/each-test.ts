@@ -6,6 +6,7 @@ import { resetDisk } from './device/disk';
 import { resetKeychain } from './device/keychain';
 import { resetNetwork } from './device/network';
 import { resetPickers } from './device/pickers';
+import { resetPrinter } from './device/printer';
 import { resetScreenCapture } from './device/screen-capture';
 
 // Every test gets a new phone.
@@ -13,6 +14,7 @@ beforeEach(async () => {
   resetKeychain();
   resetNetwork();
   resetPickers();
+  resetPrinter();
   resetScreenCapture();
   setAppState('active');
   resetClocks();

@@ -7,6 +7,7 @@ import { ExpoCrypto, ExpoCryptoAES } from './device/crypto';
 import { ExpoLocalAuthentication, ExpoSecureStore } from './device/keychain';
 import { ExpoNetwork, FileSystemUploadTask } from './device/network';
 import { ExpoDocumentPicker, ExponentImagePicker, ExpoSharing } from './device/pickers';
+import { ExpoPrint } from './device/printer';
 import { ExpoScreenCapture } from './device/screen-capture';
 import './device/app-state';
 
@@ -22,6 +23,7 @@ const standIns = {
   ExpoCryptoAES,
   ExpoLocalAuthentication,
   ExpoNetwork,
+  ExpoPrint,
   ExpoScreenCapture,
   ExpoSecureStore,
 };

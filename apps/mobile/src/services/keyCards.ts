@@ -24,7 +24,8 @@ const STYLE = `
   @page { margin: 18mm; }
   body { margin: 0; color: #000; background: #fff; font: 11pt/1.45 -apple-system, Roboto, Helvetica, Arial, sans-serif; }
   section { max-width: 160mm; margin: 0 auto 10mm; padding: 8mm; border: 0.3mm dashed #666; border-radius: 4mm; break-inside: avoid; }
-  section + section { break-before: page; }
+  .new-page { page-break-before: always; }
+  aside { padding-top: 20mm; color: #555; text-align: center; }
   small { font-weight: 600; letter-spacing: 0.08em; text-transform: uppercase; }
   h1 { margin: 1mm 0 0; font-size: 22pt; overflow-wrap: anywhere; }
   p { margin: 1mm 0 0; }
@@ -32,9 +33,9 @@ const STYLE = `
   svg { flex: none; width: 52mm; height: 52mm; }
   ol { flex: 1; columns: 2; margin: 0; padding: 0; list-style-position: inside; font-size: 14pt; line-height: 1.6; }`;
 
-function cardHtml({ holder, sender, words, codeSvg }: KeyCard): string {
+function cardHtml({ holder, sender, words, codeSvg }: KeyCard, index: number): string {
   const from = `<bdi>${escapeHtml(sender)}</bdi>`;
-  return `<section>
+  return `<section${index > 0 ? ' class="new-page"' : ''}>
   <small>Sealpost key card</small>
   <h1>For <bdi>${escapeHtml(holder)}</bdi></h1>
   <p>from ${from}</p>
@@ -45,7 +46,11 @@ function cardHtml({ holder, sender, words, codeSvg }: KeyCard): string {
 </section>`;
 }
 
+/** iOS prints on both sides, as many printers do by default. This keeps one person's words off the back of another's card. */
+const BLANK_PAGE =
+  '<aside class="new-page">This page is left blank, so that no two cards share a sheet.</aside>';
+
 /** One card a sheet, so that each can be handed over without showing another's. */
 export const keyCardsPage = (cards: KeyCard[]): string =>
   `<!doctype html><html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width">` +
-  `<title>Sealpost key card</title><style>${STYLE}</style></head><body>${cards.map(cardHtml).join('')}</body></html>`;
+  `<title>Sealpost key card</title><style>${STYLE}</style></head><body>${cards.map(cardHtml).join(BLANK_PAGE)}</body></html>`;
