@@ -1,4 +1,4 @@
-import { serverAddressSchema } from './serverAddress';
+import { noAnswerFrom, serverAddressSchema } from './serverAddress';
 
 test.each([
   ['vault.example.org', 'https://vault.example.org'],
@@ -22,4 +22,25 @@ test.each([
   ['http://172.32.0.1', /Use https/],
 ])('%j is refused', (typed, reason) => {
   expect(serverAddressSchema.safeParse(typed).error.issues[0].message).toMatch(reason);
+});
+
+describe('in a release build', () => {
+  beforeAll(() => void (globalThis.__DEV__ = false));
+  afterAll(() => void (globalThis.__DEV__ = true));
+  const refusalOf = (typed) => serverAddressSchema.safeParse(typed).error?.issues[0].message;
+
+  test.each(['vault.lan', 'vault.home.arpa'])('%s is tried over https, and the reason is given', (name) => {
+    expect(serverAddressSchema.parse(name)).toBe(`https://${name}`);
+    expect(noAnswerFrom(`https://${name}`)).toContain('This phone blocks plain http://');
+    expect(refusalOf(`http://${name}`)).toContain('This phone blocks plain http://');
+  });
+
+  test('only iOS reaches a local address over http', () => {
+    const ios = process.env.EXPO_OS === 'ios';
+    expect(serverAddressSchema.parse('192.168.1.20:8080')).toBe(
+      `${ios ? 'http' : 'https'}://192.168.1.20:8080`,
+    );
+    expect(refusalOf('http://nas.local')).toEqual(ios ? undefined : expect.stringContaining('even at home'));
+    expect(noAnswerFrom('https://vault.example.org')).toContain('Check the address');
+  });
 });

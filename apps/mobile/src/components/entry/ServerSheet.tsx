@@ -2,7 +2,7 @@ import { routes } from '@sealpost/contract';
 import * as z from 'zod';
 import { Button, FormField, Sheet } from '@/components/kit';
 import { useSubmit } from '@/hooks/useSubmit';
-import { serverAddressSchema } from '@/services/serverAddress';
+import { noAnswerFrom, serverAddressSchema } from '@/services/serverAddress';
 import { publicApi, serverAddress, useChosenServer } from '@/store/server';
 
 const schema = z.object({ address: serverAddressSchema });
@@ -15,10 +15,7 @@ export function ServerSheet({ onClose, onChosen }: { onClose: () => void; onChos
       try {
         await publicApi(address).call(routes.getServerInfo, {});
       } catch {
-        return refuse(
-          'address',
-          `No Sealpost server answered at ${address}. Check the address and your connection.`,
-        );
+        return refuse('address', noAnswerFrom(address));
       }
       useChosenServer.setState({ address });
       onChosen();
