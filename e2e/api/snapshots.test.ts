@@ -25,11 +25,7 @@ describe('a delivery is a snapshot', () => {
   }) => {
     const { ana, sent, link } = await sentToAna(world, owner);
     const letter = owner.vault.contents.itemsById.get(sent.itemIds[0]);
-    const edited = await owner.vault.items.saveMessage({
-      title: 'A letter',
-      text: 'Second thoughts.',
-      replacing: letter,
-    });
+    const edited = await owner.editMessage(letter, 'Second thoughts.');
     await owner.vault.items.rename(edited, 'Renamed');
     await world.advanceBy(3 * DAY);
     expect(await lettersAt(world, link)).toEqual(['A letter: With all my love.']);
@@ -42,7 +38,7 @@ describe('a delivery is a snapshot', () => {
   test('an edit made before the send is what arrives', async ({ world, owner }) => {
     const [ana, letter] = [await owner.addPerson('Ana'), await owner.addMessage()];
     await owner.activatePackage({ itemIds: [letter.id], recipientIds: [ana.id], conditionTree: later() });
-    await owner.vault.items.saveMessage({ title: 'A letter', text: 'Second thoughts.', replacing: letter });
+    await owner.editMessage(letter, 'Second thoughts.');
     await world.advanceTo('2027-03-02T00:00:00Z');
     expect(await lettersAt(world, await world.linkTo(addressOf(ana)))).toEqual([
       'A letter: Second thoughts.',
@@ -122,7 +118,9 @@ describe('a preview', () => {
     expect((await world.mailTo(owner.email)).at(-1)?.text).toMatch(/Dear Ana,[^]*Happy birthday!/);
     expect(await visitDelivery(link)).toMatchObject({ isPreview: true, packageName: 'For you' });
     const keyCard = owner.vault.packages.previewWords(draft).join(' ');
-    expect((await openDelivery(world, link, { keyCard })).items).toMatchObject([{ title: 'A letter', text: 'With all my love.' }]);
+    expect((await openDelivery(world, link, { keyCard })).items).toMatchObject([
+      { title: 'A letter', text: 'With all my love.' },
+    ]);
     expect(await owner.latest(draft)).toEqual(draft);
     expect((await owner.vault.deliveries.list()).deliveries).toEqual([]);
 

@@ -81,11 +81,7 @@ describe('a plan’s limit', () => {
     await refusedOf(6, () => reserve(owner, newItem(MAX_FILE_BYTES)));
     await owner.vault.account.setPlan('free');
     await expect(reserve(owner, newItem(1))).rejects.toMatchObject(refusal('storage_limit'));
-    const edited = await owner.vault.items.saveMessage({
-      title: 'A letter',
-      text: 'Shorter.',
-      replacing: letter,
-    });
+    const edited = await owner.editMessage(letter, 'Shorter.');
     expect(await owner.vault.items.readMessage(edited)).toBe('Shorter.');
     expect((await snapshotOf(owner)).items).toHaveLength(7);
   });
@@ -197,8 +193,7 @@ test('a message’s earlier text is kept, free of charge, for just as long as a 
   world,
   owner,
 }) => {
-  const edit = (text: string) =>
-    owner.vault.items.saveMessage({ title: 'A letter', text, replacing: letter });
+  const edit = (text: string) => owner.editMessage(letter, text);
   const letter = await owner.addMessage('A letter', 'First');
   await edit('Second');
   expect(await blobKeys(world)).toHaveLength(1);
@@ -220,11 +215,7 @@ test('a message’s earlier text is kept, free of charge, for just as long as a 
 
 test('an edit that never finishes leaves the message as it was', async ({ world, owner }) => {
   const letter = await owner.addMessage();
-  const { upload } = owner.vault.items.prepareMessage({
-    title: 'A letter',
-    text: 'Cut short',
-    replacing: letter,
-  });
+  const { upload } = owner.vault.items.prepareEdit(letter, { title: 'A letter', text: 'Cut short' });
   await owner.vault.items.reserve(upload);
   await world.advanceBy(31 * DAY);
   expect(await blobKeys(world)).toHaveLength(1);

@@ -6,7 +6,7 @@ import { readFileSync } from 'node:fs';
 import { expect, expectAccessible, signIn, test } from '../support/browser-test';
 import { button } from '../support/screen';
 import { databaseDump, storedBlobs } from '../support/stored';
-import { addFiles, chooseFiles, itemRow, lakePhoto, storedBytes } from '../support/vault-tab';
+import { chooseFiles, itemRow, lakePhoto, storedBytes } from '../support/vault-tab';
 
 async function writeMessage(page: Page, title: string, text: string) {
   await page.getByRole('textbox', { name: 'Title', exact: true }).fill(title);
@@ -66,9 +66,12 @@ test('acceptance 2: the 51st item on the free plan brings the upgrade prompt, an
   const posts: string[] = [];
   page.on('request', (request) => request.url().includes('/items') && posts.push(request.url()));
 
-  await addFiles(page, [lakePhoto, { ...lakePhoto, name: 'Second.jpg' }]);
-  await expect(page.getByText('Your plan has no room for more items.')).toBeVisible();
-  await button(page, 'Not now').click();
+  await chooseFiles(page, [lakePhoto, { ...lakePhoto, name: 'Second.jpg' }]);
+  await expect(
+    page.getByText('The Free plan holds 50 items, so there is room for 1 of these 2.'),
+  ).toBeVisible();
+  await expect(page.getByLabel('Title of Lake.jpg')).toBeHidden();
+  await expectAccessible(page);
   expect(posts).toEqual([]);
   await button(page, 'Leave out Second.jpg').click();
   await button(page, 'Encrypt and add').click();

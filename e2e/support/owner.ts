@@ -7,6 +7,7 @@ import {
   signInWithCode,
   signInWithPassword,
   unlockVault,
+  type Item,
   type OpenVault,
   type PackageDraft,
   type PersonDraft,
@@ -16,6 +17,7 @@ import type { Plan } from '@sealpost/contract';
 import { randomUUID } from 'node:crypto';
 import type { Inbox } from './mail';
 import { nodePlatform } from './platform';
+import { pickedFile, uploadEdit, uploadFile, uploadMessage } from './uploading';
 
 export interface OwnerOptions {
   name?: string;
@@ -84,15 +86,12 @@ export async function signUp(baseUrl: string, mail: Inbox, options: OwnerOptions
       }),
 
     addMessage: (title = 'A letter', text = 'With all my love.') =>
-      owner.vault.items.saveMessage({ title, text }),
+      uploadMessage(owner.vault, { title, text }),
 
-    addFile(fileName: string, bytes: Uint8Array, mimeType = 'application/octet-stream') {
-      const types = { image: 'photo', video: 'video' } as const;
-      const kind = mimeType.split('/')[0] ?? '';
-      const type =
-        kind === 'image' || kind === 'video' ? types[kind] : mimeType.endsWith('/pdf') ? 'document' : 'file';
-      return owner.vault.items.addFile({ type, title: fileName, fileName, mimeType }, new Uint8Array(bytes));
-    },
+    editMessage: (item: Item, text: string) => uploadEdit(owner.vault, item, text),
+
+    addFile: (fileName: string, bytes: Uint8Array, mimeType = 'application/octet-stream') =>
+      uploadFile(owner.vault, pickedFile(fileName, bytes, mimeType)),
 
     /** A draft. Unless told otherwise it holds one new message, for one new person, to be sent right away. */
     async addPackage(draft: Partial<PackageDraft> = {}) {

@@ -19,7 +19,7 @@ export {
   unlockVault,
   type VaultSecret,
 } from './entry';
-export type { ItemMeta } from './items/records';
+export * from './items';
 export { createVault, type UnstoredVault } from './new-vault';
 export { SameSecret } from './secrets-apart';
 export type { OpenVault } from './open-vault';
@@ -34,14 +34,6 @@ export {
   type MovedDelivery,
 } from './person-outlook';
 export * from './planning';
-export {
-  chunkRequest,
-  reserveUpload,
-  sendUpload,
-  UPLOAD_CHUNK_BYTES,
-  uploadSchema,
-  type Upload,
-} from './items/upload';
 export type { Connection } from './vault-session';
 export { savedNameOf } from './file-names';
 export { mapYielding } from './yielding';

@@ -11,6 +11,7 @@ export * from './accounts';
 export * from './deliveries';
 export * from './fields';
 export * from './items';
+export { planNames } from './plan-names';
 export * from './limits';
 export * from './links';
 export * from './package-change';

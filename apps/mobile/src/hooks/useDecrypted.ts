@@ -1,6 +1,7 @@
 import type { Item } from '@sealpost/client';
 import type { Bytes } from '@sealpost/sealing';
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { pageProblem } from '@/services/items/pageProblem';
 import type { Download } from '@/types/items';
 import { describeFailure } from './useAction';
 import { useVault } from './useVault';
@@ -44,6 +45,7 @@ export function useDecrypted<Value>(current: Item, receive: Receiver<Value>, { a
     const { signal } = (running.current = new AbortController());
     const item = latest.current;
     const show = (next: Decryption<Value>) => signal.aborted || setState(next);
+    if (pageProblem) return show({ status: 'failed', problem: pageProblem });
     show({ status: 'working', fraction: 0 });
     let percent = 0;
 

@@ -1,24 +1,42 @@
-import type { Item, Package } from '@sealpost/client';
-import { useLocalSearchParams } from 'expo-router';
+import type { Item, Package, QueuedUpload } from '@sealpost/client';
 import { useMemo } from 'react';
-import { idOf, useUploads } from '@/store/items/uploads';
+import { useUploads } from '@/store/items/uploads';
 import { useContents } from './useContents';
 import { useVault } from './useVault';
 
-/** The vault's items, newest first, with those that only this device's upload queue knows of. */
+/** What this device has queued for the account that is signed in, oldest first. */
+export function useQueuedUploads(): QueuedUpload[] {
+  const accountId = useContents(({ account }) => account.id);
+  const queue = useUploads((uploads) => uploads.queue);
+  return useMemo(() => queue.filter((queued) => queued.accountId === accountId), [queue, accountId]);
+}
+
+/** An item's upload, or the oldest edit of it that waits on this device. */
+export const useUploadOf = (itemId: string) =>
+  useUploads(({ queue, sender }) =>
+    queue.find(({ upload, accountId }) => upload.item.id === itemId && accountId === sender?.accountId),
+  );
+
+export const useUploadStatus = (queued?: QueuedUpload) =>
+  useUploads(({ progress }) => queued && progress[queued.id]?.status);
+
+/** The vault's items, newest first, with those that are only queued and without those whose upload was cancelled. */
 export function useItems(): { items: Item[]; itemsById: ReadonlyMap<string, Item> } {
   const vault = useVault();
   const items = useContents((contents) => contents.items);
   const itemsById = useContents((contents) => contents.itemsById);
-  const queue = useUploads((uploads) => uploads.queue);
+  const queue = useQueuedUploads();
+  const cancelledIds = useUploads((uploads) => uploads.cancelledIds);
   return useMemo(() => {
     const onlyQueued = queue
-      .filter((queued) => queued.accountId === vault.contents.account.id && !itemsById.has(idOf(queued)))
+      .filter(({ upload }) => !upload.edit && !itemsById.has(upload.item.id))
       .map(({ upload, queuedAt }) => vault.items.describe(upload, queuedAt));
-    if (onlyQueued.length === 0) return { items, itemsById };
-    const all = [...onlyQueued.reverse(), ...items];
+    if (onlyQueued.length + cancelledIds.length === 0) return { items, itemsById };
+    const all = [...onlyQueued.reverse(), ...items].filter(
+      ({ id, uploaded }) => uploaded || !cancelledIds.includes(id),
+    );
     return { items: all, itemsById: new Map(all.map((item) => [item.id, item])) };
-  }, [vault, items, itemsById, queue]);
+  }, [vault, items, itemsById, queue, cancelledIds]);
 }
 
 /** For each item id, the packages that hold it. */
@@ -35,5 +53,3 @@ export function usePackagesByItem(): ReadonlyMap<string, Package[]> {
     return holders;
   }, [packages]);
 }
-
-export const useRoutedItem = () => useItems().itemsById.get(useLocalSearchParams<{ id: string }>().id);

@@ -1,5 +1,4 @@
 import {
-  limitPassed,
   MAX_FILE_BYTES,
   messageSchema,
   newItemSchema,
@@ -16,20 +15,21 @@ import {
   randomKey,
   sealedSize,
   sealFile,
+  SealingError,
   sealRecord,
   wrapKey,
-  type Bytes,
   type FileBinding,
+  type Key,
   type Pieces,
 } from '@sealpost/sealing';
 import { itemKeyOf, openItem, type Item } from '../contents';
 import { inRanges } from '../download';
-import type { ItemMeta } from './records';
 import type { RemoteFile } from '../remote-file';
 import { withRows } from '../snapshot-changes';
 import { checked } from '../typed-input';
-import { chunkRequest, reserveUpload, sendUpload, UPLOAD_CHUNK_BYTES, type Upload } from './upload';
 import type { VaultSession } from '../vault-session';
+import type { ItemMeta } from './records';
+import { reserveUpload, type Upload } from './upload';
 
 const MESSAGE_META: ItemMeta = { fileName: '', mimeType: 'text/plain' };
 
@@ -39,6 +39,21 @@ interface NewItemDetails extends ItemMeta {
   plainBytes: number;
 }
 
+export interface Message {
+  title: string;
+  text: string;
+}
+
+/** A message as it was when an edit of it began. */
+export type EditBase = Pick<Item, 'versionId' | 'title'>;
+
+const sealTitle = (itemKey: Key, itemId: string, title: string) =>
+  sealRecord(itemKey, 'item-title', itemId, checked(titleSchema, title));
+
+const encodeMessage = (text: string) => new TextEncoder().encode(checked(messageSchema, text));
+
+export const textOf = async (plain: Pieces) => new TextDecoder().decode(await joinPieces(plain));
+
 export function itemActions(session: VaultSession) {
   const { masterKey } = session;
   const bindingOf = (item: Upload['item']) => ({
@@ -46,21 +61,6 @@ export function itemActions(session: VaultSession) {
     itemId: item.id,
     versionId: item.versionId,
   });
-
-  /** Refuses new items of these sizes if they would not fit beside the `queued` ones. Needs no server. */
-  function requireRoom(plainSizes: number[], queued: Upload[] = []): void {
-    if (plainSizes.some((bytes) => bytes > MAX_FILE_BYTES)) {
-      throw new Refusal('too_large', {}, 'A file can be at most 2 GB.');
-    }
-    const { account, usage, itemsById } = session.contents;
-    const waiting = queued.filter(({ item }) => !itemsById.has(item.id));
-    const sizes = [...waiting.map(({ item }) => item.sizeBytes), ...plainSizes.map(sealedSize)];
-    const limit = limitPassed(account.plan, usage, {
-      items: sizes.length,
-      storageBytes: sizes.reduce((sum, bytes) => sum + bytes, 0),
-    });
-    if (limit) throw new Refusal(limit);
-  }
 
   /** Makes the keys and records of a new item, offline too. Content that is already sealed brings its own binding. */
   function prepare(
@@ -71,33 +71,33 @@ export function itemActions(session: VaultSession) {
       itemKey: randomKey(),
     },
   ): Upload {
-    requireRoom([plainBytes]);
+    if (plainBytes > MAX_FILE_BYTES) throw new Refusal('too_large', {}, 'A file can be at most 2 GB.');
     const item = {
       id,
       type,
       versionId,
       sizeBytes: sealedSize(plainBytes),
-      encTitle: sealRecord(itemKey, 'item-title', id, checked(titleSchema, title)),
+      encTitle: sealTitle(itemKey, id, title),
       encMeta: sealRecord(itemKey, 'item-meta', id, { fileName, mimeType } satisfies ItemMeta),
       wrappedItemKey: wrapKey(masterKey, 'item-key', id, itemKey),
     };
-    return { item, isNewVersion: false };
+    return { item };
   }
 
-  /** A new message, or new content for `replacing`. */
-  function prepareMessage(message: { title: string; text: string; replacing?: Item }) {
-    const plain = new TextEncoder().encode(checked(messageSchema, message.text));
-    const { title, replacing } = message;
-    const upload: Upload = replacing
-      ? {
-          item: newItemSchema.parse({
-            ...replacing,
-            versionId: newId(),
-            sizeBytes: sealedSize(plain.length),
-          }),
-          isNewVersion: true,
-        }
-      : prepare({ ...MESSAGE_META, type: 'message', title, plainBytes: plain.length });
+  function prepareMessage({ title, text }: Message) {
+    const plain = encodeMessage(text);
+    return { upload: prepare({ ...MESSAGE_META, type: 'message', title, plainBytes: plain.length }), plain };
+  }
+
+  function prepareEdit(message: Item, { title, text }: Message, base: EditBase = message) {
+    const plain = encodeMessage(text);
+    const item = newItemSchema.parse({
+      ...message,
+      versionId: newId(),
+      sizeBytes: sealedSize(plain.length),
+      encTitle: sealTitle(itemKeyOf(masterKey, message), message.id, title),
+    });
+    const upload: Upload = { item, edit: { baseVersionId: base.versionId, renames: title !== base.title } };
     return { upload, plain };
   }
 
@@ -121,26 +121,21 @@ export function itemActions(session: VaultSession) {
 
   const reserve = async (upload: Upload) => remember(await reserveUpload(session, upload));
 
-  async function sendFromMemory(upload: Upload, plain: Bytes): Promise<Item> {
-    const sealed = await joinPieces(seal(upload, [plain]));
-    const sendFrom = (offset: number) =>
-      session.call(routes.uploadChunk, {
-        ...chunkRequest(upload, offset),
-        body: sealed.subarray(offset, offset + UPLOAD_CHUNK_BYTES),
-      });
-    const transport = { reserve: () => reserve(upload), sendFrom };
-    const { item } = remember(await sendUpload(await reserve(upload), upload, transport));
-    return openItem(masterKey, item);
-  }
-
   /** Downloads and opens an item. */
-  const read = (item: Item, signal?: AbortSignal) =>
-    open(
-      item,
-      inRanges(item.sizeBytes, (range) =>
-        session.call(routes.getItemBlob, { params: { id: item.id } }, { range, signal }),
-      ),
-    );
+  async function* read(item: Item, signal?: AbortSignal) {
+    try {
+      yield* open(
+        item,
+        inRanges(item.sizeBytes, (range) =>
+          session.call(routes.getItemBlob, { params: { id: item.id } }, { range, signal }),
+        ),
+      );
+    } catch (failure) {
+      // The server gives a message's current text, which does not open as the version that this copy knows.
+      if (failure instanceof SealingError) await session.refresh().catch(() => undefined);
+      throw failure;
+    }
+  }
 
   const remoteFileOf = (item: Item): RemoteFile => ({
     url: session.api.urlOf(routes.getItemBlob, { params: { id: item.id } }),
@@ -150,9 +145,9 @@ export function itemActions(session: VaultSession) {
   });
 
   return {
-    requireRoom,
     prepare,
     prepareMessage,
+    prepareEdit,
     seal,
     open,
     reserve,
@@ -164,24 +159,10 @@ export function itemActions(session: VaultSession) {
     describe: ({ item }: Upload, queuedAt: string): Item =>
       openItem(masterKey, { ...item, uploaded: false, createdAt: queuedAt, updatedAt: queuedAt }),
 
-    /** For content that fits in memory. */
-    addFile: async (details: Omit<NewItemDetails, 'plainBytes'>, plain: Bytes) =>
-      sendFromMemory(prepare({ ...details, plainBytes: plain.length }), plain),
-
-    async saveMessage(message: Parameters<typeof prepareMessage>[0]) {
-      const { upload, plain } = prepareMessage(message);
-      return sendFromMemory(upload, plain);
-    },
-
-    readMessage: async (item: Item) => new TextDecoder().decode(await joinPieces(read(item))),
+    readMessage: (item: Item) => textOf(read(item)),
 
     async rename(item: Item, title: string) {
-      const encTitle = sealRecord(
-        itemKeyOf(masterKey, item),
-        'item-title',
-        item.id,
-        checked(titleSchema, title),
-      );
+      const encTitle = sealTitle(itemKeyOf(masterKey, item), item.id, title);
       const row = await session.call(routes.renameItem, { params: { id: item.id }, body: { encTitle } });
       session.apply(withRows('items', [row]));
     },

@@ -1,39 +1,32 @@
-import { isRefusal, newItemSchema, routes, type UploadState } from '@sealpost/contract';
+import { idSchema, newItemSchema, routes } from '@sealpost/contract';
 import * as z from 'zod';
 import type { Api } from '../api';
-
-// Nothing here needs a key, so an upload can go on while the vault is locked.
+import type { Contents } from '../contents';
 
 export const UPLOAD_CHUNK_BYTES = 8 * 1024 * 1024;
 
-/** Content on its way to the server. It holds only ciphertext, so it can wait on disk. */
-export const uploadSchema = z.object({ item: newItemSchema, isNewVersion: z.boolean() });
+/** Content on its way to the server. It holds only ciphertext, so it can wait on disk and go while the vault is locked. */
+export const uploadSchema = z.object({
+  item: newItemSchema,
+  /** Set if this is new content for a message: the version that it was made from, and whether the title changes too. */
+  edit: z.object({ baseVersionId: idSchema, renames: z.boolean() }).optional(),
+});
 export type Upload = z.infer<typeof uploadSchema>;
 
+/** Two tabs can each hold an edit of one message, so an edit goes by its version. */
+export const uploadIdOf = ({ item, edit }: Upload) => (edit ? item.versionId : item.id);
+
 /** Takes room on the server, and tells how much it already has. Safe to repeat. */
-export const reserveUpload = ({ call }: Pick<Api, 'call'>, { item, isNewVersion }: Upload) =>
-  isNewVersion
-    ? call(routes.createItemVersion, { params: { id: item.id }, body: item })
+export const reserveUpload = ({ call }: Pick<Api, 'call'>, { item, edit }: Upload) =>
+  edit
+    ? call(routes.createItemVersion, {
+        params: { id: item.id },
+        body: { ...item, baseVersionId: edit.baseVersionId },
+      })
     : call(routes.createItem, { body: item });
 
-export const chunkRequest = ({ item }: Upload, offset: number) => ({
-  params: { id: item.id },
-  query: { versionId: item.versionId, offset },
-});
-
-interface Transport {
-  reserve(): Promise<UploadState>;
-  /** Sends one stretch of the ciphertext. */
-  sendFrom(offset: number): Promise<UploadState>;
-}
-
-/** Sends whatever the server lacks of a reserved upload. */
-export async function sendUpload(reserved: UploadState, { item }: Upload, { reserve, sendFrom }: Transport) {
-  let state = reserved;
-  while (state.receivedBytes < item.sizeBytes) {
-    state = await sendFrom(state.receivedBytes).catch((error: unknown) =>
-      isRefusal(error, 'wrong_offset') ? reserve() : Promise.reject(error),
-    );
-  }
-  return state;
+/** Whether the vault shows that the server has all of it. */
+export function hasArrived({ item, edit }: Upload, { itemsById }: Contents): boolean {
+  const stored = itemsById.get(item.id);
+  return edit ? stored?.versionId === item.versionId : stored?.uploaded === true;
 }

@@ -28,7 +28,7 @@ export const ItemCard = memo(function ItemCard({
         onPress={() => router.push(`/item/${item.id}`)}
         action={!item.uploaded && <UploadActions item={item} />}
       >
-        {!item.uploaded && <UploadProgress itemId={item.id} />}
+        <UploadProgress itemId={item.id} />
         {packages.length > 0 && (
           <Inline gap="xs" style={styles.badges}>
             {packages.slice(0, MOST_BADGES).map(({ id, name }) => (

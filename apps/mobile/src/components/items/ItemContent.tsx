@@ -1,9 +1,8 @@
-import { savedNameOf, type Item } from '@sealpost/client';
+import { isPlainText, savedNameOf, type Item } from '@sealpost/client';
 import { formatSize } from '@sealpost/contract';
 import { useState } from 'react';
 import { EmptyState, Notice } from '@/components/kit';
 import { useDecrypted } from '@/hooks/useDecrypted';
-import { isPlainText } from '@/services/items/fileKinds';
 import { asAddress, asText } from '@/services/items/receivers';
 import { isReadable } from '@/services/items/plainText';
 import { DecryptionStatus } from './DecryptionStatus';
@@ -52,7 +51,15 @@ function MediaContent({ item }: { item: Item }) {
   return <Viewer uri={uri} title={item.title} onUnplayable={() => setUnplayable(uri)} />;
 }
 
+const DamageNotice = () => (
+  <Notice kind="error" title="The server’s copy of this is damaged">
+    It can’t be opened, and packages that hold it wait until it is mended. Ask the person who runs your server
+    to put it back from a backup. Or add it again, put the new one in those packages, and delete this one.
+  </Notice>
+);
+
 export function ItemContent({ item }: { item: Item }) {
+  if (item.damaged) return <DamageNotice />;
   if (item.type === 'photo' || item.type === 'video') return <MediaContent item={item} />;
   if (item.type === 'message' || (isPlainText(item.meta) && item.plainBytes <= LONGEST_TEXT_BYTES))
     return <TextContent item={item} />;

@@ -1,4 +1,4 @@
-import type { Item, OpenVault } from '@sealpost/client';
+import { deletionOutlook, type Item, type OpenVault, type QueuedUpload } from '@sealpost/client';
 import { formatDay } from '@sealpost/conditions';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -20,12 +20,14 @@ import { useDecrypted } from '@/hooks/useDecrypted';
 import { usePackagesByItem } from '@/hooks/useItems';
 import { useReader } from '@/hooks/useReader';
 import { useVault } from '@/hooks/useVault';
-import { deletionOutlook } from '@/services/items/deletion';
 import { HAND_OVER } from '@/services/items/plainCopies';
 import { asSavedFile } from '@/services/items/receivers';
+import { useDrafts } from '@/store/drafts';
 import { DecryptionStatus } from './DecryptionStatus';
 import { ItemContent } from './ItemContent';
 import { describeItem, itemLook } from './itemLook';
+import { draftKeyOf } from './messageDrafts';
+import { QueuedText } from './QueuedText';
 import { RenameSheet } from './RenameSheet';
 import { UploadActions } from './UploadActions';
 import { UploadProgress } from './UploadProgress';
@@ -54,6 +56,7 @@ async function askAndDelete(vault: OpenVault, item: Item) {
   )
     return;
   await vault.items.remove(item);
+  useDrafts.setState({ [draftKeyOf(item.id)]: undefined });
   toast.success('Deleted');
   goBack();
 }
@@ -70,22 +73,26 @@ function SaveButton({ item }: { item: Item }) {
   );
 }
 
-export function ItemDetail({ item }: { item: Item }) {
+/** `edit` is a change to the message that has not reached the server yet. */
+export function ItemDetail({ item, edit }: { item: Item; edit?: QueuedUpload }) {
   const vault = useVault();
   const { timeZone } = useReader();
   const packages = usePackagesByItem().get(item.id);
   const [renaming, setRenaming] = useState(false);
   const deletion = useAction(() => askAndDelete(vault, item));
-  const edit = () => (item.type === 'message' ? router.push(`/item/${item.id}/edit`) : setRenaming(true));
+  const settled = item.uploaded && !edit;
+  const shown = edit ? vault.items.describe(edit.upload, item.createdAt) : item;
+  const change = () =>
+    item.type === 'message' && !item.damaged ? router.push(`/item/${item.id}/edit`) : setRenaming(true);
 
   return (
     <Screen
       back
       title={itemLook(item.type).label}
       actions={
-        item.uploaded ? (
+        settled ? (
           <>
-            <IconButton icon="create-outline" label="Edit" onPress={edit} />
+            <IconButton icon="create-outline" label="Edit" onPress={change} />
             <IconButton
               icon="trash-outline"
               label="Delete"
@@ -95,27 +102,29 @@ export function ItemDetail({ item }: { item: Item }) {
             />
           </>
         ) : (
-          <UploadActions item={item} onCancelled={goBack} />
+          <UploadActions item={item} onCancelled={edit ? undefined : goBack} />
         )
       }
-      footer={item.uploaded && <SaveButton item={item} />}
+      footer={settled && !item.damaged && <SaveButton item={item} />}
     >
       <Column gap="xs">
         <Text level={2} variant="heading">
-          {item.title}
+          {shown.title}
         </Text>
         <Text
           variant="small"
           colour="muted"
-        >{`${describeItem(item)} · Added ${formatDay(item.createdAt, timeZone)}`}</Text>
+        >{`${describeItem(shown)} · Added ${formatDay(item.createdAt, timeZone)}`}</Text>
       </Column>
-      {item.uploaded ? (
+      {settled ? (
         <ItemContent key={item.versionId} item={item} />
       ) : (
         <Card>
           <UploadProgress itemId={item.id} />
+          {edit && <Text variant="small">Until it is uploaded, packages send the earlier text.</Text>}
         </Card>
       )}
+      {edit && <QueuedText key={edit.id} queued={edit} />}
       {packages && (
         <>
           <SectionHeading small title="In packages" />

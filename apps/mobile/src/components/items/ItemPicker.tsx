@@ -17,14 +17,15 @@ import { useItems } from '@/hooks/useItems';
 import { useVault } from '@/hooks/useVault';
 import { search } from '@/services/search';
 import { useDrafts } from '@/store/drafts';
-import { enqueueMessage } from '@/store/items/uploadQueue';
+import { uploads } from '@/store/items/uploads';
 import { describeItem, itemLook } from './itemLook';
+import { draftKeyOf } from './messageDrafts';
 import { PickedFilesSheet, useHasPickedFiles } from './PickedFilesSheet';
 import { UploadProgress } from './UploadProgress';
 import { useAddMenu } from './useAddMenu';
 import { useMessageForm } from './useMessageForm';
 
-const DRAFT_KEY = 'message.for-package';
+const DRAFT_KEY = draftKeyOf('for-package');
 
 interface ItemPickerProps {
   visible: boolean;
@@ -39,7 +40,7 @@ function MessageSheet({ onSaved, onClose }: { onSaved: (itemId: string) => void;
   const vault = useVault();
   const form = useMessageForm(
     { draftKey: DRAFT_KEY },
-    (message) => enqueueMessage(vault, message),
+    (message) => uploads.addMessage(vault, message),
     (itemId) => {
       onSaved(itemId);
       onClose();
@@ -77,7 +78,7 @@ const ItemChoice = memo(function ItemChoice({ item, onToggle }: ItemChoiceProps)
       checked={checked}
       onChange={(ticked) => onToggle(item.id, ticked)}
     >
-      {!item.uploaded && <UploadProgress itemId={item.id} />}
+      <UploadProgress itemId={item.id} />
     </Choice>
   );
 });

@@ -1,31 +1,44 @@
-import type { Item } from '@sealpost/client';
+import type { Item, Message } from '@sealpost/client';
+import { newId } from '@sealpost/sealing';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
 import { goBack, Notice, Screen, useLeaveGuard } from '@/components/kit';
+import { useContents } from '@/hooks/useContents';
 import { useDecrypted } from '@/hooks/useDecrypted';
 import { usePackagesByItem } from '@/hooks/useItems';
 import { useVault } from '@/hooks/useVault';
 import { asText } from '@/services/items/receivers';
-import { enqueueMessage } from '@/store/items/uploadQueue';
+import { useDrafts } from '@/store/drafts';
+import { uploads } from '@/store/items/uploads';
 import { DecryptionStatus } from './DecryptionStatus';
-import { useMessageForm, type Message } from './useMessageForm';
+import { draftKeyOf, type MessageDraft } from './messageDrafts';
+import { MissingItem } from './MissingItem';
+import { useMessageForm } from './useMessageForm';
 
 interface MessageScreenProps {
   title: string;
   draftKey: string;
-  saved?: Message;
-  notice?: string;
-  store: (message: Message) => Promise<unknown>;
+  saved?: MessageDraft;
+  children?: ReactNode;
+  store: (draft: MessageDraft) => Promise<unknown>;
+  onSaved?: () => void;
 }
 
-function MessageScreen({ title, notice, store, ...draft }: MessageScreenProps) {
+function MessageScreen({ title, children, store, onSaved = goBack, ...draft }: MessageScreenProps) {
   const form = useMessageForm(draft, store, leave);
   const allowLeaving = useLeaveGuard(form.unsaved, form.discard);
   function leave() {
     allowLeaving();
-    goBack();
+    onSaved();
   }
   return (
     <Screen title={title} back footer={form.saveButton}>
-      {notice ? <Notice>{notice}</Notice> : null}
+      {form.outdated && (
+        <Notice kind="warning" title="This is a draft that you began earlier">
+          The message in your vault may be newer. After you save, you see both and choose.
+        </Notice>
+      )}
+      {children}
       {form.fields}
     </Screen>
   );
@@ -36,13 +49,13 @@ export function NewMessage() {
   return (
     <MessageScreen
       title="New message"
-      draftKey="message.new"
-      store={(message) => enqueueMessage(vault, message)}
+      draftKey={draftKeyOf('new')}
+      store={(message) => uploads.addMessage(vault, message)}
     />
   );
 }
 
-export function EditMessage({ item }: { item: Item }) {
+function EditStored({ item }: { item: Item }) {
   const vault = useVault();
   const decrypting = useDecrypted(item, asText, { atOnce: true });
   const wasSent = usePackagesByItem()
@@ -56,16 +69,50 @@ export function EditMessage({ item }: { item: Item }) {
       </Screen>
     );
   }
+  const saved = { title: item.title, text: state.value };
+
+  // A draft whose base is unknown gets one that matches no version, so that it replaces nothing unasked.
+  async function store({ base = { versionId: newId(), title: item.title }, ...message }: MessageDraft) {
+    if (message.text !== saved.text) await uploads.editMessage(vault, item, message, base);
+    else if (message.title !== base.title) await vault.items.rename(item, message.title);
+  }
+
   return (
     <MessageScreen
       title="Edit message"
-      draftKey={`message.${item.id}`}
-      saved={{ title: item.title, text: state.value }}
-      notice={wasSent ? 'Links that were already sent keep the text as it was.' : undefined}
-      store={async ({ title, text }) => {
-        if (text !== state.value) await vault.items.saveMessage({ title, text, replacing: item });
-        if (title !== item.title) await vault.items.rename(item, title);
-      }}
-    />
+      draftKey={draftKeyOf(item.id)}
+      saved={{ ...saved, base: { versionId: item.versionId, title: item.title } }}
+      store={store}
+    >
+      {wasSent && <Notice>Links that were already sent keep the text as it was.</Notice>}
+    </MessageScreen>
+  );
+}
+
+function EditDeleted({ itemId }: { itemId: string }) {
+  const vault = useVault();
+  const [hasDraft] = useState(() => useDrafts.getState()[draftKeyOf(itemId)] !== undefined);
+  if (!hasDraft) return <MissingItem />;
+  return (
+    <MessageScreen
+      title="Edit message"
+      draftKey={draftKeyOf(itemId)}
+      store={(message: Message) => uploads.addMessage(vault, message)}
+      onSaved={() => router.dismissTo('/vault')}
+    >
+      <Notice kind="warning" title="This message has been deleted">
+        Your changes are still here. Saving keeps them as a new message, which is in no package yet.
+      </Notice>
+    </MessageScreen>
+  );
+}
+
+/** What has been typed is a draft, so it outlasts a change or a deletion that arrives from another device. */
+export function EditMessage({ itemId }: { itemId: string }) {
+  const item = useContents(({ itemsById }) => itemsById.get(itemId));
+  return item?.type === 'message' ? (
+    <EditStored key={item.versionId} item={item} />
+  ) : (
+    <EditDeleted itemId={itemId} />
   );
 }

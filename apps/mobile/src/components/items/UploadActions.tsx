@@ -1,38 +1,44 @@
 import type { Item } from '@sealpost/client';
 import { confirm, IconButton, Inline, useAction } from '@/components/kit';
+import { useUploadOf, useUploadStatus } from '@/hooks/useItems';
 import { useVault } from '@/hooks/useVault';
-import { cancelUpload, retryUpload } from '@/store/items/uploadQueue';
-import { useUploads } from '@/store/items/uploads';
+import { uploads } from '@/store/items/uploads';
 
-/** Retry and cancel, for an item that is not uploaded yet. */
+function lossOf({ type, title, uploaded }: Item) {
+  if (uploaded) return `Your changes to “${title}” will be lost.`;
+  return type === 'message'
+    ? `The message “${title}” will be lost.`
+    : `“${title}” won’t be in your vault. Your original stays where it is.`;
+}
+
+/** Retry and cancel, for an item or an edit that is not uploaded yet. */
 export function UploadActions({ item, onCancelled }: { item: Item; onCancelled?: () => void }) {
   const vault = useVault();
-  const status = useUploads(({ progress }) => progress[item.id]?.status);
+  const queued = useUploadOf(item.id);
+  const status = useUploadStatus(queued);
+  const uploadId = queued?.id ?? item.id;
   const cancel = useAction(async () => {
     const agreed =
       status === 'lost' ||
       (await confirm({
         title: 'Cancel this upload?',
-        message:
-          item.type === 'message'
-            ? `The message “${item.title}” will be lost.`
-            : `“${item.title}” won’t be in your vault. Your original stays where it is.`,
+        message: lossOf(item),
         confirmLabel: 'Cancel upload',
         cancelLabel: 'Keep it',
         danger: true,
       }));
     if (!agreed) return;
-    await cancelUpload(vault, item.id);
+    await uploads.cancel(vault, uploadId);
     onCancelled?.();
   });
   return (
     <Inline gap="xs">
-      {(status === 'waiting' || status === 'refused') && (
+      {(status === 'offline' || status === 'busy' || status === 'refused') && (
         <IconButton
           icon="refresh"
           colour="primary"
           label={`Retry ${item.title}`}
-          onPress={() => retryUpload(item.id)}
+          onPress={() => uploads.retry(uploadId)}
         />
       )}
       <IconButton

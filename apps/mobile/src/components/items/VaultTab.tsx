@@ -1,12 +1,14 @@
 import type { ItemType } from '@sealpost/contract';
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
-import { EmptyState, FilterChips, ListScreen, SearchField, SectionHeading } from '@/components/kit';
+import { EmptyState, FilterChips, ListScreen, Notice, SearchField, SectionHeading } from '@/components/kit';
 import { useItems, usePackagesByItem } from '@/hooks/useItems';
+import { pageProblem } from '@/services/items/pageProblem';
 import { search } from '@/services/search';
 import { ItemCard } from './ItemCard';
 import { itemLook } from './itemLook';
 import { PickedFilesSheet } from './PickedFilesSheet';
+import { UnsavedEdits } from './UnsavedEdits';
 import { UsageCard } from './UsageCard';
 import { useAddMenu } from './useAddMenu';
 
@@ -55,6 +57,12 @@ export function VaultTab() {
         renderItem={({ item }) => <ItemCard item={item} packages={packagesByItem.get(item.id)} />}
         header={
           <>
+            {pageProblem && (
+              <Notice kind="warning" title="This address is not secure">
+                {pageProblem}
+              </Notice>
+            )}
+            <UnsavedEdits />
             <UsageCard />
             {items.length > 0 && (
               <>

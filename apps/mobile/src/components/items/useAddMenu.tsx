@@ -1,25 +1,14 @@
 import { useState } from 'react';
-import { Linking } from 'react-native';
-import { confirm, Loading, MenuSheet, reportFailure, toast } from '@/components/kit';
+import { Loading, MenuSheet, reportFailure, toast } from '@/components/kit';
 import { useVault } from '@/hooks/useVault';
+import { pageProblem } from '@/services/items/pageProblem';
 import { pickDocuments, pickMedia } from '@/services/items/picker';
-import { holdPicked } from '@/store/items/pickedFiles';
-import { uploadsOf } from '@/store/items/uploads';
-
-async function explainDenial() {
-  const wanted = await confirm({
-    title: 'Sealpost can’t see your photos',
-    message: 'Allow access to photos in Settings. Sealpost reads only the ones that you choose.',
-    confirmLabel: 'Open Settings',
-    cancelLabel: 'Not now',
-  });
-  if (wanted) await Linking.openSettings();
-}
+import { uploads } from '@/store/items/uploads';
 
 // The screen may be gone when the picker returns, so its files go to a store.
 const choose = (pick: typeof pickMedia, accountId: string) =>
   pick()
-    .then((files) => (files === 'denied' ? explainDenial() : holdPicked(files, accountId)))
+    .then((files) => uploads.holdPicked(files, accountId))
     .catch(() => toast.error('That could not be read. If it is stored in the cloud, download it first.'));
 
 /** The ways to add an item. `open` shows the upgrade prompt instead when the plan has no room for one. */
@@ -37,12 +26,10 @@ export function useAddMenu(onWrite: () => void) {
   }
 
   function open() {
-    try {
-      vault.items.requireRoom([0], uploadsOf(vault));
-      setVisible(true);
-    } catch (failure) {
-      reportFailure(failure);
-    }
+    const lack = uploads.lackOfRoomFor(vault.contents, [0]);
+    if (pageProblem) toast.error(pageProblem);
+    else if (lack) reportFailure(lack);
+    else setVisible(true);
   }
 
   const menu = (

@@ -1,4 +1,4 @@
-import { formatSize, PLANS, type Plan } from '@sealpost/contract';
+import { planNames, formatSize, PLANS, type Plan } from '@sealpost/contract';
 import { useContext, useEffect, useEffectEvent, useState } from 'react';
 import {
   Button,
@@ -14,7 +14,6 @@ import {
   useAction,
   useTheme,
 } from '@/components/kit';
-import { planNames } from '@/constants/plans';
 import { Billing } from '@/contexts/billing';
 import { useContents } from '@/hooks/useContents';
 import { useVault } from '@/hooks/useVault';

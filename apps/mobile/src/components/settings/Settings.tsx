@@ -1,3 +1,4 @@
+import { planNames } from '@sealpost/contract';
 import { useState } from 'react';
 import {
   Avatar,
@@ -15,7 +16,6 @@ import {
   useAction,
 } from '@/components/kit';
 import { UsageBars } from '@/components/plans/UsageBars';
-import { planNames } from '@/constants/plans';
 import { useContents } from '@/hooks/useContents';
 import { useVault } from '@/hooks/useVault';
 import { itemListCsv } from '@/services/itemList';

@@ -1,8 +1,9 @@
+import type { Intake, NewFile, PickedFile } from '@sealpost/client';
+import { MAX_FILE_BYTES } from '@sealpost/contract';
 import { CHUNK_BYTES, keyFromText, keyToText, newId, openRecord, sealRecord } from '@sealpost/sealing';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import * as z from 'zod';
 import { secrets } from '@/security/secrets';
-import type { NewFile, PickedFile } from '@/types/items';
 import { shelf } from '../shelf';
 
 const noteSchema = z.object({
@@ -29,16 +30,40 @@ function* piecesOf(itemId: string) {
   }
 }
 
-/** Takes charge of the plaintext copy that a picker made. */
-export function adoptCopy(uri: string, fileName: string | null | undefined, mimeType = ''): PickedFile {
-  const id = newId();
-  const copy = new File(uri);
-  const file = { id, fileName: fileName ?? copy.name, mimeType, plainBytes: copy.size };
+interface Chosen {
+  uri: string;
+  name?: string | null;
+  mimeType?: string;
+  size?: number | null;
+}
+
+async function adopt({ uri, name, mimeType, size }: Chosen, id: string): Promise<PickedFile> {
+  const source = new File(uri);
+  const file = { id, fileName: name ?? source.name, mimeType: mimeType ?? '', read: () => piecesOf(id) };
+  // It will only be named as too large, and its copy could fill the phone.
+  if (size && size > MAX_FILE_BYTES) return { ...file, plainBytes: size };
   allCopies().create({ idempotent: true });
-  // Anywhere else it would be the owner's original.
-  if (copy.uri.startsWith(Paths.cache.uri)) copy.moveSync(copyOf(id));
-  else copy.copySync(copyOf(id));
-  return { ...file, read: () => piecesOf(id) };
+  // Anywhere else it is the owner's original.
+  if (source.uri.startsWith(Paths.cache.uri)) await source.move(copyOf(id));
+  else await source.copy(copyOf(id));
+  return { ...file, plainBytes: copyOf(id).size };
+}
+
+/** Takes charge of a plaintext copy of each chosen file, or of none if one of them cannot be read. */
+export async function adoptAll(chosen: Chosen[]): Promise<PickedFile[]> {
+  const files: PickedFile[] = [];
+  const ids: string[] = [];
+  try {
+    for (const one of chosen) {
+      const id = newId();
+      ids.push(id);
+      files.push(await adopt(one, id));
+    }
+    return files;
+  } catch (failure) {
+    ids.forEach(intake.wipeCopy);
+    throw failure;
+  }
 }
 
 async function recall(itemId: string, note: string): Promise<NewFile | undefined> {
@@ -57,7 +82,7 @@ async function recall(itemId: string, note: string): Promise<NewFile | undefined
  * Picked files, from the picker until they are both sealed and added. For that long a file's own key is in the
  * keychain, so that a start after a crash can finish sealing its copy, and delete it, without waiting for an unlock.
  */
-export const intake = {
+export const intake: Intake = {
   hasCopy: (itemId: string) => copyOf(itemId).exists,
 
   wipeCopy(itemId: string) {

@@ -1,32 +1,32 @@
-import type { Staging } from '@/types/items';
+import type { Staging } from '@sealpost/client';
 import type { PartToWrite } from './partWriter.worker';
 
 interface PartStore extends Pick<Staging, 'write' | 'remove'> {
-  read(itemId: string, offset: number): Promise<Blob>;
+  read(uploadId: string, offset: number): Promise<Blob>;
 }
 
 function onDisk(root: FileSystemDirectoryHandle): PartStore {
-  const folderName = (itemId: string) => `upload-v1-${itemId}`;
+  const folderName = (uploadId: string) => `upload-v1-${uploadId}`;
   // A worker writes straight to the file, at a fraction of the cost of the page's `createWritable`.
   const writer = new Worker(new URL('./partWriter.worker', window.location.href));
   const broken = new Promise<false>((resolve) => (writer.onerror = () => resolve(false)));
   return {
-    async write(itemId, offset, chunks) {
+    async write(uploadId, offset, chunks) {
       const { port1, port2 } = new MessageChannel();
       const written = new Promise<boolean>((resolve) => (port1.onmessage = ({ data }) => resolve(data)));
-      const part: PartToWrite = { folder: folderName(itemId), name: String(offset), chunks };
+      const part: PartToWrite = { folder: folderName(uploadId), name: String(offset), chunks };
       writer.postMessage(part, [port2, ...chunks.map(({ buffer }) => buffer)]);
       const whole = await Promise.race([written, broken]);
       port1.close();
       if (!whole) throw new Error('The part could not be written.');
     },
-    async read(itemId, offset) {
-      const folder = await root.getDirectoryHandle(folderName(itemId));
+    async read(uploadId, offset) {
+      const folder = await root.getDirectoryHandle(folderName(uploadId));
       return (await folder.getFileHandle(String(offset))).getFile();
     },
-    async remove(itemId) {
-      await root.getDirectoryHandle(folderName(itemId), { create: true });
-      await root.removeEntry(folderName(itemId), { recursive: true });
+    async remove(uploadId) {
+      await root.getDirectoryHandle(folderName(uploadId), { create: true });
+      await root.removeEntry(folderName(uploadId), { recursive: true });
     },
   };
 }
@@ -34,11 +34,11 @@ function onDisk(root: FileSystemDirectoryHandle): PartStore {
 function inMemory(): PartStore {
   const uploads = new Map<string, Map<number, Blob>>();
   return {
-    write: async (itemId, offset, chunks) =>
-      void uploads.set(itemId, (uploads.get(itemId) ?? new Map()).set(offset, new Blob(chunks))),
-    read: async (itemId, offset) =>
-      uploads.get(itemId)?.get(offset) ?? Promise.reject(new Error('The staged part is missing.')),
-    remove: async (itemId) => void uploads.delete(itemId),
+    write: async (uploadId, offset, chunks) =>
+      void uploads.set(uploadId, (uploads.get(uploadId) ?? new Map()).set(offset, new Blob(chunks))),
+    read: async (uploadId, offset) =>
+      uploads.get(uploadId)?.get(offset) ?? Promise.reject(new Error('The staged part is missing.')),
+    remove: async (uploadId) => void uploads.delete(uploadId),
   };
 }
 

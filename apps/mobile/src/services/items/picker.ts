@@ -1,18 +1,18 @@
+import type { PickedFile } from '@sealpost/client';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, Paths } from 'expo-file-system';
 import {
   getPendingResultAsync,
   launchImageLibraryAsync,
-  requestMediaLibraryPermissionsAsync,
   UIImagePickerPreferredAssetRepresentationMode,
   type ImagePickerAsset,
   type ImagePickerOptions,
 } from 'expo-image-picker';
-import type { PickedFile } from '@/types/items';
-import { adoptCopy } from './intake';
+import { Platform } from 'react-native';
+import { adoptAll } from './intake';
 
 const mediaFiles = (assets: ImagePickerAsset[] | null) =>
-  (assets ?? []).map(({ uri, fileName, mimeType }) => adoptCopy(uri, fileName, mimeType));
+  adoptAll((assets ?? []).map(({ uri, fileName, mimeType }) => ({ uri, name: fileName, mimeType })));
 
 let openPickers = 0;
 
@@ -37,10 +37,9 @@ const ORIGINALS: ImagePickerOptions = {
   shouldDownloadFromNetwork: true,
 };
 
-export async function pickMedia(): Promise<PickedFile[] | 'denied'> {
-  if (!(await requestMediaLibraryPermissionsAsync()).granted) return 'denied';
-  return tidyingAfter(async () => mediaFiles((await launchImageLibraryAsync(ORIGINALS)).assets));
-}
+/** The system's picker runs outside the app and hands over only what is chosen, so it needs no permission. */
+export const pickMedia = () =>
+  tidyingAfter(async () => mediaFiles((await launchImageLibraryAsync(ORIGINALS)).assets));
 
 /** Android may close the app while its photo picker is in front. The choice then waits for the next start. */
 export async function mediaPickedWhileClosed(): Promise<PickedFile[]> {
@@ -50,8 +49,10 @@ export async function mediaPickedWhileClosed(): Promise<PickedFile[]> {
 
 export const pickDocuments = () =>
   tidyingAfter(async () => {
-    const { assets } = await getDocumentAsync({ multiple: true });
-    return (assets ?? []).map(({ uri, name, mimeType }) => adoptCopy(uri, name, mimeType));
+    // Android would make its copy on the UI thread, and freeze the app for as long as that takes.
+    const copyToCacheDirectory = Platform.OS !== 'android';
+    const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory });
+    return adoptAll(assets ?? []);
   });
 
 function wipeWithin(folder: Directory, names: RegExp) {

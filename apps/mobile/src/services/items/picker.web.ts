@@ -1,7 +1,7 @@
+import type { PickedFile } from '@sealpost/client';
 import { newId } from '@sealpost/sealing';
 import { cipherFeed } from '@sealpost/sealing/release';
 import { getDocumentAsync } from 'expo-document-picker';
-import type { PickedFile } from '@/types/items';
 import type * as onPhone from './picker';
 
 /** Streaming is the quickest way to read. Slices bound what a browser can read ahead. */

@@ -1,5 +1,5 @@
-import { savedNameOf, type Item, type ItemMeta } from '@sealpost/client';
-import { joinPieces, type Pieces } from '@sealpost/sealing';
+import { savedNameOf, textOf, type Item, type ItemMeta } from '@sealpost/client';
+import type { Pieces } from '@sealpost/sealing';
 import type { Download } from '@/types/items';
 import { makePlainCopy } from './plainCopies';
 import { streamToDisk, streamToPlayer } from './streaming';
@@ -11,9 +11,7 @@ const fileOf = ({ type, title, meta }: Item) => ({
   mimeType: meta.mimeType,
 });
 
-export const asText = async (_: Item, plain: Pieces) => ({
-  value: new TextDecoder().decode(await joinPieces(plain)),
-});
+export const asText = async (_: Item, plain: Pieces) => ({ value: await textOf(plain) });
 
 export async function asAddress(item: Item, plain: Pieces, download: Download) {
   const streaming = item.type === 'video' && (await streamToPlayer(item.meta, download));

@@ -1,15 +1,15 @@
+import type { Staging } from '@sealpost/client';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
-import type { Staging } from '@/types/items';
 
 // Not the cache, which the system may empty while an upload waits for a connection.
-const folderOf = (itemId: string) => new Directory(Paths.document, 'uploads-v1', itemId);
-const fileOf = (itemId: string, offset: number) => new File(folderOf(itemId), String(offset));
+const folderOf = (uploadId: string) => new Directory(Paths.document, 'uploads-v1', uploadId);
+const fileOf = (uploadId: string, offset: number) => new File(folderOf(uploadId), String(offset));
 
 export const staging: Staging = {
   claim: async () => true,
 
-  async write(itemId, offset, chunks) {
-    const file = fileOf(itemId, offset);
+  async write(uploadId, offset, chunks) {
+    const file = fileOf(uploadId, offset);
     file.create({ intermediates: true });
     const handle = file.open(FileMode.WriteOnly);
     try {
@@ -19,8 +19,8 @@ export const staging: Staging = {
     }
   },
 
-  async partAt(itemId, offset) {
-    const file = fileOf(itemId, offset);
+  async partAt(uploadId, offset) {
+    const file = fileOf(uploadId, offset);
     if (!file.exists) throw new Error('The staged part is missing.');
     return {
       bytes: () => file.bytes(),
@@ -37,8 +37,8 @@ export const staging: Staging = {
     };
   },
 
-  async remove(itemId) {
-    const folder = folderOf(itemId);
+  async remove(uploadId) {
+    const folder = folderOf(uploadId);
     if (folder.exists) folder.delete();
   },
 };

@@ -1,5 +1,5 @@
+import type { Staging } from '@sealpost/client';
 import axios from 'axios';
-import type { Staging } from '@/types/items';
 import { partStore } from './partStore.web';
 
 const PART_TIMEOUT_MS = 10 * 60_000;
@@ -7,21 +7,21 @@ const PART_TIMEOUT_MS = 10 * 60_000;
 const releases = new Map<string, () => void>();
 
 export const staging: Staging = {
-  claim: (itemId) =>
+  claim: (uploadId) =>
     new Promise((claimed) => {
-      void navigator.locks.request(`sealpost.upload.${itemId}`, { ifAvailable: true }, (lock) => {
+      void navigator.locks.request(`sealpost.upload.${uploadId}`, { ifAvailable: true }, (lock) => {
         claimed(lock !== null);
-        return lock && new Promise<void>((release) => releases.set(itemId, release));
+        return lock && new Promise<void>((release) => releases.set(uploadId, release));
       });
     }),
 
-  write: async (itemId, offset, chunks) => (await partStore).write(itemId, offset, chunks),
+  write: async (uploadId, offset, chunks) => (await partStore).write(uploadId, offset, chunks),
 
-  async partAt(itemId, offset, joinUntil = 0) {
+  async partAt(uploadId, offset, joinUntil = 0) {
     const store = await partStore;
     const parts: Blob[] = [];
     do {
-      const next = await store.read(itemId, offset);
+      const next = await store.read(uploadId, offset);
       if (next.size === 0) throw new Error('The staged part is empty.');
       parts.push(next);
       offset += next.size;
@@ -41,9 +41,9 @@ export const staging: Staging = {
     };
   },
 
-  async remove(itemId) {
-    await (await partStore).remove(itemId);
-    releases.get(itemId)?.();
-    releases.delete(itemId);
+  async remove(uploadId) {
+    await (await partStore).remove(uploadId);
+    releases.get(uploadId)?.();
+    releases.delete(uploadId);
   },
 };

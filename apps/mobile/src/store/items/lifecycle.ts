@@ -1,65 +1,49 @@
-import type { OpenVault } from '@sealpost/client';
 import { holdPageOpen } from '@/services/items/holdPageOpen';
 import { mediaPickedWhileClosed, wipePickerCopies } from '@/services/items/picker';
 import { wipePlainCopies } from '@/services/items/plainCopies';
+import { askToPersistStorage } from '@/services/persistentStorage';
 import { storedAccount } from '@/services/storedAccount';
 import { useConnection } from '../connection';
+import { useDrafts } from '../drafts';
 import { toast } from '../prompts';
 import { onForget, onLock, useSession } from '../session';
-import { discardPicks, haltPicks, holdPicked, keepOnlyPicksOf, takeUpInterrupted } from './pickedFiles';
-import { forgetUploads, haltUploads, resumeUploads } from './uploadQueue';
-import { idOf, nudgeUploads, useUploads } from './uploads';
+import { uploads } from './uploads';
 
 function isSealing() {
-  const { queue, progress } = useUploads.getState();
-  return queue.some((queued) => {
-    const { status, stagedBytes = 0 } = progress[idOf(queued)] ?? {};
-    return status !== 'lost' && stagedBytes < queued.upload.item.sizeBytes;
+  const { queue, progress } = uploads.store.getState();
+  return queue.some(({ id, upload }) => {
+    const { status, stagedBytes = 0 } = progress[id] ?? {};
+    return status !== 'lost' && stagedBytes < upload.item.sizeBytes;
   });
 }
 
-/** Deletes or seals the plaintext that a crash left behind. Gives the added files that were still to be sealed. */
+/** Deletes or seals the plaintext that a crash left behind. */
 async function tidyUp() {
   wipePlainCopies();
   wipePickerCopies();
-  const unfinished = await takeUpInterrupted();
+  await uploads.start();
   const account = await storedAccount.load();
-  if (account) holdPicked(await mediaPickedWhileClosed(), account.user.id);
-  return unfinished;
+  if (account) uploads.holdPicked(await mediaPickedWhileClosed(), account.user.id);
 }
 
-function sayUnreadable() {
-  toast.error('The uploads waiting on this device could not be read.');
-  return [];
-}
+const sayUnreadable = () => toast.error('The uploads waiting on this device could not be read.');
 
 /** Ties uploads and decrypted files to the session. Call it once, at start; it gives back its undoing. */
 export function watchOverFiles() {
-  const tidied = tidyUp().catch(sayUnreadable);
-
-  async function resume(vault: OpenVault) {
-    const accountId = vault.contents.account.id;
-    useUploads.setState({ sender: { accountId, api: vault.api } });
-    nudgeUploads();
-    const unfinished = await tidied;
-    keepOnlyPicksOf(accountId);
-    await resumeUploads(vault, unfinished);
-  }
-
+  tidyUp().catch(sayUnreadable);
   const stops = [
-    haltUploads,
-    () => haltPicks(),
-    () => void tidied.then((unfinished) => unfinished.forEach(({ leaving }) => leaving.abort())),
+    uploads.stop,
     onLock(wipePlainCopies),
-    onForget(forgetUploads),
+    onForget(uploads.forget),
     holdPageOpen(isSealing),
-    useConnection.subscribe((now, before) => now.online && !before.online && nudgeUploads()),
+    // Firefox puts this to the owner, so it waits until there is something to lose.
+    uploads.store.subscribe(({ queue }) => queue.length > 0 && askToPersistStorage()),
+    useDrafts.subscribe((drafts) => Object.values(drafts).some(Boolean) && askToPersistStorage()),
+    useConnection.subscribe((now, before) => now.online && !before.online && uploads.nudge()),
     useSession.subscribe(({ account, vault }, before) => {
-      if (!account && before.account) {
-        useUploads.setState({ sender: null });
-        discardPicks();
-      }
-      if (vault && vault !== before.vault) resume(vault).catch(sayUnreadable);
+      if (!account && before.account) uploads.signOut();
+      else if (!vault && before.vault) uploads.lock();
+      else if (vault && vault !== before.vault) uploads.unlock(vault).catch(sayUnreadable);
     }),
   ];
   return () => stops.forEach((stop) => stop());

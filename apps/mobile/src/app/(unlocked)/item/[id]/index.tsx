@@ -1,8 +1,7 @@
-import { ItemDetail } from '@/components/items/ItemDetail';
-import { MissingItem } from '@/components/items/MissingItem';
-import { useRoutedItem } from '@/hooks/useItems';
+import { useLocalSearchParams } from 'expo-router';
+import { ItemScreen } from '@/components/items/ItemScreen';
 
 export default function ItemRoute() {
-  const item = useRoutedItem();
-  return item ? <ItemDetail key={item.id} item={item} /> : <MissingItem />;
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <ItemScreen key={id} itemId={id} />;
 }

@@ -1,8 +1,11 @@
-import { UPLOAD_CHUNK_BYTES, type Upload } from '@sealpost/client';
 import type { Bytes } from '@sealpost/sealing';
-import { staging } from './staging';
+import type { Staging } from './device';
+import { UPLOAD_CHUNK_BYTES } from './upload';
 
-type Staged = { item: Pick<Upload['item'], 'id' | 'sizeBytes'> };
+interface Staged {
+  id: string;
+  sizeBytes: number;
+}
 
 async function* intoParts(sealed: AsyncIterable<Bytes>) {
   let part = { chunks: [] as Bytes[], start: 0, end: 0 };
@@ -19,7 +22,8 @@ async function* intoParts(sealed: AsyncIterable<Bytes>) {
 
 /** Writes ciphertext to the device part by part. `onStaged` hears how much can be sent. */
 export async function stage(
-  { item }: Staged,
+  staging: Staging,
+  { id, sizeBytes }: Staged,
   sealed: AsyncIterable<Bytes>,
   onStaged: (bytes: number) => void,
 ) {
@@ -27,10 +31,10 @@ export async function stage(
   try {
     for await (const { chunks, start, end, last } of intoParts(sealed)) {
       await writing;
-      if (last ? end !== item.sizeBytes : end >= item.sizeBytes)
+      if (last ? end !== sizeBytes : end >= sizeBytes)
         throw new Error('The file changed while it was being read.');
       // The next part is sealed while this one is written.
-      writing = staging.write(item.id, start, chunks).then(() => onStaged(end));
+      writing = staging.write(id, start, chunks).then(() => onStaged(end));
       writing.catch(() => undefined);
     }
   } finally {
@@ -38,9 +42,9 @@ export async function stage(
   }
 }
 
-export async function* readStaged({ item }: Staged) {
-  for (let offset = 0; offset < item.sizeBytes;) {
-    const bytes = await (await staging.partAt(item.id, offset)).bytes();
+export async function* readStaged(staging: Staging, { id, sizeBytes }: Staged) {
+  for (let offset = 0; offset < sizeBytes;) {
+    const bytes = await (await staging.partAt(id, offset)).bytes();
     if (bytes.length === 0) return;
     offset += bytes.length;
     yield bytes;

@@ -1,4 +1,4 @@
-import type { ItemMeta } from '@sealpost/client';
+import type { ItemMeta } from './records';
 import { TEXT_LIMITS, type ItemType } from '@sealpost/contract';
 
 // Systems often give no type at all, as Windows does for HEIC, so the extension counts too.

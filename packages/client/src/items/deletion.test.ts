@@ -1,3 +1,4 @@
+import { expect, test } from 'vitest';
 import { deletionOutlook } from './deletion';
 
 const people = ['Ana', 'Ben', 'Cy', 'Di', 'Ed'];

@@ -1,6 +1,6 @@
-import type { Contents, Item, Package } from '@sealpost/client';
 import { formatList } from '@sealpost/conditions';
 import { isLive } from '@sealpost/contract';
+import type { Contents, Item, Package } from '../contents';
 
 const MOST_NAMED = 4;
 

@@ -1,4 +1,4 @@
-import type { Plan } from '@sealpost/contract';
+import type { Plan } from './limits';
 
 export const planNames: Record<Plan, string> = {
   free: 'Free',

@@ -1,0 +1,16 @@
+export { textOf, type EditBase, type Message } from './actions';
+export { deletionOutlook } from './deletion';
+export * from './device';
+export { isPlainText, itemTypeOf, suggestedTitle } from './file-kinds';
+export { problemWith } from './picks';
+export { createUploadQueue, type UploadQueue } from './queue';
+export type {
+  HeldFile,
+  QueuedUpload,
+  QueueEvents,
+  UploadProgress,
+  Uploads,
+  UploadStatus,
+} from './queue-state';
+export type { ItemMeta } from './records';
+export { UPLOAD_CHUNK_BYTES, type Upload } from './upload';
