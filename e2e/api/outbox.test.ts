@@ -2,6 +2,7 @@ import { allOf } from '@sealpost/conditions';
 import { deliveries, deliveryWraps } from '@sealpost/server/features/deliveries/tables';
 import { checkMail } from '@sealpost/server/platform/mail/check';
 import { defineMail, lanes } from '@sealpost/server/platform/outbox/outbox';
+import { readSettings } from '@sealpost/server/platform/settings';
 import { eq } from 'drizzle-orm';
 import { onTestFinished, vi } from 'vitest';
 import { expect, test } from '../support/api-test';
@@ -88,4 +89,14 @@ test('a relay that will not send for us is our fault: nothing is given up, and n
   expect(await problems(world)).toEqual([]);
   await checkMail(settings);
   expect(await smtp.mailTo(settings.mailFrom)).toMatchObject([{ subject: 'A test mail from Sealpost' }]);
+});
+
+test('the test mail goes to CHECK_MAIL_TO, which is advised where MAIL_FROM has no mailbox', async () => {
+  const smtp = await startSmtpSink();
+  onTestFinished(smtp.stop);
+  const env = { SMTP_URL: smtp.url, MAIL_FROM: 'post@example.org' };
+  smtp.answers.set(env.MAIL_FROM, 550);
+  await expect(checkMail(readSettings(env))).rejects.toThrow('set CHECK_MAIL_TO');
+  await checkMail(readSettings({ ...env, CHECK_MAIL_TO: 'kim@example.com' }));
+  expect(await smtp.mailTo('kim@example.com')).toHaveLength(1);
 });

@@ -30,6 +30,7 @@ const environment = z.object({
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.org').optional(),
   SMTP_TIMEOUT_SECONDS: wholeNumber(1, 600).default(60),
   MAIL_FROM: z.email({ error: 'must be a bare address like post@example.org' }).optional(),
+  CHECK_MAIL_TO: z.email({ error: 'must be a bare address like you@example.org' }).optional(),
   MAILBOX_PORT: wholeNumber(0, 65535).optional(),
   DAILY_MAIL_CAP: wholeNumber(1, 1_000_000).default(2000),
   REQUESTS_PER_MINUTE: wholeNumber(1, 1_000_000_000).default(120),
@@ -134,6 +135,7 @@ export function readSettings(variables: Record<string, string | undefined>) {
         : undefined,
     smtp: env.SMTP_URL ? { url: env.SMTP_URL, timeoutSeconds: env.SMTP_TIMEOUT_SECONDS } : undefined,
     mailFrom: env.MAIL_FROM ?? 'sealpost@localhost.localdomain',
+    checkMailTo: env.CHECK_MAIL_TO,
     mailbox: { dir: `${dataDir}-mailbox`, port: env.MAILBOX_PORT ?? (env.PORT && (env.PORT + 1) % 65536) },
     /** The most mails that one account may cause in a day. */
     dailyMailCap: env.DAILY_MAIL_CAP,
