@@ -7,7 +7,16 @@ import {
   type Problem,
   type ProblemContext,
 } from '@sealpost/conditions';
-import { changePackage, factsAt, type Outcome, type PackageChange, type Progress } from '@sealpost/contract';
+import {
+  changePackage,
+  factsAt,
+  isLive,
+  sendsLeft,
+  type Outcome,
+  type PackageChange,
+  type Progress,
+  type Schedule,
+} from '@sealpost/contract';
 import { mailAddressOf, type Contents, type Package } from './contents';
 import type { PackageDraft } from './packages';
 import { remembered } from './remembered';
@@ -37,33 +46,45 @@ const progressOf = (planned: Package): Progress => ({
 export const outcomeOf = (planned: Package, change: PackageChange, people: People, now: Date): Outcome =>
   changePackage(progressOf(planned), change, birthDatesOf(people), now);
 
-/** A forecast takes it that a wait after a reported death will run to its end. */
-const expectedFacts = (planned: Package, people: People, now: Date): Facts =>
-  factsAt({ ...progressOf(planned), deathConfirmed: true }, birthDatesOf(people), now);
+/** A forecast takes it that a wait after a reported death will run to its end, and that a pause ends now. */
+function expectedFacts(planned: Progress, people: People, now: Date): Facts {
+  const evaluatedUntil = planned.state === 'paused' ? now : planned.evaluatedUntil;
+  return factsAt({ ...planned, deathConfirmed: true, evaluatedUntil }, birthDatesOf(people), now);
+}
 
-/** What the engine needs to check, word or draw a tree. `saved` is the package being edited, if there is one. */
+/**
+ * What the engine needs to check, word or draw a tree. `saved` is the package being shown, if there is one, and
+ * `edits` what is about to be saved to it: the forecast is that of the result.
+ */
 export function conditionContext(
   people: People,
   recipientIds: string[],
   now: Date,
   saved?: Package,
+  edits: Partial<Schedule> = {},
 ): ProblemContext {
+  const context = { people: conditionPeople(people), recipientIds, now };
+  if (!saved?.activatedAt) return context;
+  const schedule = { ...saved, ...edits };
+  const planned = isLive(saved.state)
+    ? outcomeOf(saved, { kind: 'edit', schedule }, people, now).changed
+    : progressOf(saved);
   return {
-    people: conditionPeople(people),
-    recipientIds,
-    now,
-    saved: saved?.activatedAt
-      ? { tree: saved.conditionTree, facts: expectedFacts(saved, people, now) }
-      : undefined,
+    ...context,
+    saved: {
+      tree: saved.conditionTree,
+      facts: expectedFacts(planned, people, now),
+      isPaused: saved.state === 'paused',
+      sendsLeft: isLive(saved.state) ? sendsLeft(planned) : undefined,
+    },
   };
 }
 
-/** The next sends that have a date: for a paused package as if resumed now, for a draft as if activated now. */
+/** The next sends that have a date and something to hold. A draft is taken as activated now. */
 export function nextSends(planned: Package, people: People, now: Date, limit: number): Date[] {
   if (planned.state === 'delivered' || planned.state === 'cancelled') return [];
-  const facts = expectedFacts(planned, people, now);
-  const settled = planned.state === 'paused' ? { ...facts, evaluatedUntil: now } : facts;
-  return upcomingDeliveries(planned.conditionTree, settled, limit);
+  const facts = expectedFacts(progressOf(planned), people, now);
+  return upcomingDeliveries(planned.conditionTree, facts, Math.min(limit, sendsLeft(planned)));
 }
 
 export type Blocker =
@@ -75,7 +96,7 @@ export type Blocker =
 /** Everything that stops a draft from being activated, or an edit of an activated package from being saved. */
 export function blockersOf(draft: PackageDraft, contents: Contents, now: Date, saved?: Package): Blocker[] {
   const uploading = draft.itemIds.filter((id) => !contents.itemsById.get(id)?.uploaded);
-  const context = conditionContext(contents.peopleById, draft.recipientIds, now, saved);
+  const context = conditionContext(contents.peopleById, draft.recipientIds, now, saved, draft);
   const blockers: Blocker[] = [];
   if (draft.recipientIds.length === 0) blockers.push({ kind: 'no-recipients' });
   if (draft.itemIds.length === 0) blockers.push({ kind: 'no-items' });

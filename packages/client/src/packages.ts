@@ -6,7 +6,6 @@ import {
   packageNameSchema,
   REPEAT_CONTENTS,
   routes,
-  type PackageChange,
   type PackageFields,
   type PackageRow,
 } from '@sealpost/contract';
@@ -15,12 +14,13 @@ import * as z from 'zod';
 import type { Package } from './contents';
 import { pinCourierKey, trustedOf } from './courier-trust';
 import { resendDeliveries } from './delivery-sealing';
-import type { PackageRecord } from './owner-records';
-import { isAsSealed, requireAsSealed } from './package-binding';
-import { outcomeOf } from './package-outlook';
+import { isAsSealed } from './package-binding';
+import { fieldsOf, sealEdit, sealingFor } from './package-edits';
 import { sealPackage, type OnProgress } from './package-sealing';
+import { followedName } from './planning/automatic-names';
 import { splitByRecipient } from './planning/handover';
 import { peopleWith } from './planning/names';
+import { lostReplies } from './retrying';
 import { withRows } from './snapshot-changes';
 import { checked } from './typed-input';
 import type { VaultSession } from './vault-session';
@@ -56,35 +56,53 @@ export function packageActions(session: VaultSession) {
     return session.contents.packagesById.get(row.id) as Package;
   }
 
-  function fieldsOf(id: string, { conditionTree, repeatContents, ...record }: PackageDraft): PackageFields {
-    const { itemIds, recipientIds, keyCards } = record satisfies PackageRecord;
-    const encRecord = session.sealOwnerRecord('package', id, record);
-    return { encRecord, conditionTree, itemIds, recipientIds, repeatContents, keyCards };
-  }
-
   const at = <Extra>({ id, revision }: Pick<Package, 'id' | 'revision'>, extra?: Extra) => ({
     params: { id },
     body: { revision, ...(extra as Extra) },
   });
 
-  /** The keys for the courier, if the change leaves the package able to go without its owner. */
-  function sealingFor(seen: Package, change: PackageChange, onProgress?: OnProgress, after = seen) {
-    if (!outcomeOf(seen, change, session.contents.peopleById, session.now()).needsSealing) return undefined;
-    requireAsSealed(session, seen);
-    return sealPackage(session, after, { onProgress });
+  const attempt = lostReplies();
+  /** `isMade` tells whether the package's next revision is the one that this move would have made. */
+  const move = (
+    seen: Package,
+    name: string,
+    isMade: (latest: Package) => boolean,
+    send: () => Promise<PackageRow>,
+  ) =>
+    attempt(
+      `${name} ${seen.id} ${seen.revision}`,
+      () => keep(send()),
+      () => {
+        const latest = session.contents.packagesById.get(seen.id);
+        return latest?.revision === seen.revision + 1 && isMade(latest) ? latest : undefined;
+      },
+    );
+
+  function edited(seen: Package, changes: Partial<PackageDraft>): PackageDraft {
+    const draft = checked(packageDraftSchema, { ...seen, ...changes });
+    return { ...draft, name: followedName(seen, draft, session.contents.peopleById) };
   }
 
-  async function update(seen: Package, changes: Partial<PackageDraft>, options: SaveOptions = {}) {
-    const draft = checked(packageDraftSchema, { ...seen, ...changes });
-    const fields = fieldsOf(seen.id, draft);
+  function save(
+    seen: Package,
+    draft: PackageDraft,
+    copies: { id: string; fields: PackageFields }[],
+    options: SaveOptions,
+  ) {
     const { sendAtOnce, onProgress } = options;
-    const edited = { ...seen, ...draft, ...fields };
-    const sealing = await sealingFor(seen, { kind: 'edit', schedule: draft }, onProgress, edited);
-    return keep(session.call(routes.savePackage, at(seen, { fields, sealing, sendAtOnce })));
+    const isMade = (latest: Package) =>
+      JSON.stringify(packageDraftSchema.parse(latest)) === JSON.stringify(packageDraftSchema.parse(draft));
+    return move(seen, 'edit', isMade, async () => {
+      const edit = await sealEdit(session, seen, draft, { onProgress });
+      return session.call(routes.savePackage, at(seen, { ...edit, copies, sendAtOnce }));
+    });
   }
+
+  const update = async (seen: Package, changes: Partial<PackageDraft>, options: SaveOptions = {}) =>
+    save(seen, edited(seen, changes), [], options);
 
   async function create(draft: PackageDraft, id: string = newId()) {
-    const fields = fieldsOf(id, checked(packageDraftSchema, draft));
+    const fields = fieldsOf(session, id, checked(packageDraftSchema, draft));
     return keep(session.call(routes.savePackage, at({ id, revision: 0 }, { fields })));
   }
 
@@ -104,37 +122,80 @@ export function packageActions(session: VaultSession) {
     },
 
     /** One package a recipient, each on their own birthday. The first is `seen` itself; the others are drafts. */
-    async split(seen: Package, changes: Partial<PackageDraft> = {}): Promise<Package[]> {
-      const whole = checked(packageDraftSchema, { ...seen, ...changes });
-      const [kept, ...others] = splitByRecipient(
+    async split(
+      seen: Package,
+      changes: Partial<PackageDraft> = {},
+      options: SaveOptions = {},
+    ): Promise<Package[]> {
+      const whole = edited(seen, changes);
+      const { peopleById } = session.contents;
+      const [kept = whole, ...others] = splitByRecipient(
         whole,
-        peopleWith(whole.recipientIds, session.contents.peopleById),
-      );
-      // The copies come first: if anything fails, nobody has been left without a package.
-      const copies: Package[] = [];
-      for (const draft of others) copies.push(await create(draft));
-      return [await update(seen, kept ?? whole), ...copies];
+        peopleWith(whole.recipientIds, peopleById),
+      ).map((part) => ({ ...part, name: followedName(whole, part, peopleById) }));
+      const copies = others.map((draft) => {
+        const id = newId();
+        return { id, fields: fieldsOf(session, id, draft) };
+      });
+      const first = await save(seen, kept, copies, options);
+      await session.refresh();
+      return [first, ...copies.flatMap(({ id }) => session.contents.packagesById.get(id) ?? [])];
     },
 
-    async activate(seen: Package, { sendAtOnce, onProgress }: SaveOptions = {}) {
-      const sealing = await sealingFor(seen, { kind: 'activate' }, onProgress);
-      return keep(session.call(routes.activatePackage, at(seen, { sealing, sendAtOnce })));
-    },
+    activate: (seen: Package, { sendAtOnce, onProgress }: SaveOptions = {}) =>
+      move(
+        seen,
+        'activate',
+        ({ activatedAt }) => activatedAt !== null,
+        async () => {
+          const sealing = await sealingFor(session, seen, { kind: 'activate' }, { onProgress });
+          return session.call(routes.activatePackage, at(seen, { sealing, sendAtOnce }));
+        },
+      ),
 
-    pause: (seen: Package) => keep(session.call(routes.pausePackage, at(seen))),
+    pause: (seen: Package) =>
+      move(
+        seen,
+        'pause',
+        ({ state }) => state === 'paused',
+        () => session.call(routes.pausePackage, at(seen)),
+      ),
 
     resume: (seen: Package, { sendAtOnce }: SaveOptions = {}) =>
-      keep(session.call(routes.resumePackage, at(seen, { sendAtOnce }))),
+      move(
+        seen,
+        'resume',
+        ({ state, deleted }) => state !== 'paused' && !deleted,
+        () => session.call(routes.resumePackage, at(seen, { sendAtOnce })),
+      ),
 
     /** Makes the Manual condition true. A package that could not go without that gets its keys only now. */
-    async approve(seen: Package, { sendAtOnce, onProgress }: SaveOptions = {}) {
-      const sealing = await sealingFor(seen, { kind: 'approve' }, onProgress);
-      return keep(session.call(routes.approvePackage, at(seen, { sealing, sendAtOnce })));
-    },
+    approve: (seen: Package, { sendAtOnce, onProgress }: SaveOptions = {}) =>
+      move(
+        seen,
+        'approve',
+        ({ manualAt }) => manualAt !== null,
+        async () => {
+          const sealing = await sealingFor(session, seen, { kind: 'approve' }, { onProgress });
+          return session.call(routes.approvePackage, at(seen, { sealing, sendAtOnce }));
+        },
+      ),
 
-    withdrawApproval: (seen: Package) => keep(session.call(routes.withdrawApproval, at(seen))),
+    withdrawApproval: (seen: Package) =>
+      move(
+        seen,
+        'withdraw',
+        ({ manualAt }) => manualAt === null,
+        () => session.call(routes.withdrawApproval, at(seen)),
+      ),
 
-    sendToday: (seen: Package) => keep(session.call(routes.sendPackageToday, at(seen))),
+    sendToday: (seen: Package) =>
+      move(
+        seen,
+        'send',
+        ({ occurrence }) => occurrence > seen.occurrence,
+        () => session.call(routes.sendPackageToday, at(seen)),
+      ),
 
     /** Mails the owner what this recipient will get. It opens only with `previewWords`. */
     async preview(seen: Package, recipientId: string) {
@@ -150,13 +211,17 @@ export function packageActions(session: VaultSession) {
 
     /** For a package that is not as it was sealed: the owner has looked, and wants it as it is shown. */
     async sealAsShown(seen: Package) {
-      const fields = fieldsOf(seen.id, checked(packageDraftSchema, seen));
+      const fields = fieldsOf(session, seen.id, checked(packageDraftSchema, seen));
       const sealing = await sealPackage(session, { ...seen, ...fields }, {});
       return keep(session.call(routes.savePackage, at(seen, { fields, sealing })));
     },
 
     async remove({ id }: Pick<Package, 'id'>) {
-      await keep(session.call(routes.deletePackage, { params: { id } }));
+      await attempt<unknown>(
+        `delete ${id}`,
+        () => keep(session.call(routes.deletePackage, { params: { id } })),
+        () => true,
+      );
     },
 
     /** Accepts the courier key that the server now offers, and seals every unsent delivery and activated package to it. */

@@ -5,7 +5,7 @@ import * as z from 'zod';
 import type { Person } from './contents';
 import type { PersonRecord } from './owner-records';
 import type { SaveOptions } from './packages';
-import { resealsFor } from './reseals';
+import { resealsFor, type NewConditions } from './reseals';
 import { withRows } from './snapshot-changes';
 import { checked } from './typed-input';
 import type { VaultSession } from './vault-session';
@@ -26,8 +26,12 @@ export const personDraftSchema = z
 
 export type PersonDraft = z.infer<typeof personDraftSchema>;
 
+interface PersonOptions extends SaveOptions {
+  conditions?: NewConditions;
+}
+
 export function peopleActions(session: VaultSession) {
-  async function save(id: string, seen: Person | null, typed: PersonDraft, options: SaveOptions = {}) {
+  async function save(id: string, seen: Person | null, typed: PersonDraft, options: PersonOptions = {}) {
     const { name, ...open } = checked(personDraftSchema, typed);
     const record: PersonRecord = { name, email: open.email, careOfId: open.careOfId };
     const { person, packages } = await session.call(routes.savePerson, {
@@ -35,7 +39,7 @@ export function peopleActions(session: VaultSession) {
       body: {
         revision: seen?.revision ?? 0,
         fields: { ...open, encRecord: session.sealOwnerRecord('person', id, record) },
-        ...(seen ? await resealsFor(session, seen, { ...seen, ...record }, options.onProgress) : { reseals: [] }),
+        ...(seen ? await resealsFor(session, seen, { ...seen, ...record }, options) : { reseals: [] }),
         sendAtOnce: options.sendAtOnce,
       },
     });
@@ -59,7 +63,7 @@ export function peopleActions(session: VaultSession) {
     },
 
     /** A changed name or address seals their packages again, in the same transaction. */
-    update(seen: Person, changes: Partial<PersonDraft>, options?: SaveOptions) {
+    update(seen: Person, changes: Partial<PersonDraft>, options?: PersonOptions) {
       const saving = () => save(seen.id, seen, { ...seen, ...changes }, options);
       // A delivery that fell due during the sealing needs sealing too, and is no change of the owner's.
       return saving().catch((error) =>

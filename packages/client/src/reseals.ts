@@ -1,10 +1,13 @@
-import { routes, type Reseals } from '@sealpost/contract';
+import type { ConditionTree } from '@sealpost/conditions';
+import { canMove, routes, type Reseals } from '@sealpost/contract';
 import { newId } from '@sealpost/sealing';
 import { mailAddressOf, type Person } from './contents';
 import { sealDeliveries } from './delivery-sealing';
 import { requireAsSealed } from './package-binding';
+import { sealEdit } from './package-edits';
 import { sealPackage, type OnProgress } from './package-sealing';
 import { inCareOf, packagesSealedFor } from './person-outlook';
+import { followedName } from './planning/automatic-names';
 import type { VaultSession } from './vault-session';
 
 /** A piece passes this only if it is one package, which the server's limit on a body has room for. */
@@ -31,27 +34,41 @@ function inPieces(session: VaultSession) {
   };
 }
 
-/** Seals again whatever holds a person's name or address. Nothing takes effect until the person is saved with it. */
+/** The conditions that are to change with a person, by package id. */
+export type NewConditions = ReadonlyMap<string, ConditionTree>;
+
+/**
+ * Seals again whatever holds a person's name or address, and edits the packages whose name or conditions follow them.
+ * Nothing takes effect until the person is saved with it.
+ */
 export async function resealsFor(
   session: VaultSession,
   seen: Person,
   changed: Person,
-  onProgress?: OnProgress,
+  { onProgress, conditions }: { onProgress?: OnProgress; conditions?: NewConditions },
 ) {
   const { contents } = session;
   const pieces = inPieces(session);
   const people = new Map(contents.peopleById).set(seen.id, changed);
   const hasMoved = mailAddressOf(seen, contents.peopleById) !== mailAddressOf(changed, people);
-  if (!hasMoved && seen.name === changed.name && seen.careOfId === changed.careOfId) return pieces.rest();
+  const changesEnvelopes = hasMoved || seen.name !== changed.name || seen.careOfId !== changed.careOfId;
+  const outdated = new Set(changesEnvelopes ? packagesSealedFor(seen.id, contents) : []);
 
-  const packages = packagesSealedFor(seen.id, contents);
-  for (const planned of packages) requireAsSealed(session, planned);
-  for (const [index, planned] of packages.entries()) {
-    const sealing = await sealPackage(session, planned, {
-      people,
-      onProgress: (share) => onProgress?.((index + share) / packages.length),
-    });
-    await pieces.add({ reseals: [{ packageId: planned.id, revision: planned.revision, sealing }] });
+  const work = contents.packages.flatMap((planned) => {
+    if (!canMove(planned.state, 'edit')) return [];
+    const moved = { ...planned, conditionTree: conditions?.get(planned.id) ?? planned.conditionTree };
+    const isRenamed = seen.name !== changed.name && planned.recipientIds.includes(seen.id);
+    const name = isRenamed ? followedName(planned, moved, contents.peopleById, people) : planned.name;
+    const draft = name !== planned.name || conditions?.has(planned.id) ? { ...moved, name } : undefined;
+    return draft || outdated.has(planned) ? { planned, draft } : [];
+  });
+  for (const { planned } of work) requireAsSealed(session, planned);
+  for (const [index, { planned, draft }] of work.entries()) {
+    const options = { people, onProgress: (share: number) => onProgress?.((index + share) / work.length) };
+    const sealed = draft
+      ? await sealEdit(session, planned, draft, options)
+      : { sealing: await sealPackage(session, planned, options) };
+    await pieces.add({ reseals: [{ packageId: planned.id, revision: planned.revision, ...sealed }] });
   }
   if (hasMoved) {
     const household = new Set<string | null>([seen, ...inCareOf(seen.id, contents)].map(({ id }) => id));

@@ -48,6 +48,8 @@ export type PackageChange =
   | { kind: 'time' };
 
 export interface Outcome<Package extends Progress = Progress> {
+  /** With the change made, and nothing sent yet. */
+  changed: Package;
   after: Package;
   /** What goes at once. Empty if a send is due with nothing to hold, and null if none is due. */
   sentItemIds: string[] | null;
@@ -86,12 +88,26 @@ export const needsTap = ({ conditionTree, manualAt }: { conditionTree: Condition
 export const goesByItself = (planned: Parameters<typeof needsTap>[0] & Pick<Progress, 'state'>) =>
   isLive(planned.state) && !needsTap(planned);
 
+type Stock = Schedule & Pick<Progress, 'sentItemIds'>;
+
+const canRunOut = (planned: Schedule) => repeats(planned) && planned.repeatContents !== 'everything';
+
+function unsentItems({ itemIds, sentItemIds }: Stock): string[] {
+  const sent = new Set(sentItemIds);
+  return itemIds.filter((id) => !sent.has(id));
+}
+
 /** What a send would hold now. It may be nothing. */
-export function itemsToSend(planned: Schedule & Pick<Progress, 'sentItemIds'>): string[] {
-  if (!repeats(planned) || planned.repeatContents === 'everything') return planned.itemIds;
-  const sent = new Set(planned.sentItemIds);
-  const unsent = planned.itemIds.filter((id) => !sent.has(id));
-  return planned.repeatContents === 'next' ? unsent.slice(0, 1) : unsent;
+export function itemsToSend(planned: Stock): string[] {
+  if (!canRunOut(planned)) return planned.itemIds;
+  return unsentItems(planned).slice(0, planned.repeatContents === 'next' ? 1 : undefined);
+}
+
+/** How many more sends would hold something, if nothing were added. */
+export function sendsLeft(planned: Stock): number {
+  if (!canRunOut(planned)) return Infinity;
+  const { length } = unsentItems(planned);
+  return planned.repeatContents === 'next' ? length : Math.min(1, length);
 }
 
 export const nothingNew = () =>
@@ -224,6 +240,7 @@ export function changePackage<Package extends Progress>(
   );
   const jumpsTheQueue = kind === 'sendToday' && repeats(before) && before.repeatContents === 'next';
   return {
+    changed,
     // A wait that is under way runs only while the package is active.
     after: after.state === 'active' || after.deathConfirmed ? after : { ...after, quorumAt: null },
     sentItemIds,

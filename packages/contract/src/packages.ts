@@ -9,7 +9,7 @@ import {
   revisionSchema,
   sealedSchema,
 } from './fields';
-import { MAX_PACKAGE_ITEMS, MAX_PACKAGE_RECIPIENTS, PACKAGE_BODY_BYTES } from './limits';
+import { MAX_PACKAGE_ITEMS, MAX_PACKAGE_RECIPIENTS, MAX_PACKAGES, PACKAGE_BODY_BYTES } from './limits';
 import { PACKAGE_STATES } from './package-states';
 import type { Route } from './route';
 import { sealedLengthOf, TEXT_LIMITS } from './text';
@@ -18,7 +18,7 @@ import { sealedLengthOf, TEXT_LIMITS } from './text';
 export const REPEAT_CONTENTS = ['everything', 'new', 'next'] as const;
 export type RepeatContents = (typeof REPEAT_CONTENTS)[number];
 
-const packageFieldsSchema = z.object({
+export const packageFieldsSchema = z.object({
   /** The owner's own record: name, note, greeting, and the lists below where the server cannot add to them. */
   encRecord: sealedSchema(512 * 1024),
   // JSON writes control characters and broken ones as \u escapes, and a database takes neither kind.
@@ -105,6 +105,11 @@ export const packageRoutes = {
     body: atRevision.extend({
       fields: packageFieldsSchema,
       sealing: sealingSchema.optional(),
+      /** New drafts that are made with this edit, or not at all. */
+      copies: z
+        .array(z.object({ id: idSchema, fields: packageFieldsSchema }))
+        .max(MAX_PACKAGES)
+        .default([]),
       sendAtOnce: consentSchema,
     }),
     maxBodyBytes: PACKAGE_BODY_BYTES,

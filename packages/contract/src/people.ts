@@ -2,7 +2,13 @@ import { calendarDateSchema, timeZoneSchema } from '@sealpost/conditions';
 import * as z from 'zod';
 import { byId, emailSchema, idSchema, instantSchema, revisionSchema, sealedSchema } from './fields';
 import { MAX_PACKAGE_RECIPIENTS, MAX_PACKAGES, PACKAGE_BODY_BYTES } from './limits';
-import { consentSchema, deliverySealingSchema, packageRowSchema, sealingSchema } from './packages';
+import {
+  consentSchema,
+  deliverySealingSchema,
+  packageFieldsSchema,
+  packageRowSchema,
+  sealingSchema,
+} from './packages';
 import type { Route } from './route';
 import { sealedLengthOf, TEXT_LIMITS } from './text';
 
@@ -30,7 +36,15 @@ export const personRowSchema = personFieldsSchema.extend({
 /** What is sealed again when a person's name or address changes. */
 const resealsSchema = z.object({
   reseals: z
-    .array(z.object({ packageId: idSchema, revision: revisionSchema, sealing: sealingSchema }))
+    .array(
+      z.object({
+        packageId: idSchema,
+        revision: revisionSchema,
+        /** An edit of the package that goes with the change, such as to a name or a clock that follows the person. */
+        fields: packageFieldsSchema.optional(),
+        sealing: sealingSchema.optional(),
+      }),
+    )
     .max(MAX_PACKAGES),
   resends: z
     .array(z.object({ deliveryId: idSchema, sealing: deliverySealingSchema }))

@@ -2,7 +2,8 @@ import type { Package } from '@sealpost/client';
 import { type ConditionTree, conditionTreeSchema, sameConditions } from '@sealpost/conditions';
 import { type Href, router } from 'expo-router';
 import { z } from 'zod';
-import { savePackageEdit } from '@/store/packageMoves';
+import { useDrafts } from '@/store/drafts';
+import { savePackageEdit, splitPackage } from '@/store/packageMoves';
 import { confirm, toast } from '@/store/prompts';
 import { useAction } from './useAction';
 import { useDraft } from './useDraft';
@@ -11,6 +12,14 @@ import { useVault } from './useVault';
 
 /** `base` is the saved tree that the edit began from, which tells whether another device has changed it since. */
 const editSchema = z.object({ base: conditionTreeSchema, tree: conditionTreeSchema }).nullable();
+
+const draftName = ({ id }: Package) => `conditions:${id}`;
+
+/** Whether this device holds changes to a package's conditions that were left for later. */
+export function useHasUnsavedConditions(saved: Package): boolean {
+  const draft = editSchema.safeParse(useDrafts((drafts) => drafts[draftName(saved)])).data;
+  return Boolean(draft && !sameConditions(draft.tree, saved.conditionTree));
+}
 
 const agreesToReplace = () =>
   confirm({
@@ -33,7 +42,7 @@ const agreesToSplit = ({ name, state }: Package) =>
 /** The unsaved conditions of a package, which outlast a lock or a restart, and the ways of finishing with them. */
 export function useConditionEdit(saved: Package) {
   const vault = useVault();
-  const { draft, setDraft, discard } = useDraft(`conditions:${saved.id}`, editSchema, null);
+  const { draft, setDraft, discard } = useDraft(draftName(saved), editSchema, null);
   const edit = draft && !sameConditions(draft.tree, saved.conditionTree) ? draft : null;
   const tree = edit?.tree ?? saved.conditionTree;
   const changedElsewhere = edit !== null && !sameConditions(edit.base, saved.conditionTree);
@@ -58,7 +67,8 @@ export function useConditionEdit(saved: Package) {
   });
   const split = useAction(async () => {
     if (!(await agreesToSplit(saved))) return;
-    const packages = await vault.packages.split(saved, { conditionTree: tree });
+    const packages = await splitPackage(vault, saved, { conditionTree: tree });
+    if (!packages) return;
     const drafts = packages.filter(({ state }) => state === 'draft').map(({ id }) => id);
     finish(`/package/review?ids=${drafts.join(',')}`);
   });

@@ -7,7 +7,9 @@ import {
   beforeSendingAtOnce,
   beforeSendNow,
   outcomeOf,
+  peopleWith,
   sendsOnActivation,
+  splitByRecipient,
   type MoveQuestion,
   type OpenVault,
   type Package,
@@ -21,7 +23,7 @@ import { confirm } from './prompts';
 type OnProgress = SaveOptions['onProgress'];
 
 /** The server has the last word on what sends at once, so its refusal is what raises the question. */
-async function withConsent(question: MoveQuestion, move: (sendAtOnce: boolean) => Promise<Package>) {
+async function withConsent<Moved>(question: MoveQuestion, move: (sendAtOnce: boolean) => Promise<Moved>) {
   try {
     return await move(false);
   } catch (failure) {
@@ -30,25 +32,47 @@ async function withConsent(question: MoveQuestion, move: (sendAtOnce: boolean) =
   }
 }
 
-export async function savePackageEdit(
+/** A report of the owner's death stands on this package. */
+export const isReported = ({ contents }: OpenVault, { id }: Package) =>
+  contents.verifications.some(({ packageId, cancellable }) => packageId === id && cancellable);
+
+/** Says what an edit would bring about, and has `save` make it if the owner agrees. */
+async function withAgreement<Saved>(
   vault: OpenVault,
   seen: Package,
   changes: Partial<PackageDraft>,
-  onProgress?: OnProgress,
+  save: (sendAtOnce: boolean) => Promise<Saved>,
 ) {
   const edited = { ...seen, ...changes };
-  const { peopleById, verifications } = vault.contents;
+  const { peopleById } = vault.contents;
   const needCards = edited.recipientIds.filter((id) => !seen.keyCards || !seen.recipientIds.includes(id));
   if (isLive(seen.state) && edited.keyCards && needCards.length > 0) {
     if (!(await confirm(beforeRequiringCards([{ ...edited, recipientIds: needCards }], peopleById)))) return;
   }
   const outcome = outcomeOf(seen, { kind: 'edit', schedule: edited }, peopleById, vault.now());
-  const isReported = verifications.some(({ packageId, cancellable }) => packageId === seen.id && cancellable);
-  const question = beforeSaving(edited, outcome, isReported, peopleById);
+  const question = beforeSaving(edited, outcome, isReported(vault, seen), peopleById);
   if (question && !(await confirm(question))) return;
   const isAgreed = Boolean(outcome.sentItemIds?.length);
   return withConsent(beforeSendingAtOnce('edit', [edited], peopleById), (sendAtOnce) =>
-    vault.packages.update(seen, changes, { sendAtOnce: sendAtOnce || isAgreed, onProgress }),
+    save(sendAtOnce || isAgreed),
+  );
+}
+
+export const savePackageEdit = (
+  vault: OpenVault,
+  seen: Package,
+  changes: Partial<PackageDraft>,
+  onProgress?: OnProgress,
+) =>
+  withAgreement(vault, seen, changes, (sendAtOnce) =>
+    vault.packages.update(seen, changes, { sendAtOnce, onProgress }),
+  );
+
+export function splitPackage(vault: OpenVault, seen: Package, changes: Partial<PackageDraft>) {
+  const whole = { ...seen, ...changes };
+  const [kept = whole] = splitByRecipient(whole, peopleWith(whole.recipientIds, vault.contents.peopleById));
+  return withAgreement(vault, seen, kept, (sendAtOnce) =>
+    vault.packages.split(seen, changes, { sendAtOnce }),
   );
 }
 
@@ -82,7 +106,7 @@ export async function activatePackages(
 }
 
 export const pausePackage = async (vault: OpenVault, seen: Package) =>
-  (await confirm(beforePausing(seen))) ? vault.packages.pause(seen) : undefined;
+  (await confirm(beforePausing(seen, isReported(vault, seen)))) ? vault.packages.pause(seen) : undefined;
 
 export const resumePackage = (vault: OpenVault, seen: Package) =>
   withConsent(beforeSendingAtOnce('resume', [seen], vault.contents.peopleById), (sendAtOnce) =>
@@ -90,7 +114,7 @@ export const resumePackage = (vault: OpenVault, seen: Package) =>
   );
 
 export async function sendPackageNow(vault: OpenVault, seen: Package, reader: Reader) {
-  const { move, question } = beforeSendNow(seen, vault.contents.peopleById, vault.now(), reader);
+  const { move, question } = beforeSendNow(seen, vault.contents, vault.now(), reader);
   if (!(await confirm(question))) return undefined;
   if (move === 'send-today') await vault.packages.sendToday(seen);
   else await vault.packages.approve(seen, { sendAtOnce: move === 'send' });

@@ -12,8 +12,8 @@ import {
   type SaveOptions,
 } from '@sealpost/client';
 import { formatList, formatZone } from '@sealpost/conditions';
-import { isRefusal } from '@sealpost/contract';
-import { savePackageEdit } from './packageMoves';
+import { isRefusal, verifiersOf } from '@sealpost/contract';
+import { isReported } from './packageMoves';
 import { confirm } from './prompts';
 
 const quoted = (named: { name: string }[]) => formatList(named.map(({ name }) => `“${name}”`));
@@ -31,12 +31,19 @@ function agreesToNewAddress(vault: OpenVault, seen: Person, draft: PersonDraft) 
   const before = mailAddressOf(seen, contents.peopleById);
   const after = mailAddressOf({ ...seen, ...draft }, contents.peopleById);
   const mailed = packagesMailedTo(seen.id, contents);
-  if (before === after || mailed.length === 0) return true;
+  const reported = packagesNeeding(seen.id, contents).filter(
+    (one) => isReported(vault, one) && verifiersOf(one).includes(seen.id),
+  );
+  if (before === after || mailed.length + reported.length === 0) return true;
   return confirm({
     title: `Send to ${after} from now on?`,
-    message:
-      `This holds for ${quoted(mailed)}. Links already sent to ${before} stop working; ` +
-      'you can resend them from Activity.',
+    message: [
+      mailed.length > 0 &&
+        `This holds for ${quoted(mailed)}. Links already sent to ${before} stop working; you can resend them from Activity.`,
+      reported.length > 0 && `It cancels the report of your death for ${quoted(reported)}.`,
+    ]
+      .filter(Boolean)
+      .join(' '),
     confirmLabel: 'Change address',
   });
 }
@@ -54,27 +61,20 @@ function agreesToSendAtOnce({ contents }: OpenVault, packageIds: string[]) {
 }
 
 /** A time keeps the zone that it was set in, so the owner is asked whether it should move with the person. */
-async function offerNewClock(
-  vault: OpenVault,
-  seen: Person,
-  timeZone: string,
-  onProgress: SaveOptions['onProgress'],
-) {
+async function conditionsOnNewClock(vault: OpenVault, seen: Person, timeZone: string) {
   const following = packagesFollowing(seen, timeZone, vault.contents, vault.now());
-  if (following.length === 0) return;
+  if (following.length === 0) return undefined;
+  const reported = following.filter((one) => isReported(vault, one.seen)).map((one) => one.seen);
   const [before, after] = [formatZone(seen.timeZone), formatZone(timeZone)];
   const agreed = await confirm({
     title: `Send on ${after} too?`,
-    message: `${quoted(following.map((one) => one.seen))} would keep the same day and hour, but on ${after} instead of ${before}.`,
+    message:
+      `${quoted(following.map((one) => one.seen))} would keep the same day and hour, but on ${after} instead of ${before}.` +
+      (reported.length > 0 ? ` That also cancels the report of your death for ${quoted(reported)}.` : ''),
     confirmLabel: `Use ${after}`,
     cancelLabel: `Keep ${before}`,
   });
-  if (!agreed) return;
-  for (const [index, { seen: planned, conditionTree }] of following.entries()) {
-    await savePackageEdit(vault, planned, { conditionTree }, (share) =>
-      onProgress?.((index + share) / following.length),
-    );
-  }
+  return agreed ? new Map(following.map((one) => [one.seen.id, one.conditionTree])) : undefined;
 }
 
 /** Gives undefined if the owner thought better of it. */
@@ -89,14 +89,13 @@ export async function savePerson(
   if (meant && !(await keepsOddAddress(email, meant))) return undefined;
   if (!seen) return vault.people.add(draft);
   if (!(await agreesToNewAddress(vault, seen, draft))) return undefined;
-  // The packages go first: if one fails, saving again offers the rest.
-  await offerNewClock(vault, seen, draft.timeZone, onProgress);
+  const conditions = await conditionsOnNewClock(vault, seen, draft.timeZone);
   try {
-    return await vault.people.update(seen, draft, { onProgress });
+    return await vault.people.update(seen, draft, { onProgress, conditions });
   } catch (failure) {
     if (!isRefusal(failure, 'consent_needed')) throw failure;
     if (!(await agreesToSendAtOnce(vault, failure.details.packageIds ?? []))) return undefined;
-    return vault.people.update(seen, draft, { onProgress, sendAtOnce: true });
+    return vault.people.update(seen, draft, { onProgress, conditions, sendAtOnce: true });
   }
 }
 

@@ -5,3 +5,4 @@ export { packagesFollowing } from './relocation';
 export { afterDeath, TEMPLATE_IDS, TEMPLATES, type TemplateId } from './templates';
 export * from './upcoming';
 export * from './opening';
+export { splitByRecipient } from './handover';

@@ -1,10 +1,11 @@
 // What an owner has chosen so far on the way to one or more new packages.
-import { conditionTreeSchema } from '@sealpost/conditions';
+import { conditionTreeSchema, type ConditionTree } from '@sealpost/conditions';
 import { REPEAT_CONTENTS, TEXT_LIMITS } from '@sealpost/contract';
 import { newId } from '@sealpost/sealing';
 import * as z from 'zod';
 import type { Contents, Package, Person } from '../contents';
 import type { PackageDraft } from '../packages';
+import { automaticName } from './automatic-names';
 import { birthdayPeopleIn, onBirthdaysOf, renamed } from './handover';
 import { namesOf, peopleWith } from './names';
 import { TEMPLATE_IDS, TEMPLATES, type Occasion, type TemplateId } from './templates';
@@ -159,9 +160,12 @@ export const makesOneEach = ({ source, template }: PackagePlan): boolean =>
 export const stepsOf = ({ source, template }: PackagePlan): PlanStep[] =>
   source || TEMPLATES[template].settled ? ['who', 'what', 'review'] : ['who', 'what', 'when', 'review'];
 
-function suggestionFor({ source, template }: PackagePlan, occasion: Occasion) {
+function suggestionFor({ source, template }: PackagePlan, occasion: Occasion, chosen?: ConditionTree) {
   const { name, tree } = TEMPLATES[template];
-  if (!source) return { name: name(occasion), conditionTree: tree(occasion) };
+  if (!source) {
+    const conditionTree = chosen ?? tree(occasion);
+    return { name: automaticName(name, namesOf(occasion.recipients), conditionTree), conditionTree };
+  }
   return {
     name: source.madeFor ? renamed(source.name, source.madeFor, namesOf(occasion.recipients)) : source.name,
     conditionTree: onBirthdaysOf(occasion.recipients[0], source.conditionTree, source.birthdayIds),
@@ -184,7 +188,7 @@ export function packagesOf(
 
   function planned(key: string, recipients: [Person, ...Person[]]): PlannedPackage {
     const part = plan.parts[key] ?? newPart();
-    const suggested = suggestionFor(plan, { recipients, people, age, now });
+    const suggested = suggestionFor(plan, { recipients, people, age, now }, part.conditionTree);
     return {
       id: part.packageId,
       part: key,

@@ -72,6 +72,8 @@ const made = (plan: PackagePlan, at = now) => packagesOf(plan, { people, peopleB
 const saved = (more: Partial<Package>) =>
   ({
     ...made(planFor('manual', 'Maya'))[0],
+    itemIds: ['letter'],
+    sentItemIds: [],
     state: 'active',
     activatedAt: now.toISOString(),
     evaluatedUntil: null,
@@ -83,7 +85,12 @@ const saved = (more: Partial<Package>) =>
   }) as Package;
 const firstSends = (plan: PackagePlan, at = now) =>
   made(plan, at).map((draft) =>
-    nextSends(saved({ ...draft, activatedAt: null }), peopleById, at, 1)[0]?.toISOString(),
+    nextSends(
+      saved({ ...draft, itemIds: ['letter'], activatedAt: null }),
+      peopleById,
+      at,
+      1,
+    )[0]?.toISOString(),
   );
 
 const on = (date: string) => dateCondition({ date, time: '09:00', timeZone: TORONTO });
@@ -200,7 +207,7 @@ describe('a copy for someone else', () => {
 
 describe('what is asked first', () => {
   const sendNow = (conditionTree: Package['conditionTree']) =>
-    beforeSendNow(saved({ conditionTree }), peopleById, now, reader);
+    beforeSendNow(saved({ conditionTree }), { peopleById, itemsById: new Map() }, now, reader);
 
   test('Send now says that it sends, and to whom', () => {
     expect(sendNow(allOf(manualCondition()))).toMatchObject({

@@ -2,7 +2,7 @@
 import { describeNode, factsOf, sendNowEffect, sendsAtOnce, type Reader } from '@sealpost/conditions';
 import { isLive, repeats, type Outcome } from '@sealpost/contract';
 import type { Contents, Package, Person } from '../contents';
-import { conditionContext } from '../package-outlook';
+import { conditionContext, outcomeOf } from '../package-outlook';
 import type { PackageDraft } from '../packages';
 import { namesOf, peopleWith } from './names';
 
@@ -18,6 +18,9 @@ export interface MoveQuestion {
 
 const MOST_NAMES = 10;
 const FINAL = 'An email can’t be called back.';
+
+export const SENT_CARRIES_ON =
+  'What has already gone is not paused: its links work and its reminders go, unless you revoke them.';
 
 const everyoneIn = (drafts: PackageDraft[], people: People) =>
   namesOf(peopleWith([...new Set(drafts.flatMap(({ recipientIds }) => recipientIds))], people), MOST_NAMES);
@@ -76,11 +79,15 @@ export const beforeRequiringCards = (drafts: PackageDraft[], people: People): Mo
   cancelLabel: 'Not yet',
 });
 
-export const beforePausing = (seen: Package): MoveQuestion => ({
+export const beforePausing = (seen: Package, isReported = false): MoveQuestion => ({
   title: 'Pause this package?',
   message: paragraphs(
-    'Nothing is sent until you resume it, and only you can. A pause also holds it back after your death.',
+    `Nothing ${seen.occurrence > 0 ? 'more ' : ''}is sent until you resume it, and only you can. A pause also holds it back after your death.`,
+    seen.occurrence > 0 && SENT_CARRIES_ON,
     repeats(seen) && 'Repeats that fall inside the pause are skipped.',
+    isReported &&
+      !seen.deathConfirmed &&
+      'The report of your death stays, but any wait on it starts afresh when you resume.',
   ),
   confirmLabel: 'Pause',
 });
@@ -88,7 +95,7 @@ export const beforePausing = (seen: Package): MoveQuestion => ({
 /** `send` and `approve` both make the Manual condition true, but only `send` may send at once. */
 export function beforeSendNow(
   seen: Package,
-  people: People,
+  { peopleById: people, itemsById }: Pick<Contents, 'peopleById' | 'itemsById'>,
   now: Date,
   reader: Reader,
 ): { move: 'send' | 'approve' | 'send-today'; question: MoveQuestion } {
@@ -108,10 +115,16 @@ export function beforeSendNow(
     );
     return { move: 'approve', question: { title: 'Approve it now?', message, confirmLabel: 'Approve' } };
   }
-  const afterwards = repeats(seen) ? 'as one extra send. Its repeats carry on' : 'and will not be sent again';
+  const { usesPlannedItemId, ends } = outcomeOf(seen, { kind: 'sendToday' }, people, now);
+  const planned = itemsById.get(usesPlannedItemId ?? '');
+  const afterwards = !ends ? 'as one extra send. Its repeats carry on' : 'and will not be sent again';
   const question = {
     title: 'Send today instead of waiting?',
-    message: `${goes}, ${afterwards}. ${FINAL}`,
+    message: paragraphs(
+      `${goes}, ${afterwards}. ${FINAL}`,
+      planned !== undefined &&
+        `This uses “${planned.title}”, which was next in line. Each item after it then goes one send earlier.`,
+    ),
     confirmLabel: 'Send today',
   };
   return { move: 'send-today', question };

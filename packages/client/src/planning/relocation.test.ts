@@ -27,6 +27,9 @@ function zonesAfter(conditions, { to = SYDNEY, now = '2027-01-05T12:00:00Z', ...
     state: 'active',
     activatedAt: '2027-01-01T00:00:00Z',
     recipientIds: ['maya'],
+    itemIds: ['letter'],
+    repeatContents: 'everything',
+    sentItemIds: [],
     conditionTree: allOf(...conditions),
     ...more,
   };

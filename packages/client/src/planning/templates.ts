@@ -16,7 +16,7 @@ import {
 } from '@sealpost/conditions';
 import type { RepeatContents } from '@sealpost/contract';
 import type { Person } from '../contents';
-import { namesOf } from './names';
+import type { NamePattern } from './automatic-names';
 
 export const TEMPLATE_IDS = [
   'grow-up',
@@ -46,15 +46,13 @@ interface Template {
   /** Who is chosen settles the conditions, so there is nothing more to ask. */
   settled?: boolean;
   repeatContents?: RepeatContents;
-  name: (occasion: Occasion) => string;
+  name: NamePattern;
   tree: (occasion: Occasion) => ConditionTree;
 }
 
 const MORNING = '09:00';
 /** With more verifiers than this, the owner must choose among them. */
 const MOST_PRESELECTED = 5;
-
-const forThem = ({ recipients }: Occasion) => `For ${namesOf(recipients)}`;
 
 const theirToday = ({ recipients: [first], now }: Occasion) => clockAt(now, first.timeZone).date;
 
@@ -91,20 +89,20 @@ export const TEMPLATES: Record<TemplateId, Template> = {
     hint: 'Letters and photos for the day each child comes of age.',
     onBirthdays: true,
     settled: true,
-    name: (occasion) => `${forThem(occasion)} at ${occasion.age}`,
+    name: 'atAge',
     tree: ({ recipients, age }) => turning(recipients[0], age),
   },
   death: {
     title: 'If I die',
     hint: 'Papers and last words, once people you trust confirm it.',
-    name: (occasion) => `${forThem(occasion)}, when I’m gone`,
+    name: 'gone',
     tree: (occasion) => allOf(afterDeath(occasion)),
   },
   anniversaries: {
     title: 'Anniversaries after I’m gone',
     hint: 'One letter a year, on a day that was yours together.',
     repeatContents: 'next',
-    name: (occasion) => `${forThem(occasion)}, each year`,
+    name: 'yearly',
     tree: (occasion) => allOf(afterDeath(occasion), repeating('yearly', '', occasion)),
   },
   birthday: {
@@ -112,27 +110,27 @@ export const TEMPLATES: Record<TemplateId, Template> = {
     hint: 'On the morning of their next birthday, wherever they live.',
     onBirthdays: true,
     settled: true,
-    name: ({ recipients }) => `Happy birthday, ${namesOf(recipients)}`,
+    name: 'birthday',
     tree: nextBirthday,
   },
   monthly: {
     title: 'Every month',
     hint: 'Whatever is new, such as photos for grandparents far away.',
     repeatContents: 'new',
-    name: (occasion) => `${forThem(occasion)}, every month`,
+    name: 'monthly',
     tree: (occasion) => allOf(repeating('monthly', monthsAfter(theirToday(occasion), 1, 1), occasion)),
   },
   manual: {
     title: 'When I say',
-    hint: 'Sealed and ready. It goes when you tap Send now.',
+    hint: 'Kept ready. It goes when you tap Send now.',
     settled: true,
-    name: forThem,
+    name: 'plain',
     tree: () => allOf(manualCondition()),
   },
   blank: {
     title: 'Start from blank',
     hint: 'Any date, age, repeat or mix of conditions.',
-    name: forThem,
+    name: 'plain',
     tree: emptyTree,
   },
 };

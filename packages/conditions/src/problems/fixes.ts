@@ -125,6 +125,8 @@ function fixesFor(
       if (!timeZone || isGroup(node)) return [];
       return [edit(`Use ${formatZone(timeZone)}`, updateCondition(tree, inZone(node, timeZone)))];
     }
+    case 'repeats-soon':
+      return [open('Start it later')];
     case 'repeat-ends-before-start':
     case 'repeat-never-falls':
       return [open('Change the end')];

@@ -36,6 +36,7 @@ const WARNING_CODES = [
   'skipped-time',
   'repeated-time',
   'night-arrival',
+  'repeats-soon',
 ] as const;
 
 export const PROBLEM_CODES = [...ERROR_CODES, ...WARNING_CODES] as const;
@@ -66,8 +67,16 @@ export interface ProblemContext {
   people: readonly ConditionPerson[];
   recipientIds: readonly string[];
   now: Instant;
-  /** What an active or paused package holds now. Leave it out for a draft: all of a draft is new. */
-  saved?: { tree: ConditionTree; facts: Facts };
+  /** Leave it out for a draft: all of a draft is new. */
+  saved?: {
+    /** The conditions that the active or paused package has now. */
+    tree: ConditionTree;
+    /** As they will be once the tree in hand is saved. */
+    facts: Facts;
+    isPaused?: boolean;
+    /** How many more sends have something to hold, if the items can run out. */
+    sendsLeft?: number;
+  };
 }
 
 const warningCodes: readonly ProblemCode[] = WARNING_CODES;

@@ -164,12 +164,24 @@ const warnings = [
     'Pick another',
   ],
   ['night-arrival', allOf(on('2027-02-01', '11:00')), 'It arrives at 03:00 for Priya.', 'Use Sydney time'],
+  [
+    'repeats-soon',
+    allOf(every('weekly', '2027-01-04', { time: '18:00' })),
+    'It was last due on 8 January 2027, and with this change it goes again on 11 January 2027.',
+    'Start it later',
+  ],
 ];
 
 const contexts = {
   'already-sent': to('maya', sent),
   'other-birthday': to('maya leo'),
   'night-arrival': to('priya'),
+  'repeats-soon': to('maya', {
+    saved: {
+      tree: allOf(every('weekly', '2027-01-01')),
+      facts: { activatedAt: '2027-01-01T00:00:00Z', birthDates: {} },
+    },
+  }),
 };
 
 describe.each([

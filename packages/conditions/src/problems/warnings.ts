@@ -1,9 +1,10 @@
 import { birthdayOf, BIRTHDAY_TIME, type Facts, NEVER, trueFrom, withAllGranted } from '../schedule/facts';
 import { type Occurrence, occurrencesFrom } from '../schedule/repeats';
-import { millisOf } from '../time/calendar';
+import { repeatOpensAt } from '../schedule/sends';
+import { DAY, millisOf } from '../time/calendar';
 import { clockAt, isTimeZone, offsetAt, resolveWallTime } from '../time/zones';
 import type { Condition, ConditionGroup, ConditionTree } from '../tree/schema';
-import { conditionsIn, conditionsOfKind, groupsIn, hasRepeat, needs } from '../tree/walk';
+import { conditionsIn, conditionsOfKind, groupsIn, hasRepeat, needs, sameConditions } from '../tree/walk';
 import { isSound } from './flaws';
 import { personIn, type Problem, problemAt, type ProblemContext } from './problem';
 
@@ -11,6 +12,7 @@ const NIGHT_ENDS = '06:00';
 /** Clocks are only ever changed between these hours. */
 const CLOCK_CHANGES = { from: '22:00', until: '04:00' };
 const YEAR_OF = { weekly: 53, monthly: 12, yearly: 1 };
+const SHORTEST_GAP_MS = { weekly: 7 * DAY, monthly: 28 * DAY, yearly: 365 * DAY };
 
 function otherBirthdays(tree: ConditionTree, { recipientIds }: ProblemContext): Problem[] {
   const ages = conditionsOfKind(tree, 'age').filter(({ params }) => params.recipientId !== '');
@@ -86,6 +88,29 @@ function clockWarnings(condition: Condition, facts: Facts, context: ProblemConte
   ];
 }
 
+/** A changed repeat that falls soon after the one that it replaces last fell, as from 09:00 to 18:00 on the same day. */
+function repeatsSoon(tree: ConditionTree, facts: Facts, { saved, now }: ProblemContext): Problem[] {
+  if (!saved) return [];
+  const onlyIn = (one: ConditionTree, other: ConditionTree) =>
+    conditionsOfKind(one, 'recurring').filter(
+      (repeat) => isSound(repeat) && !conditionsIn(other).some((each) => sameConditions(each, repeat)),
+    );
+  return onlyIn(tree, saved.tree).flatMap((repeat) => {
+    const from = Math.max(millisOf(now), repeatOpensAt(tree, repeat.id, facts));
+    const [next] = occurrencesFrom(repeat.params, from, 1);
+    if (!next) return [];
+    const since = next.millis - SHORTEST_GAP_MS[repeat.params.frequency] / 2;
+    const last = onlyIn(saved.tree, tree)
+      .flatMap(({ id, params }) => {
+        const openedAt = repeatOpensAt(saved.tree, id, { ...facts, evaluatedUntil: null });
+        return occurrencesFrom(params, Math.max(since, openedAt), YEAR_OF[params.frequency]);
+      })
+      .filter(({ millis }) => millis <= millisOf(now))
+      .at(-1);
+    return last ? [problemAt(repeat, 'repeats-soon', { date: last.date })] : [];
+  });
+}
+
 export function findWarnings(tree: ConditionTree, facts: Facts, context: ProblemContext): Problem[] {
   const sound = conditionsIn(tree).filter(isSound);
   const lone = sound.filter((condition) => condition.kind === 'death' && condition.params.quorum === 1);
@@ -95,6 +120,7 @@ export function findWarnings(tree: ConditionTree, facts: Facts, context: Problem
       ...manualWithDeath(group),
       ...overtaken(group, facts, millisOf(context.now)),
     ]),
+    ...repeatsSoon(tree, facts, context),
     ...lone.map((condition) => problemAt(condition, 'lone-verifier')),
     ...sound.flatMap((condition) => clockWarnings(condition, facts, context)),
   ];

@@ -1,17 +1,22 @@
 /** The sentences after a summary, for what its short phrases leave out. */
 import { factsOf, personIn } from '../problems/problem';
 import { birthdayOf } from '../schedule/facts';
-import { occurrencesFrom } from '../schedule/repeats';
-import { dateParts, millisOf } from '../time/calendar';
+import { dateParts } from '../time/calendar';
 import type { Condition, ConditionOf, ConditionTree } from '../tree/schema';
 import { conditionsIn } from '../tree/walk';
 import { formatDate, formatOwnClock, formatTime, zoneCity } from './dates';
 import type { WordingContext } from './names';
-import { confirmers, waitPasses } from './phrases';
+import { confirmers, nextOccurrence, waitPasses } from './phrases';
 
 const isLeapDay = (date: string | null | undefined) => date?.endsWith('-02-29') === true;
 
-function repeatNotes({ params }: ConditionOf<'recurring'>, { now, reader }: WordingContext): string[] {
+function repeatNotes(
+  tree: ConditionTree,
+  repeat: ConditionOf<'recurring'>,
+  context: WordingContext,
+): string[] {
+  const { params } = repeat;
+  const { reader } = context;
   const notes: string[] = [];
   const { day } = dateParts(params.startDate);
   if (params.frequency === 'yearly' && isLeapDay(params.startDate)) {
@@ -21,7 +26,7 @@ function repeatNotes({ params }: ConditionOf<'recurring'>, { now, reader }: Word
     notes.push(`A February without a ${formatDate(params.startDate, 'ordinal')} uses its last day.`);
   }
   // The gap between two clocks changes through the year, so this names one occurrence.
-  const [next] = occurrencesFrom(params, millisOf(now), 1);
+  const next = nextOccurrence(tree, repeat, context);
   const own = next && formatOwnClock(next.millis, params.timeZone, reader);
   if (own) {
     const time = formatTime(params.time, reader.hour12);
@@ -30,7 +35,7 @@ function repeatNotes({ params }: ConditionOf<'recurring'>, { now, reader }: Word
   return notes;
 }
 
-function conditionNotes(condition: Condition, isAlone: boolean, context: WordingContext): string[] {
+function conditionNotes(tree: ConditionTree, condition: Condition, context: WordingContext): string[] {
   switch (condition.kind) {
     case 'death':
       return [
@@ -40,16 +45,19 @@ function conditionNotes(condition: Condition, isAlone: boolean, context: Wording
       const birthday = birthdayOf(condition, factsOf(context));
       const birthDate = personIn(context, condition.params.recipientId)?.birthDate;
       if (!birthday || !isLeapDay(birthDate) || isLeapDay(birthday)) return [];
+      const isAlone = conditionsIn(tree).length === 1;
       return [`${isAlone ? 'That year' : dateParts(birthday).year} has no 29 February.`];
     }
     case 'recurring':
-      return repeatNotes(condition, context);
+      return repeatNotes(tree, condition, context);
     default:
       return [];
   }
 }
 
 export function notesFor(tree: ConditionTree, context: WordingContext): string[] {
-  const conditions = conditionsIn(tree);
-  return [...new Set(conditions.flatMap((each) => conditionNotes(each, conditions.length === 1, context)))];
+  const notes = conditionsIn(tree).flatMap((each) => conditionNotes(tree, each, context));
+  if (context.saved?.sendsLeft === 0)
+    notes.push('Everything inside has been sent, so each send is skipped until you add more.');
+  return [...new Set(notes)];
 }

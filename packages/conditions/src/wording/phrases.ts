@@ -3,9 +3,10 @@ import { isSound } from '../problems/flaws';
 import { factsOf } from '../problems/problem';
 import { NEVER, trueFrom } from '../schedule/facts';
 import { occurrencesFrom } from '../schedule/repeats';
+import { repeatOpensAt } from '../schedule/sends';
 import { dateParts, type Instant, millisOf } from '../time/calendar';
 import { clockAt, instantOf } from '../time/zones';
-import type { Condition, ConditionKind, ConditionNode, ConditionOf } from '../tree/schema';
+import type { Condition, ConditionKind, ConditionNode, ConditionOf, ConditionTree } from '../tree/schema';
 import { isGroup } from '../tree/walk';
 import { formatDate, formatOwnClock, formatTime, formatZone, zoneCity } from './dates';
 import { capitalised, countOf, formatList, nameOf, type WordingContext } from './names';
@@ -66,11 +67,36 @@ const repeatTime = ({ time, timeZone }: Repeat, { reader }: WordingContext) =>
 export const repeatPattern = (repeat: Repeat, context: WordingContext): string =>
   `${repeatDay(repeat)} at ${repeatTime(repeat, context)}`;
 
+/** When a repeat can first send, which is NEVER while it waits for something that has no date. */
+const opensAt = (tree: ConditionTree | undefined, id: string, context: WordingContext) =>
+  Math.max(millisOf(context.now), tree ? repeatOpensAt(tree, id, factsOf(context)) : -Infinity);
+
+/** The next time that a repeat sends, or the soonest that it could. */
+export function nextOccurrence(
+  tree: ConditionTree | undefined,
+  repeat: ConditionOf<'recurring'>,
+  context: WordingContext,
+) {
+  const from = opensAt(tree, repeat.id, context);
+  return occurrencesFrom(repeat.params, from === NEVER ? millisOf(context.now) : from, 1)[0];
+}
+
 /** "from 31 January 2027 until you stop it". It starts at the next occurrence, since past ones are never sent. */
-export function repeatRange(repeat: Repeat, { now }: WordingContext): string {
-  const [next] = occurrencesFrom(repeat, millisOf(now), 1);
-  const end = repeat.endDate ? formatDate(repeat.endDate) : 'you stop it';
-  return `from ${formatDate(next?.date ?? repeat.startDate)} until ${end}`;
+export function repeatRange(
+  tree: ConditionTree | undefined,
+  repeat: ConditionOf<'recurring'>,
+  context: WordingContext,
+  qualifier = '',
+): string {
+  const { startDate, endDate } = repeat.params;
+  const start = formatDate(nextOccurrence(tree, repeat, context)?.date ?? startDate);
+  return `from ${start}${qualifier} until ${endDate ? formatDate(endDate) : 'you stop it'}`;
+}
+
+/** What sets off "Right away", or anything else that is already true. */
+export function settingOff({ saved }: WordingContext): string {
+  if (!saved || saved.facts.onceSent) return 'you activate';
+  return saved.isPaused ? 'you resume' : 'you save';
 }
 
 /** "2 of Ana, Raj and Sam confirm it". */
@@ -89,7 +115,7 @@ export const waitPasses = ({ params }: ConditionOf<'death'>): string =>
 export function eventWords(condition: Condition, context: WordingContext): { text: string; detail?: string } {
   switch (condition.kind) {
     case 'now':
-      return { text: 'you activate' };
+      return { text: settingOff(context) };
     case 'manual':
       return { text: 'you tap Send now' };
     case 'death':
@@ -124,7 +150,7 @@ function onDate(condition: ConditionOf<'date'>, context: WordingContext): string
 
 /** The end of "Sends to Leo once, …". */
 export function whenPhrase(condition: Condition, context: WordingContext): string {
-  if (condition.kind === 'now') return 'as soon as you activate';
+  if (condition.kind === 'now') return `as soon as ${settingOff(context)}`;
   if (condition.kind === 'date') return onDate(condition, context);
   const clocks = condition.kind === 'age' && clocksOf(condition, context);
   return clocks
@@ -139,12 +165,16 @@ export function describeNode(node: ConditionNode, context: WordingContext): stri
   return `${node.kind === 'or' ? 'the first' : 'all'} of [${members}]`;
 }
 
-/** A heading and the particulars, for a condition's card. */
-export function cardWords(condition: Condition, context: WordingContext): { title: string; detail: string } {
+/** A heading and the particulars, for a condition's card. With its `tree`, a repeat starts after what it waits for. */
+export function cardWords(
+  condition: Condition,
+  context: WordingContext,
+  tree?: ConditionTree,
+): { title: string; detail: string } {
   if (!isSound(condition)) return { title: CONDITION_NAMES[condition.kind], detail: 'Not finished' };
   switch (condition.kind) {
     case 'now':
-      return { title: CONDITION_NAMES.now, detail: 'As soon as you activate' };
+      return { title: CONDITION_NAMES.now, detail: `As soon as ${settingOff(context)}` };
     case 'manual':
       return { title: 'You tap Send now', detail: 'Whenever you choose' };
     case 'death':
@@ -161,10 +191,12 @@ export function cardWords(condition: Condition, context: WordingContext): { titl
       const { day, zonedTime, own } = dateWords(condition, context);
       return { title: day, detail: own ? `${zonedTime}\n${own}` : zonedTime };
     }
-    case 'recurring':
+    case 'recurring': {
+      const qualifier = opensAt(tree, condition.id, context) === NEVER ? ' at the earliest,' : '';
       return {
         title: capitalised(repeatDay(condition.params)),
-        detail: `${repeatTime(condition.params, context)}, ${repeatRange(condition.params, context)}`,
+        detail: `${repeatTime(condition.params, context)}, ${repeatRange(tree, condition, context, qualifier)}`,
       };
+    }
   }
 }

@@ -6,6 +6,7 @@ import { CONDITION_LIMITS, type ConditionNode, type ConditionOf, type ConditionT
 import { findNode, isGroup } from '../tree/walk';
 import { formatDate, formatDay, formatTime, zoneCity } from './dates';
 import { capitalised, countOf, nameOf, type WordingContext } from './names';
+import { nextOccurrence } from './phrases';
 
 const { age, conditions, depth, waitingDays } = CONDITION_LIMITS;
 
@@ -131,6 +132,12 @@ export function problemMessage(problem: Problem, tree: ConditionTree, context: W
     return clockMessage(problem, node, context);
   }
   if (node.kind === 'age') return ageMessage(problem, node, context);
+  if (node.kind === 'recurring' && code === 'repeats-soon') {
+    const { date = '' } = problem;
+    const next = nextOccurrence(tree, node, context)?.date ?? date;
+    const again = next === date ? 'that same day' : `on ${formatDate(next)}`;
+    return `It was last due on ${formatDate(date)}, and with this change it goes again ${again}.`;
+  }
   if (node.kind === 'recurring') return repeatMessage(problem, node);
   const { date, time, timeZone } = node.params;
   return `${formatTime(time, context.reader.hour12)} on ${formatDate(date)} has already passed in ${zoneCity(timeZone)}.`;

@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import {
   allOf,
   anyOf,
+  cardWords,
   describeNode,
   findProblems,
   manualCondition,
@@ -142,4 +143,14 @@ test('trees that read the same send the same, and no sentence mixes “and” wi
     meanings.set(words, meaning);
   }
   expect(compared).toBeGreaterThan(200);
+});
+
+test('a repeat that waits for something starts after it', () => {
+  const yearly = every('yearly', '2027-06-14', { endDate: '2060-01-01' });
+  const at18 = allOf(turns('maya', 18), yearly);
+  expect(said(at18, to('maya'))).toContain('from 14 June 2038 until');
+  expect(cardWords(yearly, to('maya'), at18).detail).toContain('from 14 June 2038 until');
+  expect(cardWords(yearly, to('maya'), allOf(death(), yearly)).detail).toContain(
+    'from 14 June 2027 at the earliest',
+  );
 });

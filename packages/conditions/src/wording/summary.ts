@@ -1,11 +1,13 @@
 import { findFlaws } from '../problems/flaws';
-import { daysAfter, monthsAfter } from '../time/calendar';
+import { factsOf } from '../problems/problem';
+import { trueFrom } from '../schedule/facts';
+import { daysAfter, millisOf, monthsAfter } from '../time/calendar';
 import { clockAt } from '../time/zones';
 import type { ConditionGroup, ConditionNode, ConditionOf, ConditionTree } from '../tree/schema';
-import { conditionsOfKind, isGroup, requiredWith } from '../tree/walk';
+import { conditionsOfKind, isGroup, requiredWith, sameConditions } from '../tree/walk';
 import { countOf, formatList, nameOf, type WordingContext } from './names';
 import { notesFor } from './notes';
-import { eventPhrase, eventWords, repeatPattern, repeatRange, whenPhrase } from './phrases';
+import { eventPhrase, eventWords, repeatPattern, repeatRange, settingOff, whenPhrase } from './phrases';
 
 export interface Clause {
   text: string;
@@ -50,7 +52,12 @@ function listed(group: ConditionGroup, text: string, context: WordingContext): C
   return { text, clauses };
 }
 
-function onceClause(node: ConditionNode, context: WordingContext): Clause {
+function onceClause(node: ConditionNode, isUnedited: boolean, context: WordingContext): Clause {
+  const facts = factsOf(context);
+  if (context.saved && !facts.onceSent && trueFrom(node, facts) <= millisOf(context.now)) {
+    const isAsSaved = !context.saved.isPaused && isUnedited;
+    return { text: `once, ${isAsSaved ? 'now' : `as soon as ${settingOff(context)}`}`, clauses: [] };
+  }
   if (!isGroup(node)) return { text: `once, ${whenPhrase(node, context)}`, clauses: [] };
   const when = node.kind === 'or' ? 'at whichever comes first:' : `when ${allHappened(node)}`;
   return listed(node, `once, ${when}`, context);
@@ -73,7 +80,7 @@ function repeatClause(
   context: WordingContext,
 ): Clause {
   const awaited = withoutRepeats({ ...tree, kind: 'and', children: requiredWith(tree, repeat.id) });
-  const range = !awaited || isBounded(repeat, context) ? `, ${repeatRange(repeat.params, context)}` : '';
+  const range = !awaited || isBounded(repeat, context) ? `, ${repeatRange(tree, repeat, context)}` : '';
   const text = repeatPattern(repeat.params, context) + range;
   if (!awaited) return { text, clauses: [] };
   if (isGroup(awaited)) {
@@ -100,15 +107,20 @@ export function summarize(tree: ConditionTree, context: WordingContext): Summary
   if (findFlaws(tree).length > 0) return only('Nothing is sent until the conditions are put right.');
 
   const onceSent = context.saved?.facts.onceSent === true;
+  const isUnedited = context.saved !== undefined && sameConditions(context.saved.tree, tree);
   const once = withoutRepeats(tree);
   const repeats = conditionsOfKind(tree, 'recurring').map((repeat) => repeatClause(tree, repeat, context));
   // With no repeat left to describe, the one-time send is still told, as something past.
   const isPast = onceSent && repeats.length === 0;
-  const sends = [...(once && (!onceSent || isPast) ? [onceClause(once, context)] : []), ...repeats];
+  const sends = [
+    ...(once && (!onceSent || isPast) ? [onceClause(once, isUnedited, context)] : []),
+    ...repeats,
+  ];
   const notes = notesFor(tree, context);
   if (once && onceSent) notes.push('The one-time send has gone, and will not go again.');
 
-  const opening = `${isPast ? 'Was set to send' : 'Sends'}${toRecipients(context)}`;
+  const sendsOrWould = context.saved?.isPaused ? 'Paused. If you resume it, it sends' : 'Sends';
+  const opening = `${isPast ? 'Was set to send' : sendsOrWould}${toRecipients(context)}`;
   const [first, ...others] = sends;
   if (!first || others.length > 0)
     return { lead: `${opening} at each of these times:`, clauses: sends, notes };

@@ -20,6 +20,8 @@ export interface TimelineSend {
   /** In the first recipient's zone. */
   day: string;
   countdown: string;
+  /** The items run out before it, so it is skipped unless more are added. */
+  isEmpty: boolean;
   /** "Maya, aged 18: 09:00 Toronto time", then "14:00 for you". */
   clocks: string[];
 }
@@ -62,7 +64,7 @@ function describeSend(at: Date, context: WordingContext) {
   return {
     at,
     day: formatDate(main.date, 'weekday'),
-    countdown: formatCountdown(Math.max(at.getTime(), millisOf(context.now)), context.now),
+    countdown: formatCountdown(at, context.now),
     clocks: own ? [...clocks, own] : clocks,
   };
 }
@@ -93,14 +95,20 @@ export function buildTimeline(tree: ConditionTree, context: WordingContext, what
   const start = millisOf(context.now);
   // Repeats that fell in a pause are skipped, so none behind today is drawn.
   const evaluatedUntil = Math.max(start - 1, millisOf(facts.evaluatedUntil ?? 0));
-  const moments = upcomingDeliveries(tree, { ...facts, evaluatedUntil }, MOST_SENDS + 1);
+  // A one-time send whose moment has passed goes now, and takes in a repeat that falls now too.
+  const upcoming = upcomingDeliveries(tree, { ...facts, evaluatedUntil }, MOST_SENDS + 2);
+  const moments = [...new Set(upcoming.map((at) => Math.max(start, at.getTime())))].map((at) => new Date(at));
   const shown = moments.slice(0, MOST_SENDS);
   const last = Math.max(start + 60 * DAY, ...shown.map(Number), ...supposing.map(({ millis }) => millis));
   const end = last + (last - start) * 0.08;
   const place = (millis: number) => Math.max(0, (millis - start) / (end - start));
 
   return {
-    sends: shown.map((at) => ({ ...describeSend(at, context), position: place(at.getTime()) })),
+    sends: shown.map((at, index) => ({
+      ...describeSend(at, context),
+      position: place(at.getTime()),
+      isEmpty: index >= (context.saved?.sendsLeft ?? Infinity),
+    })),
     continues: moments.length > shown.length,
     ticks: ticksBetween(start, end, context.reader.timeZone).map(({ label, millis }) => ({
       label,

@@ -65,7 +65,7 @@ export function SummaryCard({ title, summary }: SummaryProps) {
 
 /** What a tree will do, in plain words. `plain` leaves out the card, for use inside another. */
 export function ConditionSummary({ tree, recipientIds, saved, plain }: PlanProps & { plain?: boolean }) {
-  const context = useConditionContext(recipientIds, saved);
+  const context = useConditionContext(tree, recipientIds, saved);
   const title = saved?.state === 'delivered' ? 'What was planned' : 'What will happen';
   const words = { title, summary: summarize(tree, context) };
   return plain ? <SummaryWords plain {...words} /> : <SummaryCard {...words} />;

@@ -35,7 +35,7 @@ function ProblemCount({ errors, warnings, isDraft }: { errors: number; warnings:
 function EditConditions({ saved }: { saved: Package }) {
   const online = useOnline();
   const edit = useConditionEdit(saved);
-  const problems = findProblems(edit.tree, useConditionContext(saved.recipientIds, saved));
+  const problems = findProblems(edit.tree, useConditionContext(edit.tree, saved.recipientIds, saved));
   const errors = problems.filter(({ severity }) => severity === 'error').length;
   const isDraft = saved.state === 'draft';
 

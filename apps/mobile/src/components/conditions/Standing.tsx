@@ -40,6 +40,8 @@ function useStandingChip({
   if (!before || !sameConditions(before, condition)) return { label: 'Not saved yet' };
 
   const standing = standingOf(tree, condition, factsOf(context), context.now);
+  if (saved.state === 'paused' && standing.state !== 'over')
+    return { label: standing.state === 'met' ? 'Met, but paused' : 'Paused', tone: 'warning', icon: 'pause' };
   if (standing.state === 'met') return { label: 'Met', tone: 'success', icon: 'checkmark' };
   if (standing.state === 'over')
     return { label: condition.kind === 'recurring' ? 'Ended' : 'No longer needed' };
@@ -50,6 +52,8 @@ function useStandingChip({
   }
   if (condition.kind !== 'death')
     return { label: condition.kind === 'manual' ? 'Waiting for you' : 'Waiting' };
+  if (report && !sameConditions(saved.conditionTree, tree))
+    return { label: 'Saving cancels the report', tone: 'warning' };
   if (report?.waitingUntil) {
     return {
       label: `Wait ends ${formatCountdown(report.waitingUntil, context.now)}`,
@@ -78,11 +82,11 @@ export function StandingChip(props: StandingProps) {
 
 /** Every condition of a package, with where it stands. */
 export function ConditionStandings({ tree, recipientIds, saved }: PlanProps) {
-  const context = useConditionContext(recipientIds, saved);
+  const context = useConditionContext(tree, recipientIds, saved);
   return (
     <Card rows>
       {conditionsIn(tree).map((condition) => {
-        const { title, detail } = cardWords(condition, context);
+        const { title, detail } = cardWords(condition, context, tree);
         const { icon, tone } = CONDITION_LOOKS[condition.kind];
         return (
           <Row key={condition.id} title={title} subtitle={detail} icon={icon} tone={tone}>

@@ -46,11 +46,19 @@ export const twoClocks = (at: Date, timeZone: string, reader: Reader): string =>
     .filter(Boolean)
     .join('\n');
 
+/** The same with the owner's clock first, for a list that is in its order. */
+export function ownClockFirst(at: Date, timeZone: string, reader: Reader): string {
+  const own = formatMoment(at, reader);
+  const theirs = formatMoment(at, { ...reader, timeZone });
+  return own === theirs ? own : `${own} for you\n${theirs} ${formatZone(timeZone)}`;
+}
+
 /** Where a package stands when it has no date to show. */
 export function withoutDate(planned: Package): string {
   const { state, conditionTree, occurrence } = planned;
   if (state === 'draft') return 'Not activated yet';
   if (state === 'paused') return 'Held until you resume it';
+  if (hasRunOut(planned)) return 'Nothing left to send';
   if (state !== 'active') return occurrence > 1 ? `Sent ${countOf(occurrence, 'time')}` : 'Sent';
   const onDeath = conditionsOfKind(conditionTree, 'death').length > 0;
   if (!waitsForTap(planned)) return onDeath ? 'Kept until after your death' : 'Waits for its conditions';

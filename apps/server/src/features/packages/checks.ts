@@ -1,4 +1,4 @@
-import { findProblems, peopleIn } from '@sealpost/conditions';
+import { type ConditionTree, findProblems, peopleIn } from '@sealpost/conditions';
 import {
   addressOf,
   factsAt,
@@ -55,10 +55,10 @@ export async function checkContents(
   return Object.entries(faults).flatMap(([code, applies]) => (applies ? [{ code }] : []));
 }
 
-/** The errors in a package's tree. `saved` is the package before this change, if it had been activated. */
+/** The errors in a package's tree. `savedTree` is the one before this change, if the package had been activated. */
 export function treeErrors(
   row: StoredPackage,
-  saved: StoredPackage | undefined,
+  savedTree: ConditionTree | undefined,
   book: AddressBook,
   now: Date,
 ): Problems {
@@ -66,7 +66,7 @@ export function treeErrors(
     now,
     people: peopleIn(row.conditionTree).flatMap((id) => book.get(id) ?? []),
     recipientIds: [],
-    saved: saved && { tree: saved.conditionTree, facts: factsAt(saved, {}, now) },
+    saved: savedTree && { tree: savedTree, facts: factsAt(row, {}, now) },
   })
     .filter(({ severity }) => severity === 'error')
     .map(({ code, nodeId, personId }) => ({ code, nodeId, personId }));

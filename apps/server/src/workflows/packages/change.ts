@@ -12,6 +12,7 @@ import { withOwner } from '../../features/accounts/owner-lock';
 import { endDeliveries } from '../../features/deliveries/ending';
 import { deliveries } from '../../features/deliveries/tables';
 import {
+  type AddressBook,
   addressBookOf,
   birthDatesIn,
   checkContents,
@@ -22,10 +23,11 @@ import {
   treeErrors,
 } from '../../features/packages/checks';
 import { storeContents } from '../../features/packages/contents';
+import { createDrafts } from '../../features/packages/drafts';
 import { packageFor, packageRow, type PackageTarget } from '../../features/packages/rows';
 import { packages } from '../../features/packages/tables';
 import { settleMovedRepeats } from '../../features/packages/zone-rules';
-import type { Context } from '../../platform/context';
+import type { Context, Transaction } from '../../platform/context';
 import { watchAddresses } from './address-checks';
 import { storeOutcomes } from './outcomes';
 
@@ -45,63 +47,88 @@ const sealingMissing = () =>
     'This change must bring a new sealing of the package. If the app sent none, update it.',
   );
 
+/** What a transaction that changes an owner's packages works from. It holds the owner's lock. */
+export interface Circumstances {
+  tx: Transaction;
+  book: AddressBook;
+  courierKeyId: string | null;
+  now: Date;
+}
+
 /** Every change that an owner makes to one package: checks it, stores it, and sends whatever it made due. */
+export async function storeChange(
+  context: Context,
+  { tx, book, courierKeyId, now }: Circumstances,
+  target: PackageTarget,
+  change: OwnerChange,
+  { sealing: offered, sendAtOnce = false }: Brought,
+): Promise<void> {
+  const { id, ownerId } = target;
+  const birthDates = birthDatesIn(book);
+  const before = settleMovedRepeats(await packageFor(tx, target), birthDates, now);
+  const outcome = changePackage(before, change, birthDates, now);
+  const { kind } = change;
+
+  const sealing = outcome.needsSealing ? offered : undefined;
+  if (outcome.needsSealing && !sealing) throw sealingMissing();
+  if (sealing) requireCourierKey(sealing, courierKeyId);
+  const { encRecord, keyCards, recipientIds } = kind === 'edit' ? change.schedule : before;
+  const { wrappedKeys, encNote, courierKeyId: sealedTo } = sealing ?? before;
+  const own = {
+    encRecord,
+    keyCards,
+    conditionTree: outcome.after.conditionTree,
+    repeatContents: outcome.after.repeatContents,
+    activatedAt: outcome.after.activatedAt,
+    deleted: kind === 'delete',
+    revision: before.revision + 1,
+    updatedAt: now,
+  };
+  const after = {
+    ...outcome.after,
+    ...own,
+    wrappedKeys,
+    encNote,
+    courierKeyId: sealedTo,
+    recipientIds: own.deleted ? [] : recipientIds,
+  };
+
+  if (kind === 'edit' || kind === 'activate') {
+    const problems = await checkContents(tx, ownerId, after, book);
+    if (after.state !== 'draft') {
+      const savedTree = kind === 'edit' ? before.conditionTree : undefined;
+      requireReady(id, [...problems, ...treeErrors(outcome.changed, savedTree, book, now)]);
+    }
+  }
+  if (sealing) requireWholeSealing(id, sealing, after, (recipientId) => book.get(recipientId)?.email);
+  requireConsent([outcome], sendAtOnce);
+
+  await tx.update(packages).set(own).where(eq(packages.id, id));
+  if (sealing || kind === 'edit' || own.deleted)
+    await storeContents(tx, [{ ...after, packageId: id, sealing }]);
+  if (kind === 'activate') await watchAddresses(tx, ownerId, now);
+  if (own.deleted) await endDeliveries(tx, eq(deliveries.packageId, id));
+  await storeOutcomes(context, tx, [{ ...outcome, before, after }], birthDates, now);
+}
+
+/** A change as a transaction of its own. An edit at revision 0 makes a draft. */
 export async function applyChange(
   context: Context,
   target: PackageTarget,
   change: OwnerChange,
-  { sealing: offered, sendAtOnce = false }: Brought = {},
+  { copies = [], ...brought }: Brought & { copies?: { id: string; fields: PackageFields }[] } = {},
 ): Promise<PackageRow> {
-  const courierKeyId = offered ? await presentCourierKeyId(context) : null;
-  return withOwner(context, target.ownerId, async (tx) => {
-    const { id, ownerId } = target;
+  const { id, ownerId, revision } = target;
+  const courierKeyId = brought.sealing ? await presentCourierKeyId(context) : null;
+  return withOwner(context, ownerId, async (tx) => {
     const now = context.clock.now();
-    const book = await addressBookOf(tx, ownerId);
-    const birthDates = birthDatesIn(book);
-    const before = settleMovedRepeats(await packageFor(tx, target), birthDates, now);
-    const outcome = changePackage(before, change, birthDates, now);
-    const { kind } = change;
-
-    const sealing = outcome.needsSealing ? offered : undefined;
-    if (outcome.needsSealing && !sealing) throw sealingMissing();
-    if (sealing) requireCourierKey(sealing, courierKeyId);
-    const { encRecord, keyCards, recipientIds } = kind === 'edit' ? change.schedule : before;
-    const { wrappedKeys, encNote, courierKeyId: sealedTo } = sealing ?? before;
-    const own = {
-      encRecord,
-      keyCards,
-      conditionTree: outcome.after.conditionTree,
-      repeatContents: outcome.after.repeatContents,
-      activatedAt: outcome.after.activatedAt,
-      deleted: kind === 'delete',
-      revision: before.revision + 1,
-      updatedAt: now,
-    };
-    const after = {
-      ...outcome.after,
-      ...own,
-      wrappedKeys,
-      encNote,
-      courierKeyId: sealedTo,
-      recipientIds: own.deleted ? [] : recipientIds,
-    };
-
-    if (kind === 'edit' || kind === 'activate') {
-      const problems = await checkContents(tx, ownerId, after, book);
-      if (after.state !== 'draft') {
-        const saved = kind === 'edit' ? before : undefined;
-        requireReady(id, [...problems, ...treeErrors(after, saved, book, now)]);
-      }
+    if (change.kind === 'edit' && revision === 0) {
+      await createDrafts(tx, ownerId, [{ id, fields: change.schedule }], now);
+    } else {
+      const book = await addressBookOf(tx, ownerId);
+      await storeChange(context, { tx, book, courierKeyId, now }, target, change, brought);
     }
-    if (sealing) requireWholeSealing(id, sealing, after, (recipientId) => book.get(recipientId)?.email);
-    requireConsent([outcome], sendAtOnce);
-
-    await tx.update(packages).set(own).where(eq(packages.id, id));
-    if (sealing || kind === 'edit' || own.deleted)
-      await storeContents(tx, [{ ...after, packageId: id, sealing }]);
-    if (kind === 'activate') await watchAddresses(tx, ownerId, now);
-    if (own.deleted) await endDeliveries(tx, eq(deliveries.packageId, id));
-    await storeOutcomes(context, tx, [{ ...outcome, before, after }], birthDates, now);
+    await createDrafts(tx, ownerId, copies, now);
     return packageRow(tx, target);
   });
 }

@@ -3,7 +3,7 @@ import type { Session } from '../../platform/http/session';
 import type { Feature } from '../../platform/feature';
 import { serve } from '../../platform/http/serve';
 import { askToCheckAddresses } from './address-checks';
-import { createDraft, forgetDeletedDrafts } from '../../features/packages/drafts';
+import { forgetDeletedDrafts } from '../../features/packages/drafts';
 import type { PackageTarget } from '../../features/packages/rows';
 import { applyChange } from './change';
 import { releaseDuePackages } from './due';
@@ -24,9 +24,7 @@ const target = (call: {
 export const packagesFeature: Feature = {
   routes: [
     serve(routes.savePackage, (context, call) =>
-      call.body.revision === 0
-        ? createDraft(context, target(call), call.body.fields)
-        : applyChange(context, target(call), { kind: 'edit', schedule: call.body.fields }, call.body),
+      applyChange(context, target(call), { kind: 'edit', schedule: call.body.fields }, call.body),
     ),
     serve(routes.activatePackage, (context, call) =>
       applyChange(context, target(call), { kind: 'activate' }, call.body),

@@ -2,38 +2,32 @@ import { goesByItself, type PackageRow, Refusal, type Reseals } from '@sealpost/
 import { sql } from 'drizzle-orm';
 import { presentCourierKeyId } from '../../courier/key-check';
 import { withOwner } from '../../features/accounts/owner-lock';
-import {
-  type AddressBook,
-  addressBookOf,
-  requireCourierKey,
-  requireWholeSealing,
-} from '../../features/packages/checks';
+import { addressBookOf, requireCourierKey, requireWholeSealing } from '../../features/packages/checks';
 import { storeContents, withContents } from '../../features/packages/contents';
 import { packageFor, packageRow, storedPackages } from '../../features/packages/rows';
 import { packages } from '../../features/packages/tables';
-import type { Context, Transaction } from '../../platform/context';
+import type { Context } from '../../platform/context';
 import { among } from '../../platform/database/many-rows';
+import type { Circumstances } from './change';
 
 type Reseal = Reseals['reseals'][number];
 
 /** Replaces the wraps and envelopes of packages, and nothing else. One that no longer holds any is left without. */
 export async function applyReseals(
-  context: Context,
-  tx: Transaction,
+  { tx, book, courierKeyId, now }: Circumstances,
   ownerId: string,
   reseals: Reseal[],
-  book: AddressBook,
 ): Promise<void> {
   if (reseals.length === 0) return;
   const ids = reseals.map(({ packageId }) => packageId);
   if (new Set(ids).size < ids.length) throw new Refusal('invalid_request', {}, 'A package is listed twice.');
-  const courierKeyId = await presentCourierKeyId(context);
   const rows = await withContents(tx, await storedPackages(tx, ownerId, ids));
   const byId = new Map(rows.map((row) => [row.id, row]));
   const sealed = reseals.flatMap(({ packageId, revision, sealing }) => {
     const row = byId.get(packageId);
     if (row?.revision !== revision) throw new Refusal('stale', { packageIds: [packageId] });
     if (!goesByItself(row)) return [];
+    if (!sealing) throw new Refusal('stale', { packageIds: [packageId] });
     requireCourierKey(sealing, courierKeyId);
     requireWholeSealing(packageId, sealing, row, (id) => book.get(id)?.email);
     return { ...row, packageId, sealing };
@@ -41,13 +35,16 @@ export async function applyReseals(
   await storeContents(tx, sealed);
   await tx
     .update(packages)
-    .set({ revision: sql`${packages.revision} + 1`, updatedAt: context.clock.now() })
+    .set({ revision: sql`${packages.revision} + 1`, updatedAt: now })
     .where(among(packages.id, sealed));
 }
 
-export const resealPackage = (context: Context, ownerId: string, reseal: Reseal): Promise<PackageRow> =>
-  withOwner(context, ownerId, async (tx) => {
+export async function resealPackage(context: Context, ownerId: string, reseal: Reseal): Promise<PackageRow> {
+  const courierKeyId = await presentCourierKeyId(context);
+  return withOwner(context, ownerId, async (tx) => {
     const row = await packageFor(tx, { ownerId, id: reseal.packageId });
-    await applyReseals(context, tx, ownerId, [reseal], await addressBookOf(tx, ownerId));
+    const book = await addressBookOf(tx, ownerId);
+    await applyReseals({ tx, book, courierKeyId, now: context.clock.now() }, ownerId, [reseal]);
     return packageRow(tx, row);
   });
+}

@@ -9,6 +9,7 @@ import {
   type routes,
 } from '@sealpost/contract';
 import { and, isNotNull } from 'drizzle-orm';
+import { presentCourierKeyId } from '../../courier/key-check';
 import { followAddresses } from '../../features/deliveries/resealing';
 import {
   type AddressBook,
@@ -26,6 +27,7 @@ import { followNames } from '../../features/verification/review';
 import type { Context, Transaction } from '../../platform/context';
 import { among } from '../../platform/database/many-rows';
 import type { Call } from '../../platform/http/serve';
+import { storeChange } from '../packages/change';
 import { storeOutcomes } from '../packages/outcomes';
 import { applyReseals } from '../packages/reseal';
 import { takeStaged } from './staging';
@@ -58,10 +60,34 @@ export async function followPersonChange(
     .filter(({ id, careOfId }) => id === personId || careOfId === personId)
     .map(({ id }) => id);
 
+  const [oldDates, birthDates] = [birthDatesIn(oldBook), birthDatesIn(book)];
   const resealedIds: string[] = [];
   const sealings = new Map<string, DeliverySealing>();
   async function take({ reseals, resends }: Reseals) {
-    await applyReseals(context, tx, ownerId, reseals, book);
+    if (reseals.length > 0) {
+      // A new birth date counts only below, once every edit is in.
+      const readdressed = new Map(
+        [...book].map(([id, one]) => [id, { ...one, birthDate: oldDates[id] ?? null }]),
+      );
+      const courierKeyId = await presentCourierKeyId(context);
+      const circumstances = { tx, book: readdressed, courierKeyId, now };
+      await applyReseals(
+        circumstances,
+        ownerId,
+        reseals.filter(({ fields }) => !fields),
+      );
+      for (const { packageId: id, revision, fields, sealing } of reseals) {
+        if (!fields) continue;
+        const brought = { sealing, sendAtOnce: edit.sendAtOnce };
+        await storeChange(
+          context,
+          circumstances,
+          { ownerId, id, revision },
+          { kind: 'edit', schedule: fields },
+          brought,
+        );
+      }
+    }
     resealedIds.push(...reseals.map(({ packageId }) => packageId));
     for (const { deliveryId, sealing } of resends) sealings.set(deliveryId, sealing);
   }
@@ -73,8 +99,7 @@ export async function followPersonChange(
   const naming = (await storedPackages(tx, ownerId)).filter(
     (row) => isLive(row.state) && peopleIn(row.conditionTree).some((id) => household.includes(id)),
   );
-  for (const row of naming) requireReady(row.id, treeErrors(row, row, book, now));
-  const [oldDates, birthDates] = [birthDatesIn(oldBook), birthDatesIn(book)];
+  for (const row of naming) requireReady(row.id, treeErrors(row, row.conditionTree, book, now));
   const movedIds = household.filter((id) => book.get(id)?.email !== oldBook.get(id)?.email);
   if (movedIds.length === 0 && oldDates[personId] === birthDates[personId]) return resealedIds;
 

@@ -39,7 +39,7 @@ interface ConditionBuilderProps extends PlanProps {
 /** The summary, the cards and the timeline. It has no scroll view or Save of its own. */
 export function ConditionBuilder({ onChange, onSplit, onDuplicate, asks, ...plan }: ConditionBuilderProps) {
   const { tree, recipientIds, saved } = plan;
-  const context = useConditionContext(recipientIds, saved);
+  const context = useConditionContext(tree, recipientIds, saved);
   const { change, undo, redo } = useHistory(tree, onChange);
   const questionIn = (asked: ConditionTree): SheetTask | undefined => {
     const unfinished = asks && conditionsIn(asked).find((condition) => !isSound(condition));
@@ -111,6 +111,7 @@ export function ConditionBuilder({ onChange, onSplit, onDuplicate, asks, ...plan
           task={task}
           tree={tree}
           context={context}
+          saved={saved}
           onClose={() => setTask(undefined)}
           onDone={(changed) => {
             setTask(questionIn(changed));

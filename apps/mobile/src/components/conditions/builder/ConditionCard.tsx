@@ -11,7 +11,7 @@ import type { Workbench } from './workbench';
 export function ConditionCard({ condition, bench }: { condition: Condition; bench: Workbench }) {
   const { colours } = useTheme();
   const crowded = useCrowded();
-  const { title, detail } = cardWords(condition, bench.context);
+  const { title, detail } = cardWords(condition, bench.context, bench.tree);
   const { icon, tone } = CONDITION_LOOKS[condition.kind];
   const isWrong = bench.problems.some(
     ({ nodeId, severity }) => nodeId === condition.id && severity === 'error',

@@ -1,3 +1,4 @@
+import type { Package } from '@sealpost/client';
 import {
   type Condition,
   CONDITION_LIMITS,
@@ -16,6 +17,7 @@ import {
 import { startTransition, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Card, Choice, confirmDiscard, Inline, Sheet, Text } from '@/components/kit';
+import { useConditionContextFor } from '@/hooks/useConditionContext';
 import { useVault } from '@/hooks/useVault';
 import { SummaryCard } from '../ConditionSummary';
 import { ConditionEditor } from '../editors/ConditionEditor';
@@ -32,13 +34,15 @@ interface ConditionSheetProps {
   task: SheetTask;
   tree: ConditionTree;
   context: WordingContext;
+  saved?: Package;
   onDone: (tree: ConditionTree) => void;
   onClose: () => void;
 }
 
 /** Up to three steps: which kind, its details, and how it fits with the rest. */
-export function ConditionSheet({ task, tree, context, onDone, onClose }: ConditionSheetProps) {
+export function ConditionSheet({ task, tree, context, saved, onDone, onClose }: ConditionSheetProps) {
   const vault = useVault();
+  const contextFor = useConditionContextFor();
   const start = (kind: ConditionKind) => startCondition(kind, tree, context, vault.contents.people);
   const [initial, setInitial] = useState(() => ('edit' in task ? task.edit : task.kind && start(task.kind)));
   const [condition, setCondition] = useState(initial);
@@ -118,7 +122,15 @@ export function ConditionSheet({ task, tree, context, onDone, onClose }: Conditi
             colour="muted"
           >{`Groups go ${CONDITION_LIMITS.depth} levels deep, so there is one way to add it here.`}</Text>
         )}
-        {chosen && <SummaryCard title="What would happen" summary={summarize(chosen.tree, context)} />}
+        {chosen && (
+          <SummaryCard
+            title="What would happen"
+            summary={summarize(
+              chosen.tree,
+              contextFor([...context.recipientIds], saved, { conditionTree: chosen.tree }),
+            )}
+          />
+        )}
       </Sheet>
     );
   }

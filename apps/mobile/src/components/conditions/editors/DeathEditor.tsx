@@ -1,15 +1,21 @@
 import { CONDITION_LIMITS, countOf } from '@sealpost/conditions';
+import { useState } from 'react';
 import { FieldFrame, Stepper } from '@/components/kit';
 import { PersonPicker } from '@/components/people/PersonPicker';
 import type { EditorProps } from './editor';
 
 export function DeathEditor({ params, onChange, errorOf }: EditorProps<'death'>) {
   const { verifierIds, quorum, waitingDays } = params;
+  // Kept apart from the quorum, which must fall while a verifier is being swapped for another. A second verifier is
+  // there so that nobody can release it alone.
+  const [wanted, setWanted] = useState(verifierIds.length < 2 ? Math.max(2, quorum) : quorum);
   const choose = (ids: string[]) => {
     const chosen = ids.slice(0, CONDITION_LIMITS.verifiers);
-    // A second verifier is there so that nobody can release it alone.
-    const wanted = verifierIds.length < 2 ? Math.max(2, quorum) : quorum;
     onChange({ ...params, verifierIds: chosen, quorum: Math.max(1, Math.min(wanted, chosen.length)) });
+  };
+  const setQuorum = (count: number) => {
+    setWanted(count);
+    onChange({ ...params, quorum: count });
   };
   return (
     <>
@@ -28,7 +34,7 @@ export function DeathEditor({ params, onChange, errorOf }: EditorProps<'death'>)
           min={1}
           max={verifierIds.length}
           error={errorOf('quorum-out-of-range')}
-          onChange={(count) => onChange({ ...params, quorum: count })}
+          onChange={setQuorum}
         />
       )}
       <Stepper

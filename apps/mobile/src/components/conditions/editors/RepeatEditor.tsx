@@ -1,4 +1,4 @@
-import { clockAt, endOfMonth, isCalendarDate, yearsAfter } from '@sealpost/conditions';
+import { clockAt, isCalendarDate, yearsAfter } from '@sealpost/conditions';
 import { View } from 'react-native';
 import { ChipGroup, FieldFrame, Toggle } from '@/components/kit';
 import { DateField } from '../fields/DateTimeFields';
@@ -41,12 +41,7 @@ export function RepeatEditor({ params, onChange, errorOf, context }: EditorProps
           <Toggle
             label="On the last day of each month"
             checked={lastDayOfMonth === true}
-            onChange={(on) =>
-              change({
-                lastDayOfMonth: on || undefined,
-                startDate: on && hasStart ? endOfMonth(startDate) : startDate,
-              })
-            }
+            onChange={(on) => change({ lastDayOfMonth: on || undefined })}
           />
         )}
       </View>

@@ -17,12 +17,13 @@ import { WhatIfs } from './WhatIfs';
 
 const SHOWN_AT_FIRST = 3;
 
-function SendRow({ send, isNext }: { send: TimelineSend; isNext: boolean }) {
+function SendRow({ send, isNext, isPaused }: { send: TimelineSend; isNext: boolean; isPaused: boolean }) {
+  const label = send.isEmpty ? 'Nothing to send yet' : isPaused ? 'Only if you resume' : send.countdown;
   return (
     <Column role="listitem" gap="xs">
       <Inline spread>
         <Text variant="strong">{send.day}</Text>
-        <StateChip label={send.countdown} tone={isNext ? 'primary' : 'neutral'} />
+        <StateChip label={label} tone={isNext && label === send.countdown ? 'primary' : 'neutral'} />
       </Inline>
       <Text variant="small" colour="muted">
         {send.clocks.join('\n')}
@@ -33,16 +34,17 @@ function SendRow({ send, isNext }: { send: TimelineSend; isNext: boolean }) {
 
 /** The next sends on a line of years, with "What if…" for whatever has no date. */
 export function YearLine({ tree, recipientIds, saved }: PlanProps) {
-  const context = useConditionContext(recipientIds, saved);
+  const context = useConditionContext(tree, recipientIds, saved);
   const [whatIf, setWhatIf] = useState<WhatIf>({});
   const [showsAll, setShowsAll] = useState(false);
 
   const timeline = buildTimeline(tree, context, whatIf);
   const { sends, continues } = timeline;
+  const facts = factsOf(context);
   const undated = (['death', 'manual'] as const).filter(
-    (kind) => conditionsOfKind(tree, kind).length > 0 && !saved?.[kind === 'death' ? 'quorumAt' : 'manualAt'],
+    (kind) => conditionsOfKind(tree, kind).length > 0 && !facts[kind === 'death' ? 'quorumAt' : 'manualAt'],
   );
-  const mayYetSend = undated.length > 0 && canSendAgain(tree, factsOf(context));
+  const mayYetSend = undated.length > 0 && canSendAgain(tree, facts);
 
   if (findProblems(tree, context).some(({ severity }) => severity === 'error')) {
     return (
@@ -63,7 +65,12 @@ export function YearLine({ tree, recipientIds, saved }: PlanProps) {
       ) : (
         <Column role="list" aria-label="Next sends">
           {sends.slice(0, showsAll ? undefined : SHOWN_AT_FIRST).map((send, index) => (
-            <SendRow key={send.at.getTime()} send={send} isNext={index === 0} />
+            <SendRow
+              key={send.at.getTime()}
+              send={send}
+              isNext={index === 0}
+              isPaused={saved?.state === 'paused'}
+            />
           ))}
         </Column>
       )}

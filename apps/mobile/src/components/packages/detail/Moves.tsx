@@ -4,7 +4,7 @@ import { canMove } from '@sealpost/contract';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { Button, goBack, Menu, Notice, space, toast, useAction } from '@/components/kit';
-import { hasStandingApproval, waitsForTap } from '../outlook';
+import { hasRunOut, hasStandingApproval, waitsForTap } from '../outlook';
 import { openPlan } from '@/hooks/usePackagePlan';
 import { useReader } from '@/hooks/useReader';
 import { useVault } from '@/hooks/useVault';
@@ -23,7 +23,7 @@ export function MainMoves({ planned }: MovesProps) {
   const { id, state } = planned;
 
   const pause = useAction(async () => {
-    if (await pausePackage(vault, planned)) toast.success('Paused. Nothing goes until you resume it.');
+    if (await pausePackage(vault, planned)) toast.success('Paused. Nothing new goes until you resume it.');
   });
   const resume = useAction(async () => {
     if (await resumePackage(vault, planned)) toast.success('Resumed.');
@@ -65,6 +65,7 @@ export function MainMoves({ planned }: MovesProps) {
         icon="paper-plane-outline"
         label="Send now"
         busy={send.busy}
+        disabled={hasRunOut(planned) && !waitsForTap(planned)}
         onPress={() => void send.run()}
         style={styles.half}
       />

@@ -1,4 +1,4 @@
-import type { Package } from '@sealpost/client';
+import { SENT_CARRIES_ON, type Package } from '@sealpost/client';
 import { canMove, isLive } from '@sealpost/contract';
 import { router } from 'expo-router';
 import { useDeferredValue } from 'react';
@@ -6,6 +6,7 @@ import { ConditionStandings, ConditionSummary } from '@/components/conditions';
 import { DeliveryHistory } from '@/components/deliveries/DeliveryHistory';
 import { Column, Notice, Screen, SectionHeading } from '@/components/kit';
 import { PackageVerification } from '@/components/verification/PackageVerification';
+import { useHasUnsavedConditions } from '@/hooks/useConditionEdit';
 import { KeyCards } from '../cards/KeyCards';
 import { hasRunOut } from '../outlook';
 import { Preview } from '../review/Preview';
@@ -20,6 +21,7 @@ export function PackageDetail({ planned }: { planned: Package }) {
   const conditions = { tree: conditionTree, recipientIds, saved: planned };
   // What lies below the fold is drawn a moment later, so that the page opens at once.
   const isOpen = useDeferredValue(true, false);
+  const hasUnsavedConditions = useHasUnsavedConditions(planned);
   const edit = (label: string, page: 'edit' | 'conditions') =>
     canMove(state, 'edit')
       ? { label: 'Edit', 'aria-label': label, onPress: () => router.push(`/package/${id}/${page}`) }
@@ -35,7 +37,8 @@ export function PackageDetail({ planned }: { planned: Package }) {
       <Standing planned={planned} />
       {state === 'paused' && (
         <Notice kind="warning" icon="pause-circle">
-          While it is paused nothing is sent, not even after your death.
+          While it is paused nothing new is sent, not even after your death.
+          {planned.occurrence > 0 && ` ${SENT_CARRIES_ON}`}
         </Notice>
       )}
       {hasRunOut(planned) && (
@@ -44,6 +47,15 @@ export function PackageDetail({ planned }: { planned: Package }) {
           action={{ label: 'Add items', onPress: () => router.push(`/package/${id}/edit`) }}
         >
           Everything inside has been sent. Add something, or the next send is skipped.
+        </Notice>
+      )}
+      {hasUnsavedConditions && canMove(state, 'edit') && (
+        <Notice
+          kind="warning"
+          title="You left changes unsaved"
+          action={{ label: 'Carry on with them', onPress: () => router.push(`/package/${id}/conditions`) }}
+        >
+          Until you save them, the conditions below still stand.
         </Notice>
       )}
       <Mismatch planned={planned} />

@@ -19,7 +19,7 @@ import {
   useLeaveGuard,
 } from '@/components/kit';
 import { PersonPicker } from '@/components/people/PersonPicker';
-import { useConditionContext } from '@/hooks/useConditionContext';
+import { useConditionContextFor } from '@/hooks/useConditionContext';
 import { useContents } from '@/hooks/useContents';
 import { useItems } from '@/hooks/useItems';
 import { useVault } from '@/hooks/useVault';
@@ -72,7 +72,7 @@ export function PackageEditor({ planned }: { planned: Package }) {
     }));
 
   const live = isLive(planned.state);
-  const context = useConditionContext(fields.recipientIds, planned);
+  const context = useConditionContextFor()(fields.recipientIds, planned, fields);
   const findings = live ? findingsOf({ ...planned, ...fields }, contents, context, planned) : [];
   const allowLeaving = useLeaveGuard(unsaved, discard);
 

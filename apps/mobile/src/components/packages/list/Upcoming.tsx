@@ -9,7 +9,7 @@ import { useNow } from '@/hooks/useNow';
 import { useReader } from '@/hooks/useReader';
 import { useUpcoming } from '@/hooks/useUpcoming';
 import { lookOf } from '../look';
-import { mayGoSooner, twoClocks, withoutDate } from '../outlook';
+import { mayGoSooner, ownClockFirst, withoutDate } from '../outlook';
 
 type Entry = Stop | { planned: Package; at?: undefined; year?: undefined };
 
@@ -66,7 +66,7 @@ function EntryCard({ entry }: { entry: Entry }) {
         >
           <Text variant="small">
             {at && at === nextSendOf(planned, people) && mayGoSooner(planned) && 'By '}
-            {at ? twoClocks(at, timeZone, reader) : withoutDate(planned)}
+            {at ? ownClockFirst(at, timeZone, reader) : withoutDate(planned)}
           </Text>
           {entry.at && (
             <Text variant="label" colour="primary">

@@ -67,7 +67,7 @@ export function PackageReview({ draft, onEdit }: { draft: PackageDraft; onEdit: 
   const { name, conditionTree, recipientIds, itemIds, note, greeting } = draft;
   const people = useContents(({ peopleById }) => peopleById);
   const { itemsById } = useItems();
-  const context = useConditionContext(recipientIds);
+  const context = useConditionContext(conditionTree, recipientIds);
   const [first] = upcomingDeliveries(conditionTree, factsOf(context), 1);
   const items = itemIds.slice(0, MOST_LINES).flatMap((id) => itemsById.get(id) ?? []);
 
