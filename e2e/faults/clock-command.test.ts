@@ -44,8 +44,8 @@ test('a clock 20 years ahead, while running and at start, changes nothing', asyn
 
   clock.set(20 * YEAR);
   expect(await untilInDoubt(site.url)).toMatch('7,300 days ahead');
-  const knock = () => fetch(`${site.url}/r/unknown/code`, { method: 'POST' });
-  for (let count = 0; count < 10; count++) await knock();
+  const knock = () => fetch(`${site.url}/v/unknown/code`, { method: 'POST' });
+  await until('the rate limit', async () => (await knock()).status === 429);
   expect(await site.run(['check'], env)).toMatchObject({
     code: 1,
     output: expect.stringMatching('FAIL  Clock'),

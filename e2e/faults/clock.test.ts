@@ -1,4 +1,5 @@
 // The real server on a simulated machine, whose clock jumps and which sleeps and goes down. CLOCK_RUNS sets more runs.
+import { renewDelivery } from '@sealpost/client/recipient';
 import { allOf } from '@sealpost/conditions';
 import { SimulatedHost } from '@sealpost/server/testing/simulated-host';
 import { sql } from 'drizzle-orm';
@@ -6,7 +7,7 @@ import fc from 'fast-check';
 import { globalAgent } from 'node:http';
 import { expect, onTestFinished, test } from 'vitest';
 import { treeDueAt } from '../support/installation';
-import { addressOf, every, lettersAt, on, scheduleFor } from '../support/sending';
+import { addressOf, arrivals, every, lettersAt, on, scheduleFor, sentToAna } from '../support/sending';
 import { addFamily, confirmAs, subjectsFor } from '../support/verifiers';
 import { DAY, HOUR, MINUTE, START, startWorld } from '../support/world';
 
@@ -132,6 +133,7 @@ test('after years away with nobody watching, it delivers in three days, and what
   const missed = await scheduleFor(owner, allOf(on('2028-06-01')));
 
   await machine.restart(3 * YEAR);
+  const anniversary = await scheduleFor(owner, allOf(every('yearly', '2015-06-14')));
   await confirmAs(world, family.ana, family.raj);
   await machine.run(3 * DAY - MINUTE);
   expect(await machine.problems()).toEqual([expect.stringMatching('1,095 days ahead.*another 60 seconds')]);
@@ -143,7 +145,23 @@ test('after years away with nobody watching, it delivers in three days, and what
   await machine.run(2 * DAY - HOUR, HOUR);
   expect(await machine.has(family.maya)).toBe(false);
   await machine.run(DAY, HOUR);
-  expect(await machine.has(family.maya)).toBe(true);
+  expect([await machine.has(family.maya), await machine.has(anniversary.ana)]).toEqual([true, false]);
+  await machine.run(Date.parse('2030-06-14T09:00Z') - machine.host.trueTime, YEAR);
+  expect(await arrivals(world, anniversary.ana)).toEqual(['2030-06-14T09:00']);
+});
+
+test('a leap takes nothing from the week in which an owner can refuse a renewal', async () => {
+  const machine = await startMachine();
+  const { world } = machine;
+  const { ana, link } = await sentToAna(world, await world.newOwner());
+  await lettersAt(world, link);
+  await machine.run(31 * DAY, 31 * DAY);
+  await renewDelivery(link);
+  machine.host.errorMs = 20 * YEAR;
+  await machine.run(7 * DAY - MINUTE, DAY);
+  expect([await machine.problems(), await world.linksTo(addressOf(ana))]).toEqual([[], [link]]);
+  await machine.run(MINUTE);
+  expect(await world.linksTo(addressOf(ana))).toHaveLength(2);
 });
 
 test('a long outage in the last day of a wait brings a new reminder and a whole day', async () => {

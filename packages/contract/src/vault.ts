@@ -11,6 +11,8 @@ const serverInfoSchema = z.object({
   now: instantSchema,
   /** The public key that envelopes are sealed to; null while the courier cannot be reached. */
   courierKey: z.string().nullable(),
+  /** The server doubts its machine's clock, and `now` may be far behind. A device should then go by its own. */
+  clockInDoubt: z.boolean().optional(),
   /** Set when mail goes to the local mailbox page instead of to people. */
   mailboxUrl: z.string().nullable(),
   /** Whether an owner may grant themselves a paid plan. */

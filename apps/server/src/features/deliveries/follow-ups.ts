@@ -40,6 +40,7 @@ export const followUpDeliveries: Duty = {
   },
   run: (context) =>
     context.db.transaction(async (tx) => {
+      await context.clock.hold(tx);
       const now = context.clock.now();
       const isDue = lte(deliveries.followUpAt, now);
       const found = await tx

@@ -1,4 +1,4 @@
-// Whether to believe the host's clock. No database and no timers; docs/operating.md has the rules in words.
+// Whether to believe the host's clock. No database and no timers; docs/clock.md has the rules in words.
 import { clamp } from 'es-toolkit';
 import { DAY, MINUTE } from '../time';
 import type { Host } from './clock';

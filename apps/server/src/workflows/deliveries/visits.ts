@@ -82,6 +82,7 @@ function withLink<Result>(
   change: (tx: Transaction, link: Link, now: Date) => Promise<Result>,
 ) {
   return context.db.transaction(async (tx) => {
+    await context.clock.hold(tx);
     await lockOwner(tx, delivery.ownerId);
     const now = context.clock.now();
     return change(tx, await findLink(tx, token, now), now);

@@ -5,6 +5,7 @@ export async function serverInfo({ clock, courier, settings }: Context): Promise
   return {
     courierKey: await courier.publicKey(),
     now: clock.now().toISOString(),
+    clockInDoubt: clock.doubt() !== undefined,
     mailboxUrl: settings.mailboxUrl ?? null,
     selfServePlans: settings.selfServePlans,
   };

@@ -1,0 +1,96 @@
+// What is moved when the vault's time leaps. Each stored wait that must never be shortened belongs here.
+import { and, type AnyColumn, gte, inArray, isNotNull, type SQL, sql } from 'drizzle-orm';
+import { emailCodes, passes } from '../../features/accounts/code-tables';
+import { lockOwners } from '../../features/accounts/owner-lock';
+import { sessions } from '../../features/accounts/tables';
+import { deliveries } from '../../features/deliveries/tables';
+import { reschedule } from '../../features/packages/schedule';
+import { packages } from '../../features/packages/tables';
+import { OPEN_STAGES } from '../../features/verification/stages';
+import { passOnWaits, storeReports } from '../../features/verification/store';
+import { reports, type Report } from '../../features/verification/tables';
+import type { Leap } from '../../platform/clock/vault-clock';
+import type { Context, Transaction } from '../../platform/context';
+import { rateCounts } from '../../platform/operations/tables';
+import { DAY, later } from '../../platform/time';
+
+const shifted = (column: AnyColumn, { byMs }: Leap) => sql`${column} + make_interval(secs => ${byMs / 1000})`;
+
+const isOpenReport = inArray(reports.stage, OPEN_STAGES);
+const awaitsRenewal = and(isNotNull(deliveries.followUpAt), isNotNull(deliveries.renewsAt));
+const mailedInDoubt = ({ doubtedSince }: Leap) =>
+  and(isNotNull(deliveries.followUpAt), gte(deliveries.sentAt, doubtedSince));
+const activatedInDoubt = ({ doubtedSince }: Leap) => gte(packages.activatedAt, doubtedSince);
+
+/** Nobody saw the time of a leap pass, so it is no part of a wait: what was left before it is left after it. */
+function reportAfterLeap(report: Report, { byMs, to }: Leap): Report {
+  const { stage, waitingDays, waitingUntil, nextStepAt, deferredSince } = report;
+  // More than a whole wait is never needed, and a vault that had to guess its last time can leap by years.
+  const mostMs = waitingUntil ? to.getTime() + waitingDays * DAY - waitingUntil.getTime() : byMs;
+  const moved = (moment: Date | null) => moment && later(moment, Math.min(byMs, mostMs));
+  return {
+    ...report,
+    waitingUntil: moved(waitingUntil),
+    // In the last day a late step stands for an outage, after which the owner is reminded again.
+    nextStepAt: stage === 'last_day' && byMs > 0 ? nextStepAt : moved(nextStepAt),
+    deferredSince: byMs > 0 ? moved(deferredSince) : null,
+  };
+}
+
+async function moveWaits(context: Context, tx: Transaction, leap: Leap): Promise<void> {
+  for (const before of await tx.select().from(reports).where(isOpenReport)) {
+    const moves = [{ before, after: reportAfterLeap(before, leap) }];
+    await storeReports(tx, moves);
+    await passOnWaits(context, tx, moves);
+  }
+  const renewsAt = shifted(deliveries.renewsAt, leap);
+  await tx.update(deliveries).set({ renewsAt, followUpAt: renewsAt }).where(awaitsRenewal);
+}
+
+/**
+ * What was done on the carried time was really done after the outage. Otherwise a link mailed yesterday would expire
+ * at the leap, and an anniversary set up yesterday would go for the years that the leap passes.
+ */
+async function redateDoubtedWork(context: Context, tx: Transaction, leap: Leap): Promise<void> {
+  await tx
+    .update(deliveries)
+    .set({
+      sentAt: shifted(deliveries.sentAt, leap),
+      expiresAt: shifted(deliveries.expiresAt, leap),
+      followUpAt: sql`coalesce(${deliveries.renewsAt}, ${shifted(deliveries.followUpAt, leap)})`,
+    })
+    .where(mailedInDoubt(leap));
+  const activated = await tx
+    .update(packages)
+    .set({
+      activatedAt: shifted(packages.activatedAt, leap),
+      evaluatedUntil: shifted(packages.evaluatedUntil, leap),
+    })
+    .where(activatedInDoubt(leap))
+    .returning();
+  await reschedule(context, tx, activated);
+}
+
+/** These last minutes or hours, which a leap back must not turn into years. */
+async function moveExpiries(tx: Transaction, leap: Leap): Promise<void> {
+  await tx.update(rateCounts).set({ resetsAt: shifted(rateCounts.resetsAt, leap) });
+  await tx.update(emailCodes).set({ expiresAt: shifted(emailCodes.expiresAt, leap) });
+  await tx.update(passes).set({ expiresAt: shifted(passes.expiresAt, leap) });
+  await tx.update(sessions).set({ mayResetUntil: shifted(sessions.mayResetUntil, leap) });
+}
+
+export async function onLeap(context: Context, tx: Transaction, leap: Leap): Promise<void> {
+  // Finding that work reads every package, which the small leap of an ordinary restart must not.
+  const redates = leap.byMs >= DAY;
+  const ownersOf = (table: typeof reports | typeof deliveries | typeof packages, which: SQL | undefined) =>
+    tx.select({ ownerId: table.ownerId }).from(table).where(which);
+  await lockOwners(tx, [
+    ...(await ownersOf(reports, isOpenReport)),
+    ...(await ownersOf(deliveries, awaitsRenewal)),
+    ...(redates ? await ownersOf(deliveries, mailedInDoubt(leap)) : []),
+    ...(redates ? await ownersOf(packages, activatedInDoubt(leap)) : []),
+  ]);
+  await moveWaits(context, tx, leap);
+  if (redates) await redateDoubtedWork(context, tx, leap);
+  if (leap.byMs < 0) await moveExpiries(tx, leap);
+}
