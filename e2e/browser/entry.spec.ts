@@ -28,6 +28,9 @@ test('a newcomer signs up, is stopped at each mistake, and opens the vault on an
   await field(page, '6-digit code').fill(`${code.slice(0, 3)} ${code.slice(3)}`);
   await button(page, 'Continue').click();
 
+  // The password is refused as the passphrase even by a page that never saw it typed.
+  await expect(heading(page, 'Set up your vault')).toBeVisible();
+  await page.reload();
   await field(page, 'Your name').fill('Ann Ito');
   await expect(page.getByText('your vault can never be opened')).toBeVisible();
   await expectAccessible(page);

@@ -1,14 +1,12 @@
 import { createApi, fetchSnapshot, signInWithPassword, unlockVault } from '@sealpost/client';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { platform } from '@/security/platform';
 import { useChosenServer } from '@/store/server';
 import { launchApp, press, unlock } from '../../../testing/app';
 import { keychain, biometrics } from '../../../testing/device/keychain';
 import { network } from '../../../testing/device/network';
+import { type, typeWordsBack, wordsOnScreen } from '../../../testing/typing';
 import { startWorld } from '../../../testing/world';
-
-const type = async (label: string, text: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 
 test('a phone asks for its server, checks that it answers, and signs in there', async () => {
   const world = await startWorld();
@@ -57,10 +55,9 @@ test('a newcomer signs up with a pasted code, and what the phone seals opens wit
   await type('Passphrase', newcomer.passphrase);
   await type('Type it again', newcomer.passphrase);
   await press('Continue');
-  const words = (await screen.findAllByTestId('recovery-word')).map(({ props }) => props.children);
+  const words = await wordsOnScreen();
   await press('I’ve written them down');
-  for (const field of await screen.findAllByLabelText(/^Word \d+$/))
-    fireEvent.changeText(field, `${words[field.props['aria-label'].slice(5) - 1].toUpperCase()} `);
+  await typeWordsBack(words);
   await press('Open my vault');
   await press('Add item');
   await press(/Write a message/);
