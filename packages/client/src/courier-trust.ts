@@ -1,4 +1,4 @@
-import { goesByItself, Refusal, routes, type User } from '@sealpost/contract';
+import { goesByItself, Refusal, routes } from '@sealpost/contract';
 import { courierKeyId } from '@sealpost/sealing';
 import type { Package } from './contents';
 import { openTrusted, type Trusted } from './owner-records';
@@ -18,6 +18,9 @@ function offeredKey({ snapshot }: VaultSession): string {
   return snapshot.server.courierKey;
 }
 
+/** The key that the owner has just agreed to, while their packages are being sealed to it. */
+const agreedKeyIds = new WeakMap<VaultSession, string>();
+
 /**
  * Pins the key that the server offers now. The pin is stored only once `reseal` is done, so that after a failure
  * the owner is asked again, and nothing is left sealed to a key that is gone.
@@ -26,27 +29,34 @@ export async function pinCourierKey(
   session: VaultSession,
   reseal?: (keyId: string) => Promise<void>,
 ): Promise<void> {
+  session.requireNoRollback();
   const keyId = courierKeyId(offeredKey(session));
-  const { user } = session.snapshot;
-  const trusted: Trusted = { ...trustedOf(session), courierKeyId: keyId };
-  const encTrusted = session.sealOwnerRecord('trusted', user.id, trusted);
-  const keep = (changed: User) => session.apply((snapshot) => ({ ...snapshot, user: changed }));
-  keep({ ...user, keys: { ...storedKeysOf(session.snapshot), encTrusted } });
+  agreedKeyIds.set(session, keyId);
   try {
     await reseal?.(keyId);
-    keep(await session.call(routes.updateAccount, { body: { encTrusted } }));
-  } catch (error) {
-    keep(user);
-    throw error;
+    // The record also holds the owner's address, which another device may have changed meanwhile.
+    await session.refresh();
+    const trusted: Trusted = { ...trustedOf(session), courierKeyId: keyId };
+    const encTrusted = session.sealOwnerRecord('trusted', session.snapshot.user.id, trusted);
+    const user = await session.call(routes.updateAccount, { body: { encTrusted } });
+    session.apply((snapshot) => ({ ...snapshot, user }));
+  } finally {
+    agreedKeyIds.delete(session);
   }
 }
 
 /** The key to seal envelopes to. A server could read them by offering its own, so only the pinned one will do. */
 export async function pinnedCourierKey(session: VaultSession): Promise<string> {
+  // The caller has already read what it will seal, so that copy must pass as well as any that is fetched below.
+  session.requireNoRollback();
+  await session.watch.memory.load();
+  session.requireNoRollback();
   if (session.snapshot.server.courierKey === null) await session.refresh();
-  if (trustedOf(session).courierKeyId === null) await pinCourierKey(session);
+  const pinned = () => agreedKeyIds.get(session) ?? trustedOf(session).courierKeyId;
+  if (pinned() === null) await pinCourierKey(session);
+  session.requireNoRollback();
   const key = offeredKey(session);
-  if (courierKeyId(key) !== trustedOf(session).courierKeyId) throw new Refusal('courier_changed');
+  if (courierKeyId(key) !== pinned()) throw new Refusal('courier_changed');
   return key;
 }
 

@@ -51,5 +51,8 @@ async function masterKeyFrom(
 }
 
 /** Needs no server: the snapshot may be a cached one, to be followed by `refresh`. A wrong secret throws a SealingError. */
-export const unlockVault = async (connection: Connection, snapshot: Snapshot, secret: VaultSecret) =>
-  openVault(new VaultSession(connection, await masterKeyFrom(connection, snapshot, secret), snapshot));
+export async function unlockVault(connection: Connection, snapshot: Snapshot, secret: VaultSecret) {
+  const session = new VaultSession(connection, await masterKeyFrom(connection, snapshot, secret), snapshot);
+  await session.watch.memory.load();
+  return openVault(session);
+}

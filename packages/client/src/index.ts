@@ -34,6 +34,9 @@ export {
   type MovedDelivery,
 } from './person-outlook';
 export * from './planning';
+export type { MemoryStore } from './rollback/device-memory';
+export { NeedsReview } from './rollback/watch';
+export { describeDifferences, type DifferenceWords } from './rollback/wording';
 export type { Connection } from './vault-session';
 export { savedNameOf } from './file-names';
 export { mapYielding } from './yielding';

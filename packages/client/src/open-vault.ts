@@ -5,6 +5,7 @@ import { deliveryActions } from './deliveries';
 import { itemActions } from './items/actions';
 import { packageActions } from './packages';
 import { peopleActions } from './people';
+import { rollbackActions } from './rollback/actions';
 import type { VaultSession } from './vault-session';
 
 export type OpenVault = ReturnType<typeof openVault>;
@@ -30,6 +31,7 @@ export function openVault(session: VaultSession) {
     people: peopleActions(session),
     packages: packageActions(session),
     deliveries: deliveryActions(session),
+    rollback: rollbackActions(session),
 
     /** The master key, for the device's biometric store and nowhere else. */
     deviceKey: () => keyToText(masterKey),

@@ -1,14 +1,27 @@
-import { isRefusal, routes, type Snapshot, type StoredKeys } from '@sealpost/contract';
+import { isRefusal, Refusal, routes, type Route, type Snapshot, type StoredKeys } from '@sealpost/contract';
 import { keyProof, sealRecord, type Key, type Platform } from '@sealpost/sealing';
 import type { Api } from './api';
 import { contentsReader, type Contents } from './contents';
 import type { OwnerRecords } from './owner-records';
+import { DeviceMemory, type MemoryStore } from './rollback/device-memory';
+import { NeedsReview, RollbackWatch } from './rollback/watch';
 import { reusing, type Change } from './snapshot-changes';
 
 export interface Connection {
   api: Api;
   platform: Platform;
+  /** Where the device keeps what it has seen of this account's vault. Without it, that lasts until the vault locks. */
+  memoryStore?: MemoryStore;
 }
+
+/** Calls that need no sealing, yet set going what was sealed or begin a reseal. */
+const SENDING = new Set<Route>([
+  routes.activatePackage,
+  routes.resumePackage,
+  routes.approvePackage,
+  routes.sendPackageToday,
+  routes.listSnapshots,
+]);
 
 export function storedKeysOf({ user }: Snapshot): StoredKeys {
   if (!user.keys) throw new Error('This account has no vault yet.');
@@ -20,6 +33,7 @@ export class VaultSession {
   readonly api: Api;
   readonly platform: Platform;
   readonly masterKey: Key;
+  readonly watch: RollbackWatch;
   snapshot: Snapshot;
 
   private readonly read: (snapshot: Snapshot) => Contents;
@@ -31,12 +45,13 @@ export class VaultSession {
   private lastFetched?: Snapshot & { tag: string };
   private changesDuringRefresh: Change[] | null = null;
 
-  constructor({ api, platform }: Connection, masterKey: Key, snapshot: Snapshot) {
+  constructor({ api, platform, memoryStore }: Connection, masterKey: Key, snapshot: Snapshot) {
     this.api = api;
     this.platform = platform;
     this.masterKey = masterKey;
     this.snapshot = snapshot;
     this.read = contentsReader(masterKey);
+    this.watch = new RollbackWatch(masterKey, new DeviceMemory(masterKey, memoryStore), snapshot);
   }
 
   get contents(): Contents {
@@ -51,19 +66,34 @@ export class VaultSession {
     return () => this.listeners.delete(listener);
   };
 
-  /** Every record that says what goes to whom is sealed here. */
+  /** Throws unless this copy is at least as recent as all that the device has seen. */
+  requireNoRollback(): void {
+    const { suspected, confirmed } = this.watch.differencesIn(this.snapshot);
+    if (confirmed.length > 0) throw new NeedsReview();
+    if (suspected.length === 0) return;
+    this.refresh().catch(() => undefined);
+    throw new Refusal('stale');
+  }
+
+  /** Every record that says what goes to whom is sealed here, with a stamp that puts it after the earlier ones. */
   sealOwnerRecord<Kind extends keyof OwnerRecords>(
     kind: Kind,
     id: string,
     record: OwnerRecords[Kind],
   ): string {
-    return sealRecord(this.masterKey, kind, id, record);
+    this.requireNoRollback();
+    const stamp = this.watch.stampFor(kind, id, this.snapshot);
+    return sealRecord(this.masterKey, kind, id, { ...record, stamp });
   }
 
   apply(change: Change): void {
+    const changed = change(this.snapshot);
+    this.watch.learnFrom(changed);
     this.changesDuringRefresh?.push(change);
-    this.snapshot = change(this.snapshot);
+    this.snapshot = changed;
     this.listeners.forEach((listener) => listener());
+    const { suspected, confirmed } = this.watch.differencesIn(changed);
+    if (suspected.length > confirmed.length) this.refresh().catch(() => undefined);
   }
 
   /** All who ask while one is on its way share the one after it, so a slow line builds up no queue. */
@@ -77,27 +107,35 @@ export class VaultSession {
   };
 
   private async fetchSnapshot(): Promise<void> {
+    await this.watch.memory.load();
+    const knownBefore = this.watch.memory.rows;
     // The answer may predate a change made while it was on its way, so such changes are applied again.
     const changes: Change[] = (this.changesDuringRefresh = []);
-    const known = this.lastFetched;
-    const answer = await this.api
-      .call(routes.sync, { query: { known: known?.tag } })
-      .finally(() => (this.changesDuringRefresh = null));
-    const { items, people, packages } = answer.tag === known?.tag ? known : answer;
-    const fresh = reusing(this.snapshot, { ...answer, items, people, packages });
-    this.lastFetched = { ...fresh, tag: answer.tag };
-    this.clockOffsetMs = Date.parse(fresh.server.now) - Date.now();
-    this.apply((old) =>
-      reusing(
-        old,
-        changes.reduce((snapshot, change) => change(snapshot), fresh),
-      ),
-    );
+    try {
+      const known = this.lastFetched;
+      const answer = await this.api.call(routes.sync, { query: { known: known?.tag } });
+      this.clockOffsetMs = Date.parse(answer.server.now) - Date.now();
+      const { items, people, packages } = answer.tag === known?.tag ? known : answer;
+      const fresh = reusing(this.snapshot, { ...answer, items, people, packages });
+      const verdict = await this.watch.judge(this.api, fresh, knownBefore);
+      this.lastFetched = { ...fresh, tag: answer.tag };
+      this.changesDuringRefresh = null;
+      this.watch.settle(verdict);
+      this.apply((old) =>
+        reusing(
+          old,
+          changes.reduce((snapshot, change) => change(snapshot), fresh),
+        ),
+      );
+    } finally {
+      this.changesDuringRefresh = null;
+    }
   }
 
   /** Proves the master key when the server asks, and catches up when this copy turns out to be behind. */
   call: Api['call'] = async (route, request, options) => {
-    const send = () => this.api.call(route, request, options);
+    if (SENDING.has(route)) this.requireNoRollback();
+    const send = () => this.watch.calling(this.api, route, request, options);
     try {
       return await send().catch(async (error: unknown) => {
         if (!isRefusal(error, 'locked')) throw error;

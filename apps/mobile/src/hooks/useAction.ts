@@ -1,3 +1,4 @@
+import { NeedsReview } from '@sealpost/client';
 import { isRefusal } from '@sealpost/contract';
 import { useRef, useState } from 'react';
 import { confirm, promptUpgrade, toast, usePrompts } from '@/store/prompts';
@@ -32,7 +33,7 @@ export function reportFailure(failure: unknown, retry?: () => void) {
   if (isRefusal(failure, 'signed_out')) return;
   if (isRefusal(failure, 'courier_changed')) return void askAboutCourier();
   if (isRefusal(failure) && failure.status === 402) return void promptUpgrade(failure.message);
-  const final = isRefusal(failure) && failure.status < 500;
+  const final = failure instanceof NeedsReview || (isRefusal(failure) && failure.status < 500);
   toast.error(describeFailure(failure), retry && !final ? { label: 'Retry', onPress: retry } : undefined);
 }
 

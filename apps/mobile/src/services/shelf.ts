@@ -13,8 +13,8 @@ function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
 export function shelf(name: string, accountId: string) {
   const prefix = `sealpost.${name}.v1.${accountId}.`;
 
-  async function read() {
-    const rows = await deviceRecords.read(prefix);
+  async function read(nameStart = '') {
+    const rows = await deviceRecords.read(prefix + nameStart);
     return new Map([...rows].map(([key, text]) => [key.slice(prefix.length), text]));
   }
 
@@ -36,7 +36,7 @@ export function shelf(name: string, accountId: string) {
     });
 
   return {
-    read: () => inTurn(read),
+    read: (nameStart?: string) => inTurn(() => read(nameStart)),
     /** A row given as undefined is removed. */
     change: (rows: [string, string | undefined][]) => inTurn(() => change(rows)),
     replace,

@@ -3,6 +3,9 @@ import { shelf } from './shelf';
 
 const LISTS = ['items', 'people', 'packages'] as const;
 
+/** What this device has seen of the vault. Unlike the cache it stays after a sign-out, which a server can bring about. */
+export const vaultMemory = (accountId: string) => shelf('memory', accountId);
+
 /** The server's encrypted snapshot, kept as it came, so that the vault opens with no connection. */
 export function vaultCache(accountId: string) {
   const rows = shelf('cache', accountId);

@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import * as z from 'zod';
 import { receiptShelf } from '@/services/billing';
 import { shelf } from '@/services/shelf';
-import { vaultCache } from '@/services/vaultCache';
+import { vaultCache, vaultMemory } from '@/services/vaultCache';
 import { useDrafts } from './drafts';
 import { toast } from './prompts';
 import { onForget, onLock, useSession } from './session';
@@ -13,6 +13,10 @@ const SAVE_EVERY_MS = 250;
 const draftShelf = (accountId: string) => shelf('drafts', accountId);
 
 onForget((accountId) => Promise.all([draftShelf(accountId).clear(), receiptShelf(accountId).clear()]));
+// Only for a deletion made here, or a server could wipe the memory by claiming one.
+onForget(
+  (accountId) => useSession.getState().signedOutBecause === 'deleted' && vaultMemory(accountId).clear(),
+);
 
 export async function openDrafts(vault: OpenVault): Promise<Record<string, unknown>> {
   const sealed = [...(await draftShelf(vault.contents.account.id).read())];
@@ -50,6 +54,7 @@ export function keepDeviceCopy(vault: OpenVault, drafts: Record<string, unknown>
           ]),
         ),
         useSession.getState().account && cache.save(vault.snapshot),
+        vault.rollback.saveMemory(),
       ]);
     } catch {
       changed.forEach(([name]) => unsaved.add(name));

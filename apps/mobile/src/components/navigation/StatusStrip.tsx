@@ -1,10 +1,12 @@
 import { awaitsNewCourier } from '@sealpost/client';
 import type { Tone } from '@sealpost/contract/colours';
+import { router, usePathname } from 'expo-router';
 import { Linking, StyleSheet, View } from 'react-native';
 import { Icon, size, space, Tappable, Text, useAction, useTheme, type IconName } from '@/components/kit';
 import { serverChoice } from '@/constants/server';
 import { askAboutCourier } from '@/hooks/useAction';
 import { useContents } from '@/hooks/useContents';
+import { useDifferences } from '@/hooks/useDifferences';
 import { useOnline } from '@/hooks/useOnline';
 import { useVault } from '@/hooks/useVault';
 
@@ -36,17 +38,31 @@ function Strip({ tone, icon, text, action }: StripProps) {
   );
 }
 
+function RollbackStrip() {
+  if (usePathname() === '/differences') return null;
+  return (
+    <Strip
+      tone="error"
+      icon="arrow-undo-outline"
+      text="Your vault has gone back to an earlier state."
+      action={{ label: 'Review', onPress: () => router.push('/differences') }}
+    />
+  );
+}
+
 /** The mailbox listens only on the server's own computer, so a phone cannot open it. */
 export const openMailboxAction = (url: string) =>
   serverChoice.open ? undefined : { label: 'Open mailbox', onPress: () => void Linking.openURL(url) };
 
-/** Says when the server is out of reach or cannot send the packages and, on the tabs, when its mail reaches nobody. */
+/** Says when the vault has gone back, the server is out of reach or cannot send, or (on the tabs) mail reaches nobody. */
 export function StatusStrip({ withMailbox }: { withMailbox?: boolean }) {
   const online = useOnline();
   const retry = useAction(useVault().refresh);
   const mailboxUrl = useContents(({ server }) => server.mailboxUrl);
   const packages = useContents((contents) => contents.packages);
   const courierKey = useContents(({ server }) => server.courierKey);
+  const hasGoneBack = useDifferences().length > 0;
+  if (hasGoneBack && online) return <RollbackStrip />;
   if (!online) {
     return (
       <Strip

@@ -1,0 +1,1 @@
+export { RollbackReview as default } from '@/components/rollback/RollbackReview';
