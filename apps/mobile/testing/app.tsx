@@ -68,11 +68,11 @@ export async function openVault(world, owner, firstSeen = 'Your items') {
   });
 }
 
-/** Leaves the app, and returns after the phone has slept for `minutes` and its clock was set back by `setBack`. */
-export function stayAway(minutes: number, setBack = 0) {
+/** Leaves the app, and returns `minutes` later, with the phone's clock set back by `setBack` minutes. */
+export function stayAway(minutes: number, { asleep = true, setBack = 0 } = {}) {
   act(() => setAppState('background'));
   expect(screen.getAllByTestId('privacy-cover').length).toBeGreaterThan(0);
-  clocks.sleep(minutes);
+  clocks[asleep ? 'sleep' : 'run'](minutes);
   clocks.setBack(setBack);
   act(() => setAppState('active'));
 }
