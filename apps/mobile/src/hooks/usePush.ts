@@ -21,13 +21,9 @@ export function usePush() {
   const vault = useVault();
   useEffect(() => {
     const push = localPush(vault.contents.account.id, vault.account.notices);
-    let refreshing: Promise<unknown> | undefined;
     const stopListening = push.onMessage(({ kind, packageId }) => {
-      // Several may come at once. If the refresh fails, the regular one catches up.
-      refreshing ??= vault
-        .refresh()
-        .catch(() => undefined)
-        .finally(() => (refreshing = undefined));
+      // Several that come at once share a refresh. If it fails, the regular one catches up.
+      vault.refresh().catch(() => undefined);
       const show = () => (packageId ? router.push(`/package/${packageId}`) : router.navigate('/activity'));
       const news = NEWS[kind];
       if (news) toast.info(news, { label: 'Show', onPress: show });

@@ -1,5 +1,6 @@
 import type { OwnerNotice } from '@sealpost/contract';
-import { AppState } from 'react-native';
+import { QueryObserver } from '@tanstack/react-query';
+import { queries } from './queries';
 import { shelf } from './shelf';
 
 /** A kind and an id. A push vendor would see these, so they never carry a name. */
@@ -25,34 +26,20 @@ export function localPush(accountId: string, noticesAfter: (sequence: number) =>
   const emit = ({ kind, packageId }: PushMessage) =>
     handlers.forEach((handler) => handler({ kind, packageId }));
 
-  function register() {
-    let registered = true;
-    let asking = false;
-    async function ask() {
-      if (asking || AppState.currentState === 'background') return;
-      asking = true;
-      try {
-        const notices = await noticesAfter(Number((await progress.read()).get('sequence') ?? 0));
-        const last = notices.at(-1);
-        if (!last || !registered) return;
-        notices.forEach(emit);
-        await progress.change([['sequence', String(last.sequence)]]);
-      } catch {
-        // Offline. The notices wait on the server for the next try.
-      } finally {
-        asking = false;
-      }
-    }
-    void ask();
-    const timer = setInterval(() => void ask(), ASK_EVERY_MS);
-    return () => {
-      registered = false;
-      clearInterval(timer);
-    };
+  async function ask({ signal }: { signal: AbortSignal }) {
+    const notices = await noticesAfter(Number((await progress.read()).get('sequence') ?? 0));
+    const last = notices.at(-1);
+    if (!last || signal.aborted) return null;
+    notices.forEach(emit);
+    await progress.change([['sequence', String(last.sequence)]]);
+    return null;
   }
 
+  // After a failure the notices wait on the server for the next try.
+  const polling = { queryKey: ['notices', accountId], queryFn: ask, refetchInterval: ASK_EVERY_MS };
+
   const service: PushService = {
-    register,
+    register: () => new QueryObserver(queries, polling).subscribe(() => undefined),
     onMessage(handler) {
       handlers.add(handler);
       return () => void handlers.delete(handler);

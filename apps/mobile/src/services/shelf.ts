@@ -1,13 +1,8 @@
+import pLimit from 'p-limit';
 import { deviceRecords } from './deviceRecords';
 
-let lastTurn: Promise<unknown> = Promise.resolve();
-
 /** One after another, so that a slow save never lands on top of a later one or of a sign-out. */
-function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-  const result = lastTurn.then(work, work);
-  lastTurn = result;
-  return result;
-}
+const queued = pLimit(1);
 
 /** A named set of rows on the device, belonging to one account. */
 export function shelf(name: string, accountId: string) {
@@ -29,16 +24,16 @@ export function shelf(name: string, accountId: string) {
 
   /** Makes the shelf hold exactly `rows`, writing only what differs. */
   const replace = (rows: Map<string, string>) =>
-    inTurn(async () => {
+    queued(async () => {
       const held = await read();
       const keys = [...new Set([...held.keys(), ...rows.keys()])];
       await change(keys.filter((key) => held.get(key) !== rows.get(key)).map((key) => [key, rows.get(key)]));
     });
 
   return {
-    read: (nameStart?: string) => inTurn(() => read(nameStart)),
+    read: (nameStart?: string) => queued(() => read(nameStart)),
     /** A row given as undefined is removed. */
-    change: (rows: [string, string | undefined][]) => inTurn(() => change(rows)),
+    change: (rows: [string, string | undefined][]) => queued(() => change(rows)),
     replace,
     clear: () => replace(new Map()),
   };

@@ -1,11 +1,15 @@
+import { QueryClientProvider } from '@tanstack/react-query';
 import { Redirect, useUnstableGlobalHref } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { UnlockedFrame } from '@/components/navigation/UnlockedFrame';
-import { stageOf, useSession } from '@/store/session';
+import { queries } from '@/services/queries';
+import { onLock, stageOf, useSession } from '@/store/session';
 
 export { Breakdown as ErrorBoundary } from '@/components/navigation/Breakdown';
 
 export const unstable_settings = { anchor: '(tabs)' };
+
+onLock(() => queries.clear());
 
 const entrances = { 'signed-out': '/welcome', new: '/new-vault', locked: '/unlock' } as const;
 
@@ -20,5 +24,10 @@ function SendToEntrance({ stage }: { stage: keyof typeof entrances }) {
 /** The route guard. Locking unmounts every screen below, and with them all that they had decrypted. */
 export default function UnlockedLayout() {
   const stage = useSession(stageOf);
-  return stage === 'unlocked' ? <UnlockedFrame /> : <SendToEntrance stage={stage} />;
+  if (stage !== 'unlocked') return <SendToEntrance stage={stage} />;
+  return (
+    <QueryClientProvider client={queries}>
+      <UnlockedFrame />
+    </QueryClientProvider>
+  );
 }
