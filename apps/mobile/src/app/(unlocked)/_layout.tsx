@@ -5,7 +5,7 @@ import { UnlockedFrame } from '@/components/navigation/UnlockedFrame';
 import { queries } from '@/services/queries';
 import { onLock, stageOf, useSession } from '@/store/session';
 
-export { Breakdown as ErrorBoundary } from '@/components/navigation/Breakdown';
+export { ErrorScreen as ErrorBoundary } from '@/components/navigation/ErrorScreen';
 
 export const unstable_settings = { anchor: '(tabs)' };
 

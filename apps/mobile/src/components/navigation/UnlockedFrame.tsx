@@ -3,7 +3,7 @@ import { DeathNotice } from '@/components/verification/DeathNotice';
 import { useAutoLock } from '@/hooks/useAutoLock';
 import { useBiometricOffer } from '@/hooks/useBiometricOffer';
 import { useFreshVault } from '@/hooks/useFreshVault';
-import { useHeadStart } from '@/hooks/useHeadStart';
+import { useWarmCaches } from '@/hooks/useWarmCaches';
 import { Now, useTickingClock } from '@/hooks/useNow';
 import { usePush } from '@/hooks/usePush';
 import { OwnersClock, useDeviceClock } from '@/hooks/useReader';
@@ -16,7 +16,7 @@ const surroundings = { banner: <StatusStrip /> };
 export function UnlockedFrame() {
   useAutoLock();
   useFreshVault();
-  useHeadStart();
+  useWarmCaches();
   usePush();
   useBiometricOffer();
   const now = useTickingClock();

@@ -4,7 +4,7 @@ import { EmptyState, Screen } from '@/components/kit';
 import { lock, useSession } from '@/store/session';
 
 /** Shown when a screen fails to draw. The auto-lock went down with it, so the vault locks at once. */
-export function Breakdown() {
+export function ErrorScreen() {
   useEffect(() => {
     void lock();
     // Unlocking must not lead back to the screen that failed.

@@ -6,7 +6,7 @@ import { useContents } from './useContents';
 const WAIT_MS = 300;
 
 /** Works out between frames what a search and the list of packages would otherwise do all at once. Both are remembered. */
-export function useHeadStart() {
+export function useWarmCaches() {
   const items = useContents((contents) => contents.items);
   const packages = useContents((contents) => contents.packages);
   const people = useContents((contents) => contents.peopleById);
