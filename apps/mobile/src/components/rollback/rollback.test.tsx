@@ -13,7 +13,7 @@ test('an old address is noticed after a sign-out, shown beside the new one, and 
   const owner = await world.newOwner();
   const old = await owner.addPerson('Ana', { email: 'old@example.com' });
   const moved = await owner.vault.people.update(old, { email: 'new@example.com' });
-  await openVault(world, owner, 'Your vault is empty');
+  await openVault(world, owner, /Your vault is empty/);
   await signOut('ended');
   await closeApp();
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
