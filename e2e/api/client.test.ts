@@ -27,7 +27,8 @@ test('a refresh fetches the records only when they have changed', async ({ owner
   const call = vi.spyOn(vault.api, 'call');
   async function refreshed() {
     await vault.refresh();
-    const answer = await call.mock.results.at(-1).value;
+    const answer =
+      await call.mock.results[call.mock.calls.findLastIndex(([{ path }]) => path === '/sync')].value;
     return { fetched: answer.items.length, shown: vault.contents.items.map(({ title }) => title) };
   }
   expect(await refreshed()).toEqual({ fetched: 1, shown: ['First'] });
