@@ -4,7 +4,7 @@ import { SealingError, type Platform } from '@sealpost/sealing';
 import { biometrics } from '@/security/biometrics';
 import { interruptedSetUp } from '@/services/interruptedSetUp';
 import { storedAccount, type Account } from '@/services/storedAccount';
-import { vaultCache } from '@/services/vaultCache';
+import { vaultCache, vaultMemory } from '@/services/vaultCache';
 import { keepDeviceCopy, openDrafts } from './deviceCopy';
 import { apiOf, currentAccount, onForget, signOut, updateAccount, useSession } from './session';
 
@@ -49,11 +49,17 @@ export async function enterVault(vault: OpenVault, account: Account) {
   await interruptedSetUp(account.user.id).clear();
 }
 
+export const connectionOf = (account: Account, platform: Platform) => ({
+  api: apiOf(account),
+  platform,
+  memoryStore: vaultMemory(account.user.id),
+});
+
 /** From the device's copy when there is one, so that no connection is needed. */
 async function opener(account: Account, platform: Platform) {
-  const api = apiOf(account);
-  const snapshot = (await vaultCache(account.user.id).load()) ?? (await fetchSnapshot(api));
-  return (secret: VaultSecret) => unlockVault({ api, platform }, snapshot, secret);
+  const connection = connectionOf(account, platform);
+  const snapshot = (await vaultCache(account.user.id).load()) ?? (await fetchSnapshot(connection.api));
+  return (secret: VaultSecret) => unlockVault(connection, snapshot, secret);
 }
 
 /** Gives the number of tries left after a wrong passphrase. With none left, the owner has been signed out. */
