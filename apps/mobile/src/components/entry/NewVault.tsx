@@ -6,7 +6,7 @@ import { Button, FormField, Notice } from '@/components/kit';
 import { useKeyProgress } from '@/hooks/useKeyProgress';
 import { useSubmit } from '@/hooks/useSubmit';
 import { interruptedSetUp } from '@/services/interruptedSetUp';
-import { apiOf, currentAccount, signOut } from '@/store/session';
+import { currentAccount, signOut } from '@/store/session';
 import { checkSession, enterVault } from '@/store/unlock';
 import { EntryStep } from './EntryStep';
 import { KeyProgress } from './KeyProgress';
@@ -31,7 +31,7 @@ async function makeKeys(passphrase: string, platform: Platform, made?: Made): Pr
   const kept = interruptedSetUp(account.user.id);
   const earlier = await kept.load();
   const vault = await (made?.vault.withPassphrase(passphrase) ??
-    createVault({ api: apiOf(account), platform }, account.user, passphrase, earlier));
+    createVault(connectionOf(account, platform), account.user, passphrase, earlier));
   await kept.save(vault.stored);
   const differs = earlier !== undefined && earlier.wrappedRecoveryKey !== vault.stored.wrappedRecoveryKey;
   return { vault, passphrase, replacesWords: made?.replacesWords ?? differs };

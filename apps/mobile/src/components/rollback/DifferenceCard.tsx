@@ -5,7 +5,7 @@ import { Card, Column, Divider, IconTile, space, Text, type IconName } from '@/c
 const KINDS: Record<DifferenceWords['kind'], { icon: IconName; label: string }> = {
   trusted: { icon: 'shield-outline', label: 'Security' },
   person: { icon: 'person-outline', label: 'Person' },
-  package: { icon: 'cube-outline', label: 'Package' },
+  package: { icon: 'gift-outline', label: 'Package' },
   item: { icon: 'document-text-outline', label: 'Item' },
 };
 

@@ -46,7 +46,11 @@ export function RollbackReview() {
     <Column gap="sm">
       {restorable.length > 0 && (
         <Button
-          label={restorable.length < shown.length ? 'Put back what can be' : 'Put back what this device knew'}
+          label={
+            restorable.length < shown.length
+              ? `Put back ${restorable.length} of these ${shown.length}`
+              : 'Put back what this device knew'
+          }
           busy={putBack.busy}
           disabled={accept.busy}
           onPress={() => void putBack.run()}
@@ -70,8 +74,8 @@ export function RollbackReview() {
         shown.length > 0 && (
           <Notice kind="warning" title="Your vault has gone back to an earlier state">
             This happens when a server is restored from a backup. If nobody has told you of one, ask the
-            person who runs it. Active packages still go as the server has them. Until you choose, you can
-            pause, delete and revoke, but not edit or send.
+            person who runs it. Active packages will still go as the server has them. Until you choose, you
+            can pause, delete and revoke, but not edit or send.
           </Notice>
         )
       }
