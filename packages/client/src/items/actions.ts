@@ -25,6 +25,7 @@ import {
 import { itemKeyOf, openItem, type Item } from '../contents';
 import { inRanges } from '../download';
 import type { RemoteFile } from '../remote-file';
+import { nextMeta } from '../rollback/stamps';
 import { withRows } from '../snapshot-changes';
 import { checked } from '../typed-input';
 import type { VaultSession } from '../vault-session';
@@ -91,9 +92,11 @@ export function itemActions(session: VaultSession) {
 
   function prepareEdit(message: Item, { title, text }: Message, base: EditBase = message) {
     const plain = encodeMessage(text);
+    const versionId = newId();
     const item = newItemSchema.parse({
       ...message,
-      versionId: newId(),
+      versionId,
+      encMeta: nextMeta(masterKey, versionId, message, session.contents.itemsById.get(message.id)),
       sizeBytes: sealedSize(plain.length),
       encTitle: sealTitle(itemKeyOf(masterKey, message), message.id, title),
     });

@@ -100,7 +100,8 @@ export async function putBack(reviewed: VaultSession, differences: Difference[])
     const now = session.contents.peopleById.get(id);
     if (!now) {
       supersede(difference);
-      await people.add(known, id);
+      // Revision 0 creates them, under the id that their packages and key card have.
+      await people.update({ ...known, revision: 0, invitation: 'none', mailStopped: false, createdAt: '' }, {});
       continue;
     }
     const wanted = { ...now, ...known };

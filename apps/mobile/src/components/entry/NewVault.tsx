@@ -7,7 +7,7 @@ import { useKeyProgress } from '@/hooks/useKeyProgress';
 import { useSubmit } from '@/hooks/useSubmit';
 import { interruptedSetUp } from '@/services/interruptedSetUp';
 import { currentAccount, signOut } from '@/store/session';
-import { checkSession, enterVault } from '@/store/unlock';
+import { checkSession, connectionOf, enterVault } from '@/store/unlock';
 import { EntryStep } from './EntryStep';
 import { KeyProgress } from './KeyProgress';
 import { blameNewPassphrase, NewPassphraseFields, newPassphraseSchema } from './NewPassphraseFields';
