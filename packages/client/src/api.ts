@@ -7,7 +7,7 @@ import {
   type Route,
 } from '@sealpost/contract/links';
 import axios from 'axios';
-import { patience } from './patience';
+import { idleTimeout } from './idle-timeout';
 
 const TIMEOUT_MS = 60_000;
 
@@ -26,7 +26,7 @@ export interface ApiOptions {
   /** A session token, or a visitor's pass. */
   token?: string;
   /** For a person who is waiting: a call fails as unreachable after this long without a byte. */
-  patienceMs?: number;
+  idleTimeoutMs?: number;
   /** Hears whether each call was answered, and of each refusal. */
   onOutcome?: (failure: Refusal | Unreachable | null) => void;
 }
@@ -73,7 +73,7 @@ function read(route: Route, { status, data }: Answer): unknown {
 const wholeBuffer = (bytes: Uint8Array) =>
   bytes.byteLength === bytes.buffer.byteLength ? bytes.buffer : new Uint8Array(bytes).buffer;
 
-export function createApi({ baseUrl, token, patienceMs, onOutcome }: ApiOptions) {
+export function createApi({ baseUrl, token, idleTimeoutMs, onOutcome }: ApiOptions) {
   const headers: Record<string, string> = token ? { Authorization: `Bearer ${token}` } : {};
 
   function urlOf<R extends Route>(route: R, request: Omit<RequestOf<R>, 'body'>): string {
@@ -106,7 +106,7 @@ export function createApi({ baseUrl, token, patienceMs, onOutcome }: ApiOptions)
   ): Promise<ResponseOf<R>> {
     const { body } = request as Request;
     const movesBytes = route.body === 'bytes' || route.response === 'bytes';
-    const waiting = patienceMs ? patience(patienceMs, signal) : undefined;
+    const waiting = idleTimeoutMs ? idleTimeout(idleTimeoutMs, signal) : undefined;
     return answered(
       route,
       signal,

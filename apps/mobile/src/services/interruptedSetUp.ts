@@ -1,6 +1,6 @@
 import { vaultKeysSchema } from '@sealpost/contract';
 import type { StoredKeys } from '@sealpost/sealing';
-import { shelf } from './shelf';
+import { deviceStore } from './deviceStore';
 
 const keysSchema = vaultKeysSchema.omit({ encTrusted: true });
 
@@ -9,7 +9,7 @@ const keysSchema = vaultKeysSchema.omit({ encTrusted: true });
  * With them a reload, or a phone that ends the app while the words are being copied, shows the same words again.
  */
 export function interruptedSetUp(accountId: string) {
-  const rows = shelf('set-up', accountId);
+  const rows = deviceStore('set-up', accountId);
   return {
     save: (keys: StoredKeys) => rows.change([['keys', JSON.stringify(keys)]]),
     async load(): Promise<StoredKeys | undefined> {

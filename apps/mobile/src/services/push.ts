@@ -1,7 +1,7 @@
 import type { OwnerNotice } from '@sealpost/contract';
 import { QueryObserver } from '@tanstack/react-query';
 import { queries } from './queries';
-import { shelf } from './shelf';
+import { deviceStore } from './deviceStore';
 
 /** A kind and an id. A push vendor would see these, so they never carry a name. */
 export type PushMessage = Pick<OwnerNotice, 'kind' | 'packageId'>;
@@ -17,7 +17,7 @@ export interface PushService {
 const ASK_EVERY_MS = 30_000;
 
 /** How far this device has read an account's notices. */
-export const pushProgress = (accountId: string) => shelf('push', accountId);
+export const pushProgress = (accountId: string) => deviceStore('push', accountId);
 
 /** Needs no vendor: asks the server for its notices while the app is open, and hands on each of them once. */
 export function localPush(accountId: string, noticesAfter: (sequence: number) => Promise<OwnerNotice[]>) {

@@ -1,14 +1,14 @@
 import { snapshotSchema, type Snapshot } from '@sealpost/contract';
-import { shelf } from './shelf';
+import { deviceStore } from './deviceStore';
 
 const LISTS = ['items', 'people', 'packages'] as const;
 
 /** What this device has seen of the vault. Unlike the cache it stays after a sign-out, which a server can bring about. */
-export const vaultMemory = (accountId: string) => shelf('memory', accountId);
+export const vaultMemory = (accountId: string) => deviceStore('memory', accountId);
 
 /** The server's encrypted snapshot, kept as it came, so that the vault opens with no connection. */
 export function vaultCache(accountId: string) {
-  const rows = shelf('cache', accountId);
+  const rows = deviceStore('cache', accountId);
   let saved: Snapshot | undefined;
   return {
     async save(snapshot: Snapshot) {

@@ -1,8 +1,8 @@
 import type { OpenVault } from '@sealpost/client';
 import { AppState } from 'react-native';
 import * as z from 'zod';
-import { receiptShelf } from '@/services/billing';
-import { shelf } from '@/services/shelf';
+import { receiptStore } from '@/services/billing';
+import { deviceStore } from '@/services/deviceStore';
 import { vaultCache, vaultMemory } from '@/services/vaultCache';
 import { useDrafts } from './drafts';
 import { toast } from './prompts';
@@ -10,16 +10,16 @@ import { onForget, onLock, useSession } from './session';
 
 const SAVE_EVERY_MS = 250;
 
-const draftShelf = (accountId: string) => shelf('drafts', accountId);
+const draftStore = (accountId: string) => deviceStore('drafts', accountId);
 
-onForget((accountId) => Promise.all([draftShelf(accountId).clear(), receiptShelf(accountId).clear()]));
+onForget((accountId) => Promise.all([draftStore(accountId).clear(), receiptStore(accountId).clear()]));
 // Only for a deletion made here, or a server could wipe the memory by claiming one.
 onForget(
   (accountId) => useSession.getState().signedOutBecause === 'deleted' && vaultMemory(accountId).clear(),
 );
 
 export async function openDrafts(vault: OpenVault): Promise<Record<string, unknown>> {
-  const sealed = [...(await draftShelf(vault.contents.account.id).read())];
+  const sealed = [...(await draftStore(vault.contents.account.id).read())];
   return Object.fromEntries(
     sealed.flatMap(([name, text]) => {
       try {
@@ -47,7 +47,7 @@ export function keepDeviceCopy(vault: OpenVault, drafts: Record<string, unknown>
     unsaved.clear();
     try {
       await Promise.all([
-        draftShelf(id).change(
+        draftStore(id).change(
           changed.map(([name, draft]) => [
             name,
             draft === undefined ? undefined : vault.sealDraft(name, draft),

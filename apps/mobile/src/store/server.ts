@@ -16,7 +16,8 @@ export const useChosenServer = create<{ address?: string }>()(
 export const serverAddress = ({ address } = useChosenServer.getState()) => address ?? serverChoice.suggested;
 
 /** How long the owner watches a silent call before being offered Retry. */
-export const PATIENCE_MS = 15_000;
+export const IDLE_TIMEOUT_MS = 15_000;
 
 /** For the calls made before anyone is signed in. */
-export const publicApi = (baseUrl = serverAddress()) => createApi({ baseUrl, patienceMs: PATIENCE_MS });
+export const publicApi = (baseUrl = serverAddress()) =>
+  createApi({ baseUrl, idleTimeoutMs: IDLE_TIMEOUT_MS });

@@ -7,7 +7,7 @@ import { vaultCache } from '@/services/vaultCache';
 import { useAppearance } from './appearance';
 import { useConnection } from './connection';
 import { dismissPrompts } from './prompts';
-import { PATIENCE_MS, serverAddress } from './server';
+import { IDLE_TIMEOUT_MS, serverAddress } from './server';
 
 export type SignOutReason = 'ended' | 'failed-unlocks' | 'deleted' | 'deleted-elsewhere';
 
@@ -63,7 +63,7 @@ export const apiOf = ({ server, token }: Pick<Account, 'server' | 'token'>) =>
   createApi({
     baseUrl: server,
     token,
-    patienceMs: PATIENCE_MS,
+    idleTimeoutMs: IDLE_TIMEOUT_MS,
     onOutcome(failure) {
       if (useSession.getState().account?.token !== token) return;
       useConnection.setState({ online: !(failure instanceof Unreachable) });

@@ -4,7 +4,7 @@ import { CHUNK_BYTES, keyFromText, keyToText, newId, openRecord, sealRecord } fr
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import * as z from 'zod';
 import { secrets } from '@/security/secrets';
-import { shelf } from '../shelf';
+import { deviceStore } from '../deviceStore';
 
 const noteSchema = z.object({
   accountId: z.string(),
@@ -14,7 +14,7 @@ const noteSchema = z.object({
   plainBytes: z.number(),
 });
 
-const notes = shelf('picks', 'device');
+const notes = deviceStore('picks', 'device');
 const keyName = (itemId: string) => `sealpost.pick.${itemId}`;
 // In the cache, which no backup holds.
 const allCopies = () => new Directory(Paths.cache, 'picked');

@@ -3,11 +3,11 @@ import { useStore } from 'zustand';
 import { platform } from '@/security/platform';
 import { intake } from '@/services/items/intake';
 import { staging } from '@/services/items/staging';
-import { shelf } from '@/services/shelf';
+import { deviceStore } from '@/services/deviceStore';
 import { promptUpgrade, toast } from '../prompts';
 
 export const uploads = createUploadQueue(
-  { aes: platform.aes, staging, intake, rows: shelf },
+  { aes: platform.aes, staging, intake, rows: deviceStore },
   {
     onNoRoom: (reason) => void promptUpgrade(reason),
     onCancelledTooLate: ({ title }) =>

@@ -5,7 +5,7 @@ import { deviceRecords } from './deviceRecords';
 const queued = pLimit(1);
 
 /** A named set of rows on the device, belonging to one account. */
-export function shelf(name: string, accountId: string) {
+export function deviceStore(name: string, accountId: string) {
   const prefix = `sealpost.${name}.v1.${accountId}.`;
 
   async function read(nameStart = '') {
@@ -22,7 +22,7 @@ export function shelf(name: string, accountId: string) {
     if (fresh.length > 0) await deviceRecords.write(fresh);
   }
 
-  /** Makes the shelf hold exactly `rows`, writing only what differs. */
+  /** Makes the store hold exactly `rows`, writing only what differs. */
   const replace = (rows: Map<string, string>) =>
     queued(async () => {
       const held = await read();

@@ -5,7 +5,7 @@ const LAST_CHANCE_MS = 500;
  * Gives up on a request once nothing has moved either way for `milliseconds`. A limit on its whole
  * time would have to be long enough for a large vault on a slow line, which nobody waits for.
  */
-export function patience(milliseconds: number, cancelled?: AbortSignal) {
+export function idleTimeout(milliseconds: number, cancelled?: AbortSignal) {
   const request = new AbortController();
   const giveUp = () => request.abort();
   const wait = () =>
