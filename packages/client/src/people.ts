@@ -57,9 +57,9 @@ export function peopleActions(session: VaultSession) {
   return {
     checkRoom,
 
-    async add(draft: PersonDraft) {
+    async add(draft: PersonDraft, id: string = newId()) {
       checkRoom();
-      return save(newId(), null, draft);
+      return save(id, null, draft);
     },
 
     /** A changed name or address seals their packages again, in the same transaction. */

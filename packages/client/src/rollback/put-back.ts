@@ -1,6 +1,6 @@
 // Makes the server hold what this device knew, through the owner's ordinary actions.
 import { canMove, isLive, isRefusal, routes } from '@sealpost/contract';
-import type { Contents, Package, Person } from '../contents';
+import type { Contents, Package } from '../contents';
 import { itemActions } from '../items/actions';
 import { packageActions, packageDraftSchema, type PackageDraft } from '../packages';
 import { peopleActions } from '../people';
@@ -100,8 +100,8 @@ export async function putBack(reviewed: VaultSession, differences: Difference[])
     const now = session.contents.peopleById.get(id);
     if (!now) {
       supersede(difference);
-      // Revision 0 creates them, under the id that their packages and key card have.
-      await people.update({ ...known, revision: 0 } as typeof known & Person, {});
+      // Their packages and their key card go by this id.
+      await people.add(known, id);
       continue;
     }
     const wanted = { ...now, ...known };
