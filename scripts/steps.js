@@ -4,9 +4,16 @@ import { exitOf, launch } from './run.js';
 
 export const cores = availableParallelism();
 
+// Compilers make much short-lived garbage, and spend less on collecting it when they are given more room.
+const env = { NODE_OPTIONS: process.env.NODE_OPTIONS ?? '--max-semi-space-size=64' };
+
 async function runStep(step) {
   const began = Date.now();
-  const child = launch(`${step.command} 2>&1`, [], { shell: true, stdio: ['ignore', 'pipe', 'inherit'] });
+  const child = launch(`${step.command} 2>&1`, [], {
+    env,
+    shell: true,
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
   child.stdout.pipe(step.output);
   step.passed = (await exitOf(child)) === 0;
   step.seconds = Math.round((Date.now() - began) / 1000);

@@ -1,6 +1,7 @@
 import { test as base } from 'vitest';
-import { newInstallation, type Installation } from './installation';
+import type { Installation } from './installation';
 import type { Owner } from './owner';
+import { newQuickInstallation } from './quick-installation';
 import { addFamily, type Family } from './verifiers';
 import { startWorld, type World } from './world';
 
@@ -15,7 +16,7 @@ export const test = base.extend<{ world: World; owner: Owner; family: Family; si
   },
   // The real command, in a folder of its own. Nothing is started yet.
   site: async ({ onTestFinished }, provide) => {
-    const site = await newInstallation();
+    const site = await newQuickInstallation();
     onTestFinished(() => site.close());
     await provide(site);
   },

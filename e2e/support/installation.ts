@@ -14,9 +14,9 @@ type Variables = Record<string, string>;
 
 let building: Promise<unknown> | undefined;
 
-async function builtCommand(): Promise<string[]> {
+export async function builtCommand(nodeOptions: string[] = []): Promise<string[]> {
   await (building ??= mustRun(process.execPath, ['scripts/build.js', 'server'], { cwd: root }));
-  return [process.execPath, join(root, 'apps/server/dist/sealpost.js')];
+  return [process.execPath, ...nodeOptions, join(root, 'apps/server/dist/sealpost.js')];
 }
 
 /** The first whole minute that is at least this far off. Conditions are set to the minute. */

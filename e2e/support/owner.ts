@@ -16,7 +16,7 @@ import { allOf, nowCondition } from '@sealpost/conditions';
 import type { Plan } from '@sealpost/contract';
 import { randomUUID } from 'node:crypto';
 import type { Inbox } from './mail';
-import { nodePlatform } from './platform';
+import { keysWithSharedSalt, rememberingPlatform } from './remembered-keys';
 import { pickedFile, uploadEdit, uploadFile, uploadMessage } from './uploading';
 
 export interface OwnerOptions {
@@ -43,11 +43,12 @@ export async function signUp(baseUrl: string, mail: Inbox, options: OwnerOptions
     plan,
   } = options;
   const visitor = createApi({ baseUrl });
-  const connect = (token: string) => ({ api: createApi({ baseUrl, token }), platform: nodePlatform });
+  const connect = (token: string) => ({ api: createApi({ baseUrl, token }), platform: rememberingPlatform });
 
   const code = await mail.codeAfter(email, () => requestSignInCode(visitor, email));
   const session = await signInWithCode(visitor, { email, code });
-  const { recoveryWords, finish } = await createVault(connect(session.token), session.user, passphrase);
+  const keys = await keysWithSharedSalt(session.user.id, passphrase);
+  const { recoveryWords, finish } = await createVault(connect(session.token), session.user, passphrase, keys);
   // After the passphrase, which spares every test the hashing that compares the two.
   await resetPassword(connect(session.token), session.user, password);
 
