@@ -1,42 +1,22 @@
 import { allOf } from '@sealpost/conditions';
-import { backUp } from '@sealpost/server/workflows/backups/back-up';
 import { dailyBackup } from '@sealpost/server/workflows/backups/daily';
-import { runTask } from '@sealpost/server/cli/tasks';
+import { itemVersions } from '@sealpost/server/features/items/tables';
 import { cpSync, readdirSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { onTestFinished } from 'vitest';
+import { onTestFinished, vi } from 'vitest';
 import { expect, test } from '../support/api-test';
 import { LETTER_AND_PHOTO, sendLetterAndPhoto } from '../support/installation';
-import { scratchFolder } from '../support/programs';
+import { backupOf, newFolder, said } from '../support/operator';
 import { openAs, openDelivery } from '../support/recipient';
 import { sampleRequests } from '../support/sample-requests';
 import { on } from '../support/sending';
 import { databaseDump, storedBlobs } from '../support/stored';
 import { DAY, startWorld } from '../support/world';
 
-function newFolder() {
-  const { path, remove } = scratchFolder();
-  onTestFinished(remove);
-  return path;
-}
-
-async function backupOf(world) {
-  const folder = newFolder();
-  await world.settle();
-  await backUp(world.context, folder, { withBlobs: true }, () => undefined);
-  return folder;
-}
-
 async function restored(world, now = world.clock.now()) {
   const again = await startWorld({ now, keys: world.keys, restoreFrom: await backupOf(world) });
   onTestFinished(again.close);
   return again;
-}
-
-async function said(world, call) {
-  const lines = [];
-  await runTask(world.context, call, (line) => lines.push(line)).catch((error) => lines.push(error.message));
-  return lines.join('\n');
 }
 
 test('a restored vault has every row and byte of the original', async ({ world, owner }) => {
@@ -120,13 +100,46 @@ test('check and backup both name a blob that a pending delivery has lost', async
   );
 });
 
-test('the daily backup keeps the last seven days', async () => {
-  const dataDir = newFolder();
-  const world = await startWorld({ env: { DATA_DIR: dataDir }, extraFeatures: [{ chores: [dailyBackup] }] });
+test('the daily backup keeps the last seven days, and the blobs that they name', async () => {
+  const world = await startWorld({ extraFeatures: [{ chores: [dailyBackup] }] });
   onTestFinished(world.close);
-  await world.newOwner();
-  for (let day = 0; day < 9; day++) await world.advanceBy(DAY);
-  expect(readdirSync(join(dataDir, 'backups')).sort()).toEqual(
+  const { db, blobs, settings } = world.context;
+  const blobKeys = async () => (await db.select().from(itemVersions)).map(({ blobKey }) => blobKey);
+  const owner = await world.newOwner();
+  await owner.addMessage();
+  const [named] = await blobKeys();
+  await world.advanceBy(DAY);
+  await owner.addMessage();
+  const unnamed = (await blobKeys()).find((key) => key !== named);
+
+  await owner.vault.account.remove();
+  await world.settle();
+  expect(await blobs.size(unnamed)).toBe(0);
+  for (let day = 0; day < 6; day++) await world.advanceBy(DAY);
+  expect(readdirSync(join(settings.dataDir, 'backups'))).toContain('2027-01-11');
+  expect(await blobs.size(named)).toBeGreaterThan(0);
+
+  for (let day = 0; day < 2; day++) await world.advanceBy(DAY);
+  expect(readdirSync(join(settings.dataDir, 'backups')).sort()).toEqual(
     [13, 14, 15, 16, 17, 18, 19].map((day) => `2027-01-${day}`),
   );
+  expect(await blobs.size(named)).toBe(0);
+});
+
+test('a letter that is edited while the blobs are being copied is in the backup', async ({
+  world,
+  owner,
+}) => {
+  const letter = await owner.addMessage();
+  await owner.activatePackage({ itemIds: [letter.id], conditionTree: allOf(on('2027-02-01')) });
+  const { blobs } = world.context;
+  await world.advanceBy(1);
+  vi.spyOn(blobs, 'read').mockImplementationOnce(async (...range) => {
+    await owner.vault.items.saveMessage({ title: 'A letter', text: 'Second thoughts.', replacing: letter });
+    await world.settle();
+    return blobs.read(...range);
+  });
+  const again = await restored(world);
+  expect(await storedBlobs(again)).toEqual(await storedBlobs(world));
+  expect(await said(again, { task: 'check' })).toMatch('ok    Blobs: 1 blob');
 });

@@ -1,8 +1,18 @@
 import { allOf } from '@sealpost/conditions';
 import { routes } from '@sealpost/contract';
 import { createApi } from '@sealpost/client';
+import { visitDelivery } from '@sealpost/client/recipient';
 import { randomBytes } from 'node:crypto';
-import { cpSync, existsSync, mkdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  cpSync,
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from '../support/api-test';
 import { filesUnder, flipBit, problemsOf } from '../support/damage';
@@ -97,3 +107,42 @@ test('a flipped bit in a page of the database fails the health check', MANY_STAR
   await site.serve();
   await expect.poll(() => problemsOf(site), { timeout: 90_000 }).toMatch(/^503 .*daily-backup/);
 });
+
+test(
+  'a daily backup brings back an edited letter, and nothing that was stopped since',
+  MANY_STARTS,
+  async ({ site }) => {
+    const first = await site.serve();
+    const [owner, leaver] = [await site.newOwner(), await site.newOwner()];
+    const [ana, letter] = [await owner.addPerson('Ana'), await owner.addMessage()];
+    const waiting = { conditionTree: allOf(on('2099-01-01')) };
+    const kept = await owner.activatePackage({ ...waiting, recipientIds: [ana.id], itemIds: [letter.id] });
+    const paused = await owner.activatePackage(waiting);
+    const link = await site.smtp.linkTo(await sendLetterAndPhoto(owner));
+    await leaver.activatePackage(waiting);
+    await first.stop();
+
+    const second = await site.serve();
+    await until('the daily backup', () => second.output().includes('daily backup made'));
+    await owner.vault.items.saveMessage({ title: 'A letter', text: 'Second thoughts.', replacing: letter });
+    await owner.vault.packages.pause(paused);
+    for (const sent of (await owner.vault.deliveries.list()).deliveries)
+      await owner.vault.deliveries.revoke(sent);
+    await site.mustRun(['erase', leaver.email, '--yes']);
+    await second.stop();
+
+    rmSync(join(site.dataDir, 'database'), { recursive: true });
+    const backups = join(site.dataDir, 'backups');
+    const report = await site.mustRun(['restore', join(backups, readdirSync(backups)[0] ?? '')]);
+    expect(report).toMatch(`${leaver.email}  erased again`);
+    expect(report).toMatch(`package ${paused.id}  paused again`);
+    expect(report).not.toMatch('is undone');
+
+    await site.serve();
+    await site.mustRun(['release']);
+    await expect(visitDelivery(link)).rejects.toMatchObject({ code: 'link_invalid' });
+    await owner.signInAgain();
+    await owner.vault.packages.sendToday(await owner.latest(kept));
+    expect(await site.receive(ana.email ?? '')).toMatchObject([{ text: 'With all my love.' }]);
+  },
+);

@@ -14,7 +14,9 @@ const SAME_EVERYWHERE = [
   'e2e/api/command',
   'e2e/api/courier',
   'e2e/api/death-',
+  'e2e/api/host',
   'e2e/api/scheduling',
+  'e2e/stored-vault/stored-folder',
   'apps/server/src/platform/database/on-disk',
   'apps/server/src/platform/mail/smtp',
 ];

@@ -7,6 +7,7 @@ import { forEachBlob } from '../platform/blobs/for-each-blob';
 import { neededByBackups } from '../platform/blobs/needed-by-backups';
 import type { Context } from '../platform/context';
 import { items, itemVersions } from '../features/items/tables';
+import { writeJournal } from '../platform/journal/journal';
 import { counted, progress, type Say } from '../platform/operations/report';
 import { OperatorError } from '../platform/operator-error';
 import { packages } from '../features/packages/tables';
@@ -51,7 +52,8 @@ export async function eraseByEmail(
     .innerJoin(items, eq(items.id, itemVersions.itemId))
     .where(eq(items.ownerId, owner.id));
   await eraseAccount(context, owner.id, 'operator');
-  // Their removal is queued too, but no server may be running to do it.
+  // No server may be running to do the rest.
+  await writeJournal(context);
   const isNeeded = await neededByBackups(context.settings);
   const [spared, unneeded] = partition(blobs, ({ key }) => isNeeded(key));
   const tell = progress(say);

@@ -6,6 +6,7 @@ import { dailyBackupsFolder } from '../platform/blobs/needed-by-backups';
 import type { Database } from '../platform/context';
 import type { OpenDatabase } from '../platform/database/database';
 import { versionOf } from '../platform/database/migrations';
+import { journalFolder } from '../platform/journal/files';
 import type { Log } from '../platform/log';
 import { OperatorError } from '../platform/operator-error';
 import type { Settings } from '../platform/settings';
@@ -18,6 +19,7 @@ const tracesOfVault = (settings: Settings) =>
     codeKeyPath(settings),
     ...(settings.courierUrl ? [] : [courierKeyPath(settings)]),
     dailyBackupsFolder(settings),
+    journalFolder(settings),
   ].filter((path) => existsSync(path));
 
 const hasBeenUsed = async (db: Database) =>

@@ -1,6 +1,9 @@
 import { min } from 'drizzle-orm';
 import { randomBytes } from 'node:crypto';
 import type { Host } from '../platform/clock/clock';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { migrateToLatest } from '../platform/database/migrations';
 import { restore } from '../workflows/backups/restore';
 import type { Context } from '../platform/context';
@@ -49,8 +52,14 @@ async function nextDeliveryAt({ db }: Context): Promise<Date | null> {
 export async function startTestServer(options: TestServerOptions = {}) {
   const { now = new Date(), host, restoreFrom, extraFeatures = [] } = options;
   const { keys = { courier: newCourierKeyFile(), code: randomBytes(32).toString('hex') } } = options;
-  const settings: Settings = readSettings({ PORT: '0', REQUESTS_PER_MINUTE: '1000000', ...options.env });
   const clock = host || now === 'real' ? vaultClock(host) : new FakeClock(new Date(now));
+  const scratch = await mkdtemp(join(tmpdir(), 'sealpost-'));
+  const settings: Settings = readSettings({
+    PORT: '0',
+    DATA_DIR: join(scratch, 'data'),
+    REQUESTS_PER_MINUTE: '1000000',
+    ...options.env,
+  });
   const logs: string[] = [];
   const log = createLog('debug', {
     write(line) {
@@ -127,6 +136,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
       await server.stop(0);
       relay?.close();
       await database.close();
+      await rm(scratch, { recursive: true });
     },
   };
 }

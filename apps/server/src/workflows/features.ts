@@ -2,6 +2,7 @@ import { accountsFeature } from './accounts/feature';
 import { deliveriesFeature } from './deliveries/feature';
 import type { Feature } from '../platform/feature';
 import { deletionProofsFeature } from '../features/accounts/deletion-proofs';
+import { journalFeature } from '../platform/journal/journal';
 import { itemsFeature } from './items/feature';
 import { operationsFeature } from './operations/feature';
 import { packagesFeature } from './packages/feature';
@@ -10,6 +11,7 @@ import { verificationFeature } from '../features/verification/feature';
 
 export const features: Feature[] = [
   operationsFeature,
+  journalFeature,
   accountsFeature,
   deletionProofsFeature,
   itemsFeature,

@@ -9,6 +9,7 @@ type Fact =
   | 'held_since'
   | 'public_url'
   | 'smtp_used'
+  | 'journal_replay'
   | `code_key:${string}`;
 
 export async function readFact(db: Database, name: Fact): Promise<string | undefined> {

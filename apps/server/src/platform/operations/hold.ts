@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { inArray } from 'drizzle-orm';
 import type { Database } from '../context';
 import type { Duty } from '../feature';
 import { readFact } from './facts';
@@ -10,7 +10,7 @@ import { serverFacts } from './tables';
 export const heldSince = (db: Database) => readFact(db, 'held_since');
 
 export async function endHold(db: Database): Promise<void> {
-  await db.delete(serverFacts).where(eq(serverFacts.name, 'held_since'));
+  await db.delete(serverFacts).where(inArray(serverFacts.name, ['held_since', 'journal_replay']));
 }
 
 export const unlessHeld = (duty: Duty): Duty => ({

@@ -6,6 +6,8 @@ import { versionOf } from '../../platform/database/migrations';
 import { makeFolder, replaceFile, requireRoom, unlessMissing } from '../../platform/disk';
 import type { Context, Transaction } from '../../platform/context';
 import { itemVersions } from '../../features/items/tables';
+import { readJournalId } from '../../platform/journal/files';
+import { journalPosition } from '../../platform/journal/journal';
 import { counted, progress, type Say } from '../../platform/operations/report';
 import { OperatorError } from '../../platform/operator-error';
 import { BlobCopies } from './blob-copies';
@@ -59,12 +61,14 @@ async function dumpDatabase(context: Context, tx: Transaction, folder: string, s
 
 /** The database at one moment, and the blobs that it named then. */
 async function dumpVault(context: Context, folder: string, say: Say) {
-  const { db, clock } = context;
+  const { db, clock, settings } = context;
   const createdAt = clock.now().toISOString();
+  const journal = { id: await readJournalId(settings), position: await journalPosition(db) };
   return db.transaction(
     async (tx) => ({
       described: {
         createdAt,
+        journal,
         tablesVersion: await versionOf(tx),
         entries: await dumpDatabase(context, tx, folder, say),
       },

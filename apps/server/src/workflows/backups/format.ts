@@ -17,6 +17,8 @@ const manifestSchema = z.object({
   createdAt: z.iso.datetime(),
   tablesVersion: z.int().min(1),
   entries: z.int(),
+  /** The journal that was kept beside the vault, and the last of its entries that this backup already knows. */
+  journal: z.object({ id: z.string().optional(), position: z.int() }).optional(),
   /** Null if the blobs were left where they are. */
   blobs: z.array(z.object({ key: z.string(), size: z.int(), sha256: z.string() })).nullable(),
 });

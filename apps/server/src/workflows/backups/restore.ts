@@ -24,6 +24,7 @@ import {
   type Entry,
   type Manifest,
 } from './format';
+import { awaitReplay, replayJournal } from './replay';
 
 const BATCH_CHARACTERS = 2_000_000;
 
@@ -136,8 +137,10 @@ export async function restore(
     );
     await withoutForeignKeys(tx, () => loadEntries(tx, readEntries(folder, manifest), context, say));
     await writeFact(tx, 'held_since', manifest.createdAt);
+    await awaitReplay(tx, manifest);
   });
   await migrateToLatest(database);
   await context.clock.recall(database.db);
+  await replayJournal(context);
   return manifest;
 }
