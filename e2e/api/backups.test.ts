@@ -135,7 +135,7 @@ test('a letter that is edited while the blobs are being copied is in the backup'
   const { blobs } = world.context;
   await world.advanceBy(1);
   vi.spyOn(blobs, 'read').mockImplementationOnce(async (...range) => {
-    await owner.vault.items.saveMessage({ title: 'A letter', text: 'Second thoughts.', replacing: letter });
+    await owner.editMessage(letter, 'Second thoughts.');
     await world.settle();
     return blobs.read(...range);
   });

@@ -124,7 +124,7 @@ test(
 
     const second = await site.serve();
     await until('the daily backup', () => second.output().includes('daily backup made'));
-    await owner.vault.items.saveMessage({ title: 'A letter', text: 'Second thoughts.', replacing: letter });
+    await owner.editMessage(letter, 'Second thoughts.');
     await owner.vault.packages.pause(paused);
     for (const sent of (await owner.vault.deliveries.list()).deliveries)
       await owner.vault.deliveries.revoke(sent);
