@@ -59,6 +59,8 @@ test('a clock 20 years ahead, while running and at start, changes nothing', asyn
   await site.mustRun(['backup', 'copy', '--no-blobs'], env);
   server = await site.serve(env);
   await untilInDoubt(site.url);
+  await owner.vault.refresh();
+  expect(Math.abs(owner.vault.now() - Date.now())).toBeLessThan(1000);
   // A code is a queued job, and its mail shows that the server has had time to do all else that it took to be due.
   await site.newOwner();
   const { now } = await (await fetch(`${site.url}/server`)).json();

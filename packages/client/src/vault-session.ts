@@ -114,7 +114,7 @@ export class VaultSession {
     try {
       const known = this.lastFetched;
       const answer = await this.api.call(routes.sync, { query: { known: known?.tag } });
-      this.clockOffsetMs = Date.parse(answer.server.now) - Date.now();
+      this.clockOffsetMs = answer.server.clockInDoubt ? 0 : Date.parse(answer.server.now) - Date.now();
       const { items, people, packages } = answer.tag === known?.tag ? known : answer;
       const fresh = reusing(this.snapshot, { ...answer, items, people, packages });
       const verdict = await this.watch.judge(this.api, fresh, knownBefore);

@@ -1,12 +1,10 @@
-import { VaultClock } from '../platform/clock/vault-clock';
-import { clockDependants } from '../workflows/operations/clock';
+import type { GuardedClock } from '../platform/context';
 
 /** Stands still until it is set, is never in doubt, and wakes nothing by itself. */
-export class FakeClock extends VaultClock {
+export class FakeClock implements GuardedClock {
   #now: Date;
 
   constructor(start: Date) {
-    super({ time: () => 0, elapsed: () => 0, setTimeout: () => undefined }, clockDependants);
     this.#now = start;
   }
 
@@ -15,8 +13,12 @@ export class FakeClock extends VaultClock {
     this.#now = instant;
   }
 
-  override now = () => new Date(this.#now);
-  override recall = async () => undefined;
-  override keep = async () => async () => undefined;
-  override hold = async () => undefined;
+  now = () => new Date(this.#now);
+  setBackMs = 0;
+  setTimeout = () => undefined;
+  doubt = () => undefined;
+  recall = async () => undefined;
+  keep = async () => async () => undefined;
+  confirm = async () => undefined;
+  hold = async () => undefined;
 }

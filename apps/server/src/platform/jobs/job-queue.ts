@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { type Db, fromDrizzle, PgBoss, systemClock } from 'pg-boss';
-import type { VaultClock } from '../clock/vault-clock';
+import type { GuardedClock } from '../context';
 import type { Database, OpenDatabase } from '../database/database';
 import type { Blockable, Job } from '../feature';
 import type { Log } from '../log';
@@ -41,7 +41,7 @@ const queueOptions = {
  * database's own clock a jump would start retries early, and its end would strand jobs and heartbeats years ahead.
  * So each statement is given the vault's time instead, in the form that never goes back.
  */
-const onVaultTime = (db: Db, clock: VaultClock): Db => ({
+const onVaultTime = (db: Db, clock: GuardedClock): Db => ({
   executeSql(text, values) {
     if (/CREATE (OR REPLACE )?FUNCTION/.test(text)) return db.executeSql(text, values);
     const now = later(clock.now(), clock.setBackMs).toISOString();
@@ -49,7 +49,7 @@ const onVaultTime = (db: Db, clock: VaultClock): Db => ({
   },
 });
 
-export async function openJobQueue(database: OpenDatabase, jobs: Job[], clock: VaultClock, log: Log) {
+export async function openJobQueue(database: OpenDatabase, jobs: Job[], clock: GuardedClock, log: Log) {
   const { db, backend } = database.jobQueueOptions;
   const boss = new PgBoss({
     db: onVaultTime(db, clock),

@@ -1,13 +1,13 @@
 import { max } from 'drizzle-orm';
 import { users } from '../../features/accounts/tables';
 import { type Host, thisHost } from '../../platform/clock/clock';
-import { type Dependants, VaultClock } from '../../platform/clock/vault-clock';
+import { type Dependants, VaultClock } from '../../platform/operations/vault-clock';
 import type { Context } from '../../platform/context';
 import { counted } from '../../platform/operations/report';
 import { DAY, HOUR, MINUTE } from '../../platform/time';
 import { onLeap } from './leap';
 
-export const clockDependants: Dependants = {
+const clockDependants: Dependants = {
   async lastUsedAt(db) {
     const [row] = await db.select({ at: max(users.lastActiveAt) }).from(users);
     return row?.at ?? null;

@@ -9,7 +9,7 @@ import { packages } from '../../features/packages/tables';
 import { OPEN_STAGES } from '../../features/verification/stages';
 import { passOnWaits, storeReports } from '../../features/verification/store';
 import { reports, type Report } from '../../features/verification/tables';
-import type { Leap } from '../../platform/clock/vault-clock';
+import type { Leap } from '../../platform/operations/vault-clock';
 import type { Context, Transaction } from '../../platform/context';
 import { rateCounts } from '../../platform/operations/tables';
 import { DAY, later } from '../../platform/time';

@@ -1,10 +1,10 @@
 import { eq } from 'drizzle-orm';
-import type { Context, Database, Transaction } from '../context';
-import { readFact, writeFact } from '../operations/facts';
-import { serverFacts } from '../operations/tables';
+import type { Context, Database, GuardedClock, Transaction } from '../context';
+import { readFact, writeFact } from './facts';
+import { serverFacts } from './tables';
 import { DAY } from '../time';
-import { afterLeap, Belief, firstMemory, type Memory } from './belief';
-import type { Clock, Host } from './clock';
+import { afterLeap, Belief, firstMemory, type Memory } from '../clock/belief';
+import type { Host } from '../clock/clock';
 
 const STORE_EVERY_MS = 5000;
 /** Release 0.1.0 stored no time. Its vault may have run long after an owner last used it, so this much is believed. */
@@ -26,8 +26,7 @@ export interface Dependants {
   onLeap(context: Context, tx: Transaction, leap: Leap): Promise<void>;
 }
 
-/** The host's time for as long as that can be believed, and otherwise the last believed time, carried on. */
-export class VaultClock implements Clock {
+export class VaultClock implements GuardedClock {
   readonly setTimeout: Host['setTimeout'];
   readonly #host: Host;
   readonly #dependants: Dependants;
@@ -47,26 +46,22 @@ export class VaultClock implements Clock {
     return new Date(this.#assumesHost ? this.#host.time() : this.#belief.now());
   }
 
-  /** How far the host's clock is ahead, or behind if negative, and the running time until it would be believed. */
-  doubt(): { aheadMs: number; leftMs: number } | undefined {
+  doubt() {
     const memory = this.#belief.read();
     if (!memory.doubt || this.#assumesHost) return undefined;
     return { aheadMs: memory.doubt.offset, leftMs: this.#belief.doubtLeftMs(memory) };
   }
 
-  /** Added to `now`, this gives a time that never goes back. */
   get setBackMs(): number {
     return Math.round(this.#belief.read().setBackMs);
   }
 
-  /** Reads the time that the vault last believed. Until then the host is taken at its word. */
   async recall(db: Database): Promise<void> {
     const stored = await readFact(db, 'clock');
     this.#belief = new Belief(this.#host, stored ? JSON.parse(stored) : await this.#firstMemory(db));
     this.#assumesHost = await this.#isLeapDue(db, this.#belief.read());
   }
 
-  /** Stores the time now and every few seconds, and leaps when that is due. Gives the function that stops it. */
   async keep(context: Context): Promise<() => Promise<void>> {
     this.#assumesHost = false;
     let timer: NodeJS.Timeout | undefined;
@@ -83,15 +78,10 @@ export class VaultClock implements Clock {
     };
   }
 
-  /** Believes the host at once, on the operator's word. */
   confirm(context: Context): Promise<void> {
     return this.#store(context, { confirmed: true });
   }
 
-  /**
-   * Keeps every process from leaping until `tx` ends, so that what it writes is either moved by the leap or comes
-   * after it. Call it before locking an owner.
-   */
   async hold(tx: Transaction): Promise<void> {
     await this.#follow(tx, 'share');
   }
