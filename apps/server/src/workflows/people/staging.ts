@@ -26,7 +26,7 @@ export const stageReseals = (
     const deliveryIds = resends.map(({ deliveryId }) => deliveryId);
     const owned = (await ownedIn(packages, packageIds)) + (await ownedIn(deliveries, deliveryIds));
     const targetIds = new Set([...packageIds, ...deliveryIds]);
-    if (owned !== reseals.length + resends.length || owned !== targetIds.size) throw new Refusal('stale');
+    if (owned !== reseals.length + resends.length || owned !== targetIds.size) throw new Refusal('not_found');
 
     await tx
       .delete(stagedReseals)
