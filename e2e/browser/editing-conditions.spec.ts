@@ -106,6 +106,8 @@ test('a date that does not exist, or an age out of range, is named and never swa
 
   await button(page, /^At an age/).click();
   await page.getByLabel('Age', { exact: true }).selectText();
+  // The field also selects its own text, just after it gets the focus, which would swallow a digit typed before.
+  await page.evaluate(() => new Promise((done) => setTimeout(done)));
   await page.keyboard.type('180');
   await button(page, 'Add').click();
   await expect(sheet(page, 'At an age').getByRole('alert')).toHaveText('The age must be from 1 to 120.');
