@@ -136,13 +136,7 @@ export default defineConfig(
   appLayers,
   {
     files: [`${SERVER}/**/*.ts`],
-    ignores: [
-      ...TESTS,
-      // Temporary: these still import upward.
-      `${SERVER}/platform/context.ts`,
-      `${SERVER}/features/deliveries/{courier-problem,orders,resealing}.ts`,
-      `${SERVER}/workflows/packages/{change,preview,reseal}.ts`,
-    ],
+    ignores: TESTS,
     plugins: { import: imports },
     settings: { 'import/resolver': { node: { extensions: ['.ts'] } } },
     rules: {

@@ -89,11 +89,12 @@ describe('against a server whose rows were altered', () => {
     const active = await owner.activatePackage({ conditionTree: anyOf(manualCondition(), on('2040-01-01')) });
     const other = await loadCourierKey(generateCourierKey());
     const offered = vi.spyOn(world.context.courier, 'publicKey').mockResolvedValue(other.publicKey);
+    const held = vi.spyOn(world.context.courier, 'keyId').mockResolvedValue(other.keyId);
 
     const edit = owner.vault.packages.update(await owner.latest(active), { name: 'Renamed' });
     await expect(edit).rejects.toMatchObject({ code: 'courier_changed' });
     // Cut off partway, it must be asked for again.
-    offered.mockResolvedValueOnce(null);
+    held.mockResolvedValueOnce(null);
     await expect(owner.vault.packages.trustCourier()).rejects.toMatchObject({ code: 'unavailable' });
     const again = owner.vault.packages.update(await owner.latest(active), { name: 'Renamed' });
     await expect(again).rejects.toMatchObject({ code: 'courier_changed' });
@@ -101,6 +102,7 @@ describe('against a server whose rows were altered', () => {
     expect((await owner.latest(active)).courierKeyId).toBe(other.keyId);
 
     offered.mockRestore();
+    held.mockRestore();
     await owner.vault.refresh();
     await owner.vault.packages.trustCourier();
     await owner.vault.packages.approve(await owner.latest(active), { sendAtOnce: true });

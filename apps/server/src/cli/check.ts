@@ -4,7 +4,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
 import { checkMail } from '../platform/mail/check';
 import type { Context } from '../platform/context';
-import { presentCourierKeyId, sealedToOtherKey } from '../courier/key-check';
+import { sealedToOtherKey } from '../courier/key-check';
 import { awaitsSending, deliveries, deliveryWraps } from '../features/deliveries/tables';
 import { readFact } from '../platform/operations/facts';
 import { heldSince } from '../platform/operations/hold';
@@ -52,7 +52,7 @@ const keys: Check = async (context) => {
   const { db, settings } = context;
   if (!settings.courierUrl && (await isNewVault(db))) return 'none yet: the first start makes them';
   await requireOwnKeys(db, settings);
-  const keyId = await presentCourierKeyId(context);
+  const keyId = await context.courier.keyId();
   if (!keyId && settings.courierUrl)
     throw new Error('the courier does not answer, refuses COURIER_TOKEN, or has no key');
   if (!keyId) throw new Error(`courier.key is missing from ${settings.keysDir}`);
@@ -84,7 +84,7 @@ const envelopes: Check = async (context) => {
       .leftJoin(deliveryWraps, eq(deliveryWraps.id, deliveries.id))
       .where(awaitsSending)),
   ];
-  const keyId = await presentCourierKeyId(context);
+  const keyId = await context.courier.keyId();
   const shut = new Set(waiting.filter(({ start }) => sealedToOtherKey(start, keyId)).map(({ name }) => name));
   if (shut.size > 0) throw new Error(`the courier cannot open those of:${listed([...shut])}`);
   return `${counted(waiting.length, 'envelope')} waiting, none sealed to another key`;

@@ -23,6 +23,7 @@ export async function localCourier(parts: CourierParts): Promise<Courier> {
   const key = keyFile === null ? null : await loadCourierKey(keyFile);
   return {
     publicKey: async () => key?.publicKey ?? null,
+    keyId: async () => key?.keyId ?? null,
     async post(order) {
       if (keyFile === null || order.courierKeyId !== key?.keyId) return { outcome: 'held' };
       // A thread that dies says nothing about the envelope.

@@ -1,4 +1,5 @@
 import { Refusal } from '@sealpost/contract';
+import { courierKeyId } from '@sealpost/sealing';
 import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import { createHttpServer } from '../platform/http/app';
@@ -61,14 +62,16 @@ export function remoteCourier(url: string, token: string, log: Log): Courier {
 
   // Every sync asks for the key, and must not become a call to the courier.
   let asked: { at: number; key: Promise<string | null> } | undefined;
+  function publicKey() {
+    if (!asked || performance.now() - asked.at > KEY_FRESH_MS) {
+      const key = call('/key', keySchema, KEY_TIMEOUT_MS).then((answer) => answer?.publicKey ?? null);
+      asked = { at: performance.now(), key };
+    }
+    return asked.key;
+  }
   return {
-    publicKey() {
-      if (!asked || performance.now() - asked.at > KEY_FRESH_MS) {
-        const key = call('/key', keySchema, KEY_TIMEOUT_MS).then((answer) => answer?.publicKey ?? null);
-        asked = { at: performance.now(), key };
-      }
-      return asked.key;
-    },
+    publicKey,
+    keyId: () => publicKey().then((key) => key && courierKeyId(key)),
     post: async (order) =>
       (await call('/orders', resultSchema, POST_TIMEOUT_MS, order)) ?? { outcome: 'held' },
   };

@@ -3,9 +3,8 @@ import type { Clock, Host } from './clock/clock';
 import type { Database, Transaction } from './database/database';
 import type { Mailer } from './mail/mailer';
 import type { Courier } from './mail/courier';
-import type { MailGate } from './outbox/gate';
+import type { Bar, UnaskedMail } from './mail/readers';
 import type { Log } from './log';
-import type { JobQueue } from './jobs/job-queue';
 import type { Settings } from './settings';
 
 export type { Database, Transaction } from './database/database';
@@ -28,6 +27,48 @@ export interface GuardedClock extends Clock, Pick<Host, 'setTimeout'> {
    */
   hold(tx: Transaction): Promise<void>;
 }
+
+/** Queued work, done at least once. Its data is stored, so it holds ids and never a token or code. */
+export interface Job<Data extends object = object> {
+  name: string;
+  /** The most entries that one call of `run` is given. */
+  batchSize: number;
+  /** How many calls of `run` one process has under way, so that a slow one holds up no other. */
+  concurrency: number;
+  /** A restored vault holds all timed work but this, which lets owners sign in and cancel. */
+  runsWhileHeld?: boolean;
+  /** Throwing, or dying, has the whole batch tried again. An expected failure should queue its own retry. */
+  run(context: Context, batch: Data[]): Promise<void>;
+}
+
+/** In the data of work that queues its own retries, which would otherwise never look late to the health check. */
+export interface Blockable {
+  /** Since when a fault on our side, and not the reader's, has kept it from being done. */
+  blockedSince?: string;
+}
+
+export interface QueueEntry {
+  job: Job;
+  id: string;
+  data: Blockable;
+  startAfter: Date;
+  state: 'created' | 'retry' | 'active';
+  retryCount: number;
+}
+
+export interface JobQueue {
+  /** Queues one entry for each element of `batch`, if and only if the transaction commits. */
+  add<Data extends object>(tx: Database, job: Job<Data>, batch: Data[], startAfter?: Date): Promise<void>;
+  /** What is waiting or under way: the oldest 5,000 of each job, or all of them as a repeatable read sees them. */
+  entries(snapshot?: Database): Promise<QueueEntry[]>;
+}
+
+/** Gives the mails that may not leave. It keeps their owners locked until the transaction ends. */
+export type MailGate = (
+  context: Context,
+  tx: Transaction,
+  mails: UnaskedMail[],
+) => Promise<Map<UnaskedMail, Bar>>;
 
 /** All that a rule may touch. Tests, `npm start` and production differ only in what stands behind it. */
 export interface Context {

@@ -1,11 +1,10 @@
 import { isTimeZone } from '@sealpost/conditions';
 import { eq } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
-import { presentCourierKeyId } from '../../courier/key-check';
 import type { Context } from '../../platform/context';
 import { among, insertRows } from '../../platform/database/many-rows';
 import type { Order } from '../../platform/mail/courier';
-import { stopTokenFor } from '../../platform/outbox/gate';
+import { stopTokenFor } from '../../platform/outbox/stop-token';
 import type { Draft } from '../../platform/outbox/lane';
 import { hashToken, newToken } from '../../platform/tokens';
 import { lockOwners } from '../accounts/owner-lock';
@@ -65,7 +64,7 @@ const heldFor = (reason: string): Draft => ({ send: async () => ({ outcome: 'hel
  * works even if this process dies the moment after.
  */
 export async function prepareOrders(context: Context, batch: LinkMail[]): Promise<Map<LinkMail, Draft>> {
-  const courierKeyId = await presentCourierKeyId(context);
+  const courierKeyId = await context.courier.keyId();
   const ids = batch.map(({ deliveryId }) => deliveryId);
   const damaged = await damagedSnapshots(context, ids);
   return context.db.transaction(async (tx) => {

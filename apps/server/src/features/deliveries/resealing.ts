@@ -5,7 +5,6 @@ import { and, eq, ne } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 import { among, updateRows } from '../../platform/database/many-rows';
 import type { Context, Database, Transaction } from '../../platform/context';
-import { presentCourierKeyId } from '../../courier/key-check';
 import { type AddressBook, requireCourierKey } from '../packages/checks';
 import { packageRecipients } from '../packages/tables';
 import { revokeDeliveries } from './ending';
@@ -44,7 +43,7 @@ export async function resealDeliveries(
   book: AddressBook,
 ): Promise<void> {
   if (rows.length === 0) return;
-  const courierKeyId = await presentCourierKeyId(context);
+  const courierKeyId = await context.courier.keyId();
   const resealed = rows.map(({ id, recipientId }) => {
     const sealing = sealings.get(id);
     if (!sealing || sealing.address !== book.get(recipientId ?? '')?.email)

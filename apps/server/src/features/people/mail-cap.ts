@@ -2,7 +2,7 @@ import { and, count, eq, inArray, lt } from 'drizzle-orm';
 import type { Context, Transaction } from '../../platform/context';
 import { among, insertRows } from '../../platform/database/many-rows';
 import type { Chore } from '../../platform/feature';
-import type { UnaskedMail } from '../../platform/outbox/gate';
+import type { UnaskedMail } from '../../platform/mail/readers';
 import { DAY } from '../../platform/time';
 import { countedMails } from './mail-tables';
 

@@ -1,4 +1,5 @@
-import type { Bar, MailGate, UnaskedMail } from '../../platform/outbox/gate';
+import type { MailGate } from '../../platform/context';
+import type { Bar, UnaskedMail } from '../../platform/mail/readers';
 import { lockOwners } from '../accounts/owner-lock';
 import { overDailyCap } from './mail-cap';
 import { stoppedAmong } from './mail-stops';

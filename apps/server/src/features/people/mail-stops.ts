@@ -1,7 +1,8 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { uniqBy } from 'es-toolkit';
 import type { Context, Database } from '../../platform/context';
-import { type Reader, stopTokenFor, type UnaskedMail } from '../../platform/outbox/gate';
+import type { Reader, UnaskedMail } from '../../platform/mail/readers';
+import { stopTokenFor } from '../../platform/outbox/stop-token';
 import { hashToken } from '../../platform/tokens';
 import { mailReaders } from './mail-tables';
 

@@ -1,6 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import type { Context, Database, Transaction } from '../../platform/context';
-import type { Reader } from '../../platform/outbox/gate';
+import type { Reader } from '../../platform/mail/readers';
 import { isOpen } from './stages';
 import { type Verifier, verifiers } from './tables';
 import { askMail, invitationMail } from './verifier-mail';

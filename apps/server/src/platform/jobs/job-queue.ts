@@ -1,26 +1,10 @@
 import { sql } from 'drizzle-orm';
 import { type Db, fromDrizzle, PgBoss, systemClock } from 'pg-boss';
-import type { GuardedClock } from '../context';
+import type { GuardedClock, JobQueue, QueueEntry } from '../context';
 import type { Database, OpenDatabase } from '../database/database';
 import type { Blockable, Job } from '../feature';
 import type { Log } from '../log';
 import { later } from '../time';
-
-export interface QueueEntry {
-  job: Job;
-  id: string;
-  data: Blockable;
-  startAfter: Date;
-  state: 'created' | 'retry' | 'active';
-  retryCount: number;
-}
-
-export interface JobQueue {
-  /** Queues one entry for each element of `batch`, if and only if the transaction commits. */
-  add<Data extends object>(tx: Database, job: Job<Data>, batch: Data[], startAfter?: Date): Promise<void>;
-  /** What is waiting or under way: the oldest 5,000 of each job, or all of them as a repeatable read sees them. */
-  entries(snapshot?: Database): Promise<QueueEntry[]>;
-}
 
 const PAGE = 5000;
 

@@ -44,10 +44,12 @@ export const resultSchema = z.object({
 export type Order = z.infer<typeof orderSchema>;
 export type CourierResult = z.infer<typeof resultSchema>;
 
-/** The only part of the server that ever sees a link's secret. Neither call rejects. */
+/** The only part of the server that ever sees a link's secret. No call rejects. */
 export interface Courier {
   /** What envelopes are sealed to; null while the key is missing or the courier cannot be reached. */
   publicKey(): Promise<string | null>;
+  /** The id by which an envelope names that key. */
+  keyId(): Promise<string | null>;
   /** Opens the envelope, mails the link to the address inside, and keeps nothing. */
   post(order: Order): Promise<CourierResult>;
 }

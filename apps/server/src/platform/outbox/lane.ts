@@ -5,7 +5,7 @@ import pLimit from 'p-limit';
 import type { Context, Transaction } from '../context';
 import type { Blockable, Job } from '../feature';
 import type { CourierResult } from '../mail/courier';
-import type { UnaskedMail } from './gate';
+import type { UnaskedMail } from '../mail/readers';
 import { isOurFault, isPostponed, nextTry, type Outcome, type RetryMinutes } from './retries';
 
 /** What the outbox keeps in each queued mail. */

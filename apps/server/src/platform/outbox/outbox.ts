@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Context, Database } from '../context';
 import { layOut, type LetterContent, stopUrl } from '../mail/layout';
-import { stopTokenFor } from './gate';
+import { stopTokenFor } from './stop-token';
 import { defineLane, type Draft, type MailTry, type Queued } from './lane';
 import { isPostponed, type RetryMinutes } from './retries';
 

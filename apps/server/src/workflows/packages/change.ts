@@ -7,7 +7,6 @@ import {
   type Sealing,
 } from '@sealpost/contract';
 import { eq } from 'drizzle-orm';
-import { presentCourierKeyId } from '../../courier/key-check';
 import { withOwner } from '../../features/accounts/owner-lock';
 import { endDeliveries } from '../../features/deliveries/ending';
 import { deliveries } from '../../features/deliveries/tables';
@@ -119,7 +118,7 @@ export async function applyChange(
   { copies = [], ...brought }: Brought & { copies?: { id: string; fields: PackageFields }[] } = {},
 ): Promise<PackageRow> {
   const { id, ownerId, revision } = target;
-  const courierKeyId = brought.sealing ? await presentCourierKeyId(context) : null;
+  const courierKeyId = brought.sealing ? await context.courier.keyId() : null;
   return withOwner(context, ownerId, async (tx) => {
     const now = context.clock.now();
     if (change.kind === 'edit' && revision === 0) {

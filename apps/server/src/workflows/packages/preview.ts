@@ -2,7 +2,6 @@ import { canMove, itemsToSend, nothingNew, Refusal, type Sealing } from '@sealpo
 import { withOwner } from '../../features/accounts/owner-lock';
 import { among } from '../../platform/database/many-rows';
 import type { Context } from '../../platform/context';
-import { presentCourierKeyId } from '../../courier/key-check';
 import { consign } from '../../features/deliveries/create';
 import { items } from '../../features/items/tables';
 import { countUse } from '../../platform/operations/rate-counts';
@@ -24,7 +23,7 @@ export async function previewPackage(
   target: PackageTarget,
   sealing: Sealing,
 ): Promise<void> {
-  const presentKeyId = await presentCourierKeyId(context);
+  const presentKeyId = await context.courier.keyId();
   await withOwner(context, target.ownerId, async (tx, owner) => {
     const row = await packageFor(tx, target);
     if (!canMove(row.state, 'edit')) throw new Refusal('wrong_state');

@@ -1,6 +1,5 @@
 import { goesByItself, type PackageRow, Refusal, type Reseals } from '@sealpost/contract';
 import { sql } from 'drizzle-orm';
-import { presentCourierKeyId } from '../../courier/key-check';
 import { withOwner } from '../../features/accounts/owner-lock';
 import { addressBookOf, requireCourierKey, requireWholeSealing } from '../../features/packages/checks';
 import { storeContents, withContents } from '../../features/packages/contents';
@@ -40,7 +39,7 @@ export async function applyReseals(
 }
 
 export async function resealPackage(context: Context, ownerId: string, reseal: Reseal): Promise<PackageRow> {
-  const courierKeyId = await presentCourierKeyId(context);
+  const courierKeyId = await context.courier.keyId();
   return withOwner(context, ownerId, async (tx) => {
     const row = await packageFor(tx, { ownerId, id: reseal.packageId });
     const book = await addressBookOf(tx, ownerId);

@@ -9,7 +9,6 @@ import {
   type routes,
 } from '@sealpost/contract';
 import { and, isNotNull } from 'drizzle-orm';
-import { presentCourierKeyId } from '../../courier/key-check';
 import { followAddresses } from '../../features/deliveries/resealing';
 import {
   type AddressBook,
@@ -69,7 +68,7 @@ export async function followPersonChange(
       const readdressed = new Map(
         [...book].map(([id, one]) => [id, { ...one, birthDate: oldDates[id] ?? null }]),
       );
-      const courierKeyId = await presentCourierKeyId(context);
+      const courierKeyId = await context.courier.keyId();
       const circumstances = { tx, book: readdressed, courierKeyId, now };
       await applyReseals(
         circumstances,
