@@ -10,9 +10,9 @@ onForget((accountId) => pushProgress(accountId).clear());
 /** A death report needs no words here: the refresh brings up its full-screen notice. */
 const NEWS: Partial<Record<PushMessage['kind'], string>> = {
   delivery_failed: 'An email with a delivery could not be sent.',
-  link_unopened: 'A package has not been opened yet. See Activity.',
-  link_expired: 'A link has run out unopened. See Activity.',
-  renewal_asked: 'Someone has asked for a new link. See Activity.',
+  link_unopened: 'A package has not been opened yet.',
+  link_expired: 'A link has run out unopened.',
+  renewal_asked: 'Someone has asked for a new link.',
   send_skipped: 'A repeating package had nothing new to send.',
 };
 
