@@ -24,7 +24,7 @@ const node = {
 };
 const react = { regex: '^(react|@react|expo|@expo)', message: 'Only the phone app may use React or Expo.' };
 const sealing = {
-  regex: '^@sealpost/(sealing(?!/release$)|client|saving)(/|$)',
+  regex: '^@sealpost/(sealing(?!/buffers$)|client|saving)(/|$)',
   message: 'On the server only the courier handles keys.',
 };
 

@@ -136,7 +136,7 @@ describe('a changed address', () => {
       recipientIds: [ana.id],
       conditionTree: allOf(on('2040-01-01')),
     });
-    const row = owner.vault.snapshot.people.find(({ id }) => id === ana.id);
+    const row = owner.vault.sealedVault.people.find(({ id }) => id === ana.id);
     const body = { revision: ana.revision, fields: { ...row, email: NEW }, reseals: [] };
     const api = createApi({ baseUrl: world.url, token: owner.token });
     await expect(api.call(routes.savePerson, { params: { id: ana.id }, body })).rejects.toMatchObject(

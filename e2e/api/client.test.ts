@@ -44,9 +44,9 @@ test('a change made while a refresh is on its way is not undone by it', async ({
   const { api } = owner.vault;
   const { call } = api;
   vi.spyOn(api, 'call').mockImplementationOnce(async (...request) => {
-    const olderSnapshot = await call(...request);
+    const olderCopy = await call(...request);
     await owner.addPerson('Ana');
-    return olderSnapshot;
+    return olderCopy;
   });
   await owner.vault.refresh();
   expect(owner.vault.contents.people.map(({ name }) => name)).toEqual(['Ana']);

@@ -148,6 +148,20 @@ describe('a device that has never seen the vault', () => {
     expect(await arrivals(world, ana)).toHaveLength(1);
   });
 
+  test('does not resend without a card because a record from before the cards was put back', async ({
+    world,
+    owner,
+  }) => {
+    const draft = await owner.addPackage();
+    await owner.vault.packages.activate(await owner.vault.packages.update(draft, { keyCards: true }), {
+      sendAtOnce: true,
+    });
+    await world.context.db.update(packages).set({ encRecord: draft.encRecord, keyCards: false });
+    const vault = await owner.signInAgain();
+    await vault.deliveries.resend(await newestDelivery(world, owner));
+    await expect(openDelivery(world, await world.linkTo(vault.contents.people[0].email))).rejects.toThrow();
+  });
+
   test('does not resend a delivery whose record was swapped for another', async ({ world, owner }) => {
     const draft = await owner.addPackage({ conditionTree: allOf(every('weekly', '2027-01-11')) });
     await owner.vault.packages.activate(await owner.vault.packages.update(draft, { keyCards: true }));

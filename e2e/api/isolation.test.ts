@@ -12,7 +12,7 @@ async function walkRoutes(world, owner, token, { mayRead = false } = {}) {
   async function stored() {
     await owner.vault.refresh();
     return {
-      ...owner.vault.snapshot,
+      ...owner.vault.sealedVault,
       ...(await owner.vault.deliveries.list()),
       blobs: await storedBlobs(world),
     };

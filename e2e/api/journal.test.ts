@@ -1,4 +1,4 @@
-import { createApi, fetchSnapshot, signInWithPassword, unlockVault } from '@sealpost/client';
+import { createApi, fetchSealedVault, signInWithPassword, unlockVault } from '@sealpost/client';
 import { visitDelivery, visitStopLink } from '@sealpost/client/recipient';
 import { ageCondition, allOf, manualCondition } from '@sealpost/conditions';
 import { appendFileSync, cpSync, readFileSync } from 'node:fs';
@@ -132,14 +132,14 @@ test('so do an erasure, “I’m alive”, a withdrawn vote, a reader’s stop a
 
   const again = await restoredBeside(world, backup);
   const api = createApi({ baseUrl: again.url, token: writer.token });
-  await expect(fetchSnapshot(api)).rejects.toMatchObject({ code: 'signed_out' });
+  await expect(fetchSealedVault(api)).rejects.toMatchObject({ code: 'signed_out' });
   const { token } = await signInWithPassword(
     createApi({ baseUrl: again.url }),
     writer.email,
     writer.password,
   );
   const connection = { api: createApi({ baseUrl: again.url, token }), platform: nodePlatform };
-  await expect(unlockVault(connection, await fetchSnapshot(connection.api), writer)).rejects.toThrow(
+  await expect(unlockVault(connection, await fetchSealedVault(connection.api), writer)).rejects.toThrow(
     'not the passphrase',
   );
   expect(await reachedAfterRelease(again)).toEqual([]);

@@ -49,7 +49,7 @@ test('the health check fails while a package is overdue', async ({ world, owner 
   const response = await fetch(`${world.url}/health`);
   expect([response.status, (await response.json()).problems]).toEqual([
     503,
-    ['Work is overdue: release-packages.'],
+    ['Work is overdue: send-packages.'],
   ]);
   await world.settle();
   expect((await fetch(`${world.url}/health`)).status).toBe(200);

@@ -1,5 +1,5 @@
 import { allOf } from '@sealpost/conditions';
-import { releaseDuePackages } from '@sealpost/server/workflows/packages/due';
+import { sendDuePackages } from '@sealpost/server/workflows/packages/due';
 import { packageRecipients, packages } from '@sealpost/server/features/packages/tables';
 import { followZoneRules } from '@sealpost/server/features/packages/zone-rules';
 import { eq } from 'drizzle-orm';
@@ -22,7 +22,7 @@ describe('outages and races', () => {
     const { ana } = await scheduleFor(owner, allOf(every('weekly', '2027-01-11')));
     await world.settle();
     await world.clock.set(new Date('2027-01-11T09:00:00Z'));
-    await Promise.all([1, 2, 3, 4].map(() => releaseDuePackages.run(world.context)));
+    await Promise.all([1, 2, 3, 4].map(() => sendDuePackages.run(world.context)));
     expect(await arrivals(world, ana)).toEqual(['2027-01-11T09:00']);
     expect((await owner.vault.deliveries.list()).deliveries).toHaveLength(1);
   });
@@ -44,7 +44,7 @@ describe('outages and races', () => {
     await world.clock.set(new Date('2027-01-15T09:00:00Z'));
     const [pause] = await Promise.allSettled([
       owner.vault.packages.pause(active),
-      releaseDuePackages.run(world.context),
+      sendDuePackages.run(world.context),
     ]);
     expect(await arrivals(world, ana)).toHaveLength(pause.status === 'fulfilled' ? 0 : 1);
   });
@@ -68,7 +68,7 @@ describe('outages and races', () => {
   test.for([
     ['within the hour', '2027-01-15T08:30:00Z', followZoneRules],
     ['months later', '2027-06-01T00:00:00Z', followZoneRules],
-    ['as the old rules have the next one due', '2028-01-15T08:30:00Z', releaseDuePackages],
+    ['as the old rules have the next one due', '2028-01-15T08:30:00Z', sendDuePackages],
   ])(
     'a repeat that has gone is not sent again by zone rules that move it, and come %s',
     async ([, upgradedAt, firstToLook], { world, owner }) => {
@@ -109,8 +109,8 @@ describe('outages and races', () => {
     const [{ envelope }] = await db.select().from(packageRecipients).where(its);
     await db.update(packageRecipients).set({ envelope: null }).where(its);
     await world.advanceTo('2027-01-15T09:11:00Z');
-    expect(world.logs.join()).toContain('package could not be released');
-    expect(await problems()).toEqual([expect.stringContaining('cannot be released')]);
+    expect(world.logs.join()).toContain('package could not be sent');
+    expect(await problems()).toEqual([expect.stringContaining('cannot be sent')]);
     await db.update(packageRecipients).set({ envelope }).where(its);
     await world.advanceTo('2027-01-16T00:00:00Z');
     expect(await arrivals(world, sound.ana)).toEqual(['2027-01-15T09:00']);
@@ -140,7 +140,7 @@ describe('outages and races', () => {
       await world.settle();
       await world.clock.set(new Date(at));
       queries.mockClear();
-      await releaseDuePackages.run(world.context);
+      await sendDuePackages.run(world.context);
       return queries.mock.calls.length;
     }
     const forOne = await queriesToRelease('2027-01-11T09:00:00Z');

@@ -1,6 +1,6 @@
 import { visitDelivery } from '@sealpost/client/recipient';
 import { allOf } from '@sealpost/conditions';
-import { releaseDuePackages } from '@sealpost/server/workflows/packages/due';
+import { sendDuePackages } from '@sealpost/server/workflows/packages/due';
 import { expect, test } from '../support/api-test';
 import {
   addressOf,
@@ -44,7 +44,7 @@ test('whatever an owner does as a send falls due, it goes once, to the right add
 
   // Each move that ends lets a scheduler loose among those still under way.
   await Promise.all(
-    races.map(({ act, seen, person }) => act(seen, person).then(() => releaseDuePackages.run(world.context))),
+    races.map(({ act, seen, person }) => act(seen, person).then(() => sendDuePackages.run(world.context))),
   );
 
   for (const { person, seen, liveLinks } of races) {

@@ -193,7 +193,7 @@ describe('one row put back', () => {
 
   test('a server that answers a save with the old record is not believed', async ({ owner }) => {
     const draft = await owner.addPackage();
-    const [row] = owner.vault.snapshot.packages;
+    const [row] = owner.vault.sealedVault.packages;
     vi.spyOn(owner.vault.api, 'call').mockResolvedValueOnce({ ...row, ...A_LIE });
     await expect(owner.vault.packages.update(draft, { keyCards: true })).rejects.toThrow('did not keep');
   });
@@ -214,7 +214,7 @@ describe('one row put back', () => {
     const replay = await copyRow(world, people, ana.id);
     const [first, second] = [asIn010('first@example.com'), asIn010('second@example.com')];
     await replay(first);
-    const cached = (await newDevice(owner).open(world)).snapshot;
+    const cached = (await newDevice(owner).open(world)).sealedVault;
     await replay(second);
 
     // The copy that 0.1.0 left on the device is older than the server's, and is no reason for alarm.
@@ -392,7 +392,7 @@ describe('no false alarm', () => {
       (vault, { one }) => one && vault.packages.remove(one),
       async (vault, { at }) => {
         await vault.rollback.saveMemory();
-        watch((vaults[at] = await devices[at].unlock(world, vault.snapshot)));
+        watch((vaults[at] = await devices[at].unlock(world, vault.sealedVault)));
       },
     ];
     const step = fc.record({ at: fc.nat(2), move: fc.nat(moves.length - 1), n: fc.nat(999) });

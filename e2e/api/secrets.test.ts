@@ -1,6 +1,6 @@
 import {
   createVault,
-  fetchSnapshot,
+  fetchSealedVault,
   resetPassword,
   SameSecret,
   signInWithPassword,
@@ -50,7 +50,7 @@ describe('a password', () => {
   test('changed in Settings is told by mail, and signs the others out', async ({ world, owner }) => {
     const other = await enterByCode(world, owner.email);
     await owner.vault.account.setPassword('a brand new password');
-    await expect(fetchSnapshot(other.api)).rejects.toMatchObject(refusal('signed_out'));
+    await expect(fetchSealedVault(other.api)).rejects.toMatchObject(refusal('signed_out'));
     await expect(owner.openOnAnotherDevice()).rejects.toMatchObject(refusal('wrong_credentials'));
     await signInWithPassword(visitorOf(world), owner.email, 'a brand new password');
     await owner.vault.refresh();
@@ -60,7 +60,9 @@ describe('a password', () => {
   test('cannot be the passphrase, and nothing is sent to find that out', async ({ world, owner }) => {
     const { api, user } = await enterByCode(world, owner.email);
     const device = watched(api);
-    const vault = await unlockVault(device, await fetchSnapshot(api), { deviceKey: owner.vault.deviceKey() });
+    const vault = await unlockVault(device, await fetchSealedVault(api), {
+      deviceKey: owner.vault.deviceKey(),
+    });
     device.requests.length = 0;
     await expect(resetPassword(device, user, `${owner.passphrase} `)).rejects.toThrow(SameSecret);
     await expect(vault.account.setPassword(owner.passphrase)).rejects.toThrow(SameSecret);
@@ -90,7 +92,7 @@ describe('a passphrase', () => {
     const { api } = await enterByCode(world, owner.email);
     await expect(api.call(routes.getPasswordHash, {})).rejects.toMatchObject(refusal('locked'));
     const recoveryWords = owner.recoveryWords.join(' ');
-    const { account } = await unlockVault({ api, platform }, await fetchSnapshot(api), { recoveryWords });
+    const { account } = await unlockVault({ api, platform }, await fetchSealedVault(api), { recoveryWords });
     await expect(account.setPassphrase(owner.password)).rejects.toThrow(SameSecret);
     await account.setPassphrase(FIRST);
     expect(await subjectsFor(world, owner)).toEqual(['Your vault’s passphrase was changed']);
@@ -107,15 +109,15 @@ describe('recovery words', () => {
     expect(corrected.recoveryWords).toEqual(shown.recoveryWords);
 
     expect((await corrected.finish('Ann')).contents.account.displayName).toBe('Ann');
-    const snapshot = await fetchSnapshot(api);
-    await unlockVault(connection, snapshot, { passphrase: SECOND });
-    await unlockVault(connection, snapshot, { recoveryWords: shown.recoveryWords.join(' ') });
+    const sealedVault = await fetchSealedVault(api);
+    await unlockVault(connection, sealedVault, { passphrase: SECOND });
+    await unlockVault(connection, sealedVault, { recoveryWords: shown.recoveryWords.join(' ') });
   });
 
   test('are replaced only once the new ones are confirmed', async ({ world, owner }) => {
     const { api, account } = owner.vault;
     const openWith = async (words: string[]) =>
-      unlockVault({ api, platform }, await fetchSnapshot(api), { recoveryWords: words.join(' ') });
+      unlockVault({ api, platform }, await fetchSealedVault(api), { recoveryWords: words.join(' ') });
     const other = await enterByCode(world, owner.email);
     const { words, confirm } = account.newRecoveryWords();
     await openWith(owner.recoveryWords);
@@ -126,7 +128,7 @@ describe('recovery words', () => {
     await openWith(words);
     await expect(openWith(owner.recoveryWords)).rejects.toMatchObject({ fault: 'wrong-recovery-key' });
     expect(await account.recoveryWords(owner.passphrase)).toEqual(words);
-    await expect(fetchSnapshot(other.api)).rejects.toMatchObject(refusal('signed_out'));
+    await expect(fetchSealedVault(other.api)).rejects.toMatchObject(refusal('signed_out'));
     expect(await subjectsFor(world, owner)).toEqual(['Your vault has new recovery words']);
   });
 });
@@ -143,7 +145,7 @@ test('a deleted account is told by mail, and to every device however its session
   const signedOut = await enterByCode(world, owner.email);
   await owner.vault.account.newRecoveryWords().confirm();
   const current = await enterByCode(world, owner.email);
-  const detailsFor = ({ api }: { api: Api }) => fetchSnapshot(api).catch(({ details }) => details);
+  const detailsFor = ({ api }: { api: Api }) => fetchSealedVault(api).catch(({ details }) => details);
   expect(await Promise.all([lapsed, signedOut].map(detailsFor))).toEqual([{}, {}]);
 
   await owner.vault.account.remove();

@@ -23,7 +23,7 @@ const send = ({ vault }: Owner, { id, versionId }: NewItem, offset: number, body
   vault.api.call(routes.uploadChunk, { params: { id }, query: { versionId, offset }, body });
 const download = async ({ vault }: Owner, { id }: NewItem) =>
   Buffer.from(await vault.api.call(routes.getItemBlob, { params: { id } }));
-const snapshotOf = ({ vault }: Owner) => vault.api.call(routes.sync, { query: {} });
+const sealedVaultOf = ({ vault }: Owner) => vault.api.call(routes.sync, { query: {} });
 const blobKeys = async ({ context }: World) =>
   (await context.db.select().from(itemVersions)).map(({ blobKey }) => blobKey);
 const sizesOf = ({ context }: World, keys: string[]) =>
@@ -39,7 +39,7 @@ async function refusedOf(count: number, attempt: () => Promise<unknown>) {
 describe('a plan’s limit', () => {
   test('holds against 53 items at once', async ({ owner }) => {
     expect(await refusedOf(53, () => reserve(owner, newItem(10)))).toEqual(Array(3).fill('402 item_limit'));
-    expect((await snapshotOf(owner)).items).toHaveLength(50);
+    expect((await sealedVaultOf(owner)).items).toHaveLength(50);
   });
 
   test('holds against parallel uploads that would each fit alone, and a deletion makes room', async ({
@@ -49,7 +49,7 @@ describe('a plan’s limit', () => {
       Array(2).fill('402 storage_limit'),
     );
     await expect(reserve(owner, newItem(1))).rejects.toMatchObject(refusal('storage_limit'));
-    const [first] = (await snapshotOf(owner)).items;
+    const [first] = (await sealedVaultOf(owner)).items;
     await owner.vault.items.remove(first!);
     expect((await reserve(owner, newItem(MAX_FILE_BYTES))).receivedBytes).toBe(0);
   });
@@ -83,7 +83,7 @@ describe('a plan’s limit', () => {
     await expect(reserve(owner, newItem(1))).rejects.toMatchObject(refusal('storage_limit'));
     const edited = await owner.editMessage(letter, 'Shorter.');
     expect(await owner.vault.items.readMessage(edited)).toBe('Shorter.');
-    expect((await snapshotOf(owner)).items).toHaveLength(7);
+    expect((await sealedVaultOf(owner)).items).toHaveLength(7);
   });
 
   test('a file over 2 GB is refused before any of it is sent', async ({ owner }) => {
@@ -157,7 +157,7 @@ describe('an upload', () => {
     expect(await sizesOf(world, keys)).toEqual([100]);
     await world.advanceBy(DAY);
     expect(await sizesOf(world, keys)).toEqual([0]);
-    expect(await snapshotOf(owner)).toMatchObject({ items: [], user: { storageUsedBytes: 0 } });
+    expect(await sealedVaultOf(owner)).toMatchObject({ items: [], user: { storageUsedBytes: 0 } });
     expect((await reserve(owner, item)).receivedBytes).toBe(0);
   });
 
@@ -203,10 +203,10 @@ test('a message’s earlier text is kept, free of charge, for just as long as a 
   const third = await edit('Third');
   await world.advanceBy(DAY);
   expect(await lettersAt(world, await world.linkTo(addressOf(ana)))).toEqual(['A letter: Second']);
-  expect((await snapshotOf(owner)).user.storageUsedBytes).toBe(third.sizeBytes);
+  expect((await sealedVaultOf(owner)).user.storageUsedBytes).toBe(third.sizeBytes);
 
   await owner.vault.packages.remove(sent);
-  // One round of tidying drops the snapshot, and the next the version.
+  // One round of tidying drops the sealed vault, and the next the version.
   await world.advanceBy(HOUR);
   await world.advanceBy(HOUR);
   expect(await blobKeys(world)).toHaveLength(1);

@@ -1,4 +1,4 @@
-import { createApi, fetchSnapshot, signInWithPassword, unlockVault } from '@sealpost/client';
+import { createApi, fetchSealedVault, signInWithPassword, unlockVault } from '@sealpost/client';
 import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -50,7 +50,7 @@ test.for(readdirSync(folders))(
 
     const { token } = await signInWithPassword(createApi({ baseUrl: site.url }), known.email, known.password);
     const connection = { api: createApi({ baseUrl: site.url, token }), platform: nodePlatform };
-    const vault = await unlockVault(connection, await fetchSnapshot(connection.api), {
+    const vault = await unlockVault(connection, await fetchSealedVault(connection.api), {
       passphrase: known.passphrase,
     });
     await vault.refresh();

@@ -1,4 +1,4 @@
-import { createApi, fetchSnapshot, signInWithPassword, unlockVault } from '@sealpost/client';
+import { createApi, fetchSealedVault, signInWithPassword, unlockVault } from '@sealpost/client';
 import { visitVerifier } from '@sealpost/client/recipient';
 import { endHold } from '@sealpost/server/platform/operations/hold';
 import { readdirSync, readFileSync } from 'node:fs';
@@ -23,7 +23,7 @@ test.each(readdirSync(vaults))('a vault written by release %s opens, and deliver
   const { token } = await signInWithPassword(createApi({ baseUrl: world.url }), known.email, known.password);
   const connection = { api: createApi({ baseUrl: world.url, token }), platform: nodePlatform };
   for (const key of [{ passphrase: known.passphrase }, { recoveryWords: known.recoveryWords.join(' ') }]) {
-    const { contents } = await unlockVault(connection, await fetchSnapshot(connection.api), key);
+    const { contents } = await unlockVault(connection, await fetchSealedVault(connection.api), key);
     expect(contents.packages.map(({ name }) => name).sort()).toEqual(['Eighteen', 'If I die', 'Today']);
   }
   expect((await visitVerifier(world.url + known.verifierPath)).senderName).toBe('Elena Rossi');

@@ -1,6 +1,6 @@
 import {
   createApi,
-  fetchSnapshot,
+  fetchSealedVault,
   signInWithPassword,
   unlockVault,
   type MemoryStore,
@@ -26,7 +26,7 @@ export function newDevice(owner: Owner) {
     const secret = { deviceKey: owner.vault.deviceKey() };
     return unlockVault(
       { api, platform: nodePlatform, memoryStore },
-      cached ?? (await fetchSnapshot(api)),
+      cached ?? (await fetchSealedVault(api)),
       secret,
     );
   }

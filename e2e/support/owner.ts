@@ -1,7 +1,7 @@
 import {
   createApi,
   createVault,
-  fetchSnapshot,
+  fetchSealedVault,
   requestSignInCode,
   resetPassword,
   signInWithCode,
@@ -64,7 +64,7 @@ export async function signUp(baseUrl: string, mail: Inbox, options: OwnerOptions
     /** A second session, as from another device. */
     async openOnAnotherDevice(): Promise<OpenVault> {
       const connection = connect((await signInWithPassword(visitor, email, password)).token);
-      const vault = await unlockVault(connection, await fetchSnapshot(connection.api), { passphrase });
+      const vault = await unlockVault(connection, await fetchSealedVault(connection.api), { passphrase });
       await vault.refresh();
       return vault;
     },

@@ -30,8 +30,8 @@ export async function sampleRequests(
   const guessed = { params: { token: randomUUID() } };
   const [delivery] = (await owner.vault.deliveries.list()).deliveries;
 
-  const { snapshot } = owner.vault;
-  const { keys } = snapshot.user;
+  const { sealedVault } = owner.vault;
+  const { keys } = sealedVault.user;
   const sealed = item.encTitle;
   const version = { versionId: randomUUID(), sizeBytes: 100, encMeta: sealed };
   const sealing = {
@@ -72,7 +72,7 @@ export async function sampleRequests(
     changePassphrase: { body: { ...keys, wrappedMasterKey: sealed } },
     updateAccount: { body: { displayName: 'Someone' } },
     setPlan: { body: { plan: 'personal' } },
-    createItem: { body: snapshot.items[0] },
+    createItem: { body: sealedVault.items[0] },
     createItemVersion: { ...row(item), body: version },
     uploadChunk: {
       ...row(item),

@@ -59,7 +59,7 @@ jest.mock(
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
 
 // The app gives up on a silent server within seconds, which a busy machine can take to answer. The browser tests cover that.
-jest.mock('../../../packages/client/src/idle-timeout', () => ({ idleTimeout() {} }));
+jest.mock('../../../packages/client/src/http/idle-timeout', () => ({ idleTimeout() {} }));
 
 // Node's Web Crypto is removed, since a phone has only what the app installs.
 delete globalThis.crypto;

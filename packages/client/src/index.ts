@@ -1,5 +1,5 @@
-export { likelyMeant } from './address-typos';
-export { createApi, Unreachable, type Api, type Post } from './api';
+export { likelyMeant } from './people/address-typos';
+export { createApi, Unreachable, type Api, type Post } from './http/api';
 export {
   mailAddressOf,
   type Contents,
@@ -7,10 +7,10 @@ export {
   type ItemDetails,
   type Package,
   type Person,
-} from './contents';
-export { awaitsNewCourier } from './courier-trust';
+} from './vault/contents';
+export { awaitsNewCourier } from './packages/courier-trust';
 export {
-  fetchSnapshot,
+  fetchSealedVault,
   requestSignInCode,
   resetPassword,
   signInWithCode,
@@ -18,25 +18,27 @@ export {
   signOut,
   unlockVault,
   type VaultSecret,
-} from './entry';
+} from './accounts/entry';
 export * from './items';
-export { createVault, type UnstoredVault } from './new-vault';
-export { SameSecret } from './secrets-apart';
+export { createVault, type UnstoredVault } from './accounts/new-vault';
+export { SameSecret } from './accounts/secrets-apart';
 export type { OpenVault } from './open-vault';
-export { blockersOf, conditionContext, outcomeOf } from './package-outlook';
-export { packageDraftSchema, type PackageDraft, type SaveOptions } from './packages';
-export { personDraftSchema, type PersonDraft } from './people';
+export { blockersOf, conditionContext, outcomeOf } from './packages/outlook';
+export { packageDraftSchema, type PackageDraft, type SaveOptions } from './packages/actions';
+export { personDraftSchema, type PersonDraft } from './people/actions';
 export {
   inCareOf,
   movedByBirthDate,
   packagesMailedTo,
   packagesNeeding,
   type MovedDelivery,
-} from './person-outlook';
-export * from './planning';
-export type { MemoryStore } from './rollback/device-memory';
-export { NeedsReview } from './rollback/watch';
-export { describeDifferences, type DifferenceWords } from './rollback/wording';
-export type { Connection } from './vault-session';
-export { savedNameOf } from './file-names';
+} from './people/outlook';
+export * from './packages/planning';
+export type { MemoryStore } from './vault/rollback/device-memory';
+export { NeedsReview } from './vault/rollback/watch';
+export { describeDifferences, type DifferenceWords } from './vault/rollback/wording';
+export type { Connection } from './vault/session';
+export { savedNameOf } from './items/file-names';
 export { mapYielding } from './yielding';
+export * from './packages/consent';
+export * from './people/consent';

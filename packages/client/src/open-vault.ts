@@ -1,12 +1,12 @@
 import { keyToText, openRecord, sealRecord } from '@sealpost/sealing';
 import type * as z from 'zod';
-import { accountActions } from './account';
-import { deliveryActions } from './deliveries';
+import { accountActions } from './accounts/actions';
+import { deliveryActions } from './deliveries/actions';
 import { itemActions } from './items/actions';
-import { packageActions } from './packages';
-import { peopleActions } from './people';
-import { rollbackActions } from './rollback/actions';
-import type { VaultSession } from './vault-session';
+import { packageActions } from './packages/actions';
+import { peopleActions } from './people/actions';
+import { rollbackActions } from './vault/rollback/actions';
+import type { VaultSession } from './vault/session';
 
 export type OpenVault = ReturnType<typeof openVault>;
 
@@ -18,8 +18,8 @@ export function openVault(session: VaultSession) {
       return session.contents;
     },
     /** The encrypted form of `contents`, to keep for offline use. */
-    get snapshot() {
-      return session.snapshot;
+    get sealedVault() {
+      return session.sealedVault;
     },
     api: session.api,
     subscribe: session.subscribe,

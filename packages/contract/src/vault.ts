@@ -20,7 +20,7 @@ const serverInfoSchema = z.object({
 });
 
 /** Everything that the server holds for one owner, apart from blobs and deliveries. */
-export const snapshotSchema = z.object({
+export const sealedVaultSchema = z.object({
   server: serverInfoSchema,
   user: userSchema,
   items: z.array(itemRowSchema),
@@ -35,7 +35,7 @@ export const MAX_DELETION_PROOFS = 10_000;
 const deletionProofSchema = z.object({ id: idSchema, proof: sealedSchema(128) });
 
 export type ServerInfo = z.infer<typeof serverInfoSchema>;
-export type Snapshot = z.infer<typeof snapshotSchema>;
+export type SealedVault = z.infer<typeof sealedVaultSchema>;
 
 export const vaultRoutes = {
   getServerInfo: {
@@ -52,7 +52,7 @@ export const vaultRoutes = {
     summary:
       'The whole encrypted vault. Reading it changes nothing. If `tag` equals `known`, the items, people and packages are as they were, and are left empty.',
     query: z.object({ known: z.string().max(64).optional() }),
-    response: snapshotSchema.extend({ tag: z.string() }),
+    response: sealedVaultSchema.extend({ tag: z.string() }),
   },
   addDeletionProof: {
     method: 'POST',

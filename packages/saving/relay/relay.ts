@@ -3,7 +3,7 @@
 // response and keeps nothing, so the browser may stop it between requests.
 import { openRemoteFile } from '@sealpost/client/remote-file';
 import { CHUNK_BYTES, type Bytes } from '@sealpost/sealing';
-import { releaseBehind } from '@sealpost/sealing/release';
+import { freeBehind } from '@sealpost/sealing/buffers';
 import { readContent } from '../src/content';
 import { packFailure, RELAY_PATH, type FileWanted, type Order, type Report } from '../src/messages';
 
@@ -22,7 +22,7 @@ function bodyOf({ body }: Order, port: MessagePort) {
       ? openRemoteFile(body.file, { signal, range: body.range })
       : readContent(body.content, signal);
   // The stream holds at most PIECES_AHEAD, so the browser has long since read any this far back.
-  const spent = releaseBehind(4 * PIECES_AHEAD * CHUNK_BYTES);
+  const spent = freeBehind(4 * PIECES_AHEAD * CHUNK_BYTES);
   const tell = (report: Report) => port.postMessage(report);
   let doneBytes = 0;
   const reporting = setInterval(() => tell(doneBytes), REPORT_EVERY_MS);

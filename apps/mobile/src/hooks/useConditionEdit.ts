@@ -1,10 +1,9 @@
-import type { Package } from '@sealpost/client';
+import { savePackageEdit, splitPackage, type Package } from '@sealpost/client';
 import { type ConditionTree, conditionTreeSchema, sameConditions } from '@sealpost/conditions';
 import { type Href, router } from 'expo-router';
 import { z } from 'zod';
 import { useDrafts } from '@/store/drafts';
-import { savePackageEdit, splitPackage } from '@/store/packageMoves';
-import { confirm, toast } from '@/store/prompts';
+import { asking, confirm, toast } from '@/store/prompts';
 import { useAction } from './useAction';
 import { useDraft } from './useDraft';
 import { useLeaveGuard } from './useLeaveGuard';
@@ -61,13 +60,13 @@ export function useConditionEdit(saved: Package) {
   const save = useAction(async () => {
     if (!edit) return finish();
     if (changedElsewhere && !(await agreesToReplace())) return;
-    if (!(await savePackageEdit(vault, saved, { conditionTree: tree }))) return;
+    if (!(await savePackageEdit(asking(vault), saved, { conditionTree: tree }))) return;
     toast.success('Conditions saved');
     finish();
   });
   const split = useAction(async () => {
     if (!(await agreesToSplit(saved))) return;
-    const packages = await splitPackage(vault, saved, { conditionTree: tree });
+    const packages = await splitPackage(asking(vault), saved, { conditionTree: tree });
     if (!packages) return;
     const drafts = packages.filter(({ state }) => state === 'draft').map(({ id }) => id);
     finish(`/package/review?ids=${drafts.join(',')}`);

@@ -7,13 +7,13 @@ test('the device’s copy follows the vault, belongs to one account, and is igno
   const cache = vaultCache(owner.vault.contents.account.id);
   const doomed = await owner.addMessage();
   await owner.addPackage();
-  await cache.save(owner.vault.snapshot);
+  await cache.save(owner.vault.sealedVault);
   await owner.vault.items.remove(doomed);
-  await cache.save(owner.vault.snapshot);
+  await cache.save(owner.vault.sealedVault);
   await owner.vault.account.update({ displayName: 'Nonna' });
-  await cache.save(owner.vault.snapshot);
+  await cache.save(owner.vault.sealedVault);
 
-  expect(await cache.load()).toEqual(owner.vault.snapshot);
+  expect(await cache.load()).toEqual(owner.vault.sealedVault);
   expect(await vaultCache('someone-else').load()).toBeUndefined();
 
   const [row] = await AsyncStorage.getAllKeys();

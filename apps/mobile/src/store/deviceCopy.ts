@@ -31,7 +31,7 @@ export async function openDrafts(vault: OpenVault): Promise<Record<string, unkno
   );
 }
 
-/** Keeps the encrypted snapshot and the sealed drafts on the device up to date, until the vault locks. */
+/** Keeps the sealed vault and the sealed drafts on the device up to date, until the vault locks. */
 export function keepDeviceCopy(vault: OpenVault, drafts: Record<string, unknown>) {
   const { id } = vault.contents.account;
   const cache = vaultCache(id);
@@ -53,7 +53,7 @@ export function keepDeviceCopy(vault: OpenVault, drafts: Record<string, unknown>
             draft === undefined ? undefined : vault.sealDraft(name, draft),
           ]),
         ),
-        useSession.getState().account && cache.save(vault.snapshot),
+        useSession.getState().account && cache.save(vault.sealedVault),
         vault.rollback.saveMemory(),
       ]);
     } catch {

@@ -1,3 +1,4 @@
+import type { Asking, OpenVault } from '@sealpost/client';
 import { create } from 'zustand';
 
 export interface Question {
@@ -46,6 +47,9 @@ export function confirm(question: Question): Promise<boolean> {
     usePrompts.setState(({ questions }) => ({ questions: [...questions, asked] }));
   });
 }
+
+/** For the client's flows that ask before they act. */
+export const asking = (vault: OpenVault): Asking => ({ vault, confirm });
 
 const show = (kind: ToastMessage['kind']) => (text: string, action?: ToastMessage['action']) =>
   usePrompts.setState({ toast: { kind, text, action } });

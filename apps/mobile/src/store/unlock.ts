@@ -1,4 +1,4 @@
-import { fetchSnapshot, unlockVault, type OpenVault, type VaultSecret } from '@sealpost/client';
+import { fetchSealedVault, unlockVault, type OpenVault, type VaultSecret } from '@sealpost/client';
 import { routes } from '@sealpost/contract';
 import { SealingError, type Platform } from '@sealpost/sealing';
 import { biometrics } from '@/security/biometrics';
@@ -44,7 +44,7 @@ export async function enterVault(vault: OpenVault, account: Account) {
   if (!isCurrent(account) || useSession.getState().vault) return;
   keepDeviceCopy(vault, drafts);
   useSession.setState({ vault, signInNews: undefined });
-  vault.subscribe(() => void followAddress(vault.snapshot.user));
+  vault.subscribe(() => void followAddress(vault.sealedVault.user));
   if (!account.hasVault) await updateAccount({ hasVault: true });
   await interruptedSetUp(account.user.id).clear();
 }
@@ -58,8 +58,8 @@ export const connectionOf = (account: Account, platform: Platform) => ({
 /** From the device's copy when there is one, so that no connection is needed. */
 async function opener(account: Account, platform: Platform) {
   const connection = connectionOf(account, platform);
-  const snapshot = (await vaultCache(account.user.id).load()) ?? (await fetchSnapshot(connection.api));
-  return (secret: VaultSecret) => unlockVault(connection, snapshot, secret);
+  const sealedVault = (await vaultCache(account.user.id).load()) ?? (await fetchSealedVault(connection.api));
+  return (secret: VaultSecret) => unlockVault(connection, sealedVault, secret);
 }
 
 /** Gives the number of tries left after a wrong passphrase. With none left, the owner has been signed out. */

@@ -2,7 +2,7 @@ import { IncompleteLink, visitDelivery, type Delivery } from '@sealpost/client/r
 import { CodeGate } from '../parts/CodeGate';
 import { Loaded, Notice, Screen } from '../parts/layout';
 import { day, dayAndTime } from '../parts/wording';
-import { Contents } from './Contents';
+import { OpenedPackage } from './OpenedPackage';
 import { KeyCardGate } from './KeyCardGate';
 import { CutLink, InvalidLink } from './link-trouble';
 
@@ -33,7 +33,7 @@ function Arrival({ delivery }: { delivery: Delivery }) {
           <KeyCardGate delivery={delivery} pass={pass} />
         ) : (
           <Loaded load={() => delivery.open(pass)}>
-            {(opened) => <Contents delivery={delivery} {...opened} />}
+            {(opened) => <OpenedPackage delivery={delivery} {...opened} />}
           </Loaded>
         )
       }

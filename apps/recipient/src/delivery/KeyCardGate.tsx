@@ -6,7 +6,7 @@ import { Button, Field, Form } from '../parts/controls';
 import { Screen } from '../parts/layout';
 import { useRemembered } from '../parts/use-remembered';
 import { useTask } from '../parts/use-task';
-import { Contents } from './Contents';
+import { OpenedPackage } from './OpenedPackage';
 
 async function wordsInPhoto(photo: File): Promise<string> {
   const { readQr } = await import('./read-qr');
@@ -37,7 +37,7 @@ export function KeyCardGate({ delivery, pass }: { delivery: Delivery; pass: stri
     });
   }
 
-  if (opening.result) return <Contents delivery={delivery} {...opening.result} />;
+  if (opening.result) return <OpenedPackage delivery={delivery} {...opening.result} />;
   const form = (other?: ComponentChildren) => (
     <Form onSubmit={open}>
       <Field

@@ -8,7 +8,7 @@ import { useLoaded } from '../parts/use-task';
 import { SaveButton } from './SaveButton';
 
 /** Every letter loads, for printing, but they leave the browser connections for photos and downloads. */
-const inTurn = pLimit(3);
+const limit = pLimit(3);
 
 function printAlone(letter: HTMLElement | null) {
   const unmark = () => document.querySelector('.printing')?.classList.remove('printing');
@@ -57,7 +57,7 @@ export function Paper({ title, text, actions, children }: PaperProps) {
 }
 
 export function Letter({ item }: { item: DeliveredItem }) {
-  const { result, error, retry } = useLoaded(() => inTurn(item.text));
+  const { result, error, retry } = useLoaded(() => limit(item.text));
   return (
     <Paper title={item.title} text={result} actions={<SaveButton file={item} title={item.title} />}>
       <Failure error={error} />

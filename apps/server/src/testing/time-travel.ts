@@ -34,7 +34,7 @@ export function timeTravel(
   setClock: (instant: Date) => Promise<void>,
 ) {
   const { clock } = context;
-  const inTurn = pLimit(1);
+  const limit = pLimit(1);
   let linesRead = logs.length;
 
   function throwIfWorkFailed(): void {
@@ -74,7 +74,7 @@ export function timeTravel(
   }
 
   const move = (until: Date, stopsOnTheWay: boolean) =>
-    inTurn(async () => {
+    limit(async () => {
       if (!(until >= clock.now())) throw new RangeError('The clock only moves forward, to a valid instant.');
       for (let next = await settle(); stopsOnTheWay && next < until.getTime(); next = await settle())
         await setClock(new Date(next));

@@ -22,13 +22,13 @@ import {
   type Key,
   type Pieces,
 } from '@sealpost/sealing';
-import { itemKeyOf, openItem, type Item } from '../contents';
-import { inRanges } from '../download';
-import type { RemoteFile } from '../remote-file';
-import { nextMeta } from '../rollback/stamps';
-import { withRows } from '../snapshot-changes';
+import { itemKeyOf, openItem, type Item } from '../vault/contents';
+import { inRanges } from '../http/download';
+import type { RemoteFile } from './remote-file';
+import { nextMeta } from '../vault/rollback/stamps';
+import { withRows } from '../vault/changes';
 import { checked } from '../typed-input';
-import type { VaultSession } from '../vault-session';
+import type { VaultSession } from '../vault/session';
 import type { ItemMeta } from './records';
 import { reserveUpload, type Upload } from './upload';
 
@@ -114,10 +114,10 @@ export function itemActions(session: VaultSession) {
   /** Puts the server's answer about an upload into `contents`. */
   function remember(state: UploadState): UploadState {
     const { item } = state;
-    session.apply((snapshot) => {
-      const before = snapshot.items.find(({ id }) => id === item.id)?.sizeBytes ?? 0;
-      const storageUsedBytes = snapshot.user.storageUsedBytes + item.sizeBytes - before;
-      return withRows('items', [item])({ ...snapshot, user: { ...snapshot.user, storageUsedBytes } });
+    session.apply((sealedVault) => {
+      const before = sealedVault.items.find(({ id }) => id === item.id)?.sizeBytes ?? 0;
+      const storageUsedBytes = sealedVault.user.storageUsedBytes + item.sizeBytes - before;
+      return withRows('items', [item])({ ...sealedVault, user: { ...sealedVault.user, storageUsedBytes } });
     });
     return state;
   }

@@ -1,6 +1,6 @@
 import { formatList } from '@sealpost/conditions';
 import { isLive } from '@sealpost/contract';
-import type { Contents, Item, Package } from '../contents';
+import type { Contents, Item, Package } from '../vault/contents';
 
 const MOST_NAMED = 4;
 

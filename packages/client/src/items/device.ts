@@ -1,5 +1,5 @@
 import type { Bytes, FileBinding, Pieces, Platform } from '@sealpost/sealing';
-import type { Post } from '../api';
+import type { Post } from '../http/api';
 import type { ItemMeta } from './records';
 
 export interface PickedFile extends ItemMeta {

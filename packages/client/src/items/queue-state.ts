@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
-import type { Api } from '../api';
-import type { Item } from '../contents';
+import type { Api } from '../http/api';
+import type { Item } from '../vault/contents';
 import type { OpenVault } from '../open-vault';
 import type { NewFile, UploadDevice } from './device';
 import type { Upload } from './upload';

@@ -1,6 +1,6 @@
 import { titleSchema } from '@sealpost/contract';
 import { sealedSize } from '@sealpost/sealing';
-import type { Contents, Item } from '../contents';
+import type { Contents, Item } from '../vault/contents';
 import type { OpenVault } from '../open-vault';
 import { textOf, type EditBase, type Message } from './actions';
 import { cancellations } from './cancellations';

@@ -7,7 +7,7 @@ import {
   Refusal,
   type Usage,
 } from '@sealpost/contract';
-import type { Contents } from '../contents';
+import type { Contents } from '../vault/contents';
 import type { Upload } from './upload';
 
 type Growth = Partial<Pick<Usage, 'items' | 'storageBytes'>>;

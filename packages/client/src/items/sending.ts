@@ -1,5 +1,5 @@
 import { isRefusal, type UploadState } from '@sealpost/contract';
-import { Unreachable } from '../api';
+import { Unreachable } from '../http/api';
 import type { OpenVault } from '../open-vault';
 import type { QueuedUpload, QueueState, UploadStatus } from './queue-state';
 import { growthOf, lackOfRoom } from './room';

@@ -1,6 +1,6 @@
 import { isRefusal, MAX_UPLOAD_CHUNK_BYTES, routes, type UploadState } from '@sealpost/contract';
 import pLimit from 'p-limit';
-import { Unreachable, type Api } from '../api';
+import { Unreachable, type Api } from '../http/api';
 import type { QueuedUpload, QueueState } from './queue-state';
 import { reserveUpload, UPLOAD_CHUNK_BYTES } from './upload';
 

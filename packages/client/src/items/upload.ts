@@ -1,7 +1,7 @@
 import { idSchema, newItemSchema, routes } from '@sealpost/contract';
 import * as z from 'zod';
-import type { Api } from '../api';
-import type { Contents } from '../contents';
+import type { Api } from '../http/api';
+import type { Contents } from '../vault/contents';
 
 export const UPLOAD_CHUNK_BYTES = 8 * 1024 * 1024;
 

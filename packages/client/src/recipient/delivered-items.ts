@@ -1,9 +1,9 @@
 import { linkRoutes, type ItemType, type LinkContents } from '@sealpost/contract/links';
 import { joinPieces, plainSize, unwrapKey, type Bytes, type Key } from '@sealpost/sealing';
-import type { Api } from '../api';
-import { distinctNames, savedNameOf } from '../file-names';
+import type { Api } from '../http/api';
+import { distinctNames, savedNameOf } from '../items/file-names';
 import { openItemMeta, openItemTitle } from '../items/records';
-import { openRemoteFile, type RemoteFile } from '../remote-file';
+import { openRemoteFile, type RemoteFile } from '../items/remote-file';
 import { mapYielding } from '../yielding';
 
 export interface DeliveredItem {

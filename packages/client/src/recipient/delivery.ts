@@ -8,7 +8,7 @@ import {
   type Key,
 } from '@sealpost/sealing';
 import * as z from 'zod';
-import { createApi } from '../api';
+import { createApi } from '../http/api';
 import { checked } from '../typed-input';
 import { openItems, type DeliveredItem } from './delivered-items';
 import { readDeliveryLink } from './link-text';

@@ -1,5 +1,5 @@
-export { Unreachable } from '../api';
-export { distinctNames, savedNameOf } from '../file-names';
+export { Unreachable } from '../http/api';
+export { distinctNames, savedNameOf } from '../items/file-names';
 export type { DeliveredItem } from './delivered-items';
 export { IncompleteLink, renewDelivery, visitDelivery, type Delivery, type OpenDelivery } from './delivery';
 export { pathOfLink, readDeliveryLink } from './link-text';

@@ -1,6 +1,6 @@
 // The emailed links that carry no secret. Following one changes nothing, because mail scanners follow them too.
 import { codeSchema, emailSchema, linkRoutes, Refusal, type RequestOf } from '@sealpost/contract/links';
-import { createApi } from '../api';
+import { createApi } from '../http/api';
 import { checked } from '../typed-input';
 
 export type VerifierAnswer = RequestOf<typeof linkRoutes.answerAsVerifier>['body'];

@@ -1,4 +1,4 @@
-import { createApi, fetchSnapshot, signInWithPassword, unlockVault } from '@sealpost/client';
+import { createApi, fetchSealedVault, signInWithPassword, unlockVault } from '@sealpost/client';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { platform } from '@/security/platform';
 import { useChosenServer } from '@/store/server';
@@ -71,8 +71,8 @@ test('a newcomer signs up with a pasted code, and what the phone seals opens wit
     newcomer.password,
   );
   const api = createApi({ baseUrl: world.url, token });
-  await waitFor(async () => expect((await fetchSnapshot(api)).items).toMatchObject([{ uploaded: true }]));
-  const vault = await unlockVault({ api, platform }, await fetchSnapshot(api), {
+  await waitFor(async () => expect((await fetchSealedVault(api)).items).toMatchObject([{ uploaded: true }]));
+  const vault = await unlockVault({ api, platform }, await fetchSealedVault(api), {
     passphrase: 'Zoé\'s "secret" door'.normalize('NFD'),
   });
   expect(await vault.items.readMessage(vault.contents.items[0])).toBe('मेरी बेटी');

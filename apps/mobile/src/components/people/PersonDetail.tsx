@@ -1,5 +1,5 @@
 import { isLive } from '@sealpost/contract';
-import type { Person } from '@sealpost/client';
+import { deletePerson, whatKeeps, type Person } from '@sealpost/client';
 import { useState } from 'react';
 import { DeliveryHistory } from '@/components/deliveries/DeliveryHistory';
 import { Button, Column, goBack, Notice, Screen, SectionHeading, Text, useAction } from '@/components/kit';
@@ -7,7 +7,7 @@ import { PackageCard } from '@/components/packages/PackageCard';
 import { useContents } from '@/hooks/useContents';
 import { openPlan } from '@/hooks/usePackagePlan';
 import { useVault } from '@/hooks/useVault';
-import { deletePerson, whatKeeps } from '@/store/personMoves';
+import { asking } from '@/store/prompts';
 import { PersonFacts } from './PersonFacts';
 import { PersonSheet } from './PersonSheet';
 
@@ -23,7 +23,7 @@ export function PersonDetail({ person }: { person: Person }) {
 
   const remove = useAction(async () => {
     setTriedToDelete(true);
-    if (!kept && (await deletePerson(vault, person))) goBack();
+    if (!kept && (await deletePerson(asking(vault), person))) goBack();
   });
 
   return (

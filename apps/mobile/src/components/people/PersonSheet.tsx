@@ -1,4 +1,4 @@
-import { inCareOf, movedByBirthDate, type Person } from '@sealpost/client';
+import { savePerson, inCareOf, movedByBirthDate, type Person } from '@sealpost/client';
 import { clockAt } from '@sealpost/conditions';
 import { isRefusal } from '@sealpost/contract';
 import { useMemo, useState } from 'react';
@@ -23,7 +23,7 @@ import { useReader } from '@/hooks/useReader';
 import { useVault } from '@/hooks/useVault';
 import { checkPersonForm, formOf, personFormSchema, type PersonForm } from '@/services/personForm';
 import { movedLine } from '@/services/personWords';
-import { savePerson } from '@/store/personMoves';
+import { asking } from '@/store/prompts';
 import { MailFields } from './MailFields';
 
 const NEW_TITLES = { person: 'Add a person', verifier: 'Add a verifier', adult: 'Add an adult' };
@@ -70,7 +70,7 @@ function OpenPersonSheet({ person, role, needsBirthDate, onClose, onSaved }: Per
   const save = useAction(
     async () => {
       setShowErrors(true);
-      const saved = draft && (await savePerson(vault, seen, draft, setProgress));
+      const saved = draft && (await savePerson(asking(vault), seen, draft, setProgress));
       if (!saved) return;
       discard();
       onSaved?.(saved);

@@ -1,5 +1,5 @@
 import type { Bytes } from '@sealpost/sealing';
-import { release } from '@sealpost/sealing/release';
+import { free } from '@sealpost/sealing/buffers';
 
 export interface PartToWrite {
   folder: string;
@@ -22,7 +22,7 @@ async function write({ folder, name, chunks }: PartToWrite) {
     return chunks.every((chunk) => access.write(chunk) === chunk.length);
   } finally {
     access.close();
-    chunks.forEach(release);
+    chunks.forEach(free);
   }
 }
 

@@ -1,6 +1,6 @@
 import type { PickedFile } from '@sealpost/client';
 import { newId } from '@sealpost/sealing';
-import { cipherFeed } from '@sealpost/sealing/release';
+import { cipherFeed } from '@sealpost/sealing/buffers';
 import { getDocumentAsync } from 'expo-document-picker';
 import type * as onPhone from './picker';
 

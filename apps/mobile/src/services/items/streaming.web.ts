@@ -1,6 +1,6 @@
 import { IN_MEMORY_BYTES, save, streamingAddress, withProgress } from '@sealpost/saving';
 import { plainSize, type Bytes } from '@sealpost/sealing';
-import { release } from '@sealpost/sealing/release';
+import { free } from '@sealpost/sealing/buffers';
 import { inertType } from './plainCopies.web';
 import type * as onPhone from './streaming';
 
@@ -19,7 +19,7 @@ async function writeWhole(file: FileSystemFileHandle, pieces: AsyncIterable<Byte
   try {
     for await (const piece of pieces) {
       await writable.write(piece);
-      release(piece);
+      free(piece);
     }
     await writable.close();
   } catch (error) {

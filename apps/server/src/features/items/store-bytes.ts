@@ -1,5 +1,5 @@
 import { Refusal } from '@sealpost/contract';
-import { release } from '@sealpost/sealing/release';
+import { free } from '@sealpost/sealing/buffers';
 import { crc32 } from 'node:zlib';
 import type { BlobStore } from '../../platform/blobs/blob-store';
 import type { ItemVersion } from './tables';
@@ -58,7 +58,7 @@ export async function storeBytes(
   } finally {
     await writing;
   }
-  release(filling);
-  if (spare) release(spare);
+  free(filling);
+  if (spare) free(spare);
   return { receivedBytes: offset, checksum };
 }

@@ -12,7 +12,7 @@ import { among } from '../../platform/database/many-rows';
 import type { Database } from '../../platform/context';
 import { isUploaded, items, itemVersions } from '../items/tables';
 import { people } from '../people/tables';
-import type { Contents, WholePackage } from './contents';
+import type { ItemsAndRecipients, WholePackage } from './contents';
 import type { StoredPackage } from './tables';
 
 type Problems = NonNullable<RefusalDetails['problems']>;
@@ -36,7 +36,7 @@ export const birthDatesIn = (book: AddressBook) =>
 export async function checkContents(
   db: Database,
   ownerId: string,
-  { itemIds, recipientIds }: Contents,
+  { itemIds, recipientIds }: ItemsAndRecipients,
   book: AddressBook,
 ): Promise<Problems> {
   const found = await db
@@ -94,7 +94,7 @@ function sameIds(listed: string[], expected: string[]): boolean {
 export function requireWholeSealing(
   packageId: string,
   sealing: Sealing,
-  { itemIds, recipientIds }: Contents,
+  { itemIds, recipientIds }: ItemsAndRecipients,
   addressFor: (recipientId: string) => string | undefined,
 ): void {
   const whole =

@@ -5,10 +5,13 @@ import { among, insertRows, updateRows } from '../../platform/database/many-rows
 import type { Database, Transaction } from '../../platform/context';
 import { packageItems, packageRecipients, packages, type StoredPackage } from './tables';
 
-export type Contents = Pick<PackageFields, 'itemIds' | 'recipientIds'>;
+export type ItemsAndRecipients = Pick<PackageFields, 'itemIds' | 'recipientIds'>;
 
 /** Reads the items and recipients of many packages, and gives a look-up by package id. */
-async function contentsOf(db: Database, of: StoredPackage[]): Promise<(packageId: string) => Contents> {
+async function contentsOf(
+  db: Database,
+  of: StoredPackage[],
+): Promise<(packageId: string) => ItemsAndRecipients> {
   const items = await db
     .select({ packageId: packageItems.packageId, id: packageItems.itemId })
     .from(packageItems)
@@ -28,14 +31,14 @@ async function contentsOf(db: Database, of: StoredPackage[]): Promise<(packageId
 }
 
 /** A package with what it holds. */
-export type WholePackage = StoredPackage & Contents;
+export type WholePackage = StoredPackage & ItemsAndRecipients;
 
 export async function withContents(db: Database, rows: StoredPackage[]): Promise<WholePackage[]> {
   const contents = await contentsOf(db, rows);
   return rows.map((row) => ({ ...row, ...contents(row.id) }));
 }
 
-interface NewContents extends Contents {
+interface NewContents extends ItemsAndRecipients {
   packageId: string;
   /** Absent unless the package can go by itself. */
   sealing?: Sealing;

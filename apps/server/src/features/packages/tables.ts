@@ -40,7 +40,7 @@ export const packages = pgTable(
     nextDueAt: instant('next_due_at'),
     /** The release of the time zone data that `nextDueAt` was worked out with. */
     zoneData: text('zone_data'),
-    /** When it fell due, for as long as its release keeps failing and `nextDueAt` is only the next try. */
+    /** When it fell due, for as long as its send keeps failing and `nextDueAt` is only the next try. */
     stuckSince: instant('stuck_since'),
     failureToldAt: instant('failure_told_at'),
 

@@ -73,7 +73,7 @@ export async function moveReports(context: Context, tx: Transaction, moves: Repo
   await passOnWaits(context, tx, moves);
 }
 
-/** "I'm alive". It takes the lock that a release takes, so it comes wholly before a send or wholly after it. */
+/** "I'm alive". It takes the lock that a send takes, so it comes wholly before one or wholly after it. */
 export const cancelAllReports = (
   context: Context,
   ownerId: string,

@@ -5,6 +5,6 @@ export async function forEachBlob<Blob>(
   blobs: Blob[],
   handle: (blob: Blob) => Promise<unknown>,
 ): Promise<void> {
-  const inTurn = pLimit(8);
-  await Promise.all(blobs.map((blob) => inTurn(handle, blob))).finally(inTurn.clearQueue);
+  const limit = pLimit(8);
+  await Promise.all(blobs.map((blob) => limit(handle, blob))).finally(limit.clearQueue);
 }

@@ -1,5 +1,5 @@
 import { Refusal, requestedRange } from '@sealpost/contract';
-import { release } from '@sealpost/sealing/release';
+import { free } from '@sealpost/sealing/buffers';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { finished, Writable, type Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
@@ -36,7 +36,7 @@ async function sendFreeing(stream: Readable, reply: FastifyReply) {
   const write = (piece: Buffer<ArrayBuffer>, _: unknown, next: () => void) =>
     raw.write(piece, (error) => {
       if (error) return;
-      release(piece);
+      free(piece);
       next();
     });
   const left = new AbortController();

@@ -1,5 +1,5 @@
 import { Refusal } from '@sealpost/contract';
-import { release } from '@sealpost/sealing/release';
+import { free } from '@sealpost/sealing/buffers';
 import type { FastifyInstance } from 'fastify';
 import { finished, PassThrough, type Readable } from 'node:stream';
 
@@ -25,7 +25,7 @@ export class ByteBody {
       for await (const piece of pieces) {
         if ((length += piece.length) > this.#mostBytes) break;
         yield piece;
-        release(piece);
+        free(piece);
       }
     } catch {
       throw new Refusal('invalid_request', {}, 'The body was cut short.');

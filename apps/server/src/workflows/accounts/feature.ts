@@ -19,7 +19,7 @@ import type { Feature } from '../../platform/feature';
 import { serve } from '../../platform/http/serve';
 import { changeAddress, removeSecondAddress } from './change-address';
 import { eraseAccount } from './erase';
-import { snapshotSince } from './snapshot';
+import { sealedVaultSince } from './sync';
 import { userRecord, withUserRecord } from './user-record';
 
 export const accountsFeature: Feature = {
@@ -77,7 +77,9 @@ export const accountsFeature: Feature = {
       userRecord(context.db, await choosePlan(context, session.ownerId, body.plan)),
     ),
     serve(routes.deleteAccount, (context, { session }) => eraseAccount(context, session.ownerId, 'owner')),
-    serve(routes.sync, (context, { session, query }) => snapshotSince(context, session.ownerId, query.known)),
+    serve(routes.sync, (context, { session, query }) =>
+      sealedVaultSince(context, session.ownerId, query.known),
+    ),
     serve(routes.listNotices, async ({ db }, { session, query }) => ({
       notices: await noticesAfter(db, session.ownerId, query.after),
     })),

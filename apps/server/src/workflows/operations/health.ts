@@ -11,7 +11,7 @@ export const deliveryChecks: HealthCheck[] = [
   async ({ db }) => (await heldSince(db)) && 'Deliveries are held after a restore.',
   async ({ db, clock }) =>
     (await db.$count(packages, lt(packages.stuckSince, overdueBefore(clock)))) > 0 &&
-    'A package that is due cannot be released. The log names it.',
+    'A package that is due cannot be sent. The log names it.',
   async ({ db, clock }) =>
     (await db.$count(deliveries, and(awaitsMailServer, lt(deliveries.createdAt, overdueBefore(clock))))) >
       0 && 'Deliveries are overdue: the mail server is away, or will not send for us.',

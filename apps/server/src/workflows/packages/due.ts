@@ -15,7 +15,7 @@ type Due = { id: string; ownerId: string };
 
 const SET_ASIDE_MINUTES = 5;
 
-const release = (context: Context, due: Due[]) =>
+const send = (context: Context, due: Due[]) =>
   context.db.transaction(async (tx) => {
     await lockOwners(tx, due);
     // Read again under the locks: an edit, a cancel or another server may have come first.
@@ -29,11 +29,11 @@ const release = (context: Context, due: Due[]) =>
   });
 
 /** One damaged package must not hold up those that are due with it, or after it. */
-async function releaseOrSetAside(context: Context, one: Due): Promise<void> {
+async function sendOrSetAside(context: Context, one: Due): Promise<void> {
   try {
-    await release(context, [one]);
+    await send(context, [one]);
   } catch (err) {
-    context.log.error({ err, packageId: one.id }, 'package could not be released');
+    context.log.error({ err, packageId: one.id }, 'package could not be sent');
     const now = context.clock.now();
     await context.db
       .update(packages)
@@ -45,8 +45,8 @@ async function releaseOrSetAside(context: Context, one: Due): Promise<void> {
   }
 }
 
-export const releaseDuePackages: Duty = {
-  name: 'release-packages',
+export const sendDuePackages: Duty = {
+  name: 'send-packages',
   async nextDueAt({ db }) {
     const [row] = await db.select({ at: min(packages.nextDueAt) }).from(packages);
     return row?.at ?? null;
@@ -59,8 +59,8 @@ export const releaseDuePackages: Duty = {
       .orderBy(packages.nextDueAt)
       .limit(BATCH);
     if (due.length === 0) return;
-    await release(context, due).catch(async () => {
-      for (const one of due) await releaseOrSetAside(context, one);
+    await send(context, due).catch(async () => {
+      for (const one of due) await sendOrSetAside(context, one);
     });
   },
 };

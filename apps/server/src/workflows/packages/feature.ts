@@ -6,7 +6,7 @@ import { askToCheckAddresses } from './address-checks';
 import { forgetDeletedDrafts } from '../../features/packages/drafts';
 import type { PackageTarget } from '../../features/packages/rows';
 import { applyChange } from './change';
-import { releaseDuePackages } from './due';
+import { sendDuePackages } from './due';
 import { previewPackage } from './preview';
 import { resealPackage } from './reseal';
 import { followZoneRules } from '../../features/packages/zone-rules';
@@ -49,6 +49,6 @@ export const packagesFeature: Feature = {
     ),
     serve(routes.previewPackage, (context, call) => previewPackage(context, target(call), call.body.sealing)),
   ],
-  duties: [releaseDuePackages, askToCheckAddresses],
+  duties: [sendDuePackages, askToCheckAddresses],
   chores: [followZoneRules, forgetDeletedDrafts],
 };

@@ -1,4 +1,4 @@
-import type { Package } from '@sealpost/client';
+import { deletePackage, pausePackage, resumePackage, sendPackageNow, type Package } from '@sealpost/client';
 import { formatDay } from '@sealpost/conditions';
 import { canMove } from '@sealpost/contract';
 import { router } from 'expo-router';
@@ -8,7 +8,7 @@ import { hasRunOut, hasStandingApproval, waitsForTap } from '../outlook';
 import { openPlan } from '@/hooks/usePackagePlan';
 import { useReader } from '@/hooks/useReader';
 import { useVault } from '@/hooks/useVault';
-import { deletePackage, pausePackage, resumePackage, sendPackageNow } from '@/store/packageMoves';
+import { asking } from '@/store/prompts';
 
 interface MovesProps {
   planned: Package;
@@ -23,13 +23,14 @@ export function MainMoves({ planned }: MovesProps) {
   const { id, state } = planned;
 
   const pause = useAction(async () => {
-    if (await pausePackage(vault, planned)) toast.success('Paused. Nothing new goes until you resume it.');
+    if (await pausePackage(asking(vault), planned))
+      toast.success('Paused. Nothing new goes until you resume it.');
   });
   const resume = useAction(async () => {
-    if (await resumePackage(vault, planned)) toast.success('Resumed.');
+    if (await resumePackage(asking(vault), planned)) toast.success('Resumed.');
   });
   const send = useAction(async () => {
-    const move = await sendPackageNow(vault, planned, reader);
+    const move = await sendPackageNow(asking(vault), planned, reader);
     if (move) toast.success(move === 'approve' ? 'Approved. It waits for the rest.' : 'It’s on its way.');
   });
 
@@ -76,7 +77,7 @@ export function MainMoves({ planned }: MovesProps) {
 export function MoreMoves({ planned }: MovesProps) {
   const vault = useVault();
   const remove = useAction(async () => {
-    if (!(await deletePackage(vault, planned))) return;
+    if (!(await deletePackage(asking(vault), planned))) return;
     goBack();
     toast.success('Package deleted.');
   });

@@ -1,4 +1,4 @@
-import { packageDraftSchema, keyCardsFor, peopleWith, type Package } from '@sealpost/client';
+import { savePackageEdit, packageDraftSchema, keyCardsFor, peopleWith, type Package } from '@sealpost/client';
 import { canMove, isLive, repeats } from '@sealpost/contract';
 import { useState } from 'react';
 import * as z from 'zod';
@@ -23,7 +23,7 @@ import { useConditionContextFor } from '@/hooks/useConditionContext';
 import { useContents } from '@/hooks/useContents';
 import { useItems } from '@/hooks/useItems';
 import { useVault } from '@/hooks/useVault';
-import { savePackageEdit } from '@/store/packageMoves';
+import { asking } from '@/store/prompts';
 import { ItemOrder } from '../fields/ItemOrder';
 import { OpeningChoice } from '../fields/OpeningChoice';
 import { RepeatChoice } from '../fields/RepeatChoice';
@@ -82,7 +82,9 @@ export function PackageEditor({ planned }: { planned: Package }) {
       findings.find(({ kind }) => kind === 'error')?.message ??
       (changedElsewhere ? 'It was changed elsewhere. Choose which version to keep first.' : undefined);
     if (error) return toast.error(error);
-    const saved = await savePackageEdit(vault, planned, fields, setShare).finally(() => setShare(undefined));
+    const saved = await savePackageEdit(asking(vault), planned, fields, setShare).finally(() =>
+      setShare(undefined),
+    );
     if (!saved) return;
     discard();
     allowLeaving();

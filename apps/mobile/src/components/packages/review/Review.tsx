@@ -1,4 +1,11 @@
-import { keyCardsFor, namesOf, peopleWith, type Package, type PackageDraft } from '@sealpost/client';
+import {
+  activatePackages,
+  keyCardsFor,
+  namesOf,
+  peopleWith,
+  type Package,
+  type PackageDraft,
+} from '@sealpost/client';
 import { verifiersOf } from '@sealpost/contract';
 import { useState, type ReactNode } from 'react';
 import {
@@ -14,7 +21,7 @@ import {
 } from '@/components/kit';
 import { useContents } from '@/hooks/useContents';
 import { useVault } from '@/hooks/useVault';
-import { activatePackages } from '@/store/packageMoves';
+import { asking } from '@/store/prompts';
 import { OpeningChoice } from '../fields/OpeningChoice';
 import { FindingNotes, useInspection, type Remedies } from './FindingNotes';
 import { PackageReview } from './PackageReview';
@@ -46,11 +53,11 @@ export function Review<Draft extends PackageDraft & { id: string }>(props: Revie
 
   const packagesById = useContents((contents) => contents.packagesById);
   const keyCards = keyCardsFor(packages, { packagesById });
-  const [asking, setAsking] = useState(false);
+  const [deciding, setDeciding] = useState(false);
 
   const activation = useAction(async (withCards: boolean) => {
     try {
-      await activatePackages(vault, packages, withCards, save, setShare);
+      await activatePackages(asking(vault), packages, withCards, save, setShare);
     } finally {
       setShare(undefined);
       onSettled?.();
@@ -64,7 +71,7 @@ export function Review<Draft extends PackageDraft & { id: string }>(props: Revie
   function activate() {
     const blocker = packages.flatMap(inspect).find(({ kind }) => kind === 'error');
     if (blocker) toast.error(`Not ready yet. ${blocker.message}`);
-    else if (keyCards === undefined) setAsking(true);
+    else if (keyCards === undefined) setDeciding(true);
     else void activation.run(keyCards);
   }
 
@@ -98,18 +105,18 @@ export function Review<Draft extends PackageDraft & { id: string }>(props: Revie
           nothing of what is inside, or who gets it. You may want to tell them yourself first.
         </Notice>
       )}
-      {!asking && <OpeningChoice packages={packages} keyCards={keyCards} onChange={props.onOpening} />}
+      {!deciding && <OpeningChoice packages={packages} keyCards={keyCards} onChange={props.onOpening} />}
       <Sheet
         title="One thing to decide"
-        visible={asking}
-        onClose={() => setAsking(false)}
+        visible={deciding}
+        onClose={() => setDeciding(false)}
         footer={
           <Button
             icon="lock-closed-outline"
             label={activateLabel(packages.length)}
             disabled={keyCards === undefined}
             onPress={() => {
-              setAsking(false);
+              setDeciding(false);
               activate();
             }}
           />

@@ -1,0 +1,53 @@
+import type { PackageChange, PackageFields } from '@sealpost/contract';
+import type { Package } from '../vault/contents';
+import type { PackageRecord } from '../vault/owner-records';
+import { requireAsSealed } from './binding';
+import { outcomeOf } from './outlook';
+import { sealPackage, type SealingOptions } from './sealing';
+import type { PackageDraft } from './actions';
+import type { VaultSession } from '../vault/session';
+
+export function fieldsOf(session: VaultSession, id: string, draft: PackageDraft): PackageFields {
+  const {
+    conditionTree,
+    repeatContents,
+    name,
+    note,
+    greeting,
+    itemIds,
+    recipientIds,
+    keyCards,
+    openingChosen,
+  } = draft;
+  const record: PackageRecord = { name, note, greeting, itemIds, recipientIds, keyCards, openingChosen };
+  const encRecord = session.sealOwnerRecord('package', id, record);
+  return { encRecord, conditionTree, itemIds, recipientIds, repeatContents, keyCards };
+}
+
+/** The keys for the courier, if the change leaves the package able to go without its owner. */
+export function sealingFor(
+  session: VaultSession,
+  seen: Package,
+  change: PackageChange,
+  options: SealingOptions,
+  after = seen,
+) {
+  if (!outcomeOf(seen, change, session.contents.peopleById, session.now()).needsSealing) return undefined;
+  requireAsSealed(session, seen);
+  return sealPackage(session, after, options);
+}
+
+/** All that the server needs for an edit. */
+export async function sealEdit(
+  session: VaultSession,
+  seen: Package,
+  draft: PackageDraft,
+  options: SealingOptions,
+) {
+  const fields = fieldsOf(session, seen.id, draft);
+  const change = { kind: 'edit', schedule: draft } as const;
+  return {
+    fields,
+    sealing: await sealingFor(session, seen, change, options, { ...seen, ...draft, ...fields }),
+  };
+}

@@ -1,0 +1,15 @@
+import { countOf, formatList } from '@sealpost/conditions';
+import type { Contents, Person } from '../../vault/contents';
+
+const MOST_NAMES = 3;
+
+/** "Ana, Raj and Sam", or "Ana, Raj and 7 others". */
+export function namesOf(people: readonly Pick<Person, 'name'>[], most = MOST_NAMES): string {
+  const named = people.length > most ? most - 1 : most;
+  const names = people.slice(0, named).map(({ name }) => name);
+  return formatList(people.length > named ? [...names, countOf(people.length - named, 'other')] : names);
+}
+
+/** The people with these ids, in order, without any who have been deleted since. */
+export const peopleWith = (ids: readonly string[], people: Contents['peopleById']): Person[] =>
+  ids.flatMap((id) => people.get(id) ?? []);

@@ -1,0 +1,210 @@
+// What an owner has chosen so far on the way to one or more new packages.
+import { conditionTreeSchema, type ConditionTree } from '@sealpost/conditions';
+import { REPEAT_CONTENTS, TEXT_LIMITS } from '@sealpost/contract';
+import { newId } from '@sealpost/sealing';
+import * as z from 'zod';
+import type { Contents, Package, Person } from '../../vault/contents';
+import type { PackageDraft } from '../actions';
+import { automaticName } from './automatic-names';
+import { birthdayPeopleIn, onBirthdaysOf, renamed } from './handover';
+import { namesOf, peopleWith } from './names';
+import { TEMPLATE_IDS, TEMPLATES, type Occasion, type TemplateId } from './templates';
+
+const PLAN_STEPS = ['template', 'who', 'what', 'when', 'review'] as const;
+export type PlanStep = (typeof PLAN_STEPS)[number];
+
+const ids = z.array(z.string());
+
+/** What sets one package of a plan apart. Whatever is left out follows the template. */
+const partSchema = z.object({
+  /** Chosen early, so that saving twice never makes two packages. */
+  packageId: z.string(),
+  itemIds: ids,
+  name: z.string().optional(),
+  conditionTree: conditionTreeSchema.optional(),
+});
+
+export const packagePlanSchema = z.object({
+  step: z.enum(PLAN_STEPS),
+  /** A step opened from the review leads straight back to it. */
+  reviewed: z.boolean().optional(),
+  /** Whose conditions the `when` step shows, when there are several packages. */
+  whenPart: z.string().optional(),
+  /** Whose items were last being chosen: a letter that a lock cut short must not go to another child. */
+  pickingPart: z.string().optional(),
+  template: z.enum(TEMPLATE_IDS),
+  /** Takes the template's place, when the plan starts from other conditions. */
+  source: z
+    .object({
+      name: z.string(),
+      /** Who the name was written for. */
+      madeFor: z.string(),
+      conditionTree: conditionTreeSchema,
+      /** Whose birthdays become each recipient's own. */
+      birthdayIds: ids,
+    })
+    .optional(),
+  recipientIds: ids,
+  age: z.number(),
+  /** The items in every package. */
+  itemIds: ids,
+  note: z.string(),
+  greeting: z.string(),
+  repeatContents: z.enum(REPEAT_CONTENTS),
+  keyCards: z.boolean(),
+  openingChosen: z.boolean().optional(),
+  /** By person, and under `TOGETHER` for the one package that all recipients share. */
+  parts: z.record(z.string(), partSchema),
+});
+
+export type PackagePlan = z.infer<typeof packagePlanSchema>;
+type Part = z.infer<typeof partSchema>;
+
+/** One of the packages that a plan makes. */
+export interface PlannedPackage extends PackageDraft {
+  id: string;
+  /** Its key in the plan's parts. */
+  part: string;
+}
+
+const TOGETHER = 'together';
+const COMING_OF_AGE = 18;
+
+const newPart = (): Part => ({ packageId: newId(), itemIds: [] });
+
+export const withRecipients = (plan: PackagePlan, recipientIds: string[]): PackagePlan => ({
+  ...plan,
+  recipientIds,
+  parts: {
+    ...Object.fromEntries([TOGETHER, ...recipientIds].map((key) => [key, plan.parts[key] ?? newPart()])),
+    // Someone who is unticked and ticked again still has what was chosen for them.
+    ...plan.parts,
+  },
+});
+
+export const withPart = (plan: PackagePlan, key: string, changes: Partial<Part>): PackagePlan => ({
+  ...plan,
+  parts: { ...plan.parts, [key]: { ...(plan.parts[key] ?? newPart()), ...changes } },
+});
+
+const withoutOwnConditions = (plan: PackagePlan): PackagePlan => ({
+  ...plan,
+  parts: Object.fromEntries(
+    Object.entries(plan.parts).map(([key, part]) => [key, { ...part, conditionTree: undefined }]),
+  ),
+});
+
+export const withAge = (plan: PackagePlan, age: number): PackagePlan => ({
+  ...withoutOwnConditions(plan),
+  age,
+});
+
+export function withTemplate(plan: PackagePlan, template: TemplateId): PackagePlan {
+  if (template === plan.template) return plan;
+  const repeatContents = TEMPLATES[template].repeatContents ?? 'everything';
+  return { ...withoutOwnConditions(plan), template, repeatContents, source: undefined };
+}
+
+export const newPlan = (recipientIds: string[] = []): PackagePlan =>
+  withRecipients(
+    {
+      step: 'template',
+      template: 'blank',
+      recipientIds: [],
+      age: COMING_OF_AGE,
+      itemIds: [],
+      note: '',
+      greeting: '',
+      repeatContents: 'everything',
+      keyCards: false,
+      parts: {},
+    },
+    recipientIds,
+  );
+
+/** The same package for someone else, who is still to be chosen. */
+export function planOfCopy(original: Package, people: Contents['peopleById']): PackagePlan {
+  const { name, conditionTree, itemIds, note, greeting, repeatContents, recipientIds } = original;
+  const { keyCards, openingChosen } = original;
+  const source = {
+    name,
+    madeFor: namesOf(peopleWith(recipientIds, people)),
+    conditionTree,
+    birthdayIds: birthdayPeopleIn(conditionTree).filter((id) => recipientIds.includes(id)),
+  };
+  return {
+    ...newPlan(),
+    step: 'who',
+    source,
+    itemIds,
+    note,
+    greeting,
+    repeatContents,
+    keyCards,
+    openingChosen,
+  };
+}
+
+/** Turns a plan's one package into one for each recipient, on their own birthday. */
+export function withOneEach(plan: PackagePlan, together: PackageDraft, people: Contents['peopleById']) {
+  const { name, conditionTree, recipientIds } = together;
+  const madeFor = namesOf(peopleWith(recipientIds, people));
+  const source = { name, madeFor, conditionTree, birthdayIds: birthdayPeopleIn(conditionTree) };
+  return { ...withoutOwnConditions(plan), source } satisfies PackagePlan;
+}
+
+export const makesOneEach = ({ source, template }: PackagePlan): boolean =>
+  source ? source.birthdayIds.length > 0 : TEMPLATES[template].onBirthdays === true;
+
+/** The steps after the choice of a template. Any plan can still be sent to `when` from its review. */
+export const stepsOf = ({ source, template }: PackagePlan): PlanStep[] =>
+  source || TEMPLATES[template].settled ? ['who', 'what', 'review'] : ['who', 'what', 'when', 'review'];
+
+function suggestionFor({ source, template }: PackagePlan, occasion: Occasion, chosen?: ConditionTree) {
+  const { name, tree } = TEMPLATES[template];
+  if (!source) {
+    const conditionTree = chosen ?? tree(occasion);
+    return { name: automaticName(name, namesOf(occasion.recipients), conditionTree), conditionTree };
+  }
+  return {
+    name: source.madeFor ? renamed(source.name, source.madeFor, namesOf(occasion.recipients)) : source.name,
+    conditionTree: onBirthdaysOf(occasion.recipients[0], source.conditionTree, source.birthdayIds),
+  };
+}
+
+/** The packages that a plan makes: none until someone is chosen. */
+export function packagesOf(
+  plan: PackagePlan,
+  {
+    people,
+    peopleById,
+    itemsById,
+  }: Pick<Contents, 'people' | 'peopleById'> & { itemsById: ReadonlyMap<string, unknown> },
+  now: Date,
+): PlannedPackage[] {
+  const { age, note, greeting, repeatContents, keyCards, openingChosen } = plan;
+  const [first, ...others] = peopleWith(plan.recipientIds, peopleById);
+  if (!first) return [];
+
+  function planned(key: string, recipients: [Person, ...Person[]]): PlannedPackage {
+    const part = plan.parts[key] ?? newPart();
+    const suggested = suggestionFor(plan, { recipients, people, age, now }, part.conditionTree);
+    return {
+      id: part.packageId,
+      part: key,
+      name: part.name ?? [...suggested.name].slice(0, TEXT_LIMITS.title).join(''),
+      conditionTree: part.conditionTree ?? suggested.conditionTree,
+      recipientIds: recipients.map(({ id }) => id),
+      itemIds: [...new Set([...part.itemIds, ...plan.itemIds])].filter((id) => itemsById.has(id)),
+      note,
+      greeting,
+      repeatContents,
+      keyCards,
+      openingChosen,
+    };
+  }
+
+  return makesOneEach(plan)
+    ? [first, ...others].map((person) => planned(person.id, [person]))
+    : [planned(TOGETHER, [first, ...others])];
+}

@@ -1,0 +1,57 @@
+// What depends on a person, so that the owner sees what a change to them would do before making it.
+import { conditionsOfKind, peopleIn } from '@sealpost/conditions';
+import { goesByItself, isLive } from '@sealpost/contract';
+import type { Contents, Package, Person } from '../vault/contents';
+import { nextSends } from '../packages/outlook';
+
+/** Far enough to meet an age condition that stands beside a repeat's first sends. */
+const SENDS_COMPARED = 1000;
+
+export const inCareOf = (personId: string, { people }: Contents): Person[] =>
+  people.filter(({ careOfId }) => careOfId === personId);
+
+/** The activated packages that go, or went, to this person or to someone in their care. */
+export function packagesMailedTo(personId: string, contents: Contents): Package[] {
+  const named = new Set([personId, ...inCareOf(personId, contents).map(({ id }) => id)]);
+  return contents.packages.filter(
+    ({ state, recipientIds }) => state !== 'draft' && recipientIds.some((id) => named.has(id)),
+  );
+}
+
+/** Those of them that have envelopes waiting. */
+export const packagesSealedFor = (personId: string, contents: Contents): Package[] =>
+  packagesMailedTo(personId, contents).filter(goesByItself);
+
+/** The active and paused packages of which a person is a recipient, a verifier or the one who comes of age. */
+export const packagesNeeding = (personId: string, { packages }: Contents): Package[] =>
+  packages.filter(
+    ({ state, recipientIds, conditionTree }) =>
+      isLive(state) && (recipientIds.includes(personId) || peopleIn(conditionTree).includes(personId)),
+  );
+
+export interface MovedDelivery {
+  moved: Package;
+  /** The first send that differs. Absent where it has no date, as when it also waits for a death. */
+  from?: Date;
+  to?: Date;
+}
+
+/** The live packages that wait for this person's birthday, and what another birth date does to each. */
+export function movedByBirthDate(person: Person, birthDate: string | null, contents: Contents, now: Date) {
+  if (birthDate === person.birthDate) return [];
+  const changed = new Map(contents.peopleById).set(person.id, { ...person, birthDate });
+  return contents.packages
+    .filter(
+      ({ state, conditionTree }) =>
+        isLive(state) &&
+        conditionsOfKind(conditionTree, 'age').some(({ params }) => params.recipientId === person.id),
+    )
+    .map((moved): MovedDelivery => {
+      const before = nextSends(moved, contents.peopleById, now, SENDS_COMPARED);
+      const after = nextSends(moved, changed, now, SENDS_COMPARED);
+      const first = (before.length > after.length ? before : after).findIndex(
+        (_, index) => before[index]?.getTime() !== after[index]?.getTime(),
+      );
+      return { moved, from: before[first], to: after[first] };
+    });
+}
