@@ -68,6 +68,8 @@ export function accountActions(session: VaultSession) {
       if (mailbox === 'main') {
         // The record also holds the courier's key, which another device may have pinned meanwhile.
         await session.refresh();
+        // An earlier try was stored, although its answer was lost.
+        if (session.contents.account.email === email && trustedOf(session).email === email) return;
         encTrusted = session.sealOwnerRecord('trusted', id, { ...trustedOf(session), email });
       }
       await keep(session.call(routes.changeAddress, { body: { mailbox, email, code, encTrusted } }));
