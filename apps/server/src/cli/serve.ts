@@ -54,5 +54,6 @@ export async function serveVault(settings: Settings): Promise<void> {
 
   log.info({ port: server.port }, 'listening');
   console.log(`\n  Sealpost  ${settings.publicUrl}`);
+  if (!settings.openSignUp) console.log('  Accounts  by invitation: sealpost invite EMAIL');
   console.log(mailbox ? `  Mailbox   ${mailbox.url}  (no real mail is sent; set SMTP_URL for that)\n` : '');
 }

@@ -11,7 +11,7 @@ import { ServerSheet } from './ServerSheet';
 
 const explanations: Record<SignOutReason, string> = {
   ended:
-    'Your session has ended. That happens after 90 days away, or when your password, passphrase, recovery words or address are changed on another device. Sign in again.',
+    'Your session has ended. That can happen after 90 days away, or when your password, passphrase, recovery words or address are changed on another device. Sign in again.',
   'failed-unlocks': `You were signed out after ${UNLOCK_TRIES} wrong passphrases. Sign in to try again, or to use your recovery words.`,
   deleted: 'Your account and everything in it have been deleted.',
   'deleted-elsewhere':

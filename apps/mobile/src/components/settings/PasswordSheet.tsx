@@ -45,7 +45,11 @@ export function PasswordSheet({ onClose }: { onClose: () => void }) {
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('current')}
       />
-      <CurrentPassphraseField control={control} hint="Enter it to confirm." onSubmitEditing={submit} />
+      <CurrentPassphraseField
+        control={control}
+        hint="The one that unlocks your vault, to confirm."
+        onSubmitEditing={submit}
+      />
     </Sheet>
   );
 }

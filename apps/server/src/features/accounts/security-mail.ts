@@ -1,4 +1,4 @@
-import { compact, uniq } from 'es-toolkit';
+import { compact, difference } from 'es-toolkit';
 import type { Context, Database } from '../../platform/context';
 import { maskedAddress } from '../../platform/mail/masked-address';
 import { defineMail } from '../../platform/outbox/outbox';
@@ -46,17 +46,17 @@ const notices = {
     'The person who runs this server deleted it.',
     ALL_GONE,
   ],
-} satisfies Record<string, (masked: Addresses) => [string, ...string[]]>;
+} satisfies Record<string, (shown: Addresses) => [string, ...string[]]>;
 
 export type SecurityEvent = keyof typeof notices;
 
 /** It holds its address, which may belong to no account by the time that it is sent. */
-const securityMail = defineMail<{ event: SecurityEvent; to: string; masked: Addresses }>({
+const securityMail = defineMail<{ event: SecurityEvent; to: string; shown: Addresses }>({
   name: 'security-notice',
   lane: 'urgent',
-  async write({ settings }, { event, to, masked }) {
-    const [subject, ...paragraphs] = notices[event](masked);
-    const small = `This is about the account ${masked.email} at ${new URL(settings.publicUrl).host}.`;
+  async write({ settings }, { event, to, shown }) {
+    const [subject, ...paragraphs] = notices[event](shown);
+    const small = `This is about the account ${shown.email} at ${new URL(settings.publicUrl).host}.`;
     return { to, subject, heading: subject, blocks: [...paragraphs, { small }] };
   },
 });
@@ -69,12 +69,12 @@ export function tellOfChange(
   { email, secondEmail }: Addresses,
   before?: Addresses,
 ): Promise<void> {
-  // A stranger may hold the mailbox that was given up, and should not learn its successor.
+  const present = compact([email, secondEmail]);
+  const givenUp = difference(compact([before?.email, before?.secondEmail]), present);
+  // A stranger may hold a mailbox that was given up, and should not learn its successor.
   const masked = { email: maskedAddress(email), secondEmail: secondEmail && maskedAddress(secondEmail) };
-  const addresses = uniq(compact([email, secondEmail, before?.email, before?.secondEmail]));
-  return securityMail.queue(
-    context,
-    tx,
-    addresses.map((to) => ({ event, to, masked })),
-  );
+  return securityMail.queue(context, tx, [
+    ...present.map((to) => ({ event, to, shown: { email, secondEmail } })),
+    ...givenUp.map((to) => ({ event, to, shown: masked })),
+  ]);
 }
