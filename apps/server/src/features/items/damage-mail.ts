@@ -1,14 +1,12 @@
-import { and, countDistinct, eq, isNotNull } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull } from 'drizzle-orm';
 import { counted } from '../../platform/operations/report';
 import { defineOwnerMail } from '../accounts/owner-mail';
 import { items, itemVersions } from './tables';
 
 export const damageMail = defineOwnerMail('item-damaged', async ({ db }, ownerId) => {
-  const [{ count } = { count: 0 }] = await db
-    .select({ count: countDistinct(items.id) })
-    .from(itemVersions)
-    .innerJoin(items, eq(items.id, itemVersions.itemId))
-    .where(and(eq(items.ownerId, ownerId), isNotNull(itemVersions.damage)));
+  // An earlier text that only a sent link shows is nothing that the owner can see or mend.
+  const damaged = db.select({ id: itemVersions.id }).from(itemVersions).where(isNotNull(itemVersions.damage));
+  const count = await db.$count(items, and(eq(items.ownerId, ownerId), inArray(items.versionId, damaged)));
   if (count === 0) return null;
   return {
     subject: 'Something in your vault needs repair',
