@@ -4,6 +4,7 @@ import { MAX_FILE_BYTES } from '@sealpost/contract';
 import { randomBytes } from 'node:crypto';
 import { rm, truncate, writeFile } from 'node:fs/promises';
 import { expect, expectAccessible, signIn, test } from '../support/browser-test';
+import { shown, startPackage, tick, writeLetter } from '../support/package-screens';
 import { button, openTab } from '../support/screen';
 import { unlock } from '../support/sign-in';
 import { addFiles, chooseFiles, itemRow, lakePhoto, storedBytes } from '../support/vault-tab';
@@ -184,4 +185,25 @@ test('a file over 2 GB is refused as soon as it is picked', async ({ page, owner
   await expect(page.getByText('A file can be at most 2 GB.')).toBeVisible();
   await expect(button(page, 'Encrypt and add')).toBeDisabled();
   await rm(path);
+});
+
+test('a letter written inside the wizard shows as queued, and then as nothing more', async ({
+  page,
+  context,
+  owner,
+}) => {
+  await owner.addPerson('Ana');
+  await signIn(page, owner);
+  await startPackage(page, 'When I say');
+  await tick(page, 'Ana');
+  await button(page, 'Next').click();
+  await button(page, 'Add items').click();
+  await context.setOffline(true);
+  await writeLetter(page, 'A letter', 'With all my love.');
+  await button(page, 'Done').click();
+  await expect(shown(page, WAITING)).toHaveCount(1);
+
+  await context.setOffline(false);
+  await storedBytes(owner, 'A letter');
+  await expect(shown(page, /Queued|Uploading|Not uploaded/)).toHaveCount(0);
 });
