@@ -100,6 +100,10 @@ test('an account deleted on another device is said to be, and leaves no upload h
   await screen.findByText(/Your account has been deleted/);
   await waitFor(async () => {
     expect(filesOnDisk()).toEqual([]);
-    expect((await AsyncStorage.getAllKeys()).join()).not.toContain(owner.vault.contents.account.id);
+    // The sealed memory of what was seen stays, or a server could wipe it by claiming a deletion.
+    const left = (await AsyncStorage.getAllKeys()).filter((key) =>
+      key.includes(owner.vault.contents.account.id),
+    );
+    expect(new Set(left.map((key) => key.split('.')[1]))).toEqual(new Set(['memory']));
   });
 });
