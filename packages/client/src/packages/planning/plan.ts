@@ -20,6 +20,8 @@ const partSchema = z.object({
   /** Chosen early, so that saving twice never makes two packages. */
   packageId: z.string(),
   itemIds: ids,
+  /** How its own and the shared items were arranged while it was the only package. */
+  order: ids.optional(),
   name: z.string().optional(),
   conditionTree: conditionTreeSchema.optional(),
 });
@@ -87,12 +89,32 @@ export const withPart = (plan: PackagePlan, key: string, changes: Partial<Part>)
   parts: { ...plan.parts, [key]: { ...(plan.parts[key] ?? newPart()), ...changes } },
 });
 
-const withoutOwnConditions = (plan: PackagePlan): PackagePlan => ({
+const withEveryPart = (plan: PackagePlan, changes: Partial<Part>): PackagePlan => ({
   ...plan,
-  parts: Object.fromEntries(
-    Object.entries(plan.parts).map(([key, part]) => [key, { ...part, conditionTree: undefined }]),
-  ),
+  parts: Object.fromEntries(Object.entries(plan.parts).map(([key, part]) => [key, { ...part, ...changes }])),
 });
+
+const withoutOwnConditions = (plan: PackagePlan) => withEveryPart(plan, { conditionTree: undefined });
+
+const itemsOf = (plan: PackagePlan, part?: Part) => [
+  ...new Set([...(part?.order ?? []), ...(part?.itemIds ?? []), ...plan.itemIds]),
+];
+
+/** Whose package it is, when a plan of one each has a single recipient. */
+const loneRecipientOf = (plan: PackagePlan) =>
+  makesOneEach(plan) && plan.recipientIds.length === 1 ? plan.recipientIds[0] : undefined;
+
+/** Sets the items of one part or, with none named, those that every package holds. */
+export function withItems(plan: PackagePlan, itemIds: string[], key?: string): PackagePlan {
+  const unarranged = withEveryPart(plan, { order: undefined });
+  if (key) return withPart(unarranged, key, { itemIds });
+  const lone = loneRecipientOf(plan);
+  if (!lone) return { ...unarranged, itemIds };
+  // What was shared stays shared. What is added for a lone child stays theirs alone when a sibling joins.
+  const shared = itemIds.filter((id) => plan.itemIds.includes(id));
+  const own = itemIds.filter((id) => !shared.includes(id));
+  return withPart({ ...unarranged, itemIds: shared }, lone, { itemIds: own, order: itemIds });
+}
 
 export const withAge = (plan: PackagePlan, age: number): PackagePlan => ({
   ...withoutOwnConditions(plan),
@@ -102,7 +124,11 @@ export const withAge = (plan: PackagePlan, age: number): PackagePlan => ({
 export function withTemplate(plan: PackagePlan, template: TemplateId): PackagePlan {
   if (template === plan.template) return plan;
   const repeatContents = TEMPLATES[template].repeatContents ?? 'everything';
-  return { ...withoutOwnConditions(plan), template, repeatContents, source: undefined };
+  const changed = { ...withoutOwnConditions(plan), template, repeatContents, source: undefined };
+  const lone = loneRecipientOf(plan);
+  if (!lone || makesOneEach(changed)) return changed;
+  // It is still their one package. With siblings, a child's own items are kept out of a package for all.
+  return withItems(withItems(changed, [], lone), itemsOf(plan, plan.parts[lone]));
 }
 
 export const newPlan = (recipientIds: string[] = []): PackagePlan =>
@@ -195,7 +221,7 @@ export function packagesOf(
       name: part.name ?? [...suggested.name].slice(0, TEXT_LIMITS.title).join(''),
       conditionTree: part.conditionTree ?? suggested.conditionTree,
       recipientIds: recipients.map(({ id }) => id),
-      itemIds: [...new Set([...part.itemIds, ...plan.itemIds])].filter((id) => itemsById.has(id)),
+      itemIds: itemsOf(plan, part).filter((id) => itemsById.has(id)),
       note,
       greeting,
       repeatContents,

@@ -22,6 +22,7 @@ import {
   planOfCopy,
   stepsOf,
   withAge,
+  withItems,
   withOneEach,
   withPart,
   withRecipients,
@@ -68,6 +69,7 @@ const itemsById = new Map(['album', 'letter'].map((id) => [id, {}]));
 
 const planFor = (template: TemplateId, ...ids: string[]) => withTemplate(newPlan(ids), template);
 const made = (plan: PackagePlan, at = now) => packagesOf(plan, { people, peopleById, itemsById }, at);
+const itemsIn = (plan: PackagePlan) => made(plan).map(({ itemIds }) => itemIds);
 
 const saved = (more: Partial<Package>) =>
   ({
@@ -114,6 +116,26 @@ describe('templates', () => {
     const shared = { ...planFor('grow-up', 'Maya', 'Leo'), itemIds: ['album', 'deleted'] };
     const plan = withPart(shared, 'Leo', { itemIds: ['letter', 'album'] });
     expect(made(plan).map(({ itemIds }) => itemIds)).toEqual([['album'], ['letter', 'album']]);
+  });
+
+  test('shared items stay shared while a sibling is unticked, and what is added meanwhile is not', () => {
+    const alone = withRecipients(withItems(planFor('grow-up', 'Maya', 'Leo'), ['album']), ['Maya']);
+    const added = withItems(alone, ['album', 'letter']);
+    expect(itemsIn(added)).toEqual([['album', 'letter']]);
+    const both = withRecipients(added, ['Maya', 'Leo']);
+    expect(itemsIn(both)).toEqual([['album', 'letter'], ['album']]);
+    expect(itemsIn(withItems(both, []))).toEqual([['letter'], []]);
+  });
+
+  test('another template keeps the items, and never shares one child’s with a sibling', () => {
+    const lone = withItems(planFor('grow-up', 'Maya'), ['album', 'letter']);
+    for (const template of TEMPLATE_IDS) {
+      expect(itemsIn(withTemplate(lone, template))).toEqual([['album', 'letter']]);
+    }
+    const two = withItems(withItems(planFor('grow-up', 'Maya', 'Leo'), ['album']), ['letter'], 'Leo');
+    const together = withTemplate(two, 'manual');
+    expect(itemsIn(together)).toEqual([['album']]);
+    expect(itemsIn(withTemplate(together, 'birthday'))).toEqual([['album'], ['letter', 'album']]);
   });
 
   test('a birthday surprise goes this very morning if there is still time, and otherwise next year', () => {

@@ -1,4 +1,4 @@
-import { withPart, type PackagePlan } from '@sealpost/client';
+import { withItems, withPart, type PackagePlan } from '@sealpost/client';
 import { repeats } from '@sealpost/contract';
 import { useState } from 'react';
 import { ItemPicker } from '@/components/items';
@@ -29,20 +29,14 @@ export function WhatStep({ plan, packages, change }: StepProps) {
     title: only ? 'Inside' : 'For all of them',
     addLabel: only ? 'Add items' : 'Add items for everyone',
     itemIds: (only ?? plan).itemIds,
-    // What was chosen for a lone child stays theirs alone if a sibling is added later.
-    onChange: (itemIds) =>
-      change((before) =>
-        only && people.has(only.part)
-          ? withPart({ ...before, itemIds: [] }, only.part, { itemIds })
-          : { ...before, itemIds },
-      ),
+    onChange: (itemIds) => change((before) => withItems(before, itemIds)),
   };
   const own = (only ? [] : packages).map(({ part }): ItemList => ({
     part,
     title: `Only for ${nameOf(part)}`,
     addLabel: `Add items for ${nameOf(part)}`,
     itemIds: plan.parts[part]?.itemIds ?? [],
-    onChange: (itemIds) => change((before) => withPart(before, part, { itemIds })),
+    onChange: (itemIds) => change((before) => withItems(before, itemIds, part)),
   }));
   const picked = own.find(({ part }) => part === plan.pickingPart) ?? common;
 
