@@ -1,12 +1,14 @@
 import type { Page } from '@playwright/test';
 import { allOf, manualCondition } from '@sealpost/conditions';
 import { CHUNK_BYTES } from '@sealpost/sealing';
+import { itemVersions } from '@sealpost/server/features/items/tables';
 import { randomBytes } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { expect, expectAccessible, signIn, test } from '../support/browser-test';
 import { button } from '../support/screen';
 import { databaseDump, storedBlobs } from '../support/stored';
 import { chooseFiles, itemRow, lakePhoto, storedBytes } from '../support/vault-tab';
+import { HOUR } from '../support/world';
 
 async function writeMessage(page: Page, title: string, text: string) {
   await page.getByRole('textbox', { name: 'Title', exact: true }).fill(title);
@@ -231,4 +233,20 @@ test('a download that was altered is a visible failure, and no file is saved', a
   await button(page, 'Download').click();
   await expect(page.getByText('It could not be opened')).toBeVisible();
   expect(downloads).toEqual([]);
+});
+
+test('an item whose stored copy is lost says so on its card, and on its page what to do', async ({
+  page,
+  owner,
+  world,
+}) => {
+  await owner.addMessage();
+  const [{ blobKey }] = await world.context.db.select().from(itemVersions);
+  await world.context.blobs.remove(blobKey);
+  await world.advanceBy(HOUR);
+  await signIn(page, owner);
+  await expect(itemRow(page, 'A letter')).toContainText('The server’s copy is damaged');
+  await itemRow(page, 'A letter').click();
+  await expect(page.getByRole('alert')).toContainText('put it back from a backup');
+  await expect(button(page, 'Download')).toBeHidden();
 });
