@@ -3,6 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['e2e/faults/*.test.ts'],
+    globalSetup: 'e2e/faults/provide-postgres.ts',
     // These run on the real clock, where a mail that found its server down waits five minutes.
     testTimeout: 40 * 60_000,
     hookTimeout: 120_000,

@@ -5,28 +5,33 @@ import { startMailpit } from './mailpit';
 import { startMinio } from './minio';
 import { startPostgres } from './postgres';
 
-// Runs the server's tests again, on PostgreSQL, MinIO and Mailpit. Arguments choose other tests.
+// Runs again, on PostgreSQL, MinIO and Mailpit, the tests that can go differently there. Arguments choose others.
 
-/** These show rules that are the same on any store, or use none. Only their tests tagged `race` run again. */
-const SAME_EVERYWHERE = [
-  'e2e/api/changed-people',
-  'e2e/api/client',
-  'e2e/api/command',
-  'e2e/api/courier',
-  'e2e/api/death-',
-  'e2e/api/host',
-  'e2e/api/scheduling',
-  'e2e/stored-vault/stored-folder',
-  'apps/server/src/platform/database/on-disk',
-  'apps/server/src/platform/mail/smtp',
+/** These are about locks, queues, raw SQL, blobs or mail, or they walk every route. */
+const WHOLE_FILES = [
+  'apps/server/src/features/',
+  'apps/server/src/platform/blobs/',
+  'apps/server/src/platform/jobs/',
+  'e2e/api/accounts.',
+  'e2e/api/backups.',
+  'e2e/api/bad-requests.',
+  'e2e/api/damage.',
+  'e2e/api/isolation.',
+  'e2e/api/journal.',
+  'e2e/api/leaks.',
+  'e2e/api/links.',
+  'e2e/api/mail.',
+  'e2e/api/operations.',
+  'e2e/api/outages.',
+  'e2e/api/outbox.',
+  'e2e/api/release-races.',
+  'e2e/api/uploads.',
+  'e2e/services/',
+  'e2e/stored-vault/stops-and-envelopes.',
+  'e2e/stored-vault/stored-vault.',
 ];
-const runs =
-  process.argv.length > 2
-    ? [process.argv.slice(2)]
-    : [
-        ['apps/server', 'e2e', ...SAME_EVERYWHERE.map((start) => `--exclude=${start}*{,/**}`)],
-        [...SAME_EVERYWHERE, '--tags-filter=race', '--maxWorkers=1'],
-      ];
+const RACES_ELSEWHERE = ['e2e/api/', '--tags-filter=race', '--maxWorkers=1'];
+const runs = process.argv.length > 2 ? [process.argv.slice(2)] : [WHOLE_FILES, RACES_ELSEWHERE];
 
 const postgres = await startPostgres();
 const minio = await startMinio();
