@@ -4,7 +4,7 @@ import type { GuardedClock, JobQueue, QueueEntry } from '../context';
 import type { Database, OpenDatabase } from '../database/database';
 import type { Blockable, Job } from '../feature';
 import type { Log } from '../log';
-import { later } from '../time';
+import { DAY, later } from '../time';
 
 const PAGE = 5000;
 
@@ -38,8 +38,12 @@ export async function openJobQueue(database: OpenDatabase, jobs: Job[], clock: G
   const boss = new PgBoss({
     db: onVaultTime(db, clock),
     backend,
-    // For its timers, which would overflow after a step back.
-    clock: { ...systemClock, now: () => performance.now() },
+    // Its timers would overflow after a step back. A worker times its round by `Date.now()` whatever it is given.
+    clock: {
+      ...systemClock,
+      now: () => performance.now(),
+      setTimeout: (callback, milliseconds) => setTimeout(callback, Math.min(milliseconds, DAY)),
+    },
     superviseIntervalSeconds: 10,
     monitorIntervalSeconds: 5,
     monitorVacuum: false,
