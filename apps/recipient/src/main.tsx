@@ -1,5 +1,6 @@
 import './no-eval';
 import { pathOfLink, readDeliveryLink } from '@sealpost/client/recipient';
+import { shieldFromDoubleTaps } from '@sealpost/client/taps';
 import { render, type FunctionComponent } from 'preact';
 import { DeliveryPage } from './delivery/DeliveryPage';
 import { StopPage } from './StopPage';
@@ -20,6 +21,8 @@ if (link) history.replaceState(null, '', pathOfLink(link));
 
 // Pasting the whole link over a cut one changes only the fragment, which loads nothing by itself.
 addEventListener('hashchange', () => location.reload());
+
+shieldFromDoubleTaps();
 
 const Page = PAGES[location.pathname.split('/')[1] ?? ''] ?? ReportPage;
 const main = document.querySelector('main');

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, size, space } from '@/constants/theme';
@@ -6,6 +6,7 @@ import { useTheme } from '@/contexts/theme';
 import { useWideWindow } from '@/hooks/useWideWindow';
 import { IconButton } from './Button';
 import { KeyboardAvoidingView } from './keyboardViews';
+import { isMeantFor } from './meantTaps';
 import { Rising } from './Rising';
 import { Text } from './Text';
 
@@ -21,12 +22,13 @@ export interface DialogProps {
 
 /** Not a Pressable, which would take the focus that belongs in the dialog. */
 export function Backdrop({ onPress }: { onPress: () => void }) {
+  const id = useId();
   return (
     <View
       aria-hidden
       style={StyleSheet.absoluteFill}
       onStartShouldSetResponder={() => true}
-      onResponderRelease={onPress}
+      onResponderRelease={(event) => isMeantFor(id, event) && onPress()}
     />
   );
 }

@@ -1,5 +1,7 @@
+import { useId } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { size } from '@/constants/theme';
+import { isMeantFor } from './meantTaps';
 import { spaceBarPresses } from './spaceBar';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -9,10 +11,11 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'>
 
 /** The base of every control: large enough for a thumb, and dimmed while pressed. */
 export function Tappable({ role = 'button', style, onPress, ...props }: TappableProps) {
+  const id = useId();
   return (
     <Pressable
       role={role}
-      onPress={() => onPress()}
+      onPress={(event) => isMeantFor(`${id} ${props['aria-label']}`, event) && onPress()}
       {...(role !== 'button' && !props.disabled && spaceBarPresses(onPress))}
       style={({ pressed }) => [
         styles.target,
