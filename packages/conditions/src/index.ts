@@ -10,8 +10,10 @@ export {
   type ProblemContext,
 } from './problems/problem';
 export type { Facts } from './schedule/facts';
-export { canSendAgain, dueSend, sendsAtOnce, upcomingDeliveries } from './schedule/sends';
+export { nextBirthdayYear, type Occasion, occasionsOf, occasionWithKey } from './schedule/repeats';
+export { canSendAgain, dueSend, repeatOpensAt, sendsAtOnce, upcomingDeliveries } from './schedule/sends';
 export { sendNowEffect, standingOf, stillMatters } from './schedule/standing';
+export { ageIfKnown, birthdayIn, birthYearOf, hasBirthYear, inLeapYear, isBirthDate, isBornAfter, withoutYear } from './time/birth-dates';
 export {
   ageOn,
   DAY,
@@ -35,18 +37,24 @@ export {
   shiftNode,
   updateCondition,
 } from './tree/edits';
+export { BIRTHDAY_TIME, clockOf, countsYears, isOnBirthday, isRepeat, isTimed, type OnBirthday, type Repeat, type Timed } from './tree/kinds';
 export {
   ageCondition,
   allOf,
   anyOf,
+  birthdayCondition,
+  birthdaysCondition,
   dateCondition,
   deathCondition,
   emptyTree,
+  eventCondition,
   manualCondition,
   nowCondition,
   recurringCondition,
+  silenceCondition,
 } from './tree/nodes';
 export {
+  birthDateSchema,
   calendarDateSchema,
   type Condition,
   CONDITION_LIMITS,
@@ -60,6 +68,7 @@ export {
   timeZoneSchema,
 } from './tree/schema';
 export {
+  birthdayPeopleIn,
   conditionsIn,
   conditionsOfKind,
   findNode,
@@ -69,9 +78,11 @@ export {
   isGroup,
   needs,
   peopleIn,
+  repeatsIn,
   sameConditions,
 } from './tree/walk';
 export {
+  formatBirthDate,
   formatCountdown,
   formatDate,
   formatDay,
@@ -85,5 +96,6 @@ export {
 } from './wording/dates';
 export { capitalised, countOf, formatList, nameOf, type WordingContext } from './wording/names';
 export { cardWords, CONDITION_NAMES, describeNode } from './wording/phrases';
+export { formatDelay } from './wording/spans';
 export { type Clause, summarize, type Summary } from './wording/summary';
 export { buildTimeline, type Timeline, type TimelineSend, type WhatIf } from './wording/timeline';

@@ -1,10 +1,10 @@
-// The expected moments in cases.json come from Python's zoneinfo (2026f) and dateutil.
+// The expected moments in cases.json and family-cases.json come from Python's zoneinfo (2026f) and dateutil.
 import { execFileSync } from 'node:child_process';
 import { expect, test } from 'vitest';
 import { allOf, anyOf } from '../src';
-import cases from './cases.json';
 import { death, every, on, said, to, turns } from './family';
 import { bundle, hasHermes, runOnHermes } from './hermes';
+import { cases } from './run-cases';
 
 const allPass = { ran: cases.length, failed: [] };
 

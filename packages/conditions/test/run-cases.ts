@@ -1,6 +1,9 @@
 // Bundled and run on other engines and in other zones, so it uses nothing but the package's entry.
 import { conditionTreeSchema, upcomingDeliveries } from '../src';
-import cases from './cases.json';
+import firstCases from './cases.json';
+import familyCases from './family-cases.json';
+
+export const cases = [...firstCases, ...familyCases];
 
 export function runCases() {
   const failed = cases.filter(({ tree, facts, limit, expected }) => {

@@ -1,5 +1,9 @@
+import { nextBirthdayYear } from '../schedule/repeats';
+import { ageIfKnown } from '../time/birth-dates';
+import { clockAt } from '../time/zones';
 import { inZone, combineWith, groupTogether, removeNode, setGroupKind, updateCondition } from '../tree/edits';
-import { manualCondition } from '../tree/nodes';
+import { clockOf, isRepeat, isTimed } from '../tree/kinds';
+import { ageCondition, manualCondition } from '../tree/nodes';
 import {
   CONDITION_LIMITS,
   type ConditionGroup,
@@ -72,6 +76,28 @@ function either(label: string, tree: ConditionTree, group: ConditionGroup, membe
   return fixed === tree ? [] : [edit(label, fixed)];
 }
 
+const laterEnd = ({ kind }: ConditionNode) => open(kind === 'birthdays' ? 'Change the ages' : 'Change the end');
+
+function nextBirthdayFixes(node: ConditionOf<'birthday'>, tree: ConditionTree, context: WordingContext): Fix[] {
+  const birthDate = personIn(context, node.params.recipientId)?.birthDate;
+  if (!birthDate) return [open('Pick another')];
+  const year = nextBirthdayYear(birthDate, clockOf(node), context.now);
+  const fixed = updateCondition(tree, { ...node, params: { ...node.params, year } });
+  return [edit(`Use the one in ${year}`, fixed), open('Pick another')];
+}
+
+const FALLBACK_AGE = 35;
+
+function fallbackFixes(tree: ConditionTree, context: WordingContext): Fix[] {
+  const person = personIn(context, context.recipientIds[0]);
+  const timeZone = person?.timeZone ?? context.reader.timeZone;
+  const age = ageIfKnown(person?.birthDate, clockAt(context.now, timeZone).date);
+  if (!person || age === undefined || age >= FALLBACK_AGE) return [];
+  const fallback = ageCondition({ recipientId: person.id, years: FALLBACK_AGE, timeZone });
+  const fixed = combineWith(tree, tree.id, 'or', fallback);
+  return fixed === tree ? [] : [edit(`Or when ${nameOf(person.id, context)} turns ${FALLBACK_AGE}`, fixed)];
+}
+
 function fixesFor(
   problem: Problem,
   node: ConditionNode,
@@ -86,11 +112,12 @@ function fixesFor(
     case 'too-many':
     case 'second-death':
     case 'second-manual':
+    case 'second-silence':
       return [remove()];
     case 'never-matters': {
       // Half-way through "at 25, or at 18 if I have died", what is missing is the "if".
       const first = findNode(tree, problem.otherNodeId ?? '');
-      if (first?.kind !== 'age' && first?.kind !== 'date') return [remove()];
+      if (!first || !isTimed(first)) return [remove()];
       if (combineWith(tree, first.id, 'and', manualCondition()) === tree) return [remove()];
       const label = `Add an “only if” to “${cardWords(first, context).title}”`;
       return [{ label, action: 'restrict', nodeId: first.id }, remove()];
@@ -111,9 +138,16 @@ function fixesFor(
     case 'already-sent':
       return [{ label: 'Use it in a copy of this package', action: 'duplicate' }, remove()];
     case 'no-birth-date':
-      return problem.personId
-        ? [{ label: 'Add it here', action: 'add-birth-date', personId: problem.personId }]
-        : [];
+    case 'no-birth-year': {
+      const label = problem.code === 'no-birth-year' ? 'Add the year' : 'Add it here';
+      return problem.personId ? [{ label, action: 'add-birth-date', personId: problem.personId }] : [];
+    }
+    case 'no-fallback':
+      return fallbackFixes(tree, context);
+    case 'no-confirmers':
+      return [open('Choose who can confirm it')];
+    case 'delay-out-of-range':
+      return [open('Change the delay')];
     case 'no-date':
       return [open('Choose the day')];
     case 'other-birthday':
@@ -129,14 +163,14 @@ function fixesFor(
       return [open('Start it later')];
     case 'repeat-ends-before-start':
     case 'repeat-never-falls':
-      return [open('Change the end')];
+      return [laterEnd(node)];
     case 'time-passed':
+      if (node.kind === 'birthday') return nextBirthdayFixes(node, tree, context);
+      return [isRepeat(node) ? laterEnd(node) : open('Pick another')];
     case 'already-that-age':
     case 'skipped-time':
     case 'repeated-time':
-      return [
-        open(node.kind === 'recurring' && problem.code === 'time-passed' ? 'Change the end' : 'Pick another'),
-      ];
+      return [open('Pick another')];
     default:
       return node.kind === 'death' ? deathFixes(problem, node, tree, context) : [open('Change it')];
   }

@@ -1,10 +1,11 @@
-import { birthdayOf, BIRTHDAY_TIME, type Facts, NEVER, trueFrom, withAllGranted } from '../schedule/facts';
-import { type Occurrence, occurrencesFrom } from '../schedule/repeats';
+import { certainOf, dayOf, type Facts, NEVER, trueFrom, withAllGranted } from '../schedule/facts';
+import { type Occasion, occasionsFrom } from '../schedule/repeats';
 import { repeatOpensAt } from '../schedule/sends';
 import { DAY, millisOf } from '../time/calendar';
 import { clockAt, isTimeZone, offsetAt, resolveWallTime } from '../time/zones';
-import type { Condition, ConditionGroup, ConditionTree } from '../tree/schema';
-import { conditionsIn, conditionsOfKind, groupsIn, hasRepeat, needs, sameConditions } from '../tree/walk';
+import { clockOf, isOnBirthday, isRepeat, isTimed, type Repeat, type Timed } from '../tree/kinds';
+import type { ConditionGroup, ConditionTree } from '../tree/schema';
+import { conditionsIn, conditionsOfKind, groupsIn, hasRepeat, needs, repeatsIn, sameConditions } from '../tree/walk';
 import { isSound } from './flaws';
 import { personIn, type Problem, problemAt, type ProblemContext } from './problem';
 
@@ -14,15 +15,24 @@ const CLOCK_CHANGES = { from: '22:00', until: '04:00' };
 const YEAR_OF = { weekly: 53, monthly: 12, yearly: 1 };
 const SHORTEST_GAP_MS = { weekly: 7 * DAY, monthly: 28 * DAY, yearly: 365 * DAY };
 
+const frequencyOf = (repeat: Repeat) => (repeat.kind === 'recurring' ? repeat.params.frequency : 'yearly');
+
 function otherBirthdays(tree: ConditionTree, { recipientIds }: ProblemContext): Problem[] {
-  const ages = conditionsOfKind(tree, 'age').filter(({ params }) => params.recipientId !== '');
-  return ages.flatMap((age) => {
-    const subject = age.params.recipientId;
-    const isFirst = ages.find(({ params }) => params.recipientId === subject) === age;
+  const birthdays = conditionsIn(tree).filter(isOnBirthday).filter(({ params }) => params.recipientId !== '');
+  return birthdays.flatMap((birthday) => {
+    const subject = birthday.params.recipientId;
+    const isFirst = birthdays.find(({ params }) => params.recipientId === subject) === birthday;
     const personId = recipientIds.find((id) => id !== subject);
-    return isFirst && personId ? [problemAt(age, 'other-birthday', { personId })] : [];
+    return isFirst && personId ? [problemAt(birthday, 'other-birthday', { personId })] : [];
   });
 }
+
+/** An event may never happen, or nobody may be left to say that it has. */
+const withoutFallback = (tree: ConditionTree, facts: Facts): Problem[] =>
+  conditionsOfKind(tree, 'event')
+    .filter((event) => needs(tree, 'event') && trueFrom(event, facts) === NEVER)
+    .slice(0, 1)
+    .map((event) => problemAt(event, 'no-fallback'));
 
 function manualWithDeath(group: ConditionGroup): Problem[] {
   const manual = group.children.find((child) => needs(child, 'manual'));
@@ -35,15 +45,14 @@ function manualWithDeath(group: ConditionGroup): Problem[] {
 /** Members of an OR that, at their very soonest, come after another member is sure to be true. */
 function overtaken(group: ConditionGroup, facts: Facts, now: number): Problem[] {
   if (group.kind !== 'or') return [];
-  // Confirmations and taps can be taken back, so they make nothing sure.
-  const certain = { ...facts, manualAt: null, quorumAt: null };
+  const certain = certainOf(facts);
   const sure = group.children.map((child) => trueFrom(child, certain));
   const firstAt = Math.min(...sure);
   const first = group.children[sure.indexOf(firstAt)];
   if (!first || firstAt < now) return [];
   return group.children.flatMap((child) => {
     if (child === first || hasRepeat(child)) return [];
-    const soonest = trueFrom(child, withAllGranted(facts, now));
+    const soonest = trueFrom(child, withAllGranted(child, facts, now));
     return soonest !== NEVER && soonest >= firstAt
       ? [problemAt(child, 'never-matters', { otherNodeId: first.id })]
       : [];
@@ -51,28 +60,20 @@ function overtaken(group: ConditionGroup, facts: Facts, now: number): Problem[] 
 }
 
 /** The coming moments of a condition that are worth a look. */
-function momentsOf(condition: Condition, facts: Facts, now: number): Occurrence[] {
-  const single = (date: string | undefined, time: string, timeZone: string) =>
-    date ? [{ date, ...resolveWallTime(date, time, timeZone) }].filter(({ millis }) => millis > now) : [];
-  switch (condition.kind) {
-    case 'date':
-      return single(condition.params.date, condition.params.time, condition.params.timeZone);
-    case 'age':
-      return single(birthdayOf(condition, facts), BIRTHDAY_TIME, condition.params.timeZone);
-    case 'recurring': {
-      const { time, frequency } = condition.params;
-      const nearChange = time >= CLOCK_CHANGES.from || time < CLOCK_CHANGES.until;
-      return occurrencesFrom(condition.params, now, nearChange ? YEAR_OF[frequency] : 1);
-    }
-    default:
-      return [];
+function momentsOf(condition: Timed, facts: Facts, now: number): Array<Omit<Occasion, 'key'>> {
+  const { time, timeZone } = clockOf(condition);
+  if (isRepeat(condition)) {
+    const nearChange = time >= CLOCK_CHANGES.from || time < CLOCK_CHANGES.until;
+    return occasionsFrom(condition, facts, now, nearChange ? YEAR_OF[frequencyOf(condition)] : 1);
   }
+  const date = dayOf(condition, facts);
+  return date ? [{ date, ...resolveWallTime(date, time, timeZone) }].filter(({ millis }) => millis > now) : [];
 }
 
-function clockWarnings(condition: Condition, facts: Facts, context: ProblemContext): Problem[] {
+function clockWarnings(condition: Timed, facts: Facts, context: ProblemContext): Problem[] {
   const moments = momentsOf(condition, facts, millisOf(context.now));
   const [next] = moments;
-  if (!next || !('timeZone' in condition.params)) return [];
+  if (!next) return [];
 
   // A night hour that was chosen on the recipient's own clock was meant.
   const chosenOffset = offsetAt(next.millis, condition.params.timeZone);
@@ -92,18 +93,18 @@ function clockWarnings(condition: Condition, facts: Facts, context: ProblemConte
 function repeatsSoon(tree: ConditionTree, facts: Facts, { saved, now }: ProblemContext): Problem[] {
   if (!saved) return [];
   const onlyIn = (one: ConditionTree, other: ConditionTree) =>
-    conditionsOfKind(one, 'recurring').filter(
+    repeatsIn(one).filter(
       (repeat) => isSound(repeat) && !conditionsIn(other).some((each) => sameConditions(each, repeat)),
     );
   return onlyIn(tree, saved.tree).flatMap((repeat) => {
     const from = Math.max(millisOf(now), repeatOpensAt(tree, repeat.id, facts));
-    const [next] = occurrencesFrom(repeat.params, from, 1);
+    const [next] = occasionsFrom(repeat, facts, from, 1);
     if (!next) return [];
-    const since = next.millis - SHORTEST_GAP_MS[repeat.params.frequency] / 2;
+    const since = next.millis - SHORTEST_GAP_MS[frequencyOf(repeat)] / 2;
     const last = onlyIn(saved.tree, tree)
-      .flatMap(({ id, params }) => {
-        const openedAt = repeatOpensAt(saved.tree, id, { ...facts, evaluatedUntil: null });
-        return occurrencesFrom(params, Math.max(since, openedAt), YEAR_OF[params.frequency]);
+      .flatMap((old) => {
+        const openedAt = repeatOpensAt(saved.tree, old.id, { ...facts, evaluatedUntil: null });
+        return occasionsFrom(old, facts, Math.max(since, openedAt), YEAR_OF[frequencyOf(old)]);
       })
       .filter(({ millis }) => millis <= millisOf(now))
       .at(-1);
@@ -120,8 +121,9 @@ export function findWarnings(tree: ConditionTree, facts: Facts, context: Problem
       ...manualWithDeath(group),
       ...overtaken(group, facts, millisOf(context.now)),
     ]),
+    ...withoutFallback(tree, facts),
     ...repeatsSoon(tree, facts, context),
     ...lone.map((condition) => problemAt(condition, 'lone-verifier')),
-    ...sound.flatMap((condition) => clockWarnings(condition, facts, context)),
+    ...sound.filter(isTimed).flatMap((condition) => clockWarnings(condition, facts, context)),
   ];
 }

@@ -1,19 +1,25 @@
 import { isSound } from '../problems/flaws';
-import { DAY, type Instant, isCalendarDate, millisOf, yearsAfter } from '../time/calendar';
+import { birthdayIn, hasBirthYear, isBirthDate } from '../time/birth-dates';
+import { DAY, type Instant, millisOf, yearsAfter } from '../time/calendar';
 import { resolveWallTime } from '../time/zones';
+import { clockOf, countsYears, type OnBirthday } from '../tree/kinds';
 import type { Condition, ConditionNode, ConditionOf } from '../tree/schema';
-import { isGroup } from '../tree/walk';
+import { conditionsOfKind, isGroup } from '../tree/walk';
 
 /** What has happened to a package. With its tree, this decides every send. */
 export interface Facts {
   activatedAt: Instant;
-  /** Calendar dates, by person id. */
+  /** By person id. One may lack its year: "--02-11". */
   birthDates: Readonly<Record<string, string | null | undefined>>;
   /** When the owner tapped Send now. */
   manualAt?: Instant | null;
   /** When the wait after enough confirmations of death began. */
   quorumAt?: Instant | null;
-  /** Occurrences of repeats up to and including this moment are settled. */
+  /** When the owner's time to stop each reported event ended, by the id of its condition. */
+  eventsAt?: Readonly<Record<string, Instant | null | undefined>>;
+  /** When the owner had been silent for long enough, and nobody had said that they are alive. */
+  silentAt?: Instant | null;
+  /** Occasions of repeats up to and including this moment are settled. */
   evaluatedUntil?: Instant | null;
   /** The one-time send has gone, and never arms again. */
   onceSent?: boolean | null;
@@ -22,17 +28,29 @@ export interface Facts {
 /** The moment of something that has not happened and has no date. Later than any other, as min and max need. */
 export const NEVER = Infinity;
 
-export const BIRTHDAY_TIME = '09:00';
-
 const momentOrNever = (instant: Instant | null | undefined): number =>
   instant === null || instant === undefined ? NEVER : millisOf(instant);
 
-export function birthdayOf({ params }: ConditionOf<'age'>, facts: Facts): string | undefined {
-  const birthDate = facts.birthDates[params.recipientId];
-  return typeof birthDate === 'string' && isCalendarDate(birthDate)
-    ? yearsAfter(birthDate, params.years)
-    : undefined;
+/** Nothing unless enough of it is known for this condition. */
+export function birthDateFor(condition: OnBirthday, { birthDates }: Pick<Facts, 'birthDates'>): string | undefined {
+  const birthDate = birthDates[condition.params.recipientId];
+  if (typeof birthDate !== 'string' || !isBirthDate(birthDate)) return undefined;
+  return hasBirthYear(birthDate) || !countsYears(condition) ? birthDate : undefined;
 }
+
+/** The day of a condition that falls once, in its own zone. */
+export function dayOf(condition: ConditionOf<'date' | 'age' | 'birthday'>, facts: Facts): string | undefined {
+  if (condition.kind === 'date') return condition.params.date;
+  const birthDate = birthDateFor(condition, facts);
+  if (!birthDate) return undefined;
+  return condition.kind === 'age'
+    ? yearsAfter(birthDate, condition.params.years)
+    : birthdayIn(birthDate, condition.params.year);
+}
+
+// A node's id is any text, "constructor" included.
+const eventAt = (id: string, { eventsAt = {} }: Facts) =>
+  Object.keys(eventsAt).includes(id) ? eventsAt[id] : undefined;
 
 function conditionTrueFrom(condition: Condition, facts: Facts): number {
   if (!isSound(condition)) return NEVER;
@@ -40,16 +58,24 @@ function conditionTrueFrom(condition: Condition, facts: Facts): number {
     case 'now':
       return millisOf(facts.activatedAt);
     case 'date':
-      return resolveWallTime(condition.params.date, condition.params.time, condition.params.timeZone).millis;
-    case 'age': {
-      const birthday = birthdayOf(condition, facts);
-      return birthday ? resolveWallTime(birthday, BIRTHDAY_TIME, condition.params.timeZone).millis : NEVER;
+    case 'age':
+    case 'birthday': {
+      const day = dayOf(condition, facts);
+      const { time, timeZone } = clockOf(condition);
+      return day ? resolveWallTime(day, time, timeZone).millis : NEVER;
     }
     case 'manual':
       return momentOrNever(facts.manualAt);
-    case 'death':
-      return momentOrNever(facts.quorumAt) + condition.params.waitingDays * DAY;
+    case 'death': {
+      const { waitingDays, delayDays = 0 } = condition.params;
+      return momentOrNever(facts.quorumAt) + (waitingDays + delayDays) * DAY;
+    }
+    case 'event':
+      return momentOrNever(eventAt(condition.id, facts)) + (condition.params.delayDays ?? 0) * DAY;
+    case 'silence':
+      return momentOrNever(facts.silentAt);
     case 'recurring':
+    case 'birthdays':
       return NEVER;
   }
 }
@@ -62,9 +88,14 @@ export function trueFrom(node: ConditionNode, facts: Facts): number {
   return node.kind === 'and' ? Math.max(...moments) : Math.min(...moments);
 }
 
-/** The facts if the tap and the confirmations that are still missing came at `soonest`. */
-export const withAllGranted = (facts: Facts, soonest: Instant): Facts => ({
+/** The facts if all that has no date, and has not happened yet, came at `soonest`. */
+export const withAllGranted = (node: ConditionNode, facts: Facts, soonest: Instant): Facts => ({
   ...facts,
   manualAt: facts.manualAt ?? soonest,
   quorumAt: facts.quorumAt ?? soonest,
+  silentAt: facts.silentAt ?? soonest,
+  eventsAt: Object.fromEntries(conditionsOfKind(node, 'event').map(({ id }) => [id, eventAt(id, facts) ?? soonest])),
 });
+
+/** The facts that nobody can take back, as they can a tap or a report. */
+export const certainOf = (facts: Facts): Facts => ({ ...facts, manualAt: null, quorumAt: null, silentAt: null, eventsAt: {} });

@@ -1,11 +1,11 @@
 import { findFlaws } from '../problems/flaws';
 import { type Instant, millisOf } from '../time/calendar';
 import type { ConditionTree } from '../tree/schema';
-import { conditionsOfKind, requiredWith } from '../tree/walk';
+import { repeatsIn, requiredWith } from '../tree/walk';
 import { type Facts, NEVER, trueFrom, withAllGranted } from './facts';
-import { occurrencesFrom } from './repeats';
+import { occasionsFrom } from './repeats';
 
-/** The moment from which a repeat's occurrences send: all that it waits for is true, and it is not yet settled. */
+/** The moment from which a repeat's occasions send: all that it waits for is true, and it is not yet settled. */
 export function repeatOpensAt(tree: ConditionTree, id: string, facts: Facts): number {
   const settled = facts.evaluatedUntil ?? undefined;
   return Math.max(
@@ -22,8 +22,8 @@ export function repeatOpensAt(tree: ConditionTree, id: string, facts: Facts): nu
 export function upcomingDeliveries(tree: ConditionTree, facts: Facts, limit: number): Date[] {
   if (findFlaws(tree).length > 0) return [];
   const once = facts.onceSent ? NEVER : Math.max(millisOf(facts.activatedAt), trueFrom(tree, facts));
-  const repeats = conditionsOfKind(tree, 'recurring').flatMap(({ id, params }) =>
-    occurrencesFrom(params, repeatOpensAt(tree, id, facts), limit).map(({ millis }) => millis),
+  const repeats = repeatsIn(tree).flatMap((repeat) =>
+    occasionsFrom(repeat, facts, repeatOpensAt(tree, repeat.id, facts), limit).map(({ millis }) => millis),
   );
   return [...new Set([once, ...repeats])]
     .filter(Number.isFinite)
@@ -44,8 +44,8 @@ export function dueSend(tree: ConditionTree, facts: Facts, now: Instant): { once
 export const sendsAtOnce = (tree: ConditionTree, facts: Facts, now: Instant): boolean =>
   dueSend(tree, facts, now) !== null;
 
-/** Whether any send is left, counting a tap or a confirmed death that may yet come. */
+/** Whether any send is left, counting a tap, a death or an event that may yet come. */
 export function canSendAgain(tree: ConditionTree, facts: Facts): boolean {
-  const hopeful = withAllGranted(facts, facts.evaluatedUntil ?? facts.activatedAt);
+  const hopeful = withAllGranted(tree, facts, facts.evaluatedUntil ?? facts.activatedAt);
   return upcomingDeliveries(tree, hopeful, 1).length > 0;
 }

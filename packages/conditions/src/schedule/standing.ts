@@ -1,9 +1,10 @@
 import { isSound } from '../problems/flaws';
 import { type Instant, millisOf } from '../time/calendar';
+import { isOnBirthday, isRepeat } from '../tree/kinds';
 import type { Condition, ConditionNode, ConditionTree } from '../tree/schema';
-import { conditionsOfKind, contains, requiredWith } from '../tree/walk';
-import { type Facts, NEVER, trueFrom } from './facts';
-import { occurrencesFrom } from './repeats';
+import { conditionsOfKind, contains, repeatsIn, requiredWith } from '../tree/walk';
+import { birthDateFor, type Facts, NEVER, trueFrom } from './facts';
+import { occasionsFrom } from './repeats';
 import { repeatOpensAt, sendsAtOnce } from './sends';
 
 /** Whether a condition can still bear on a send: once the one-time send has gone, only repeats and what they wait for do. */
@@ -12,8 +13,8 @@ export function stillMatters(
   condition: Condition,
   facts: Pick<Facts, 'onceSent'>,
 ): boolean {
-  if (!facts.onceSent || condition.kind === 'recurring') return true;
-  return conditionsOfKind(tree, 'recurring').some((repeat) =>
+  if (!facts.onceSent || isRepeat(condition)) return true;
+  return repeatsIn(tree).some((repeat) =>
     requiredWith(tree, repeat.id).some((node) => contains(node, condition.id)),
   );
 }
@@ -27,11 +28,11 @@ export type Standing =
   | { state: 'over' };
 
 export function standingOf(tree: ConditionTree, condition: Condition, facts: Facts, now: Instant): Standing {
-  if (!isSound(condition)) return { state: 'waiting' };
-  if (condition.kind === 'recurring') {
+  if (!isSound(condition) || (isOnBirthday(condition) && !birthDateFor(condition, facts))) return { state: 'waiting' };
+  if (isRepeat(condition)) {
     const opensAt = repeatOpensAt(tree, condition.id, facts);
     const from = opensAt === NEVER ? millisOf(now) : Math.max(opensAt, millisOf(now));
-    const [next] = occurrencesFrom(condition.params, from, 1);
+    const [next] = occasionsFrom(condition, facts, from, 1);
     if (!next) return { state: 'over' };
     return opensAt === NEVER ? { state: 'waiting' } : { state: 'due', at: new Date(next.millis) };
   }

@@ -2,6 +2,7 @@
  * Edits return a new tree. One that would break a limit, or that names no node, returns the very tree
  * it was given, so `edit(tree) !== tree` tells whether it can be offered.
  */
+import { isTimed } from './kinds';
 import { copyOf, groupOf } from './nodes';
 import {
   type Condition,
@@ -85,10 +86,10 @@ export const setGroupKind = (tree: ConditionTree, id: string, kind: GroupKind): 
 export const removeNode = (tree: ConditionTree, id: string): ConditionTree =>
   id === tree.id ? { ...tree, children: [] } : tidy(swap(tree, id, () => []));
 
-/** Only dates, ages and repeats: a second one of any other kind would add nothing. */
+/** Only what falls on a date: a second one of any other kind would add nothing. */
 export function duplicateCondition(tree: ConditionTree, id: string): ConditionTree {
   const node = findNode(tree, id);
-  if (node?.kind !== 'date' && node?.kind !== 'age' && node?.kind !== 'recurring') return tree;
+  if (!node || !isTimed(node)) return tree;
   return accept(
     tree,
     swap(tree, id, () => [node, copyOf(node)]),

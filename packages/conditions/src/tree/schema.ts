@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isBirthDate } from '../time/birth-dates';
 import { FIRST_DATE, isCalendarDate, LAST_DATE } from '../time/calendar';
 import { isTimeZone } from '../time/zones';
 
@@ -9,6 +10,12 @@ export const CONDITION_LIMITS = {
   verifiers: 50,
   age: { min: 1, max: 120 },
   waitingDays: { min: 1, max: 90, usual: 14 },
+  delayDays: { min: 0, max: 3650 },
+  confirmers: 50,
+  holdDays: { min: 0, max: 30, usual: 3 },
+  silentMonths: { min: 3, max: 24 },
+  /** After a silence, the days in which someone can still say that the owner is alive. */
+  lookInDays: 30,
 } as const;
 
 export const calendarDateSchema = z
@@ -17,6 +24,10 @@ export const calendarDateSchema = z
     isCalendarDate,
     `Enter a real date between ${FIRST_DATE.slice(0, 4)} and ${LAST_DATE.slice(0, 4)}.`,
   );
+
+export const birthDateSchema = z
+  .string()
+  .refine(isBirthDate, `Enter a real day and month, and a year from ${FIRST_DATE.slice(0, 4)} if you know it.`);
 
 export const timeZoneSchema = z.string().refine(isTimeZone, 'Choose a time zone from the list.');
 
@@ -37,11 +48,15 @@ const conditionSchemas = [
   conditionOf('now', noParams),
   conditionOf('manual', noParams),
   conditionOf('date', z.object({ date: text, time: text, timeZone: text })),
-  conditionOf('age', z.object({ recipientId: text, years: count, timeZone: text })),
+  conditionOf('age', z.object({ recipientId: text, years: count, time: text.optional(), timeZone: text })),
+  conditionOf('birthday', z.object({ recipientId: text, year: count, time: text, timeZone: text })),
+  conditionOf('birthdays', z.object({ recipientId: text, time: text, timeZone: text, fromAge: count.optional(), toAge: count.optional() })),
   conditionOf(
     'death',
-    z.object({ verifierIds: z.array(id).max(CONDITION_LIMITS.verifiers), quorum: count, waitingDays: count }),
+    z.object({ verifierIds: z.array(id).max(CONDITION_LIMITS.verifiers), quorum: count, waitingDays: count, delayDays: count.optional() }),
   ),
+  conditionOf('event', z.object({ confirmerIds: z.array(id).max(CONDITION_LIMITS.confirmers), holdDays: count.optional(), delayDays: count.optional() })),
+  conditionOf('silence', z.object({ months: count })),
   conditionOf(
     'recurring',
     z.object({

@@ -1,3 +1,4 @@
+import { isOnBirthday, isRepeat, type Repeat } from './kinds';
 import type {
   Condition,
   ConditionGroup,
@@ -48,22 +49,29 @@ export const requiredWith = (tree: ConditionTree, id: string): ConditionNode[] =
 export const depthOf = (node: ConditionNode): number =>
   isGroup(node) ? 1 + Math.max(0, ...node.children.map(depthOf)) : 0;
 
-export const hasRepeat = (node: ConditionNode): boolean =>
-  node.kind === 'recurring' || node.children.some(hasRepeat);
+export const hasRepeat = (node: ConditionNode): boolean => isRepeat(node) || node.children.some(hasRepeat);
 
-/** Whether a node cannot be true without a condition of this kind. */
-export function needs(node: ConditionNode, kind: ConditionKind): boolean {
-  if (!isGroup(node)) return node.kind === kind;
+export const repeatsIn = (node: ConditionNode): Repeat[] => nodesIn(node).filter(isRepeat);
+
+/** Whether a node cannot be true without a condition of this kind, or one that passes this test. */
+export function needs(node: ConditionNode, kind: ConditionKind | ((condition: Condition) => boolean)): boolean {
+  if (!isGroup(node)) return typeof kind === 'string' ? node.kind === kind : kind(node);
   const needing = node.children.filter((child) => needs(child, kind)).length;
   return needing > 0 && (node.kind === 'and' || needing === node.children.length);
 }
 
 export function peopleOf(condition: Condition): string[] {
-  if (condition.kind === 'age') return [condition.params.recipientId];
+  if (isOnBirthday(condition)) return [condition.params.recipientId];
+  if (condition.kind === 'event') return condition.params.confirmerIds;
   return condition.kind === 'death' ? condition.params.verifierIds : [];
 }
 
-/** The ids of age subjects and verifiers, each once. A draft's age condition may not name anyone yet. */
+/** The ids of those whose birth dates the tree follows, each once. */
+export const birthdayPeopleIn = (node: ConditionNode): string[] => [
+  ...new Set(nodesIn(node).filter(isOnBirthday).flatMap(peopleOf)),
+];
+
+/** The ids of all whom the tree names, each once. A draft's birthday may not be anyone's yet. */
 export const peopleIn = (tree: ConditionTree): string[] =>
   [...new Set(conditionsIn(tree).flatMap(peopleOf))].filter((id) => id !== '');
 

@@ -1,6 +1,7 @@
 import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { hasBirthYear, inLeapYear } from '../time/birth-dates';
 import { dateParts, DAY, HOUR, type Instant, MINUTE, millisOf, timeParts, utcMillis } from '../time/calendar';
 import { clockAt, offsetAt } from '../time/zones';
 
@@ -43,6 +44,10 @@ export function formatDate(
       return named(date, 'do', day);
   }
 }
+
+/** "17 May 2020", or "17 May" when the year is not known. */
+export const formatBirthDate = (birthDate: string): string =>
+  hasBirthYear(birthDate) ? formatDate(birthDate) : formatDate(inLeapYear(birthDate), 'dayMonth');
 
 /** "09:00" or "9:00 am". */
 export function formatTime(time: string, hour12 = false): string {

@@ -3,6 +3,8 @@ import type { Reader } from './dates';
 
 export interface WordingContext extends ProblemContext {
   reader: Reader;
+  /** By the id of each event's condition. The names are private, so they are never in the tree. */
+  eventNames?: Readonly<Record<string, string>>;
 }
 
 /** Two people of one name are told apart by their addresses. */
@@ -15,10 +17,10 @@ export function nameOf(id: string | undefined, context: Pick<ProblemContext, 'pe
 }
 
 /** "Ana, Raj and Sam". */
-export function formatList(words: readonly string[]): string {
+export function formatList(words: readonly string[], joiner: 'and' | 'or' = 'and'): string {
   return words.length < 2
     ? words.join('')
-    : `${words.slice(0, -1).join(', ')} and ${words[words.length - 1]}`;
+    : `${words.slice(0, -1).join(', ')} ${joiner} ${words[words.length - 1]}`;
 }
 
 export const countOf = (count: number, noun: string): string => `${count} ${noun}${count === 1 ? '' : 's'}`;

@@ -1,14 +1,17 @@
 import { factsOf, personIn, type Problem } from '../problems/problem';
-import { BIRTHDAY_TIME, trueFrom } from '../schedule/facts';
-import { ageOn, dateParts, isCalendarDate, LAST_DATE } from '../time/calendar';
+import { certainOf, dayOf, trueFrom } from '../schedule/facts';
+import { ageIfKnown } from '../time/birth-dates';
+import { dateParts, isCalendarDate, LAST_DATE } from '../time/calendar';
 import { clockAt, instantOf } from '../time/zones';
+import { clockOf, isOnBirthday, isRepeat, isTimed, type OnBirthday, type Timed } from '../tree/kinds';
 import { CONDITION_LIMITS, type ConditionNode, type ConditionOf, type ConditionTree } from '../tree/schema';
 import { findNode, isGroup } from '../tree/walk';
 import { formatDate, formatDay, formatTime, zoneCity } from './dates';
 import { capitalised, countOf, nameOf, type WordingContext } from './names';
-import { nextOccurrence } from './phrases';
+import { birthdayInYear, eventName, nextOccasion } from './phrases';
+import { formatDelay } from './spans';
 
-const { age, conditions, depth, waitingDays } = CONDITION_LIMITS;
+const { age, conditions, delayDays, depth, holdDays, silentMonths, waitingDays } = CONDITION_LIMITS;
 
 const FIXED_MESSAGES: Partial<Record<Problem['code'], string>> = {
   'too-deep': `Groups can go ${depth} levels deep, and this one is deeper.`,
@@ -20,6 +23,12 @@ const FIXED_MESSAGES: Partial<Record<Problem['code'], string>> = {
   'age-out-of-range': `The age must be from ${age.min} to ${age.max}.`,
   'no-verifiers': 'Nobody is named to confirm your death.',
   'waiting-days-out-of-range': `The wait must be from ${waitingDays.min} to ${waitingDays.max} days.`,
+  'delay-out-of-range': `The delay can be up to ${formatDelay(delayDays.max)}.`,
+  'no-confirmers': 'Nobody is named to say that this has happened.',
+  'hold-out-of-range': `Your time to stop it can be up to ${holdDays.max} days.`,
+  'months-out-of-range': `The silence must be from ${silentMonths.min} to ${silentMonths.max} months.`,
+  'second-silence': 'Your silence is already a condition of this package.',
+  'no-fallback': 'If this never happens, or nobody says that it has, the package is never sent.',
   'now-with-others': '“Right away” can’t also wait for something else.',
   'two-repeats': 'Two repeats are both required, so each would wait for the other for ever.',
   'second-death': 'Your death is already a condition of this package.',
@@ -37,6 +46,12 @@ function subject(node: ConditionNode | undefined, context: WordingContext): stri
       return formatDate(node.params.date);
     case 'age':
       return `${nameOf(node.params.recipientId, context)} turning ${node.params.years}`;
+    case 'birthday':
+      return birthdayInYear(node, context);
+    case 'event':
+      return eventName(node, context);
+    case 'silence':
+      return 'your silence';
     case 'now':
       return '“Right away”';
     case 'death':
@@ -53,7 +68,7 @@ function overtakenMessage(
 ) {
   const later = subject(node, context);
   if (first && isGroup(first)) {
-    const sureAt = trueFrom(first, { ...factsOf(context), manualAt: null, quorumAt: null });
+    const sureAt = trueFrom(first, certainOf(factsOf(context)));
     return `Another group always comes first (by ${formatDay(sureAt, context.reader.timeZone)}), so ${later} never matters.`;
   }
   const earlier = subject(first, context);
@@ -76,14 +91,22 @@ function deathMessage(
   return `This needs ${params.quorum} confirmations but has ${verifiers}.`;
 }
 
-function ageMessage({ code, personId }: Problem, { params }: ConditionOf<'age'>, context: WordingContext) {
+function birthdayMessage({ code, personId }: Problem, node: OnBirthday, context: WordingContext) {
+  const { params } = node;
   const name = nameOf(params.recipientId, context);
   if (code === 'no-birth-date') return `${name} has no birth date.`;
   if (code === 'other-birthday') return `${nameOf(personId, context)} would get this on ${name}’s birthday.`;
   if (code === 'unknown-person') return 'Choose whose birthday this is.';
-  const birthDate = personIn(context, params.recipientId)?.birthDate;
-  const years = birthDate ? ageOn(birthDate, clockAt(context.now, params.timeZone).date) : params.years;
-  return `${name} is already ${years}.`;
+  if (code === 'no-birth-year') return `To count ${name}’s age, we need the year they were born.`;
+  if (node.kind === 'birthday') {
+    const day = dayOf(node, factsOf(context));
+    return `${name}’s birthday${day ? ` on ${formatDate(day)}` : ''} has already come.`;
+  }
+  if (code === 'repeat-ends-before-start') return 'The last birthday comes before the first.';
+  if (code === 'repeat-never-falls') return `The last of these birthdays comes too soon, before what they wait for.`;
+  const years = ageIfKnown(personIn(context, params.recipientId)?.birthDate, clockAt(context.now, params.timeZone).date);
+  const already = `${name} is already ${years ?? 'that age'}`;
+  return node.kind === 'age' ? `${already}.` : `${already}, so none of these birthdays is still to come.`;
 }
 
 function repeatMessage({ code }: Problem, { params }: ConditionOf<'recurring'>) {
@@ -96,11 +119,10 @@ function repeatMessage({ code }: Problem, { params }: ConditionOf<'recurring'>) 
 
 function clockMessage(
   problem: Problem,
-  node: ConditionOf<'date' | 'age' | 'recurring'>,
+  node: Timed,
   context: WordingContext,
 ) {
-  const { timeZone } = node.params;
-  const time = node.kind === 'age' ? BIRTHDAY_TIME : node.params.time;
+  const { time, timeZone } = clockOf(node);
   const date = problem.date ?? clockAt(context.now, timeZone).date;
   const words = (clockTime: string) => formatTime(clockTime, context.reader.hour12);
   const timeIn = (zone: string) => words(clockAt(instantOf(date, time, timeZone), zone).time);
@@ -125,19 +147,18 @@ export function problemMessage(problem: Problem, tree: ConditionTree, context: W
   if (code === 'never-matters')
     return overtakenMessage(node, findNode(tree, problem.otherNodeId ?? ''), context);
   if (node?.kind === 'death') return deathMessage(problem, node, context);
-  if (node?.kind !== 'date' && node?.kind !== 'age' && node?.kind !== 'recurring') {
-    return 'The conditions have changed. Check them again.';
-  }
+  if (node?.kind === 'event') return 'One of those who can confirm this is no longer among your people.';
+  if (!node || !isTimed(node)) return 'The conditions have changed. Check them again.';
   if (code === 'skipped-time' || code === 'repeated-time' || code === 'night-arrival') {
     return clockMessage(problem, node, context);
   }
-  if (node.kind === 'age') return ageMessage(problem, node, context);
-  if (node.kind === 'recurring' && code === 'repeats-soon') {
+  if (isRepeat(node) && code === 'repeats-soon') {
     const { date = '' } = problem;
-    const next = nextOccurrence(tree, node, context)?.date ?? date;
+    const next = nextOccasion(tree, node, context)?.date ?? date;
     const again = next === date ? 'that same day' : `on ${formatDate(next)}`;
     return `It was last due on ${formatDate(date)}, and with this change it goes again ${again}.`;
   }
+  if (isOnBirthday(node)) return birthdayMessage(problem, node, context);
   if (node.kind === 'recurring') return repeatMessage(problem, node);
   const { date, time, timeZone } = node.params;
   return `${formatTime(time, context.reader.hour12)} on ${formatDate(date)} has already passed in ${zoneCity(timeZone)}.`;

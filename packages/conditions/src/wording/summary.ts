@@ -3,8 +3,9 @@ import { factsOf } from '../problems/problem';
 import { trueFrom } from '../schedule/facts';
 import { daysAfter, millisOf, monthsAfter } from '../time/calendar';
 import { clockAt } from '../time/zones';
+import { isRepeat, type Repeat } from '../tree/kinds';
 import type { ConditionGroup, ConditionNode, ConditionOf, ConditionTree } from '../tree/schema';
-import { conditionsOfKind, isGroup, requiredWith, sameConditions } from '../tree/walk';
+import { isGroup, repeatsIn, requiredWith, sameConditions } from '../tree/walk';
 import { countOf, formatList, nameOf, type WordingContext } from './names';
 import { notesFor } from './notes';
 import { eventPhrase, eventWords, repeatPattern, repeatRange, settingOff, whenPhrase } from './phrases';
@@ -30,7 +31,7 @@ const MOST_NAMES = 4;
  * Undefined when it then could never be true.
  */
 function withoutRepeats(node: ConditionNode): ConditionNode | undefined {
-  if (!isGroup(node)) return node.kind === 'recurring' ? undefined : node;
+  if (!isGroup(node)) return isRepeat(node) ? undefined : node;
   const members = node.children.map(withoutRepeats);
   if (node.kind === 'and' && members.includes(undefined)) return undefined;
   const children = members.flatMap((member) => {
@@ -76,19 +77,21 @@ function isBounded({ params }: ConditionOf<'recurring'>, { now }: WordingContext
 
 function repeatClause(
   tree: ConditionTree,
-  repeat: ConditionOf<'recurring'>,
+  repeat: Repeat,
   context: WordingContext,
 ): Clause {
   const awaited = withoutRepeats({ ...tree, kind: 'and', children: requiredWith(tree, repeat.id) });
-  const range = !awaited || isBounded(repeat, context) ? `, ${repeatRange(tree, repeat, context)}` : '';
-  const text = repeatPattern(repeat.params, context) + range;
+  const hasRange = repeat.kind === 'recurring' && (!awaited || isBounded(repeat, context));
+ const range = hasRange ? `, ${repeatRange(tree, repeat, context)}` : '';
+  const text = repeatPattern(tree, repeat, context) + range;
   if (!awaited) return { text, clauses: [] };
   if (isGroup(awaited)) {
     const happened = awaited.kind === 'or' ? 'any one of these has happened:' : allHappened(awaited);
     return listed(awaited, `${text}, once ${happened}`, context);
   }
   const event = eventPhrase(awaited, context);
-  return { text: `${text}, once ${awaited.kind === 'date' ? `it is ${event}` : event}`, clauses: [] };
+  const isDay = awaited.kind === 'date' || awaited.kind === 'birthday';
+  return { text: `${text}, once ${isDay ? `it is ${event}` : event}`, clauses: [] };
 }
 
 function toRecipients(context: WordingContext): string {
@@ -109,7 +112,7 @@ export function summarize(tree: ConditionTree, context: WordingContext): Summary
   const onceSent = context.saved?.facts.onceSent === true;
   const isUnedited = context.saved !== undefined && sameConditions(context.saved.tree, tree);
   const once = withoutRepeats(tree);
-  const repeats = conditionsOfKind(tree, 'recurring').map((repeat) => repeatClause(tree, repeat, context));
+  const repeats = repeatsIn(tree).map((repeat) => repeatClause(tree, repeat, context));
   // With no repeat left to describe, the one-time send is still told, as something past.
   const isPast = onceSent && repeats.length === 0;
   const sends = [

@@ -1,6 +1,7 @@
 import { factsOf, personIn } from '../problems/problem';
 import { upcomingDeliveries } from '../schedule/sends';
-import { ageOn, dateFrom, dateParts, DAY, isCalendarDate, millisOf, monthsAfter } from '../time/calendar';
+import { ageIfKnown } from '../time/birth-dates';
+import { dateFrom, dateParts, DAY, isCalendarDate, millisOf, monthsAfter } from '../time/calendar';
 import { clockAt, instantOf } from '../time/zones';
 import type { ConditionTree } from '../tree/schema';
 import { conditionsOfKind } from '../tree/walk';
@@ -52,8 +53,8 @@ function describeSend(at: Date, context: WordingContext) {
 
   const clocks = recipientIds.slice(0, MOST_PEOPLE).map((id) => {
     const { date, time } = clockAt(at, zoneOf(id));
-    const birthDate = personIn(context, id)?.birthDate;
-    const age = birthDate ? `, aged ${ageOn(birthDate, date)}` : '';
+    const years = ageIfKnown(personIn(context, id)?.birthDate, date);
+    const age = years === undefined ? '' : `, aged ${years}`;
     const otherDay = date === main.date ? '' : `${formatDate(date, 'dayMonth')}, `;
     return `${nameOf(id, context)}${age}: ${otherDay}${formatTime(time, reader.hour12)} ${formatZone(zoneOf(id))}`;
   });
