@@ -13,7 +13,16 @@ export type { Facts } from './schedule/facts';
 export { nextBirthdayYear, type Occasion, occasionsOf, occasionWithKey } from './schedule/repeats';
 export { canSendAgain, dueSend, repeatOpensAt, sendsAtOnce, upcomingDeliveries } from './schedule/sends';
 export { sendNowEffect, standingOf, stillMatters } from './schedule/standing';
-export { ageIfKnown, birthdayIn, birthYearOf, hasBirthYear, inLeapYear, isBirthDate, isBornAfter, withoutYear } from './time/birth-dates';
+export {
+  ageIfKnown,
+  birthdayIn,
+  birthYearOf,
+  hasBirthYear,
+  inLeapYear,
+  isBirthDate,
+  isBornAfter,
+  withoutYear,
+} from './time/birth-dates';
 export {
   ageOn,
   DAY,
@@ -37,7 +46,17 @@ export {
   shiftNode,
   updateCondition,
 } from './tree/edits';
-export { BIRTHDAY_TIME, clockOf, countsYears, isOnBirthday, isRepeat, isTimed, type OnBirthday, type Repeat, type Timed } from './tree/kinds';
+export {
+  BIRTHDAY_TIME,
+  clockOf,
+  countsYears,
+  isOnBirthday,
+  isRepeat,
+  isTimed,
+  type OnBirthday,
+  type Repeat,
+  type Timed,
+} from './tree/kinds';
 export {
   ageCondition,
   allOf,

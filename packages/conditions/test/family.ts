@@ -1,15 +1,19 @@
 // A family, and short ways to write conditions about them.
 import {
   ageCondition,
-  dateCondition,
-  deathCondition,
-  explainProblem,
-  findProblems,
-  recurringCondition,
-  summarize,
+  birthdayCondition,
+  birthdaysCondition,
   type Clause,
   type ConditionOf,
   type ConditionTree,
+  dateCondition,
+  deathCondition,
+  eventCondition,
+  explainProblem,
+  findProblems,
+  recurringCondition,
+  silenceCondition,
+  summarize,
   type WordingContext,
 } from '../src';
 
@@ -33,6 +37,7 @@ export const people = [
   person('Sam'),
   person('Priya', null, 'Australia/Sydney'),
   person('Ma', null, 'Asia/Kolkata'),
+  person('Lola', '--02-11', 'Asia/Manila'),
   { ...person('Annie'), email: ' Ana@Example.com ' },
 ];
 
@@ -57,6 +62,19 @@ export const turns = (recipientId: string, years: number) =>
 
 export const death = (verifiers = 'ana raj sam', quorum = 2, waitingDays = 14) =>
   deathCondition({ verifierIds: verifiers.split(' ').filter(Boolean), quorum, waitingDays });
+
+export const afterDeath = (delayDays: number) => deathCondition({ ...death().params, delayDays });
+
+export const birthday = (recipientId: string, year: number, time = '09:00', timeZone = TORONTO) =>
+  birthdayCondition({ recipientId, year, time, timeZone });
+
+export const birthdays = (recipientId: string, more: Partial<ConditionOf<'birthdays'>['params']> = {}) =>
+  birthdaysCondition({ recipientId, time: '09:00', timeZone: TORONTO, ...more });
+
+export const event = (more: Partial<ConditionOf<'event'>['params']> = {}) =>
+  eventCondition({ confirmerIds: ['ana', 'raj'], ...more });
+
+export const silence = (months = 12) => silenceCondition({ months });
 
 type Repeat = ConditionOf<'recurring'>['params'];
 

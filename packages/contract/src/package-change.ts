@@ -1,17 +1,18 @@
 // What a change does to a package. The server applies this and the app shows it first, so the two cannot differ.
 import {
+  birthdayPeopleIn,
   canSendAgain,
   conditionsOfKind,
+  type ConditionTree,
   dueSend,
   emptyTree,
+  type Facts,
   findNode,
   hasRepeat,
   needs,
   sameConditions,
   sendNowEffect,
   upcomingDeliveries,
-  type ConditionTree,
-  type Facts,
 } from '@sealpost/conditions';
 import { isLive, stateAfter, type PackageMove, type PackageState } from './package-states';
 import type { RepeatContents } from './packages';
@@ -162,8 +163,8 @@ function effectOf(before: Progress, change: PackageChange, facts: Facts, now: Da
       return { ...schedule, ...fromNowOn(), manualAt: keptApproval(before, conditionTree) };
     }
     case 'people': {
-      const movesBirthday = conditionsOfKind(before.conditionTree, 'age').some(
-        ({ params }) => change.birthDates[params.recipientId] !== facts.birthDates[params.recipientId],
+      const movesBirthday = birthdayPeopleIn(before.conditionTree).some(
+        (id) => change.birthDates[id] !== facts.birthDates[id],
       );
       return movesBirthday ? fromNowOn() : {};
     }

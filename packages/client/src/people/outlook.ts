@@ -1,5 +1,5 @@
 // What depends on a person, so that the owner sees what a change to them would do before making it.
-import { conditionsOfKind, peopleIn } from '@sealpost/conditions';
+import { birthdayPeopleIn, peopleIn } from '@sealpost/conditions';
 import { goesByItself, isLive } from '@sealpost/contract';
 import type { Contents, Package, Person } from '../vault/contents';
 import { nextSends } from '../packages/outlook';
@@ -22,7 +22,7 @@ export function packagesMailedTo(personId: string, contents: Contents): Package[
 export const packagesSealedFor = (personId: string, contents: Contents): Package[] =>
   packagesMailedTo(personId, contents).filter(goesByItself);
 
-/** The active and paused packages of which a person is a recipient, a verifier or the one who comes of age. */
+/** The active and paused packages of which a person is a recipient, a verifier or the one whose birthday it follows. */
 export const packagesNeeding = (personId: string, { packages }: Contents): Package[] =>
   packages.filter(
     ({ state, recipientIds, conditionTree }) =>
@@ -42,9 +42,7 @@ export function movedByBirthDate(person: Person, birthDate: string | null, conte
   const changed = new Map(contents.peopleById).set(person.id, { ...person, birthDate });
   return contents.packages
     .filter(
-      ({ state, conditionTree }) =>
-        isLive(state) &&
-        conditionsOfKind(conditionTree, 'age').some(({ params }) => params.recipientId === person.id),
+      ({ state, conditionTree }) => isLive(state) && birthdayPeopleIn(conditionTree).includes(person.id),
     )
     .map((moved): MovedDelivery => {
       const before = nextSends(moved, contents.peopleById, now, SENDS_COMPARED);

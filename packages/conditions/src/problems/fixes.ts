@@ -76,9 +76,14 @@ function either(label: string, tree: ConditionTree, group: ConditionGroup, membe
   return fixed === tree ? [] : [edit(label, fixed)];
 }
 
-const laterEnd = ({ kind }: ConditionNode) => open(kind === 'birthdays' ? 'Change the ages' : 'Change the end');
+const laterEnd = ({ kind }: ConditionNode) =>
+  open(kind === 'birthdays' ? 'Change the ages' : 'Change the end');
 
-function nextBirthdayFixes(node: ConditionOf<'birthday'>, tree: ConditionTree, context: WordingContext): Fix[] {
+function nextBirthdayFixes(
+  node: ConditionOf<'birthday'>,
+  tree: ConditionTree,
+  context: WordingContext,
+): Fix[] {
   const birthDate = personIn(context, node.params.recipientId)?.birthDate;
   if (!birthDate) return [open('Pick another')];
   const year = nextBirthdayYear(birthDate, clockOf(node), context.now);

@@ -18,7 +18,10 @@ type Check = [ProblemCode, passes: boolean];
 
 const isAge = (years: number) => within(years, CONDITION_LIMITS.age);
 
-const delayCheck = ({ delayDays = 0 }): Check => ['delay-out-of-range', within(delayDays, CONDITION_LIMITS.delayDays)];
+const delayCheck = ({ delayDays = 0 }): Check => [
+  'delay-out-of-range',
+  within(delayDays, CONDITION_LIMITS.delayDays),
+];
 
 function kindChecks({ kind, params }: Condition): Check[] {
   switch (kind) {
@@ -58,7 +61,7 @@ function kindChecks({ kind, params }: Condition): Check[] {
         ['no-verifiers', verifiers > 0],
         ['quorum-out-of-range', verifiers === 0 || within(params.quorum, { min: 1, max: verifiers })],
         ['waiting-days-out-of-range', within(params.waitingDays, CONDITION_LIMITS.waitingDays)],
- delayCheck(params),
+        delayCheck(params),
       ];
     }
     default:
@@ -83,9 +86,7 @@ export const isSound = (condition: Condition): boolean => checksOf(condition).ev
 
 /** A repeat never stays true, so one that waits for another waits for ever. */
 const requiresTwoRepeats = ({ kind, children }: ConditionGroup) =>
-  kind === 'and' &&
-  children.filter(hasRepeat).length > 1 &&
-  children.some((child) => needs(child, isRepeat));
+  kind === 'and' && children.filter(hasRepeat).length > 1 && children.some((child) => needs(child, isRepeat));
 
 function groupFlaws(group: ConditionGroup, level: number): Problem[] {
   const flaws = group.children.filter(isGroup).flatMap((child) => groupFlaws(child, level + 1));

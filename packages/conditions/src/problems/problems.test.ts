@@ -2,7 +2,22 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { allOf, anyOf, findProblems, manualCondition, nowCondition, updateCondition } from '..';
 import { PROBLEM_CODES } from './problem';
-import { death, every, explained, facts, on, people, said, to, turns } from '../../test/family';
+import {
+  afterDeath,
+  birthday,
+  birthdays,
+  death,
+  event,
+  every,
+  explained,
+  facts,
+  on,
+  people,
+  said,
+  silence,
+  to,
+  turns,
+} from '../../test/family';
 import { brokenNode, soundCondition, treeOf } from '../../test/random-trees';
 
 const years = (count: number) => Array.from({ length: count }, (_, index) => on(`${2030 + index}-01-01`));
@@ -10,6 +25,64 @@ const [weekly, yearly] = [every('weekly', '2027-02-01'), every('yearly', '2027-0
 const sent = { saved: { tree: anyOf(weekly), facts: { ...facts, onceSent: true } } };
 
 const errors = [
+  [
+    'no-birth-year',
+    allOf(turns('lola', 70)),
+    'To count Lola’s age, we need the year they were born.',
+    'Add the year',
+  ],
+  [
+    'no-birth-year',
+    allOf(birthdays('lola', { toAge: 90 })),
+    'To count Lola’s age, we need the year they were born.',
+    'Add the year',
+  ],
+  ['no-birth-date', allOf(birthdays('ana')), 'Ana has no birth date.', 'Add it here'],
+  [
+    'time-passed',
+    allOf(birthday('maya', 2026)),
+    'Maya’s birthday on 17 May 2026 has already come.',
+    'Use the one in 2027',
+    'Pick another',
+  ],
+  [
+    'time-passed',
+    allOf(birthdays('maya', { toAge: 6 })),
+    'Maya is already 6, so none of these birthdays is still to come.',
+    'Change the ages',
+  ],
+  [
+    'repeat-ends-before-start',
+    allOf(birthdays('maya', { fromAge: 12, toAge: 10 })),
+    'The last birthday comes before the first.',
+    'Change the ages',
+  ],
+  [
+    'repeat-never-falls',
+    allOf(on('2040-01-01'), birthdays('maya', { toAge: 10 })),
+    'The last of these birthdays comes too soon, before what they wait for.',
+    'Change the ages',
+  ],
+  ['delay-out-of-range', allOf(afterDeath(3651)), 'The delay can be up to 10 years.', 'Change the delay'],
+  [
+    'no-confirmers',
+    allOf(event({ confirmerIds: [] })),
+    'Nobody is named to say that this has happened.',
+    'Choose who can confirm it',
+  ],
+  [
+    'hold-out-of-range',
+    allOf(event({ holdDays: 31 })),
+    'Your time to stop it can be up to 30 days.',
+    'Change it',
+  ],
+  ['months-out-of-range', allOf(silence(2)), 'The silence must be from 3 to 24 months.', 'Change it'],
+  [
+    'second-silence',
+    anyOf(silence(6), silence(12)),
+    'Your silence is already a condition of this package.',
+    'Remove it',
+  ],
   ['empty-group', allOf(), 'Add a condition to say when this sends.'],
   ['empty-group', allOf(on('2030-01-01'), anyOf()), 'This group is empty.', 'Remove it'],
   [
@@ -122,6 +195,12 @@ const errors = [
 ];
 
 const warnings = [
+  [
+    'no-fallback',
+    allOf(event()),
+    'If this never happens, or nobody says that it has, the package is never sent.',
+    'Or when Maya turns 35',
+  ],
   ['other-birthday', allOf(turns('maya', 18)), 'Leo would get this on Maya’s birthday.', 'One package each'],
   [
     'manual-with-death',
@@ -174,6 +253,7 @@ const warnings = [
 
 const contexts = {
   'already-sent': to('maya', sent),
+  'no-birth-year': to('lola'),
   'other-birthday': to('maya leo'),
   'night-arrival': to('priya'),
   'repeats-soon': to('maya', {

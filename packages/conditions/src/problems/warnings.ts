@@ -5,7 +5,15 @@ import { DAY, millisOf } from '../time/calendar';
 import { clockAt, isTimeZone, offsetAt, resolveWallTime } from '../time/zones';
 import { clockOf, isOnBirthday, isRepeat, isTimed, type Repeat, type Timed } from '../tree/kinds';
 import type { ConditionGroup, ConditionTree } from '../tree/schema';
-import { conditionsIn, conditionsOfKind, groupsIn, hasRepeat, needs, repeatsIn, sameConditions } from '../tree/walk';
+import {
+  conditionsIn,
+  conditionsOfKind,
+  groupsIn,
+  hasRepeat,
+  needs,
+  repeatsIn,
+  sameConditions,
+} from '../tree/walk';
 import { isSound } from './flaws';
 import { personIn, type Problem, problemAt, type ProblemContext } from './problem';
 
@@ -18,7 +26,9 @@ const SHORTEST_GAP_MS = { weekly: 7 * DAY, monthly: 28 * DAY, yearly: 365 * DAY 
 const frequencyOf = (repeat: Repeat) => (repeat.kind === 'recurring' ? repeat.params.frequency : 'yearly');
 
 function otherBirthdays(tree: ConditionTree, { recipientIds }: ProblemContext): Problem[] {
-  const birthdays = conditionsIn(tree).filter(isOnBirthday).filter(({ params }) => params.recipientId !== '');
+  const birthdays = conditionsIn(tree)
+    .filter(isOnBirthday)
+    .filter(({ params }) => params.recipientId !== '');
   return birthdays.flatMap((birthday) => {
     const subject = birthday.params.recipientId;
     const isFirst = birthdays.find(({ params }) => params.recipientId === subject) === birthday;
@@ -67,7 +77,9 @@ function momentsOf(condition: Timed, facts: Facts, now: number): Array<Omit<Occa
     return occasionsFrom(condition, facts, now, nearChange ? YEAR_OF[frequencyOf(condition)] : 1);
   }
   const date = dayOf(condition, facts);
-  return date ? [{ date, ...resolveWallTime(date, time, timeZone) }].filter(({ millis }) => millis > now) : [];
+  return date
+    ? [{ date, ...resolveWallTime(date, time, timeZone) }].filter(({ millis }) => millis > now)
+    : [];
 }
 
 function clockWarnings(condition: Timed, facts: Facts, context: ProblemContext): Problem[] {

@@ -32,7 +32,10 @@ const momentOrNever = (instant: Instant | null | undefined): number =>
   instant === null || instant === undefined ? NEVER : millisOf(instant);
 
 /** Nothing unless enough of it is known for this condition. */
-export function birthDateFor(condition: OnBirthday, { birthDates }: Pick<Facts, 'birthDates'>): string | undefined {
+export function birthDateFor(
+  condition: OnBirthday,
+  { birthDates }: Pick<Facts, 'birthDates'>,
+): string | undefined {
   const birthDate = birthDates[condition.params.recipientId];
   if (typeof birthDate !== 'string' || !isBirthDate(birthDate)) return undefined;
   return hasBirthYear(birthDate) || !countsYears(condition) ? birthDate : undefined;
@@ -94,8 +97,16 @@ export const withAllGranted = (node: ConditionNode, facts: Facts, soonest: Insta
   manualAt: facts.manualAt ?? soonest,
   quorumAt: facts.quorumAt ?? soonest,
   silentAt: facts.silentAt ?? soonest,
-  eventsAt: Object.fromEntries(conditionsOfKind(node, 'event').map(({ id }) => [id, eventAt(id, facts) ?? soonest])),
+  eventsAt: Object.fromEntries(
+    conditionsOfKind(node, 'event').map(({ id }) => [id, eventAt(id, facts) ?? soonest]),
+  ),
 });
 
 /** The facts that nobody can take back, as they can a tap or a report. */
-export const certainOf = (facts: Facts): Facts => ({ ...facts, manualAt: null, quorumAt: null, silentAt: null, eventsAt: {} });
+export const certainOf = (facts: Facts): Facts => ({
+  ...facts,
+  manualAt: null,
+  quorumAt: null,
+  silentAt: null,
+  eventsAt: {},
+});

@@ -107,7 +107,11 @@ export function occasionsFrom(
 export function occasionsOf(
   repeat: Repeat,
   birthDates: Facts['birthDates'],
-  { from = -Infinity, until = Infinity, limit = Infinity }: { from?: Instant; until?: Instant; limit?: number },
+  {
+    from = -Infinity,
+    until = Infinity,
+    limit = Infinity,
+  }: { from?: Instant; until?: Instant; limit?: number },
 ): Occasion[] {
   return isSound(repeat) ? occasionsFrom(repeat, { birthDates }, millisOf(from), limit, millisOf(until)) : [];
 }

@@ -28,7 +28,8 @@ export type Standing =
   | { state: 'over' };
 
 export function standingOf(tree: ConditionTree, condition: Condition, facts: Facts, now: Instant): Standing {
-  if (!isSound(condition) || (isOnBirthday(condition) && !birthDateFor(condition, facts))) return { state: 'waiting' };
+  if (!isSound(condition) || (isOnBirthday(condition) && !birthDateFor(condition, facts)))
+    return { state: 'waiting' };
   if (isRepeat(condition)) {
     const opensAt = repeatOpensAt(tree, condition.id, facts);
     const from = opensAt === NEVER ? millisOf(now) : Math.max(opensAt, millisOf(now));

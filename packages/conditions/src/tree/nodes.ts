@@ -48,12 +48,16 @@ export const deathCondition = (params: ConditionOf<'death'>['params']): Conditio
 export const recurringCondition = (params: ConditionOf<'recurring'>['params']): ConditionOf<'recurring'> =>
   leaf('recurring', params);
 
-export const birthdayCondition = (params: ConditionOf<'birthday'>['params']): ConditionOf<'birthday'> => leaf('birthday', params);
+export const birthdayCondition = (params: ConditionOf<'birthday'>['params']): ConditionOf<'birthday'> =>
+  leaf('birthday', params);
 
-export const birthdaysCondition = (params: ConditionOf<'birthdays'>['params']): ConditionOf<'birthdays'> => leaf('birthdays', params);
+export const birthdaysCondition = (params: ConditionOf<'birthdays'>['params']): ConditionOf<'birthdays'> =>
+  leaf('birthdays', params);
 
-export const eventCondition = (params: ConditionOf<'event'>['params']): ConditionOf<'event'> => leaf('event', params);
+export const eventCondition = (params: ConditionOf<'event'>['params']): ConditionOf<'event'> =>
+  leaf('event', params);
 
-export const silenceCondition = (params: ConditionOf<'silence'>['params']): ConditionOf<'silence'> => leaf('silence', params);
+export const silenceCondition = (params: ConditionOf<'silence'>['params']): ConditionOf<'silence'> =>
+  leaf('silence', params);
 
 export const copyOf = (condition: Condition): Condition => ({ ...condition, id: newId() });

@@ -27,7 +27,10 @@ export const calendarDateSchema = z
 
 export const birthDateSchema = z
   .string()
-  .refine(isBirthDate, `Enter a real day and month, and a year from ${FIRST_DATE.slice(0, 4)} if you know it.`);
+  .refine(
+    isBirthDate,
+    `Enter a real day and month, and a year from ${FIRST_DATE.slice(0, 4)} if you know it.`,
+  );
 
 export const timeZoneSchema = z.string().refine(isTimeZone, 'Choose a time zone from the list.');
 
@@ -50,12 +53,33 @@ const conditionSchemas = [
   conditionOf('date', z.object({ date: text, time: text, timeZone: text })),
   conditionOf('age', z.object({ recipientId: text, years: count, time: text.optional(), timeZone: text })),
   conditionOf('birthday', z.object({ recipientId: text, year: count, time: text, timeZone: text })),
-  conditionOf('birthdays', z.object({ recipientId: text, time: text, timeZone: text, fromAge: count.optional(), toAge: count.optional() })),
+  conditionOf(
+    'birthdays',
+    z.object({
+      recipientId: text,
+      time: text,
+      timeZone: text,
+      fromAge: count.optional(),
+      toAge: count.optional(),
+    }),
+  ),
   conditionOf(
     'death',
-    z.object({ verifierIds: z.array(id).max(CONDITION_LIMITS.verifiers), quorum: count, waitingDays: count, delayDays: count.optional() }),
+    z.object({
+      verifierIds: z.array(id).max(CONDITION_LIMITS.verifiers),
+      quorum: count,
+      waitingDays: count,
+      delayDays: count.optional(),
+    }),
   ),
-  conditionOf('event', z.object({ confirmerIds: z.array(id).max(CONDITION_LIMITS.confirmers), holdDays: count.optional(), delayDays: count.optional() })),
+  conditionOf(
+    'event',
+    z.object({
+      confirmerIds: z.array(id).max(CONDITION_LIMITS.confirmers),
+      holdDays: count.optional(),
+      delayDays: count.optional(),
+    }),
+  ),
   conditionOf('silence', z.object({ months: count })),
   conditionOf(
     'recurring',

@@ -54,7 +54,10 @@ export const hasRepeat = (node: ConditionNode): boolean => isRepeat(node) || nod
 export const repeatsIn = (node: ConditionNode): Repeat[] => nodesIn(node).filter(isRepeat);
 
 /** Whether a node cannot be true without a condition of this kind, or one that passes this test. */
-export function needs(node: ConditionNode, kind: ConditionKind | ((condition: Condition) => boolean)): boolean {
+export function needs(
+  node: ConditionNode,
+  kind: ConditionKind | ((condition: Condition) => boolean),
+): boolean {
   if (!isGroup(node)) return typeof kind === 'string' ? node.kind === kind : kind(node);
   const needing = node.children.filter((child) => needs(child, kind)).length;
   return needing > 0 && (node.kind === 'and' || needing === node.children.length);

@@ -76,7 +76,10 @@ export function eventName({ id }: ConditionOf<'event'>, { eventNames }: WordingC
 
 /** "Ana or Raj". */
 export const eventConfirmers = ({ params }: ConditionOf<'event'>, context: WordingContext) =>
-  formatList(params.confirmerIds.map((id) => nameOf(id, context)), 'or');
+  formatList(
+    params.confirmerIds.map((id) => nameOf(id, context)),
+    'or',
+  );
 
 /** What other people must confirm. */
 const reported = (condition: ConditionOf<'death' | 'event'>, context: WordingContext) =>
@@ -93,7 +96,11 @@ const repeatTime = ({ params: { time, timeZone } }: Repeat, { reader }: WordingC
   `${formatTime(time, reader.hour12)} ${formatZone(timeZone)}`;
 
 /** " from age 5 to 21". It starts at the next birthday that sends, since past ones never do. */
-function ageRange(tree: ConditionTree | undefined, repeat: ConditionOf<'birthdays'>, context: WordingContext): string {
+function ageRange(
+  tree: ConditionTree | undefined,
+  repeat: ConditionOf<'birthdays'>,
+  context: WordingContext,
+): string {
   if (!countsYears(repeat)) return '';
   const { fromAge, toAge } = repeat.params;
   if (fromAge === undefined) return ` up to age ${toAge}`;
@@ -104,7 +111,11 @@ function ageRange(tree: ConditionTree | undefined, repeat: ConditionOf<'birthday
 }
 
 /** "every 14 June at 09:00 Toronto time", "on every birthday from age 5 to 21, at 09:00 Toronto time". */
-export function repeatPattern(tree: ConditionTree | undefined, repeat: Repeat, context: WordingContext): string {
+export function repeatPattern(
+  tree: ConditionTree | undefined,
+  repeat: Repeat,
+  context: WordingContext,
+): string {
   const time = repeatTime(repeat, context);
   if (repeat.kind === 'recurring') return `${repeatDay(repeat.params)} at ${time}`;
   const { recipientId } = repeat.params;
@@ -166,7 +177,9 @@ export function eventWords(condition: Condition, context: WordingContext): { tex
     case 'event': {
       const { delayDays } = condition.params;
       const what = reported(condition, context);
-      return { text: delayDays ? `${delayPassed(delayDays)} since ${what} was confirmed` : `${what} is confirmed` };
+      return {
+        text: delayDays ? `${delayPassed(delayDays)} since ${what} was confirmed` : `${what} is confirmed`,
+      };
     }
     case 'silence':
       return { text: `you have not been heard from for ${countOf(condition.params.months, 'month')}` };
@@ -248,7 +261,10 @@ export function cardWords(
       const { delayDays } = condition.params;
       const [confirm, wait] = [confirmers(condition, context), waitPasses(condition)];
       return delayDays
-        ? { title: `${formatDelay(delayDays)} after your death`, detail: `Counted from when ${confirm} and ${wait}` }
+        ? {
+            title: `${formatDelay(delayDays)} after your death`,
+            detail: `Counted from when ${confirm} and ${wait}`,
+          }
         : { title: 'After your death', detail: `${confirm}, then ${wait}` };
     }
     case 'event': {

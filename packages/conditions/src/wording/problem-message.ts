@@ -103,8 +103,12 @@ function birthdayMessage({ code, personId }: Problem, node: OnBirthday, context:
     return `${name}’s birthday${day ? ` on ${formatDate(day)}` : ''} has already come.`;
   }
   if (code === 'repeat-ends-before-start') return 'The last birthday comes before the first.';
-  if (code === 'repeat-never-falls') return `The last of these birthdays comes too soon, before what they wait for.`;
-  const years = ageIfKnown(personIn(context, params.recipientId)?.birthDate, clockAt(context.now, params.timeZone).date);
+  if (code === 'repeat-never-falls')
+    return `The last of these birthdays comes too soon, before what they wait for.`;
+  const years = ageIfKnown(
+    personIn(context, params.recipientId)?.birthDate,
+    clockAt(context.now, params.timeZone).date,
+  );
   const already = `${name} is already ${years ?? 'that age'}`;
   return node.kind === 'age' ? `${already}.` : `${already}, so none of these birthdays is still to come.`;
 }
@@ -117,11 +121,7 @@ function repeatMessage({ code }: Problem, { params }: ConditionOf<'recurring'>) 
   return `This repeat ends${end}, so none of its dates is still to come.`;
 }
 
-function clockMessage(
-  problem: Problem,
-  node: Timed,
-  context: WordingContext,
-) {
+function clockMessage(problem: Problem, node: Timed, context: WordingContext) {
   const { time, timeZone } = clockOf(node);
   const date = problem.date ?? clockAt(context.now, timeZone).date;
   const words = (clockTime: string) => formatTime(clockTime, context.reader.hour12);

@@ -75,14 +75,10 @@ function isBounded({ params }: ConditionOf<'recurring'>, { now }: WordingContext
   return params.endDate !== undefined || previous >= clockAt(now, timeZone).date;
 }
 
-function repeatClause(
-  tree: ConditionTree,
-  repeat: Repeat,
-  context: WordingContext,
-): Clause {
+function repeatClause(tree: ConditionTree, repeat: Repeat, context: WordingContext): Clause {
   const awaited = withoutRepeats({ ...tree, kind: 'and', children: requiredWith(tree, repeat.id) });
   const hasRange = repeat.kind === 'recurring' && (!awaited || isBounded(repeat, context));
- const range = hasRange ? `, ${repeatRange(tree, repeat, context)}` : '';
+  const range = hasRange ? `, ${repeatRange(tree, repeat, context)}` : '';
   const text = repeatPattern(tree, repeat, context) + range;
   if (!awaited) return { text, clauses: [] };
   if (isGroup(awaited)) {

@@ -7,6 +7,7 @@ import {
   factsOf,
   findNode,
   formatCountdown,
+  isRepeat,
   sameConditions,
   standingOf,
   type WordingContext,
@@ -43,10 +44,9 @@ function useStandingChip({
   if (saved.state === 'paused' && standing.state !== 'over')
     return { label: standing.state === 'met' ? 'Met, but paused' : 'Paused', tone: 'warning', icon: 'pause' };
   if (standing.state === 'met') return { label: 'Met', tone: 'success', icon: 'checkmark' };
-  if (standing.state === 'over')
-    return { label: condition.kind === 'recurring' ? 'Ended' : 'No longer needed' };
+  if (standing.state === 'over') return { label: isRepeat(condition) ? 'Ended' : 'No longer needed' };
   if (standing.state === 'due') {
-    const word = condition.kind === 'recurring' ? 'Next' : 'Due';
+    const word = isRepeat(condition) ? 'Next' : 'Due';
     const tone = condition.kind === 'death' ? 'warning' : 'primary';
     return { label: `${word} ${formatCountdown(standing.at, context.now)}`, tone, icon: 'time-outline' };
   }

@@ -5,8 +5,12 @@ import type { IconName } from '@/components/kit';
 export const CONDITION_LOOKS: Record<ConditionKind, { icon: IconName; tone: Tone; hint: string }> = {
   date: { icon: 'calendar-outline', tone: 'primary', hint: 'A day and time, anywhere' },
   age: { icon: 'gift-outline', tone: 'accent', hint: 'A birthday, such as the 18th' },
+  birthday: { icon: 'balloon-outline', tone: 'accent', hint: 'Their next one, even at midnight' },
+  birthdays: { icon: 'sparkles-outline', tone: 'accent', hint: 'Year after year, or up to an age' },
   recurring: { icon: 'repeat-outline', tone: 'success', hint: 'Every week, month or year' },
   death: { icon: 'leaf-outline', tone: 'neutral', hint: 'Confirmed by people you trust' },
+  event: { icon: 'flag-outline', tone: 'warning', hint: 'A wedding day, or when they need you' },
+  silence: { icon: 'hourglass-outline', tone: 'neutral', hint: 'After months with no word from you' },
   manual: { icon: 'hand-left-outline', tone: 'warning', hint: 'When you tap Send now' },
   now: { icon: 'flash-outline', tone: 'warning', hint: 'As soon as you activate' },
 };

@@ -1,4 +1,10 @@
-import { type ConditionTree, findProblems, peopleIn } from '@sealpost/conditions';
+import {
+  type ConditionKind,
+  conditionsIn,
+  type ConditionTree,
+  findProblems,
+  peopleIn,
+} from '@sealpost/conditions';
 import {
   addressOf,
   factsAt,
@@ -55,6 +61,9 @@ export async function checkContents(
   return Object.entries(faults).flatMap(([code, applies]) => (applies ? [{ code }] : []));
 }
 
+/** Nothing here can report these yet, so a package that waited for one would wait for ever. */
+const UNSUPPORTED_KINDS: ConditionKind[] = ['event', 'silence'];
+
 /** The errors in a package's tree. `savedTree` is the one before this change, if the package had been activated. */
 export function treeErrors(
   row: StoredPackage,
@@ -62,6 +71,8 @@ export function treeErrors(
   book: AddressBook,
   now: Date,
 ): Problems {
+  const unsupported = conditionsIn(row.conditionTree).filter(({ kind }) => UNSUPPORTED_KINDS.includes(kind));
+  if (unsupported.length > 0) return unsupported.map(({ id }) => ({ code: 'unsupported-kind', nodeId: id }));
   return findProblems(row.conditionTree, {
     now,
     people: peopleIn(row.conditionTree).flatMap((id) => book.get(id) ?? []),

@@ -1,4 +1,4 @@
-import { conditionsOfKind, upcomingDeliveries, ZONE_DATA_VERSION } from '@sealpost/conditions';
+import { birthdayPeopleIn, upcomingDeliveries, ZONE_DATA_VERSION } from '@sealpost/conditions';
 import { type BirthDates, factsAt, isFinished } from '@sealpost/contract';
 import { among, updateRows } from '../../platform/database/many-rows';
 import type { Context, Database, Transaction } from '../../platform/context';
@@ -8,12 +8,9 @@ import { packages, type StoredPackage } from './tables';
 /** Few enough that the embedded database, which does one thing at a time, keeps no request waiting long. */
 export const BATCH = 100;
 
-const ageSubjectsOf = ({ conditionTree }: StoredPackage) =>
-  conditionsOfKind(conditionTree, 'age').map(({ params }) => params.recipientId);
-
 /** Only for activated packages, whose trees are known to name their owner's own people. */
 export async function birthDatesFor(db: Database, rows: StoredPackage[]): Promise<BirthDates> {
-  const ids = rows.flatMap(ageSubjectsOf);
+  const ids = rows.flatMap(({ conditionTree }) => birthdayPeopleIn(conditionTree));
   if (ids.length === 0) return {};
   const found = await db
     .select({ id: people.id, birthDate: people.birthDate })

@@ -1,22 +1,12 @@
-import {
-  CONDITION_NAMES,
-  type ConditionKind,
-  conditionsOfKind,
-  type ConditionTree,
-} from '@sealpost/conditions';
+import { CONDITION_NAMES, conditionsOfKind, type ConditionTree } from '@sealpost/conditions';
 import { Card, Row } from '@/components/kit';
+import type { OfferedKind } from '../editors/editor';
 import { CONDITION_LOOKS } from '../kinds';
 
-const KINDS: ConditionKind[] = ['date', 'age', 'recurring', 'death', 'manual', 'now'];
-const ONLY_ONE: ConditionKind[] = ['death', 'manual', 'now'];
+const KINDS: OfferedKind[] = ['date', 'age', 'recurring', 'death', 'manual', 'now'];
+const ONLY_ONE: OfferedKind[] = ['death', 'manual', 'now'];
 
-export function KindList({
-  tree,
-  onChoose,
-}: {
-  tree: ConditionTree;
-  onChoose: (kind: ConditionKind) => void;
-}) {
+export function KindList({ tree, onChoose }: { tree: ConditionTree; onChoose: (kind: OfferedKind) => void }) {
   return (
     <Card rows>
       {KINDS.map((kind) => {

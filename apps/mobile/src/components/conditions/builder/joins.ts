@@ -43,7 +43,7 @@ export function joinsFor(
 ): Join[] {
   const target = findNode(tree, targetId) ?? tree;
   const isPair = conditionsIn(target).length === 1;
-  const repeats = hasRepeat(target) || condition.kind === 'recurring';
+  const repeats = hasRepeat(target) || hasRepeat(condition);
   const join = (node: ConditionNode, kind: GroupKind, label: string, hint: string): Join => ({
     key: `${node.id} ${kind}`,
     label,

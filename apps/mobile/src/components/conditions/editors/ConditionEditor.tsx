@@ -83,6 +83,11 @@ export function ConditionEditor({ condition, onChange, tree, context, insists }:
             onChange={(params) => onChange({ ...condition, params })}
           />
         );
+      case 'birthday':
+      case 'birthdays':
+      case 'event':
+      case 'silence':
+        return null;
       case 'manual':
         return (
           <Text>

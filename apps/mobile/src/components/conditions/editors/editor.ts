@@ -1,7 +1,9 @@
 import { afterDeath, type Person } from '@sealpost/client';
 import {
   ageCondition,
-  ageOn,
+  ageIfKnown,
+  birthdayCondition,
+  birthdaysCondition,
   clockAt,
   type Condition,
   CONDITION_LIMITS,
@@ -13,6 +15,7 @@ import {
   daysAfter,
   manualCondition,
   nameOf,
+  nextBirthdayYear,
   nowCondition,
   personIn,
   type ProblemCode,
@@ -39,9 +42,12 @@ export const recipientZones = (context: WordingContext): ZoneSuggestion[] =>
     return timeZone ? [{ timeZone, region: `Where ${nameOf(id, context)} is` }] : [];
   });
 
+/** The kinds that the builder can add. */
+export type OfferedKind = Exclude<ConditionKind, 'event' | 'silence'>;
+
 /** A new condition with the likeliest values: the recipient's zone, tomorrow morning, the next milestone. */
 export function startCondition(
-  kind: ConditionKind,
+  kind: OfferedKind,
   tree: ConditionTree,
   context: WordingContext,
   people: Person[],
@@ -65,8 +71,15 @@ export function startCondition(
       });
     case 'death':
       return afterDeath({ people });
+    case 'birthday': {
+      const clock = { time: USUAL_TIME, timeZone };
+      const year = nextBirthdayYear(recipient?.birthDate ?? today, clock, context.now);
+      return birthdayCondition({ recipientId: recipient?.id ?? '', year, ...clock });
+    }
+    case 'birthdays':
+      return birthdaysCondition({ recipientId: recipient?.id ?? '', time: USUAL_TIME, timeZone });
     case 'age': {
-      const age = recipient?.birthDate ? ageOn(recipient.birthDate, today) : 0;
+      const age = ageIfKnown(recipient?.birthDate, today) ?? 0;
       const used = conditionsIn(tree).flatMap((each) => (each.kind === 'age' ? [each.params.years] : []));
       const milestone = MILESTONE_AGES.find(
         (years) => years >= USUAL_AGE && years > age && !used.includes(years),
