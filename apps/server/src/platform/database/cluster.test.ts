@@ -34,7 +34,7 @@ test('with vacuuming, a table that keeps changing stops growing', async () => {
   async function sizeAfterRewrites(count) {
     for (let round = 0; round < count; round++) {
       await database.db.execute(sql`update notes set n = n + 1`);
-      await vacuum.run(database);
+      await vacuum.run(database, new AbortController().signal);
     }
     return (await database.db.execute(sql`select pg_relation_size('notes')::int as size`)).rows[0].size;
   }

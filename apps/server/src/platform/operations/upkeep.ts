@@ -6,8 +6,15 @@ import type { Chore, Duty } from '../feature';
 /** Without it, dead rows and old WAL would pile up for ever. */
 export const vacuum: Chore = {
   name: 'vacuum',
-  async run({ db }) {
-    await db.execute(sql`vacuum (analyze)`);
+  async run({ db }, signal) {
+    const { rows } = await db.execute<{ name: string }>(
+      sql`select oid::regclass::text as name from pg_class where relkind = 'r'`,
+    );
+    // Table by table, so that requests and deliveries get their turns in between.
+    for (const { name } of rows) {
+      if (signal.aborted) return;
+      await db.execute(sql`vacuum (analyze) ${sql.raw(name)}`);
+    }
     await db.execute(sql`checkpoint`);
   },
 };
