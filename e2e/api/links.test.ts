@@ -30,7 +30,8 @@ describe('opening', () => {
     }
     expect(await world.mailTo(addressOf(ana))).toHaveLength(1);
     expect(await newestDelivery(world, owner)).toMatchObject({ status: 'sent', openedAt: null });
-    await enter(world, link, ana);
+    const { visit, pass } = await enter(world, link, ana);
+    await visit.open(pass);
     expect((await newestDelivery(world, owner)).status).toBe('opened');
   });
 

@@ -99,6 +99,7 @@ export async function sampleRequests(
     previewPackage: change(draft, { sealing }),
     deletePackage: row(active),
     listDeliveries: { query: { recipientId: person.id } },
+    listSentItems: row(delivery ?? item),
     listLinkHolders: { query: { itemId: item.id } },
     listSnapshots: { query: { deliveryId: (delivery ?? item).id } },
     resendDelivery: {
@@ -112,6 +113,7 @@ export async function sampleRequests(
     requestLinkCode: guessed,
     enterLinkCode: { ...link, ...wrongCode },
     getLinkContents: link,
+    markLinkOpened: link,
     getLinkBlob: { params: { ...link.params, itemId: item.id } },
     renewLink: guessed,
     getVerifierLink: guessed,

@@ -10,7 +10,7 @@ export * from './refusal';
 export * from './route';
 export * from './sizes';
 
-/** How long an owner has to refuse a new link to a package that has been opened. */
+/** How long an owner has to refuse a new link to a package that may have been read. */
 export const RENEWAL_WAIT_DAYS = 7;
 
 /** What a verifier types to confirm a death. */
@@ -115,6 +115,12 @@ export const linkRoutes = {
     path: '/r/:token/contents',
     summary: 'The wrapped keys and items of a delivery.',
     response: linkContentsSchema,
+  },
+  markLinkOpened: {
+    ...afterCode,
+    method: 'POST',
+    path: '/r/:token/opened',
+    summary: 'Say that the package has been decrypted, which ends its reminders.',
   },
   getLinkBlob: {
     ...afterCode,

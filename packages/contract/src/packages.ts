@@ -57,6 +57,16 @@ export const deliverySealingSchema = recipientSealingSchema
   .omit({ recipientId: true })
   .extend({ courierKeyId: sealingSchema.shape.courierKeyId, keyCards: z.boolean() });
 
+/** How many of a package's deliveries no mail server has taken, by how they stand. */
+const unsentSchema = z.object({
+  sending: z.int(),
+  /** Held, or being tried again. */
+  delayed: z.int(),
+  failed: z.int(),
+  /** Ended before any mail of theirs went. */
+  ended: z.int(),
+});
+
 export const packageRowSchema = packageFieldsSchema.extend({
   id: idSchema,
   revision: revisionSchema,
@@ -76,6 +86,8 @@ export const packageRowSchema = packageFieldsSchema.extend({
   occurrence: z.int(),
   /** The items that have gone out at least once. */
   sentItemIds: z.array(idSchema),
+  /** Absent when every delivery has been mailed. `delivered` says only that nothing more falls due. */
+  unsent: unsentSchema.optional(),
   /** A deleted package keeps only its record, so that Activity can still name it. */
   deleted: z.boolean(),
   createdAt: instantSchema,
@@ -88,6 +100,7 @@ export const consentSchema = z.boolean().default(false);
 const atRevision = z.object({ revision: revisionSchema });
 
 export type PackageFields = z.infer<typeof packageFieldsSchema>;
+export type Unsent = z.infer<typeof unsentSchema>;
 export type PackageRow = z.infer<typeof packageRowSchema>;
 export type DeliverySealing = z.infer<typeof deliverySealingSchema>;
 export type Sealing = z.infer<typeof sealingSchema>;

@@ -28,6 +28,7 @@ export const NOTICE_KINDS = [
   'death_reminder',
   'delivery_failed',
   'link_unopened',
+  'link_stuck',
   'link_expired',
   'renewal_asked',
   'send_skipped',

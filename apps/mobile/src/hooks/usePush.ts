@@ -11,6 +11,7 @@ onForget((accountId) => pushProgress(accountId).clear());
 const NEWS: Partial<Record<PushMessage['kind'], string>> = {
   delivery_failed: 'An email with a delivery could not be sent.',
   link_unopened: 'A package has not been opened yet.',
+  link_stuck: 'Someone has not been able to open a package.',
   link_expired: 'A link has run out unopened.',
   renewal_asked: 'Someone has asked for a new link.',
   send_skipped: 'A repeating package had nothing new to send.',

@@ -31,8 +31,8 @@ export function InvalidLink({ canRenew, asksSender, renewsAt }: RefusalDetails) 
         <>
           {asksSender && (
             <p>
-              It has been opened before, so we check with the sender first. Unless they refuse, you have a new
-              link within {RENEWAL_WAIT_DAYS} days.
+              Its code has been entered before, so we check with the sender first. Unless they refuse, you
+              have a new link within {RENEWAL_WAIT_DAYS} days.
             </p>
           )}
           <Button busy={renewal.busy} onPress={() => renewal.run(() => renewDelivery(location.href))}>

@@ -53,10 +53,10 @@ export async function sealDeliveries(
 }
 
 /** Mails the chosen deliveries again, and gives them as they then are. */
-export async function resendDeliveries(session: VaultSession, choice: Choice) {
+export async function resendDeliveries(session: VaultSession, choice: Choice, requestId?: string) {
   const resent = [];
   for (const { deliveryId: id, sealing } of await sealDeliveries(session, choice)) {
-    resent.push(await session.call(routes.resendDelivery, { params: { id }, body: { sealing } }));
+    resent.push(await session.call(routes.resendDelivery, { params: { id }, body: { sealing, requestId } }));
   }
   return resent;
 }

@@ -67,10 +67,11 @@ export async function visitDelivery(link: string) {
       const admitted = createApi({ baseUrl, token: pass });
       const contents = await admitted.call(linkRoutes.getLinkContents, { params });
       const packageKey = unwrapPackageKey(secret, summary.packageId, contents.wrappedPackageKey, card);
-      return {
-        note: openRecord(packageKey, 'package-note', summary.packageId, contents.encNote, z.string()),
-        items: await openItems(admitted, token, packageKey, contents.items),
-      };
+      const note = openRecord(packageKey, 'package-note', summary.packageId, contents.encNote, z.string());
+      const items = await openItems(admitted, token, packageKey, contents.items);
+      // If this is lost, a reminder comes that was not needed. That must not keep anyone from reading.
+      await admitted.call(linkRoutes.markLinkOpened, { params }).catch(() => undefined);
+      return { note, items };
     },
   };
 }

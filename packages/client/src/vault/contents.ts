@@ -58,6 +58,14 @@ function orIfDamaged<T>(open: () => T, damaged: T): T {
 export const itemKeyOf = (masterKey: Key, item: Pick<NewItem, 'id' | 'wrappedItemKey'>): Key =>
   unwrapKey(masterKey, 'item-key', item.id, item.wrappedItemKey);
 
+/** A title that an item has, or once had. */
+export const titleOf = (
+  masterKey: Key,
+  item: Pick<NewItem, 'id' | 'wrappedItemKey'>,
+  encTitle: string,
+): string =>
+  orIfDamaged(() => openItemTitle(itemKeyOf(masterKey, item), { id: item.id, encTitle }), UNREADABLE);
+
 /** Decrypts on first use, so that unlocking costs only the rows on screen. */
 export function openItem<Row extends NewItem>(masterKey: Key, row: Row): Row & ItemDetails {
   let title: string | undefined;
@@ -65,7 +73,7 @@ export function openItem<Row extends NewItem>(masterKey: Key, row: Row): Row & I
   const details: ItemDetails = {
     plainBytes: plainSize(row.sizeBytes),
     get title() {
-      return (title ??= orIfDamaged(() => openItemTitle(itemKeyOf(masterKey, row), row), UNREADABLE));
+      return (title ??= titleOf(masterKey, row, row.encTitle));
     },
     get meta() {
       return (meta ??= orIfDamaged(() => openItemMeta(itemKeyOf(masterKey, row), row), {

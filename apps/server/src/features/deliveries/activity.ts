@@ -5,6 +5,7 @@ import {
   type DeliverySealing,
   idSchema,
   instantSchema,
+  LISTED_ITEMS,
   nothingToResend,
   Refusal,
 } from '@sealpost/contract';
@@ -12,27 +13,53 @@ import { and, desc, eq, isNotNull, ne, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import { withOwner } from '../accounts/owner-lock';
 import type { Context, Database, Transaction } from '../../platform/context';
+import { among } from '../../platform/database/many-rows';
+import { HOUR, later } from '../../platform/time';
 import { addressBookOf } from '../packages/checks';
 import { holds, revokeDeliveries } from './ending';
+import { beginMailings, historiesOf, latestMailing } from './history';
 import { mailAgain } from './reissue';
 import { resealDeliveries } from './resealing';
+import { sentItemsOf } from './sent-items';
 import { selectWhole } from './snapshots';
-import { deliveries, isSend, type StoredDelivery } from './tables';
+import { deliveries, deliveryWraps, isSend, type StoredDelivery } from './tables';
 
 const PAGE = 50;
 const cursorSchema = z.tuple([instantSchema.refine((instant) => !instant.startsWith('0000')), idSchema]);
 
 const sendsOf = (ownerId: string) => and(eq(deliveries.ownerId, ownerId), isSend);
 
-const shown = (row: StoredDelivery): Delivery => ({
-  ...row,
-  occurrence: row.occurrence ?? 0,
-  createdAt: row.createdAt.toISOString(),
-  sentAt: row.sentAt?.toISOString() ?? null,
-  openedAt: row.openedAt?.toISOString() ?? null,
-  expiresAt: row.expiresAt?.toISOString() ?? null,
-  renewsAt: row.renewsAt?.toISOString() ?? null,
-});
+/** These deliveries' rows as the owner sees them, as a look-up. */
+async function showing(db: Database, rows: StoredDelivery[]) {
+  const historyOf = await historiesOf(db, rows);
+  const itemsOf = await sentItemsOf(db, rows, LISTED_ITEMS);
+  const wraps = await db
+    .select({ id: deliveryWraps.id })
+    .from(deliveryWraps)
+    .where(among(deliveryWraps.id, rows));
+  return (row: StoredDelivery): Delivery => ({
+    ...row,
+    occurrence: row.occurrence ?? 0,
+    items: itemsOf(row),
+    history: historyOf(row),
+    canResend: wraps.some(({ id }) => id === row.id),
+    createdAt: row.createdAt.toISOString(),
+    sentAt: row.sentAt?.toISOString() ?? null,
+    codeEnteredAt: row.codeEnteredAt?.toISOString() ?? null,
+    openedAt: row.openedAt?.toISOString() ?? null,
+    expiresAt: row.expiresAt?.toISOString() ?? null,
+    renewsAt: row.renewsAt?.toISOString() ?? null,
+  });
+}
+
+async function findSend(db: Database, ownerId: string, id: string): Promise<StoredDelivery> {
+  const [row] = await db
+    .select()
+    .from(deliveries)
+    .where(and(sendsOf(ownerId), eq(deliveries.id, id)));
+  if (!row) throw new Refusal('not_found');
+  return row;
+}
 
 function olderThan(cursor: string) {
   const parsed = cursorSchema.safeParse(cursor.split('_'));
@@ -60,7 +87,7 @@ export async function listDeliveries(
     )
     .orderBy(desc(deliveries.createdAt), desc(deliveries.id))
     .limit(PAGE + 1);
-  const page = rows.slice(0, PAGE).map(shown);
+  const page = rows.slice(0, PAGE).map(await showing(db, rows));
   const last = rows.length > PAGE ? page.at(-1) : undefined;
   return { deliveries: page, nextCursor: last ? `${last.createdAt}_${last.id}` : null };
 }
@@ -85,35 +112,41 @@ export async function listLinkHolders(
   return { recipientIds: rows.flatMap(({ id }) => id ?? []) };
 }
 
+export async function listSentItems(db: Database, ownerId: string, id: string) {
+  const row = await findSend(db, ownerId, id);
+  return { items: (await sentItemsOf(db, [row], row.itemCount))(row) };
+}
+
 function changeDelivery(
   context: Context,
   ownerId: string,
   id: string,
-  change: (tx: Transaction) => Promise<void>,
+  change: (tx: Transaction, before: StoredDelivery, at: Date) => Promise<void>,
 ): Promise<Delivery> {
   return withOwner(context, ownerId, async (tx) => {
-    const read = async () => {
-      const [row] = await tx
-        .select()
-        .from(deliveries)
-        .where(and(sendsOf(ownerId), eq(deliveries.id, id)));
-      if (!row) throw new Refusal('not_found');
-      return row;
-    };
-    await read();
-    await change(tx);
-    return shown(await read());
+    await change(tx, await findSend(tx, ownerId, id), context.clock.now());
+    const after = await findSend(tx, ownerId, id);
+    return (await showing(tx, [after]))(after);
   });
 }
 
 export const revokeDelivery = (context: Context, ownerId: string, id: string) =>
-  changeDelivery(context, ownerId, id, (tx) => revokeDeliveries(tx, eq(deliveries.id, id)));
+  changeDelivery(context, ownerId, id, (tx, _before, at) =>
+    revokeDeliveries(tx, eq(deliveries.id, id), { reason: 'revoked', at }),
+  );
 
-export const resendDelivery = (context: Context, ownerId: string, id: string, sealing: DeliverySealing) =>
-  changeDelivery(context, ownerId, id, async (tx) => {
+export const resendDelivery = (
+  context: Context,
+  ownerId: string,
+  id: string,
+  { sealing, requestId }: { sealing: DeliverySealing; requestId?: string },
+) =>
+  changeDelivery(context, ownerId, id, async (tx, delivery, at) => {
     const [whole] = await selectWhole(tx, eq(deliveries.id, id));
     if (!whole) throw nothingToResend();
-    const { delivery } = whole;
+    const latest = await latestMailing(tx, id);
+    const isRepeat = latest && latest.requestId === requestId && at < later(latest.createdAt, HOUR);
+    if (isRepeat && delivery.status !== 'revoked') return;
     await resealDeliveries(
       context,
       tx,
@@ -124,4 +157,5 @@ export const resendDelivery = (context: Context, ownerId: string, id: string, se
     // To someone who never had a link, this is the delivery itself.
     const hadLink = delivery.sentAt !== null && delivery.address === sealing.address;
     await mailAgain(context, tx, [delivery], hadLink ? 'resend' : 'delivery');
+    await beginMailings(tx, [delivery], { cause: 'resend', at, requestId });
   });

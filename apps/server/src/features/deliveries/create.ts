@@ -3,6 +3,8 @@ import type { Sealing } from '@sealpost/contract';
 import { insertRows } from '../../platform/database/many-rows';
 import type { Context, Transaction } from '../../platform/context';
 import type { StoredPackage } from '../packages/tables';
+import { beginMailings } from './history';
+import { sentItems } from './history-tables';
 import { queueLinkMail } from './posting';
 import { presentSealingOf } from './sealed';
 import { deliveries, deliveryWraps, snapshotItems, snapshots, type StoredDelivery } from './tables';
@@ -54,6 +56,7 @@ export async function consign(
   );
   await insertRows(tx, deliveries, made);
   await insertRows(tx, deliveryWraps, made);
+  await beginMailings(tx, made, { cause: 'release', at: createdAt });
   await queueLinkMail(context, tx, made, occasion);
 }
 
@@ -69,4 +72,11 @@ export async function createDeliveries(context: Context, tx: Transaction, sends:
     return { ...heading, recipients, delivery, items: itemIds.flatMap((id) => items.get(id) ?? []) };
   });
   await consign(context, tx, consignments, 'delivery');
+  await insertRows(
+    tx,
+    sentItems,
+    consignments.flatMap(({ delivery: { occurrence }, items }) =>
+      items.map((item, position) => ({ ...item, occurrence, position })),
+    ),
+  );
 }

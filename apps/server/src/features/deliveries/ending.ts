@@ -1,23 +1,40 @@
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import type { EndReason } from '@sealpost/contract';
+import { and, eq, inArray, ne, sql, type SQL } from 'drizzle-orm';
 import type { Database, Transaction } from '../../platform/context';
 import { itemVersions } from '../items/tables';
+import { recordEvents } from './history';
 import { dropWraps } from './snapshots';
 import { deliveries, deliveryWraps, links, snapshotItems } from './tables';
 
+interface Ending {
+  reason: EndReason;
+  at: Date;
+}
+
 /** Ends these deliveries' links and queued mail, and deletes their envelopes. The owner can still resend. */
-export async function revokeDeliveries(tx: Transaction, where: SQL | undefined): Promise<void> {
+export async function revokeDeliveries(
+  tx: Transaction,
+  where: SQL | undefined,
+  { reason, at }: Ending,
+): Promise<void> {
   const ids = tx.select({ id: deliveries.id }).from(deliveries).where(where);
   await tx.delete(links).where(inArray(links.deliveryId, ids));
   await tx.update(deliveryWraps).set({ envelope: null }).where(inArray(deliveryWraps.id, ids));
-  await tx
+  const ended = await tx
     .update(deliveries)
     .set({ status: 'revoked', failReason: null, renewsAt: null, round: sql`${deliveries.round} + 1` })
-    .where(where);
+    .where(and(where, ne(deliveries.status, 'revoked')))
+    .returning({ id: deliveries.id, round: deliveries.round });
+  await recordEvents(
+    tx,
+    at,
+    ended.map((row) => ({ ...row, kind: 'ended', reason })),
+  );
 }
 
-/** Revokes deliveries for good, dropping their wraps. Their lines in the log remain. */
-export async function endDeliveries(tx: Transaction, where: SQL | undefined): Promise<void> {
-  await revokeDeliveries(tx, where);
+/** Revokes deliveries for good, dropping their wraps. Their histories remain. */
+export async function endDeliveries(tx: Transaction, where: SQL | undefined, ending: Ending): Promise<void> {
+  await revokeDeliveries(tx, where, ending);
   await dropWraps(tx, where);
 }
 

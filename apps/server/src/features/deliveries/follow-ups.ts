@@ -3,6 +3,7 @@ import { lockOwners } from '../accounts/owner-lock';
 import { among, updateRows } from '../../platform/database/many-rows';
 import type { Duty } from '../../platform/feature';
 import { DAY, later } from '../../platform/time';
+import { recordEvents } from './history';
 import { REMINDER_DAYS } from './link-mail';
 import { tellOfSilence } from './link-notices';
 import { queueLinkMail } from './posting';
@@ -56,6 +57,11 @@ export const followUpDeliveries: Duty = {
       const steps = (await tx.select().from(deliveries).where(inBatch)).map((row) => followUp(row, now));
       await updateRows(tx, deliveries, ['status', 'followUpAt'], steps);
       const taking = (wanted: Step['step']) => steps.filter(({ step }) => step === wanted);
+      await recordEvents(
+        tx,
+        now,
+        taking('expiry').map((row) => ({ ...row, kind: 'expired' })),
+      );
       await queueLinkMail(context, tx, taking('reminder'), 'reminder');
       await queueLinkMail(context, tx, taking('last_reminder'), 'last_reminder');
       await mailAgain(context, tx, taking('renewal'), 'renewal');

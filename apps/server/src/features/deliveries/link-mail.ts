@@ -1,7 +1,7 @@
 import { LINK_DAYS } from '@sealpost/contract';
 import type { Occasion } from '../../platform/mail/courier';
 import type { Queued } from '../../platform/outbox/lane';
-import { DAY, later } from '../../platform/time';
+import { DAY, HOUR, later } from '../../platform/time';
 import type { StoredDelivery } from './tables';
 
 /** A queued mail with a link. The token is made only when it is sent. */
@@ -14,7 +14,12 @@ export interface LinkMail extends Queued {
 
 export const REMINDER_DAYS = { reminder: 7, last_reminder: 23 } as const;
 
+/** How long a recipient has, after entering the code, before the owner hears that it has not opened. */
+export const STUCK_AFTER_MS = HOUR;
+
 export const isReminder = ({ occasion }: LinkMail) => occasion in REMINDER_DAYS;
+
+export const firstReminderAt = (sentAt: Date) => later(sentAt, REMINDER_DAYS.reminder * DAY);
 
 export const isUnsent = ({ status }: Pick<StoredDelivery, 'status'>) =>
   status === 'pending' || status === 'failed';

@@ -8,7 +8,7 @@ import { countUse } from '../../platform/operations/rate-counts';
 import { DAY, later, MINUTE } from '../../platform/time';
 import { notifyOwner } from '../accounts/notices';
 import { defineOwnerMail } from '../accounts/owner-mail';
-import { REMINDER_DAYS } from './link-mail';
+import { REMINDER_DAYS, STUCK_AFTER_MS } from './link-mail';
 import { deliveries, isSend, type StoredDelivery } from './tables';
 
 /** The links of one send go out within moments of each other, and make one notice. */
@@ -21,12 +21,34 @@ const sendsWhere = (db: Database, ownerId: string, ...conditions: SQL[]) =>
     .where(and(eq(deliveries.ownerId, ownerId), isSend, ...conditions))
     .orderBy(desc(deliveries.sentAt));
 
-const listed = (rows: StoredDelivery[]) => ({
-  list: uniq(rows.map((row) => `${row.address}, sent on ${formatDay(row.sentAt ?? row.createdAt, 'UTC')}`)),
-});
+function lineOf({ address, sentAt, createdAt, codeEnteredAt }: StoredDelivery): string {
+  const sent = `${address}, sent on ${formatDay(sentAt ?? createdAt, 'UTC')}`;
+  return codeEnteredAt ? `${sent}. It arrived, and its code was entered.` : sent;
+}
 
-const WHAT_TO_DO =
-  'The email may have bounced or gone to spam, so it is worth asking them. If an address is wrong, correct it under People, then choose Resend under Activity.';
+const listed = (rows: StoredDelivery[]) => ({ list: uniq(rows.map(lineOf)) });
+
+const IF_LOST =
+  'An email that nobody has acted on may have bounced or gone to spam, so it is worth asking them. If an address is wrong, correct it under People, then choose Resend under Activity.';
+const IF_STUCK =
+  'If it needs a key card, they may not have theirs: print it again from their page under People, and hand it over on paper. Otherwise they may have left the page too soon, so it is worth asking them.';
+
+const whatToDo = (rows: StoredDelivery[]) =>
+  uniq(rows.map(({ codeEnteredAt }) => (codeEnteredAt ? IF_STUCK : IF_LOST)));
+
+const stuckMail = defineOwnerMail('link-stuck', async ({ db, clock }, ownerId) => {
+  const entered = lte(deliveries.codeEnteredAt, later(clock.now(), TOGETHER_MS - STUCK_AFTER_MS));
+  const rows = await sendsWhere(db, ownerId, eq(deliveries.status, 'sent'), entered);
+  if (rows.length === 0) return null;
+  return {
+    subject: 'Someone has not been able to open a package',
+    blocks: [
+      'A package of yours has been reached, but has not opened. Its link went to:',
+      listed(rows),
+      IF_STUCK,
+    ],
+  };
+});
 
 const unopenedMail = defineOwnerMail('link-unopened', async ({ db, clock }, ownerId) => {
   const aWeekAgo = later(clock.now(), TOGETHER_MS - REMINDER_DAYS.reminder * DAY);
@@ -37,7 +59,7 @@ const unopenedMail = defineOwnerMail('link-unopened', async ({ db, clock }, owne
     blocks: [
       'A week or more has passed, and nobody has opened the link that went to:',
       listed(rows),
-      WHAT_TO_DO,
+      ...whatToDo(rows),
     ],
   };
 });
@@ -58,7 +80,7 @@ const expiredMail = defineOwnerMail('link-expired', async ({ db, clock }, ownerI
       'Nobody opened the link that went to:',
       listed(recent),
       'Nothing is lost: whoever finds that email can still ask for a new link.',
-      WHAT_TO_DO,
+      ...whatToDo(recent),
     ],
   };
 });
@@ -72,7 +94,7 @@ const renewalMail = defineOwnerMail('renewal-asked', async ({ db }, ownerId) => 
   return {
     subject: 'Someone has asked for a new link',
     blocks: [
-      'A package of yours was opened, and its link has since ended. Unless you refuse, a new link goes to the same address:',
+      'The link to a package of yours has ended, after its code was entered, so it may have been read. Unless you refuse, a new link goes to the same address:',
       { list },
       'If that is fine, there is nothing to do. Under Activity you can send it now, or refuse.',
     ],
@@ -88,10 +110,12 @@ export async function tellOfRenewal(
   await renewalMail.queue(context, tx, [{ ownerId }]);
 }
 
+const SILENCE_MAILS = { link_unopened: unopenedMail, link_stuck: stuckMail, link_expired: expiredMail };
+
 export async function tellOfSilence(
   context: Context,
   tx: Transaction,
-  kind: 'link_unopened' | 'link_expired',
+  kind: keyof typeof SILENCE_MAILS,
   rows: StoredDelivery[],
 ) {
   const untold = [];
@@ -100,5 +124,5 @@ export async function tellOfSilence(
     if (count === 1) untold.push({ ownerId, packageId, kind });
   }
   await notifyOwner(context, tx, ...untold);
-  await (kind === 'link_unopened' ? unopenedMail : expiredMail).queue(context, tx, untold);
+  await SILENCE_MAILS[kind].queue(context, tx, untold);
 }

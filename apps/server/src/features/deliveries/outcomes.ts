@@ -3,10 +3,10 @@ import type { Context, Transaction } from '../../platform/context';
 import { among, updateRows } from '../../platform/database/many-rows';
 import type { MailTry } from '../../platform/outbox/lane';
 import { isPastQuickRetries, type Outcome } from '../../platform/outbox/retries';
-import { DAY, later } from '../../platform/time';
 import { lockOwners } from '../accounts/owner-lock';
 import { tellOfFailures } from './failure-notice';
-import { expiryOfLinkSent, isReminder, isStillWanted, type LinkMail, REMINDER_DAYS } from './link-mail';
+import { type Happening, recordEvents } from './history';
+import { expiryOfLinkSent, firstReminderAt, isReminder, isStillWanted, type LinkMail } from './link-mail';
 import { deliveries, type StoredDelivery } from './tables';
 
 const REASONS: Partial<Record<Outcome, FailReason>> = {
@@ -25,7 +25,7 @@ function afterTry(
   if (outcome === 'accepted') {
     // A preview has had both from the start.
     const expiresAt = before.expiresAt ?? expiryOfLinkSent(now);
-    const followUpAt = before.followUpAt ?? later(now, REMINDER_DAYS.reminder * DAY);
+    const followUpAt = before.followUpAt ?? firstReminderAt(now);
     return { ...before, status: 'sent', failReason: null, sentAt: now, expiresAt, followUpAt };
   }
   const failReason = REASONS[outcome];
@@ -40,18 +40,32 @@ function afterTry(
   return { ...before, failReason: reason === 'item_damaged' ? reason : null };
 }
 
+/** A mail that went belongs in the history even if a revoke or a visit has overtaken it meanwhile. */
+function happeningOf({ mail, outcome }: MailTry & { mail: LinkMail }): Happening[] {
+  const { deliveryId: id, round, occasion } = mail;
+  if (outcome === 'accepted') {
+    const kind = isReminder(mail) ? 'reminded' : occasion === 'renewal' ? 'renewed' : 'mailed';
+    return [{ id, round, kind }];
+  }
+  const reason = REASONS[outcome];
+  return reason && !isReminder(mail) ? [{ id, round, kind: 'failed', reason }] : [];
+}
+
 /** Writes down how the mail of deliveries fared, and tells owners of new failures. */
 export async function recordTries(
   context: Context,
   tx: Transaction,
   tries: (MailTry & { mail: LinkMail })[],
 ) {
-  // A reminder's link has already arrived, so how it fares changes nothing.
-  const telling = tries.filter(({ mail }) => !isReminder(mail));
-  const mails = telling.map(({ mail }) => mail);
-  await lockOwners(tx, mails);
+  await lockOwners(
+    tx,
+    tries.map(({ mail }) => mail),
+  );
   const now = context.clock.now();
-  const ids = mails.map(({ deliveryId }) => deliveryId);
+  await recordEvents(tx, now, tries.flatMap(happeningOf));
+  // A reminder's link has already arrived, so how it fares changes nothing else.
+  const telling = tries.filter(({ mail }) => !isReminder(mail));
+  const ids = telling.map(({ mail }) => mail.deliveryId);
   const rows = await tx.select().from(deliveries).where(among(deliveries.id, ids));
   const byId = new Map(rows.map((row) => [row.id, row]));
 

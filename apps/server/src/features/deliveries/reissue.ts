@@ -24,6 +24,7 @@ export async function mailAgain(
       failures: 0,
       failReason: null,
       sentAt: null,
+      codeEnteredAt: null,
       expiresAt: null,
       renewsAt: null,
       followUpAt: null,

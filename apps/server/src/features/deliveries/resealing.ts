@@ -8,6 +8,7 @@ import type { Context, Database, Transaction } from '../../platform/context';
 import { type AddressBook, requireCourierKey } from '../packages/checks';
 import { packageRecipients } from '../packages/tables';
 import { revokeDeliveries } from './ending';
+import { beginMailings } from './history';
 import { isUnsent } from './link-mail';
 import { mailAgain } from './reissue';
 import { awaitsSending, deliveries, deliveryWraps, isSend, snapshots, type StoredDelivery } from './tables';
@@ -78,8 +79,10 @@ export async function followAddresses(
     .where(and(among(recipientId, personIds), isSend, ne(status, 'revoked')));
   const astray = open.filter((row) => row.address !== book.get(row.recipientId ?? '')?.email);
   if (astray.length === 0) return;
-  await revokeDeliveries(tx, among(id, astray));
+  const at = context.clock.now();
+  await revokeDeliveries(tx, among(id, astray), { reason: 'address_changed', at });
   const following = astray.filter((row) => isUnsent(row) && row.stillIn !== null);
   await resealDeliveries(context, tx, following, sealings, book);
   await mailAgain(context, tx, following, 'delivery');
+  await beginMailings(tx, following, { cause: 'new_address', at });
 }

@@ -63,6 +63,8 @@ export const deliveries = pgTable(
     failures: integer('failures').notNull().default(0),
     createdAt: instant('created_at').notNull(),
     sentAt: instant('sent_at'),
+    /** The first time in this round. */
+    codeEnteredAt: instant('code_entered_at'),
     openedAt: instant('opened_at'),
     expiresAt: instant('expires_at'),
     /** When a new link that was asked for goes, unless the owner refuses. */
@@ -76,6 +78,9 @@ export const deliveries = pgTable(
     index().on(table.recipientId),
     index().on(table.followUpAt),
     index('deliveries_await_mail_server').on(table.createdAt).where(awaitsMailServer),
+    index('deliveries_unsent')
+      .on(table.ownerId)
+      .where(sql`sent_at is null`),
     index('deliveries_pending')
       .on(table.id)
       .where(sql`status = 'pending'`),

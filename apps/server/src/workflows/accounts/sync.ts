@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import type { Context } from '../../platform/context';
 import { itemRows } from '../../features/items/rows';
 import { serverInfo } from '../operations/server-info';
-import { packageRows } from '../../features/packages/rows';
+import { packageRows } from '../packages/rows';
 import { personRows } from '../people/rows';
 import { verificationRows } from '../../features/verification/rows';
 import { findOwner } from '../../features/accounts/account';

@@ -144,7 +144,10 @@ const deleteItemAgain: Step = async (replay, { subject: id }) => {
     // In the backup it is all that some package holds.
     await pauseForReview(replay, 'it has an item that was deleted', ({ itemIds }) => itemIds.includes(id));
     await withOwner(context, ownerId, (tx) =>
-      revokeDeliveries(tx, and(eq(deliveries.ownerId, ownerId), holds(tx, id))),
+      revokeDeliveries(tx, and(eq(deliveries.ownerId, ownerId), holds(tx, id)), {
+        reason: 'restored',
+        at: context.clock.now(),
+      }),
     );
     replay.note(`item ${id}  comes back, with its links revoked`);
   }

@@ -5,6 +5,7 @@ import { lanes } from '../../platform/outbox/outbox';
 import {
   listDeliveries,
   listLinkHolders,
+  listSentItems,
   resendDelivery,
   revokeDelivery,
 } from '../../features/deliveries/activity';
@@ -12,12 +13,24 @@ import { followUpDeliveries } from '../../features/deliveries/follow-ups';
 import { forgetCountedMails } from '../../features/people/mail-cap';
 import { postLinks } from '../../features/deliveries/posting';
 import { listSnapshots } from '../../features/deliveries/resealing';
+import { checkStuck } from '../../features/deliveries/stuck';
 import { setMailStopped, summariseStop } from './stop-link';
-import { enterLinkCode, linkBlob, linkContents, renewLink, requestLinkCode, summariseLink } from './visits';
+import {
+  enterLinkCode,
+  linkBlob,
+  linkContents,
+  markOpened,
+  renewLink,
+  requestLinkCode,
+  summariseLink,
+} from './visits';
 
 export const deliveriesFeature: Feature = {
   routes: [
     serve(routes.listDeliveries, ({ db }, { session, query }) => listDeliveries(db, session.ownerId, query)),
+    serve(routes.listSentItems, ({ db }, { session, params }) =>
+      listSentItems(db, session.ownerId, params.id),
+    ),
     serve(routes.listLinkHolders, ({ db }, { session, query }) =>
       listLinkHolders(db, session.ownerId, query),
     ),
@@ -25,7 +38,7 @@ export const deliveriesFeature: Feature = {
       listSnapshots(db, session.ownerId, query.deliveryId),
     ),
     serve(routes.resendDelivery, (context, { session, params, body }) =>
-      resendDelivery(context, session.ownerId, params.id, body.sealing),
+      resendDelivery(context, session.ownerId, params.id, body),
     ),
     serve(routes.revokeDelivery, (context, { session, params }) =>
       revokeDelivery(context, session.ownerId, params.id),
@@ -37,6 +50,7 @@ export const deliveriesFeature: Feature = {
       enterLinkCode(context, params.token, body.code),
     ),
     serve(routes.getLinkContents, (context, { params, pass }) => linkContents(context, params.token, pass)),
+    serve(routes.markLinkOpened, (context, { params, pass }) => markOpened(context, params.token, pass)),
     serve(routes.getLinkBlob, (context, { params, pass }) =>
       linkBlob(context, params.token, pass, params.itemId),
     ),
@@ -46,6 +60,6 @@ export const deliveriesFeature: Feature = {
     serve(routes.setMailStopped, (context, { params, body }) => setMailStopped(context, params.token, body)),
   ],
   duties: [followUpDeliveries],
-  jobs: [postLinks, lanes.urgent, lanes.ordinary],
+  jobs: [postLinks, checkStuck, lanes.urgent, lanes.ordinary],
   chores: [forgetCountedMails],
 };

@@ -19,10 +19,12 @@ import { maskedAddress } from '../../platform/mail/masked-address';
 import { heldSince } from '../../platform/operations/hold';
 import { DAY, HOUR, later } from '../../platform/time';
 import { isOwnerGone } from '../../features/verification/reports';
-import { expiryOfLinkSent } from '../../features/deliveries/link-mail';
+import { mayHaveBeenRead, recordEvents } from '../../features/deliveries/history';
+import { expiryOfLinkSent, firstReminderAt, STUCK_AFTER_MS } from '../../features/deliveries/link-mail';
 import { tellOfRenewal } from '../../features/deliveries/link-notices';
 import { mailAgain } from '../../features/deliveries/reissue';
 import { selectSnapshotItems, selectWhole } from '../../features/deliveries/snapshots';
+import { checkStuck } from '../../features/deliveries/stuck';
 import { deliveries, links, snapshotItems } from '../../features/deliveries/tables';
 
 const invalid = () => new Refusal('link_invalid', { canRenew: false });
@@ -50,12 +52,12 @@ const itemsBehind = (db: Database, { snapshot }: Link, itemIds?: string[]) =>
     and(eq(snapshotItems.snapshotId, snapshot.id), itemIds && among(items.id, itemIds)),
   );
 
-/** The owner has a say only over a second look at what was opened, and only while they are there to have it. */
+/** The owner has a say only over a second look at what may have been read, and only while they are there to have it. */
 async function needsOwner(db: Database, { delivery, expiresAt }: Link, now: Date): Promise<boolean> {
-  const { status, openedAt, ownerId } = delivery;
+  const { id, codeEnteredAt, ownerId } = delivery;
   // A renewal has been granted, and its mail may have been lost.
-  const isGranted = status !== 'opened' && (delivery.expiresAt === null || now < expiresAt);
-  return openedAt !== null && !isGranted && !(await isOwnerGone(db, ownerId));
+  const isGranted = codeEnteredAt === null && (delivery.expiresAt === null || now < expiresAt);
+  return !isGranted && (await mayHaveBeenRead(db, id)) && !(await isOwnerGone(db, ownerId));
 }
 
 async function liveLink({ db, clock }: Context, token: string): Promise<Link> {
@@ -121,12 +123,36 @@ export async function enterLinkCode(
   const granted = await exchangeCode(context, link.subject, code);
   await withLink(context, token, link, async (tx, { isLive, delivery, sentAt, expiresAt }, now) => {
     if (!isLive) throw invalid();
+    await recordEvents(tx, now, [{ ...delivery, kind: 'code_entered' }]);
+    if (delivery.codeEnteredAt) return;
+    // The mail has arrived, whatever its mail server said.
+    const followUpAt = delivery.followUpAt ?? firstReminderAt(sentAt);
     await tx
       .update(deliveries)
-      .set({ status: 'opened', failReason: null, sentAt, expiresAt, openedAt: delivery.openedAt ?? now })
+      .set({ status: 'sent', failReason: null, sentAt, expiresAt, followUpAt, codeEnteredAt: now })
       .where(eq(deliveries.id, delivery.id));
+    const { id, ownerId, round, occurrence } = delivery;
+    if (occurrence !== null)
+      await context.jobs.add(tx, checkStuck, [{ id, ownerId, round }], later(now, STUCK_AFTER_MS));
   });
   return granted;
+}
+
+/** Only the recipient's browser can tell that the package has been decrypted. */
+export async function markOpened(context: Context, token: string, pass: string): Promise<void> {
+  await withLink(
+    context,
+    token,
+    await openedLink(context, token, pass),
+    async (tx, { isLive, delivery }, now) => {
+      if (!isLive) throw invalid();
+      await recordEvents(tx, now, [{ ...delivery, kind: 'opened' }]);
+      await tx
+        .update(deliveries)
+        .set({ status: 'opened', openedAt: delivery.openedAt ?? now })
+        .where(eq(deliveries.id, delivery.id));
+    },
+  );
 }
 
 export async function linkContents(context: Context, token: string, pass: string): Promise<LinkContents> {
@@ -166,7 +192,10 @@ export async function renewLink(context: Context, token: string): Promise<Renewa
     if (await needsOwner(tx, link, now)) {
       const renewsAt = delivery.renewsAt ?? later(now, RENEWAL_WAIT_DAYS * DAY);
       await tx.update(deliveries).set({ renewsAt, followUpAt: renewsAt }).where(eq(deliveries.id, id));
-      if (!delivery.renewsAt) await tellOfRenewal(context, tx, delivery);
+      if (!delivery.renewsAt) {
+        await recordEvents(tx, now, [{ ...delivery, kind: 'renewal_asked' }]);
+        await tellOfRenewal(context, tx, delivery);
+      }
       return { renewsAt: renewsAt.toISOString() };
     }
     const justSent = sentAt !== null && now < later(sentAt, HOUR);

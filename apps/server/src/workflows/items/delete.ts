@@ -9,7 +9,7 @@ import { detachItem } from '../packages/dependents';
 export const deleteItem = (context: Context, ownerId: string, id: string) =>
   withOwner(context, ownerId, async (tx) => {
     await findItem(tx, ownerId, id);
-    await detachItem(tx, ownerId, id);
+    await detachItem(tx, ownerId, id, context.clock.now());
     await discardVersions(context, tx, eq(itemVersions.itemId, id));
     await tx.delete(items).where(eq(items.id, id));
   });

@@ -23,12 +23,13 @@ import {
 } from '../../features/packages/checks';
 import { storeContents } from '../../features/packages/contents';
 import { createDrafts } from '../../features/packages/drafts';
-import { packageFor, packageRow, type PackageTarget } from '../../features/packages/rows';
+import { packageFor, type PackageTarget } from '../../features/packages/rows';
 import { packages } from '../../features/packages/tables';
 import { settleMovedRepeats } from '../../features/packages/zone-rules';
 import type { Context, Transaction } from '../../platform/context';
 import { watchAddresses } from './address-checks';
 import { storeOutcomes } from './outcomes';
+import { packageRow } from './rows';
 
 type OwnerChange =
   Exclude<PackageChange, { kind: 'edit' | 'people' | 'time' }> | { kind: 'edit'; schedule: PackageFields };
@@ -106,7 +107,8 @@ export async function storeChange(
   if (sealing || kind === 'edit' || own.deleted)
     await storeContents(tx, [{ ...after, packageId: id, sealing }]);
   if (kind === 'activate') await watchAddresses(tx, ownerId, now);
-  if (own.deleted) await endDeliveries(tx, eq(deliveries.packageId, id));
+  if (own.deleted)
+    await endDeliveries(tx, eq(deliveries.packageId, id), { reason: 'package_deleted', at: now });
   await storeOutcomes(context, tx, [{ ...outcome, before, after }], birthDates, now);
 }
 

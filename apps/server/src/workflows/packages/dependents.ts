@@ -13,7 +13,12 @@ function requireUnused(needing: { id: string }[]): void {
 }
 
 /** Call it before deleting a person. Refuses while a live package needs them, and otherwise ends their links. */
-export async function detachPerson(tx: Transaction, ownerId: string, personId: string): Promise<void> {
+export async function detachPerson(
+  tx: Transaction,
+  ownerId: string,
+  personId: string,
+  at: Date,
+): Promise<void> {
   const receiving = await tx
     .select({ id: packageRecipients.packageId })
     .from(packageRecipients)
@@ -21,11 +26,14 @@ export async function detachPerson(tx: Transaction, ownerId: string, personId: s
   const receives = new Set(receiving.map(({ id }) => id));
   const live = (await storedPackages(tx, ownerId)).filter(({ state }) => isLive(state));
   requireUnused(live.filter((row) => receives.has(row.id) || peopleIn(row.conditionTree).includes(personId)));
-  await endDeliveries(tx, and(eq(deliveries.ownerId, ownerId), eq(deliveries.recipientId, personId)));
+  await endDeliveries(tx, and(eq(deliveries.ownerId, ownerId), eq(deliveries.recipientId, personId)), {
+    reason: 'person_deleted',
+    at,
+  });
 }
 
 /** Call it before deleting an item. Refuses for a live package's last item, and ends links that would be left empty. */
-export async function detachItem(tx: Transaction, ownerId: string, itemId: string): Promise<void> {
+export async function detachItem(tx: Transaction, ownerId: string, itemId: string, at: Date): Promise<void> {
   const holding = tx
     .select({ id: packageItems.packageId })
     .from(packageItems)
@@ -45,5 +53,8 @@ export async function detachItem(tx: Transaction, ownerId: string, itemId: strin
       .groupBy(packages.id)
       .having(eq(count(), 1)),
   );
-  await endDeliveries(tx, and(eq(deliveries.ownerId, ownerId), holdsOnly(tx, itemId)));
+  await endDeliveries(tx, and(eq(deliveries.ownerId, ownerId), holdsOnly(tx, itemId)), {
+    reason: 'items_deleted',
+    at,
+  });
 }

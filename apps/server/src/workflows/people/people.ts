@@ -8,7 +8,7 @@ import { followPersonChange, type PersonEdit } from './follow-change';
 import { personRows } from './rows';
 import { addressBookOf } from '../../features/packages/checks';
 import { detachPerson } from '../packages/dependents';
-import { packageRows } from '../../features/packages/rows';
+import { packageRows } from '../packages/rows';
 import { followNames } from '../../features/verification/review';
 import { storedPeople } from '../../features/people/rows';
 import { people, type Person } from '../../features/people/tables';
@@ -79,7 +79,7 @@ export const deletePerson = (context: Context, ownerId: string, id: string) =>
     const everyone = await storedPeople(tx, ownerId);
     if (!everyone.some((person) => person.id === id)) throw new Refusal('not_found');
     requireNobodyInCare(id, everyone);
-    await detachPerson(tx, ownerId, id);
+    await detachPerson(tx, ownerId, id, context.clock.now());
     await tx.delete(people).where(eq(people.id, id));
     await followNames(context, tx, ownerId);
   });

@@ -1,0 +1,42 @@
+import { type PackageRow, Refusal } from '@sealpost/contract';
+import { unsentOf } from '../../features/deliveries/unsent';
+import { withContents } from '../../features/packages/contents';
+import { type PackageTarget, storedPackages } from '../../features/packages/rows';
+import type { Database } from '../../platform/context';
+
+/** An owner's packages as their app sees them: all of them, or those of `ids`. */
+export async function packageRows(db: Database, ownerId: string, ids?: string[]): Promise<PackageRow[]> {
+  const stored = await withContents(db, await storedPackages(db, ownerId, ids));
+  const unsent = await unsentOf(db, ownerId, ids);
+  return stored.map((row) => ({
+    id: row.id,
+    revision: row.revision,
+    state: row.state,
+    deleted: row.deleted,
+    encRecord: row.encRecord,
+    conditionTree: row.conditionTree,
+    itemIds: row.itemIds,
+    recipientIds: row.recipientIds,
+    repeatContents: row.repeatContents,
+    keyCards: row.keyCards,
+    wrappedKeys: row.wrappedKeys,
+    courierKeyId: row.courierKeyId,
+    activatedAt: row.activatedAt?.toISOString() ?? null,
+    evaluatedUntil: row.evaluatedUntil?.toISOString() ?? null,
+    onceSent: row.onceSent,
+    manualAt: row.manualAt?.toISOString() ?? null,
+    quorumAt: row.quorumAt?.toISOString() ?? null,
+    deathConfirmed: row.deathConfirmed,
+    occurrence: row.occurrence,
+    sentItemIds: row.sentItemIds,
+    unsent: unsent.get(row.id),
+    createdAt: row.createdAt.toISOString(),
+    updatedAt: row.updatedAt.toISOString(),
+  }));
+}
+
+export async function packageRow(db: Database, { ownerId, id }: PackageTarget): Promise<PackageRow> {
+  const [row] = await packageRows(db, ownerId, [id]);
+  if (!row) throw new Refusal('not_found');
+  return row;
+}
