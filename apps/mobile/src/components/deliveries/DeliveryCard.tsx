@@ -1,8 +1,9 @@
 import { mailAddressOf } from '@sealpost/client';
 import { countOf, formatMoment } from '@sealpost/conditions';
-import type { Delivery, DeliveryStatus } from '@sealpost/contract';
+import type { Delivery } from '@sealpost/contract';
 import type { Tone } from '@sealpost/contract/colours';
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   Button,
@@ -12,6 +13,7 @@ import {
   Menu,
   Notice,
   Row,
+  Sheet,
   space,
   StateChip,
   Text,
@@ -22,22 +24,28 @@ import {
 import { useContents } from '@/hooks/useContents';
 import { useReader } from '@/hooks/useReader';
 import { useVault } from '@/hooks/useVault';
-import { deliveryLine } from '@/services/deliveryWords';
+import { deliveryLine, earlierVisits, standingOf, titlesLine } from '@/services/deliveryWords';
+import { DeliveryStory } from './DeliveryStory';
 
-export const STATUS_LOOKS: Record<DeliveryStatus, { label: string; tone: Tone; icon: IconName }> = {
+export const STATUS_LOOKS: Record<
+  ReturnType<typeof standingOf>,
+  { label: string; tone: Tone; icon: IconName }
+> = {
   pending: { label: 'Sending', tone: 'warning', icon: 'hourglass-outline' },
+  delayed: { label: 'Delayed', tone: 'error', icon: 'hourglass-outline' },
+  held: { label: 'Held', tone: 'error', icon: 'pause-circle-outline' },
   sent: { label: 'Sent', tone: 'primary', icon: 'paper-plane-outline' },
+  stuck: { label: 'Stuck', tone: 'warning', icon: 'key-outline' },
+  code_entered: { label: 'Code entered', tone: 'success', icon: 'mail-open-outline' },
   opened: { label: 'Opened', tone: 'success', icon: 'mail-open-outline' },
   failed: { label: 'Failed', tone: 'error', icon: 'alert-circle-outline' },
   expired: { label: 'Expired', tone: 'neutral', icon: 'time-outline' },
   revoked: { label: 'Revoked', tone: 'neutral', icon: 'close-circle-outline' },
 };
 
-const HELD = { label: 'Held', tone: 'error', icon: 'pause-circle-outline' } as const;
-
 interface DeliveryCardProps {
   delivery: Delivery;
-  /** On the package's own screen, the card names only the person and leads nowhere. */
+  /** On the package's own screen, the card names only the person and opens its history. */
   inPackage?: boolean;
   onChange: (delivery: Delivery) => void;
 }
@@ -47,15 +55,19 @@ export function DeliveryCard({ delivery, inPackage, onChange }: DeliveryCardProp
   const reader = useReader();
   const sent = useContents(({ packagesById }) => packagesById.get(delivery.packageId));
   const person = useContents(({ peopleById }) => peopleById.get(delivery.recipientId ?? ''));
-  const isHeld = delivery.status === 'pending' && delivery.failReason === 'item_damaged';
-  const { label, tone, icon } = isHeld ? HELD : STATUS_LOOKS[delivery.status];
+  const [showsHistory, setShowsHistory] = useState(false);
+  const { label, tone, icon } = STATUS_LOOKS[standingOf(delivery)];
+  const titles = vault.deliveries.firstTitles(delivery);
+  const isLive = delivery.status !== 'revoked';
+  const needsCard = isLive && delivery.history.at(-1)?.keyCard;
   const name = person?.name ?? delivery.address;
   const packageName = sent?.name ?? 'A package';
   const exists = sent !== undefined && !sent.deleted;
 
   const resend = useAction(async () => {
     const address = person && mailAddressOf(person, vault.contents.peopleById);
-    const message = `A new link goes to ${address}, and the earlier ones stop working.`;
+    const opening = sent?.keyCards ? 'It opens only with their key card.' : 'It needs no key card.';
+    const message = `A new link goes to ${address}, and the earlier ones stop working. ${opening}`;
     if (!(await confirm({ title: `Resend to ${name}?`, message, confirmLabel: 'Resend' }))) return;
     onChange(await vault.deliveries.resend(delivery));
     toast.success(`A new link is on its way to ${name}.`);
@@ -73,13 +85,15 @@ export function DeliveryCard({ delivery, inPackage, onChange }: DeliveryCardProp
       onChange(await vault.deliveries.revoke(delivery));
   });
 
-  const menu = exists && person && (
+  const heading = `${packageName} to ${name}`;
+  const menu = (
     <Menu
-      label={`Options for ${packageName} to ${name}`}
-      title={`${packageName} to ${name}`}
+      label={`Options for ${heading}`}
+      title={heading}
       items={[
-        { label: 'Resend', icon: 'refresh-outline', onPress: () => void resend.run() },
-        delivery.status !== 'revoked' && {
+        { label: 'History', icon: 'time-outline', onPress: () => setShowsHistory(true) },
+        delivery.canResend && { label: 'Resend', icon: 'refresh-outline', onPress: () => void resend.run() },
+        isLive && {
           label: 'Revoke',
           icon: 'close-circle-outline',
           danger: true,
@@ -96,7 +110,11 @@ export function DeliveryCard({ delivery, inPackage, onChange }: DeliveryCardProp
         tone={tone}
         title={inPackage ? name : packageName}
         action={menu}
-        onPress={exists && !inPackage ? () => router.push(`/package/${delivery.packageId}`) : undefined}
+        onPress={
+          exists && !inPackage
+            ? () => router.push(`/package/${delivery.packageId}`)
+            : () => setShowsHistory(true)
+        }
       >
         <Inline>
           <StateChip label={label} tone={tone} />
@@ -105,10 +123,26 @@ export function DeliveryCard({ delivery, inPackage, onChange }: DeliveryCardProp
             {inPackage ? '' : ` to ${name}`}
           </Text>
         </Inline>
+        {titles.length > 0 && (
+          <Text variant="small" numberOfLines={2}>
+            {titlesLine(titles, delivery.itemCount)}
+          </Text>
+        )}
         <Text variant="small" colour="muted">
           {deliveryLine(delivery, reader)}
+          {needsCard && standingOf(delivery) !== 'stuck' && ' Its link needs their key card.'}
         </Text>
+        {earlierVisits(delivery, reader).map((line, index) => (
+          <Text key={index} variant="small">
+            {line}
+          </Text>
+        ))}
       </Row>
+      {showsHistory && (
+        <Sheet title={heading} onClose={() => setShowsHistory(false)}>
+          <DeliveryStory delivery={delivery} />
+        </Sheet>
+      )}
       {delivery.renewsAt && (
         <View style={styles.request}>
           <Notice title={`${name} has asked for a new link`}>

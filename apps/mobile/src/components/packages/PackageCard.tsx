@@ -11,6 +11,7 @@ import { useReader } from '@/hooks/useReader';
 import { lookOf } from './look';
 import { countsOf, mayGoSooner, withoutDate } from './outlook';
 import { PackageChip } from './PackageChip';
+import { UnsentNote } from './UnsentNote';
 
 /** A package in a list. It opens the package. */
 export const PackageCard = memo(function PackageCard({ planned }: { planned: Package }) {
@@ -52,6 +53,7 @@ export const PackageCard = memo(function PackageCard({ planned }: { planned: Pac
           </Text>
         )}
       </Inline>
+      <UnsentNote planned={planned} />
     </Card>
   );
 });

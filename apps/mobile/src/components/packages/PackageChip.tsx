@@ -2,15 +2,21 @@ import type { Package } from '@sealpost/client';
 import { StateChip } from '@/components/kit';
 import { useContents } from '@/hooks/useContents';
 import { STATE_LOOK } from './look';
+import { unsentWords } from './unsent';
 
-/** A package's state. A report of the owner's death that can still be cancelled is never shown as plain "Active". */
-export function PackageChip({ planned: { id, state } }: { planned: Package }) {
+/**
+ * A package's state. It is never plain "Active" while a report of the owner's death can still be cancelled, and never
+ * "Delivered" while some of its mail has not gone.
+ */
+export function PackageChip({ planned }: { planned: Package }) {
+  const { id, state } = planned;
   const isReported = useContents(({ verifications }) =>
     verifications.some(({ packageId, cancellable }) => packageId === id && cancellable),
   );
+  const { label, tone } = (state === 'delivered' && unsentWords(planned)) || STATE_LOOK[state];
   return isReported && state === 'active' ? (
     <StateChip label="Death reported" tone="error" />
   ) : (
-    <StateChip {...STATE_LOOK[state]} />
+    <StateChip label={label} tone={tone} />
   );
 }

@@ -10,6 +10,7 @@ import {
   type Reader,
 } from '@sealpost/conditions';
 import { isLive, itemsToSend } from '@sealpost/contract';
+import { unsentWords } from './unsent';
 
 export const waitsForTap = ({ conditionTree, manualAt }: Package) =>
   manualAt === null && conditionsOfKind(conditionTree, 'manual').length > 0;
@@ -59,7 +60,8 @@ export function withoutDate(planned: Package): string {
   if (state === 'draft') return 'Not activated yet';
   if (state === 'paused') return 'Held until you resume it';
   if (hasRunOut(planned)) return 'Nothing left to send';
-  if (state !== 'active') return occurrence > 1 ? `Sent ${countOf(occurrence, 'time')}` : 'Sent';
+  if (state !== 'active')
+    return unsentWords(planned)?.line ?? (occurrence > 1 ? `Sent ${countOf(occurrence, 'time')}` : 'Sent');
   const onDeath = conditionsOfKind(conditionTree, 'death').length > 0;
   if (!waitsForTap(planned)) return onDeath ? 'Kept until after your death' : 'Waits for its conditions';
   if (!onDeath) return 'Waits for you to send it';
@@ -67,5 +69,10 @@ export function withoutDate(planned: Package): string {
   return isEither ? 'When you say, or after your death' : 'Waits for its conditions';
 }
 
-export const countsOf = ({ itemIds, recipientIds }: Pick<Package, 'itemIds' | 'recipientIds'>) =>
-  `${countOf(itemIds.length, 'item')} · ${countOf(recipientIds.length, 'recipient')}`;
+export const countsOf = ({ state, itemIds, recipientIds }: Package) =>
+  [
+    state === 'delivered' && itemIds.length === 0 ? 'Items deleted' : countOf(itemIds.length, 'item'),
+    state === 'delivered' && recipientIds.length === 0
+      ? 'Recipients deleted'
+      : countOf(recipientIds.length, 'recipient'),
+  ].join(' · ');

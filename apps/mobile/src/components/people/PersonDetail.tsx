@@ -3,6 +3,7 @@ import { deletePerson, whatKeeps, type Person } from '@sealpost/client';
 import { useState } from 'react';
 import { DeliveryHistory } from '@/components/deliveries/DeliveryHistory';
 import { Button, Column, goBack, Notice, Screen, SectionHeading, Text, useAction } from '@/components/kit';
+import { KeyCards } from '@/components/packages/cards/KeyCards';
 import { PackageCard } from '@/components/packages/PackageCard';
 import { useContents } from '@/hooks/useContents';
 import { openPlan } from '@/hooks/usePackagePlan';
@@ -61,6 +62,10 @@ export function PersonDetail({ person }: { person: Person }) {
         ))}
       </Column>
       <DeliveryHistory title="Sent so far" recipientId={person.id} />
+      <Column gap="sm">
+        <SectionHeading title="Key card" />
+        <KeyCards recipientIds={[person.id]} />
+      </Column>
       {triedToDelete && kept ? (
         <Notice kind="error" title={`${person.name} can’t be deleted yet`}>
           {kept}

@@ -62,8 +62,8 @@ export function KeyCards({ recipientIds }: { recipientIds: string[] }) {
         >
           <KeyCardFace card={keyCardOf(vault, shown)} />
           <Text variant="small" colour="muted">
-            Hand it over on paper, never by email. This one card opens all that you send {shown.name}, and you
-            can print it again at any time.
+            Hand it over on paper, never by email. This one card fits all that you send {shown.name} with a
+            key card, and you can print it again at any time from their page.
           </Text>
         </Sheet>
       )}

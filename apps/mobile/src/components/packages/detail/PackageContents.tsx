@@ -48,7 +48,13 @@ export function PackageContents({ planned }: { planned: Package }) {
           />
         )}
       >
-        {items.length === 0 && <Row icon="file-tray-outline" tone="neutral" title="Nothing inside" />}
+        {items.length === 0 && (
+          <Row
+            icon="file-tray-outline"
+            tone="neutral"
+            title={planned.state === 'draft' ? 'Nothing inside' : 'All that it held has been deleted'}
+          />
+        )}
       </LongCard>
       {planned.note || planned.greeting ? (
         <Card>

@@ -83,7 +83,9 @@ export function PackageDetail({ planned }: { planned: Package }) {
 
           {planned.keyCards && (
             <Column>
-              <SectionHeading title="Opens only with a key card" />
+              <SectionHeading
+                title={planned.occurrence > 0 ? 'Key cards, for each new link' : 'Opens only with a key card'}
+              />
               <KeyCards recipientIds={recipientIds} />
             </Column>
           )}

@@ -36,7 +36,13 @@ export function Recipients({ planned }: { planned: Package }) {
         );
       }}
     >
-      {recipients.length === 0 && <Row icon="people-outline" tone="neutral" title="Nobody yet" />}
+      {recipients.length === 0 && (
+        <Row
+          icon="people-outline"
+          tone="neutral"
+          title={planned.state === 'draft' ? 'Nobody yet' : 'Everyone it was for has been deleted'}
+        />
+      )}
     </LongCard>
   );
 }

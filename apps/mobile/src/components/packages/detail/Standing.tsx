@@ -8,6 +8,7 @@ import { useReader } from '@/hooks/useReader';
 import { lookOf } from '../look';
 import { countsOf, leadToDate, twoClocks, withoutDate } from '../outlook';
 import { PackageChip } from '../PackageChip';
+import { UnsentNote } from '../UnsentNote';
 
 /** The top of a package's page: what it is, and when it next goes. */
 export function Standing({ planned }: { planned: Package }) {
@@ -44,6 +45,7 @@ export function Standing({ planned }: { planned: Package }) {
       ) : (
         <Text variant="section">{withoutDate(planned)}</Text>
       )}
+      <UnsentNote planned={planned} />
     </Card>
   );
 }

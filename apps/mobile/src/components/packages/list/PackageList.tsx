@@ -57,7 +57,10 @@ export function PackageList() {
                   onChange={setChosen}
                   options={[
                     { value: 'all', label: 'All' },
-                    ...states.map((value) => ({ value, label: STATE_LOOK[value].label })),
+                    ...states.map((value) => ({
+                      value,
+                      label: value === 'delivered' ? 'Finished' : STATE_LOOK[value].label,
+                    })),
                   ]}
                 />
               )}
