@@ -16,6 +16,7 @@ const WHOLE_FILES = [
   'e2e/api/backups.',
   'e2e/api/bad-requests.',
   'e2e/api/damage.',
+  'e2e/api/history.',
   'e2e/api/isolation.',
   'e2e/api/journal.',
   'e2e/api/leaks.',
@@ -27,6 +28,7 @@ const WHOLE_FILES = [
   'e2e/api/release-races.',
   'e2e/api/uploads.',
   'e2e/services/',
+  'e2e/stored-vault/delivery-history.',
   'e2e/stored-vault/stops-and-envelopes.',
   'e2e/stored-vault/stored-vault.',
 ];

@@ -49,6 +49,7 @@ const notices = {
 } satisfies Record<string, (shown: Addresses) => [string, ...string[]]>;
 
 export type SecurityEvent = keyof typeof notices;
+export const SECURITY_EVENTS = Object.keys(notices);
 
 /** It holds its address, which may belong to no account by the time that it is sent. */
 const securityMail = defineMail<{ event: SecurityEvent; to: string; shown: Addresses }>({

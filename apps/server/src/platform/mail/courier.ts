@@ -3,7 +3,7 @@ import { idSchema, instantSchema } from '@sealpost/contract';
 import * as z from 'zod';
 
 /** Why a link is being mailed. */
-const OCCASIONS = ['delivery', 'resend', 'renewal', 'reminder', 'last_reminder', 'preview'] as const;
+export const OCCASIONS = ['delivery', 'resend', 'renewal', 'reminder', 'last_reminder', 'preview'] as const;
 export type Occasion = (typeof OCCASIONS)[number];
 
 // The vault chooses these parts of a link, so they must not be able to lead the secret anywhere else.

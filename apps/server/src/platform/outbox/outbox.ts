@@ -34,6 +34,8 @@ interface QueuedLetter extends Queued {
 
 const kinds = new Map<string, MailKind<unknown>>();
 
+export const mailKindNames = () => [...kinds.keys()];
+
 async function draftOf(context: Context, { kind: name, data, messageId, failures }: QueuedLetter) {
   const kind = kinds.get(name);
   if (!kind) throw new Error(`No mail is called ${name}.`);
