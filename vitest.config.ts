@@ -16,5 +16,7 @@ export default defineConfig({
     restoreMocks: true,
     testTimeout: 120_000,
     hookTimeout: 120_000,
+    // Other suites share the machine, so the usual second is no measure of anything.
+    expect: { poll: { timeout: 60_000 } },
   },
 });

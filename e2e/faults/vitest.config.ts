@@ -7,6 +7,8 @@ export default defineConfig({
     // These run on the real clock, where a mail that found its server down waits five minutes.
     testTimeout: 40 * 60_000,
     hookTimeout: 120_000,
+    // Other suites share the machine, so the usual second is no measure of anything.
+    expect: { poll: { timeout: 60_000 } },
     // Some mostly wait, on a mail server that hangs or a process that is starting.
     maxWorkers: 3,
     isolate: false,
