@@ -1,9 +1,9 @@
 import { isRefusal, type RefusalDetails } from '@sealpost/contract/links';
 import type { ComponentChildren } from 'preact';
-import { useLayoutEffect, useRef } from 'preact/hooks';
+import { useEffect, useLayoutEffect, useRef, useState } from 'preact/hooks';
 import { Button } from './controls';
 import { Icon, type IconName } from './Icon';
-import { useLoaded } from './use-task';
+import { LinkEnded, useLoaded } from './use-task';
 import { messageOf } from './wording';
 
 interface ScreenProps {
@@ -59,6 +59,33 @@ export const Waiting = () => (
   </p>
 );
 
+const SLOW_AFTER_MS = 10_000;
+
+/** The request is left to run, since a slow line may yet bring its answer. */
+function WaitingWithRetry({ onRetry }: { onRetry: () => unknown }) {
+  const [isSlow, setSlow] = useState(false);
+  useEffect(() => {
+    if (isSlow) return;
+    const timer = setTimeout(() => setSlow(true), SLOW_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [isSlow]);
+  function retry() {
+    setSlow(false);
+    onRetry();
+  }
+  return (
+    <div class="stack">
+      <Waiting />
+      {isSlow && (
+        <>
+          <Notice tone="info">This is taking longer than it should. Check your connection.</Notice>
+          <Button onPress={retry}>Try again</Button>
+        </>
+      )}
+    </div>
+  );
+}
+
 interface LoadedProps<Result> {
   load: () => Promise<Result>;
   /** What to do about a link that is no longer valid. */
@@ -70,9 +97,12 @@ interface LoadedProps<Result> {
 
 /** Waits for what a screen needs, and says what to do when it doesn't come. */
 export function Loaded<Result>({ load, whenInvalid, explain, children }: LoadedProps<Result>) {
-  const { result, error, retry } = useLoaded(load);
-  if (result !== undefined) return children(result);
-  if (!error) return <Waiting />;
+  const { result, error, retry, stop } = useLoaded(load);
+  if (result !== undefined) {
+    const loaded = children(result);
+    return whenInvalid ? <LinkEnded.Provider value={stop}>{loaded}</LinkEnded.Provider> : loaded;
+  }
+  if (!error) return <WaitingWithRetry onRetry={retry} />;
   if (isRefusal(error, 'link_invalid')) {
     return (
       <Screen icon="alert" title={error.message}>

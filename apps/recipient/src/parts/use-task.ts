@@ -5,6 +5,9 @@ import { useContext, useEffect, useRef, useState } from 'preact/hooks';
 /** Sends the visitor back for a new code. */
 export const PassLapsed = createContext<(() => void) | undefined>(undefined);
 
+/** Says that the page's link stopped working while the page was open. */
+export const LinkEnded = createContext<((refusal: unknown) => void) | undefined>(undefined);
+
 interface TaskState<Result> {
   busy: boolean;
   result?: Result;
@@ -19,6 +22,7 @@ export function useTask<Result>() {
   const [state, setState] = useState<TaskState<Result>>({ busy: false });
   const current = useRef<{ controller: AbortController; busy: boolean } | undefined>(undefined);
   const onPassLapsed = useContext(PassLapsed);
+  const onLinkEnded = useContext(LinkEnded);
   useEffect(() => () => current.current?.controller.abort(), []);
 
   function stop(error?: unknown) {
@@ -26,6 +30,7 @@ export function useTask<Result>() {
     current.current = undefined;
     setState({ busy: false, error });
     if (isRefusal(error, 'code_needed')) onPassLapsed?.();
+    if (isRefusal(error, 'link_invalid')) onLinkEnded?.(error);
   }
 
   async function run(work: (signal: AbortSignal) => Promise<Result>) {
@@ -49,7 +54,10 @@ export function useTask<Result>() {
 /** A task that starts by itself. */
 export function useLoaded<Result>(load: () => Promise<Result>) {
   const task = useTask<Result>();
-  const retry = () => task.run(load);
+  function retry() {
+    task.stop();
+    return task.run(load);
+  }
   useEffect(() => void retry(), []);
   return { ...task, retry };
 }

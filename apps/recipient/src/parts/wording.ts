@@ -5,8 +5,11 @@ const locales = [...navigator.languages.filter((tag) => /^en(-[A-Z]{2})?$/.test(
 
 export const day = (instant: string) => new Date(instant).toLocaleDateString(locales, { dateStyle: 'long' });
 
+/** Canada writes “10:00 a.m.”, which would end a sentence with two full stops. */
 export const dayAndTime = (instant: string) =>
-  new Date(instant).toLocaleString(locales, { dateStyle: 'long', timeStyle: 'short' });
+  new Date(instant)
+    .toLocaleString(locales, { dateStyle: 'long', timeStyle: 'short' })
+    .replace(/([ap])\.m\./, '$1m');
 
 export const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
