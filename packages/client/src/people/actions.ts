@@ -30,6 +30,10 @@ interface PersonOptions extends SaveOptions {
   conditions?: NewConditions;
 }
 
+const ROOM_FOR_ONE =
+  'Your plan has room for one more person, and a child with a new adult takes two. ' +
+  'An adult who is already among your people takes no more room.';
+
 export function peopleActions(session: VaultSession) {
   async function save(id: string, seen: Person | null, typed: PersonDraft, options: PersonOptions = {}) {
     const { name, ...open } = checked(personDraftSchema, typed);
@@ -56,6 +60,14 @@ export function peopleActions(session: VaultSession) {
 
   return {
     checkRoom,
+
+    /** For an adult who is added on the way to adding a child, and must not take the child's place. */
+    checkRoomForTwo() {
+      checkRoom();
+      const { account, usage } = session.contents;
+      const limit = limitPassed(account.plan, usage, { people: 2 });
+      if (limit) throw new Refusal(limit, {}, ROOM_FOR_ONE);
+    },
 
     async add(draft: PersonDraft, id: string = newId()) {
       checkRoom();

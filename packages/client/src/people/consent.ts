@@ -20,6 +20,23 @@ const keepsOddAddress = (owner: Asking, email: string, meant: string) =>
     cancelLabel: 'Change it',
   });
 
+/** Children share an adult's address, and a family may share one, so it takes the same name too. */
+function keepsNamesake(owner: Asking, seen: Person | undefined, draft: PersonDraft) {
+  const { people, peopleById } = owner.vault.contents;
+  const addressOf = (one: PersonDraft) => one.email ?? peopleById.get(one.careOfId ?? '')?.email;
+  const isSame = (one: Person) =>
+    addressOf(one) === addressOf(draft) &&
+    one.name.localeCompare(draft.name, 'en', { sensitivity: 'base' }) === 0;
+  const namesake = !(seen && isSame(seen)) && people.find((one) => one.id !== seen?.id && isSame(one));
+  if (!namesake) return true;
+  return owner.confirm({
+    title: `You already have ${namesake.name}`,
+    message: `Their mail goes to ${addressOf(namesake)} too. You would have two entries that look alike, each with a key card of its own.`,
+    confirmLabel: 'Keep both',
+    cancelLabel: 'Go back',
+  });
+}
+
 function agreesToNewAddress(owner: Asking, seen: Person, draft: PersonDraft) {
   const { vault } = owner;
   const { contents } = vault;
@@ -85,6 +102,7 @@ export async function savePerson(
   const { email } = draft;
   const meant = email !== null && email !== seen?.email && likelyMeant(email);
   if (meant && !(await keepsOddAddress(owner, email, meant))) return undefined;
+  if (!(await keepsNamesake(owner, seen, draft))) return undefined;
   if (!seen) return vault.people.add(draft);
   if (!(await agreesToNewAddress(owner, seen, draft))) return undefined;
   const conditions = await conditionsOnNewClock(owner, seen, draft.timeZone);

@@ -47,7 +47,7 @@ function OpenPersonSheet({ person, role, needsBirthDate, onClose, onSaved }: Per
   const contents = useContents((all) => all);
   const now = useNow();
   const { timeZone } = useReader();
-  const addingAdult = useAddingPerson();
+  const addingAdult = useAddingPerson({ withNewChild: !person });
   // The copy that the form was filled from, so that an edit made meanwhile elsewhere is not overwritten unseen.
   const [seen, setSeen] = useState(person);
   const [showErrors, setShowErrors] = useState(false);
