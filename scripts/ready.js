@@ -55,8 +55,11 @@ const builds = {
   recipient: { output: 'index.html', alsoReads: [] },
   mobile: {
     output: 'index.html',
-    alsoReads: ['scripts/compress.js'],
-    after: (dist) => run(process.execPath, ['scripts/compress.js', dist]),
+    alsoReads: ['scripts/compress.js', 'scripts/list-app-files.js'],
+    async after(dist) {
+      await run(process.execPath, ['scripts/list-app-files.js', dist]);
+      await run(process.execPath, ['scripts/compress.js', dist]);
+    },
   },
 };
 

@@ -1,11 +1,13 @@
 // A service worker that downloads and decrypts a file into an ordinary HTTP response, which is how a browser can be
 // made to write to disk, or play a video, without holding the file. It gets a file's key from the page for each
-// response and keeps nothing, so the browser may stop it between requests.
+// response and keeps nothing, so the browser may stop it between requests. An origin has room for one such worker,
+// so this one also starts the web app when the server is out of reach.
 import { openRemoteFile } from '@sealpost/client/remote-file';
 import { CHUNK_BYTES, type Bytes } from '@sealpost/sealing';
 import { freeBehind } from '@sealpost/sealing/buffers';
 import { readContent } from '../src/content';
 import { packFailure, RELAY_PATH, type FileWanted, type Order, type Report } from '../src/messages';
+import { APP_FOLDERS, appResponse } from './kept-app';
 
 declare const self: ServiceWorkerGlobalScope;
 
@@ -89,12 +91,20 @@ self.addEventListener('install', (event: InstallEvent) => {
   void self.skipWaiting();
   // Spares every other request, uploads above all, the trip through this worker.
   void event.addRoutes?.([
-    { condition: { urlPattern: `${RELAY_PATH}*` }, source: 'fetch-event' },
+    ...[RELAY_PATH, ...APP_FOLDERS].map((path) => ({
+      condition: { urlPattern: `${path}*` },
+      source: 'fetch-event',
+    })),
+    { condition: { requestMode: 'navigate' }, source: 'fetch-event' },
     { condition: { urlPattern: '/*' }, source: 'network' },
   ]);
 });
 // Pages write to be taken under control, and during a transfer so that Firefox doesn't stop this worker as idle.
 self.addEventListener('message', (event) => event.waitUntil(self.clients.claim()));
 self.addEventListener('fetch', (event) => {
-  if (new URL(event.request.url).pathname.startsWith(RELAY_PATH)) event.respondWith(respond(event.request));
+  const { request } = event;
+  const response = new URL(request.url).pathname.startsWith(RELAY_PATH)
+    ? respond(request)
+    : appResponse(request);
+  if (response) event.respondWith(response);
 });

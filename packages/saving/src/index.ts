@@ -1,5 +1,6 @@
 export { zipOf, type Outgoing } from './content';
 export { IN_MEMORY_BYTES, toBlob, withProgress, type Transfer } from './in-page';
+export { keepApp } from './keep-app';
 export { streamingAddress } from './play';
 export { startRelay } from './relayed';
 export { save } from './save';

@@ -7,6 +7,10 @@ import type { Content } from './content';
 /** Addresses under this are answered by the relay, and never reach the server. */
 export const RELAY_PATH = '/r/decrypted/';
 
+/** The cache of the web app's own files, and the address under which it holds the app's one document. */
+export const APP_CACHE = 'sealpost.app';
+export const APP_DOCUMENT = '/';
+
 /** From the relay to every open page, with a port for the rest. */
 export interface FileWanted {
   url: string;

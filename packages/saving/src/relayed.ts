@@ -14,11 +14,13 @@ export interface Offer {
   onFailure(error: Error): void;
 }
 
+export const registerRelay = () => navigator.serviceWorker.register('/pages/relay.js', { scope: '/' });
+
 /** Whether the relay now answers this page. It can't in some private windows and mail apps, or over plain HTTP. */
 export async function startRelay(): Promise<boolean> {
   const takeControl = async () => {
     const workers = navigator.serviceWorker;
-    await workers.register('/pages/relay.js', { scope: '/' });
+    await registerRelay();
     const { active } = await workers.ready;
     if (workers.controller) return true;
     active?.postMessage('claim');

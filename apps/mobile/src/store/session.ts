@@ -2,6 +2,7 @@ import { createApi, signOut as endServerSession, Unreachable, type OpenVault } f
 import { isRefusal, type Session } from '@sealpost/contract';
 import { create } from 'zustand';
 import { biometrics } from '@/security/biometrics';
+import { otherTabs } from '@/services/otherTabs';
 import { storedAccount, type Account } from '@/services/storedAccount';
 import { vaultCache } from '@/services/vaultCache';
 import { useAppearance } from './appearance';
@@ -103,9 +104,21 @@ export function lock() {
   return Promise.allSettled([...lockListeners].map(async (listener) => listener()));
 }
 
+/** For an owner who asks for the lock, and means every tab of this browser. */
+export function lockEveryTab() {
+  otherTabs.tell({ kind: 'locked' });
+  return lock();
+}
+
+otherTabs.listen((news) => {
+  const isThisSession = news.kind === 'signed-out' && news.token === useSession.getState().account?.token;
+  void (isThisSession ? signOut(news.reason) : lock());
+});
+
 export async function signOut(reason?: SignOutReason) {
   const { account } = useSession.getState();
   if (!account) return;
+  otherTabs.tell({ kind: 'signed-out', token: account.token, reason });
   useSession.setState({
     account: null,
     signedOutBecause: reason,

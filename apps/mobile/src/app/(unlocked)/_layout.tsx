@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { Redirect, useUnstableGlobalHref } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { UnlockedFrame } from '@/components/navigation/UnlockedFrame';
+import { useOfflineStart } from '@/hooks/useOfflineStart';
 import { queries } from '@/services/queries';
 import { onLock, stageOf, useSession } from '@/store/session';
 
@@ -24,6 +25,7 @@ function SendToEntrance({ stage }: { stage: keyof typeof entrances }) {
 /** The route guard. Locking unmounts every screen below, and with them all that they had decrypted. */
 export default function UnlockedLayout() {
   const stage = useSession(stageOf);
+  useOfflineStart();
   if (stage !== 'unlocked') return <SendToEntrance stage={stage} />;
   return (
     <QueryClientProvider client={queries}>

@@ -21,7 +21,7 @@ import { useVault } from '@/hooks/useVault';
 import { itemListCsv } from '@/services/itemList';
 import { saveFile } from '@/services/items/receivers';
 import { useAppearance, type ThemeChoice } from '@/store/appearance';
-import { lock, signOut } from '@/store/session';
+import { lockEveryTab, signOut } from '@/store/session';
 import { AddressSheet } from './AddressSheet';
 import { BiometricToggle } from './BiometricToggle';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
@@ -144,7 +144,7 @@ export function Settings() {
           title="Lock now"
           subtitle="It also locks after 5 minutes away."
           trailing={null}
-          onPress={lock}
+          onPress={lockEveryTab}
         />
       </Card>
 
