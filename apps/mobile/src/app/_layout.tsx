@@ -2,6 +2,7 @@ import { Slot } from 'expo-router';
 import { useEffect } from 'react';
 import { PlansSlot } from '@/components/kit/Prompts';
 import { AppFrame } from '@/components/navigation/AppFrame';
+import { ToastExpiry } from '@/components/navigation/ToastExpiry';
 import { PlansSheet } from '@/components/plans/PlansSheet';
 import { Themed } from '@/contexts/theme';
 import { hideFromAppSwitcher } from '@/security/screenPrivacy';
@@ -23,6 +24,7 @@ export default function RootLayout() {
       <PlansSlot value={<PlansSheet />}>
         <AppFrame ready={ready}>
           <Slot />
+          <ToastExpiry />
         </AppFrame>
       </PlansSlot>
     </Themed>

@@ -1,14 +1,18 @@
 import { Refusal } from '@sealpost/contract';
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { act, render, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { PlansSlot, Prompts } from '@/components/kit/Prompts';
+import { ToastSlot } from '@/components/kit/ToastSlot';
+import { usePrompts } from '@/store/prompts';
 import { useSession } from '@/store/session';
 import { press } from '../../testing/app';
-import { reportFailure } from './useAction';
+import { reportFailure, useAction } from './useAction';
+import { useObjection } from './useObjection';
 
 function report(failure: Error) {
   render(
     <PlansSlot value={<Text>The plans</Text>}>
+      <ToastSlot />
       <Prompts />
     </PlansSlot>,
   );
@@ -41,4 +45,23 @@ test.each([
   await press(answer);
   await waitFor(() => expect(screen.queryByText('This server has a new courier key')).toBeNull());
   await waitFor(() => expect(trustCourier).toHaveBeenCalledTimes(count));
+});
+
+const shownToast = () => usePrompts.getState().toast?.text;
+
+test('Retry goes with the form that it would save', async () => {
+  const form = renderHook(() => useAction(() => Promise.reject(new Error('No answer.'))));
+  await form.result.current.run();
+  expect(shownToast()).toBe('No answer.');
+  form.unmount();
+  expect(shownToast()).toBeUndefined();
+});
+
+test('an objection goes once its reason is mended', () => {
+  const form = renderHook(useObjection, { initialProps: 'Give it a name.' });
+  expect(form.result.current()).toBe(true);
+  expect(shownToast()).toBe('Give it a name.');
+  form.rerender(undefined);
+  expect(shownToast()).toBeUndefined();
+  expect(form.result.current()).toBe(false);
 });

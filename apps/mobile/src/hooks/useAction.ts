@@ -1,7 +1,7 @@
 import { NeedsReview } from '@sealpost/client';
 import { isRefusal } from '@sealpost/contract';
-import { useRef, useState } from 'react';
-import { confirm, promptUpgrade, toast, usePrompts } from '@/store/prompts';
+import { useEffect, useRef, useState } from 'react';
+import { confirm, promptUpgrade, toast } from '@/store/prompts';
 import { useSession } from '@/store/session';
 
 /** The client's errors carry a sentence written for the owner. */
@@ -34,7 +34,7 @@ export function reportFailure(failure: unknown, retry?: () => void) {
   if (isRefusal(failure, 'courier_changed')) return void askAboutCourier();
   if (isRefusal(failure) && failure.status === 402) return void promptUpgrade(failure.message);
   const final = failure instanceof NeedsReview || (isRefusal(failure) && failure.status < 500);
-  toast.error(describeFailure(failure), retry && !final ? { label: 'Retry', onPress: retry } : undefined);
+  toast.failure(describeFailure(failure), retry && !final ? { label: 'Retry', onPress: retry } : undefined);
 }
 
 interface ActionOptions {
@@ -51,19 +51,23 @@ export function useAction<Args extends unknown[], Result>(
 ) {
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
+  const retry = useRef<() => void>(undefined);
+  // Retry must not save what was in a form that has been given up.
+  useEffect(() => () => toast.hideIf((shown) => shown.action && shown.action.onPress === retry.current), []);
 
   async function run(...args: Args): Promise<Result | undefined> {
     if (running.current) return undefined;
     running.current = true;
     setBusy(true);
     // An earlier failure's Retry must not be left to repeat what this run does.
-    if (usePrompts.getState().toast?.kind === 'error') toast.hide();
+    toast.hideIf(({ kind }) => kind === 'error');
     try {
       const result = await action(...args);
       if (success) toast.success(success);
       return result;
     } catch (failure) {
-      if (!onError?.(failure)) reportFailure(failure, () => void run(...args));
+      retry.current = () => void run(...args);
+      if (!onError?.(failure)) reportFailure(failure, retry.current);
       return undefined;
     } finally {
       running.current = false;

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { useDrafts } from '@/store/drafts';
 import { asking, confirm, toast } from '@/store/prompts';
 import { useAction } from './useAction';
+import { useBackTo } from './useBackTo';
 import { useDraft } from './useDraft';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useVault } from './useVault';
@@ -46,11 +47,12 @@ export function useConditionEdit(saved: Package) {
   const tree = edit?.tree ?? saved.conditionTree;
   const changedElsewhere = edit !== null && !sameConditions(edit.base, saved.conditionTree);
   const allowLeaving = useLeaveGuard(edit !== null, discard);
+  const goBack = useBackTo(`/package/${saved.id}`);
 
   const leave = (to?: Href) => {
     allowLeaving();
-    if (!to && router.canGoBack()) router.back();
-    else router.replace(to ?? `/package/${saved.id}`);
+    if (to) router.replace(to);
+    else goBack();
   };
   const finish = (to?: Href) => {
     discard();
@@ -86,6 +88,7 @@ export function useConditionEdit(saved: Package) {
       setDraft(isSame ? null : { base: edit?.base ?? saved.conditionTree, tree: changed });
     },
     revert: () => setDraft(null),
+    goBack,
     leaveForLater: () => leave(),
     save,
     split,

@@ -13,12 +13,14 @@ export interface ToastMessage {
   kind: 'success' | 'info' | 'error';
   text: string;
   action?: { label: string; onPress: () => void };
+  /** About something done on the screen in front, and so gone when that is left. */
+  ofScreen?: boolean;
 }
 
 interface Prompts {
   questions: (Question & { answer: (yes: boolean) => void })[];
   toast: ToastMessage | null;
-  /** Open sheets, oldest first. Questions and toasts are drawn in the last, where they can be seen and reached. */
+  /** Open sheets, oldest first. Questions are drawn in the last, where they can be seen and reached. */
   layers: string[];
   /** Set while the Plans sheet is open, with the sheet that it was opened over. */
   plans: { over?: string } | null;
@@ -58,7 +60,13 @@ export const toast = {
   success: show('success'),
   info: show('info'),
   error: show('error'),
+  failure: (text: string, action?: ToastMessage['action']) =>
+    usePrompts.setState({ toast: { kind: 'error', text, action, ofScreen: true } }),
   hide: () => usePrompts.setState({ toast: null }),
+  hideIf(isOver: (shown: ToastMessage) => boolean | undefined) {
+    const shown = usePrompts.getState().toast;
+    if (shown && isOver(shown)) usePrompts.setState({ toast: null });
+  },
 };
 
 export const showPlans = () => usePrompts.setState(({ layers }) => ({ plans: { over: layers.at(-1) } }));

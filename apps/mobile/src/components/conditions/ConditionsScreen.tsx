@@ -2,7 +2,7 @@ import type { Package } from '@sealpost/client';
 import { countOf, findProblems } from '@sealpost/conditions';
 import { isLive } from '@sealpost/contract';
 import { StyleSheet, View } from 'react-native';
-import { Button, EmptyState, Icon, Notice, Screen, Text, toast } from '@/components/kit';
+import { Button, EmptyState, Icon, Notice, Screen, Text, useObjection } from '@/components/kit';
 import { useConditionContext } from '@/hooks/useConditionContext';
 import { useConditionEdit } from '@/hooks/useConditionEdit';
 import { useContents } from '@/hooks/useContents';
@@ -38,24 +38,33 @@ function EditConditions({ saved }: { saved: Package }) {
   const problems = findProblems(edit.tree, useConditionContext(edit.tree, saved.recipientIds, saved));
   const errors = problems.filter(({ severity }) => severity === 'error').length;
   const isDraft = saved.state === 'draft';
+  const isEmpty = edit.tree.children.length === 0;
+  const isEmptied = isEmpty && !isDraft;
+  const objects = useObjection(
+    errors > 0 && !isDraft ? 'Not saved. Fix what is marked in red above, or undo the change.' : undefined,
+  );
 
-  const save = () => {
-    if (errors > 0 && !isDraft) toast.error('This package is active, so its problems must be fixed first.');
-    else void edit.save.run();
-  };
+  const save = () => objects() || void edit.save.run();
   const footer = (
     <>
       {!online ? (
         <Text role="status" variant="small" colour="muted" centred>
           Saving conditions needs a connection. Your changes are kept on this device.
         </Text>
+      ) : isEmptied ? (
+        <Text role="status" variant="label" colour="error" centred>
+          A package that has been activated needs a condition. Add one, or undo.
+        </Text>
       ) : (
-        edit.tree.children.length > 0 && (
-          <ProblemCount errors={errors} warnings={problems.length - errors} isDraft={isDraft} />
-        )
+        !isEmpty && <ProblemCount errors={errors} warnings={problems.length - errors} isDraft={isDraft} />
       )}
       {online || !edit.isEdited ? (
-        <Button label="Save" busy={edit.save.busy || edit.split.busy || edit.duplicate.busy} onPress={save} />
+        <Button
+          label="Save"
+          disabled={isEmptied}
+          busy={edit.save.busy || edit.split.busy || edit.duplicate.busy}
+          onPress={save}
+        />
       ) : (
         <Button variant="secondary" label="Finish later" onPress={edit.leaveForLater} />
       )}
@@ -63,7 +72,7 @@ function EditConditions({ saved }: { saved: Package }) {
   );
 
   return (
-    <Screen title={TITLE} back footer={footer}>
+    <Screen title={TITLE} back={edit.goBack} footer={footer}>
       {edit.changedElsewhere && (
         <Notice kind="warning" action={{ label: 'Drop mine and show theirs', onPress: edit.revert }}>
           These conditions were changed on another device after you began.

@@ -2,7 +2,7 @@ import type { Item, Message } from '@sealpost/client';
 import { newId } from '@sealpost/sealing';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { goBack, Notice, Screen, useLeaveGuard } from '@/components/kit';
+import { goBack, Notice, Screen, useLeaveGuard, useBackTo } from '@/components/kit';
 import { useContents } from '@/hooks/useContents';
 import { useDecrypted } from '@/hooks/useDecrypted';
 import { usePackagesByItem } from '@/hooks/useItems';
@@ -21,18 +21,19 @@ interface MessageScreenProps {
   saved?: MessageDraft;
   children?: ReactNode;
   store: (draft: MessageDraft) => Promise<unknown>;
-  onSaved?: () => void;
+  /** Where Back and Save lead. */
+  onLeave?: () => void;
 }
 
-function MessageScreen({ title, children, store, onSaved = goBack, ...draft }: MessageScreenProps) {
+function MessageScreen({ title, children, store, onLeave = goBack, ...draft }: MessageScreenProps) {
   const form = useMessageForm(draft, store, leave);
   const allowLeaving = useLeaveGuard(form.unsaved, form.discard);
   function leave() {
     allowLeaving();
-    onSaved();
+    onLeave();
   }
   return (
-    <Screen title={title} back footer={form.saveButton}>
+    <Screen title={title} back={onLeave} footer={form.saveButton}>
       {form.outdated && (
         <Notice kind="warning" title="This is a draft that you began earlier">
           The message in your vault may be newer. After you save, you see both and choose.
@@ -57,6 +58,7 @@ export function NewMessage() {
 
 function EditStored({ item }: { item: Item }) {
   const vault = useVault();
+  const backToItem = useBackTo(`/item/${item.id}`);
   const decrypting = useDecrypted(item, asText, { atOnce: true });
   const wasSent = usePackagesByItem()
     .get(item.id)
@@ -83,6 +85,7 @@ function EditStored({ item }: { item: Item }) {
       draftKey={draftKeyOf(item.id)}
       saved={{ ...saved, base: { versionId: item.versionId, title: item.title } }}
       store={store}
+      onLeave={backToItem}
     >
       {wasSent && <Notice>Links that were already sent keep the text as it was.</Notice>}
     </MessageScreen>
@@ -98,7 +101,7 @@ function EditDeleted({ itemId }: { itemId: string }) {
       title="Edit message"
       draftKey={draftKeyOf(itemId)}
       store={(message: Message) => uploads.addMessage(vault, message)}
-      onSaved={() => router.dismissTo('/vault')}
+      onLeave={() => router.dismissTo('/vault')}
     >
       <Notice kind="warning" title="This message has been deleted">
         Your changes are still here. Saving keeps them as a new message, which is in no package yet.

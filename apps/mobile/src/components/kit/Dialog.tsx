@@ -3,12 +3,14 @@ import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, size, space } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme';
+import { useBackCloses } from '@/hooks/useSystemBack';
 import { useWideWindow } from '@/hooks/useWideWindow';
 import { IconButton } from './Button';
 import { KeyboardAvoidingView } from './keyboardViews';
 import { isMeantFor } from './meantTaps';
 import { Rising } from './Rising';
 import { Text } from './Text';
+import { ToastSlot } from './ToastSlot';
 
 export interface DialogProps {
   title: string;
@@ -59,6 +61,7 @@ export function Dialog({
   const { colours } = useTheme();
   const insets = useSafeAreaInsets();
   const wide = useWideWindow();
+  useBackCloses(onClose);
 
   return (
     <Modal
@@ -100,6 +103,7 @@ export function Dialog({
             ) : (
               <View style={[styles.body, styles.fill]}>{children}</View>
             )}
+            <ToastSlot />
             {footer ? <View style={styles.footer}>{footer}</View> : null}
           </Rising>
         </View>

@@ -5,10 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { keyboardDismissMode } from '@/constants/keyboard';
 import { size, space } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme';
+import { useSystemBack } from '@/hooks/useSystemBack';
 import { useWideWindow } from '@/hooks/useWideWindow';
+import { usePrompts } from '@/store/prompts';
 import { IconButton } from './Button';
 import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboardViews';
 import { Text } from './Text';
+import { ToastSlot } from './ToastSlot';
 
 /** What the layouts around a screen add to it: a strip under the header, and whether a tab bar covers the home bar. */
 export const ScreenSurroundings = createContext<{ banner?: ReactNode; aboveTabBar?: boolean }>({});
@@ -16,7 +19,10 @@ export const ScreenSurroundings = createContext<{ banner?: ReactNode; aboveTabBa
 interface FrameProps {
   /** Without a title or `back` there is no header. */
   title?: string;
-  /** `true` goes back, or to the first tab if the screen was opened directly. */
+  /**
+   * `true` goes back, or to the first tab if the screen was opened directly. A function also gets Android's and
+   * the browser's Back, so pass one where a screen has steps or asks before it is left.
+   */
   back?: boolean | (() => void);
   /** IconButtons or a text Button at the end of the header. */
   actions?: ReactNode;
@@ -43,6 +49,11 @@ function useBodyStyle({ narrow, footer }: FrameProps) {
   ];
 }
 
+function ScreenToast({ inset }: { inset: number }) {
+  const isUnderSheet = usePrompts(({ layers }) => layers.length > 0);
+  return isUnderSheet ? null : <ToastSlot inset={inset} />;
+}
+
 function Frame({
   title,
   back,
@@ -57,6 +68,7 @@ function Frame({
   const bottom = useBottomInset();
   const { banner } = useContext(ScreenSurroundings);
   const focused = useIsFocused();
+  useSystemBack(focused && typeof back === 'function' ? back : undefined);
   // The title answers a tap at once, and the rest follows, drawn in slices. A narrow screen is too small to need it.
   const withBody = useDeferredValue(true, Boolean(narrow));
   const headroom = useWideWindow() && narrow ? size.header : 0;
@@ -98,19 +110,17 @@ function Frame({
       )}
       {focused && banner}
       {withBody ? children : <View style={styles.fill} />}
-      {footer && withBody ? (
-        <KeyboardStickyView offset={{ opened: bottom }}>
+      <KeyboardStickyView offset={{ opened: bottom }} style={{ backgroundColor: colours.background }}>
+        {focused && <ScreenToast inset={footer ? 0 : bottom} />}
+        {footer && withBody ? (
           <View
             onLayout={(event) => onFooterHeight?.(event.nativeEvent.layout.height)}
-            style={[
-              styles.ruleAbove,
-              { borderColor: colours.border, backgroundColor: colours.background, paddingBottom: bottom },
-            ]}
+            style={[styles.ruleAbove, { borderColor: colours.border, paddingBottom: bottom }]}
           >
             <View style={[column, styles.footer]}>{footer}</View>
           </View>
-        </KeyboardStickyView>
-      ) : null}
+        ) : null}
+      </KeyboardStickyView>
     </View>
   );
 }

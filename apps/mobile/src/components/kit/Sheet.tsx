@@ -3,7 +3,7 @@ import { usePrompts } from '@/store/prompts';
 import { Dialog, type DialogProps } from './Dialog';
 import { Prompts } from './Prompts';
 
-/** Put inside any other `Modal`, so that questions and toasts appear above it. */
+/** Put inside any other `Modal`, so that questions appear above it. */
 export function PromptLayer() {
   const layer = useId();
   useEffect(() => {

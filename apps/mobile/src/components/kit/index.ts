@@ -2,6 +2,8 @@ export { font, radius, size, space } from '@/constants/theme';
 export { useTheme } from '@/contexts/theme';
 export { describeFailure, reportFailure, useAction } from '@/hooks/useAction';
 export { useDraft } from '@/hooks/useDraft';
+export { useBackTo } from '@/hooks/useBackTo';
+export { useObjection } from '@/hooks/useObjection';
 export { confirmDiscard, useLeaveGuard } from '@/hooks/useLeaveGuard';
 export { confirm, showPlans, toast } from '@/store/prompts';
 export { Button, IconButton } from './Button';

@@ -4,6 +4,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PromptLayer, radius, space, useTheme } from '@/components/kit';
 import { Backdrop, DialogHeader } from '@/components/kit/Dialog';
+import { ToastSlot } from '@/components/kit/ToastSlot';
+import { useBackCloses } from '@/hooks/useSystemBack';
 import { hidePlans } from '@/store/prompts';
 import { PlanOffers } from './PlanOffers';
 
@@ -12,6 +14,7 @@ export default function DraggableSheet({ title }: { title: string }) {
   const { colours } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  useBackCloses(hidePlans);
   return (
     <Modal
       transparent
@@ -23,27 +26,32 @@ export default function DraggableSheet({ title }: { title: string }) {
     >
       <GestureHandlerRootView style={[styles.fill, { backgroundColor: colours.scrim }]}>
         <Backdrop onPress={hidePlans} />
-        <BottomSheet
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          enablePanDownToClose
-          // Its spare room for dragging past the top would let a browser scroll the sheet off the foot.
-          enableOverDrag={false}
-          overDragResistanceFactor={0}
-          maxDynamicContentSize={height - top - space.xl}
-          onClose={hidePlans}
-          backgroundComponent={null}
-          handleComponent={null}
-        >
-          <BottomSheetScrollView style={[styles.panel, { backgroundColor: colours.background }]}>
-            <View style={[styles.handle, { backgroundColor: colours.outline }]} />
-            <DialogHeader title={title} onClose={hidePlans} />
-            <View style={[styles.body, { paddingBottom: bottom + space.lg }]}>
-              <PlanOffers onChanged={hidePlans} />
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
+        <View style={styles.sheetRoom}>
+          <BottomSheet
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            enablePanDownToClose
+            // Its spare room for dragging past the top would let a browser scroll the sheet off the foot.
+            enableOverDrag={false}
+            overDragResistanceFactor={0}
+            maxDynamicContentSize={height - top - space.xl}
+            onClose={hidePlans}
+            backgroundComponent={null}
+            handleComponent={null}
+          >
+            <BottomSheetScrollView style={[styles.panel, { backgroundColor: colours.background }]}>
+              <View style={[styles.handle, { backgroundColor: colours.outline }]} />
+              <DialogHeader title={title} onClose={hidePlans} />
+              <View style={[styles.body, { paddingBottom: bottom + space.lg }]}>
+                <PlanOffers onChanged={hidePlans} />
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </View>
+        <View style={{ backgroundColor: colours.background }}>
+          <ToastSlot inset={bottom} />
+        </View>
         <PromptLayer />
       </GestureHandlerRootView>
     </Modal>
@@ -52,6 +60,7 @@ export default function DraggableSheet({ title }: { title: string }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  sheetRoom: { flex: 1, overflow: 'hidden', pointerEvents: 'box-none' },
   panel: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
   handle: {
     width: 36,

@@ -7,7 +7,6 @@ import {
   Avatar,
   Button,
   Column,
-  goBack,
   Notice,
   Row,
   Screen,
@@ -15,8 +14,10 @@ import {
   Sheet,
   toast,
   useAction,
+  useBackTo,
   useDraft,
   useLeaveGuard,
+  useObjection,
 } from '@/components/kit';
 import { PersonPicker } from '@/components/people/PersonPicker';
 import { useConditionContextFor } from '@/hooks/useConditionContext';
@@ -75,13 +76,15 @@ export function PackageEditor({ planned }: { planned: Package }) {
   const context = useConditionContextFor()(fields.recipientIds, planned, fields);
   const findings = live ? findingsOf({ ...planned, ...fields }, contents, context, planned) : [];
   const allowLeaving = useLeaveGuard(unsaved, discard);
+  const goBack = useBackTo(`/package/${planned.id}`);
+  const objects = useObjection(
+    firstErrorIn(fields) ??
+      findings.find(({ kind }) => kind === 'error')?.message ??
+      (changedElsewhere ? 'It was changed elsewhere. Choose which version to keep first.' : undefined),
+  );
 
   const save = useAction(async () => {
-    const error =
-      firstErrorIn(fields) ??
-      findings.find(({ kind }) => kind === 'error')?.message ??
-      (changedElsewhere ? 'It was changed elsewhere. Choose which version to keep first.' : undefined);
-    if (error) return toast.error(error);
+    if (objects()) return;
     const saved = await savePackageEdit(asking(vault), planned, fields, setShare).finally(() =>
       setShare(undefined),
     );
@@ -96,7 +99,7 @@ export function PackageEditor({ planned }: { planned: Package }) {
   return (
     <Screen
       title="Edit package"
-      back
+      back={goBack}
       footer={
         <Button
           label="Save"

@@ -16,8 +16,8 @@ import {
   SectionHeading,
   Sheet,
   Text,
-  toast,
   useAction,
+  useObjection,
 } from '@/components/kit';
 import { useContents } from '@/hooks/useContents';
 import { useVault } from '@/hooks/useVault';
@@ -63,15 +63,16 @@ export function Review<Draft extends PackageDraft & { id: string }>(props: Revie
       onSettled?.();
     }
   });
+  const blocker = packages.flatMap(inspect).find(({ kind }) => kind === 'error');
+  const objects = useObjection(blocker && `Not ready yet. ${blocker.message}`);
   if (share !== undefined) return <Sealing share={share} />;
 
   const verifiers = peopleWith([...new Set(packages.flatMap(verifiersOf))], peopleById);
   const untold = verifiers.filter(({ invitation }) => invitation !== 'sent');
 
   function activate() {
-    const blocker = packages.flatMap(inspect).find(({ kind }) => kind === 'error');
-    if (blocker) toast.error(`Not ready yet. ${blocker.message}`);
-    else if (keyCards === undefined) setDeciding(true);
+    if (objects()) return;
+    if (keyCards === undefined) setDeciding(true);
     else void activation.run(keyCards);
   }
 

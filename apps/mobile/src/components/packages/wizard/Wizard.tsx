@@ -7,12 +7,11 @@ import {
   type PlanStep,
 } from '@sealpost/client';
 import { useMemo, useState } from 'react';
-import { Button, goBack, Notice, Screen, toast } from '@/components/kit';
+import { Button, goBack, Notice, Screen, useObjection } from '@/components/kit';
 import { useContents } from '@/hooks/useContents';
 import { useItems } from '@/hooks/useItems';
 import { useNow } from '@/hooks/useNow';
 import { usePackagePlan } from '@/hooks/usePackagePlan';
-import { useSystemBack } from '@/hooks/useSystemBack';
 import { firstErrorIn } from '../fields/WordFields';
 import { PlanReview } from './PlanReview';
 import { StepHeading } from './StepHeading';
@@ -79,13 +78,12 @@ export function Wizard() {
     leave();
     goBack();
   }
-  useSystemBack(back);
+
+  const objects = useObjection(step === 'what' ? packages.map(firstErrorIn).find(Boolean) : undefined);
 
   function next() {
     if (packages.length === 0) return setInsisted(true);
-    const error = step === 'what' && packages.map(firstErrorIn).find(Boolean);
-    if (error) return toast.error(error);
-    goTo(following);
+    if (!objects()) goTo(following);
   }
 
   const heading = (
