@@ -20,3 +20,20 @@ test('closing the print dialog is no failure', async () => {
   await expect(printPage(keyCardsPage(cards))).resolves.toBeUndefined();
   expect(printer.sheets).toEqual([]);
 });
+
+test('a card keeps clear of the paper’s edge, which printers cannot reach', async () => {
+  await printPage(keyCardsPage(cards));
+  expect(printer.margin).toBeGreaterThanOrEqual(36);
+});
+
+test('a job that fails is reported where the system tells of it, and can be printed again', async () => {
+  printer.jammed = true;
+  const failed = await printPage(keyCardsPage(cards)).then(
+    () => false,
+    () => true,
+  );
+  expect(failed).toBe(process.env.EXPO_OS === 'ios');
+  printer.jammed = false;
+  await printPage(keyCardsPage(cards.slice(0, 1)));
+  expect(printer.sheets).toHaveLength(1);
+});

@@ -4,9 +4,12 @@ import { printAsync } from 'expo-print';
 const wasClosed = (failure: unknown) =>
   failure instanceof Error && 'code' in failure && failure.code === 'ERR_PRINT_INCOMPLETE';
 
+/** In points. iOS takes a page's margins from here, and Android from the page's own style. */
+const margins = { top: 36, right: 36, bottom: 36, left: 36 };
+
 export async function printPage(html: string): Promise<void> {
   try {
-    await printAsync({ html });
+    await printAsync({ html, margins });
   } catch (failure) {
     if (!wasClosed(failure)) throw failure;
   }

@@ -1,10 +1,9 @@
 import { emptyTree } from '@sealpost/conditions';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { Platform } from 'react-native';
 import { openVault, press } from '../../../testing/app';
-import { clockDialog } from '../../../testing/device/clock-dialogs';
 import { network } from '../../../testing/device/network';
+import { pickOnClock } from '../../../testing/pick-on-clock';
 import { startWorld } from '../../../testing/world';
 
 const mockCalendars = [{ timeZone: 'America/Toronto', uses24hourClock: false }];
@@ -27,24 +26,6 @@ const summary = () =>
   within(screen.getByLabelText('What will happen'))
     .getAllByText(/\w/)
     .map(({ props }) => props.children);
-
-/** Answers the system's picker as the native side would, and gives the props that it was shown with. */
-async function pick(field: RegExp, instant: string) {
-  const timestamp = Date.parse(instant);
-  if (Platform.OS === 'android') {
-    clockDialog.timestamp = timestamp;
-    clockDialog.shown = undefined;
-    await press(field);
-    await waitFor(() => expect(clockDialog.shown).toBeDefined());
-    return clockDialog.shown;
-  }
-  await press(field);
-  const wheels = screen.UNSAFE_root.find(({ type }) => type === 'RNDateTimePicker');
-  const shown = { ...wheels.props, value: wheels.props.date };
-  act(() => wheels.props.onChange({ nativeEvent: { timestamp, utcOffset: 0 } }));
-  await press(/^Use this/);
-  return shown;
-}
 
 test('a parent says “at 25, or at 18 if I have died”', async () => {
   const { savedTree } = await begin('Maya', { birthDate: '2020-05-17' });
@@ -87,13 +68,8 @@ test('a parent says “at 25, or at 18 if I have died”', async () => {
 test('the system’s pickers and the zone search set midnight in Sydney, and it waits for a connection', async () => {
   const { savedTree } = await begin('Priya');
   await press(/On a date/);
-  const datePicker = await pick(/^Date:/, '2045-03-12T12:00:00Z');
-  const timePicker = await pick(/^Time:/, '2027-01-10T00:00:00Z');
-  expect(datePicker).toMatchObject({
-    timeZoneName: 'GMT',
-    value: Date.parse('2027-01-11T12:00:00Z'),
-  });
-  expect(new Date(timePicker.value).getUTCHours()).toBe(9);
+  expect(await pickOnClock(/^Date:/, '2045-03-12')).toBe('2027-01-11');
+  expect(await pickOnClock(/^Time:/, '00:00')).toBe('09:00');
   await press(/^Time zone:/);
   fireEvent.changeText(await screen.findByLabelText('Search by city or country'), 'sydney australia');
   await press(/^Sydney/);

@@ -23,6 +23,8 @@ export interface DateTimeInputProps {
 
 /** The pickers deal in moments. Showing them in a zone without clock changes keeps every date and time pickable. */
 const ZONE = 'GMT';
+/** Given a latest day and no earliest, Android's dialog moves any day before 1970 to 1 January 1970. */
+const EARLIEST = '1900-01-01';
 
 /** What the iOS and Android pickers share: their props, their button, and the way back from a moment to a value. */
 export function usePhonePicker({ mode, label, value, onChange, min, max, invalid }: DateTimeInputProps) {
@@ -31,7 +33,10 @@ export function usePhonePicker({ mode, label, value, onChange, min, max, invalid
   const isChosen = isDate ? isCalendarDate(value) : isClockTime(value);
   const today = clockAt(new Date(), timeZone).date;
   const chosen = isChosen ? (isDate ? formatDate(value) : formatTime(value, hour12)) : '';
-  const at = (date: string | undefined, time: string) => (date ? instantOf(date, time, ZONE) : undefined);
+  const first = min ?? EARLIEST;
+  const wanted = isDate && isChosen ? value : today;
+  // The wheels rest on the nearest day that is allowed, without saying so.
+  const day = wanted < first ? first : max && wanted > max ? max : wanted;
   return {
     hour12,
     button: {
@@ -44,9 +49,9 @@ export function usePhonePicker({ mode, label, value, onChange, min, max, invalid
     picker: {
       mode,
       timeZoneName: ZONE,
-      value: instantOf(isDate && isChosen ? value : today, !isDate && isChosen ? value : '12:00', ZONE),
-      minimumDate: at(min, '00:00'),
-      maximumDate: at(max, '23:59'),
+      value: instantOf(day, !isDate && isChosen ? value : '12:00', ZONE),
+      minimumDate: isDate ? instantOf(first, '00:00', ZONE) : undefined,
+      maximumDate: max ? instantOf(max, '23:59', ZONE) : undefined,
     },
     pick: (moment: Date) => onChange(clockAt(moment, ZONE)[mode]),
   };
