@@ -63,8 +63,13 @@ describe('a verifier’s invitation', () => {
       await expect(requestVerifierLinks(world.url, address)).resolves.toBeUndefined();
       expect(await world.mailTo(address)).toEqual([]);
     }
-    for (let times = 0; times < 5; times++)
-      await requestVerifierLinks(world.url, ` ${addressOf(ana).toUpperCase()} `);
+    const fourthReplies = [];
+    for (const typed of [` ${addressOf(ana).toUpperCase()} `, 'stranger@example.com']) {
+      for (let times = 0; times < 3; times++) await requestVerifierLinks(world.url, typed);
+      fourthReplies.push(await requestVerifierLinks(world.url, typed).catch((error: Error) => error.message));
+    }
+    expect(fourthReplies[0]).toMatch(/We sent nothing this time.*again in 24 hours/);
+    expect(fourthReplies[1]).toBe(fourthReplies[0]);
     expect(await world.linksTo(addressOf(ana), 'v')).toHaveLength(1 + 3);
     expect(await answerAs(world, ana, 'died')).toMatchObject({ answer: 'died', confirmationsNeeded: 1 });
   });

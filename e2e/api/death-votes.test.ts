@@ -36,6 +36,11 @@ describe('answers', () => {
     await leave({ quorum: 2 });
     await leave({ quorum: 3 });
     expect(await answerAs(world, ana, 'died')).toEqual({
+      effect: 'recorded',
+      canConfirm: true,
+      isNeeded: false,
+      waitEnded: false,
+      hasSent: false,
       answer: 'died',
       stage: 'gathering',
       confirmationsNeeded: 1,

@@ -99,9 +99,9 @@ describe('“I’m alive”', () => {
     const will = await family.leave({ tree: (death) => allOf(death, eighteen) });
     await confirmAs(world, family.ana, family.raj);
     await world.advanceTo('2038-05-16T00:00Z');
-    await expect(visitAliveLink(await world.linkTo(owner.email, 'alive'))).rejects.toMatchObject(
-      refusal('link_invalid'),
-    );
+    const link = await visitAliveLink(await world.linkTo(owner.email, 'alive'));
+    expect(link).toMatchObject({ state: 'over', packagesSent: 0 });
+    await expect(link.cancel()).rejects.toMatchObject(refusal('link_invalid'));
     await owner.signInAgain();
     expect(await reportOn(owner, will)).toMatchObject({ state: 'confirmed', cancellable: true });
     await owner.vault.account.cancelDeathReports();

@@ -44,7 +44,7 @@ export async function saveFrom(page: Page, title: string, nth = 0) {
 }
 
 export async function confirmDeath(page: Page, typed = 'I confirm') {
-  await page.getByRole('button', { name: 'I confirm the sender has died' }).click();
+  await page.getByRole('button', { name: /^I confirm .+ has died$/ }).click();
   await page.getByLabel('Type').fill(typed);
   await page.getByRole('button', { name: 'Confirm', exact: true }).click();
 }

@@ -108,6 +108,7 @@ export async function sampleRequests(
     },
     revokeDelivery: row(delivery ?? item),
     cancelDeathReports: {},
+    reviewDeathReports: { body: { reportIds: [], revoke: true } },
     listNotices: { query: { after: '0' } },
     getLink: guessed,
     requestLinkCode: guessed,
@@ -124,6 +125,8 @@ export async function sampleRequests(
     requestVerifierLinks: { body: { email: 'someone@example.com' } },
     getAliveLink: guessed,
     cancelByAliveLink: guessed,
+    revokeByAliveLink: guessed,
+    renewAliveLink: guessed,
     getStopLink: guessed,
     setMailStopped: { ...guessed, body: { stopped: true } },
     // Last, because they end the session that calls them.

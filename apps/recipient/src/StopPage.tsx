@@ -4,9 +4,12 @@ import { useState } from 'preact/hooks';
 import { Button } from './parts/controls';
 import { Failure, Loaded, Notice, Screen } from './parts/layout';
 import { useTask } from './parts/use-task';
+import { counted } from './parts/wording';
 
 function Choice({ mail }: { mail: Awaited<ReturnType<typeof visitStopLink>> }) {
-  const [{ stopped, childrenStopped, isCarer, isVerifier }, setStop] = useState<MailStop>(mail);
+  const [{ stopped, childrenStopped, isCarer, isVerifier, resent }, setStop] = useState<
+    MailStop & { resent?: number }
+  >(mail);
   const saving = useTask();
   const sender = <bdi>{mail.senderName}</bdi>;
   const choose = (stop: boolean, children = false) =>
@@ -22,6 +25,12 @@ function Choice({ mail }: { mail: Awaited<ReturnType<typeof visitStopLink>> }) {
           ? 'We will send nothing more that they meant for you. If you allow it again, you get what has waited. Keep the email that brought you here, in case you change your mind.'
           : 'You would get nothing more that they meant for you, including anything they have prepared for later years.'}
       </p>
+      {resent !== undefined && (!stopped || resent > 0) && (
+        <Notice tone="success">
+          {!stopped && 'Their mail is allowed again. '}
+          {resent > 0 ? `We are sending ${counted(resent, 'email')} that had waited.` : 'Nothing had waited.'}
+        </Notice>
+      )}
       {isVerifier && (
         <Notice tone="info">
           {sender} has named you as someone who can confirm their death. While their mail is stopped, we

@@ -36,6 +36,8 @@ export class ModelPackage {
   confirmedAt?: number;
   /** When each Delivery must have been made. */
   readonly sends: number[] = [];
+  /** Those made after the wait of the report that stands. */
+  reportSends: number[] = [];
   readonly shape: (typeof SHAPES)[number];
   /** The date of the condition, or the first of the weekly repeat. */
   readonly date: number;
@@ -55,8 +57,30 @@ export class ModelPackage {
     return this.quorumSince !== undefined && this.confirmedAt === undefined;
   }
 
+  get isShort() {
+    return this.state === 'active' && this.votes.length < this.terms.quorum;
+  }
+
+  get waitEnded() {
+    return this.confirmedAt !== undefined && this.votes.length >= this.terms.quorum;
+  }
+
+  /** Whether it has a report then, in time that is yet to be passed. Its date may have sent it first. */
+  standsAt(at: number) {
+    const isOvertaken = this.shape === 'death or date' && this.state === 'active' && this.date <= at;
+    return this.waitEnded || (this.isLive && this.votes.length > 0 && !isOvertaken);
+  }
+
+  /** "I'm alive" also answers the report of a package that has gone. */
+  cancel() {
+    this.clearVotes();
+    this.votes = [];
+    this.reportSends = [];
+  }
+
   clearVotes() {
     if (!this.isLive) return;
+    this.reportSends = [];
     this.votes = [];
     this.lapsesAt = Infinity;
     this.quorumSince = this.confirmedAt = undefined;
@@ -70,7 +94,7 @@ export class ModelPackage {
   }
 
   withdraw(verifier: number) {
-    if (this.isLive) this.votes = this.votes.filter((other) => other !== verifier);
+    this.votes = this.votes.filter((other) => other !== verifier);
   }
 
   /** After anything that a person did. */
@@ -90,14 +114,13 @@ export class ModelPackage {
 
   /** After time has passed, and `confirmedAt` has been checked and filled in. */
   pass(from: number, to: number, wasDown: boolean) {
-    if (this.lapsesAt <= to) this.clearVotes();
     if (this.state !== 'active') return;
     const died = this.confirmedAt ?? Infinity;
     const tap = this.tapped ? from : Infinity;
     if (this.shape === 'death and weekly') {
       const due = [];
       for (let at = this.date; at <= to; at += 7 * DAY) if (at > from && at >= died) due.push(at);
-      this.sends.push(...(wasDown && due.length > 0 ? [to] : due));
+      this.send(...(wasDown && due.length > 0 ? [to] : due));
       return;
     }
     const dueAt = {
@@ -108,9 +131,30 @@ export class ModelPackage {
       'death or tap': Math.min(died, tap),
     }[this.shape];
     if (dueAt > to) return;
-    this.sends.push(wasDown ? to : Math.max(dueAt, from));
+    this.send(wasDown ? to : Math.max(dueAt, from));
     this.state = 'delivered';
+    if (this.confirmedAt === undefined) this.cancel();
   }
+
+  private send(...times: number[]) {
+    this.sends.push(...times);
+    if (this.confirmedAt !== undefined) this.reportSends.push(...times);
+  }
+}
+
+/** Reports that lack their quorum lapse together, and not while another has its own. */
+export function lapseUntil(models: ModelPackage[], to: number, wasDown: boolean) {
+  const dueAt = Math.min(...models.filter(({ isLive }) => isLive).map(({ lapsesAt }) => lapsesAt));
+  if (dueAt > to) return;
+  const now = wasDown ? to : dueAt;
+  const standing = models.filter((model) => model.standsAt(now));
+  const isHeld = standing.some(({ quorumSince }) => quorumSince !== undefined);
+  const lapsesAt = isHeld ? now + 90 * DAY : Math.max(...standing.map((model) => model.lapsesAt));
+  for (const model of models.filter((due) => due.lapsesAt <= now)) {
+    if (lapsesAt > now) model.lapsesAt = lapsesAt;
+    else model.clearVotes();
+  }
+  lapseUntil(models, to, wasDown);
 }
 
 interface Warning {

@@ -8,7 +8,7 @@ import {
   manualCondition,
   recurringCondition,
 } from '@sealpost/conditions';
-import { isRefusal, type VerifierStatus } from '@sealpost/contract';
+import { deathStanding, isRefusal } from '@sealpost/contract';
 import { passes } from '@sealpost/server/features/accounts/code-tables';
 import { hashToken, newToken } from '@sealpost/server/platform/tokens';
 import { deliveries } from '@sealpost/server/features/deliveries/tables';
@@ -19,8 +19,17 @@ import { linkIn } from '../../support/mail';
 import { addressFor } from '../../support/owner';
 import { addFamily, answerBody } from '../../support/verifiers';
 import { DAY, START, type World } from '../../support/world';
-import { hadTheirChance, latestEnd, ModelPackage, type History } from './model';
+import { hadTheirChance, lapseUntil, latestEnd, ModelPackage, type History } from './model';
 import type { Action, Sequence } from './plays';
+import {
+  checkApp,
+  checkAsked,
+  checkDeadlines,
+  checkPage,
+  checkWhatHasGone,
+  isNeeded,
+  isReported,
+} from './told';
 
 /** Dates fall at half past, where nothing else does, so that no two things happen in the same instant. */
 const CLOCK = { time: '09:30', timeZone: 'UTC' };
@@ -37,7 +46,7 @@ function treeOf({ shape, date: instant, terms: { named, ...terms } }: ModelPacka
 }
 
 /** Gives a link and its pass without an email, as the mail server may be down. Other tests go through the code. */
-async function answer({ context: { db }, url }: World, { email }: Person, given: VerifierStatus['answer']) {
+async function admit({ context: { db }, url }: World, { email }: Person) {
   const [named] = await db
     .select()
     .from(verifiers)
@@ -49,7 +58,7 @@ async function answer({ context: { db }, url }: World, { email }: Person, given:
   await db
     .insert(passes)
     .values({ tokenHash, subject: `verifier:${named.id}`, expiresAt: new Date('2100-01-01') });
-  await (await visitVerifier(`${url}/v/${token}`)).answer(token, answerBody(given));
+  return { page: await visitVerifier(`${url}/v/${token}`), pass: token };
 }
 
 /** One owner on the real server, with the model kept in step beside them. */
@@ -80,11 +89,29 @@ export async function startPlayer(world: World, { plans }: Sequence, history: Hi
       ({ packageId, state }) => packageId === id && ['open', 'confirmed'].includes(state),
     );
 
+  const since = {
+    reported: Infinity,
+    needed: [Infinity, Infinity, Infinity],
+    answered: [-Infinity, -Infinity, -Infinity],
+  };
+  function noteWhoIsNeeded(now: number) {
+    since.reported = isReported(models) ? Math.min(since.reported, now) : Infinity;
+    since.needed = since.needed.map((at, verifier) =>
+      isReported(models) && isNeeded(models, verifier) ? Math.min(at, now) : Infinity,
+    );
+  }
+
+  async function answer(verifier: number, given: Parameters<typeof answerBody>[0]) {
+    const admitted = await admit(world, people[verifier] ?? ana);
+    await admitted?.page.answer(admitted.pass, answerBody(given));
+    since.answered[verifier] = world.clock.now().getTime();
+  }
+
   async function cancelByLink() {
     const newest = warningMails().at(-1);
     try {
       await (await visitAliveLink((newest && linkIn(newest, 'alive')) ?? `${world.url}/alive/none`)).cancel();
-      for (const model of models) model.clearVotes();
+      for (const model of models) model.cancel();
     } catch (error) {
       if (!isRefusal(error, 'link_invalid')) throw error;
       const warnedOf = ({ isWaiting, isLive, quorumSince = 0 }: ModelPackage) =>
@@ -122,19 +149,20 @@ export async function startPlayer(world: World, { plans }: Sequence, history: Hi
     const now = world.clock.now().getTime();
     const person = people[verifier] ?? ana;
     if (kind === 'confirm') {
-      await answer(world, person, 'died');
+      await answer(verifier, 'died');
       for (const model of models) model.confirm(verifier, now);
     } else if (kind === 'withdraw' || kind === 'deny') {
-      await answer(world, person, kind === 'deny' ? 'not_true' : 'none');
+      await answer(verifier, kind === 'deny' ? 'not_true' : 'none');
       for (const model of models) model.withdraw(verifier);
     } else if (kind === 'cancel in the app') {
       await vault.account.cancelDeathReports();
-      for (const model of models) model.clearVotes();
+      for (const model of models) model.cancel();
     } else if (kind === 'change an address') {
       people[verifier] = await vault.people.update(person, { email: addressFor(person.name) });
       for (const model of models) if (model.terms.named.includes(verifier)) model.clearVotes();
     } else await (kind === 'cancel by link' ? cancelByLink() : changePackage(action));
     for (const model of models) model.react(now);
+    noteWhoIsNeeded(now);
   }
 
   /** The server says when a wait ended. That must lie between the bounds, and everything else follows exactly. */
@@ -142,7 +170,7 @@ export async function startPlayer(world: World, { plans }: Sequence, history: Hi
     await vault.refresh();
     const warnings = warningMails().map(({ sentAt, subject }) => ({
       at: sentAt.getTime(),
-      isLast: subject.includes('24 hours'),
+      isLast: /hours? (left )?to cancel/.test(subject),
     }));
     for (const { id, model } of held) {
       const report = reportOf(id);
@@ -154,11 +182,17 @@ export async function startPlayer(world: World, { plans }: Sequence, history: Hi
           expect(hadTheirChance(model, model.confirmedAt, warnings, history), 'not confirmed early').toBe(
             true,
           );
+          checkDeadlines(warningMails(), model);
         } else {
           const neededUntil = model.shape === 'death or date' ? Math.min(to, model.date) : to;
           expect(neededUntil, 'no wait overruns').toBeLessThan(end);
         }
       }
+    }
+    const sentBefore = models.map(({ reportSends }) => [...reportSends]);
+    lapseUntil(models, to, wasDown);
+    for (const { id, model } of held) {
+      const report = reportOf(id);
       model.pass(from, to, wasDown);
 
       const made = await world.context.db
@@ -174,6 +208,28 @@ export async function startPlayer(world: World, { plans }: Sequence, history: Hi
       if (!model.isLive) continue;
       expect(report?.confirmedBy ?? [], 'the votes').toEqual(model.votes.map((index) => people[index]?.id));
       expect(report?.state === 'confirmed').toBe(model.confirmedAt !== undefined);
+    }
+    await checkTold(from, to, sentBefore);
+  }
+
+  async function checkTold(from: number, to: number, sentBefore: number[][]) {
+    noteWhoIsNeeded(to);
+    checkApp(deathStanding(vault.contents), held);
+    // A report that lapsed meanwhile took its sends with it at a moment that the model does not keep.
+    if (models.every(({ reportSends }, index) => reportSends.length >= (sentBefore[index]?.length ?? 0))) {
+      checkWhatHasGone(
+        warningMails().filter(({ sentAt }) => sentAt.getTime() > from),
+        models.map(({ reportSends }) => reportSends),
+      );
+    }
+    for (const [verifier, person] of people.entries()) {
+      const admitted = await admit(world, person);
+      if (!admitted) continue;
+      const status = await admitted.page.status(admitted.pass);
+      checkPage(status, models, verifier);
+      const [needed = Infinity, answered = 0] = [since.needed[verifier], since.answered[verifier]];
+      if (needed <= to && status.answer === 'none' && history.troubleUntil < from)
+        checkAsked(world.mailbox.to(person.email ?? ''), { reported: since.reported, needed, answered }, to);
     }
   }
 

@@ -5,12 +5,12 @@ import { SHAPES } from './model';
 const ROUNDS = 8;
 
 const verifier = fc.nat(2);
-const which = fc.nat(1);
+const which = fc.nat(2);
 const terms = fc
   .tuple(
     fc.subarray([0, 1, 2], { minLength: 1 }),
     fc.constantFrom(1, 1, 2, 2, 3),
-    fc.constantFrom(1, 2, 5, 14),
+    fc.constantFrom(1, 2, 5, 14, 30),
   )
   .map(([named, quorum, waitingDays]) => ({ named, quorum: Math.min(quorum, named.length), waitingDays }));
 
@@ -34,9 +34,9 @@ const action = fc.oneof(
 
 const plan = fc.record({ shape: fc.constantFrom(...SHAPES), day: fc.integer({ min: 1, max: 60 }), terms });
 
-/** One owner's sequence: two packages, and what people do in each round. */
+/** One owner's sequence: three packages, and what people do in each round. */
 const sequence = fc.record({
-  plans: fc.tuple(plan, plan),
+  plans: fc.tuple(plan, plan, plan),
   rounds: fc.array(fc.array(action, { minLength: 1, maxLength: 4 }), {
     minLength: ROUNDS,
     maxLength: ROUNDS,

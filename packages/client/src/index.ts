@@ -42,3 +42,5 @@ export { savedNameOf } from './items/file-names';
 export { mapYielding } from './yielding';
 export * from './packages/consent';
 export * from './people/consent';
+export { reviewDeathReports } from './verification/consent';
+export { describeStanding, reportStanding, whoReported } from './verification/wording';

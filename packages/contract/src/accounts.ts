@@ -1,3 +1,4 @@
+import { timeZoneSchema } from '@sealpost/conditions';
 import * as z from 'zod';
 import { codeSchema, emailSchema, idSchema, instantSchema, sealedSchema } from './fields';
 import { PLANS } from './limits';
@@ -54,6 +55,8 @@ export const userSchema = z.object({
   storageUsedBytes: z.number(),
   biometricEnabled: z.boolean(),
   theme: z.enum(THEMES),
+  /** That of the device which last unlocked the vault. Deadlines in mail are given in it. */
+  timeZone: z.string().nullable().default(null),
   createdAt: instantSchema,
   /** Null until a passphrase has been chosen. */
   keys: vaultKeysSchema.nullable(),
@@ -205,6 +208,7 @@ export const accountRoutes = {
       .object({
         displayName: nameSchema,
         theme: z.enum(THEMES),
+        timeZone: timeZoneSchema,
         biometricEnabled: z.boolean(),
         encTrusted: sealedSchema(),
       })

@@ -8,6 +8,7 @@ import { vaultRoutes } from './vault';
 import { verificationRoutes } from './verification';
 
 export * from './accounts';
+export * from './death-standing';
 export * from './deliveries';
 export * from './fields';
 export * from './items';

@@ -54,12 +54,41 @@ const linkContentsSchema = z.object({
 /** Nothing here tells of contents or of other people. */
 const verifierStatusSchema = z.object({
   answer: z.enum(['died', 'not_true', 'none']),
-  /** `paused`: every package that names this verifier is paused, so an answer would count for nothing. */
-  stage: z.enum(['quiet', 'gathering', 'waiting', 'confirmed', 'paused']),
-  /** The fewest further confirmations that would start a wait. */
+  /**
+   * Of all the sender's packages. `waiting`: a wait is running. `gathering`: none is, and confirmations are needed.
+   * `paused` and `closed`: all that names this verifier is paused, or has gone.
+   */
+  stage: z.enum(['quiet', 'gathering', 'waiting', 'confirmed', 'paused', 'closed']),
+  /** The fewest further confirmations that would start a wait. It is 0 only when no package lacks any. */
   confirmationsNeeded: z.int(),
+  /** The length of that wait or, if none is needed, of the one that ends next. */
   waitingDays: z.int(),
   waitingUntil: instantSchema.nullable(),
+  /** A confirmation from this verifier would count, and whether a package still lacks it. */
+  canConfirm: z.boolean(),
+  isNeeded: z.boolean(),
+  waitEnded: z.boolean(),
+  hasSent: z.boolean(),
+});
+
+const answeredSchema = verifierStatusSchema.extend({
+  /** `not_counted`: no active package took the confirmation. `too_late`: it was taken back after something was sent. */
+  effect: z.enum(['recorded', 'not_counted', 'too_late']),
+});
+
+const aliveStatusSchema = senderSchema.extend({
+  /**
+   * `running`: this link can cancel. `another`: a later report is running, which needs a link of its own.
+   * `over`: only the app can cancel now. `cancelled` and `closed`: nothing stands.
+   */
+  state: z.enum(['running', 'another', 'over', 'cancelled', 'closed']),
+  /** The end of the wait that ends next. */
+  waitingUntil: instantSchema.nullable(),
+  waitEnded: z.boolean(),
+  /** What the report has sent, and how many of those deliveries are not revoked. */
+  packagesSent: z.int(),
+  liveLinks: z.int(),
+  canRevoke: z.boolean(),
 });
 
 const renewalSchema = z.object({
@@ -86,6 +115,8 @@ export type StopChoice = z.infer<typeof stopChoiceSchema>;
 export type MailStop = z.infer<typeof stoppedSchema>;
 export type LinkSummary = z.infer<typeof linkSummarySchema>;
 export type LinkContents = z.infer<typeof linkContentsSchema>;
+export type AliveStatus = z.infer<typeof aliveStatusSchema>;
+export type Answered = z.infer<typeof answeredSchema>;
 export type VerifierStatus = z.infer<typeof verifierStatusSchema>;
 
 const open = { access: 'public', params: byToken } as const;
@@ -166,13 +197,14 @@ export const linkRoutes = {
       }),
       z.object({ answer: z.enum(['not_true', 'none']) }),
     ]),
-    response: verifierStatusSchema,
+    response: answeredSchema,
   },
   requestVerifierLinks: {
     method: 'POST',
     path: '/report',
     access: 'public',
-    summary: 'Mail a verifier their links again. The reply is the same for any address.',
+    summary:
+      'Mail a verifier their links again, up to three times a day. The replies are the same for any address.',
     body: z.object({ email: emailSchema }),
   },
 
@@ -180,14 +212,28 @@ export const linkRoutes = {
     ...open,
     method: 'GET',
     path: '/alive/:token/summary',
-    summary: 'The report that this link can cancel.',
-    response: senderSchema.extend({ waitingUntil: instantSchema.nullable() }),
+    summary: 'Where the reports of the owner’s death stand, and what this link can do.',
+    response: aliveStatusSchema,
   },
   cancelByAliveLink: {
     ...open,
     method: 'POST',
     path: '/alive/:token/cancel',
     summary: '“I’m alive”, from a warning email.',
+    response: aliveStatusSchema,
+  },
+  revokeByAliveLink: {
+    ...open,
+    method: 'POST',
+    path: '/alive/:token/revoke',
+    summary: 'Within a day of the cancel, end the links of all that the report had sent.',
+    response: aliveStatusSchema,
+  },
+  renewAliveLink: {
+    ...open,
+    method: 'POST',
+    path: '/alive/:token/renew',
+    summary: 'With the link of an earlier report, have the owner mailed one for the report that is running.',
   },
 
   getStopLink: {
@@ -203,6 +249,9 @@ export const linkRoutes = {
     path: '/stop/:token/choice',
     summary: 'Stop mail from a sender, or allow it again.',
     body: stopChoiceSchema,
-    response: stoppedSchema,
+    response: stoppedSchema.extend({
+      /** How many emails had waited, and now go. */
+      resent: z.int(),
+    }),
   },
 } as const satisfies Record<string, Route>;

@@ -1,10 +1,10 @@
 import * as z from 'zod';
-import { idSchema, instantSchema } from './fields';
+import { distinctIds, idSchema, instantSchema } from './fields';
 import type { Route } from './route';
 
 const VERIFICATION_STATES = ['open', 'confirmed', 'rejected', 'cancelled'] as const;
 
-/** A report of the owner's death, as it stands for one package. */
+/** A report of the owner's death, as it stands for one package. A copy that release 0.1.0 left on a device lacks what has a default. */
 export const verificationSchema = z.object({
   id: idSchema,
   packageId: idSchema,
@@ -19,6 +19,15 @@ export const verificationSchema = z.object({
   waitingUntil: instantSchema.nullable(),
   /** The report can still lead to a send, so the owner must be shown it and can cancel it. */
   cancellable: z.boolean(),
+  /** The soonest that the wait can end, from the moment of quorum until it has. */
+  earliestEnd: instantSchema.nullable().default(null),
+  /** How many times the package went after the wait, and how many of those deliveries are not revoked. */
+  sends: z.int().default(0),
+  liveLinks: z.int().default(0),
+  /** When the owner said that they are alive. A report whose package had gone by then stays `confirmed`. */
+  cancelledAt: instantSchema.nullable().default(null),
+  /** It is over, and the app has yet to show who made it and what it sent. */
+  awaitsReview: z.boolean().default(false),
 });
 
 export const NOTICE_KINDS = [
@@ -51,6 +60,13 @@ export const verificationRoutes = {
     path: '/verifications/cancel',
     access: 'owner',
     summary: '“I’m alive”: cancel every report, clear all votes and tell the verifiers.',
+  },
+  reviewDeathReports: {
+    method: 'POST',
+    path: '/verifications/review',
+    access: 'owner',
+    summary: 'Mark reports that are over as seen, and with `revoke` end the links of all that they sent.',
+    body: z.object({ reportIds: distinctIds(10_000), revoke: z.boolean() }),
   },
   listNotices: {
     method: 'GET',

@@ -1,8 +1,13 @@
 import type { Verifier, VerifierAnswer } from '@sealpost/client/recipient';
-import { DEATH_CONFIRMATION, isDeathConfirmation, type VerifierStatus } from '@sealpost/contract/links';
+import {
+  DEATH_CONFIRMATION,
+  isDeathConfirmation,
+  type Answered,
+  type VerifierStatus,
+} from '@sealpost/contract/links';
 import { useState } from 'preact/hooks';
 import { Button, Field, Form } from '../parts/controls';
-import { Failure, Screen } from '../parts/layout';
+import { Failure, Notice, Screen } from '../parts/layout';
 import { useTask } from '../parts/use-task';
 import { Standing } from './Standing';
 
@@ -13,14 +18,28 @@ interface AnsweringProps {
 }
 
 export function Answering({ verifier, pass, initial }: AnsweringProps) {
-  const [status, setStatus] = useState(initial);
+  const [status, setStatus] = useState<VerifierStatus & Partial<Answered>>(initial);
   const [typed, setTyped] = useState<string>();
   const sending = useTask();
   const sender = <bdi>{verifier.senderName}</bdi>;
   const standing = (
-    <section class="card stack">
-      <Standing senderName={verifier.senderName} status={status} />
-    </section>
+    <>
+      {status.effect === 'not_counted' && (
+        <Notice tone="error">
+          Your confirmation was not recorded, because this changed while the page was open.
+          {status.stage === 'paused' && ' It is needed again if the hold is lifted.'}
+        </Notice>
+      )}
+      {status.effect === 'too_late' && (
+        <Notice tone="info">
+          Your confirmation is taken back, but the wait had ended and something had already been sent. Only{' '}
+          {sender} can revoke that, and we have written to them. If you can, ask them to open Sealpost.
+        </Notice>
+      )}
+      <section class="card stack">
+        <Standing senderName={verifier.senderName} status={status} />
+      </section>
+    </>
   );
 
   const send = (answer: VerifierAnswer) =>
@@ -60,6 +79,12 @@ export function Answering({ verifier, pass, initial }: AnsweringProps) {
     );
   }
 
+  const confirming = (
+    <Button onPress={() => ask('')}>
+      <span>I confirm {sender} has died</span>
+    </Button>
+  );
+
   if (status.answer !== 'none') {
     return (
       <Screen key="answered" icon="done" title="Thank you for telling us">
@@ -77,21 +102,24 @@ export function Answering({ verifier, pass, initial }: AnsweringProps) {
         </p>
         {standing}
         <Failure error={sending.error} />
-        <Button look="plain" busy={sending.busy} onPress={() => send({ answer: 'none' })}>
-          Withdraw my answer
-        </Button>
+        <div class="stack">
+          {status.answer === 'not_true' && status.isNeeded && status.waitEnded && confirming}
+          <Button look="plain" busy={sending.busy} onPress={() => send({ answer: 'none' })}>
+            Withdraw my answer
+          </Button>
+        </div>
       </Screen>
     );
   }
 
-  const answerable = status.stage !== 'paused' && status.stage !== 'confirmed';
+  const answerable = status.canConfirm && status.stage !== 'confirmed';
   return (
     <Screen key="asking" icon="person" title={answerable ? <>Has {sender} died?</> : 'Nothing to answer'}>
       {standing}
       <Failure error={sending.error} />
       {answerable && (
         <div class="stack">
-          <Button onPress={() => ask('')}>I confirm the sender has died</Button>
+          {confirming}
           <Button look="plain" busy={sending.busy} onPress={() => send({ answer: 'not_true' })}>
             Not true
           </Button>

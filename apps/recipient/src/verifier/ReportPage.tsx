@@ -1,12 +1,14 @@
 import { requestVerifierLinks } from '@sealpost/client/recipient';
+import { isRefusal } from '@sealpost/contract/links';
 import { useState } from 'preact/hooks';
 import { Button, Field, Form } from '../parts/controls';
-import { Notice, Screen } from '../parts/layout';
+import { Failure, Notice, Screen } from '../parts/layout';
 import { useTask } from '../parts/use-task';
 
 export function ReportPage() {
   const [address, setAddress] = useState('');
   const asking = useTask<boolean>();
+  const isLimited = isRefusal(asking.error, 'rate_limited');
   return (
     <Screen icon="person" title="Report a death">
       <p>
@@ -21,10 +23,11 @@ export function ReportPage() {
           kind="email"
           value={address}
           onInput={setAddress}
-          error={asking.error}
+          error={!isLimited && asking.error}
         />
         <Button busy={asking.busy}>Email me my link</Button>
       </Form>
+      <Failure error={isLimited && asking.error} />
       {asking.result && (
         <Notice tone="success">
           If that address is named as a verifier, its link is on the way. If nothing comes, look in your junk

@@ -26,8 +26,9 @@ export function accountActions(session: VaultSession) {
   return {
     checkPassphrase,
 
-    update: (body: Partial<Pick<User, 'displayName' | 'theme' | 'biometricEnabled'>>) =>
-      keep(session.call(routes.updateAccount, { body })),
+    update: (
+      body: Partial<Pick<User, 'displayName' | 'theme' | 'biometricEnabled'> & { timeZone: string }>,
+    ) => keep(session.call(routes.updateAccount, { body })),
 
     setPlan: (plan: Plan) => keep(session.call(routes.setPlan, { body: { plan } })),
 
@@ -79,6 +80,11 @@ export function accountActions(session: VaultSession) {
 
     async cancelDeathReports() {
       await session.call(routes.cancelDeathReports, {});
+      await session.refresh();
+    },
+
+    async reviewDeathReports(reportIds: string[], { revoke = false } = {}) {
+      await session.call(routes.reviewDeathReports, { body: { reportIds, revoke } });
       await session.refresh();
     },
 

@@ -39,9 +39,13 @@ export async function requestVerifierLinks(baseUrl: string, typedAddress: string
 
 export async function visitAliveLink(link: string) {
   const { api, params } = locate(link);
+  const status = () => api.call(linkRoutes.getAliveLink, { params });
   return {
-    ...(await api.call(linkRoutes.getAliveLink, { params })),
+    ...(await status()),
+    status,
     cancel: () => api.call(linkRoutes.cancelByAliveLink, { params }),
+    revoke: () => api.call(linkRoutes.revokeByAliveLink, { params }),
+    requestNewLink: () => api.call(linkRoutes.renewAliveLink, { params }),
   };
 }
 

@@ -7,6 +7,7 @@ import { useWarmCaches } from '@/hooks/useWarmCaches';
 import { Now, useTickingClock } from '@/hooks/useNow';
 import { usePush } from '@/hooks/usePush';
 import { OwnersClock, useDeviceClock } from '@/hooks/useReader';
+import { useSharedTimeZone } from '@/hooks/useSharedTimeZone';
 import { ScreenStack } from './ScreenStack';
 import { StatusStrip } from './StatusStrip';
 
@@ -21,6 +22,7 @@ export function UnlockedFrame() {
   useBiometricOffer();
   const now = useTickingClock();
   const reader = useDeviceClock();
+  useSharedTimeZone(reader.timeZone);
   return (
     <ScreenSurroundings value={surroundings}>
       <Now value={now}>

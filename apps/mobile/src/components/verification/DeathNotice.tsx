@@ -1,41 +1,61 @@
-import { useState, type ReactNode } from 'react';
+import { describeStanding } from '@sealpost/client';
+import { deathStanding } from '@sealpost/contract';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Column, IconButton, IconTile, Inline, Screen, Text } from '@/components/kit';
+import { Button, Column, IconButton, IconTile, Inline, Screen, Text, useAction } from '@/components/kit';
 import { useContents } from '@/hooks/useContents';
+import { useReader } from '@/hooks/useReader';
+import { useVault } from '@/hooks/useVault';
+import { reviewEndedReports } from '@/store/verificationMoves';
 import { AliveButton } from './AliveButton';
 import { VerificationCard } from './VerificationCard';
 
+function ReviewButton() {
+  const vault = useVault();
+  const { run, busy } = useAction(() => reviewEndedReports(vault));
+  return <Button label="Continue" busy={busy} onPress={() => void run()} />;
+}
+
 /**
- * Takes the place of every screen while a report of the owner's death stands. It can be put aside until the next
- * unlock or the next news: the owner may be offline, and an heir must be able to read the vault without cancelling.
+ * Takes the place of every screen while a report of the owner's death stands, and once more when it is over, however
+ * it was cancelled. It can be put aside until the next unlock or the next news: the owner may be offline, and an heir
+ * must be able to read the vault without cancelling.
  */
 export function DeathNotice({ children }: { children: ReactNode }) {
-  const standing = useContents(({ verifications }) => verifications.filter(({ cancellable }) => cancellable));
-  const news = standing
-    .map(({ id, state, confirmedBy, deniedBy }) => [id, state, confirmedBy, deniedBy].join(' '))
+  const reader = useReader();
+  const contents = useContents((all) => all);
+  const standing = useMemo(() => deathStanding(contents), [contents]);
+  const stands = standing.reports.length > 0;
+  const shown = stands ? standing.reports : standing.toReview;
+  const news = shown
+    .map(({ id, state, confirmedBy, deniedBy, cancelledAt }) =>
+      [id, state, confirmedBy, deniedBy, cancelledAt].join(' '),
+    )
     .join();
   const [putAside, setPutAside] = useState('');
-  const isShown = standing.length > 0 && news !== putAside;
+  const words = shown.length > 0 && news !== putAside && describeStanding(standing, contents, reader);
 
   return (
     <>
-      <View style={isShown ? styles.hidden : styles.fill}>{children}</View>
-      {isShown && (
-        <Screen narrow footer={<AliveButton />}>
+      <View style={words ? styles.hidden : styles.fill}>{children}</View>
+      {words && (
+        <Screen narrow footer={stands ? <AliveButton /> : <ReviewButton />}>
           <Inline spread>
-            <IconTile name="pulse-outline" tone="error" size={56} />
+            <IconTile
+              name={stands ? 'pulse-outline' : 'checkmark-circle-outline'}
+              tone={stands ? 'error' : 'success'}
+              size={56}
+            />
             <IconButton icon="close" label="Not now" colour="muted" onPress={() => setPutAside(news)} />
           </Inline>
           <Column gap="sm" role="alert">
             <Text level={1} variant="heading">
-              Your death has been reported
+              {words.title}
             </Text>
-            <Text colour="muted">
-              If this is a mistake, cancel it now. That clears every answer and tells your verifiers. Opening
-              the app does not cancel it.
-            </Text>
+            <Text>{words.summary}</Text>
+            <Text colour="muted">{words.advice}</Text>
           </Column>
-          {standing.map((verification) => (
+          {shown.map((verification) => (
             <VerificationCard key={verification.id} verification={verification} place="notice" />
           ))}
         </Screen>

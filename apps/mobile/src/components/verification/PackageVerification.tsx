@@ -1,10 +1,9 @@
-import type { Package } from '@sealpost/client';
+import { reportStanding, whoReported, type Package } from '@sealpost/client';
 import { conditionsOfKind, formatDay } from '@sealpost/conditions';
-import { isLive } from '@sealpost/contract';
+import { isLive, isStanding } from '@sealpost/contract';
 import { Card, SectionHeading, Text } from '@/components/kit';
 import { useContents } from '@/hooks/useContents';
 import { useReader } from '@/hooks/useReader';
-import { reportStanding } from '@/services/verificationWords';
 import { VerificationCard } from './VerificationCard';
 import { VerifierAnswers } from './VerifierAnswers';
 
@@ -14,11 +13,12 @@ export function PackageVerification({ shown }: { shown: Package }) {
   const reports = useContents(({ verifications }) =>
     verifications.filter(({ packageId }) => packageId === shown.id),
   );
-  const standing = reports.find(({ state }) => state === 'open' || state === 'confirmed');
-  const [death] = conditionsOfKind(shown.conditionTree, 'death');
-  if (!death || !(standing || isLive(shown.state))) return null;
-
+  const standing = reports.find(isStanding);
   const [last] = reports;
+  const reporter = useContents((contents) => last && whoReported([last], contents));
+  const [death] = conditionsOfKind(shown.conditionTree, 'death');
+  if (!death || !(last?.state === 'confirmed' || standing || isLive(shown.state))) return null;
+
   return (
     <>
       <SectionHeading title="Verifiers" />
@@ -29,7 +29,13 @@ export function PackageVerification({ shown }: { shown: Package }) {
           <VerifierAnswers verifierIds={death.params.verifierIds} />
           <Text variant="small" colour="muted">
             {last
-              ? `The report of ${formatDay(new Date(last.startedAt), reader.timeZone)} is over. ${reportStanding(last, false, reader).next}`
+              ? [
+                  `The report of ${formatDay(new Date(last.startedAt), reader.timeZone)} is over.`,
+                  reporter,
+                  reportStanding(last, false, reader).next,
+                ]
+                  .filter(Boolean)
+                  .join(' ')
               : 'Nothing has been reported. Each verifier keeps an email with a link for when it is needed.'}
           </Text>
         </Card>

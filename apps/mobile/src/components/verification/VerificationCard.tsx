@@ -1,11 +1,11 @@
+import { reportStanding } from '@sealpost/client';
 import { conditionsOfKind, formatDay } from '@sealpost/conditions';
-import type { Verification } from '@sealpost/contract';
+import { isStanding, type Verification } from '@sealpost/contract';
 import { router } from 'expo-router';
 import { Card, Column, Inline, Row, space, StateChip, Text } from '@/components/kit';
 import { StyleSheet } from 'react-native';
 import { useContents } from '@/hooks/useContents';
 import { useReader } from '@/hooks/useReader';
-import { reportStanding } from '@/services/verificationWords';
 import { AliveButton } from './AliveButton';
 import { VerifierAnswers } from './VerifierAnswers';
 
@@ -17,7 +17,7 @@ interface VerificationCardProps {
 
 /** A report of the owner's death: who has answered, and what happens next. */
 export function VerificationCard({ verification, place = 'activity' }: VerificationCardProps) {
-  const { packageId, confirmedBy, deniedBy, quorum, startedAt, cancellable } = verification;
+  const { packageId, confirmedBy, deniedBy, quorum, startedAt } = verification;
   const reader = useReader();
   const reported = useContents(({ packagesById }) => packagesById.get(packageId));
   const named = reported
@@ -46,7 +46,7 @@ export function VerificationCard({ verification, place = 'activity' }: Verificat
           verifierIds={[...new Set([...confirmedBy, ...deniedBy, ...named])]}
           report={verification}
         />
-        {cancellable && place !== 'notice' && <AliveButton compact />}
+        {isStanding(verification) && place !== 'notice' && <AliveButton compact />}
       </Column>
     </Card>
   );

@@ -73,7 +73,7 @@ export const replaceRecoveryKey = (context: Context, session: Session, wraps: Re
   rewrap(context, session, wraps, 'words-replaced');
 
 type Preferences = Partial<
-  Pick<Owner, 'displayName' | 'theme' | 'biometricEnabled'> & Pick<StoredKeys, 'encTrusted'>
+  Pick<Owner, 'displayName' | 'theme' | 'biometricEnabled' | 'timeZone'> & Pick<StoredKeys, 'encTrusted'>
 >;
 
 export const updateAccount = (

@@ -13,6 +13,7 @@ export const users = pgTable('users', {
   plan: text('plan', { enum: PLANS }).notNull().default('free'),
   theme: text('theme', { enum: THEMES }).notNull().default('system'),
   biometricEnabled: boolean('biometric_enabled').notNull().default(false),
+  timeZone: text('time_zone'),
   keys: jsonb('keys').$type<StoredKeys>(),
   keyProofHash: text('key_proof_hash'),
   lastActiveAt: instant('last_active_at').notNull(),

@@ -1,10 +1,10 @@
 import { and, eq } from 'drizzle-orm';
 import type { Context, Database, Transaction } from '../../platform/context';
 import type { Reader } from '../../platform/mail/readers';
-import { isOpen } from './stages';
+import { readStanding } from './standing';
 import { type Verifier, verifiers } from './tables';
 import { askMail, invitationMail } from './verifier-mail';
-import { watchedPackages } from './watched';
+import { isAsked, statusOf } from './verifier-status';
 
 export async function verifierAt(db: Database, { ownerId, address }: Reader): Promise<Verifier | undefined> {
   const [found] = await db
@@ -14,22 +14,19 @@ export async function verifierAt(db: Database, { ownerId, address }: Reader): Pr
   return found;
 }
 
-/** Sends a verifier what they missed while their mail was stopped. The caller holds the owner's lock. */
+/** Sends a verifier what they missed while their mail was stopped, and says how many mails that is. The caller holds the owner's lock. */
 export async function mailVerifierAgain(
   context: Context,
   tx: Transaction,
   verifier: Verifier,
-): Promise<void> {
-  const { id, ownerId, address, invitation } = verifier;
+): Promise<number> {
+  const { id, ownerId, invitation } = verifier;
+  const missed = [];
   if (invitation === 'failed') {
     await tx.update(verifiers).set({ invitation: 'pending' }).where(eq(verifiers.id, id));
-    await invitationMail.queue(context, tx, [{ verifierId: id }]);
+    missed.push(invitationMail);
   }
-  const isAwaited = (await watchedPackages(tx, ownerId)).some(({ voters, report }) => {
-    const personId = voters.get(address);
-    return (
-      personId && report && isOpen(report) && ![...report.confirmedBy, ...report.deniedBy].includes(personId)
-    );
-  });
-  if (isAwaited) await askMail.queue(context, tx, [{ verifierId: id }]);
+  if (isAsked(statusOf(await readStanding(tx, ownerId, context.clock.now()), verifier))) missed.push(askMail);
+  for (const mail of missed) await mail.queue(context, tx, [{ verifierId: id }]);
+  return missed.length;
 }

@@ -1,14 +1,19 @@
 import { routes } from '@sealpost/contract';
 import { requestCode } from '../accounts/codes';
+import { withOwner } from '../accounts/owner-lock';
 import { exchangeCode, requirePass } from '../accounts/passes';
 import type { Context } from '../../platform/context';
 import type { Feature } from '../../platform/feature';
 import { serve } from '../../platform/http/serve';
 import { maskedAddress } from '../../platform/mail/masked-address';
-import { recordAnswer, statusFor } from './answers';
-import { aliveLinkOf, mailLinksAgain, verifierOfLink } from './links';
+import { aliveStatus, cancelByLink, mailNewLink, revokeByLink } from './alive-link';
+import { recordAnswer } from './answers';
+import { mailLinksAgain, verifierOfLink } from './links';
 import { cancelAllReports } from './reports';
-import { stepReports } from './steps';
+import { reviewReports } from './sent';
+import { readStanding } from './standing';
+import { remindVerifiers, stepReports } from './steps';
+import { statusOf } from './verifier-status';
 
 async function verifierWithPass(context: Context, token: string, pass: string) {
   const { verifier, subject } = await verifierOfLink(context.db, token);
@@ -30,21 +35,25 @@ export const verificationFeature: Feature = {
       const { subject } = await verifierOfLink(context.db, params.token);
       return exchangeCode(context, subject, body.code);
     }),
-    serve(routes.getVerifierStatus, async (context, { params, pass }) =>
-      statusFor(context.db, await verifierWithPass(context, params.token, pass), context.clock.now()),
-    ),
+    serve(routes.getVerifierStatus, async (context, { params, pass }) => {
+      const verifier = await verifierWithPass(context, params.token, pass);
+      return statusOf(await readStanding(context.db, verifier.ownerId, context.clock.now()), verifier);
+    }),
     serve(routes.answerAsVerifier, async (context, { params, pass, body }) =>
       recordAnswer(context, await verifierWithPass(context, params.token, pass), body.answer),
     ),
     serve(routes.requestVerifierLinks, (context, { body }) => mailLinksAgain(context, body.email)),
 
-    serve(routes.getAliveLink, ({ db, clock }, { params }) => aliveLinkOf(db, params.token, clock.now())),
-    serve(routes.cancelByAliveLink, async (context, { params }) => {
-      const { ownerId } = await aliveLinkOf(context.db, params.token, context.clock.now());
-      // Checked again under the lock, so that a cancel that came too late is never answered as if it had worked.
-      await cancelAllReports(context, ownerId, (tx) => aliveLinkOf(tx, params.token, context.clock.now()));
-    }),
-    serve(routes.cancelDeathReports, (context, { session }) => cancelAllReports(context, session.ownerId)),
+    serve(routes.getAliveLink, (context, { params }) => aliveStatus(context, params.token)),
+    serve(routes.cancelByAliveLink, (context, { params }) => cancelByLink(context, params.token)),
+    serve(routes.revokeByAliveLink, (context, { params }) => revokeByLink(context, params.token)),
+    serve(routes.renewAliveLink, (context, { params }) => mailNewLink(context, params.token)),
+    serve(routes.cancelDeathReports, (context, { session: { ownerId } }) =>
+      withOwner(context, ownerId, (tx) => cancelAllReports(context, tx, ownerId)),
+    ),
+    serve(routes.reviewDeathReports, (context, { session, body }) =>
+      reviewReports(context, session.ownerId, body),
+    ),
   ],
-  duties: [stepReports],
+  duties: [stepReports, remindVerifiers],
 };

@@ -1,24 +1,32 @@
 // Mail to an owner who has been reported dead. Each has the link that cancels, and needs no sign-in to use it.
-import { formatMoment } from '@sealpost/conditions';
+import { countOf, formatList, formatMoment, formatZone } from '@sealpost/conditions';
+import type { DeathStanding, Verification } from '@sealpost/contract';
 import { and, eq } from 'drizzle-orm';
 import { defineMailToOwner, ownerAddress, toEachMailbox, type ToOwner } from '../accounts/mailboxes';
+import { findOwner } from '../accounts/account';
 import { lockOwner } from '../accounts/owner-lock';
 import { hashToken, newToken } from '../../platform/tokens';
 import type { Context, Database } from '../../platform/context';
 import type { Block } from '../../platform/mail/layout';
 import { defineMail, type Letter } from '../../platform/outbox/outbox';
 import { addressesOf, storedPeople } from '../people/rows';
-import { afterWarningTry, earliestEnd, GATHERING_DAYS, isOpen, warningRetryMinutes } from './stages';
+import { addressesSentTo } from './sent';
+import { afterWarningTry, GATHERING_DAYS, warningRetryMinutes } from './stages';
+import { readStanding } from './standing';
 import { passOnWaits, storeReports } from './store';
-import { aliveLinks, type Report } from './tables';
+import { aliveLinks } from './tables';
 import { unwarnedMailboxes } from './warning-tables';
-import { daysInWords } from './wording';
+import { timeInWords } from './wording';
 import { standingReports } from './watched';
 
-interface Warning {
+/** What is new. The rest of a warning is the standing, and is the same in all. */
+interface News {
   subject: string;
-  paragraphs: string[];
+  text: string;
 }
+
+/** `left` is the time until the next wait ends. Null if there is nothing to say any more. */
+type Compose = (standing: DeathStanding, left: string | undefined) => News | null;
 
 async function toOwner(
   { db }: Context,
@@ -30,35 +38,67 @@ async function toOwner(
   return to ? { to, subject, heading: subject, blocks } : null;
 }
 
-/** `compose` is given the open reports, and gives null if it has nothing to say of them any more. */
-async function warn(context: Context, reader: ToOwner, compose: (open: Report[]) => Warning | null) {
-  const { db, settings } = context;
+// Names are sealed, so counts and addresses are all that the server can say of packages and people.
+async function whatHasGone(db: Database, sent: Verification[]): Promise<string> {
+  if (sent.length === 0) return 'Nothing has been sent because of it.';
+  const addresses = await addressesSentTo(db, sent);
+  return `${countOf(sent.length, 'package')} ${sent.length === 1 ? 'has' : 'have'} already been sent because of it, to ${formatList(addresses)}.`;
+}
+
+function whatComesNext(standing: DeathStanding, left: string | undefined, timeZone: string): string[] {
+  const { deadlines, waitEnded, sent, shortfalls, isReported } = standing;
+  const [next, ...others] = new Set(
+    deadlines.map(({ at }) => `${formatMoment(new Date(at), { timeZone })} ${formatZone(timeZone)}`),
+  );
+  const lines = [];
+  if (waitEnded && sent.length === 0)
+    lines.push(
+      'A wait has ended, so your death counts as confirmed, and what waited for it will be sent when its time comes.',
+    );
+  if (next) {
+    const then =
+      waitEnded || sent.length > 0
+        ? 'more of what you prepared'
+        : 'your death counts as confirmed and what you prepared for it';
+    lines.push(`Unless you cancel within ${left}, by ${next}, ${then} can be sent.`);
+  }
+  if (others.length > 0) lines.push(`Other packages wait until ${formatList(others)}.`);
+  if (isReported && shortfalls.length > 0)
+    lines.push(
+      `${countOf(shortfalls.length, 'package')} still ${shortfalls.length === 1 ? 'needs' : 'need'} more confirmations.`,
+    );
+  if (sent.some(({ liveLinks }) => liveLinks > 0))
+    lines.push('When you cancel, you can also revoke the links that have gone.');
+  return lines;
+}
+
+async function warn(context: Context, reader: ToOwner, compose: Compose) {
+  const { db, settings, clock } = context;
   const { ownerId } = reader;
-  const open = (await standingReports(db, ownerId)).filter(isOpen);
-  const warning = open.length > 0 && compose(open);
-  if (!warning) return null;
+  const now = clock.now();
+  const standing = await readStanding(db, ownerId, now);
+  const [next] = standing.deadlines;
+  const left = next && timeInWords(Date.parse(next.at) - now.getTime());
+  const news = standing.reports.length > 0 && compose(standing, left);
+  if (!news) return null;
 
   const token = newToken();
-  await db.insert(aliveLinks).values(open.map(({ id }) => ({ tokenHash: hashToken(token), reportId: id })));
-  // Names are sealed, so addresses are all that the server can say of who answered.
+  await db
+    .insert(aliveLinks)
+    .values(standing.reports.map(({ id }) => ({ tokenHash: hashToken(token), reportId: id })));
+  const { timeZone } = await findOwner(db, ownerId);
   const addresses = addressesOf(await storedPeople(db, ownerId));
   const answers = (ids: string[], said: string) =>
-    [...new Set(ids)].map((id) => `${addresses.get(id)} ${said}`);
-  return toOwner(context, reader, warning.subject, [
-    ...warning.paragraphs,
+    ids.map((id) => `${addresses.get(id) ?? 'Someone whom you have since removed'} ${said}`);
+  const list = [
+    ...answers(standing.confirmedBy, 'confirmed it.'),
+    ...answers(standing.deniedBy, 'said it is not true.'),
+  ];
+  return toOwner(context, reader, news.subject, [
+    `${news.text} ${await whatHasGone(db, standing.sent)}`,
+    ...whatComesNext(standing, left, timeZone ?? 'UTC'),
     { button: 'I’m alive: cancel this', url: `${settings.publicUrl}/alive/${token}` },
-    {
-      list: [
-        ...answers(
-          open.flatMap((report) => report.confirmedBy),
-          'confirmed it.',
-        ),
-        ...answers(
-          open.flatMap((report) => report.deniedBy),
-          'said it is not true.',
-        ),
-      ],
-    },
+    ...(list.length > 0 ? [{ list }] : []),
     {
       small:
         'You can also unlock Sealpost and press the same button there. Signing in alone cancels nothing.',
@@ -70,68 +110,52 @@ async function warn(context: Context, reader: ToOwner, compose: (open: Report[])
   ]);
 }
 
-function deadline(waiting: Report[], now: Date) {
-  const end = Math.min(...waiting.map((report) => earliestEnd(report, now).getTime()));
-  const left = daysInWords(end - now.getTime());
-  const moment = formatMoment(new Date(end), { timeZone: 'UTC' });
-  return {
-    left,
-    sentence: `Unless you cancel within ${left}, by ${moment} UTC, your death counts as confirmed and what you prepared for it can be sent.`,
-  };
-}
-
-function reminder(waiting: Report[], now: Date): Warning | null {
-  if (waiting.length === 0) return null;
-  const { left, sentence } = deadline(waiting, now);
-  return {
-    subject: `${left} left to cancel the report of your death`,
-    paragraphs: ['Your death has been reported, and nothing has been sent because of it yet.', sentence],
-  };
-}
-
-const defineWarning = (name: string, compose: (open: Report[], now: Date) => Warning | null) =>
-  defineMailToOwner({
-    name,
-    lane: 'urgent',
-    write: (context, reader) => warn(context, reader, (open) => compose(open, context.clock.now())),
-  });
+const defineWarning = (name: string, compose: Compose) =>
+  defineMailToOwner({ name, lane: 'urgent', write: (context, reader) => warn(context, reader, compose) });
 
 export const reportedMail = defineWarning('death-reported', () => ({
   subject: 'Someone has reported your death',
-  paragraphs: [
-    'One of the people you named as a verifier has told Sealpost that you have died. We are asking the others.',
-    'Nothing has been sent. If this is a mistake, cancel it now.',
-  ],
+  text: 'One of the people you named as a verifier has told Sealpost that you have died. If this is a mistake, cancel it now.',
 }));
 
 export const deniedMail = defineWarning('death-denied', () => ({
   subject: 'A verifier says the report of your death is not true',
-  paragraphs: ['Their answer does not cancel the report. Only you can do that.'],
+  text: 'Their answer does not cancel the report. Only you can do that.',
 }));
 
-export const newAddressMail = defineWarning('death-new-address', () => ({
-  subject: 'A report of your death is still open',
-  paragraphs: ['The addresses of your account have changed, so here is a new link to cancel it with.'],
+export const takenBackMail = defineWarning('death-taken-back', () => ({
+  subject: 'A verifier has taken back their confirmation of your death',
+  text: 'They did so after a wait had ended, too late to stop all that the report set going.',
 }));
 
-export const reminderMail = defineWarning('death-reminder', (open, now) =>
-  reminder(
-    open.filter(({ stage }) => stage === 'waiting'),
-    now,
-  ),
+export const newAddressMail = defineWarning('death-new-address', ({ reports }) =>
+  reports.some(({ state }) => state === 'open')
+    ? {
+        subject: 'A report of your death is still open',
+        text: 'The addresses of your account have changed, so here is a new link to cancel the report with.',
+      }
+    : null,
 );
 
-function awaitedText(awaiting: Report[], now: Date): Warning | null {
-  if (!awaiting.some(({ stage }) => stage === 'warning')) return reminder(awaiting, now);
-  const { left, sentence } = deadline(awaiting, now);
-  return {
-    subject: `Your death has been reported: ${left} to cancel`,
-    paragraphs: [
-      'Enough of the people you named as verifiers have told Sealpost that you have died.',
-      sentence,
-    ],
-  };
-}
+export const newLinkMail = defineWarning('death-new-link', () => ({
+  subject: 'Your link to cancel the report of your death',
+  text: 'Here is the link that you asked for, to the report that is running now.',
+}));
+
+const reminder: Compose = (_, left) =>
+  left
+    ? { subject: `${left} left to cancel the report of your death`, text: 'Your death has been reported.' }
+    : null;
+
+export const reminderMail = defineWarning('death-reminder', reminder);
+
+const quorumWarning: Compose = (_, left) =>
+  left
+    ? {
+        subject: `Your death has been reported: ${left} to cancel`,
+        text: 'Enough of the people you named as verifiers have told Sealpost that you have died.',
+      }
+    : null;
 
 type AwaitedCopy = ToOwner & { warningId: string };
 
@@ -146,12 +170,11 @@ const awaitedCopy = defineMail<AwaitedCopy>({
   name: 'death-warning',
   lane: 'urgent',
   async write(context, copy) {
-    const letter = await warn(context, copy, (open) =>
-      awaitedText(
-        open.filter((report) => report.warningId === copy.warningId),
-        context.clock.now(),
-      ),
+    const awaiting = (await standingReports(context.db, copy.ownerId)).filter(
+      ({ warningId }) => warningId === copy.warningId,
     );
+    const compose = awaiting.some(({ stage }) => stage === 'warning') ? quorumWarning : reminder;
+    const letter = awaiting.length > 0 ? await warn(context, copy, compose) : null;
     if (!letter) await tickOff(context.db, copy);
     return letter;
   },
@@ -191,11 +214,19 @@ export const endedMail = defineMailToOwner<{ ownerId: string; ending: 'withdrawn
   name: 'death-report-ended',
   lane: 'ordinary',
   async write(context, { ending, ...reader }) {
+    const { isReported, sent, toReview } = await readStanding(
+      context.db,
+      reader.ownerId,
+      context.clock.now(),
+    );
     // It would be false comfort while another report stands.
-    if ((await standingReports(context.db, reader.ownerId)).length > 0) return null;
+    if (isReported) return null;
+    const gone = [...sent, ...toReview.filter(({ state, sends }) => state === 'rejected' && sends > 0)];
     return toOwner(context, reader, 'The report of your death is closed', [
       ending === 'withdrawn' ? 'It was taken back.' : `It was not confirmed within ${GATHERING_DAYS} days.`,
-      'Nothing will be sent because of it, and you don’t need to do anything.',
+      gone.length > 0
+        ? `${await whatHasGone(context.db, gone)} Nothing more will be. Unlock Sealpost to revoke the links that have gone.`
+        : 'Nothing will be sent because of it, and you don’t need to do anything.',
     ]);
   },
 });

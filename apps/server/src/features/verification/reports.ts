@@ -1,21 +1,22 @@
-import { and, eq, gte } from 'drizzle-orm';
+import { isLive } from '@sealpost/contract';
+import { and, eq, gte, isNull, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
-import { withOwner } from '../accounts/owner-lock';
 import { users } from '../accounts/tables';
 import type { Context, Database, Transaction } from '../../platform/context';
 import { notifyOwner } from '../accounts/notices';
+import { askVerifiers } from './asking';
 import { awaitedWarning, endedMail, reminderMail, reportedMail } from './owner-mail';
 import { ended, isEnded } from './stages';
 import { passOnWaits, storeReports, type ReportMove } from './store';
 import { reports, type Report } from './tables';
-import { tellVerifiers, type Ending } from './verifier-mail';
-import { liveReports, watchedPackages } from './watched';
+import type { Ending } from './verifier-mail';
+import { watchedPackages } from './watched';
 
 export type { ReportMove };
 
 /**
- * Stores what became of some of one owner's reports, and sends what follows from it. However many packages are
- * concerned, each person gets one mail. The caller holds the owner's lock.
+ * Stores what became of some of one owner's reports, and tells the owner. However many packages are concerned,
+ * they get one mail. The caller holds the owner's lock.
  */
 export async function storeMoves(context: Context, tx: Transaction, moves: ReportMove[], ending?: Ending) {
   const ownerId = moves[0]?.after.ownerId;
@@ -59,36 +60,36 @@ export async function storeMoves(context: Context, tx: Transaction, moves: Repor
     if (report) await notifyOwner(context, tx, { ownerId, kind, packageId: report.packageId });
   }
 
-  const over = moves.map(({ after }) => after).filter(isEnded);
-  if (ending && over.length > 0) {
-    await tellVerifiers(context, tx, over, ending);
-    if (ending === 'withdrawn' || ending === 'lapsed')
-      await endedMail.queue(context, tx, [{ ownerId, ending }]);
-  }
+  if ((ending === 'withdrawn' || ending === 'lapsed') && moves.some(({ after }) => isEnded(after)))
+    await endedMail.queue(context, tx, [{ ownerId, ending }]);
 }
 
 /** For a move that begins with the reports, as a vote or the end of a wait does, and that their packages follow. */
 export async function moveReports(context: Context, tx: Transaction, moves: ReportMove[], ending?: Ending) {
   await storeMoves(context, tx, moves, ending);
   await passOnWaits(context, tx, moves);
+  if (moves[0]) await askVerifiers(context, tx, moves[0].after.ownerId, ending);
 }
 
-/** "I'm alive". It takes the lock that a send takes, so it comes wholly before one or wholly after it. */
-export const cancelAllReports = (
-  context: Context,
-  ownerId: string,
-  check?: (tx: Transaction) => Promise<unknown>,
-) =>
-  withOwner(context, ownerId, async (tx) => {
-    await check?.(tx);
-    const standing = liveReports(await watchedPackages(tx, ownerId));
-    const moves = standing.map((before) => ({ before, after: ended(before, 'cancelled') }));
-    await moveReports(context, tx, moves, 'alive');
-  });
+/** "I'm alive". The caller holds the lock that a send takes, so it comes wholly before one or wholly after it. */
+export async function cancelAllReports(context: Context, tx: Transaction, ownerId: string): Promise<void> {
+  const answered = { cancelledAt: context.clock.now(), awaitsReview: true };
+  const moves = (await watchedPackages(tx, ownerId)).flatMap(({ state, report: before }) =>
+    before
+      ? { before, after: { ...(isLive(state) ? ended(before, 'cancelled') : before), ...answered } }
+      : [],
+  );
+  await moveReports(context, tx, moves, 'alive');
+}
 
-/** A report that has sent its package can no longer be cancelled, so a later use of the account counts against it. */
+/** A wait has ended, and since then the owner has not cancelled or used the account, nor has the quorum been lost. */
 export async function isOwnerGone(db: Database, ownerId: string): Promise<boolean> {
   const lastActiveAt = db.select({ at: users.lastActiveAt }).from(users).where(eq(users.id, ownerId));
-  const confirmed = and(eq(reports.ownerId, ownerId), eq(reports.stage, 'confirmed'));
+  const confirmed = and(
+    eq(reports.ownerId, ownerId),
+    eq(reports.stage, 'confirmed'),
+    isNull(reports.cancelledAt),
+    sql`cardinality(${reports.confirmedBy}) >= ${reports.quorum}`,
+  );
   return (await db.$count(reports, and(confirmed, gte(reports.waitingUntil, lastActiveAt)))) > 0;
 }

@@ -4,14 +4,21 @@ import { eq, inArray } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Context, Transaction } from '../../platform/context';
 import type { WholePackage } from '../packages/contents';
+import { askVerifiers } from './asking';
 import { storeMoves } from './reports';
+import { noteSend } from './sent';
 import { ended, recounted } from './stages';
 import { verifiers } from './tables';
-import { invitationMail } from './verifier-mail';
+import { invitationMail, type Ending } from './verifier-mail';
 import { deathTermsOf, standingReports, watchedPackages } from './watched';
 
 /** Invites each address that has come to be named, and ends the links of each that no longer is. */
-export async function followNames(context: Context, tx: Transaction, ownerId: string): Promise<void> {
+export async function followNames(
+  context: Context,
+  tx: Transaction,
+  ownerId: string,
+  ending?: Ending,
+): Promise<void> {
   const watched = await watchedPackages(tx, ownerId);
   const addressesIn = (some: typeof watched) => new Set(some.flatMap(({ voters }) => [...voters.keys()]));
   const known = await tx.select().from(verifiers).where(eq(verifiers.ownerId, ownerId));
@@ -28,23 +35,26 @@ export async function followNames(context: Context, tx: Transaction, ownerId: st
     address,
     invitation: 'pending' as const,
   }));
-  if (added.length === 0) return;
-  await tx.insert(verifiers).values(added);
-  await invitationMail.queue(
-    context,
-    tx,
-    added.map(({ id }) => ({ verifierId: id })),
-  );
+  if (added.length > 0) {
+    await tx.insert(verifiers).values(added);
+    await invitationMail.queue(
+      context,
+      tx,
+      added.map(({ id }) => ({ verifierId: id })),
+    );
+  }
+  await askVerifiers(context, tx, ownerId, ending);
 }
 
 /** Brings a package's report into line with the package, which is already written and is left as it is. */
 export async function followPackage(
   context: Context,
   tx: Transaction,
-  { before, after, cancelsReport }: Outcome<WholePackage> & { before: WholePackage },
+  { before, after, cancelsReport, sentItemIds }: Outcome<WholePackage> & { before: WholePackage },
 ): Promise<void> {
   if (after.state === 'draft' || !(deathTermsOf(before.conditionTree) || deathTermsOf(after.conditionTree)))
     return;
+  if (after.deathConfirmed && sentItemIds?.length) await noteSend(tx, after);
   const gainsVerifiers = !deathTermsOf(before.conditionTree);
   if (!cancelsReport && !gainsVerifiers && after.state === before.state) return;
 
@@ -55,7 +65,7 @@ export async function followPackage(
       cancelsReport || !isLive(after.state)
         ? ended(report, 'cancelled')
         : recounted(report, after.state === 'active', context.clock.now());
-    await storeMoves(context, tx, [{ before: report, after: moved }], cancelsReport ? 'changed' : undefined);
+    await storeMoves(context, tx, [{ before: report, after: moved }]);
   }
-  await followNames(context, tx, after.ownerId);
+  await followNames(context, tx, after.ownerId, cancelsReport ? 'changed' : 'overtaken');
 }

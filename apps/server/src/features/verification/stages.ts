@@ -36,7 +36,21 @@ export const ended = (report: Report, stage: 'rejected' | 'cancelled'): Report =
   ...nothingAwaited,
   stage,
   waitingUntil: null,
+  // The owner may have heard nothing, so what a report sent before it fell apart is put before them.
+  awaitsReview: stage === 'rejected' && report.sends.length > 0,
 });
+
+/**
+ * When an owner's reports that lack their quorum lapse. They do so together, and not while any other has its own:
+ * a death that enough people have confirmed is no rumour, and the slowest verifier must not lose the rest.
+ */
+export function lapseOf(standing: Report[], now: Date): Date {
+  const isHeld = standing.some(
+    ({ stage, confirmedBy, quorum }) => stage !== 'gathering' && confirmedBy.length >= quorum,
+  );
+  if (isHeld) return later(now, GATHERING_DAYS * DAY);
+  return new Date(Math.max(0, ...standing.map(({ nextStepAt }) => Number(nextStepAt))));
+}
 
 /** After a vote, a pause or a resume. A wait that stops is never taken up again: the next one starts from day one. */
 export function recounted(report: Report, packageIsActive: boolean, now: Date): Report {
@@ -83,9 +97,10 @@ export function afterWarningTry(report: Report, { outcome, waitedMs }: MailTry, 
 }
 
 /** When `nextStepAt` has come. */
-export function stepped(report: Report, now: Date): Report {
+export function stepped(report: Report, lapsesAt: Date, now: Date): Report {
   const { stage, waitingUntil, nextStepAt } = report;
-  if (stage === 'gathering') return ended(report, 'rejected');
+  if (stage === 'gathering')
+    return lapsesAt > now ? { ...report, nextStepAt: lapsesAt } : ended(report, 'rejected');
   if (!waitingUntil || !nextStepAt) return { ...report, nextStepAt: null };
 
   const lastReminder: Report = { ...report, ...nothingAwaited, stage: 'last_reminder' };

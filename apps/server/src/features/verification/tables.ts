@@ -25,8 +25,16 @@ export const verifiers = pgTable(
     invitation: text('invitation', { enum: ['pending', 'sent', 'failed'] }).notNull(),
     /** They said "Not true" when nothing had been reported. It is no vote, and is forgotten at the next report. */
     deniedUnasked: boolean('denied_unasked').notNull().default(false),
+    /** 0 until they know of the report that stands. Each reminder adds one. */
+    timesAsked: integer('times_asked').notNull().default(0),
+    /** Set while a package lacks their confirmation. */
+    remindAt: instant('remind_at'),
   },
-  (table) => [unique().on(table.ownerId, table.address), index().on(table.address)],
+  (table) => [
+    unique().on(table.ownerId, table.address),
+    index().on(table.address),
+    index().on(table.remindAt),
+  ],
 );
 
 export type Verifier = typeof verifiers.$inferSelect;
@@ -61,6 +69,11 @@ export const reports = pgTable(
     deferredSince: instant('deferred_since'),
     waitingUntil: instant('waiting_until'),
     nextStepAt: instant('next_step_at'),
+    /** The package's occurrences that went while this report was confirmed. */
+    sends: integer('sends').array().notNull().default([]),
+    /** When the owner said that they are alive. If its package had gone by then, the stage stays `confirmed`. */
+    cancelledAt: instant('cancelled_at'),
+    awaitsReview: boolean('awaits_review').notNull().default(false),
   },
   (table) => [
     index().on(table.ownerId),
@@ -74,7 +87,7 @@ export const reports = pgTable(
 
 export type Report = typeof reports.$inferSelect;
 
-/** The "I'm alive" link of a warning. It works while any report that was open when it was written still is. */
+/** The "I'm alive" link of a warning. It belongs to the reports that stood when it was written. */
 export const aliveLinks = pgTable(
   'alive_links',
   {

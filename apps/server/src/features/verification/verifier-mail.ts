@@ -1,16 +1,16 @@
 // Mail to verifiers. The reader may be grieving, and may have been named years ago. None of it tells of contents,
 // of recipients or of who else was named.
+import type { VerifierStatus } from '@sealpost/contract';
 import { and, eq, inArray, ne } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { hashToken, newToken } from '../../platform/tokens';
-import type { Context, Database, Transaction } from '../../platform/context';
+import type { Context, Database } from '../../platform/context';
 import type { Block } from '../../platform/mail/layout';
 import { defineMail, type Letter } from '../../platform/outbox/outbox';
-import { packages } from '../packages/tables';
-import { addressesOf, storedPeople } from '../people/rows';
-import { GATHERING_DAYS, isOpen } from './stages';
-import { verifierLinks, verifiers, type Report, type Verifier } from './tables';
-import { deathTermsOf, watchedPackages } from './watched';
+import { GATHERING_DAYS } from './stages';
+import { readStanding } from './standing';
+import { verifierLinks, verifiers, type Verifier } from './tables';
+import { isAsked, statusOf } from './verifier-status';
 
 type Named = { verifier: Verifier; name: string };
 
@@ -40,11 +40,8 @@ const letterTo = ({ verifier, name }: Named, subject: string, blocks: Block[]): 
   blocks,
 });
 
-async function reportsBefore(db: Database, { ownerId, address }: Verifier): Promise<Report[]> {
-  return (await watchedPackages(db, ownerId)).flatMap(({ voters, report }) =>
-    report && voters.has(address) ? report : [],
-  );
-}
+const standingFor = ({ db, clock }: Context, { verifier }: Named) =>
+  readStanding(db, verifier.ownerId, clock.now());
 
 export const invitationMail = defineMail<{ verifierId: string }>({
   name: 'verifier-invitation',
@@ -53,8 +50,11 @@ export const invitationMail = defineMail<{ verifierId: string }>({
     const [named] = await namedBy(context.db, [verifierId]);
     if (!named) return null;
     const { name } = named;
+    const { isReported } = await standingFor(context, named);
     return letterTo(named, `${name} has named you as someone they trust`, [
-      `Nothing has happened, and there is nothing to do now. Please keep this email.`,
+      isReported
+        ? 'Please keep this email.'
+        : 'Nothing has happened, and there is nothing to do now. Please keep this email.',
       `${name} keeps something in Sealpost that is to be passed on after their death, and has asked that you be one who can confirm it.`,
       `If ${name} dies, open the link below. We will email you a code and ask you one question. Opening it by itself reports nothing.`,
       { button: 'Open your verifier page', url: await newLink(context, verifierId) },
@@ -72,19 +72,36 @@ export const invitationMail = defineMail<{ verifierId: string }>({
   },
 });
 
-export const askMail = defineMail<{ verifierId: string }>({
+function progress(name: string, { waitEnded, hasSent }: VerifierStatus): string {
+  if (hasSent) return `Part of what ${name} prepared has already been passed on.`;
+  if (waitEnded) return `We have tried to reach ${name}, and have had no reply.`;
+  return `We are also trying to reach ${name}. Nothing is passed on until they have had time to reply.`;
+}
+
+export const askMail = defineMail<{ verifierId: string; isReminder?: boolean }>({
   name: 'verifier-asked',
   lane: 'urgent',
-  async write(context, { verifierId }) {
+  async write(context, { verifierId, isReminder }) {
     const [named] = await namedBy(context.db, [verifierId]);
-    if (!named || !(await reportsBefore(context.db, named.verifier)).some(isOpen)) return null;
+    if (!named) return null;
+    const status = statusOf(await standingFor(context, named), named.verifier);
+    if (!isAsked(status) || (isReminder && !status.isNeeded)) return null;
     const { name } = named;
-    return letterTo(named, `A question about ${name}`, [
-      `We have been told that ${name} has died. If this is how you are hearing it, we are very sorry. It may also be a mistake.`,
-      `${name} once named you in Sealpost as someone who would know. When you are ready, please tell us whether it is true. If you aren’t sure, find out first.`,
-      { button: 'Give your answer', url: await newLink(context, verifierId) },
-      `We are also trying to reach ${name}. Nothing is passed on until they have had time to reply.`,
-    ]);
+    return letterTo(
+      named,
+      isReminder ? `We still need your answer about ${name}` : `A question about ${name}`,
+      [
+        isReminder
+          ? `We are sorry to write again. We have been told that ${name} has died, and we do not have your confirmation.`
+          : `We have been told that ${name} has died. If this is how you are hearing it, we are very sorry. It may also be a mistake.`,
+        `${name} once named you in Sealpost as someone who would know. When you are ready, please tell us whether it is true. If you aren’t sure, find out first.`,
+        { button: 'Give your answer', url: await newLink(context, verifierId) },
+        progress(name, status),
+        ...(status.isNeeded
+          ? ['Some of what they prepared cannot be passed on until more people have confirmed it.']
+          : []),
+      ],
+    );
   },
 });
 
@@ -93,66 +110,38 @@ const ENDINGS = {
     `${name} has told us that they are alive, so the report of their death is cancelled.`,
   changed: (name: string) =>
     `${name} has changed their arrangements in Sealpost, which cancels the report of their death.`,
+  overtaken: (name: string) =>
+    `Nothing waits any longer on the report that ${name} had died, so it is closed.`,
   withdrawn: (name: string) => `The report that ${name} had died has been taken back.`,
   lapsed: (name: string) =>
     `The report that ${name} had died was not confirmed within ${GATHERING_DAYS} days, so it is closed.`,
 };
 export type Ending = keyof typeof ENDINGS;
 
-const endingMail = defineMail<{ verifierId: string; ending: Ending }>({
+export const endingMail = defineMail<{ verifierId: string; ending: Ending; hadSent?: boolean }>({
   name: 'verifier-told-of-ending',
   lane: 'ordinary',
-  async write(context, { verifierId, ending }) {
+  async write(context, { verifierId, ending, hadSent }) {
     const [named] = await namedBy(context.db, [verifierId]);
-    if (!named) return null;
-    const { name, verifier } = named;
-    if (ending !== 'alive' && (await reportsBefore(context.db, verifier)).length > 0) return null;
+    // A new report may have been made since.
+    if (!named || (ending !== 'alive' && (await standingFor(context, named)).isReported)) return null;
+    const { name } = named;
     return letterTo(named, ending === 'alive' ? `${name} is alive` : `The report about ${name} is closed`, [
       ENDINGS[ending](name),
-      ...(ending === 'lapsed'
+      ...(hadSent
+        ? ['Part of what they prepared had already been passed on. They can stop its links from opening.']
+        : []),
+      ...(ending === 'lapsed' || ending === 'overtaken'
         ? [
-            'If it was true, you can report it again.',
+            'If it was true, please report it again.',
             { button: 'Open your verifier page', url: await newLink(context, verifierId) },
           ]
         : [
-            'Every answer has been cleared, and there is nothing more to do. Your link still works if it is ever needed.',
+            'No answer counts any longer, and there is nothing more to do. Your link still works if it is ever needed.',
           ]),
     ]);
   },
 });
-
-/** Tells everyone who was asked about these reports, all of one owner, that they are over. */
-export async function tellVerifiers(
-  context: Context,
-  tx: Transaction,
-  over: Report[],
-  ending: Ending,
-): Promise<void> {
-  const ownerId = over[0]?.ownerId;
-  if (!ownerId) return;
-  const trees = await tx
-    .select({ tree: packages.conditionTree })
-    .from(packages)
-    .where(
-      inArray(
-        packages.id,
-        over.map(({ packageId }) => packageId),
-      ),
-    );
-  const addresses = addressesOf(await storedPeople(tx, ownerId));
-  const asked = trees
-    .flatMap(({ tree }) => deathTermsOf(tree)?.verifierIds ?? [])
-    .flatMap((id) => addresses.get(id) ?? []);
-  const told = await tx
-    .select({ verifierId: verifiers.id })
-    .from(verifiers)
-    .where(and(eq(verifiers.ownerId, ownerId), inArray(verifiers.address, [...new Set(asked)])));
-  await endingMail.queue(
-    context,
-    tx,
-    told.map(({ verifierId }) => ({ verifierId, ending })),
-  );
-}
 
 /** Asked for by its reader, so it is from nobody in particular and goes even where a sender's mail is stopped. */
 export const lostLinksMail = defineMail<{ verifierIds: string[] }>({

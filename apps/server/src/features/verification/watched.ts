@@ -1,6 +1,6 @@
 import { conditionsOfKind, type ConditionOf, type ConditionTree } from '@sealpost/conditions';
-import { isLive, LIVE_STATES, type PackageState } from '@sealpost/contract';
-import { and, eq, inArray, notInArray, or } from 'drizzle-orm';
+import { LIVE_STATES, type PackageState } from '@sealpost/contract';
+import { and, eq, inArray, isNull, notInArray, or } from 'drizzle-orm';
 import type { Database } from '../../platform/context';
 import { packages } from '../packages/tables';
 import { addressesOf, storedPeople } from '../people/rows';
@@ -10,6 +10,7 @@ import { reports, type Report } from './tables';
 export interface WatchedPackage {
   id: string;
   state: PackageState;
+  conditionTree: ConditionTree;
   terms: ConditionOf<'death'>['params'];
   /** Its verifiers' person ids, by address: one address is one vote. */
   voters: Map<string, string>;
@@ -22,7 +23,13 @@ export const standingReports = (db: Database, ownerId: string): Promise<Report[]
   db
     .select()
     .from(reports)
-    .where(and(eq(reports.ownerId, ownerId), notInArray(reports.stage, ['rejected', 'cancelled'])));
+    .where(
+      and(
+        eq(reports.ownerId, ownerId),
+        notInArray(reports.stage, ['rejected', 'cancelled']),
+        isNull(reports.cancelledAt),
+      ),
+    );
 
 export async function watchedPackages(db: Database, ownerId: string): Promise<WatchedPackage[]> {
   const { id, state, conditionTree, deathConfirmed, deleted } = packages;
@@ -43,10 +50,6 @@ export async function watchedPackages(db: Database, ownerId: string): Promise<Wa
       const address = addresses.get(personId);
       if (address) voters.set(address, personId);
     }
-    return { id: row.id, state: row.state, terms, voters, report: standing.get(row.id) };
+    return { ...row, terms, voters, report: standing.get(row.id) };
   });
 }
-
-/** The reports that can still lead to a send. */
-export const liveReports = (watched: WatchedPackage[]): Report[] =>
-  watched.flatMap(({ state, report }) => (report && isLive(state) ? report : []));

@@ -14,6 +14,7 @@ export async function userRecord(db: Database, owner: Owner): Promise<User> {
     plan,
     biometricEnabled,
     theme,
+    timeZone: owner.timeZone,
     keys,
     storageUsedBytes: await storageUsedBy(db, id),
     createdAt: createdAt.toISOString(),

@@ -54,7 +54,8 @@ export function setMailStopped(context: Context, token: string, { stopped, child
       (send) => send.failReason === 'mail_stopped' && !covers(stop, send.careOfId !== null),
     );
     await mailAgain(context, tx, freed, 'delivery');
-    if (verifier && reader.stopped && !stopped) await mailVerifierAgain(context, tx, verifier);
-    return summariseStop(tx, token);
+    const missed =
+      verifier && reader.stopped && !stopped ? await mailVerifierAgain(context, tx, verifier) : 0;
+    return { ...(await summariseStop(tx, token)), resent: freed.length + missed };
   });
 }

@@ -8,7 +8,7 @@ import { reschedule } from '../../features/packages/schedule';
 import { packages } from '../../features/packages/tables';
 import { OPEN_STAGES } from '../../features/verification/stages';
 import { passOnWaits, storeReports } from '../../features/verification/store';
-import { reports, type Report } from '../../features/verification/tables';
+import { reports, verifiers, type Report } from '../../features/verification/tables';
 import type { Leap } from '../../platform/operations/vault-clock';
 import type { Context, Transaction } from '../../platform/context';
 import { rateCounts } from '../../platform/operations/tables';
@@ -71,11 +71,12 @@ async function redateDoubtedWork(context: Context, tx: Transaction, leap: Leap):
   await reschedule(context, tx, activated);
 }
 
-/** These last minutes or hours, which a leap back must not turn into years. */
+/** These last minutes, hours or weeks, which a leap back must not turn into years. */
 async function moveExpiries(tx: Transaction, leap: Leap): Promise<void> {
   await tx.update(rateCounts).set({ resetsAt: shifted(rateCounts.resetsAt, leap) });
   await tx.update(emailCodes).set({ expiresAt: shifted(emailCodes.expiresAt, leap) });
   await tx.update(passes).set({ expiresAt: shifted(passes.expiresAt, leap) });
+  await tx.update(verifiers).set({ remindAt: shifted(verifiers.remindAt, leap) });
   await tx.update(sessions).set({ mayResetUntil: shifted(sessions.mayResetUntil, leap) });
 }
 
