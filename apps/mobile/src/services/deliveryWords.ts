@@ -84,7 +84,7 @@ export function deliveryLine(delivery: Delivery, reader: Reader): string {
     case 'revoked': {
       const reason = eventIn(mailing, 'ended')?.reason;
       const why = reason ? `: ${REASONS[reason]}` : '';
-      return eventIn(mailing, 'failed') && !eventIn(mailing, 'mailed')
+      return !sentAt && eventIn(mailing, 'failed') && !eventIn(mailing, 'mailed')
         ? `It was never sent to ${address}, and has ended${why}.`
         : `The link to ${address} no longer works${why}.`;
     }

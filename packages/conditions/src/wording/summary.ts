@@ -116,7 +116,7 @@ export function summarize(tree: ConditionTree, context: WordingContext): Summary
     ...repeats,
   ];
   const notes = notesFor(tree, context);
-  if (once && onceSent) notes.push('The one-time send has gone, and will not go again.');
+  if (once && onceSent) notes.push('The one-time send has fallen due, and will not again.');
 
   const sendsOrWould = context.saved?.isPaused ? 'Paused. If you resume it, it sends' : 'Sends';
   const opening = `${isPast ? 'Was set to send' : sendsOrWould}${toRecipients(context)}`;

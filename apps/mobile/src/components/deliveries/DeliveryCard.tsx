@@ -35,7 +35,7 @@ export const STATUS_LOOKS: Record<
   delayed: { label: 'Delayed', tone: 'error', icon: 'hourglass-outline' },
   held: { label: 'Held', tone: 'error', icon: 'pause-circle-outline' },
   sent: { label: 'Sent', tone: 'primary', icon: 'paper-plane-outline' },
-  stuck: { label: 'Stuck', tone: 'warning', icon: 'key-outline' },
+  stuck: { label: 'Code entered', tone: 'warning', icon: 'key-outline' },
   code_entered: { label: 'Code entered', tone: 'success', icon: 'mail-open-outline' },
   opened: { label: 'Opened', tone: 'success', icon: 'mail-open-outline' },
   failed: { label: 'Failed', tone: 'error', icon: 'alert-circle-outline' },
@@ -77,6 +77,7 @@ export function DeliveryCard({ delivery, inPackage, onChange }: DeliveryCardProp
     if (!(await confirm({ title: `Revoke ${name}’s link?`, message, confirmLabel: 'Revoke', danger: true })))
       return;
     onChange(await vault.deliveries.revoke(delivery));
+    toast.success(`${name}’s link has been revoked.`);
   });
 
   const refuse = useAction(async () => {
@@ -123,8 +124,10 @@ export function DeliveryCard({ delivery, inPackage, onChange }: DeliveryCardProp
             {inPackage ? '' : ` to ${name}`}
           </Text>
         </Inline>
+      </Row>
+      <View style={styles.facts}>
         {titles.length > 0 && (
-          <Text variant="small" numberOfLines={2}>
+          <Text variant="small" numberOfLines={3}>
             {titlesLine(titles, delivery.itemCount)}
           </Text>
         )}
@@ -137,12 +140,12 @@ export function DeliveryCard({ delivery, inPackage, onChange }: DeliveryCardProp
             {line}
           </Text>
         ))}
-      </Row>
-      {showsHistory && (
-        <Sheet title={heading} onClose={() => setShowsHistory(false)}>
-          <DeliveryStory delivery={delivery} />
-        </Sheet>
-      )}
+        {showsHistory && (
+          <Sheet title={heading} onClose={() => setShowsHistory(false)}>
+            <DeliveryStory delivery={delivery} />
+          </Sheet>
+        )}
+      </View>
       {delivery.renewsAt && (
         <View style={styles.request}>
           <Notice title={`${name} has asked for a new link`}>
@@ -170,4 +173,7 @@ export function DeliveryCard({ delivery, inPackage, onChange }: DeliveryCardProp
   );
 }
 
-const styles = StyleSheet.create({ request: { gap: space.sm, paddingVertical: space.md } });
+const styles = StyleSheet.create({
+  facts: { gap: space.xs, paddingVertical: space.md },
+  request: { gap: space.sm, paddingVertical: space.md },
+});

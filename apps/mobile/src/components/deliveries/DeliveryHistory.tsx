@@ -4,17 +4,16 @@ import { DeliveryCard } from './DeliveryCard';
 import { LogEnd } from './LogEnd';
 
 interface DeliveryHistoryProps {
-  title?: string;
   packageId?: string;
   recipientId?: string;
 }
 
 /** The deliveries of one package or to one person, under their own heading. */
-export function DeliveryHistory({ title = 'History', packageId, recipientId }: DeliveryHistoryProps) {
+export function DeliveryHistory({ packageId, recipientId }: DeliveryHistoryProps) {
   const log = useDeliveries({ packageId, recipientId });
   return (
     <Column gap="sm">
-      <SectionHeading title={title} />
+      <SectionHeading title="History" />
       {log.deliveries?.length === 0 && <Text colour="muted">Nothing has been sent yet.</Text>}
       {log.deliveries?.map((delivery) => (
         <DeliveryCard

@@ -61,7 +61,7 @@ export function PersonDetail({ person }: { person: Person }) {
           <PackageCard key={one.id} planned={one} />
         ))}
       </Column>
-      <DeliveryHistory title="Sent so far" recipientId={person.id} />
+      <DeliveryHistory recipientId={person.id} />
       <Column gap="sm">
         <SectionHeading title="Key card" />
         <KeyCards recipientIds={[person.id]} />

@@ -43,7 +43,11 @@ export function PackageContents({ planned }: { planned: Package }) {
             title={item.title}
             titleLines={2}
             subtitle={describeItem(item)}
-            trailing={repeating && sent.has(item.id) ? <StateChip label="Sent" /> : undefined}
+            trailing={
+              repeating && sent.has(item.id) ? (
+                <StateChip label={planned.unsent ? 'Used' : 'Sent'} />
+              ) : undefined
+            }
             onPress={() => router.push(`/item/${item.id}`)}
           />
         )}

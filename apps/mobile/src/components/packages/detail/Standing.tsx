@@ -8,6 +8,7 @@ import { useReader } from '@/hooks/useReader';
 import { lookOf } from '../look';
 import { countsOf, leadToDate, twoClocks, withoutDate } from '../outlook';
 import { PackageChip } from '../PackageChip';
+import { unsentWords } from '../unsent';
 import { UnsentNote } from '../UnsentNote';
 
 /** The top of a package's page: what it is, and when it next goes. */
@@ -46,6 +47,11 @@ export function Standing({ planned }: { planned: Package }) {
         <Text variant="section">{withoutDate(planned)}</Text>
       )}
       <UnsentNote planned={planned} />
+      {unsentWords(planned)?.tone === 'error' && (
+        <Text variant="small" colour="muted">
+          History, further down, says why and what to do.
+        </Text>
+      )}
     </Card>
   );
 }
