@@ -52,9 +52,19 @@ const serverOrder = {
     ...['database', 'clock', 'blobs', 'mail', 'mailbox', 'context.ts', 'feature.ts'],
     ...['operations', 'jobs', 'outbox', 'journal', 'http'],
   ],
-  features: ['accounts', 'items', 'people', 'packages', 'deliveries', 'verification'],
+  features: ['accounts', 'items', 'people', 'trusted', 'packages', 'deputies', 'deliveries', 'verification'],
   workflows: [
-    ...['usage.ts', 'packages', 'deliveries', 'items', 'people', 'operations', 'accounts'],
+    ...[
+      'usage.ts',
+      'packages',
+      'deputies',
+      'trusted',
+      'deliveries',
+      'items',
+      'people',
+      'operations',
+      'accounts',
+    ],
     ...['features.ts', 'backups'],
   ],
 };

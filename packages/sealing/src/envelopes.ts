@@ -16,14 +16,18 @@ const contentSchema = z.object({
   greeting: z.string(),
   /** The adult who has this address, when the recipient is a child in their care. */
   careOfName: z.string().optional(),
+  /** When the owner last settled this address. A change of address from an earlier epoch is void. */
+  epoch: z.number().optional(),
+  /** One for each of the recipient's deputies. A change of address must be proved by one of them. */
+  addressKeys: z.array(z.string()).optional(),
+  /** The address is the owner's own, and says nothing of where the recipient is. */
+  isPreview: z.boolean().optional(),
 });
 
 export type EnvelopeContent = z.infer<typeof contentSchema>;
 
-export interface EnvelopeBinding {
-  packageId: string;
-  recipientId: string;
-}
+/** A recipient's envelope in one package, or a deputy's. Neither kind opens as the other. */
+export type EnvelopeBinding = { packageId: string; recipientId: string } | { deputyId: string };
 
 export interface CourierKey {
   publicKey: string;
@@ -36,8 +40,11 @@ const suite = new CipherSuite(KEM_MLKEM768_X25519, KDF_HKDF_SHA256, AEAD_AES_256
 const KEY_ID_END = 1 + KEY_ID_BYTES;
 const SECRET_KEY_PREFIX = 'sealpost-courier-key-1:';
 
-const boundTo = ({ packageId, recipientId }: EnvelopeBinding) => ({
-  info: label('envelope', packageId, recipientId),
+const boundTo = (binding: EnvelopeBinding) => ({
+  info:
+    'deputyId' in binding
+      ? label('deputy-envelope', binding.deputyId)
+      : label('envelope', binding.packageId, binding.recipientId),
 });
 
 /** The id of the key that an envelope was sealed to. */

@@ -1,4 +1,15 @@
 export { courierKeyId } from './courier-key-id';
+export {
+  addressKey,
+  deputySecret,
+  isProvedBy,
+  openWard,
+  parseFragments,
+  proveChange,
+  sealWard,
+  type AddressChange,
+  type Ward,
+} from './deputies';
 export { SealingError, type SealingFault } from './errors';
 export {
   CHUNK_BYTES,

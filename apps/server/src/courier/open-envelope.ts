@@ -6,10 +6,7 @@ import {
   loadCourierKey,
 } from '@sealpost/sealing/envelopes';
 
-interface Opening extends EnvelopeBinding {
-  keyFile: string;
-  envelope: string;
-}
+type Opening = EnvelopeBinding & { keyFile: string; envelope: string };
 
 const keys = new Map<string, Promise<CourierKey>>();
 

@@ -1,6 +1,17 @@
 import type { DeliveryStatus, FailReason } from '@sealpost/contract';
+import type { ProvedChange } from '@sealpost/contract/deputies';
 import { inArray, isNotNull, sql } from 'drizzle-orm';
-import { boolean, index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { ownerColumn } from '../accounts/tables';
 import { instant } from '../../platform/database/columns';
 import { itemVersions } from '../items/tables';
@@ -109,6 +120,8 @@ export const deliveryWraps = pgTable(
     encName: text('enc_name').notNull(),
     /** Null once revoked. A resend brings a new one. */
     envelope: text('envelope'),
+    /** A deputy's proof that the delivery goes elsewhere than its envelope says. */
+    change: jsonb('change').$type<ProvedChange>(),
   },
   (table) => [index().on(table.snapshotId)],
 );
