@@ -78,11 +78,16 @@ const DEATH: Step[] = [
   ({ world, family }) => answerAs(world, family.ana, 'none'),
   ({ world }) => world.advanceBy(DAY),
   ({ world, family }) => confirmAs(world, family.ana),
+  async ({ sink, owner }) => {
+    const [earlier = ''] = await sink.linksTo(owner.email, 'alive');
+    await (await visitAliveLink(earlier)).requestNewLink();
+  },
   ({ world, family }) => answerAs(world, family.sam, 'not_true'),
   ({ changeAddress }) => changeAddress('second', 'second@example.com'),
   ({ world, family }) => confirmAs(world, family.raj),
   ({ world }) => world.advanceBy(14 * DAY - HOUR),
   ({ world }) => world.advanceBy(DAY),
+  ({ world, family }) => answerAs(world, family.raj, 'none'),
 ];
 
 const ACCOUNT: Step[] = [

@@ -45,17 +45,13 @@ export function Standing({ senderName, status }: { senderName: string; status: V
       {stage === 'confirmed' ? (
         <p>The wait is over, and what {sender} prepared is sent at the times they chose.</p>
       ) : hasSent ? (
-        <p>Part of it has already been sent.</p>
+        <p>Some of what they prepared has already been sent.</p>
       ) : (
-        <p>
-          {waitEnded
-            ? 'For part of it the wait is over, but nothing has been sent yet.'
-            : 'Nothing has been sent.'}
-        </p>
+        <p>{waitEnded ? 'One wait is over, but nothing has been sent yet.' : 'Nothing has been sent.'}</p>
       )}
       {waitingUntil && (
         <p>
-          {count > 0 && 'Enough people have confirmed another part. '}We now wait until{' '}
+          {count > 0 ? 'For a part that has enough confirmations, we wait' : 'We now wait'} until{' '}
           {dayAndTime(waitingUntil)}
           {hasSent ? ' before more is sent' : ''}, so that {sender} can stop it if this is wrong.
         </p>
