@@ -26,6 +26,11 @@ import { startSmtpSink } from '../support/smtp-sink';
 import { addFamily, answerAs, confirmAs } from '../support/verifiers';
 import { DAY, HOUR, startWorld } from '../support/world';
 
+interface QueuedLetter {
+  kind: string;
+  messageId: string;
+  data: { event?: string };
+}
 type Scene = Awaited<ReturnType<typeof startScene>>;
 type Step = (scene: Scene) => Promise<unknown>;
 
@@ -145,9 +150,11 @@ async function startScene() {
   /** The name under which a mail was queued. The courier's is the end of its Message-ID. */
   function kindsOf(messageId: string): string[] {
     const id = /^<(.*)@/.exec(messageId)?.[1] ?? '';
-    const letters = queued.mock.calls.flatMap(([, , batch]) => batch as Record<string, any>[]);
+    const letters = queued.mock.calls.flatMap(([, , batch]) => batch as QueuedLetter[]);
     const letter = letters.find((one) => one.messageId === id);
-    return letter ? [letter.kind, letter.data.event] : [id.replace(/.*\./, '').replace('-', '_')];
+    return letter
+      ? [letter.kind, letter.data.event ?? letter.kind]
+      : [id.replace(/.*\./, '').replace('-', '_')];
   }
 
   return {
