@@ -98,7 +98,7 @@ export function ConditionsScreen({ packageId }: { packageId: string }) {
     <Screen title={TITLE} back>
       <EmptyState
         icon={isDelivered ? 'checkmark-done-outline' : 'help-circle-outline'}
-        title={isDelivered ? 'This package has been delivered' : 'This package is no longer here'}
+        title={isDelivered ? 'This package is finished' : 'This package is no longer here'}
         message={
           isDelivered
             ? 'To send it again on other conditions, duplicate it.'
