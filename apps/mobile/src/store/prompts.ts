@@ -14,7 +14,9 @@ export interface ToastMessage {
   text: string;
   action?: { label: string; onPress: () => void };
   /** About something done on the screen in front, and so gone when that is left. */
-  ofScreen?: boolean;
+  ofScreen: boolean;
+  /** By `performance.now`, so that moving to another screen does not give it more time. */
+  shownAt: number;
 }
 
 interface Prompts {
@@ -38,6 +40,8 @@ export const usePrompts = create<Prompts>(() => ({
 
 /** Asks a yes-or-no question above whatever is on screen. Closing it, or a lock, answers no. */
 export function confirm(question: Question): Promise<boolean> {
+  // “It’s on its way”, of an earlier send, would read as part of the question.
+  toast.hideIf(({ kind }) => kind === 'success');
   return new Promise((resolve) => {
     const asked = {
       ...question,
@@ -53,15 +57,16 @@ export function confirm(question: Question): Promise<boolean> {
 /** For the client's flows that ask before they act. */
 export const asking = (vault: OpenVault): Asking => ({ vault, confirm });
 
-const show = (kind: ToastMessage['kind']) => (text: string, action?: ToastMessage['action']) =>
-  usePrompts.setState({ toast: { kind, text, action } });
+const show =
+  (kind: ToastMessage['kind'], ofScreen = false) =>
+  (text: string, action?: ToastMessage['action']) =>
+    usePrompts.setState({ toast: { kind, text, action, ofScreen, shownAt: performance.now() } });
 
 export const toast = {
   success: show('success'),
   info: show('info'),
   error: show('error'),
-  failure: (text: string, action?: ToastMessage['action']) =>
-    usePrompts.setState({ toast: { kind: 'error', text, action, ofScreen: true } }),
+  failure: show('error', true),
   hide: () => usePrompts.setState({ toast: null }),
   hideIf(isOver: (shown: ToastMessage) => boolean | undefined) {
     const shown = usePrompts.getState().toast;

@@ -137,8 +137,7 @@ const styles = StyleSheet.create({
     paddingLeft: space.lg,
     paddingRight: space.sm,
   },
-  // Without a minimum width, a browser lets one long word push Close off the screen.
-  title: { flex: 1, minWidth: 0, marginVertical: space.sm },
+  title: { flex: 1, marginVertical: space.sm },
   body: { gap: space.lg, padding: space.lg, paddingTop: space.xs },
   footer: { gap: space.sm, padding: space.lg, paddingTop: space.sm },
 });

@@ -51,6 +51,7 @@ const styles = StyleSheet.create({
   words: { flex: 1, gap: 2 },
   action: {
     alignSelf: 'flex-start',
+    maxWidth: '100%',
     justifyContent: 'center',
     marginTop: -space.xs,
     marginBottom: -space.md,

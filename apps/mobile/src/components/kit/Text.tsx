@@ -27,6 +27,7 @@ export function Text({ variant = 'body', colour = 'text', centred, level, style,
       {...(level && { role: 'heading', 'aria-level': level })}
       maxFontSizeMultiplier={maxFontScale}
       style={[
+        styles.contained,
         typeScale[variant],
         { color: colours[colour] },
         directionStyle(props.children),
@@ -39,6 +40,8 @@ export function Text({ variant = 'body', colour = 'text', centred, level, style,
 }
 
 const styles = StyleSheet.create({
+  // Without these, a browser lets one long word widen its text past the screen.
+  contained: { minWidth: 0, maxWidth: '100%' },
   rightToLeft: { writingDirection: 'rtl', textAlign: 'right' },
   centred: { textAlign: 'center' },
 });

@@ -45,9 +45,10 @@ function VisibleToast({ message, inset }: { message: ToastMessage; inset: number
   // The library floats its toast, so room of the same height is kept for it.
   const [height, setHeight] = useState(0);
   useEffect(() => {
+    const lasts = message.kind === 'error' || message.action ? 10_000 : 3000;
     Toast.show({
       type: 'card',
-      visibilityTime: message.kind === 'error' || message.action ? 10_000 : 3000,
+      visibilityTime: Math.max(1, message.shownAt + lasts - performance.now()),
       onHide: toast.hide,
     });
     AccessibilityInfo.announceForAccessibility(message.text);
@@ -92,5 +93,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.card,
   },
-  text: { flex: 1, minWidth: 0, paddingVertical: space.md },
+  text: { flex: 1, paddingVertical: space.md },
 });
