@@ -79,7 +79,7 @@ export function reportStanding(
     };
   }
   if (state === 'cancelled')
-    return { label: 'Cancelled', tone: 'neutral', next: 'Every answer was cleared.' };
+    return { label: 'Cancelled', tone: 'neutral', next: 'Its answers no longer count.' };
   if (state === 'rejected')
     return { label: 'Closed', tone: 'neutral', next: 'It was taken back, or not confirmed in time.' };
   if (state === 'confirmed') {
