@@ -9,11 +9,11 @@ import {
   resendDelivery,
   revokeDelivery,
 } from '../../features/deliveries/activity';
-import { followUpDeliveries } from '../../features/deliveries/follow-ups';
+import { followUpDeliveries } from './follow-ups';
 import { forgetCountedMails } from '../../features/people/mail-cap';
 import { postLinks } from '../../features/deliveries/posting';
 import { listSnapshots } from '../../features/deliveries/resealing';
-import { checkStuck } from '../../features/deliveries/stuck';
+import { checkStuck } from './stuck';
 import { setMailStopped, summariseStop } from './stop-link';
 import {
   enterLinkCode,

@@ -21,10 +21,10 @@ import { DAY, HOUR, later } from '../../platform/time';
 import { isOwnerGone } from '../../features/verification/reports';
 import { mayHaveBeenRead, recordEvents } from '../../features/deliveries/history';
 import { expiryOfLinkSent, firstReminderAt, STUCK_AFTER_MS } from '../../features/deliveries/link-mail';
-import { tellOfRenewal } from '../../features/deliveries/link-notices';
+import { tellOfRenewal } from './link-notices';
 import { mailAgain } from '../../features/deliveries/reissue';
 import { selectSnapshotItems, selectWhole } from '../../features/deliveries/snapshots';
-import { checkStuck } from '../../features/deliveries/stuck';
+import { checkStuck } from './stuck';
 import { deliveries, links, snapshotItems } from '../../features/deliveries/tables';
 
 const invalid = () => new Refusal('link_invalid', { canRenew: false });

@@ -4,9 +4,8 @@ import { lockOwners } from '../../features/accounts/owner-lock';
 import { among } from '../../platform/database/many-rows';
 import type { Transaction } from '../../platform/context';
 import type { Duty } from '../../platform/feature';
-import { defineOwnerMail } from '../../features/accounts/owner-mail';
+import { defineLivingOwnerMail } from '../../features/verification/living-owner-mail';
 import { DAY, later } from '../../platform/time';
-import { isOwnerGone } from '../../features/verification/reports';
 import { addressBookOf } from '../../features/packages/checks';
 import { BATCH } from '../../features/packages/schedule';
 import { addressChecks, packageRecipients, packages } from '../../features/packages/tables';
@@ -19,14 +18,14 @@ const isFarOff = or(
 );
 const aYearAfter = (now: Date) => later(now, 365 * DAY);
 
-const addressCheckMail = defineOwnerMail('address-check', async ({ db }, ownerId) => {
+const addressCheckMail = defineLivingOwnerMail('address-check', async ({ db }, ownerId) => {
   const found = await db
     .selectDistinct({ id: packageRecipients.recipientId })
     .from(packageRecipients)
     .innerJoin(packages, eq(packages.id, packageRecipients.packageId))
     .where(and(eq(packages.ownerId, ownerId), isLivePackage, isFarOff));
   const book = await addressBookOf(db, ownerId);
-  if (found.length === 0 || (await isOwnerGone(db, ownerId))) return null;
+  if (found.length === 0) return null;
   return {
     subject: 'Are these addresses still right?',
     blocks: [

@@ -1,15 +1,15 @@
 import { and, lte, min, not } from 'drizzle-orm';
-import { lockOwners } from '../accounts/owner-lock';
+import { lockOwners } from '../../features/accounts/owner-lock';
 import { among, updateRows } from '../../platform/database/many-rows';
 import type { Duty } from '../../platform/feature';
 import { DAY, later } from '../../platform/time';
-import { recordEvents } from './history';
-import { REMINDER_DAYS } from './link-mail';
+import { recordEvents } from '../../features/deliveries/history';
+import { REMINDER_DAYS } from '../../features/deliveries/link-mail';
 import { tellOfSilence } from './link-notices';
-import { queueLinkMail } from './posting';
-import { mailAgain } from './reissue';
-import { dropWraps } from './snapshots';
-import { deliveries, isSend, type StoredDelivery } from './tables';
+import { queueLinkMail } from '../../features/deliveries/posting';
+import { mailAgain } from '../../features/deliveries/reissue';
+import { dropWraps } from '../../features/deliveries/snapshots';
+import { deliveries, isSend, type StoredDelivery } from '../../features/deliveries/tables';
 
 const BATCH = 500;
 

@@ -1,9 +1,9 @@
 import { and, eq, isNotNull } from 'drizzle-orm';
 import type { Job } from '../../platform/context';
 import { among } from '../../platform/database/many-rows';
-import { lockOwners } from '../accounts/owner-lock';
+import { lockOwners } from '../../features/accounts/owner-lock';
 import { tellOfSilence } from './link-notices';
-import { deliveries } from './tables';
+import { deliveries } from '../../features/deliveries/tables';
 
 /** Queued when a code is first entered for a link. It tells the owner if the package has still not opened. */
 export const checkStuck: Job<{ ownerId: string; id: string; round: number }> = {

@@ -6,10 +6,10 @@ import { uniq, uniqBy } from 'es-toolkit';
 import type { Context, Database, Transaction } from '../../platform/context';
 import { countUse } from '../../platform/operations/rate-counts';
 import { DAY, later, MINUTE } from '../../platform/time';
-import { notifyOwner } from '../accounts/notices';
-import { defineOwnerMail } from '../accounts/owner-mail';
-import { REMINDER_DAYS, STUCK_AFTER_MS } from './link-mail';
-import { deliveries, isSend, type StoredDelivery } from './tables';
+import { notifyOwner } from '../../features/accounts/notices';
+import { defineLivingOwnerMail } from '../../features/verification/living-owner-mail';
+import { REMINDER_DAYS, STUCK_AFTER_MS } from '../../features/deliveries/link-mail';
+import { deliveries, isSend, type StoredDelivery } from '../../features/deliveries/tables';
 
 /** The links of one send go out within moments of each other, and make one notice. */
 const TOGETHER_MS = 10 * MINUTE;
@@ -36,7 +36,7 @@ const IF_STUCK =
 const whatToDo = (rows: StoredDelivery[]) =>
   uniq(rows.map(({ codeEnteredAt }) => (codeEnteredAt ? IF_STUCK : IF_LOST)));
 
-const stuckMail = defineOwnerMail('link-stuck', async ({ db, clock }, ownerId) => {
+const stuckMail = defineLivingOwnerMail('link-stuck', async ({ db, clock }, ownerId) => {
   const entered = lte(deliveries.codeEnteredAt, later(clock.now(), TOGETHER_MS - STUCK_AFTER_MS));
   const rows = await sendsWhere(db, ownerId, eq(deliveries.status, 'sent'), entered);
   if (rows.length === 0) return null;
@@ -50,7 +50,7 @@ const stuckMail = defineOwnerMail('link-stuck', async ({ db, clock }, ownerId) =
   };
 });
 
-const unopenedMail = defineOwnerMail('link-unopened', async ({ db, clock }, ownerId) => {
+const unopenedMail = defineLivingOwnerMail('link-unopened', async ({ db, clock }, ownerId) => {
   const aWeekAgo = later(clock.now(), TOGETHER_MS - REMINDER_DAYS.reminder * DAY);
   const rows = await sendsWhere(db, ownerId, eq(deliveries.status, 'sent'), lte(deliveries.sentAt, aWeekAgo));
   if (rows.length === 0) return null;
@@ -64,7 +64,7 @@ const unopenedMail = defineOwnerMail('link-unopened', async ({ db, clock }, owne
   };
 });
 
-const expiredMail = defineOwnerMail('link-expired', async ({ db, clock }, ownerId) => {
+const expiredMail = defineLivingOwnerMail('link-expired', async ({ db, clock }, ownerId) => {
   const rows = await sendsWhere(
     db,
     ownerId,
@@ -85,7 +85,7 @@ const expiredMail = defineOwnerMail('link-expired', async ({ db, clock }, ownerI
   };
 });
 
-const renewalMail = defineOwnerMail('renewal-asked', async ({ db }, ownerId) => {
+const renewalMail = defineLivingOwnerMail('renewal-asked', async ({ db }, ownerId) => {
   const list = (await sendsWhere(db, ownerId, isNotNull(deliveries.renewsAt))).flatMap(
     ({ address, renewsAt }) =>
       renewsAt ? `${address}, on ${formatMoment(renewsAt, { timeZone: 'UTC' })} UTC` : [],
