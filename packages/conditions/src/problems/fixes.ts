@@ -149,6 +149,8 @@ function fixesFor(
     }
     case 'no-fallback':
       return fallbackFixes(tree, context);
+    case 'no-event-name':
+      return [open('Name it')];
     case 'no-confirmers':
       return [open('Choose who can confirm it')];
     case 'delay-out-of-range':

@@ -49,6 +49,7 @@ function kindChecks({ kind, params }: Condition): Check[] {
     }
     case 'event':
       return [
+        ['no-event-name', params.name?.trim() !== ''],
         ['no-confirmers', params.confirmerIds.length > 0],
         ['hold-out-of-range', within(params.holdDays ?? 0, CONDITION_LIMITS.holdDays)],
         delayCheck(params),

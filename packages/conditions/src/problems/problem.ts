@@ -15,6 +15,7 @@ const ERROR_CODES = [
   'quorum-out-of-range',
   'waiting-days-out-of-range',
   'delay-out-of-range',
+  'no-event-name',
   'no-confirmers',
   'hold-out-of-range',
   'months-out-of-range',

@@ -12,6 +12,7 @@ export const CONDITION_LIMITS = {
   waitingDays: { min: 1, max: 90, usual: 14 },
   delayDays: { min: 0, max: 3650 },
   confirmers: 50,
+  eventName: 80,
   holdDays: { min: 0, max: 30, usual: 3 },
   silentMonths: { min: 3, max: 24 },
   /** After a silence, the days in which someone can still say that the owner is alive. */
@@ -75,6 +76,8 @@ const conditionSchemas = [
   conditionOf(
     'event',
     z.object({
+      /** Private, so only the owner's devices have it here. It is stored in the package's record. */
+      name: z.string().max(CONDITION_LIMITS.eventName).optional(),
       confirmerIds: z.array(id).max(CONDITION_LIMITS.confirmers),
       holdDays: count.optional(),
       delayDays: count.optional(),

@@ -24,6 +24,7 @@ const FIXED_MESSAGES: Partial<Record<Problem['code'], string>> = {
   'no-verifiers': 'Nobody is named to confirm your death.',
   'waiting-days-out-of-range': `The wait must be from ${waitingDays.min} to ${waitingDays.max} days.`,
   'delay-out-of-range': `The delay can be up to ${formatDelay(delayDays.max)}.`,
+  'no-event-name': 'Say what has to happen, so that those you ask know what to look out for.',
   'no-confirmers': 'Nobody is named to say that this has happened.',
   'hold-out-of-range': `Your time to stop it can be up to ${holdDays.max} days.`,
   'months-out-of-range': `The silence must be from ${silentMonths.min} to ${silentMonths.max} months.`,

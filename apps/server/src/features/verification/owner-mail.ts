@@ -1,21 +1,19 @@
 // Mail to an owner who has been reported dead. Each has the link that cancels, and needs no sign-in to use it.
 import { countOf, formatList, formatMoment, formatZone } from '@sealpost/conditions';
 import type { DeathStanding, Verification } from '@sealpost/contract';
-import { and, eq } from 'drizzle-orm';
-import { defineMailToOwner, ownerAddress, toEachMailbox, type ToOwner } from '../accounts/mailboxes';
+import { defineMailToOwner, ownerAddress, type ToOwner } from '../accounts/mailboxes';
 import { findOwner } from '../accounts/account';
-import { lockOwner } from '../accounts/owner-lock';
 import { hashToken, newToken } from '../../platform/tokens';
 import type { Context, Database } from '../../platform/context';
 import type { Block } from '../../platform/mail/layout';
-import { defineMail, type Letter } from '../../platform/outbox/outbox';
+import type { Letter } from '../../platform/outbox/outbox';
 import { addressesOf, storedPeople } from '../people/rows';
+import { defineAwaitedWarning } from './awaited-warning';
 import { addressesSentTo } from './sent';
-import { afterWarningTry, GATHERING_DAYS, warningRetryMinutes } from './stages';
+import { GATHERING_DAYS } from './stages';
 import { readStanding } from './standing';
 import { passOnWaits, storeReports } from './store';
 import { aliveLinks } from './tables';
-import { unwarnedMailboxes } from './warning-tables';
 import { timeInWords } from './wording';
 import { standingReports } from './watched';
 
@@ -157,58 +155,17 @@ const quorumWarning: Compose = (_, left) =>
       }
     : null;
 
-type AwaitedCopy = ToOwner & { warningId: string };
-
-/** Stops waiting for one mailbox, and says whether it was the last. */
-async function tickOff(db: Database, { warningId, mailbox = 'main' }: AwaitedCopy): Promise<boolean> {
-  const ofWarning = eq(unwarnedMailboxes.warningId, warningId);
-  await db.delete(unwarnedMailboxes).where(and(ofWarning, eq(unwarnedMailboxes.mailbox, mailbox)));
-  return (await db.$count(unwarnedMailboxes, ofWarning)) === 0;
-}
-
-const awaitedCopy = defineMail<AwaitedCopy>({
+/** The warning at quorum, and the last reminder. */
+export const awaitedWarning = defineAwaitedWarning({
   name: 'death-warning',
-  lane: 'urgent',
-  async write(context, copy) {
-    const awaiting = (await standingReports(context.db, copy.ownerId)).filter(
-      ({ warningId }) => warningId === copy.warningId,
-    );
-    const compose = awaiting.some(({ stage }) => stage === 'warning') ? quorumWarning : reminder;
-    const letter = awaiting.length > 0 ? await warn(context, copy, compose) : null;
-    if (!letter) await tickOff(context.db, copy);
-    return letter;
+  waitsOf: standingReports,
+  write: (context, reader, awaiting) =>
+    warn(context, reader, awaiting.some(({ stage }) => stage === 'warning') ? quorumWarning : reminder),
+  async store(context, tx, moves) {
+    await storeReports(tx, moves);
+    await passOnWaits(context, tx, moves);
   },
-  // It never gives up by count: it ends when no report awaits it.
-  retryMinutes: (failures, outcome) => (outcome === 'refused' ? null : warningRetryMinutes(failures)),
-  tried: (context, copy, mailTry) =>
-    context.db.transaction(async (tx) => {
-      await context.clock.hold(tx);
-      await lockOwner(tx, copy.ownerId);
-      const moves = (await standingReports(tx, copy.ownerId))
-        .filter((report) => report.warningId === copy.warningId)
-        .map((before) => ({ before, after: afterWarningTry(before, mailTry, context.clock.now()) }));
-      const isOutHere = moves.every(({ after }) => after.warningId === null);
-      if (isOutHere && !(await tickOff(tx, copy))) return;
-      await storeReports(tx, moves);
-      await passOnWaits(context, tx, moves);
-    }),
 });
-
-/**
- * The warning at quorum, and the last reminder. A report stands still until this mail is out at every one of the
- * owner's addresses, because a mailbox that they have lost still accepts mail.
- */
-export const awaitedWarning = {
-  async queue(
-    context: Context,
-    tx: Database,
-    warnings: { ownerId: string; warningId: string }[],
-  ): Promise<void> {
-    const copies = await toEachMailbox(tx, warnings);
-    await tx.insert(unwarnedMailboxes).values(copies);
-    await awaitedCopy.queue(context, tx, copies);
-  },
-};
 
 export const endedMail = defineMailToOwner<{ ownerId: string; ending: 'withdrawn' | 'lapsed' }>({
   name: 'death-report-ended',

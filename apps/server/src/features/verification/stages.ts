@@ -1,4 +1,5 @@
 // How a report moves from the first confirmation to a confirmed death. Pure: no database and no clock of its own.
+import type { Leap } from '../../platform/operations/vault-clock';
 import type { MailTry } from '../../platform/outbox/outbox';
 import { DAY, HOUR, later, MINUTE } from '../../platform/time';
 import type { Report } from './tables';
@@ -6,6 +7,12 @@ import type { Report } from './tables';
 /** In order. `warning` and `last_reminder` have no deadline: they end only when that mail to the owner is out. */
 export const OPEN_STAGES = ['gathering', 'warning', 'waiting', 'last_reminder', 'last_day'] as const;
 export type Stage = (typeof OPEN_STAGES)[number] | 'confirmed' | 'rejected' | 'cancelled';
+
+/** The owner's time to stop something. A reported death has one, and so has a confirmed event. */
+export type Wait = Pick<
+  Report,
+  'stage' | 'waitingDays' | 'waitingUntil' | 'nextStepAt' | 'warningId' | 'deferredSince'
+>;
 
 export const isOpen = ({ stage }: Report) => OPEN_STAGES.some((open) => open === stage);
 export const isEnded = ({ stage }: Report) => stage === 'rejected' || stage === 'cancelled';
@@ -21,7 +28,7 @@ const MISSED_TRY_MS = 2 * HOUR;
 const LOOK_MS = 3 * HOUR;
 const LATE_MS = 10 * MINUTE;
 
-const nothingAwaited = { warningId: null, deferredSince: null, nextStepAt: null };
+export const nothingAwaited = { warningId: null, deferredSince: null, nextStepAt: null };
 const earlier = (a: Date, b: Date) => (a < b ? a : b);
 
 export const gathering = (now: Date) => ({
@@ -64,13 +71,13 @@ export function recounted(report: Report, packageIsActive: boolean, now: Date): 
 }
 
 /** The owner always has a whole day after the last reminder, however late that goes. */
-export function earliestEnd({ stage, waitingUntil, waitingDays }: Report, now: Date): Date {
+export function earliestEnd({ stage, waitingUntil, waitingDays }: Wait, now: Date): Date {
   const end = waitingUntil ?? later(now, waitingDays * DAY);
   const dayFromNow = later(now, DAY);
   return (stage === 'waiting' || stage === 'last_reminder') && end < dayFromNow ? dayFromNow : end;
 }
 
-function waitingFor(report: Report, waitingUntil: Date, now: Date): Report {
+function waitingFor<Of extends Wait>(report: Of, waitingUntil: Date, now: Date): Of {
   const nextReminder = REMINDER_DAYS.map((days) => later(waitingUntil, -days * DAY)).find(
     (moment) => moment > now,
   );
@@ -87,7 +94,7 @@ function waitingFor(report: Report, waitingUntil: Date, now: Date): Report {
 export const warningRetryMinutes = (failures: number) => [5, 15, 40][failures - 1] ?? 60;
 
 /** After a try at the awaited mail. Time in which we or our mail server were down is no part of a deferral. */
-export function afterWarningTry(report: Report, { outcome, waitedMs }: MailTry, now: Date): Report {
+export function afterWarningTry<Of extends Wait>(report: Of, { outcome, waitedMs }: MailTry, now: Date): Of {
   const out = waitingFor(report, earliestEnd(report, now), now);
   if (outcome === 'accepted' || outcome === 'refused') return out;
   if (!report.deferredSince) return outcome === 'deferred' ? { ...report, deferredSince: now } : report;
@@ -98,12 +105,16 @@ export function afterWarningTry(report: Report, { outcome, waitedMs }: MailTry, 
 
 /** When `nextStepAt` has come. */
 export function stepped(report: Report, lapsesAt: Date, now: Date): Report {
+  if (report.stage !== 'gathering') return waitStepped(report, now);
+  return lapsesAt > now ? { ...report, nextStepAt: lapsesAt } : ended(report, 'rejected');
+}
+
+/** The step of a wait that has begun. */
+export function waitStepped<Of extends Wait>(report: Of, now: Date): Of {
   const { stage, waitingUntil, nextStepAt } = report;
-  if (stage === 'gathering')
-    return lapsesAt > now ? { ...report, nextStepAt: lapsesAt } : ended(report, 'rejected');
   if (!waitingUntil || !nextStepAt) return { ...report, nextStepAt: null };
 
-  const lastReminder: Report = { ...report, ...nothingAwaited, stage: 'last_reminder' };
+  const lastReminder: Of = { ...report, ...nothingAwaited, stage: 'last_reminder' };
   if (stage === 'waiting')
     return later(now, DAY) >= waitingUntil ? lastReminder : waitingFor(report, waitingUntil, now);
 
@@ -115,4 +126,19 @@ export function stepped(report: Report, lapsesAt: Date, now: Date): Report {
   return now < waitingUntil
     ? waitingFor(report, waitingUntil, now)
     : { ...report, ...nothingAwaited, stage: 'confirmed' };
+}
+
+/** Nobody saw the time of a leap pass, so it is no part of a wait: what was left before it is left after it. */
+export function waitAfterLeap<Of extends Wait>(report: Of, { byMs, to }: Leap): Of {
+  const { stage, waitingDays, waitingUntil, nextStepAt, deferredSince } = report;
+  // More than a whole wait is never needed, and a vault that had to guess its last time can leap by years.
+  const mostMs = waitingUntil ? to.getTime() + waitingDays * DAY - waitingUntil.getTime() : byMs;
+  const moved = (moment: Date | null) => moment && later(moment, Math.min(byMs, mostMs));
+  return {
+    ...report,
+    waitingUntil: moved(waitingUntil),
+    // In the last day a late step stands for an outage, after which the owner is reminded again.
+    nextStepAt: stage === 'last_day' && byMs > 0 ? nextStepAt : moved(nextStepAt),
+    deferredSince: byMs > 0 ? moved(deferredSince) : null,
+  };
 }

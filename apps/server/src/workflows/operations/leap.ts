@@ -6,13 +6,13 @@ import { sessions } from '../../features/accounts/tables';
 import { deliveries } from '../../features/deliveries/tables';
 import { reschedule } from '../../features/packages/schedule';
 import { packages } from '../../features/packages/tables';
-import { OPEN_STAGES } from '../../features/verification/stages';
+import { OPEN_STAGES, waitAfterLeap } from '../../features/verification/stages';
 import { passOnWaits, storeReports } from '../../features/verification/store';
-import { reports, verifiers, type Report } from '../../features/verification/tables';
+import { reports, verifiers } from '../../features/verification/tables';
 import type { Leap } from '../../platform/operations/vault-clock';
 import type { Context, Transaction } from '../../platform/context';
 import { rateCounts } from '../../platform/operations/tables';
-import { DAY, later } from '../../platform/time';
+import { DAY } from '../../platform/time';
 
 const shifted = (column: AnyColumn, { byMs }: Leap) => sql`${column} + make_interval(secs => ${byMs / 1000})`;
 
@@ -22,24 +22,9 @@ const mailedInDoubt = ({ doubtedSince }: Leap) =>
   and(isNotNull(deliveries.followUpAt), gte(deliveries.sentAt, doubtedSince));
 const activatedInDoubt = ({ doubtedSince }: Leap) => gte(packages.activatedAt, doubtedSince);
 
-/** Nobody saw the time of a leap pass, so it is no part of a wait: what was left before it is left after it. */
-function reportAfterLeap(report: Report, { byMs, to }: Leap): Report {
-  const { stage, waitingDays, waitingUntil, nextStepAt, deferredSince } = report;
-  // More than a whole wait is never needed, and a vault that had to guess its last time can leap by years.
-  const mostMs = waitingUntil ? to.getTime() + waitingDays * DAY - waitingUntil.getTime() : byMs;
-  const moved = (moment: Date | null) => moment && later(moment, Math.min(byMs, mostMs));
-  return {
-    ...report,
-    waitingUntil: moved(waitingUntil),
-    // In the last day a late step stands for an outage, after which the owner is reminded again.
-    nextStepAt: stage === 'last_day' && byMs > 0 ? nextStepAt : moved(nextStepAt),
-    deferredSince: byMs > 0 ? moved(deferredSince) : null,
-  };
-}
-
 async function moveWaits(context: Context, tx: Transaction, leap: Leap): Promise<void> {
   for (const before of await tx.select().from(reports).where(isOpenReport)) {
-    const moves = [{ before, after: reportAfterLeap(before, leap) }];
+    const moves = [{ before, after: waitAfterLeap(before, leap) }];
     await storeReports(tx, moves);
     await passOnWaits(context, tx, moves);
   }
