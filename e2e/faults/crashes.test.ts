@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { startPostgres } from '../services/postgres';
+import { clockShift } from '../support/clock-shift';
 import { freePort } from '../support/free-port';
 import { minuteAfter, newInstallation, treeDueAt } from '../support/installation';
 import { linkIn } from '../support/mail';
@@ -14,6 +15,7 @@ const OWNERS = 4;
 const WAVES = 3;
 const NOT_YET_DUE = 5;
 const MINUTE = 60_000;
+const START_MS = 20_000;
 
 async function addDuePackage({ owner, item }, dueAt) {
   const person = await owner.addPerson('Reader');
@@ -25,7 +27,7 @@ async function addDuePackage({ owner, item }, dueAt) {
   return { id, address: person.email, dueAt };
 }
 
-/** One recipient a package. A few are due next year: they must stay unsent, and they tell how long the rest will take. */
+/** One recipient a package. A few are due next year, and must stay unsent. */
 async function seed(site) {
   const vaults = [];
   for (let count = 0; count < OWNERS; count++) {
@@ -40,11 +42,9 @@ async function seed(site) {
     await Promise.all(vaults.map(fill));
     return added;
   }
-  const began = Date.now();
   const later = await addToEach(NOT_YET_DUE, () => minuteAfter(400 * 1440 * MINUTE));
   const each = PACKAGES / OWNERS;
-  const firstWave = minuteAfter(((Date.now() - began) / NOT_YET_DUE) * each);
-  // Wave by wave, so that seeding which runs slow is still ahead of each.
+  const firstWave = minuteAfter(120 * MINUTE);
   const due = await addToEach(each, (index) => firstWave + Math.floor((index * WAVES) / each) * MINUTE);
   return { owners: vaults.map(({ owner }) => owner), later, due, firstWave };
 }
@@ -63,20 +63,26 @@ async function deliveriesOf(owners) {
 
 /** `processes` holds each one's settings. Gives the figures, having checked what must hold. */
 async function deliverThroughCrashes(site, processes, restartDatabase) {
-  const servers = [];
-  for (const settings of processes) servers.push(await site.serve(settings));
+  const seeding = await site.serve();
   const { owners, later, due, firstWave } = await seed(site);
+  await seeding.stop();
+  // However long the seeding took, the servers come back just before the first wave.
+  const clock = clockShift(site.folder);
+  const shift = firstWave - START_MS - Date.now();
+  clock.set(shift);
+  const now = () => Date.now() + shift;
+  const serve = (index) => site.serve({ ...processes[index], ...clock.env });
+  const servers = await Promise.all(processes.map((_, index) => serve(index)));
   const { smtp } = site;
   const addresses = new Set(due.map(({ address }) => address));
   const reached = () => new Set(smtp.received.map(({ to }) => to).filter((to) => addresses.has(to)));
-  const waiting = () => due.filter(({ dueAt }) => dueAt <= Date.now()).length - reached().size;
-  const revive = (index) =>
-    until('a server to start', async () => (servers[index] = await site.serve(processes[index])));
+  const waiting = () => due.filter(({ dueAt }) => dueAt <= now()).length - reached().size;
+  const revive = (index) => until('a server to start', async () => (servers[index] = await serve(index)));
 
   let killsWithMailWaiting = 0;
   for (let kill = 0; kill < KILLS; kill++) {
     const wave = Math.floor((kill * WAVES) / KILLS);
-    const wait = firstWave + wave * MINUTE - Date.now();
+    const wait = firstWave + wave * MINUTE - now();
     if (wait > 0) await sleep(wait + 30 + wave * 120);
     else {
       // As soon as mail is seen to flow, which is when a kill does most harm.
@@ -109,7 +115,7 @@ async function deliverThroughCrashes(site, processes, restartDatabase) {
     'lost',
   ).toEqual([]);
   expect(
-    mails.filter(({ to, receivedAt }) => receivedAt < dueAtOf.get(to)),
+    mails.filter(({ to, receivedAt }) => receivedAt + shift < dueAtOf.get(to)),
     'early',
   ).toEqual([]);
   expect(deliveries.map(({ packageId, status }) => `${packageId} ${status}`).sort()).toEqual(

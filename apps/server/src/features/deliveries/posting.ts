@@ -11,6 +11,8 @@ export const postLinks = defineLane<LinkMail>({
   name: 'post-links',
   batchSize: 100,
   prepare: prepareOrders,
+  // Most of it is waiting for blobs and the database, which takes longer than a batch takes to leave.
+  preparedAtOnce: 2,
   record: recordTries,
   // Nobody seals a reminder to a new key, so one that is held may be nothing that the operator could mend.
   isDispensable: isReminder,

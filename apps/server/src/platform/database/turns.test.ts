@@ -1,18 +1,14 @@
 import pLimit from 'p-limit';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { takeTurns } from './turns';
 
-/** One connection, on which each piece of work takes a millisecond. */
+/** One connection, on which each piece of work takes a moment. */
 function connection() {
-  let now = 0;
-  const clock = vi.spyOn(performance, 'now').mockImplementation(() => now);
-  onTestFinished(() => clock.mockRestore());
   const done: string[] = [];
   const inOrder = pLimit(1);
   const run = (name: string) =>
     inOrder(async () => {
       await new Promise(setImmediate);
-      now++;
       done.push(name);
     });
   const turns = takeTurns();

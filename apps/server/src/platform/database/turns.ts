@@ -1,8 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
 import pLimit from 'p-limit';
 
-/** How long a stream of lone statements may keep a transaction from beginning. */
-const GIVE_WAY_MS = 50;
+/** Enough for the statements of a usual request. An endless stream of them must not keep a transaction out. */
+const MOST_ROUNDS = 8;
 
 /**
  * Shares one connection. Transactions go one at a time, and each first gives way to lone statements and to those that
@@ -13,8 +13,7 @@ export function takeTurns() {
   const oneAtATime = pLimit(1);
 
   async function giveWay() {
-    const until = performance.now() + GIVE_WAY_MS;
-    while (statements.size > 0 && performance.now() < until) {
+    for (let round = 0; round < MOST_ROUNDS && statements.size > 0; round++) {
       await Promise.allSettled(statements);
       await setImmediate();
     }

@@ -23,6 +23,7 @@ export class Scheduler {
   readonly #context: Context;
   readonly #duties: Duty[];
   #stopped = false;
+  #underWay = 0;
   #wokenAt = 0;
   #nudgeTimer?: NodeJS.Timeout;
   #pollTimer?: NodeJS.Timeout;
@@ -36,22 +37,18 @@ export class Scheduler {
       features.flatMap((feature) => feature.chores ?? []),
       this.#failed,
     );
-    // What one piece of work did, such as queueing mail, may be another's to finish.
     this.watches = this.#duties.map((duty) => {
-      const nudging = { ...duty, run: () => duty.run(context).finally(this.nudge) };
+      const nudging = { ...duty, run: () => this.#nudgeAfter(duty.run(context)) };
       return new Watch(context, duty.runsWhileHeld ? nudging : unlessHeld(nudging), this.#failed);
     });
     this.workers = features
       .flatMap((feature) => feature.jobs ?? [])
       .map((job) => {
         const run = (batch: object[]) =>
-          job
-            .run(context, batch)
-            .catch((error) => {
-              this.#failed(job.name, error);
-              throw error;
-            })
-            .finally(this.nudge);
+          this.#nudgeAfter(job.run(context, batch)).catch((error) => {
+            this.#failed(job.name, error);
+            throw error;
+          });
         return new Workers(boss, job, run);
       });
   }
@@ -111,6 +108,15 @@ export class Scheduler {
       return names.length > 0 && `Upkeep failed at its last run: ${names.join(', ')}. The log says why.`;
     },
   ];
+
+  /**
+   * What one piece of work did, such as queueing mail, may be another's to finish. Waking everything costs a dozen
+   * statements, so in a rush that is left to the last piece to end, and to the look that is taken each second.
+   */
+  #nudgeAfter(work: Promise<void>): Promise<void> {
+    this.#underWay++;
+    return work.finally(() => (--this.#underWay === 0 ? this.nudge() : void this.nudges++));
+  }
 
   async #wakeWorkers(): Promise<void> {
     if (this.#stopped) return;

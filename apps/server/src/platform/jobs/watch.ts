@@ -7,12 +7,8 @@ import { MINUTE } from '../time';
 /** Another process may have stored an earlier moment, or the clock may have leapt. */
 export const LOOK_AGAIN_MS = 1000;
 const SWEEP_MS = 5 * MINUTE;
-
-/**
- * A duty that stays due leaves half the time to other work, such as the mail that it queues. Work locked by another
- * process stays due too, so even the shortest run is followed by a rest.
- */
-const restAfter = (runMs: number) => sleep(clamp(runMs, 5, 250));
+/** Work that another process has locked stays due, and must not be tried in a tight loop. */
+const REST_MS = 5;
 
 /** Runs one duty whenever it is due. Each has a watch of its own, so a slow or failing duty delays no other. */
 export class Watch {
@@ -71,9 +67,8 @@ export class Watch {
     for (let round = 0; !this.#stopped; round++) {
       this.dueAt = await this.#duty.nextDueAt(this.#context);
       if (!this.dueAt || this.dueAt > this.#context.clock.now()) return;
-      const startedAt = performance.now();
       await this.#duty.run(this.#context);
-      if (round > 0) await restAfter(performance.now() - startedAt);
+      if (round > 0) await sleep(REST_MS);
     }
   }
 }

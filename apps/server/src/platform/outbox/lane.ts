@@ -37,6 +37,8 @@ export interface Lane<Mail extends Queued> extends Pick<Job, 'name' | 'batchSize
   prepare(context: Context, batch: Mail[]): Promise<Map<Mail, Draft>>;
   /** Commits together with the retries. If it throws, the batch is sent again. */
   record(context: Context, tx: Transaction, tries: (MailTry & { mail: Mail })[]): Promise<void>;
+  /** How many batches may be prepared side by side. One, unless given. */
+  preparedAtOnce?: number;
   retryRule?(mail: Mail): RetryMinutes | undefined;
   /** True of a mail whose being stuck is no cause to fail the health check. */
   isDispensable?(mail: Mail): boolean;
@@ -95,7 +97,7 @@ async function cleared<Mail extends Queued>(context: Context, lane: Lane<Mail> &
 
 export function defineLane<Mail extends Queued>(rules: Lane<Mail>): Job<Mail> {
   const underWay = pLimit(MOST_UNDER_WAY);
-  const oneAtATime = pLimit(1);
+  const preparing = pLimit(rules.preparedAtOnce ?? 1);
 
   /** A batch that cannot be prepared is taken apart, so that only the mail at fault waits. */
   async function begin(context: Context, batch: Mail[], ended: Ended<Mail>[]): Promise<Promise<void>[]> {
@@ -122,7 +124,7 @@ export function defineLane<Mail extends Queued>(rules: Lane<Mail>): Job<Mail> {
     async run(context, batch) {
       const ended: Ended<Mail>[] = [];
       // A batch is prepared only once those before it are under way, so a revoke still stops mail that waits in a rush.
-      const sending = await oneAtATime(() => underWay(noop).then(() => begin(context, batch, ended)));
+      const sending = await preparing(() => underWay(noop).then(() => begin(context, batch, ended)));
       const allSent = Promise.all(sending).then(() => true);
       // Outcomes are written in groups as they come, so an address that stalls keeps nobody else pending.
       for (let done = false; !done;) {
