@@ -13,6 +13,7 @@ await build({
     sealpost: join(root, 'apps/server/src/cli/main.ts'),
     'database-thread': join(root, 'apps/server/src/platform/database/thread.ts'),
     'envelope-thread': join(root, 'apps/server/src/courier/open-envelope.ts'),
+    'smtp-thread': join(root, 'apps/server/src/platform/mail/smtp-thread.ts'),
   },
   outdir,
   bundle: true,

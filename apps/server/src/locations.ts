@@ -7,6 +7,7 @@ export const locations = {
   migrations: beside('../migrations'),
   databaseThread: beside('../dist/database-thread.js'),
   envelopeThread: beside('../dist/envelope-thread.js'),
+  smtpThread: beside('../dist/smtp-thread.js'),
   webApp: beside('../../mobile/dist'),
   publicPages: beside('../../recipient/dist'),
 };

@@ -10,6 +10,7 @@ import { createFileOnce, unlessMissing } from '../platform/disk';
 import { lockFolder } from '../platform/folder-lock';
 import type { Mailer } from '../platform/mail/mailer';
 import { smtpMailer } from '../platform/mail/smtp';
+import { smtpInThread } from '../platform/mail/threaded';
 import { courierFromKeyFile } from '../courier/key-file';
 import { remoteCourier } from '../courier/remote';
 import { openingInThreads } from '../courier/threads';
@@ -46,7 +47,8 @@ export async function openCourier(settings: Settings, mail: Mailer, log: Log, { 
   if (courierUrl && courierToken) return remoteCourier(courierUrl, courierToken, log);
   if (!sends) return courierFromKeyFile(mail, settings);
   // It has connections of its own, so a code never queues behind a rush of links.
-  return courierFromKeyFile(openMail(settings), settings, openingInThreads());
+  const ownMail = settings.smtp ? smtpInThread(settings.smtp, settings.mailFrom) : openMail(settings);
+  return courierFromKeyFile(ownMail, settings, openingInThreads());
 }
 
 export const codeKeyPath = (settings: Settings) => join(settings.keysDir, 'code.key');
