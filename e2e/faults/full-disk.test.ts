@@ -39,7 +39,11 @@ test.runIf(canMount)(
     expect(items).toMatchObject([{ text: 'With all my love.' }]);
 
     expect(await server.stop('SIGTERM')).toBe(0);
+    // The day's backup is due at this start, and must leave alone the room that the reserve has given up.
+    disk.leave(32);
     server = await site.serve({}, disk.under);
+    await until('the backup to be refused', async () => (await health()).includes('daily-backup'));
+    expect(server.output()).toMatch(/The disk that holds \S+backups\S+ is nearly full/);
     expect((await owner.latest(toPause)).state).toBe('paused');
     expect((await reportOn(owner, will)).state).toBe('cancelled');
     await expect(owner.addPackage(holding)).rejects.toMatchObject({ code: 'disk_full' });
