@@ -2,11 +2,11 @@ import { createApi, signOut as endServerSession, Unreachable, type OpenVault } f
 import { isRefusal, type Session } from '@sealpost/contract';
 import { create } from 'zustand';
 import { biometrics } from '@/security/biometrics';
-import { otherTabs } from '@/services/otherTabs';
 import { storedAccount, type Account } from '@/services/storedAccount';
 import { vaultCache } from '@/services/vaultCache';
 import { useAppearance } from './appearance';
 import { useConnection } from './connection';
+import { otherTabs } from './otherTabs';
 import { dismissPrompts } from './prompts';
 import { IDLE_TIMEOUT_MS, serverAddress } from './server';
 

@@ -1,4 +1,4 @@
-import type { SignOutReason } from '@/store/session';
+import type { SignOutReason } from './session';
 
 export type TabNews = { kind: 'locked' } | { kind: 'signed-out'; token: string; reason?: SignOutReason };
 
