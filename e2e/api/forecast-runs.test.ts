@@ -8,7 +8,7 @@ import {
   manualCondition,
   nowCondition,
 } from '@sealpost/conditions';
-import { isLive, itemsToSend, verifiersOf } from '@sealpost/contract';
+import { isLive, sendsLeft, verifiersOf } from '@sealpost/contract';
 import fc from 'fast-check';
 import { expect, test } from '../support/api-test';
 import { every, on } from '../support/sending';
@@ -105,7 +105,7 @@ test(
         moved = await move({ kind }, () => packages.pause(seen));
       } else if (kind === 'withdraw' && seen.manualAt) {
         moved = await move({ kind: 'withdrawApproval' }, () => packages.withdrawApproval(seen));
-      } else if (kind === 'tap' && itemsToSend(seen).length > 0) {
+      } else if (kind === 'tap' && sendsLeft(seen) > 0) {
         const offered = beforeSendNow(seen, contents, now, reader).move;
         moved = await (offered === 'send-today'
           ? move({ kind: 'sendToday' }, () => packages.sendToday(seen))

@@ -19,6 +19,7 @@ export * from './package-change';
 export * from './package-states';
 export * from './packages';
 export * from './people';
+export * from './planner';
 export * from './text';
 export * from './vault';
 export * from './verification';

@@ -15,15 +15,8 @@ import {
   upcomingDeliveries,
 } from '@sealpost/conditions';
 import { isLive, stateAfter, type PackageMove, type PackageState } from './package-states';
-import type { RepeatContents } from './packages';
+import { isPlanner, plannedSends, tiesOf, unsentItems, unsentOccasions, type FilledOccasion, type Schedule, type Stock } from './planner';
 import { Refusal } from './refusal';
-
-/** What an owner chooses that bears on when a package goes, and with what. */
-export interface Schedule {
-  conditionTree: ConditionTree;
-  itemIds: string[];
-  repeatContents: RepeatContents;
-}
 
 /** A schedule, and how far it has got. */
 export interface Progress extends Schedule {
@@ -63,6 +56,10 @@ export interface Outcome<Package extends Progress = Progress> {
   ends: boolean;
   /** An item that was waiting for a later send goes now, and those behind it move up. */
   usesPlannedItemId: string | null;
+  /** Items of a planner that were still to go, and that the change leaves with no day to come. */
+  strandedItemIds: string[];
+  /** It stops being a planner, so its items no longer wait for their own days. */
+  unties: boolean;
 }
 
 const MOVES: Record<Exclude<PackageChange['kind'], 'people' | 'time'>, PackageMove> = {
@@ -89,33 +86,40 @@ export const needsTap = ({ conditionTree, manualAt }: { conditionTree: Condition
 export const goesByItself = (planned: Parameters<typeof needsTap>[0] & Pick<Progress, 'state'>) =>
   isLive(planned.state) && !needsTap(planned);
 
-type Stock = Schedule & Pick<Progress, 'sentItemIds'>;
+export const canRunOut = (planned: Pick<Schedule, 'conditionTree' | 'repeatContents'>) =>
+  repeats(planned) && planned.repeatContents !== 'everything';
 
-const canRunOut = (planned: Schedule) => repeats(planned) && planned.repeatContents !== 'everything';
-
-function unsentItems({ itemIds, sentItemIds }: Stock): string[] {
-  const sent = new Set(sentItemIds);
-  return itemIds.filter((id) => !sent.has(id));
+/** A planner's unsent occasions that can still go: those to come, and those that are overdue. */
+export function waitingOccasions(planned: Progress, birthDates: BirthDates, now: Date): FilledOccasion[] {
+  if (planned.state === 'delivered') return [];
+  const coming = planned.state === 'active' ? plannedSends(planned, factsAt(planned, birthDates, now)) : [];
+  return [
+    ...coming.filter(({ at }) => at <= now),
+    ...unsentOccasions(planned, birthDates).filter(({ at }) => at > now),
+  ];
 }
 
 /** What a send would hold now. It may be nothing. */
-export function itemsToSend(planned: Stock): string[] {
+export function itemsToSend(planned: Progress, birthDates: BirthDates, now: Date): string[] {
+  if (isPlanner(planned)) return waitingOccasions(planned, birthDates, now)[0]?.itemIds ?? [];
   if (!canRunOut(planned)) return planned.itemIds;
   return unsentItems(planned).slice(0, planned.repeatContents === 'next' ? 1 : undefined);
 }
 
-/** How many more sends would hold something, if nothing were added. */
+/** The most sends that could still hold something, if nothing were added. */
 export function sendsLeft(planned: Stock): number {
   if (!canRunOut(planned)) return Infinity;
   const { length } = unsentItems(planned);
-  return planned.repeatContents === 'next' ? length : Math.min(1, length);
+  return planned.repeatContents === 'new' ? Math.min(1, length) : length;
 }
 
-export const nothingNew = () =>
+export const nothingNew = (planned: Schedule) =>
   new Refusal(
     'wrong_state',
     {},
-    'Everything in this package has already been sent. Add something new first.',
+    isPlanner(planned)
+      ? 'Nothing is planned for any day to come. Write for one first.'
+      : 'Everything in this package has already been sent. Add something new first.',
   );
 
 type Timing = Omit<Progress, 'itemIds'>;
@@ -158,7 +162,7 @@ function effectOf(before: Progress, change: PackageChange, facts: Facts, now: Da
       return { activatedAt: now };
     case 'edit': {
       const { conditionTree, itemIds, repeatContents } = change.schedule;
-      const schedule = { conditionTree, itemIds, repeatContents };
+      const schedule = { conditionTree, itemIds, repeatContents, ties: tiesOf(change.schedule) };
       if (before.state === 'draft') return schedule;
       return { ...schedule, ...fromNowOn(), manualAt: keptApproval(before, conditionTree) };
     }
@@ -179,7 +183,7 @@ function effectOf(before: Progress, change: PackageChange, facts: Facts, now: Da
       return { manualAt: null };
     case 'sendToday':
       if (takesTap() || needsTap(before)) throw new Refusal('wrong_state');
-      if (itemsToSend(before).length === 0) throw nothingNew();
+      if (itemsToSend(before, facts.birthDates, now).length === 0) throw nothingNew(before);
       return {};
     case 'delete':
       return { conditionTree: emptyTree(), itemIds: [], sentItemIds: [] };
@@ -196,6 +200,23 @@ function cancelsReport(before: Progress, changed: Progress, change: PackageChang
   return !sameConditions(before.conditionTree, changed.conditionTree);
 }
 
+/**
+ * What goes now, and the moment up to which that settles the repeats. Missed repeats make one send, but a planner's
+ * make one each: this gives the oldest, and leaves the others due.
+ */
+function nextSend(planned: Progress, birthDates: BirthDates, now: Date, isDemanded: boolean) {
+  const facts = factsAt(planned, birthDates, now);
+  const due = dueSend(planned.conditionTree, facts, now);
+  if (!due && !isDemanded) return undefined;
+  if (!isPlanner(planned)) {
+    const once = due?.once === true || (isDemanded && !repeats(planned));
+    return { itemIds: itemsToSend(planned, birthDates, now), until: now, once };
+  }
+  const [first] = plannedSends(planned, facts);
+  if (first && first.at <= now) return { itemIds: first.itemIds, until: first.at, once: false };
+  return { itemIds: isDemanded ? itemsToSend(planned, birthDates, now) : [], until: now, once: false };
+}
+
 /** `isDemanded` is a send that the owner asks for, whatever the tree says. */
 function sendWhatIsDue<Package extends Progress>(
   planned: Package,
@@ -204,19 +225,30 @@ function sendWhatIsDue<Package extends Progress>(
   isDemanded: boolean,
 ) {
   if (planned.state !== 'active') return { after: planned, sentItemIds: null };
-  const due = dueSend(planned.conditionTree, factsAt(planned, birthDates, now), now);
-  const sentItemIds = due || isDemanded ? itemsToSend(planned) : null;
-  const sent: Package = sentItemIds
+  const send = nextSend(planned, birthDates, now, isDemanded);
+  const sent: Package = send
     ? {
         ...planned,
-        evaluatedUntil: now,
-        onceSent: planned.onceSent || due?.once === true || (isDemanded && !repeats(planned)),
-        occurrence: planned.occurrence + (sentItemIds.length > 0 ? 1 : 0),
-        sentItemIds: [...new Set([...planned.sentItemIds, ...sentItemIds])],
+        evaluatedUntil: send.until,
+        onceSent: planned.onceSent || send.once,
+        occurrence: planned.occurrence + (send.itemIds.length > 0 ? 1 : 0),
+        sentItemIds: [...new Set([...planned.sentItemIds, ...send.itemIds])],
       }
     : planned;
   const isOver = isFinished(sent, factsAt(sent, birthDates, now));
-  return { after: isOver ? { ...sent, state: 'delivered' as const } : sent, sentItemIds };
+  return { after: isOver ? { ...sent, state: 'delivered' as const } : sent, sentItemIds: send?.itemIds ?? null };
+}
+
+const waitingItems = (planned: Progress, birthDates: BirthDates, now: Date) =>
+  isPlanner(planned)
+    ? waitingOccasions(planned, birthDates, now).flatMap(({ itemIds }) => itemIds)
+    : unsentItems(planned);
+
+function strandedBy(before: Progress, changed: Progress, dates: [BirthDates, BirthDates], now: Date) {
+  if (!isLive(before.state) || !isPlanner(changed)) return [];
+  const wasWaiting = new Set(waitingItems(before, dates[0], now));
+  const isWaiting = new Set(waitingItems(changed, dates[1], now));
+  return changed.itemIds.filter((id) => wasWaiting.has(id) && !isWaiting.has(id));
 }
 
 /** Throws the refusal of a change that the package is not open to. */
@@ -233,12 +265,8 @@ export function changePackage<Package extends Progress>(
   const isCancelled = cancelsReport(before, edited, change);
   const changed = isCancelled ? { ...edited, quorumAt: null, deathConfirmed: false } : edited;
 
-  const { after, sentItemIds } = sendWhatIsDue(
-    changed,
-    kind === 'people' ? change.birthDates : birthDates,
-    now,
-    kind === 'sendToday',
-  );
+  const newDates = kind === 'people' ? change.birthDates : birthDates;
+  const { after, sentItemIds } = sendWhatIsDue(changed, newDates, now, kind === 'sendToday');
   const jumpsTheQueue = kind === 'sendToday' && repeats(before) && before.repeatContents === 'next';
   return {
     changed,
@@ -250,5 +278,7 @@ export function changePackage<Package extends Progress>(
     cancelsReport: isCancelled,
     ends: after.state === 'delivered' && before.state !== 'delivered',
     usesPlannedItemId: (jumpsTheQueue && sentItemIds?.[0]) || null,
+    strandedItemIds: kind === 'edit' || kind === 'people' ? strandedBy(before, changed, [birthDates, newDates], now) : [],
+    unties: isLive(before.state) && isPlanner(before) && !isPlanner(changed),
   };
 }

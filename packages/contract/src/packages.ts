@@ -15,8 +15,14 @@ import type { Route } from './route';
 import { sealedLengthOf, TEXT_LIMITS } from './text';
 
 /** What each send of a repeating package holds. */
-export const REPEAT_CONTENTS = ['everything', 'new', 'next'] as const;
+export const REPEAT_CONTENTS = ['everything', 'new', 'next', 'planned'] as const;
 export type RepeatContents = (typeof REPEAT_CONTENTS)[number];
+
+/** By item id, the occasion that it is planned for: "age-5", or the year, month or day in which the repeat falls. */
+export const tiesSchema = z
+  .record(idSchema, z.string().regex(/^(age-\d{1,3}|\d{4}(-\d\d){0,2})$/, 'That is not an occasion.'))
+  .refine((ties) => Object.keys(ties).length <= MAX_PACKAGE_ITEMS, 'Too many items are planned.');
+export type Ties = z.infer<typeof tiesSchema>;
 
 export const packageFieldsSchema = z.object({
   /** The owner's own record: name, note, greeting, and the lists below where the server cannot add to them. */
@@ -30,6 +36,8 @@ export const packageFieldsSchema = z.object({
   itemIds: distinctIds(MAX_PACKAGE_ITEMS),
   recipientIds: distinctIds(MAX_PACKAGE_RECIPIENTS),
   repeatContents: z.enum(REPEAT_CONTENTS),
+  /** Read only where `repeatContents` is `planned`. An edit of such a package must bring it. */
+  ties: tiesSchema.optional(),
   keyCards: z.boolean(),
 });
 
@@ -179,7 +187,7 @@ export const packageRoutes = {
     ...change,
     method: 'POST',
     path: '/packages/:id/send',
-    summary: 'Send now instead of waiting. On a repeating package this is one extra send.',
+    summary: 'Send now instead of waiting. On a repeating package this is one extra send, and on a planner its next filled occasion.',
     body: atRevision,
   },
   previewPackage: {

@@ -41,6 +41,9 @@ export const NOTICE_KINDS = [
   'link_expired',
   'renewal_asked',
   'send_skipped',
+  'nothing_new_soon',
+  'occasion_empty',
+  'occasion_passed',
 ] as const;
 
 const noticeSchema = z.object({

@@ -14,6 +14,9 @@ const NEWS: Partial<Record<PushMessage['kind'], string>> = {
   link_stuck: 'Someone has not been able to open a package.',
   link_expired: 'A link has run out unopened.',
   renewal_asked: 'Someone has asked for a new link.',
+  nothing_new_soon: 'A repeating package has nothing new for its next send.',
+  occasion_empty: 'A day in one of your planners is near, and has nothing yet.',
+  occasion_passed: 'A day in one of your planners has passed without being sent.',
   send_skipped: 'A repeating package had nothing new to send.',
 };
 

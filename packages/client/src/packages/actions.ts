@@ -6,6 +6,8 @@ import {
   packageNameSchema,
   REPEAT_CONTENTS,
   routes,
+  tiesOf,
+  tiesSchema,
   type PackageFields,
   type PackageRow,
 } from '@sealpost/contract';
@@ -35,6 +37,7 @@ export const packageDraftSchema = z.object({
   itemIds: z.array(z.string()),
   recipientIds: z.array(z.string()),
   repeatContents: z.enum(REPEAT_CONTENTS),
+  ties: tiesSchema.optional(),
   keyCards: z.boolean(),
   /** The owner has been asked about key cards, and `keyCards` is their answer. */
   openingChosen: z.boolean().optional(),
@@ -80,7 +83,7 @@ export function packageActions(session: VaultSession) {
 
   function edited(seen: Package, changes: Partial<PackageDraft>): PackageDraft {
     const draft = checked(packageDraftSchema, { ...seen, ...changes });
-    return { ...draft, name: followedName(seen, draft, session.contents.peopleById) };
+    return { ...draft, ties: tiesOf(draft), name: followedName(seen, draft, session.contents.peopleById) };
   }
 
   function save(
@@ -132,6 +135,7 @@ export function packageActions(session: VaultSession) {
       const [kept = whole, ...others] = splitByRecipient(
         whole,
         peopleWith(whole.recipientIds, peopleById),
+        session.now(),
       ).map((part) => ({ ...part, name: followedName(whole, part, peopleById) }));
       const copies = others.map((draft) => {
         const id = newId();

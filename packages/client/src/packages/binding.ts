@@ -23,7 +23,7 @@ export function madeFor(
 /** False if the package, as the server shows it, is not what its owner last left with the courier. */
 export function isAsSealed(masterKey: Key, planned: Package, people: People): boolean {
   if (!goesByItself(planned)) return true;
-  if (planned.wrappedKeys === null) return false;
+  if (planned.wrappedKeys === null || planned.isRetied) return false;
   try {
     const sealed = openPackageKeys(masterKey, planned.id, planned.wrappedKeys).madeFor;
     // Keys from release 0.1.0 name nothing, so all that can be asked is that their record is from then too.

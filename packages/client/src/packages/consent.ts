@@ -59,7 +59,7 @@ async function withAgreement<Saved>(
       return;
   }
   const outcome = outcomeOf(seen, { kind: 'edit', schedule: edited }, peopleById, vault.now());
-  const question = beforeSaving(edited, outcome, isReported(vault, seen), peopleById);
+  const question = beforeSaving(edited, outcome, isReported(vault, seen), vault.contents);
   if (question && !(await owner.confirm(question))) return;
   const isAgreed = Boolean(outcome.sentItemIds?.length);
   return withConsent(owner, beforeSendingAtOnce('edit', [edited], peopleById), (sendAtOnce) =>
@@ -80,7 +80,7 @@ export const savePackageEdit = (
 export function splitPackage(owner: Asking, seen: Package, changes: Partial<PackageDraft>) {
   const { vault } = owner;
   const whole = { ...seen, ...changes };
-  const [kept = whole] = splitByRecipient(whole, peopleWith(whole.recipientIds, vault.contents.peopleById));
+  const [kept = whole] = splitByRecipient(whole, peopleWith(whole.recipientIds, vault.contents.peopleById), vault.now());
   return withAgreement(owner, seen, kept, (sendAtOnce) =>
     vault.packages.split(seen, changes, { sendAtOnce }),
   );

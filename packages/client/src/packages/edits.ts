@@ -1,4 +1,4 @@
-import type { PackageChange, PackageFields } from '@sealpost/contract';
+import { tiesOf, type PackageChange, type PackageFields } from '@sealpost/contract';
 import type { Package } from '../vault/contents';
 import type { PackageRecord } from '../vault/owner-records';
 import { requireAsSealed } from './binding';
@@ -19,9 +19,10 @@ export function fieldsOf(session: VaultSession, id: string, draft: PackageDraft)
     keyCards,
     openingChosen,
   } = draft;
-  const record: PackageRecord = { name, note, greeting, itemIds, recipientIds, keyCards, openingChosen };
+  const ties = tiesOf(draft);
+  const record: PackageRecord = { name, note, greeting, itemIds, ties, recipientIds, keyCards, openingChosen };
   const encRecord = session.sealOwnerRecord('package', id, record);
-  return { encRecord, conditionTree, itemIds, recipientIds, repeatContents, keyCards };
+  return { encRecord, conditionTree, itemIds, ties: ties ?? {}, recipientIds, repeatContents, keyCards };
 }
 
 /** The keys for the courier, if the change leaves the package able to go without its owner. */

@@ -11,6 +11,9 @@ import {
   changePackage,
   factsAt,
   isLive,
+  isPlanner,
+  lacksPlannedRepeat,
+  plannedSends,
   sendsLeft,
   type Outcome,
   type PackageChange,
@@ -28,13 +31,13 @@ const conditionPeople = remembered((people: People): ConditionPerson[] =>
   [...people.values()].map((person) => ({ ...person, email: mailAddressOf(person, people) ?? '' })),
 );
 
-const birthDatesOf = remembered((people: People) =>
+export const birthDatesOf = remembered((people: People) =>
   Object.fromEntries([...people.values()].map(({ id, birthDate }) => [id, birthDate])),
 );
 
 const dateOf = (instant: string | null) => (instant ? new Date(instant) : null);
 
-const progressOf = (planned: Package): Progress => ({
+export const progressOf = (planned: Package): Progress => ({
   ...planned,
   activatedAt: dateOf(planned.activatedAt),
   evaluatedUntil: dateOf(planned.evaluatedUntil),
@@ -84,12 +87,14 @@ export function conditionContext(
 export function nextSends(planned: Package, people: People, now: Date, limit: number): Date[] {
   if (planned.state === 'delivered' || planned.state === 'cancelled') return [];
   const facts = expectedFacts(progressOf(planned), people, now);
+  if (isPlanner(planned)) return plannedSends(planned, facts).slice(0, limit).map(({ at }) => at);
   return upcomingDeliveries(planned.conditionTree, facts, Math.min(limit, sendsLeft(planned)));
 }
 
 export type Blocker =
   | { kind: 'no-recipients' }
   | { kind: 'no-items' }
+  | { kind: 'no-planned-repeat' }
   | { kind: 'uploading'; itemIds: string[] }
   | { kind: 'condition'; problem: Problem };
 
@@ -100,6 +105,7 @@ export function blockersOf(draft: PackageDraft, contents: Contents, now: Date, s
   const blockers: Blocker[] = [];
   if (draft.recipientIds.length === 0) blockers.push({ kind: 'no-recipients' });
   if (draft.itemIds.length === 0) blockers.push({ kind: 'no-items' });
+  if (lacksPlannedRepeat(draft)) blockers.push({ kind: 'no-planned-repeat' });
   if (uploading.length > 0) blockers.push({ kind: 'uploading', itemIds: uploading });
   for (const problem of findProblems(draft.conditionTree, context)) {
     if (problem.severity === 'error') blockers.push({ kind: 'condition', problem });

@@ -1,5 +1,6 @@
 import {
   addressOf,
+  tiesOf,
   type ItemRow,
   type NewItem,
   type PackageRow,
@@ -23,7 +24,11 @@ export interface ItemDetails {
 
 export type Item = ItemRow & ItemDetails;
 export type Person = PersonRow & PersonRecord;
-export type Package = PackageRow & PackageRecord;
+export type Package = PackageRow &
+  PackageRecord & {
+    /** The server would send its items on other days than its owner's record says. */
+    isRetied?: boolean;
+  };
 
 /** The decrypted vault. Whatever did not change keeps its identity from one value to the next. */
 export interface Contents {
@@ -105,10 +110,16 @@ function openPackage(masterKey: Key, row: PackageRow): Package {
   });
   // The server may drop what was deleted from these lists, but it cannot add to them.
   const stillIn = (kept: string[]) => Set.prototype.has.bind(new Set(kept));
+  const itemIds = record.itemIds.filter(stillIn(row.itemIds));
+  const repeatContents = record.ties ? 'planned' : row.repeatContents;
+  const ties = tiesOf({ itemIds, repeatContents, ties: record.ties });
   return {
     ...row,
     ...record,
-    itemIds: record.itemIds.filter(stillIn(row.itemIds)),
+    itemIds,
+    repeatContents,
+    ties,
+    isRetied: repeatContents !== row.repeatContents || itemIds.some((id) => ties?.[id] !== row.ties?.[id]),
     recipientIds: record.recipientIds.filter(stillIn(row.recipientIds)),
   };
 }

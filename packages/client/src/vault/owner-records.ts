@@ -13,6 +13,8 @@ const packageRecordSchema = z.object({
   note: z.string(),
   greeting: z.string(),
   itemIds: z.array(z.string()),
+  /** Only in a planner: by item id, the occasion that it is for. */
+  ties: z.record(z.string(), z.string()).optional(),
   recipientIds: z.array(z.string()),
   keyCards: z.boolean(),
   /** The owner has been asked about key cards, and `keyCards` is their answer. */

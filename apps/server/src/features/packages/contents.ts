@@ -5,7 +5,7 @@ import { among, insertRows, updateRows } from '../../platform/database/many-rows
 import type { Database, Transaction } from '../../platform/context';
 import { packageItems, packageRecipients, packages, type StoredPackage } from './tables';
 
-export type ItemsAndRecipients = Pick<PackageFields, 'itemIds' | 'recipientIds'>;
+export type ItemsAndRecipients = Pick<PackageFields, 'itemIds' | 'ties' | 'recipientIds'>;
 
 /** Reads the items and recipients of many packages, and gives a look-up by package id. */
 async function contentsOf(
@@ -13,7 +13,7 @@ async function contentsOf(
   of: StoredPackage[],
 ): Promise<(packageId: string) => ItemsAndRecipients> {
   const items = await db
-    .select({ packageId: packageItems.packageId, id: packageItems.itemId })
+    .select({ packageId: packageItems.packageId, id: packageItems.itemId, occasion: packageItems.occasion })
     .from(packageItems)
     .where(among(packageItems.packageId, of))
     .orderBy(packageItems.position);
@@ -26,6 +26,7 @@ async function contentsOf(
   const recipientsOf = groupBy(recipients, (row) => row.packageId);
   return (packageId) => ({
     itemIds: itemsOf[packageId]?.map(({ id }) => id) ?? [],
+    ties: Object.fromEntries(itemsOf[packageId]?.flatMap(({ id, occasion }) => (occasion ? [[id, occasion]] : [])) ?? []),
     recipientIds: recipientsOf[packageId]?.map(({ id }) => id) ?? [],
   });
 }
@@ -50,9 +51,9 @@ export async function storeContents(tx: Transaction, all: NewContents[]): Promis
   await tx.delete(packageItems).where(inArray(packageItems.packageId, ids));
   await tx.delete(packageRecipients).where(inArray(packageRecipients.packageId, ids));
 
-  const items = all.flatMap(({ packageId, itemIds, sealing }) => {
+  const items = all.flatMap(({ packageId, itemIds, ties, sealing }) => {
     const wraps = new Map(sealing?.items.map((wrap) => [wrap.itemId, wrap]));
-    return itemIds.map((itemId, position) => ({ ...wraps.get(itemId), packageId, itemId, position }));
+    return itemIds.map((itemId, position) => ({ ...wraps.get(itemId), packageId, itemId, position, occasion: ties?.[itemId] }));
   });
   const recipients = all.flatMap(({ packageId, recipientIds, sealing }) => {
     const wraps = new Map(sealing?.recipients.map((wrap) => [wrap.recipientId, wrap]));

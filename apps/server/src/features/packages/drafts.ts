@@ -1,4 +1,4 @@
-import { MAX_PACKAGES, type PackageFields, Refusal } from '@sealpost/contract';
+import { MAX_PACKAGES, type PackageFields, Refusal, tiesOf } from '@sealpost/contract';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Transaction } from '../../platform/context';
 import type { Chore } from '../../platform/feature';
@@ -29,7 +29,7 @@ export async function createDrafts(
   if (kept + drafts.length > MAX_PACKAGES) throw new Refusal('package_limit');
   await storeContents(
     tx,
-    drafts.map(({ id, fields }) => ({ ...fields, packageId: id })),
+    drafts.map(({ id, fields }) => ({ ...fields, ties: tiesOf(fields), packageId: id })),
   );
 }
 

@@ -1,8 +1,9 @@
 import { birthdayPeopleIn, upcomingDeliveries, ZONE_DATA_VERSION } from '@sealpost/conditions';
-import { type BirthDates, factsAt, isFinished } from '@sealpost/contract';
+import { type BirthDates, factsAt, isFinished, isLive } from '@sealpost/contract';
 import { among, updateRows } from '../../platform/database/many-rows';
 import type { Context, Database, Transaction } from '../../platform/context';
 import { people } from '../people/tables';
+import { nextReminderAt } from './reminders';
 import { packages, type StoredPackage } from './tables';
 
 /** Few enough that the embedded database, which does one thing at a time, keeps no request waiting long. */
@@ -20,20 +21,22 @@ export async function birthDatesFor(db: Database, rows: StoredPackage[]): Promis
 }
 
 /** The columns that `scheduled` sets. */
-export const SCHEDULE = ['nextDueAt', 'stuckSince', 'zoneData'] as const;
+export const SCHEDULE = ['nextDueAt', 'stuckSince', 'zoneData', 'remindAt'] as const;
 
-/** The package with the moment at which the scheduler must next look at it. */
+/** The package with the moments at which the scheduler must next look at it. */
 export function scheduled(row: StoredPackage, birthDates: BirthDates, now: Date): StoredPackage {
-  if (row.state !== 'active') return { ...row, nextDueAt: null, stuckSince: null };
+  // One that is due stays so, since only the reminders' own duty tells of it.
+  const remindAt = row.remindAt && row.remindAt <= now ? row.remindAt : nextReminderAt(row, birthDates, now);
+  if (row.state !== 'active') return { ...row, remindAt, nextDueAt: null, stuckSince: null };
   const facts = factsAt(row, birthDates, now);
   const [next = isFinished(row, facts) ? now : null] = upcomingDeliveries(row.conditionTree, facts, 1);
-  return { ...row, nextDueAt: next, stuckSince: null, zoneData: ZONE_DATA_VERSION };
+  return { ...row, remindAt, nextDueAt: next, stuckSince: null, zoneData: ZONE_DATA_VERSION };
 }
 
 export async function reschedule(context: Context, tx: Transaction, rows: StoredPackage[]): Promise<void> {
   const birthDates = await birthDatesFor(
     tx,
-    rows.filter(({ state }) => state === 'active'),
+    rows.filter(({ state }) => isLive(state)),
   );
   const now = context.clock.now();
   await updateRows(

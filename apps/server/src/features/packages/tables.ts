@@ -43,6 +43,8 @@ export const packages = pgTable(
     /** When it fell due, for as long as its send keeps failing and `nextDueAt` is only the next try. */
     stuckSince: instant('stuck_since'),
     failureToldAt: instant('failure_told_at'),
+    /** When to see whether its owner should hear of an empty send to come, or of an occasion that has passed. */
+    remindAt: instant('remind_at'),
 
     createdAt: instant('created_at').notNull(),
     updatedAt: instant('updated_at').notNull(),
@@ -50,6 +52,7 @@ export const packages = pgTable(
   (table) => [
     index('packages_owner').on(table.ownerId),
     index('packages_due').on(table.nextDueAt),
+    index('packages_remind').on(table.remindAt).where(sql`remind_at is not null`),
     // These keep the hourly chores and the health check from reading every package.
     index('packages_zone_data')
       .on(table.zoneData)
@@ -81,6 +84,8 @@ export const packageItems = pgTable(
       .notNull()
       .references(() => items.id, { onDelete: 'cascade' }),
     position: integer('position').notNull(),
+    /** In a planner, the key of the occasion that it is tied to. */
+    occasion: text('occasion'),
     /** Under the package key; null while the package holds no sealing. */
     wrappedItemKey: text('wrapped_item_key'),
   },

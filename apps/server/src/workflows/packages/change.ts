@@ -1,5 +1,8 @@
 import {
   changePackage,
+  isPlanner,
+  lacksPlannedRepeat,
+  NEEDS_PLANNED_REPEAT,
   type PackageChange,
   type PackageFields,
   type PackageRow,
@@ -47,6 +50,16 @@ const sealingMissing = () =>
     'This change must bring a new sealing of the package. If the app sent none, update it.',
   );
 
+/** An app that knows nothing of planners would drop every tie, from the owner's record too. */
+function requireTies(before: Pick<PackageFields, 'repeatContents'>, fields: PackageFields): void {
+  if (fields.ties || !(isPlanner(before) || isPlanner(fields))) return;
+  throw new Refusal(
+    'invalid_request',
+    {},
+    'An edit of a planner must say which day each item is for. If the app did not, update it.',
+  );
+}
+
 /** What a transaction that changes an owner's packages works from. It holds the owner's lock. */
 export interface Circumstances {
   tx: Transaction;
@@ -68,6 +81,7 @@ export async function storeChange(
   const before = settleMovedRepeats(await packageFor(tx, target), birthDates, now);
   const outcome = changePackage(before, change, birthDates, now);
   const { kind } = change;
+  if (kind === 'edit') requireTies(before, change.schedule);
 
   const sealing = outcome.needsSealing ? offered : undefined;
   if (outcome.needsSealing && !sealing) throw sealingMissing();
@@ -96,6 +110,7 @@ export async function storeChange(
   if (kind === 'edit' || kind === 'activate') {
     const problems = await checkContents(tx, ownerId, after, book);
     if (after.state !== 'draft') {
+      if (lacksPlannedRepeat(after)) throw new Refusal('not_ready', { packageIds: [id] }, NEEDS_PLANNED_REPEAT);
       const savedTree = kind === 'edit' ? before.conditionTree : undefined;
       requireReady(id, [...problems, ...treeErrors(outcome.changed, savedTree, book, now)]);
     }

@@ -8,6 +8,7 @@ import type { PackageTarget } from '../../features/packages/rows';
 import { applyChange } from './change';
 import { sendDuePackages } from './due';
 import { previewPackage } from './preview';
+import { remindOwners } from './reminders';
 import { resealPackage } from './reseal';
 import { followZoneRules } from '../../features/packages/zone-rules';
 
@@ -49,6 +50,6 @@ export const packagesFeature: Feature = {
     ),
     serve(routes.previewPackage, (context, call) => previewPackage(context, target(call), call.body.sealing)),
   ],
-  duties: [sendDuePackages, askToCheckAddresses],
+  duties: [sendDuePackages, remindOwners, askToCheckAddresses],
   chores: [followZoneRules, forgetDeletedDrafts],
 };

@@ -1,4 +1,4 @@
-import { type BirthDates, goesByItself, type Outcome } from '@sealpost/contract';
+import { type BirthDates, goesByItself, isPlanner, type Outcome } from '@sealpost/contract';
 import { createDeliveries } from '../../features/deliveries/create';
 import { dropSealings, type WholePackage } from '../../features/packages/contents';
 import { SCHEDULE, scheduled } from '../../features/packages/schedule';
@@ -6,7 +6,7 @@ import { packages } from '../../features/packages/tables';
 import { followPackage } from '../../features/verification/review';
 import type { Context, Transaction } from '../../platform/context';
 import { updateRows } from '../../platform/database/many-rows';
-import { tellOfSkippedSends } from './skipped-sends';
+import { tellOwners } from './package-mail';
 
 const PROGRESS = [
   'state',
@@ -39,10 +39,12 @@ export async function storeOutcomes(
       sentItemIds?.length ? { of: after, itemIds: sentItemIds } : [],
     ),
   );
-  await tellOfSkippedSends(
+  // A planner's empty day is meant to be skipped, and its owner heard of it beforehand.
+  const skipped = outcomes.filter(({ after, sentItemIds }) => sentItemIds?.length === 0 && !isPlanner(after));
+  await tellOwners(
     context,
     tx,
-    outcomes.filter(({ sentItemIds }) => sentItemIds?.length === 0).map(({ after }) => after),
+    skipped.map(({ after: { id, ownerId } }) => ({ kind: 'send_skipped', ownerId, packageId: id })),
   );
   await dropSealings(
     tx,

@@ -9,6 +9,7 @@ import { DAY, later } from '../../platform/time';
 import { packageFor, type PackageTarget } from '../../features/packages/rows';
 import {
   addressBookOf,
+  birthDatesIn,
   checkContents,
   requireCourierKey,
   requireReady,
@@ -28,11 +29,13 @@ export async function previewPackage(
     const row = await packageFor(tx, target);
     if (!canMove(row.state, 'edit')) throw new Refusal('wrong_state');
     requireCourierKey(sealing, presentKeyId);
-    requireReady(row.id, await checkContents(tx, owner.id, row, await addressBookOf(tx, owner.id)));
+    const book = await addressBookOf(tx, owner.id);
+    requireReady(row.id, await checkContents(tx, owner.id, row, book));
     const recipientIds = row.recipientIds.filter((id) => id === sealing.recipients[0]?.recipientId);
     requireWholeSealing(row.id, sealing, { ...row, recipientIds }, () => owner.email);
-    const itemIds = itemsToSend(row);
-    if (itemIds.length === 0) throw nothingNew();
+    const now = context.clock.now();
+    const itemIds = itemsToSend(row, birthDatesIn(book), now);
+    if (itemIds.length === 0) throw nothingNew(row);
     if ((await countUse(context, `preview:${owner.id}`, DAY, tx)).count > PREVIEWS_A_DAY)
       throw new Refusal('rate_limited');
 
@@ -40,7 +43,6 @@ export async function previewPackage(
       (await tx.select().from(items).where(among(items.id, itemIds))).map((item) => [item.id, item]),
     );
     const wraps = new Map(sealing.items.map(({ itemId, wrappedItemKey }) => [itemId, wrappedItemKey]));
-    const now = context.clock.now();
     const expiresAt = later(now, DAY);
     const preview = {
       ...sealing,

@@ -1,4 +1,4 @@
-import { type PackageRow, Refusal } from '@sealpost/contract';
+import { type PackageRow, Refusal, tiesOf } from '@sealpost/contract';
 import { unsentOf } from '../../features/deliveries/unsent';
 import { withContents } from '../../features/packages/contents';
 import { type PackageTarget, storedPackages } from '../../features/packages/rows';
@@ -18,6 +18,7 @@ export async function packageRows(db: Database, ownerId: string, ids?: string[])
     itemIds: row.itemIds,
     recipientIds: row.recipientIds,
     repeatContents: row.repeatContents,
+    ties: tiesOf(row),
     keyCards: row.keyCards,
     wrappedKeys: row.wrappedKeys,
     courierKeyId: row.courierKeyId,

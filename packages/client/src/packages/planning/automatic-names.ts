@@ -22,6 +22,8 @@ export const NAMES = {
   yearly: (names, tree) => (repeatsEvery(tree, 'yearly') ? `For ${names}, each year` : undefined),
   monthly: (names, tree) => (repeatsEvery(tree, 'monthly') ? `For ${names}, every month` : undefined),
   birthday: (names) => `Happy birthday, ${names}`,
+  birthdays: (names, tree) =>
+    conditionsOfKind(tree, 'birthdays').length > 0 ? `Birthday letters for ${names}` : undefined,
 } satisfies Record<string, Pattern>;
 
 export type NamePattern = keyof typeof NAMES;

@@ -1,18 +1,31 @@
-import { conditionsOfKind, updateCondition, type ConditionTree } from '@sealpost/conditions';
+import {
+  birthdayPeopleIn,
+  conditionsIn,
+  isOnBirthday,
+  nextBirthdayYear,
+  updateCondition,
+  isClockTime,
+  type ConditionTree,
+  type OnBirthday,
+} from '@sealpost/conditions';
 import type { Person } from '../../vault/contents';
 import type { PackageDraft } from '../actions';
 
-/** The people whose birthdays a tree waits for. */
-export const birthdayPeopleIn = (tree: ConditionTree): string[] => [
-  ...new Set(conditionsOfKind(tree, 'age').map(({ params }) => params.recipientId)),
-];
+function handedTo({ id, timeZone, birthDate }: Person, condition: OnBirthday, now: Date): OnBirthday {
+  const theirs = { ...condition, params: { ...condition.params, recipientId: id, timeZone } } as OnBirthday;
+  if (theirs.kind !== 'birthday' || !birthDate || !isClockTime(theirs.params.time)) return theirs;
+  return { ...theirs, params: { ...theirs.params, year: nextBirthdayYear(birthDate, theirs.params, now) } };
+}
 
-/** The same conditions on another person's birthdays. Dates keep their zone, since moving one could send early. */
-export const onBirthdaysOf = (person: Person, tree: ConditionTree, insteadOf: string[]): ConditionTree =>
-  conditionsOfKind(tree, 'age')
+/**
+ * The same conditions on another person's birthdays, where a single birthday becomes their next one.
+ * Dates keep their zone, since moving one could send early.
+ */
+export const onBirthdaysOf = (person: Person, tree: ConditionTree, insteadOf: string[], now: Date): ConditionTree =>
+  conditionsIn(tree)
+    .filter(isOnBirthday)
     .filter(({ params }) => insteadOf.includes(params.recipientId) && params.recipientId !== person.id)
-    .map((age) => ({ ...age, params: { ...age.params, recipientId: person.id, timeZone: person.timeZone } }))
-    .reduce((changed, age) => updateCondition(changed, age), tree);
+    .reduce((changed, condition) => updateCondition(changed, handedTo(person, condition, now)), tree);
 
 /** "For Maya at 18" as "For Leo at 18". Only a whole name is replaced, so Al leaves "Album" alone. */
 export function renamed(title: string, from: string, to: string): string {
@@ -25,13 +38,13 @@ export function renamed(title: string, from: string, to: string): string {
 }
 
 /** One package a recipient, each on their own birthday. Whoever it was written for comes first. */
-export function splitByRecipient(draft: PackageDraft, recipients: Person[]): PackageDraft[] {
+export function splitByRecipient(draft: PackageDraft, recipients: Person[], now: Date): PackageDraft[] {
   const subjectIds = birthdayPeopleIn(draft.conditionTree);
   const subject = recipients.find(({ id }) => subjectIds.includes(id));
   const others = recipients.filter((person) => person !== subject);
   return [...(subject ? [subject] : []), ...others].map((person) => ({
     ...draft,
     recipientIds: [person.id],
-    conditionTree: onBirthdaysOf(person, draft.conditionTree, subjectIds),
+    conditionTree: onBirthdaysOf(person, draft.conditionTree, subjectIds, now),
   }));
 }

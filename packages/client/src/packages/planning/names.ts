@@ -10,6 +10,13 @@ export function namesOf(people: readonly Pick<Person, 'name'>[], most = MOST_NAM
   return formatList(people.length > named ? [...names, countOf(people.length - named, 'other')] : names);
 }
 
+/** “You are 5” and “You are 6”, or “You are 5”, “You are 6” and 7 other items. */
+export function titlesOf(itemIds: readonly string[], items: Contents['itemsById']): string {
+  const named = itemIds.length > MOST_NAMES ? MOST_NAMES - 1 : MOST_NAMES;
+  const titles = itemIds.slice(0, named).map((id) => `“${items.get(id)?.title ?? 'An item'}”`);
+  return formatList(itemIds.length > named ? [...titles, countOf(itemIds.length - named, 'other item')] : titles);
+}
+
 /** The people with these ids, in order, without any who have been deleted since. */
 export const peopleWith = (ids: readonly string[], people: Contents['peopleById']): Person[] =>
   ids.flatMap((id) => people.get(id) ?? []);

@@ -1,12 +1,12 @@
 // What an owner has chosen so far on the way to one or more new packages.
-import { conditionTreeSchema, type ConditionTree } from '@sealpost/conditions';
-import { REPEAT_CONTENTS, TEXT_LIMITS } from '@sealpost/contract';
+import { birthdayPeopleIn, conditionTreeSchema, type ConditionTree } from '@sealpost/conditions';
+import { REPEAT_CONTENTS, TEXT_LIMITS, tiesOf, tiesSchema } from '@sealpost/contract';
 import { newId } from '@sealpost/sealing';
 import * as z from 'zod';
 import type { Contents, Package, Person } from '../../vault/contents';
 import type { PackageDraft } from '../actions';
 import { automaticName } from './automatic-names';
-import { birthdayPeopleIn, onBirthdaysOf, renamed } from './handover';
+import { onBirthdaysOf, renamed } from './handover';
 import { namesOf, peopleWith } from './names';
 import { TEMPLATE_IDS, TEMPLATES, type Occasion, type TemplateId } from './templates';
 
@@ -22,6 +22,7 @@ const partSchema = z.object({
   itemIds: ids,
   /** How its own and the shared items were arranged while it was the only package. */
   order: ids.optional(),
+  ties: tiesSchema.optional(),
   name: z.string().optional(),
   conditionTree: conditionTreeSchema.optional(),
 });
@@ -48,8 +49,12 @@ export const packagePlanSchema = z.object({
     .optional(),
   recipientIds: ids,
   age: z.number(),
+  time: z.string().optional(),
+  everyYear: z.boolean().optional(),
+  onlyAfterDeath: z.boolean().optional(),
   /** The items in every package. */
   itemIds: ids,
+  ties: tiesSchema.optional(),
   note: z.string(),
   greeting: z.string(),
   repeatContents: z.enum(REPEAT_CONTENTS),
@@ -116,29 +121,41 @@ export function withItems(plan: PackagePlan, itemIds: string[], key?: string): P
   return withPart({ ...unarranged, itemIds: shared }, lone, { itemIds: own, order: itemIds });
 }
 
-export const withAge = (plan: PackagePlan, age: number): PackagePlan => ({
-  ...withoutOwnConditions(plan),
-  age,
-});
+/** Sets all that one planner holds. What it shared with the others becomes their own, so that they keep it. */
+export function withPlanned(plan: PackagePlan, key: string, { itemIds, ties }: Pick<Part, 'itemIds' | 'ties'>): PackagePlan {
+  const tied = withPart(plan, key, { ties });
+  if (key === TOGETHER) return withItems(tied, itemIds);
+  const parts = Object.entries(tied.parts).map(([other, part]): [string, Part] => [
+    other,
+    plan.recipientIds.includes(other) ? { ...part, itemIds: itemsOf(plan, part) } : part,
+  ]);
+  return withItems({ ...tied, itemIds: [], parts: Object.fromEntries(parts) }, itemIds, key);
+}
+
+/** What a template asks besides who it is for. The conditions follow, in place of any that were edited. */
+export const withAnswers = (
+  plan: PackagePlan,
+  answers: Partial<Pick<PackagePlan, 'age' | 'time' | 'everyYear' | 'onlyAfterDeath'>>,
+): PackagePlan => ({ ...withoutOwnConditions(plan), ...answers });
 
 export function withTemplate(plan: PackagePlan, template: TemplateId): PackagePlan {
   if (template === plan.template) return plan;
-  const repeatContents = TEMPLATES[template].repeatContents ?? 'everything';
-  const changed = { ...withoutOwnConditions(plan), template, repeatContents, source: undefined };
+  const { repeatContents = 'everything', age = plan.age } = TEMPLATES[template];
+  const changed = { ...withoutOwnConditions(plan), template, repeatContents, age, source: undefined };
   const lone = loneRecipientOf(plan);
   if (!lone || makesOneEach(changed)) return changed;
   // It is still their one package. With siblings, a child's own items are kept out of a package for all.
   return withItems(withItems(changed, [], lone), itemsOf(plan, plan.parts[lone]));
 }
 
-export const newPlan = (recipientIds: string[] = []): PackagePlan =>
+export const newPlan = (recipientIds: string[] = [], itemIds: string[] = []): PackagePlan =>
   withRecipients(
     {
       step: 'template',
       template: 'blank',
       recipientIds: [],
       age: COMING_OF_AGE,
-      itemIds: [],
+      itemIds,
       note: '',
       greeting: '',
       repeatContents: 'everything',
@@ -151,7 +168,7 @@ export const newPlan = (recipientIds: string[] = []): PackagePlan =>
 /** The same package for someone else, who is still to be chosen. */
 export function planOfCopy(original: Package, people: Contents['peopleById']): PackagePlan {
   const { name, conditionTree, itemIds, note, greeting, repeatContents, recipientIds } = original;
-  const { keyCards, openingChosen } = original;
+  const { ties, keyCards, openingChosen } = original;
   const source = {
     name,
     madeFor: namesOf(peopleWith(recipientIds, people)),
@@ -163,6 +180,7 @@ export function planOfCopy(original: Package, people: Contents['peopleById']): P
     step: 'who',
     source,
     itemIds,
+    ties,
     note,
     greeting,
     repeatContents,
@@ -176,7 +194,7 @@ export function withOneEach(plan: PackagePlan, together: PackageDraft, people: C
   const { name, conditionTree, recipientIds } = together;
   const madeFor = namesOf(peopleWith(recipientIds, people));
   const source = { name, madeFor, conditionTree, birthdayIds: birthdayPeopleIn(conditionTree) };
-  return { ...withoutOwnConditions(plan), source } satisfies PackagePlan;
+  return { ...withoutOwnConditions(plan), source, ties: together.ties } satisfies PackagePlan;
 }
 
 export const makesOneEach = ({ source, template }: PackagePlan): boolean =>
@@ -194,7 +212,7 @@ function suggestionFor({ source, template }: PackagePlan, occasion: Occasion, ch
   }
   return {
     name: source.madeFor ? renamed(source.name, source.madeFor, namesOf(occasion.recipients)) : source.name,
-    conditionTree: onBirthdaysOf(occasion.recipients[0], source.conditionTree, source.birthdayIds),
+    conditionTree: onBirthdaysOf(occasion.recipients[0], source.conditionTree, source.birthdayIds, occasion.now),
   };
 }
 
@@ -208,20 +226,23 @@ export function packagesOf(
   }: Pick<Contents, 'people' | 'peopleById'> & { itemsById: ReadonlyMap<string, unknown> },
   now: Date,
 ): PlannedPackage[] {
-  const { age, note, greeting, repeatContents, keyCards, openingChosen } = plan;
+  const { age, time, everyYear, onlyAfterDeath, note, greeting, repeatContents, keyCards, openingChosen } = plan;
   const [first, ...others] = peopleWith(plan.recipientIds, peopleById);
   if (!first) return [];
 
   function planned(key: string, recipients: [Person, ...Person[]]): PlannedPackage {
     const part = plan.parts[key] ?? newPart();
-    const suggested = suggestionFor(plan, { recipients, people, age, now }, part.conditionTree);
+    const occasion = { recipients, people, age, time, everyYear, onlyAfterDeath, now };
+    const suggested = suggestionFor(plan, occasion, part.conditionTree);
+    const itemIds = itemsOf(plan, part).filter((id) => itemsById.has(id));
     return {
       id: part.packageId,
       part: key,
       name: part.name ?? [...suggested.name].slice(0, TEXT_LIMITS.title).join(''),
       conditionTree: part.conditionTree ?? suggested.conditionTree,
       recipientIds: recipients.map(({ id }) => id),
-      itemIds: itemsOf(plan, part).filter((id) => itemsById.has(id)),
+      itemIds,
+      ties: tiesOf({ itemIds, repeatContents, ties: { ...plan.ties, ...part.ties } }),
       note,
       greeting,
       repeatContents,

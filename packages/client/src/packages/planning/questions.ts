@@ -1,10 +1,10 @@
 // What an owner is told, and asked, before each move that cannot be taken back.
-import { describeNode, factsOf, sendNowEffect, sendsAtOnce, type Reader } from '@sealpost/conditions';
-import { isLive, repeats, type Outcome } from '@sealpost/contract';
+import { describeNode, factsOf, formatDate, sendNowEffect, sendsAtOnce, type Reader } from '@sealpost/conditions';
+import { filledOccasions, isLive, isPlanner, repeats, type Outcome } from '@sealpost/contract';
 import type { Contents, Package, Person } from '../../vault/contents';
-import { conditionContext, outcomeOf } from '../outlook';
+import { birthDatesOf, conditionContext, outcomeOf } from '../outlook';
 import type { PackageDraft } from '../actions';
-import { namesOf, peopleWith } from './names';
+import { namesOf, peopleWith, titlesOf } from './names';
 
 type People = Contents['peopleById'];
 
@@ -49,12 +49,16 @@ export function beforeSendingAtOnce(move: keyof typeof AT_ONCE, drafts: PackageD
 /** Undefined if saving an edit does no more than the edit says. `isReported` is whether a death report stands on it. */
 export function beforeSaving(
   edited: PackageDraft,
-  { sentItemIds, clearsApproval, cancelsReport, ends }: Outcome,
+  { sentItemIds, clearsApproval, cancelsReport, ends, strandedItemIds, unties }: Outcome,
   isReported: boolean,
-  people: People,
+  { peopleById: people, itemsById }: Pick<Contents, 'peopleById' | 'itemsById'>,
 ): MoveQuestion | undefined {
   const sending = sentItemIds?.length ? beforeSendingAtOnce('edit', [edited], people) : undefined;
   const consequences = [
+    strandedItemIds.length > 0 &&
+      `${titlesOf(strandedItemIds, itemsById)} would have no day to go on, and will not be sent unless you choose one in the planner.`,
+    unties &&
+      'Its items no longer wait for the days that you planned them for, so they may go years earlier. Those days are forgotten.',
     clearsApproval && 'Your approval is cleared, because the tap that it was given to is gone.',
     cancelsReport &&
       isReported &&
@@ -71,6 +75,33 @@ export function beforeSaving(
   };
 }
 
+/** Undefined unless a corrected birth date would put some planned day behind today. */
+export function beforeMovingBirthdays(
+  person: Person,
+  birthDate: string | null,
+  { packages, peopleById, itemsById }: Pick<Contents, 'packages' | 'peopleById' | 'itemsById'>,
+  now: Date,
+): MoveQuestion | undefined {
+  if (birthDate === null || birthDate === person.birthDate) return undefined;
+  const birthDates = { ...birthDatesOf(peopleById), [person.id]: birthDate };
+  const lines = packages
+    .filter((one) => isLive(one.state) && isPlanner(one))
+    .flatMap((one) => {
+      const { strandedItemIds, ends } = outcomeOf(one, { kind: 'people', birthDates, movedIds: [] }, peopleById, now);
+      if (strandedItemIds.length === 0) return [];
+      const next = ends ? 'That package then ends for good.' : 'You can choose a later day in its planner.';
+      return `With this birth date the day has passed for ${titlesOf(strandedItemIds, itemsById)}, which “${one.name}” will then not send. ${next}`;
+    });
+  if (lines.length === 0) return undefined;
+  return {
+    title: 'This skips what you planned',
+    message: paragraphs(...lines),
+    confirmLabel: 'Save and skip',
+    cancelLabel: 'Check the date',
+    danger: true,
+  };
+}
+
 /** A card that was never handed over makes a package unopenable just when the owner can no longer help. */
 export const beforeRequiringCards = (drafts: PackageDraft[], people: People): MoveQuestion => ({
   title: 'Have you printed the key cards?',
@@ -84,7 +115,9 @@ export const beforePausing = (seen: Package, isReported = false): MoveQuestion =
   message: paragraphs(
     `Nothing ${seen.occurrence > 0 ? 'more ' : ''}is sent until you resume it, and only you can. A pause also holds it back after your death.`,
     seen.occurrence > 0 && SENT_CARRIES_ON,
-    repeats(seen) && 'Repeats that fall inside the pause are skipped.',
+    isPlanner(seen)
+      ? 'What is planned for a day inside the pause is not sent, then or later. Every other day keeps what it has.'
+      : repeats(seen) && 'Repeats that fall inside the pause are skipped.',
     isReported &&
       !seen.deathConfirmed &&
       'The report of your death stays, but any wait on it starts afresh when you resume.',
@@ -115,7 +148,16 @@ export function beforeSendNow(
     );
     return { move: 'approve', question: { title: 'Approve it now?', message, confirmLabel: 'Approve' } };
   }
-  const { usesPlannedItemId, ends } = outcomeOf(seen, { kind: 'sendToday' }, people, now);
+  const { usesPlannedItemId, ends, sentItemIds } = outcomeOf(seen, { kind: 'sendToday' }, people, now);
+  const [early] = filledOccasions({ ...seen, itemIds: sentItemIds ?? [] }, birthDatesOf(people));
+  if (early) {
+    const day = formatDate(early.date) + (early.age === undefined ? '' : `, at age ${early.age}`);
+    const message = paragraphs(
+      `You planned ${titlesOf(early.itemIds, itemsById)} for ${day}. ${goes} instead. ${FINAL}`,
+      'It will not go again on that day. Every other day keeps what it has.',
+    );
+    return { move: 'send-today', question: { title: 'Send it early?', message, confirmLabel: 'Send today' } };
+  }
   const planned = itemsById.get(usesPlannedItemId ?? '');
   const afterwards = !ends ? 'as one extra send. Its repeats carry on' : 'and will not be sent again';
   const question = {

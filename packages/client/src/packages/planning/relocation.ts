@@ -4,22 +4,22 @@ import {
   conditionsIn,
   factsOf,
   inZone,
+  isOnBirthday,
+  isTimed,
   standingOf,
   updateCondition,
   type Condition,
-  type ConditionOf,
+  type Timed,
   type ConditionTree,
 } from '@sealpost/conditions';
 import { canMove } from '@sealpost/contract';
 import type { Contents, Package, Person } from '../../vault/contents';
 import { conditionContext } from '../outlook';
 
-type Timed = ConditionOf<'age' | 'date' | 'recurring'>;
-
 /** Their own birthday, or any time in a package that is for them alone. */
 function isOnTheirClock(condition: Condition, person: Person, { recipientIds }: Package): condition is Timed {
-  if (!('timeZone' in condition.params) || condition.params.timeZone !== person.timeZone) return false;
-  if (condition.kind === 'age') return condition.params.recipientId === person.id;
+  if (!isTimed(condition) || condition.params.timeZone !== person.timeZone) return false;
+  if (isOnBirthday(condition)) return condition.params.recipientId === person.id;
   return recipientIds.length === 1 && recipientIds[0] === person.id;
 }
 

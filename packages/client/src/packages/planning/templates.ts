@@ -1,17 +1,18 @@
 import {
   ageCondition,
-  ageOn,
   allOf,
+  birthdayCondition,
+  birthdaysCondition,
+  birthYearOf,
   clockAt,
   CONDITION_LIMITS,
-  dateCondition,
   deathCondition,
   emptyTree,
-  instantOf,
+  isClockTime,
   manualCondition,
   monthsAfter,
+  nextBirthdayYear,
   recurringCondition,
-  yearsAfter,
   type ConditionTree,
 } from '@sealpost/conditions';
 import type { RepeatContents } from '@sealpost/contract';
@@ -19,6 +20,7 @@ import type { Person } from '../../vault/contents';
 import type { NamePattern } from './automatic-names';
 
 export const TEMPLATE_IDS = [
+  'birthdays',
   'grow-up',
   'death',
   'anniversaries',
@@ -35,6 +37,9 @@ export interface Occasion {
   /** Everyone the owner has, among whom are the verifiers. */
   people: readonly Person[];
   age: number;
+  time?: string;
+  everyYear?: boolean;
+  onlyAfterDeath?: boolean;
   now: Date;
 }
 
@@ -46,11 +51,13 @@ interface Template {
   /** Who is chosen settles the conditions, so there is nothing more to ask. */
   settled?: boolean;
   repeatContents?: RepeatContents;
+  /** The age that it starts with, if it asks for one. */
+  age?: number;
   name: NamePattern;
   tree: (occasion: Occasion) => ConditionTree;
 }
 
-const MORNING = '09:00';
+export const MORNING = '09:00';
 /** With more verifiers than this, the owner must choose among them. */
 const MOST_PRESELECTED = 5;
 
@@ -71,24 +78,45 @@ export function afterDeath({ people }: Pick<Occasion, 'people'>) {
   });
 }
 
-function nextBirthday(occasion: Occasion): ConditionTree {
-  const [person] = occasion.recipients;
-  const { birthDate, timeZone } = person;
-  if (!birthDate) return allOf(dateCondition({ date: '', time: MORNING, timeZone }));
-  const age = ageOn(birthDate, theirToday(occasion));
-  const isLaterToday = age > 0 && instantOf(yearsAfter(birthDate, age), MORNING, timeZone) > occasion.now;
-  return turning(person, isLaterToday ? age : age + 1);
+function surprise({ recipients: [person], time = MORNING, everyYear, now }: Occasion): ConditionTree {
+  const { id: recipientId, birthDate, timeZone } = person;
+  if (everyYear) return allOf(birthdaysCondition({ recipientId, time, timeZone }));
+  // Without a birth date or a time it has a problem that says so, whatever its year.
+  const year =
+    birthDate && isClockTime(time) ? nextBirthdayYear(birthDate, { time, timeZone }, now) : now.getUTCFullYear() + 1;
+  return allOf(birthdayCondition({ recipientId, year, time, timeZone }));
+}
+
+function everyBirthday(occasion: Occasion): ConditionTree {
+  const { recipients, age: toAge, onlyAfterDeath, now } = occasion;
+  const [{ id: recipientId, birthDate, timeZone }] = recipients;
+  const clock = { time: MORNING, timeZone };
+  const born = birthDate ? birthYearOf(birthDate) : undefined;
+  const nextAge = birthDate && born !== undefined ? nextBirthdayYear(birthDate, clock, now) - born : 1;
+  const birthdays = birthdaysCondition({ recipientId, ...clock, fromAge: Math.min(nextAge, toAge), toAge });
+  return onlyAfterDeath ? allOf(afterDeath(occasion), birthdays) : allOf(birthdays);
 }
 
 const repeating = (frequency: 'monthly' | 'yearly', startDate: string, { recipients }: Occasion) =>
   recurringCondition({ frequency, startDate, time: MORNING, timeZone: recipients[0].timeZone });
 
 export const TEMPLATES: Record<TemplateId, Template> = {
+  birthdays: {
+    title: 'Every birthday until…',
+    hint: 'A letter for each age, for one child or several.',
+    onBirthdays: true,
+    settled: true,
+    repeatContents: 'planned',
+    age: 21,
+    name: 'birthdays',
+    tree: everyBirthday,
+  },
   'grow-up': {
     title: 'When they grow up',
     hint: 'Letters and photos for the day each child comes of age.',
     onBirthdays: true,
     settled: true,
+    age: 18,
     name: 'atAge',
     tree: ({ recipients, age }) => turning(recipients[0], age),
   },
@@ -107,11 +135,11 @@ export const TEMPLATES: Record<TemplateId, Template> = {
   },
   birthday: {
     title: 'Birthday surprise',
-    hint: 'On the morning of their next birthday, wherever they live.',
+    hint: 'On their next birthday or every year, by their own clock.',
     onBirthdays: true,
     settled: true,
     name: 'birthday',
-    tree: nextBirthday,
+    tree: surprise,
   },
   monthly: {
     title: 'Every month',

@@ -1,0 +1,81 @@
+import { occasionName, promptFor, type PlannerRow } from '@sealpost/client';
+import { countOf, formatCountdown, formatDate } from '@sealpost/conditions';
+import { StyleSheet, View } from 'react-native';
+import { UploadProgress } from '@/components/items';
+import { Icon, space, Tappable, Text } from '@/components/kit';
+import { useCrowded } from '@/hooks/useCrowded';
+import { useItems } from '@/hooks/useItems';
+import { useNow } from '@/hooks/useNow';
+import { OccasionMark } from './OccasionMark';
+
+interface OccasionRowProps {
+  row: PlannerRow;
+  /** The first day that is still to come. */
+  isNext?: boolean;
+  /** Something in it has not reached the package on the server. */
+  isWaiting?: boolean;
+  onPress: () => void;
+}
+
+function outcomeOf({ standing, isOpen }: PlannerRow) {
+  if (standing === 'sent') return { text: isOpen ? 'Already sent' : 'Sent', colour: 'success' } as const;
+  return standing === 'missed' ? ({ text: 'Not sent', colour: 'error' } as const) : undefined;
+}
+
+export function OccasionRow({ row, isNext, isWaiting, onPress }: OccasionRowProps) {
+  const { itemsById } = useItems();
+  const now = useNow();
+  const crowded = useCrowded();
+  const { standing, itemIds, date, age } = row;
+  const [first, ...others] = itemIds.flatMap((id) => itemsById.get(id) ?? []);
+  const holds = first && first.title + (others.length > 0 ? ` and ${countOf(others.length, 'more item')}` : '');
+  const line = holds ?? (standing === 'empty' ? promptFor(row) : 'Nothing was planned');
+  const outcome = outcomeOf(row);
+  const day = formatDate(date) + (isNext ? ` · ${formatCountdown(row.at, now)}` : '');
+  const named = age === undefined ? day : `${occasionName(row)}, ${day}`;
+  const state = outcome?.text ?? (isWaiting ? 'Not in the plan yet' : standing === 'empty' && 'Not written yet');
+
+  const body = (
+    <>
+      {!crowded && <OccasionMark row={row} />}
+      <View style={styles.words}>
+        <Text variant="small" colour="muted">
+          {crowded ? named : day}
+        </Text>
+        <Text variant={holds ? 'strong' : 'body'} colour={standing === 'skipped' ? 'muted' : 'text'}>
+          {line}
+        </Text>
+        {(outcome || isWaiting) && (
+          <Text variant="label" colour={outcome?.colour ?? 'muted'}>
+            {state}
+          </Text>
+        )}
+        {itemIds.map((id) => (
+          <UploadProgress key={id} itemId={id} />
+        ))}
+      </View>
+    </>
+  );
+  if (standing === 'skipped') {
+    return (
+      <View style={styles.row} accessible role="group" aria-label={`${named}. ${line}`}>
+        {body}
+      </View>
+    );
+  }
+  return (
+    <Tappable aria-label={[named, state, line].filter(Boolean).join('. ')} onPress={onPress} style={styles.row}>
+      {body}
+      {standing === 'empty' ? (
+        <Icon name="create-outline" size={22} colour="primary" />
+      ) : (
+        <Icon name="chevron-forward" size={18} colour="muted" />
+      )}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md },
+  words: { flex: 1, minWidth: 0 },
+});

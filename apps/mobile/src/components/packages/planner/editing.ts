@@ -1,0 +1,12 @@
+import type { Addition, Package } from '@sealpost/client';
+import type { Schedule } from '@sealpost/contract';
+
+/** A planner, saved or still in the wizard, and the ways to change it. */
+export interface PlannerEditing {
+  packageId: string;
+  /** With any additions that the server does not have yet. */
+  schedule: Schedule;
+  saved?: Package;
+  onAdd: (additions: Addition[]) => void;
+  onRemove: (itemId: string) => void;
+}
