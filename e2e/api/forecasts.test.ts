@@ -43,7 +43,7 @@ function shown({ vault }, saved, tree = saved.conditionTree) {
     ...summarize(tree, context),
     days: sends.filter(({ isEmpty }) => !isEmpty).map(({ at }) => at.toISOString().slice(0, 10)),
     warnings: findProblems(tree, context).map((problem) => explainProblem(problem, tree, context).message),
-    question: beforeSaving(edited, outcome, isReported, peopleById)?.message,
+    question: beforeSaving(edited, outcome, isReported, vault.contents)?.message,
   };
 }
 

@@ -15,7 +15,16 @@ import {
   upcomingDeliveries,
 } from '@sealpost/conditions';
 import { isLive, stateAfter, type PackageMove, type PackageState } from './package-states';
-import { isPlanner, plannedSends, tiesOf, unsentItems, unsentOccasions, type FilledOccasion, type Schedule, type Stock } from './planner';
+import {
+  isPlanner,
+  plannedSends,
+  tiesOf,
+  unsentItems,
+  unsentOccasions,
+  type FilledOccasion,
+  type Schedule,
+  type Stock,
+} from './planner';
 import { Refusal } from './refusal';
 
 /** A schedule, and how far it has got. */
@@ -236,7 +245,10 @@ function sendWhatIsDue<Package extends Progress>(
       }
     : planned;
   const isOver = isFinished(sent, factsAt(sent, birthDates, now));
-  return { after: isOver ? { ...sent, state: 'delivered' as const } : sent, sentItemIds: send?.itemIds ?? null };
+  return {
+    after: isOver ? { ...sent, state: 'delivered' as const } : sent,
+    sentItemIds: send?.itemIds ?? null,
+  };
 }
 
 const waitingItems = (planned: Progress, birthDates: BirthDates, now: Date) =>
@@ -278,7 +290,8 @@ export function changePackage<Package extends Progress>(
     cancelsReport: isCancelled,
     ends: after.state === 'delivered' && before.state !== 'delivered',
     usesPlannedItemId: (jumpsTheQueue && sentItemIds?.[0]) || null,
-    strandedItemIds: kind === 'edit' || kind === 'people' ? strandedBy(before, changed, [birthDates, newDates], now) : [],
+    strandedItemIds:
+      kind === 'edit' || kind === 'people' ? strandedBy(before, changed, [birthDates, newDates], now) : [],
     unties: isLive(before.state) && isPlanner(before) && !isPlanner(changed),
   };
 }

@@ -187,7 +187,8 @@ export const packageRoutes = {
     ...change,
     method: 'POST',
     path: '/packages/:id/send',
-    summary: 'Send now instead of waiting. On a repeating package this is one extra send, and on a planner its next filled occasion.',
+    summary:
+      'Send now instead of waiting. On a repeating package this is one extra send, and on a planner its next filled occasion.',
     body: atRevision,
   },
   previewPackage: {

@@ -99,7 +99,9 @@ function occasionTiedTo(key: string, repeat: Repeat, birthDates: BirthDates): Pl
   // No zone is two days away from UTC.
   const from = Date.parse(`${period}-01-01`.slice(0, 10)) - 2 * DAY;
   if (Number.isNaN(from)) return undefined;
-  const found = occasionsOf(repeat, birthDates, { from, limit: 2 }).find(({ date }) => date.startsWith(period));
+  const found = occasionsOf(repeat, birthDates, { from, limit: 2 }).find(({ date }) =>
+    date.startsWith(period),
+  );
   return found && described(repeat, birthDates, found);
 }
 
@@ -113,7 +115,8 @@ export function filledOccasions(
   const byKey = new Map<string, FilledOccasion>();
   for (const itemId of itemIds) {
     const tie = ties[itemId];
-    const occasion = tie === undefined ? undefined : (byKey.get(tie) ?? occasionTiedTo(tie, repeat, birthDates));
+    const occasion =
+      tie === undefined ? undefined : (byKey.get(tie) ?? occasionTiedTo(tie, repeat, birthDates));
     if (!occasion) continue;
     const filled = byKey.get(occasion.key) ?? { ...occasion, itemIds: [] };
     filled.itemIds.push(itemId);

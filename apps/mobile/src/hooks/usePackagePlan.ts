@@ -8,7 +8,7 @@ import { useVault } from './useVault';
 
 const PREFIX = 'package-plan:';
 
-type PlanParams = { planId?: string; recipientId?: string; copyOf?: string };
+type PlanParams = { planId?: string; recipientId?: string; itemId?: string; copyOf?: string };
 
 /** A new plan gets its id now, because changing the address later draws every navigator again. */
 export const openPlan = (params: PlanParams = {}) =>
@@ -43,7 +43,7 @@ export function usePackagePlan() {
       planId: params.planId ?? newId(),
       start: original
         ? planOfCopy(original, peopleById)
-        : newPlan(params.recipientId ? [params.recipientId] : []),
+        : newPlan(params.recipientId ? [params.recipientId] : [], params.itemId ? [params.itemId] : []),
     };
   });
   const { draft: plan, setDraft, discard } = useDraft(PREFIX + planId, packagePlanSchema, start);

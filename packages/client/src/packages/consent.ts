@@ -80,7 +80,11 @@ export const savePackageEdit = (
 export function splitPackage(owner: Asking, seen: Package, changes: Partial<PackageDraft>) {
   const { vault } = owner;
   const whole = { ...seen, ...changes };
-  const [kept = whole] = splitByRecipient(whole, peopleWith(whole.recipientIds, vault.contents.peopleById), vault.now());
+  const [kept = whole] = splitByRecipient(
+    whole,
+    peopleWith(whole.recipientIds, vault.contents.peopleById),
+    vault.now(),
+  );
   return withAgreement(owner, seen, kept, (sendAtOnce) =>
     vault.packages.split(seen, changes, { sendAtOnce }),
   );

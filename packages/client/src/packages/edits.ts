@@ -20,7 +20,16 @@ export function fieldsOf(session: VaultSession, id: string, draft: PackageDraft)
     openingChosen,
   } = draft;
   const ties = tiesOf(draft);
-  const record: PackageRecord = { name, note, greeting, itemIds, ties, recipientIds, keyCards, openingChosen };
+  const record: PackageRecord = {
+    name,
+    note,
+    greeting,
+    itemIds,
+    ties,
+    recipientIds,
+    keyCards,
+    openingChosen,
+  };
   const encRecord = session.sealOwnerRecord('package', id, record);
   return { encRecord, conditionTree, itemIds, ties: ties ?? {}, recipientIds, repeatContents, keyCards };
 }

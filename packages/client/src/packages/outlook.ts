@@ -87,7 +87,10 @@ export function conditionContext(
 export function nextSends(planned: Package, people: People, now: Date, limit: number): Date[] {
   if (planned.state === 'delivered' || planned.state === 'cancelled') return [];
   const facts = expectedFacts(progressOf(planned), people, now);
-  if (isPlanner(planned)) return plannedSends(planned, facts).slice(0, limit).map(({ at }) => at);
+  if (isPlanner(planned))
+    return plannedSends(planned, facts)
+      .slice(0, limit)
+      .map(({ at }) => at);
   return upcomingDeliveries(planned.conditionTree, facts, Math.min(limit, sendsLeft(planned)));
 }
 

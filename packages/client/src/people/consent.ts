@@ -4,6 +4,7 @@ import { isRefusal, verifiersOf } from '@sealpost/contract';
 import type { OpenVault } from '../open-vault';
 import type { SaveOptions } from '../packages/actions';
 import { isReported, type Asking } from '../packages/consent';
+import { beforeMovingBirthdays } from '../packages/planning/questions';
 import { packagesFollowing } from '../packages/planning/relocation';
 import { mailAddressOf, type Person } from '../vault/contents';
 import type { PersonDraft } from './actions';
@@ -105,6 +106,8 @@ export async function savePerson(
   if (!(await keepsNamesake(owner, seen, draft))) return undefined;
   if (!seen) return vault.people.add(draft);
   if (!(await agreesToNewAddress(owner, seen, draft))) return undefined;
+  const skipping = beforeMovingBirthdays(seen, draft.birthDate, vault.contents, vault.now());
+  if (skipping && !(await owner.confirm(skipping))) return undefined;
   const conditions = await conditionsOnNewClock(owner, seen, draft.timeZone);
   try {
     return await vault.people.update(seen, draft, { onProgress, conditions });

@@ -14,11 +14,12 @@ onLock(() => queries.clear());
 
 const entrances = { 'signed-out': '/welcome', new: '/new-vault', locked: '/unlock' } as const;
 
-function SendToEntrance({ stage }: { stage: keyof typeof entrances }) {
+/** `isArrival` is an address that was opened from outside, such as a link in a mail. */
+function SendToEntrance({ stage, isArrival }: { stage: keyof typeof entrances; isArrival: boolean }) {
   const [wanted] = useState(useUnstableGlobalHref());
   useEffect(() => {
-    if (stage === 'locked') useSession.setState({ returnTo: wanted });
-  }, [stage, wanted]);
+    if (stage === 'locked' || isArrival) useSession.setState({ returnTo: wanted });
+  }, [stage, isArrival, wanted]);
   return <Redirect href={entrances[stage]} />;
 }
 
@@ -26,7 +27,8 @@ function SendToEntrance({ stage }: { stage: keyof typeof entrances }) {
 export default function UnlockedLayout() {
   const stage = useSession(stageOf);
   useOfflineStart();
-  if (stage !== 'unlocked') return <SendToEntrance stage={stage} />;
+  const [isArrival] = useState(stage === 'signed-out');
+  if (stage !== 'unlocked') return <SendToEntrance stage={stage} isArrival={isArrival} />;
   return (
     <QueryClientProvider client={queries}>
       <UnlockedFrame />

@@ -16,6 +16,7 @@ import {
   toast,
   useAction,
 } from '@/components/kit';
+import { AddToPackage } from '@/components/packages/AddToPackage';
 import { useDecrypted } from '@/hooks/useDecrypted';
 import { usePackagesByItem } from '@/hooks/useItems';
 import { useReader } from '@/hooks/useReader';
@@ -135,6 +136,7 @@ export function ItemDetail({ item, edit }: { item: Item; edit?: QueuedUpload }) 
           </Card>
         </>
       )}
+      {!item.damaged && <AddToPackage item={item} />}
       {renaming && <RenameSheet item={item} onClose={() => setRenaming(false)} />}
     </Screen>
   );

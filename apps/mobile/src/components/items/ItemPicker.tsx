@@ -3,29 +3,18 @@ import { useIsFocused } from 'expo-router';
 import { createContext, memo, startTransition, useContext, useMemo, useOptimistic, useState } from 'react';
 import { FlatList } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import {
-  Button,
-  Choice,
-  confirmDiscard,
-  Divider,
-  listWindow,
-  SearchField,
-  Sheet,
-  Text,
-} from '@/components/kit';
+import { Button, Choice, Divider, listWindow, SearchField, Sheet, Text } from '@/components/kit';
 import { useItems } from '@/hooks/useItems';
-import { useVault } from '@/hooks/useVault';
 import { search } from '@/services/search';
 import { useDrafts } from '@/store/drafts';
-import { uploads } from '@/store/items/uploads';
 import { describeItem, itemLook } from './itemLook';
+import { hasLetterAt, LetterSheet } from './LetterSheet';
 import { draftKeyOf } from './messageDrafts';
 import { PickedFilesSheet, useHasPickedFiles } from './PickedFilesSheet';
 import { UploadProgress } from './UploadProgress';
 import { useAddMenu } from './useAddMenu';
-import { useMessageForm } from './useMessageForm';
 
-const DRAFT_KEY = draftKeyOf('for-package');
+const PLACE = 'for-package';
 
 interface ItemPickerProps {
   visible: boolean;
@@ -34,28 +23,10 @@ interface ItemPickerProps {
   onChange: (selectedIds: string[]) => void;
   onClose: () => void;
   title?: string;
-}
-
-function MessageSheet({ onSaved, onClose }: { onSaved: (itemId: string) => void; onClose: () => void }) {
-  const vault = useVault();
-  const form = useMessageForm(
-    { draftKey: DRAFT_KEY },
-    (message) => uploads.addMessage(vault, message),
-    (itemId) => {
-      onSaved(itemId);
-      onClose();
-    },
-  );
-  async function close() {
-    if (form.unsaved && !(await confirmDiscard())) return;
-    form.discard();
-    onClose();
-  }
-  return (
-    <Sheet title="New message" onClose={close} footer={form.saveButton}>
-      {form.fields}
-    </Sheet>
-  );
+  /** Items that are not offered. */
+  hiddenIds?: string[];
+  /** What to say of an item in place of its kind and size. */
+  noteOn?: (item: Item) => string | undefined;
 }
 
 /** Reaches the rows past the list, so that a tick does not draw the list again. */
@@ -63,10 +34,11 @@ const Ticked = createContext<string[]>([]);
 
 interface ItemChoiceProps {
   item: Item;
+  note?: string;
   onToggle: (id: string, checked: boolean) => void;
 }
 
-const ItemChoice = memo(function ItemChoice({ item, onToggle }: ItemChoiceProps) {
+const ItemChoice = memo(function ItemChoice({ item, note, onToggle }: ItemChoiceProps) {
   const checked = useContext(Ticked).includes(item.id);
   const { icon, tone } = itemLook(item.type);
   return (
@@ -74,7 +46,7 @@ const ItemChoice = memo(function ItemChoice({ item, onToggle }: ItemChoiceProps)
       icon={icon}
       tone={tone}
       label={item.title}
-      hint={describeItem(item)}
+      hint={note ?? describeItem(item)}
       checked={checked}
       onChange={(ticked) => onToggle(item.id, ticked)}
     >
@@ -83,11 +55,21 @@ const ItemChoice = memo(function ItemChoice({ item, onToggle }: ItemChoiceProps)
   );
 });
 
-function ItemChoices({ selectedIds, onChange, onClose, title = 'Choose items' }: ItemPickerProps) {
+function ItemChoices({
+  selectedIds,
+  onChange,
+  onClose,
+  title = 'Choose items',
+  hiddenIds,
+  noteOn,
+}: ItemPickerProps) {
   const { items } = useItems();
   const [query, setQuery] = useState('');
-  const [writing, setWriting] = useState(() => useDrafts.getState()[DRAFT_KEY] !== undefined);
-  const shown = useMemo(() => search(items, query, (item) => item.title), [items, query]);
+  const [writing, setWriting] = useState(() => hasLetterAt(PLACE));
+  const shown = useMemo(
+    () => search(items, query, (item) => item.title).filter(({ id }) => !hiddenIds?.includes(id)),
+    [items, query, hiddenIds],
+  );
   const [tickedIds, showTicked] = useOptimistic(selectedIds);
   const add = useAddMenu(() => setWriting(true));
 
@@ -131,16 +113,22 @@ function ItemChoices({ selectedIds, onChange, onClose, title = 'Choose items' }:
           ListEmptyComponent={
             <Text colour="muted" centred>
               {items.length > 0
-                ? 'No title matches.'
+                ? query
+                  ? 'No title matches.'
+                  : 'Your vault has nothing else to add.'
                 : 'Your vault is empty — add a file or write a message.'}
             </Text>
           }
-          renderItem={({ item }) => <ItemChoice item={item} onToggle={toggle} />}
+          renderItem={({ item }) => <ItemChoice item={item} note={noteOn?.(item)} onToggle={toggle} />}
         />
       </Ticked>
       {add.menu}
       {writing && (
-        <MessageSheet onSaved={(itemId) => selectNew([itemId])} onClose={() => setWriting(false)} />
+        <LetterSheet
+          place={PLACE}
+          onSaved={(itemId) => selectNew([itemId])}
+          onClose={() => setWriting(false)}
+        />
       )}
       <PickedFilesSheet onAdded={selectNew} />
     </Sheet>
@@ -150,7 +138,7 @@ function ItemChoices({ selectedIds, onChange, onClose, title = 'Choose items' }:
 /** Chooses items for a package, and adds new ones in place. It reopens by itself if a lock cut an addition short. */
 export function ItemPicker(props: ItemPickerProps) {
   const hasPickedFiles = useHasPickedFiles();
-  const hasDraft = useDrafts((drafts) => drafts[DRAFT_KEY] !== undefined);
+  const hasDraft = useDrafts((drafts) => drafts[draftKeyOf(PLACE)] !== undefined);
   const focused = useIsFocused();
   const [resumed, setResumed] = useState(false);
   if (!props.visible && !resumed && (hasPickedFiles || (hasDraft && focused))) setResumed(true);

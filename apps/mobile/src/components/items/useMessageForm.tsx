@@ -10,7 +10,11 @@ const formSchema = z.object({ title: titleSchema, text: messageSchema });
 
 /** A message's fields and Save button, for a screen or a sheet to place. What is typed outlasts a lock and a restart. */
 export function useMessageForm<Saved>(
-  { draftKey, saved = { title: '', text: '' } }: { draftKey: string; saved?: MessageDraft },
+  {
+    draftKey,
+    saved = { title: '', text: '' },
+    focus,
+  }: { draftKey: string; saved?: MessageDraft; focus?: 'title' | 'text' },
   store: (draft: MessageDraft) => Promise<Saved>,
   onSaved: (result: Saved) => void,
 ) {
@@ -50,6 +54,7 @@ export function useMessageForm<Saved>(
           control={control}
           name="title"
           label="Title"
+          autoFocus={focus === 'title'}
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('text')}
@@ -58,6 +63,7 @@ export function useMessageForm<Saved>(
           control={control}
           name="text"
           label="Message"
+          autoFocus={focus === 'text'}
           hint={`Up to ${TEXT_LIMITS.message.toLocaleString('en')} characters.`}
           multiline
           style={styles.text}

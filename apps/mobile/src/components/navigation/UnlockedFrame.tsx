@@ -1,5 +1,6 @@
 import { ScreenSurroundings } from '@/components/kit/Screen';
 import { DeathNotice } from '@/components/verification/DeathNotice';
+import { useAdditionsWatch } from '@/hooks/useAdditions';
 import { useAutoLock } from '@/hooks/useAutoLock';
 import { useBiometricOffer } from '@/hooks/useBiometricOffer';
 import { useFreshVault } from '@/hooks/useFreshVault';
@@ -18,6 +19,7 @@ export function UnlockedFrame() {
   useAutoLock();
   useFreshVault();
   useWarmCaches();
+  useAdditionsWatch();
   usePush();
   useBiometricOffer();
   const now = useTickingClock();

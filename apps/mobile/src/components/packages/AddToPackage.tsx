@@ -35,7 +35,12 @@ export function AddToPackage({ item }: { item: Item }) {
           Not in “{name}” yet. It is added once it has uploaded and the server can be reached.
         </Text>
       ))}
-      <Button variant="secondary" icon="gift-outline" label="Add to package" onPress={() => setChoosing(true)} />
+      <Button
+        variant="secondary"
+        icon="gift-outline"
+        label="Add to package"
+        onPress={() => setChoosing(true)}
+      />
       <Sheet title="Add to package" visible={choosing} onClose={() => setChoosing(false)}>
         {open.length > 0 && (
           <LongCard

@@ -1,5 +1,6 @@
 import { namesOf, nextSendOf, peopleWith, type Package } from '@sealpost/client';
 import { formatCountdown, formatDay } from '@sealpost/conditions';
+import { isPlanner } from '@sealpost/contract';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +12,7 @@ import { useReader } from '@/hooks/useReader';
 import { lookOf } from './look';
 import { countsOf, mayGoSooner, withoutDate } from './outlook';
 import { PackageChip } from './PackageChip';
+import { WrittenCount } from './planner/PlannerLines';
 import { UnsentNote } from './UnsentNote';
 
 /** A package in a list. It opens the package. */
@@ -33,7 +35,7 @@ export const PackageCard = memo(function PackageCard({ planned }: { planned: Pac
             {planned.name}
           </Text>
           <Text variant="small" colour="muted" numberOfLines={lines}>
-            {countsOf(planned)}
+            {isPlanner(planned) ? <WrittenCount planned={planned} /> : countsOf(planned)}
             {recipients.length > 0 && `: ${namesOf(recipients)}`}
           </Text>
         </View>

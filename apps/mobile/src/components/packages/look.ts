@@ -18,7 +18,18 @@ export const STATE_LOOK: Record<PackageState, { label: string; tone: Tone }> = {
 };
 
 /** In the order in which they say most about a package. */
-const TELLING_KINDS: ConditionKind[] = ['age', 'death', 'recurring', 'date', 'manual', 'now'];
+const TELLING_KINDS: ConditionKind[] = [
+  'birthdays',
+  'birthday',
+  'age',
+  'event',
+  'death',
+  'silence',
+  'recurring',
+  'date',
+  'manual',
+  'now',
+];
 
 export function lookOf(tree: ConditionTree): Look {
   const kinds = conditionsIn(tree).map(({ kind }) => kind);

@@ -1,5 +1,6 @@
 import type { Package } from '@sealpost/client';
 import {
+  conditionsIn,
   conditionsOfKind,
   countOf,
   formatMoment,
@@ -9,7 +10,7 @@ import {
   stillMatters,
   type Reader,
 } from '@sealpost/conditions';
-import { isLive, itemsToSend } from '@sealpost/contract';
+import { isLive, isPlanner, sendsLeft } from '@sealpost/contract';
 import { unsentWords } from './unsent';
 
 export const waitsForTap = ({ conditionTree, manualAt }: Package) =>
@@ -22,14 +23,13 @@ export const hasStandingApproval = ({ state, conditionTree, manualAt, onceSent }
   conditionsOfKind(conditionTree, 'manual').some((tap) => stillMatters(conditionTree, tap, { onceSent }));
 
 /** A repeat that sends each item once, and has sent them all. */
-export const hasRunOut = (planned: Package) =>
-  planned.state === 'active' && itemsToSend(planned).length === 0;
+export const hasRunOut = (planned: Package) => planned.state === 'active' && sendsLeft(planned) === 0;
 
 /** A death or a tap could bring the first send ahead of its date. */
 export function mayGoSooner(planned: Package): boolean {
   const awaitsDeath =
     planned.quorumAt === null && conditionsOfKind(planned.conditionTree, 'death').length > 0;
-  return planned.occurrence === 0 && (awaitsDeath || waitsForTap(planned));
+  return planned.occurrence === 0 && !isPlanner(planned) && (awaitsDeath || waitsForTap(planned));
 }
 
 /** What stands above the date of the next send. */
@@ -60,9 +60,12 @@ export function withoutDate(planned: Package): string {
   if (state === 'draft') return 'Not activated yet';
   if (state === 'paused') return 'Held until you resume it';
   if (hasRunOut(planned)) return 'Nothing left to send';
+  if (state !== 'active' && occurrence === 0) return 'Ended with nothing sent';
   if (state !== 'active')
     return unsentWords(planned)?.line ?? (occurrence > 1 ? `Sent ${countOf(occurrence, 'time')}` : 'Sent');
   const onDeath = conditionsOfKind(conditionTree, 'death').length > 0;
+  if (isPlanner(planned) && conditionsIn(conditionTree).length === 1)
+    return 'Nothing planned for a day to come';
   if (!waitsForTap(planned)) return onDeath ? 'Kept until after your death' : 'Waits for its conditions';
   if (!onDeath) return 'Waits for you to send it';
   const isEither = !needs(conditionTree, 'death') && !needs(conditionTree, 'manual');

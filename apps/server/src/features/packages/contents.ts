@@ -26,7 +26,9 @@ async function contentsOf(
   const recipientsOf = groupBy(recipients, (row) => row.packageId);
   return (packageId) => ({
     itemIds: itemsOf[packageId]?.map(({ id }) => id) ?? [],
-    ties: Object.fromEntries(itemsOf[packageId]?.flatMap(({ id, occasion }) => (occasion ? [[id, occasion]] : [])) ?? []),
+    ties: Object.fromEntries(
+      itemsOf[packageId]?.flatMap(({ id, occasion }) => (occasion ? [[id, occasion]] : [])) ?? [],
+    ),
     recipientIds: recipientsOf[packageId]?.map(({ id }) => id) ?? [],
   });
 }
@@ -53,7 +55,13 @@ export async function storeContents(tx: Transaction, all: NewContents[]): Promis
 
   const items = all.flatMap(({ packageId, itemIds, ties, sealing }) => {
     const wraps = new Map(sealing?.items.map((wrap) => [wrap.itemId, wrap]));
-    return itemIds.map((itemId, position) => ({ ...wraps.get(itemId), packageId, itemId, position, occasion: ties?.[itemId] }));
+    return itemIds.map((itemId, position) => ({
+      ...wraps.get(itemId),
+      packageId,
+      itemId,
+      position,
+      occasion: ties?.[itemId],
+    }));
   });
   const recipients = all.flatMap(({ packageId, recipientIds, sealing }) => {
     const wraps = new Map(sealing?.recipients.map((wrap) => [wrap.recipientId, wrap]));

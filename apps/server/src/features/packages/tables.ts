@@ -52,7 +52,9 @@ export const packages = pgTable(
   (table) => [
     index('packages_owner').on(table.ownerId),
     index('packages_due').on(table.nextDueAt),
-    index('packages_remind').on(table.remindAt).where(sql`remind_at is not null`),
+    index('packages_remind')
+      .on(table.remindAt)
+      .where(sql`remind_at is not null`),
     // These keep the hourly chores and the health check from reading every package.
     index('packages_zone_data')
       .on(table.zoneData)

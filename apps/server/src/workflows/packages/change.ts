@@ -110,7 +110,8 @@ export async function storeChange(
   if (kind === 'edit' || kind === 'activate') {
     const problems = await checkContents(tx, ownerId, after, book);
     if (after.state !== 'draft') {
-      if (lacksPlannedRepeat(after)) throw new Refusal('not_ready', { packageIds: [id] }, NEEDS_PLANNED_REPEAT);
+      if (lacksPlannedRepeat(after))
+        throw new Refusal('not_ready', { packageIds: [id] }, NEEDS_PLANNED_REPEAT);
       const savedTree = kind === 'edit' ? before.conditionTree : undefined;
       requireReady(id, [...problems, ...treeErrors(outcome.changed, savedTree, book, now)]);
     }

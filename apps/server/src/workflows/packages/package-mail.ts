@@ -41,7 +41,12 @@ function definePackageMail(
         : isPlanner(row)
           ? ['Open the planner', `/package/${row.id}/planner`]
           : ['Open the package', `/package/${row.id}`];
-      return { to, subject, heading: subject, blocks: [...blocks, { button, url: settings.publicUrl + path }] };
+      return {
+        to,
+        subject,
+        heading: subject,
+        blocks: [...blocks, { button, url: settings.publicUrl + path }],
+      };
     },
   });
 }
@@ -84,7 +89,11 @@ export type PackageNews = Occasion & { kind: keyof typeof MAILS; ownerId: string
 
 /** A notice in the app and a mail for each. */
 export async function tellOwners(context: Context, tx: Transaction, news: PackageNews[]): Promise<void> {
-  await notifyOwner(context, tx, ...news.map(({ kind, ownerId, packageId }) => ({ kind, ownerId, packageId })));
+  await notifyOwner(
+    context,
+    tx,
+    ...news.map(({ kind, ownerId, packageId }) => ({ kind, ownerId, packageId })),
+  );
   for (const [kind, mail] of Object.entries(MAILS)) {
     const ofKind = news.filter((one) => one.kind === kind);
     if (ofKind.length > 0) await mail.queue(context, tx, ofKind);

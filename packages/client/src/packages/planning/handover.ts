@@ -21,7 +21,12 @@ function handedTo({ id, timeZone, birthDate }: Person, condition: OnBirthday, no
  * The same conditions on another person's birthdays, where a single birthday becomes their next one.
  * Dates keep their zone, since moving one could send early.
  */
-export const onBirthdaysOf = (person: Person, tree: ConditionTree, insteadOf: string[], now: Date): ConditionTree =>
+export const onBirthdaysOf = (
+  person: Person,
+  tree: ConditionTree,
+  insteadOf: string[],
+  now: Date,
+): ConditionTree =>
   conditionsIn(tree)
     .filter(isOnBirthday)
     .filter(({ params }) => insteadOf.includes(params.recipientId) && params.recipientId !== person.id)

@@ -1,10 +1,11 @@
-export { namesOf, peopleWith } from './names';
+export { namesOf, peopleWith, titlesOf } from './names';
 export * from './plan';
 export * from './planner';
 export * from './prompts';
 export * from './questions';
 export { packagesFollowing } from './relocation';
 export { afterDeath, MORNING, TEMPLATE_IDS, TEMPLATES, type TemplateId } from './templates';
+export * from './turns';
 export * from './upcoming';
 export * from './opening';
 export { splitByRecipient } from './handover';

@@ -14,7 +14,9 @@ export function namesOf(people: readonly Pick<Person, 'name'>[], most = MOST_NAM
 export function titlesOf(itemIds: readonly string[], items: Contents['itemsById']): string {
   const named = itemIds.length > MOST_NAMES ? MOST_NAMES - 1 : MOST_NAMES;
   const titles = itemIds.slice(0, named).map((id) => `“${items.get(id)?.title ?? 'An item'}”`);
-  return formatList(itemIds.length > named ? [...titles, countOf(itemIds.length - named, 'other item')] : titles);
+  return formatList(
+    itemIds.length > named ? [...titles, countOf(itemIds.length - named, 'other item')] : titles,
+  );
 }
 
 /** The people with these ids, in order, without any who have been deleted since. */

@@ -122,7 +122,11 @@ export function withItems(plan: PackagePlan, itemIds: string[], key?: string): P
 }
 
 /** Sets all that one planner holds. What it shared with the others becomes their own, so that they keep it. */
-export function withPlanned(plan: PackagePlan, key: string, { itemIds, ties }: Pick<Part, 'itemIds' | 'ties'>): PackagePlan {
+export function withPlanned(
+  plan: PackagePlan,
+  key: string,
+  { itemIds, ties }: Pick<Part, 'itemIds' | 'ties'>,
+): PackagePlan {
   const tied = withPart(plan, key, { ties });
   if (key === TOGETHER) return withItems(tied, itemIds);
   const parts = Object.entries(tied.parts).map(([other, part]): [string, Part] => [
@@ -212,7 +216,12 @@ function suggestionFor({ source, template }: PackagePlan, occasion: Occasion, ch
   }
   return {
     name: source.madeFor ? renamed(source.name, source.madeFor, namesOf(occasion.recipients)) : source.name,
-    conditionTree: onBirthdaysOf(occasion.recipients[0], source.conditionTree, source.birthdayIds, occasion.now),
+    conditionTree: onBirthdaysOf(
+      occasion.recipients[0],
+      source.conditionTree,
+      source.birthdayIds,
+      occasion.now,
+    ),
   };
 }
 
@@ -226,7 +235,8 @@ export function packagesOf(
   }: Pick<Contents, 'people' | 'peopleById'> & { itemsById: ReadonlyMap<string, unknown> },
   now: Date,
 ): PlannedPackage[] {
-  const { age, time, everyYear, onlyAfterDeath, note, greeting, repeatContents, keyCards, openingChosen } = plan;
+  const { age, time, everyYear, onlyAfterDeath, note, greeting, repeatContents, keyCards, openingChosen } =
+    plan;
   const [first, ...others] = peopleWith(plan.recipientIds, peopleById);
   if (!first) return [];
 

@@ -62,7 +62,8 @@ export function plannerOf(
 
   const keysOf = (occasions: FilledOccasion[]) => new Set(occasions.map(({ key }) => key));
   const unsent = keysOf(unsentOccasions(stock, birthDates));
-  const waiting = saved && keysOf(waitingOccasions({ ...progressOf(saved), ...pick(schedule) }, birthDates, now));
+  const waiting =
+    saved && keysOf(waitingOccasions({ ...progressOf(saved), ...pick(schedule) }, birthDates, now));
   const rows = [...listed.values()]
     .sort((a, b) => a.at.getTime() - b.at.getTime())
     .map((row): PlannerRow => {
@@ -103,7 +104,10 @@ export const withAdditions = (
   additions: Addition[],
 ) => ({
   itemIds: [...new Set([...itemIds, ...additions.map(({ itemId }) => itemId)])],
-  ties: { ...ties, ...Object.fromEntries(additions.flatMap(({ itemId, key }) => (key ? [[itemId, key]] : []))) },
+  ties: {
+    ...ties,
+    ...Object.fromEntries(additions.flatMap(({ itemId, key }) => (key ? [[itemId, key]] : []))),
+  },
 });
 
 /** Whether one item for each empty row of these planners would pass the plan's limit, and by what count. */

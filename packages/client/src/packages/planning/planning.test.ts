@@ -21,7 +21,7 @@ import {
   packagesOf,
   planOfCopy,
   stepsOf,
-  withAge,
+  withAnswers,
   withItems,
   withOneEach,
   withPart,
@@ -109,7 +109,7 @@ describe('templates', () => {
     const plan = planFor('grow-up', 'Maya', 'Leo');
     expect(made(plan).map(({ name }) => name)).toEqual(['For Maya at 18', 'For Leo at 18']);
     expect(firstSends(plan)).toEqual(['2038-05-17T13:00:00.000Z', '2038-02-27T22:00:00.000Z']);
-    expect(firstSends(withAge(plan, 21))[0]).toBe('2041-05-17T13:00:00.000Z');
+    expect(firstSends(withAnswers(plan, { age: 21 }))[0]).toBe('2041-05-17T13:00:00.000Z');
   });
 
   test('a child gets their own items, then the shared ones, and never a sibling’s', () => {
@@ -187,7 +187,7 @@ describe('one package each', () => {
   const both = saved({ recipientIds: ['Leo', 'Maya'], conditionTree: anyOf(mayaAt(18), on('2050-01-01')) });
 
   test('moves the birthday to each person, and leaves dates as they were', () => {
-    const [first, second] = splitByRecipient(both, [leo, maya]);
+    const [first, second] = splitByRecipient(both, [leo, maya], now);
     expect(first).toMatchObject({ recipientIds: ['Maya'], conditionTree: both.conditionTree });
     expect(second?.conditionTree.children.map(({ params }) => params)).toEqual([
       { recipientId: 'Leo', years: 18, timeZone: 'Australia/Sydney' },

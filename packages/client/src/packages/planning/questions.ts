@@ -1,5 +1,12 @@
 // What an owner is told, and asked, before each move that cannot be taken back.
-import { describeNode, factsOf, formatDate, sendNowEffect, sendsAtOnce, type Reader } from '@sealpost/conditions';
+import {
+  describeNode,
+  factsOf,
+  formatDate,
+  sendNowEffect,
+  sendsAtOnce,
+  type Reader,
+} from '@sealpost/conditions';
 import { filledOccasions, isLive, isPlanner, repeats, type Outcome } from '@sealpost/contract';
 import type { Contents, Package, Person } from '../../vault/contents';
 import { birthDatesOf, conditionContext, outcomeOf } from '../outlook';
@@ -87,7 +94,12 @@ export function beforeMovingBirthdays(
   const lines = packages
     .filter((one) => isLive(one.state) && isPlanner(one))
     .flatMap((one) => {
-      const { strandedItemIds, ends } = outcomeOf(one, { kind: 'people', birthDates, movedIds: [] }, peopleById, now);
+      const { strandedItemIds, ends } = outcomeOf(
+        one,
+        { kind: 'people', birthDates, movedIds: [] },
+        peopleById,
+        now,
+      );
       if (strandedItemIds.length === 0) return [];
       const next = ends ? 'That package then ends for good.' : 'You can choose a later day in its planner.';
       return `With this birth date the day has passed for ${titlesOf(strandedItemIds, itemsById)}, which “${one.name}” will then not send. ${next}`;

@@ -83,7 +83,9 @@ function surprise({ recipients: [person], time = MORNING, everyYear, now }: Occa
   if (everyYear) return allOf(birthdaysCondition({ recipientId, time, timeZone }));
   // Without a birth date or a time it has a problem that says so, whatever its year.
   const year =
-    birthDate && isClockTime(time) ? nextBirthdayYear(birthDate, { time, timeZone }, now) : now.getUTCFullYear() + 1;
+    birthDate && isClockTime(time)
+      ? nextBirthdayYear(birthDate, { time, timeZone }, now)
+      : now.getUTCFullYear() + 1;
   return allOf(birthdayCondition({ recipientId, year, time, timeZone }));
 }
 

@@ -39,6 +39,7 @@ const REPEATS: Record<RepeatContents, string> = {
   everything: 'Everything',
   new: 'Only what is new',
   next: 'The next item',
+  planned: 'What is planned for that day',
 };
 
 const CHANGES: Record<Difference['change'], string> = {
@@ -123,6 +124,10 @@ export function describeDifferences(
           'Send now was tapped': yesOrNo(state.approved),
           Sent: state.occurrence === 0 ? 'Never' : countOf(state.occurrence, 'time'),
           'Each repeat holds': REPEATS[state.repeatContents],
+          'Planned days':
+            Object.entries(state.ties ?? {})
+              .map(([id, key]) => `${listOf([id])}: ${key.replace('age-', 'age ')}`)
+              .join('\n') || 'None',
           Name: state.name,
           Note: state.note || 'None',
           Greeting: state.greeting || 'None',

@@ -1,13 +1,17 @@
-import type { Package } from '@sealpost/client';
-import { repeats } from '@sealpost/contract';
+import { withAdditions, type Package } from '@sealpost/client';
+import { canMove, isPlanner, repeats } from '@sealpost/contract';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { describeItem, itemLook } from '@/components/items';
 import { Card, Row, StateChip, Text } from '@/components/kit';
-import { useContents } from '@/hooks/useContents';
+import { useWaitingAdditions } from '@/hooks/useAdditions';
+import { useItems } from '@/hooks/useItems';
+import { addToPackage } from '@/store/additions';
 import { REPEAT_WORDS } from '../fields/RepeatChoice';
+import { WriteLetter } from '../fields/WriteLetter';
 import { LongCard } from '../LongCard';
+import { useTurns } from '../useTurns';
 
 function Words({ label, text }: { label: string; text: string }) {
   return text ? (
@@ -20,46 +24,60 @@ function Words({ label, text }: { label: string; text: string }) {
   ) : null;
 }
 
-export function PackageContents({ planned }: { planned: Package }) {
-  const itemsById = useContents((contents) => contents.itemsById);
-  const items = planned.itemIds.flatMap((id) => itemsById.get(id) ?? []);
-  const repeating = repeats(planned);
-  const sent = useMemo(() => new Set(planned.sentItemIds), [planned.sentItemIds]);
+function Items({ planned }: { planned: Package }) {
+  const { itemsById } = useItems();
+  const waiting = useWaitingAdditions(planned.id);
+  const turns = useTurns(planned, planned);
+  const items = withAdditions(planned, waiting).itemIds.flatMap((id) => itemsById.get(id) ?? []);
+  const sent = useMemo(() => new Set(repeats(planned) ? planned.sentItemIds : []), [planned]);
+
+  function chipOf(itemId: string) {
+    if (!planned.itemIds.includes(itemId)) return <StateChip label="Not inside yet" tone="warning" />;
+    return sent.has(itemId) ? <StateChip label="Sent" /> : undefined;
+  }
 
   return (
+    <LongCard
+      entries={items}
+      renderRow={(item) => (
+        <Row
+          key={item.id}
+          icon={itemLook(item.type).icon}
+          tone={itemLook(item.type).tone}
+          title={item.title}
+          titleLines={2}
+          subtitle={turns.get(item.id) ?? describeItem(item)}
+          trailing={chipOf(item.id)}
+          onPress={() => router.push(`/item/${item.id}`)}
+        />
+      )}
+    >
+      {items.length === 0 && (
+        <Row
+          icon="file-tray-outline"
+          tone="neutral"
+          title={planned.state === 'draft' ? 'Nothing inside' : 'All that it held has been deleted'}
+        />
+      )}
+      {canMove(planned.state, 'edit') && (
+        <WriteLetter
+          place={`${planned.id}.page`}
+          onSaved={(itemId) => addToPackage(planned.id, [{ itemId }])}
+        />
+      )}
+    </LongCard>
+  );
+}
+
+export function PackageContents({ planned }: { planned: Package }) {
+  return (
     <>
-      {repeating && (
+      {repeats(planned) && (
         <Text variant="small" colour="muted">
           {REPEAT_WORDS[planned.repeatContents].hint}
         </Text>
       )}
-      <LongCard
-        entries={items}
-        renderRow={(item) => (
-          <Row
-            key={item.id}
-            icon={itemLook(item.type).icon}
-            tone={itemLook(item.type).tone}
-            title={item.title}
-            titleLines={2}
-            subtitle={describeItem(item)}
-            trailing={
-              repeating && sent.has(item.id) ? (
-                <StateChip label={planned.unsent ? 'Used' : 'Sent'} />
-              ) : undefined
-            }
-            onPress={() => router.push(`/item/${item.id}`)}
-          />
-        )}
-      >
-        {items.length === 0 && (
-          <Row
-            icon="file-tray-outline"
-            tone="neutral"
-            title={planned.state === 'draft' ? 'Nothing inside' : 'All that it held has been deleted'}
-          />
-        )}
-      </LongCard>
+      {!isPlanner(planned) && <Items planned={planned} />}
       {planned.note || planned.greeting ? (
         <Card>
           <Words label="Your note to them" text={planned.note} />

@@ -1,5 +1,5 @@
 import { SENT_CARRIES_ON, type Package } from '@sealpost/client';
-import { canMove, isLive } from '@sealpost/contract';
+import { canMove, isLive, isPlanner } from '@sealpost/contract';
 import { router } from 'expo-router';
 import { useDeferredValue } from 'react';
 import { ConditionStandings, ConditionSummary } from '@/components/conditions';
@@ -9,11 +9,13 @@ import { PackageVerification } from '@/components/verification/PackageVerificati
 import { useHasUnsavedConditions } from '@/hooks/useConditionEdit';
 import { KeyCards } from '../cards/KeyCards';
 import { hasRunOut } from '../outlook';
+import { PlannerCard } from '../planner/PlannerCard';
 import { Preview } from '../review/Preview';
 import { Mismatch } from './Mismatch';
 import { Approval, MainMoves, MoreMoves } from './Moves';
 import { PackageContents } from './PackageContents';
 import { Recipients } from './Recipients';
+import { RefusedAdditions } from './RefusedAdditions';
 import { Standing } from './Standing';
 
 export function PackageDetail({ planned }: { planned: Package }) {
@@ -41,7 +43,8 @@ export function PackageDetail({ planned }: { planned: Package }) {
           {planned.occurrence > 0 && ` ${SENT_CARRIES_ON}`}
         </Notice>
       )}
-      {hasRunOut(planned) && (
+      {isPlanner(planned) && <PlannerCard planned={planned} />}
+      {hasRunOut(planned) && !isPlanner(planned) && (
         <Notice
           kind="warning"
           action={{ label: 'Add items', onPress: () => router.push(`/package/${id}/edit`) }}
@@ -59,6 +62,7 @@ export function PackageDetail({ planned }: { planned: Package }) {
         </Notice>
       )}
       <Mismatch planned={planned} />
+      <RefusedAdditions packageId={id} />
       <Approval planned={planned} />
 
       <Column>
@@ -77,7 +81,10 @@ export function PackageDetail({ planned }: { planned: Package }) {
           </Column>
 
           <Column>
-            <SectionHeading title="Inside" action={edit('Edit contents', 'edit')} />
+            <SectionHeading
+              title={isPlanner(planned) ? 'With each send' : 'Inside'}
+              action={edit('Edit contents', 'edit')}
+            />
             <PackageContents planned={planned} />
           </Column>
 

@@ -1,5 +1,5 @@
 import { savePackageEdit, packageDraftSchema, keyCardsFor, peopleWith, type Package } from '@sealpost/client';
-import { canMove, isLive, repeats } from '@sealpost/contract';
+import { canMove, isLive, isPlanner, repeats } from '@sealpost/contract';
 import { useState } from 'react';
 import * as z from 'zod';
 import { ItemPicker } from '@/components/items';
@@ -33,6 +33,7 @@ import { LongCard } from '../LongCard';
 import { addressLine } from '../recipientLines';
 import { findingsOf } from '../review/findings';
 import { Sealing } from '../review/Sealing';
+import { useTurns } from '../useTurns';
 
 // The texts are plain strings here, because a draft must keep one that is not yet valid.
 const fieldsSchema = packageDraftSchema
@@ -75,6 +76,7 @@ export function PackageEditor({ planned }: { planned: Package }) {
   const live = isLive(planned.state);
   const context = useConditionContextFor()(fields.recipientIds, planned, fields);
   const findings = live ? findingsOf({ ...planned, ...fields }, contents, context, planned) : [];
+  const turns = useTurns({ ...planned, ...fields }, planned);
   const allowLeaving = useLeaveGuard(unsaved, discard);
   const goBack = useBackTo(`/package/${planned.id}`);
   const objects = useObjection(
@@ -158,13 +160,17 @@ export function PackageEditor({ planned }: { planned: Package }) {
           {message}
         </Notice>
       ))}
-      <ItemOrder
-        title="Inside"
-        itemIds={fields.itemIds}
-        onChange={(itemIds) => set({ itemIds })}
-        onAdd={() => setPicking(true)}
-      />
-      {repeats(planned) && (
+      {!isPlanner(fields) && (
+        <ItemOrder
+          title="Inside"
+          place={`${planned.id}.edit`}
+          turns={turns}
+          itemIds={fields.itemIds}
+          onChange={(itemIds) => set({ itemIds })}
+          onAdd={() => setPicking(true)}
+        />
+      )}
+      {(repeats(planned) || isPlanner(planned)) && (
         <RepeatChoice value={fields.repeatContents} onChange={(repeatContents) => set({ repeatContents })} />
       )}
       <NoteFields note={fields.note} greeting={fields.greeting} onChange={set} />

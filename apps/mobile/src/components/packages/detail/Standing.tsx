@@ -8,6 +8,7 @@ import { useReader } from '@/hooks/useReader';
 import { lookOf } from '../look';
 import { countsOf, leadToDate, twoClocks, withoutDate } from '../outlook';
 import { PackageChip } from '../PackageChip';
+import { PlannedTitles } from '../planner/PlannerLines';
 import { unsentWords } from '../unsent';
 import { UnsentNote } from '../UnsentNote';
 
@@ -42,6 +43,7 @@ export function Standing({ planned }: { planned: Package }) {
           </Text>
           <Text variant="display">{formatCountdown(next, now)}</Text>
           <Text colour="muted">{twoClocks(next, first?.timeZone ?? reader.timeZone, reader)}</Text>
+          <PlannedTitles planned={planned} at={next} />
         </View>
       ) : (
         <Text variant="section">{withoutDate(planned)}</Text>

@@ -4,18 +4,25 @@ import { describeItem, itemLook, UploadProgress } from '@/components/items';
 import { Column, IconButton, Row, SectionHeading, space } from '@/components/kit';
 import { useItems } from '@/hooks/useItems';
 import { LongCard } from '../LongCard';
+import { WriteLetter } from './WriteLetter';
 
 interface ItemOrderProps {
   title: string;
   /** Names the button that opens the vault, where a screen has several such lists. */
   addLabel?: string;
+  writeLabel?: string;
+  /** Tells this list from every other. */
+  place: string;
+  /** By item id, when it goes. */
+  turns?: ReadonlyMap<string, string>;
   itemIds: string[];
   onChange: (itemIds: string[]) => void;
   onAdd: () => void;
 }
 
 /** The items of a package, in the order in which they are shown and, one at a time, sent. */
-export function ItemOrder({ title, addLabel = 'Add items', itemIds, onChange, onAdd }: ItemOrderProps) {
+export function ItemOrder(props: ItemOrderProps) {
+  const { title, addLabel = 'Add items', writeLabel, place, turns, itemIds, onChange, onAdd } = props;
   const { itemsById } = useItems();
   const [ordering, setOrdering] = useState(false);
   const items = itemIds.flatMap((id) => itemsById.get(id) ?? []);
@@ -47,7 +54,7 @@ export function ItemOrder({ title, addLabel = 'Add items', itemIds, onChange, on
             tone={itemLook(item.type).tone}
             title={item.title}
             titleLines={2}
-            subtitle={describeItem(item)}
+            subtitle={turns?.get(item.id) ?? describeItem(item)}
             action={
               <View style={styles.controls}>
                 {ordering && canOrder ? (
@@ -82,11 +89,12 @@ export function ItemOrder({ title, addLabel = 'Add items', itemIds, onChange, on
           </Row>
         )}
       >
+        <WriteLetter place={place} label={writeLabel} onSaved={(itemId) => onChange([...ids, itemId])} />
         <Row
           icon="add"
           title={addLabel}
           aria-label={addLabel}
-          subtitle={items.length === 0 ? 'A letter, photos or files' : undefined}
+          subtitle={items.length === 0 ? 'Photos, files, or anything in your vault' : undefined}
           onPress={onAdd}
         />
       </LongCard>

@@ -1,5 +1,5 @@
 import { namesOf, nextSendOf, peopleWith, type Package, type Stop } from '@sealpost/client';
-import { ageOn, clockAt, countOf, formatCountdown } from '@sealpost/conditions';
+import { ageIfKnown, clockAt, countOf, formatCountdown } from '@sealpost/conditions';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +10,7 @@ import { useReader } from '@/hooks/useReader';
 import { useUpcoming } from '@/hooks/useUpcoming';
 import { lookOf } from '../look';
 import { mayGoSooner, ownClockFirst, withoutDate } from '../outlook';
+import { PlannedTitles } from '../planner/PlannerLines';
 
 type Entry = Stop | { planned: Package; at?: undefined; year?: undefined };
 
@@ -53,7 +54,8 @@ function EntryCard({ entry }: { entry: Entry }) {
   const recipients = peopleWith(planned.recipientIds, people);
   const timeZone = recipients[0]?.timeZone ?? reader.timeZone;
   const birthDate = recipients.length === 1 ? recipients[0]?.birthDate : null;
-  const age = at && birthDate ? `, aged ${ageOn(birthDate, clockAt(at, timeZone).date)}` : '';
+  const years = at && ageIfKnown(birthDate, clockAt(at, timeZone).date);
+  const age = years === undefined ? '' : `, aged ${years}`;
   const { icon, tone } = lookOf(planned.conditionTree);
   return (
     <OnLine mark={<IconTile name={icon} tone={tone} size={MARK} />}>
@@ -64,6 +66,7 @@ function EntryCard({ entry }: { entry: Entry }) {
           subtitle={`To ${namesOf(recipients)}${age}`}
           onPress={() => router.push(`/package/${planned.id}`)}
         >
+          {at && <PlannedTitles planned={planned} at={at} />}
           <Text variant="small">
             {at && at === nextSendOf(planned, people) && mayGoSooner(planned) && 'By '}
             {at ? ownClockFirst(at, timeZone, reader) : withoutDate(planned)}

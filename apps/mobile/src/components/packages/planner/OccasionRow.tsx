@@ -28,12 +28,14 @@ export function OccasionRow({ row, isNext, isWaiting, onPress }: OccasionRowProp
   const crowded = useCrowded();
   const { standing, itemIds, date, age } = row;
   const [first, ...others] = itemIds.flatMap((id) => itemsById.get(id) ?? []);
-  const holds = first && first.title + (others.length > 0 ? ` and ${countOf(others.length, 'more item')}` : '');
+  const holds =
+    first && first.title + (others.length > 0 ? ` and ${countOf(others.length, 'more item')}` : '');
   const line = holds ?? (standing === 'empty' ? promptFor(row) : 'Nothing was planned');
   const outcome = outcomeOf(row);
   const day = formatDate(date) + (isNext ? ` · ${formatCountdown(row.at, now)}` : '');
   const named = age === undefined ? day : `${occasionName(row)}, ${day}`;
-  const state = outcome?.text ?? (isWaiting ? 'Not in the plan yet' : standing === 'empty' && 'Not written yet');
+  const state =
+    outcome?.text ?? (isWaiting ? 'Not in the plan yet' : standing === 'empty' && 'Not written yet');
 
   const body = (
     <>
@@ -64,7 +66,11 @@ export function OccasionRow({ row, isNext, isWaiting, onPress }: OccasionRowProp
     );
   }
   return (
-    <Tappable aria-label={[named, state, line].filter(Boolean).join('. ')} onPress={onPress} style={styles.row}>
+    <Tappable
+      aria-label={[named, state, line].filter(Boolean).join('. ')}
+      onPress={onPress}
+      style={styles.row}
+    >
       {body}
       {standing === 'empty' ? (
         <Icon name="create-outline" size={22} colour="primary" />

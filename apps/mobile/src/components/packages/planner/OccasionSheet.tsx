@@ -72,7 +72,13 @@ export function OccasionSheet({ task, rows, name, onTask, ...editing }: Occasion
         title={title}
         suggestedTitle={row.itemIds.length === 0 ? suggestedTitleFor(row) : undefined}
         otherAction={
-          <Button variant="text" compact icon="images-outline" label="Add a photo, video or file" onPress={pick} />
+          <Button
+            variant="text"
+            compact
+            icon="images-outline"
+            label="Add a photo, video or file"
+            onPress={pick}
+          />
         }
         onSaved={(itemId) => onAdd([{ itemId, key }])}
         onClose={close}
@@ -99,9 +105,7 @@ export function OccasionSheet({ task, rows, name, onTask, ...editing }: Occasion
         itemIds={row.itemIds}
         sentItemIds={sentItemIds}
         onLeave={close}
-        changes={
-          canChange ? { onMove: (itemId) => onTask({ view: 'move', itemId }), onRemove } : undefined
-        }
+        changes={canChange ? { onMove: (itemId) => onTask({ view: 'move', itemId }), onRemove } : undefined}
       >
         {row.isOpen && (
           <Row

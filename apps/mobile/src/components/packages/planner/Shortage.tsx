@@ -24,8 +24,8 @@ export function Shortage({ shown }: { shown: (Schedule & { id: string })[] }) {
       title="Your vault will fill up first"
       action={canGrow ? { label: 'See plans', onPress: showPlans } : undefined}
     >
-      Your planners have {countOf(shortage.needed, 'day')} still to fill, and the {planNames[account.plan]} plan
-      has room for {countOf(shortage.room, 'more item')}.
+      Your planners have {countOf(shortage.needed, 'day')} still to fill, and the {planNames[account.plan]}{' '}
+      plan has room for {countOf(shortage.room, 'more item')}.
     </Notice>
   );
 }

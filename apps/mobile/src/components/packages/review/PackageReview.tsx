@@ -1,6 +1,6 @@
-import { peopleWith, type PackageDraft } from '@sealpost/client';
+import { howLongItLasts, peopleWith, type PackageDraft } from '@sealpost/client';
 import { countOf, factsOf, upcomingDeliveries } from '@sealpost/conditions';
-import { repeats } from '@sealpost/contract';
+import { isPlanner, plannedSends, repeats } from '@sealpost/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ConditionSummary } from '@/components/conditions';
@@ -10,7 +10,9 @@ import { useConditionContext } from '@/hooks/useConditionContext';
 import { useContents } from '@/hooks/useContents';
 import { useItems } from '@/hooks/useItems';
 import { REPEAT_WORDS } from '../fields/RepeatChoice';
+import { PlannerDigest } from '../planner/PlannerLines';
 import { addressLine, arrivalLine } from '../recipientLines';
+import { useTurns } from '../useTurns';
 import type { Topic } from './findings';
 
 const MOST_LINES = 5;
@@ -55,21 +57,39 @@ const Aside = ({ children }: { children: ReactNode }) => (
 const More = ({ of, noun }: { of: unknown[]; noun: string }) =>
   of.length > MOST_LINES ? <Aside>and {countOf(of.length - MOST_LINES, `more ${noun}`)}</Aside> : null;
 
-/** An owner who has died can add nothing, so they are told now how long the items last. */
-function repeatLine({ repeatContents, itemIds: { length } }: PackageDraft): string {
-  const { hint } = REPEAT_WORDS[repeatContents];
-  if (repeatContents !== 'next' || length === 0) return hint;
-  return `${hint} There is enough for ${countOf(length, 'send')}.`;
+function Items({ draft }: { draft: PackageDraft }) {
+  const { itemsById } = useItems();
+  const turns = useTurns(draft);
+  const { itemIds, repeatContents } = draft;
+  return (
+    <>
+      {itemIds
+        .slice(0, MOST_LINES)
+        .flatMap((id) => itemsById.get(id) ?? [])
+        .map((item) => (
+          <View key={item.id} style={styles.line}>
+            <Icon name={itemLook(item.type).icon} colour="muted" />
+            <View style={styles.words}>
+              <Text numberOfLines={2}>{item.title}</Text>
+              {turns.has(item.id) && <Aside>{turns.get(item.id)}</Aside>}
+            </View>
+          </View>
+        ))}
+      <More of={itemIds} noun="item" />
+      {itemIds.length === 0 && <Aside>Nothing yet</Aside>}
+      {repeats(draft) && <Aside>{howLongItLasts(draft) ?? REPEAT_WORDS[repeatContents].hint}</Aside>}
+    </>
+  );
 }
 
 /** Who gets what, and when. */
 export function PackageReview({ draft, onEdit }: { draft: PackageDraft; onEdit: (topic: Topic) => void }) {
-  const { name, conditionTree, recipientIds, itemIds, note, greeting } = draft;
+  const { name, conditionTree, recipientIds, note, greeting } = draft;
   const people = useContents(({ peopleById }) => peopleById);
-  const { itemsById } = useItems();
   const context = useConditionContext(conditionTree, recipientIds);
-  const [first] = upcomingDeliveries(conditionTree, factsOf(context), 1);
-  const items = itemIds.slice(0, MOST_LINES).flatMap((id) => itemsById.get(id) ?? []);
+  const first = isPlanner(draft)
+    ? plannedSends({ ...draft, sentItemIds: [] }, factsOf(context))[0]?.at
+    : upcomingDeliveries(conditionTree, factsOf(context), 1)[0];
 
   return (
     <Card rows>
@@ -94,17 +114,7 @@ export function PackageReview({ draft, onEdit }: { draft: PackageDraft; onEdit: 
         <ConditionSummary plain tree={conditionTree} recipientIds={recipientIds} />
       </Part>
       <Part label="Inside" changeLabel={`Change what is in ${name}`} onChange={() => onEdit('what')}>
-        {items.map((item) => (
-          <View key={item.id} style={styles.line}>
-            <Icon name={itemLook(item.type).icon} colour="muted" />
-            <Text numberOfLines={2} style={styles.words}>
-              {item.title}
-            </Text>
-          </View>
-        ))}
-        <More of={itemIds} noun="item" />
-        {itemIds.length === 0 && <Aside>Nothing yet</Aside>}
-        {repeats(draft) && <Aside>{repeatLine(draft)}</Aside>}
+        {isPlanner(draft) ? <PlannerDigest schedule={draft} /> : <Items draft={draft} />}
         {note.trim() ? (
           <Text variant="small" colour="muted" numberOfLines={3}>
             Your note to them: “{note.trim()}”

@@ -1,12 +1,19 @@
 import type { Package, PackageDraft } from '@sealpost/client';
+import { isPlanner } from '@sealpost/contract';
 import { router } from 'expo-router';
 import { useAction } from '@/components/kit';
 import { useContents } from '@/hooks/useContents';
 import { useVault } from '@/hooks/useVault';
 import { Missing } from '../Missing';
 import { StepHeading } from '../wizard/StepHeading';
+import type { Topic } from './findings';
 import { Review } from './Review';
 import { Sealed } from './Sealed';
+
+function pageFor(draft: Package, topic: Topic) {
+  if (topic === 'when') return 'conditions';
+  return topic === 'what' && isPlanner(draft) ? 'planner' : 'edit';
+}
 
 /** The review of saved drafts, which becomes their receipt once they are active. */
 export function SavedReview({ ids }: { ids: string[] }) {
@@ -34,7 +41,7 @@ export function SavedReview({ ids }: { ids: string[] }) {
       back
       packages={drafts}
       save={async () => drafts}
-      onEdit={({ id }, topic) => router.push(`/package/${id}/${topic === 'when' ? 'conditions' : 'edit'}`)}
+      onEdit={(draft, topic) => router.push(`/package/${draft.id}/${pageFor(draft, topic)}`)}
       onConditions={(draft, conditionTree) => void update.run([draft], { conditionTree })}
       onSplit={(draft) => void split.run(draft)}
       onOpening={(choice) => void update.run(drafts, choice)}

@@ -1,4 +1,4 @@
-import { blockersOf, type Contents, type Package, type PackageDraft } from '@sealpost/client';
+import { blockersOf, plannerOf, type Contents, type Package, type PackageDraft } from '@sealpost/client';
 import {
   countOf,
   explainProblem,
@@ -7,6 +7,7 @@ import {
   type Problem,
   type WordingContext,
 } from '@sealpost/conditions';
+import { isPlanner, NEEDS_PLANNED_REPEAT } from '@sealpost/contract';
 
 export type Topic = 'who' | 'what' | 'when';
 
@@ -18,6 +19,16 @@ export interface Finding {
 }
 
 const go = (label: string, topic: Topic) => ({ label, action: 'go', topic }) as const;
+
+function withoutADay(draft: PackageDraft, { peopleById }: Contents, now: Date): Finding[] {
+  if (!isPlanner(draft)) return [];
+  const { rows, unplacedIds } = plannerOf(draft, undefined, peopleById, now);
+  const passed = rows.filter(({ standing }) => standing === 'missed').flatMap(({ itemIds }) => itemIds);
+  const { length } = [...unplacedIds, ...passed];
+  if (length === 0 || rows.length === 0) return [];
+  const message = `There is no day to come for ${countOf(length, 'item')}, which will not be sent.`;
+  return [{ kind: 'warning', message, fix: go('Choose the days', 'what') }];
+}
 
 /** All that blocks a package, then what is only worth a second look, each with its fix. */
 export function findingsOf(
@@ -35,7 +46,13 @@ export function findingsOf(
     switch (blocker.kind) {
       case 'no-recipients':
         return { kind: 'error', message: 'Nobody gets this yet.', fix: go('Choose who', 'who') };
+      case 'no-planned-repeat':
+        return { kind: 'error', message: NEEDS_PLANNED_REPEAT, fix: go('Choose when', 'when') };
       case 'no-items':
+        if (isPlanner(draft)) {
+          const message = `“${draft.name}” needs one day written. The rest can follow after you activate.`;
+          return { kind: 'error', message, fix: go('Write one', 'what') };
+        }
         return { kind: 'error', message: 'There is nothing inside yet.', fix: go('Add items', 'what') };
       case 'uploading':
         return {
@@ -50,5 +67,9 @@ export function findingsOf(
   const warnings = findProblems(draft.conditionTree, context).filter(
     ({ severity }) => severity === 'warning',
   );
-  return [...blockers, ...warnings.map(explained)];
+  return [
+    ...blockers,
+    ...(saved ? [] : withoutADay(draft, contents, new Date(context.now))),
+    ...warnings.map(explained),
+  ];
 }

@@ -1,4 +1,5 @@
 import { withOneEach, withPart, type Package } from '@sealpost/client';
+import { isPlanner } from '@sealpost/contract';
 import { router } from 'expo-router';
 import { useRef, type ReactNode } from 'react';
 import { Button, toast, useAction } from '@/components/kit';
@@ -48,7 +49,15 @@ export function PlanReview({ packages, change, heading, onBack, onSaved }: PlanR
       packages={packages}
       save={save}
       onSettled={carryOnFromSaved}
-      onEdit={({ part }, step) => change((plan) => ({ ...plan, step, whenPart: part, reviewed: true }))}
+      onEdit={({ part }, step) =>
+        change((plan) => ({
+          ...plan,
+          step,
+          whenPart: part,
+          pickingPart: isPlanner(plan) ? part : plan.pickingPart,
+          reviewed: true,
+        }))
+      }
       onConditions={({ part }, conditionTree) => change((plan) => withPart(plan, part, { conditionTree }))}
       onSplit={(together) => change((plan) => withOneEach(plan, together, vault.contents.peopleById))}
       onOpening={(choice) => change((plan) => ({ ...plan, ...choice }))}

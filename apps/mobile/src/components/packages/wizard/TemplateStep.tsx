@@ -4,6 +4,7 @@ import { Card, Column, Row } from '@/components/kit';
 import type { Look } from '../look';
 
 const LOOKS: Record<TemplateId, Look> = {
+  birthdays: CONDITION_LOOKS.birthdays,
   'grow-up': CONDITION_LOOKS.age,
   death: CONDITION_LOOKS.death,
   anniversaries: { icon: 'heart-outline', tone: 'error' },

@@ -1,5 +1,5 @@
 import { withItems, withPart, type PackagePlan } from '@sealpost/client';
-import { repeats } from '@sealpost/contract';
+import { isPlanner, lacksPlannedRepeat, repeats } from '@sealpost/contract';
 import { useState } from 'react';
 import { ItemPicker } from '@/components/items';
 import { SectionHeading } from '@/components/kit';
@@ -7,6 +7,8 @@ import { useContents } from '@/hooks/useContents';
 import { ItemOrder } from '../fields/ItemOrder';
 import { RepeatChoice } from '../fields/RepeatChoice';
 import { NameField, NoteFields } from '../fields/WordFields';
+import { useTurns } from '../useTurns';
+import { PlannerStep } from './PlannerStep';
 import type { StepProps } from './step';
 
 interface ItemList {
@@ -14,27 +16,33 @@ interface ItemList {
   part?: string;
   title: string;
   addLabel: string;
+  writeLabel: string;
+  place: string;
   itemIds: string[];
   onChange: (itemIds: string[]) => void;
 }
 
-export function WhatStep({ plan, packages, change }: StepProps) {
+function ItemLists({ plan, packages, change }: StepProps) {
   const people = useContents(({ peopleById }) => peopleById);
   const [picking, setPicking] = useState(false);
-  const set = (changes: Partial<PackagePlan>) => change((before) => ({ ...before, ...changes }));
   const [only] = packages.length === 1 ? packages : [];
+  const turns = useTurns(only);
   const nameOf = (part: string) => people.get(part)?.name;
 
   const common: ItemList = {
     title: only ? 'Inside' : 'For all of them',
     addLabel: only ? 'Add items' : 'Add items for everyone',
+    writeLabel: only ? 'Write a letter' : 'Write a letter to everyone',
+    place: `${packages[0]?.id}.all`,
     itemIds: (only ?? plan).itemIds,
     onChange: (itemIds) => change((before) => withItems(before, itemIds)),
   };
-  const own = (only ? [] : packages).map(({ part }): ItemList => ({
+  const own = (only ? [] : packages).map(({ id, part }): ItemList => ({
     part,
     title: `Only for ${nameOf(part)}`,
     addLabel: `Add items for ${nameOf(part)}`,
+    writeLabel: `Write a letter to ${nameOf(part)}`,
+    place: `${id}.own`,
     itemIds: plan.parts[part]?.itemIds ?? [],
     onChange: (itemIds) => change((before) => withItems(before, itemIds, part)),
   }));
@@ -46,25 +54,13 @@ export function WhatStep({ plan, packages, change }: StepProps) {
         <ItemOrder
           key={part ?? ''}
           {...list}
+          turns={turns}
           onAdd={() => {
-            set({ pickingPart: part });
+            change((before) => ({ ...before, pickingPart: part }));
             setPicking(true);
           }}
         />
       ))}
-      {packages.some(repeats) && (
-        <RepeatChoice value={plan.repeatContents} onChange={(repeatContents) => set({ repeatContents })} />
-      )}
-      <SectionHeading title={only ? 'In your words' : 'In your words, to each of them'} />
-      {packages.map(({ part, name }) => (
-        <NameField
-          key={part}
-          label={only ? undefined : `Name of ${nameOf(part)}’s package`}
-          name={name}
-          onChange={(typed) => change((before) => withPart(before, part, { name: typed }))}
-        />
-      ))}
-      <NoteFields note={plan.note} greeting={plan.greeting} onChange={set} />
       <ItemPicker
         visible={picking}
         title={picked.addLabel}
@@ -72,6 +68,35 @@ export function WhatStep({ plan, packages, change }: StepProps) {
         onChange={picked.onChange}
         onClose={() => setPicking(false)}
       />
+    </>
+  );
+}
+
+export function WhatStep(props: StepProps) {
+  const { plan, packages, change } = props;
+  const people = useContents(({ peopleById }) => peopleById);
+  const set = (changes: Partial<PackagePlan>) => change((before) => ({ ...before, ...changes }));
+  const isOnlyOne = packages.length === 1;
+  const isSettled = plan.template === 'birthdays' && isPlanner(plan);
+  const offersChoice = packages.some(lacksPlannedRepeat) || (packages.some(repeats) && !isSettled);
+
+  return (
+    <>
+      {!isPlanner(plan) && <ItemLists {...props} />}
+      {offersChoice && (
+        <RepeatChoice value={plan.repeatContents} onChange={(repeatContents) => set({ repeatContents })} />
+      )}
+      {isPlanner(plan) && <PlannerStep {...props} />}
+      <SectionHeading title={isOnlyOne ? 'In your words' : 'In your words, to each of them'} />
+      {packages.map(({ part, name }) => (
+        <NameField
+          key={part}
+          label={isOnlyOne ? undefined : `Name of ${people.get(part)?.name}’s package`}
+          name={name}
+          onChange={(typed) => change((before) => withPart(before, part, { name: typed }))}
+        />
+      ))}
+      <NoteFields note={plan.note} greeting={plan.greeting} onChange={set} />
     </>
   );
 }

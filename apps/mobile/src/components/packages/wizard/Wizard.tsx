@@ -35,6 +35,11 @@ function wordsFor(step: PlanStep, plan: PackagePlan, count: number): { title: st
           : 'They need no app and no account, only an email address.',
       };
     case 'what':
+      if (plan.template === 'birthdays' && !plan.source)
+        return {
+          title: 'A letter for each birthday',
+          message: 'Write one now. The rest can follow after you activate.',
+        };
       return {
         title: 'What goes inside?',
         message: count > 1 ? 'Some things can be for all of them, and some for one alone.' : undefined,
