@@ -19,6 +19,7 @@ import { randomUUID } from 'node:crypto';
 import PostalMime from 'postal-mime';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { startLinkGateway } from '../support/link-gateway';
+import { birthdaysOf, planFor } from '../support/planners';
 import { rememberingPlatform } from '../support/remembered-keys';
 import { openAs } from '../support/recipient';
 import { addressOf, every, newestDelivery, on } from '../support/sending';
@@ -74,6 +75,12 @@ const DELIVERIES: Step[] = [
       .update(itemVersions)
       .set({ damage: 'changed' })
       .then(() => queue('item-damaged')),
+];
+
+const PLANNER: Step[] = [
+  async ({ owner, family: { maya } }) =>
+    owner.vault.packages.pause((await planFor(owner, maya, [7], [birthdaysOf(maya, 7, 8)])).planner),
+  ({ world }) => world.advanceTo('2028-05-01T00:00:00Z'),
 ];
 
 const DEATH: Step[] = [
@@ -203,7 +210,7 @@ async function startScene() {
 
 test('every kind of mail gets through a mail server, and its links through a gateway', async () => {
   const arrived = new Set<string>();
-  for (const story of [DELIVERIES, DEATH, ACCOUNT]) {
+  for (const story of [DELIVERIES, PLANNER, DEATH, ACCOUNT]) {
     const scene = await startScene();
     for (const step of story) {
       await step(scene);

@@ -5,6 +5,7 @@ import { expect, expectAccessible, signIn, test } from '../support/browser-test'
 import {
   activate,
   chooseItems,
+  countTaps,
   fillPackage,
   openPackage,
   sheet,
@@ -13,7 +14,7 @@ import {
   tick,
   writeLetter,
 } from '../support/package-screens';
-import { button, openTab } from '../support/screen';
+import { button, field, openTab } from '../support/screen';
 import { openLink, saveFrom } from '../support/public-pages';
 import { openDelivery } from '../support/recipient';
 import { addressOf, arrivals, lettersAt } from '../support/sending';
@@ -101,17 +102,13 @@ test('acceptance 4: a new owner’s package set ten minutes ahead is mailed, and
   expect((await openDelivery(world, link)).items.map(({ title }) => title)).toEqual(['The lake', 'A letter']);
 });
 
-test('a parent of three sets them all up in at most 40 taps, and 18 years later each gets only their own', async ({
+test('a parent of three sets them all up in at most 30 taps, 3 a letter, and 18 years later each gets only their own', async ({
   page,
   world,
   owner,
 }) => {
   await signIn(page, owner);
-  const taps = await page.evaluateHandle(() => {
-    const counted = { taps: 0 };
-    addEventListener('pointerdown', () => counted.taps++, true);
-    return counted;
-  });
+  const taps = await countTaps(page);
 
   await startPackage(page, 'When they grow up');
   await addPerson(page, { Name: 'Maya', Email: 'maya@example.com', 'Birth date': '2021-05-17' });
@@ -130,9 +127,15 @@ test('a parent of three sets them all up in at most 40 taps, and 18 years later 
 
   const letters = { everyone: 'Our family', Maya: 'Dear Maya', Leo: 'Dear Leo', Noor: 'Dear Noor' };
   for (const [reader, title] of Object.entries(letters)) {
-    await button(page, `Add items for ${reader}`).click();
-    await writeLetter(page, title, `For ${reader}.`);
-    await button(page, 'Done').click();
+    const before = await taps();
+    await button(page, `Write a letter to ${reader}`).click();
+    await expect(field(page, 'Title')).toBeFocused();
+    await page.keyboard.insertText(title);
+    await field(page, 'Message').click();
+    await page.keyboard.insertText(`For ${reader}.`);
+    await button(page, 'Save message').click();
+    await sheet(page, 'New message').waitFor({ state: 'detached' });
+    expect((await taps()) - before).toBe(3);
   }
   await button(page, 'Review').click();
   await expect(shown(page, /when Leo turns 18: 28 February 2042, 09:00 Toronto time/)).toBeVisible();
@@ -141,9 +144,9 @@ test('a parent of three sets them all up in at most 40 taps, and 18 years later 
   await activate(page);
   await button(page, 'Done').click();
   await expect(page.getByRole('heading', { name: '3 packages' })).toBeVisible();
-  const count = await taps.evaluate((counted) => counted.taps);
+  const count = await taps();
   expect(count).toBeGreaterThan(20);
-  expect(count).toBeLessThanOrEqual(40);
+  expect(count).toBeLessThanOrEqual(30);
 
   const birthdays = [
     ['Maya', 'maya@example.com', '2039-05-17T13:00'],

@@ -31,7 +31,8 @@ test('“Anniversaries” asks who confirms and which day, and says how long its
   await button(day, 'Done').click();
 
   await button(page, 'Review').click();
-  await expect(shown(page, /There is enough for 2 sends/)).toBeVisible();
+  await expect(shown(page, /What is inside lasts 2 years/)).toBeVisible();
+  await expect(shown(page, 'Second anniversary after you’re gone')).toBeVisible();
   await activate(page);
   await expect(button(page, /^For Jo/)).toContainText('Kept until after your death');
 });

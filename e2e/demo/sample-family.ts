@@ -2,6 +2,7 @@ import {
   ageCondition,
   allOf,
   anyOf,
+  birthdaysCondition,
   clockAt,
   daysAfter,
   deathCondition,
@@ -24,6 +25,14 @@ This is the view from the dock, the summer you learned to swim.
 
 All my love,
 Mum`;
+
+const BIRTHDAY_LETTERS = [
+  [11, 'You are 11', 'Your great-grandmother crossed an ocean with one suitcase and a jar of yeast. We still bake with it.'],
+  [12, 'You are 12', 'I once broke a window and let my brother take the blame. Owning up took a week, and was worth it.'],
+  [13, 'A teenager!', 'At thirteen I was sure that everyone was looking at me. They were all thinking the same.'],
+  [16, 'You are 16', 'Be kind to whoever you fall for, and to yourself afterwards.'],
+  [21, 'The last of these', 'I have loved every age that you have been.'],
+] as const;
 
 /** Sample data, dated from the world's clock so that Maya's 18th birthday is always the first delivery. */
 export async function addSampleFamily(world: World) {
@@ -95,6 +104,17 @@ export async function addSampleFamily(world: World) {
     itemIds: [papers.id],
     recipientIds: [jo.id, raj.id],
     conditionTree: anyOf(death(), manualCondition()),
+  });
+  const ties: Record<string, string> = {};
+  for (const [age, title, text] of BIRTHDAY_LETTERS)
+    ties[(await owner.addMessage(title, `Dear Leo,\n\n${text}\n\nMum`)).id] = `age-${age}`;
+  await owner.activatePackage({
+    name: 'Birthday letters for Leo',
+    itemIds: Object.keys(ties),
+    ties,
+    repeatContents: 'planned',
+    recipientIds: [leo.id],
+    conditionTree: allOf(birthdaysCondition({ recipientId: leo.id, time: '09:00', timeZone: HOME, fromAge: 11, toAge: 21 })),
   });
   await world.settle();
   return owner;

@@ -58,3 +58,13 @@ export async function activate(page: Page) {
   await chosen.waitFor();
   await button(page, /^Activate/).click();
 }
+
+/** Gives a function that says how many taps there have been since. */
+export async function countTaps(page: Page) {
+  const counter = await page.evaluateHandle(() => {
+    const counted = { taps: 0 };
+    addEventListener('pointerdown', () => counted.taps++, true);
+    return counted;
+  });
+  return () => counter.evaluate(({ taps }) => taps);
+}
