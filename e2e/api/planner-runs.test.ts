@@ -40,11 +40,21 @@ test.for(runs.map((run, index) => ({ ...run, index })))(
     const plans = [];
     for (const [place, { name, born, fromAge }] of CHILDREN.entries()) {
       const child = await owner.addPerson(name, { birthDate: born, timeZone: 'UTC' });
-      const ages = Array.from({ length: 22 - fromAge }, (_, n) => fromAge + n).filter((age) => age !== emptyAge);
+      const ages = Array.from({ length: 22 - fromAge }, (_, n) => fromAge + n).filter(
+        (age) => age !== emptyAge,
+      );
       const awaitsDeath = place === index % 2;
       const conditions = [...(awaitsDeath ? [death()] : []), birthdaysOf(child, fromAge, 21)];
       const { planner } = await planFor(owner, child, ages, conditions);
-      plans.push({ child, planner, born, birthDate: born, unsent: new Set(ages), awaitsDeath, isPaused: false });
+      plans.push({
+        child,
+        planner,
+        born,
+        birthDate: born,
+        unsent: new Set(ages),
+        awaitsDeath,
+        isPaused: false,
+      });
     }
 
     const expected: string[] = [];

@@ -9,7 +9,7 @@ import {
   type MoveQuestion,
   type Package,
 } from '@sealpost/client';
-import { allOf, anyOf } from '@sealpost/conditions';
+import { allOf, anyOf, deathCondition } from '@sealpost/conditions';
 import { routes } from '@sealpost/contract';
 import { packageItems } from '@sealpost/server/features/packages/tables';
 import { eq } from 'drizzle-orm';
@@ -19,7 +19,6 @@ import { birthdaysOf, planFor, sendsOf } from '../support/planners';
 import { addressOf, every, lettersAt, on, refusal, scheduleFor } from '../support/sending';
 import { confirmAs } from '../support/verifiers';
 import type { World } from '../support/world';
-import { deathCondition } from '@sealpost/conditions';
 
 const addLily = (owner: Owner) => owner.addPerson('Lily', { birthDate: '2022-09-06', timeZone: 'UTC' });
 
@@ -40,7 +39,10 @@ const plannerMail = async (world: World, { email }: Owner) =>
     .filter(({ text }) => text.includes('/planner'))
     .map(({ sentAt, subject }) => `${sentAt.toISOString().slice(0, 10)} ${subject}`);
 
-test('rows are filled after activation, and an empty one is skipped after a month’s notice', async ({ world, owner }) => {
+test('rows are filled after activation, and an empty one is skipped after a month’s notice', async ({
+  world,
+  owner,
+}) => {
   const lily = await addLily(owner);
   const { planner } = await planFor(owner, lily, [7], [birthdaysOf(lily, 5, 7)]);
   const [five, photo] = [await owner.addMessage('Five', 'a'), await owner.addMessage('Photo', 'b')];
@@ -51,7 +53,10 @@ test('rows are filled after activation, and an empty one is skipped after a mont
   await world.advanceTo('2027-09-07T00:00:00Z');
   expect(await lettersAt(world, await world.linkTo(addressOf(lily)))).toEqual(['Five: a', 'Photo: b']);
   await world.advanceTo('2030-01-01T00:00:00Z');
-  expect(await sendsOf(world, owner, planner)).toEqual(['2027-09-06T09:00 Five Photo', '2029-09-06T09:00 Lily 7']);
+  expect(await sendsOf(world, owner, planner)).toEqual([
+    '2027-09-06T09:00 Five Photo',
+    '2029-09-06T09:00 Lily 7',
+  ]);
   expect(await plannerMail(world, owner)).toEqual(['2028-08-07 Nothing is written for 6 September 2028 yet']);
   await owner.signInAgain();
   const ended = await owner.latest(planner);
@@ -59,7 +64,10 @@ test('rows are filled after activation, and an empty one is skipped after a mont
   expect(standings(owner, ended)).toEqual(['2 of 2 written', '5 sent', '6 skipped', '7 sent']);
 });
 
-test('“only after I’m gone” tells of each birthday that passes, and reminds nobody who has died', async ({ world, owner }) => {
+test('“only after I’m gone” tells of each birthday that passes, and reminds nobody who has died', async ({
+  world,
+  owner,
+}) => {
   const [lily, raj] = [await addLily(owner), await owner.addPerson('Raj')];
   const death = deathCondition({ verifierIds: [raj.id], quorum: 1, waitingDays: 14 });
   const { planner } = await planFor(owner, lily, [5, 6, 8], [death, birthdaysOf(lily, 5, 8)]);
@@ -68,8 +76,13 @@ test('“only after I’m gone” tells of each birthday that passes, and remind
   expect(standings(owner, planner).slice(1, 3)).toEqual(['5 missed', '6 written']);
   await confirmAs(world, raj);
   await world.advanceTo('2031-01-01T00:00:00Z');
-  expect(await sendsOf(world, owner, planner)).toEqual(['2028-09-06T09:00 Lily 6', '2030-09-06T09:00 Lily 8']);
-  expect(await plannerMail(world, owner)).toEqual(['2027-09-06 What you planned for 6 September 2027 was not sent']);
+  expect(await sendsOf(world, owner, planner)).toEqual([
+    '2028-09-06T09:00 Lily 6',
+    '2030-09-06T09:00 Lily 8',
+  ]);
+  expect(await plannerMail(world, owner)).toEqual([
+    '2027-09-06 What you planned for 6 September 2027 was not sent',
+  ]);
 });
 
 test('Send now names the letter that goes early, and moves no other', async ({ world, owner }) => {
@@ -79,7 +92,10 @@ test('Send now names the letter that goes early, and moves no other', async ({ w
   await sendPackageNow(asking, planner, { timeZone: 'UTC' });
   expect(asking.asked[0]).toContain('You planned “Lily 6” for 6 September 2028, at age 6.');
   await world.advanceTo('2030-01-01T00:00:00Z');
-  expect(await sendsOf(world, owner, planner)).toEqual(['2027-01-10T12:00 Lily 6', '2029-09-06T09:00 Lily 7']);
+  expect(await sendsOf(world, owner, planner)).toEqual([
+    '2027-01-10T12:00 Lily 6',
+    '2029-09-06T09:00 Lily 7',
+  ]);
 });
 
 test('a corrected birth date says what it skips, and sends nothing twice', async ({ world, owner }) => {
@@ -97,24 +113,40 @@ test('a corrected birth date says what it skips, and sends nothing twice', async
   await world.advanceTo('2028-10-01T00:00:00Z');
   expect(await correct('2022-06-09')).toEqual([expect.stringContaining('the day has passed for “Lily 6”')]);
   await world.advanceTo('2030-01-01T00:00:00Z');
-  expect(await sendsOf(world, owner, planner)).toEqual(['2027-09-06T09:00 Lily 5', '2029-06-09T09:00 Lily 7']);
+  expect(await sendsOf(world, owner, planner)).toEqual([
+    '2027-09-06T09:00 Lily 5',
+    '2029-06-09T09:00 Lily 7',
+  ]);
 });
 
-test('a changed age range says what it leaves out, and widening it again brings that back', async ({ world, owner }) => {
+test('a changed age range says what it leaves out, and widening it again brings that back', async ({
+  world,
+  owner,
+}) => {
   const lily = await addLily(owner);
   const { planner, letters } = await planFor(owner, lily, [5, 6, 7], [birthdaysOf(lily, 5, 7)]);
   const asking = agreeing(owner);
   await savePackageEdit(asking, planner, { conditionTree: allOf(birthdaysOf(lily, 6, 6)) });
   expect(asking.asked).toEqual([expect.stringContaining('“Lily 5” and “Lily 7” would have no day')]);
-  await savePackageEdit(asking, await owner.latest(planner), { conditionTree: allOf(birthdaysOf(lily, 6, 8)) });
+  await savePackageEdit(asking, await owner.latest(planner), {
+    conditionTree: allOf(birthdaysOf(lily, 6, 8)),
+  });
   await owner.vault.items.remove(letters[1]);
-  expect(standings(owner, await owner.latest(planner))).toEqual(['1 of 3 written', '6 empty', '7 written', '8 empty']);
+  expect(standings(owner, await owner.latest(planner))).toEqual([
+    '1 of 3 written',
+    '6 empty',
+    '7 written',
+    '8 empty',
+  ]);
   await world.advanceTo('2030-01-01T00:00:00Z');
   expect(await sendsOf(world, owner, planner)).toEqual(['2029-09-06T09:00 Lily 7']);
   expect(await plannerMail(world, owner)).toEqual(['2028-08-07 Nothing is written for 6 September 2028 yet']);
 });
 
-test('any repeat can be planned, and an item keeps its month when the repeat is moved', async ({ world, owner }) => {
+test('any repeat can be planned, and an item keeps its month when the repeat is moved', async ({
+  world,
+  owner,
+}) => {
   const [march, may] = [await owner.addMessage('March'), await owner.addMessage('May')];
   const { active } = await scheduleFor(owner, allOf(every('monthly', '2027-02-01')), {
     repeatContents: 'planned',
@@ -137,10 +169,18 @@ test('a planner refuses whatever would send its letters on other days', async ({
 
   // As an app from before planners would save it.
   const api = createApi({ baseUrl: world.url, token: owner.token });
-  const body = { revision: planner.revision, fields: { ...planner, repeatContents: 'everything', ties: undefined } };
-  await expect(api.call(routes.savePackage, { params: { id: planner.id }, body })).rejects.toThrow(/which day each item/);
+  const body = {
+    revision: planner.revision,
+    fields: { ...planner, repeatContents: 'everything', ties: undefined },
+  };
+  await expect(api.call(routes.savePackage, { params: { id: planner.id }, body })).rejects.toThrow(
+    /which day each item/,
+  );
 
-  await world.context.db.update(packageItems).set({ occasion: 'age-5' }).where(eq(packageItems.itemId, letters[0].id));
+  await world.context.db
+    .update(packageItems)
+    .set({ occasion: 'age-5' })
+    .where(eq(packageItems.itemId, letters[0].id));
   const device = await owner.openOnAnotherDevice();
   const shown = device.contents.packagesById.get(planner.id);
   expect(shown.ties).toEqual(planner.ties);
@@ -150,10 +190,17 @@ test('a planner refuses whatever would send its letters on other days', async ({
   expect(await sendsOf(world, owner, planner)).toEqual(['2029-09-06T09:00 Lily 7']);
 });
 
-test('a monthly package with nothing new reminds its owner three days before, with a link to it', async ({ world, owner }) => {
-  const { active } = await scheduleFor(owner, allOf(every('monthly', '2027-02-01')), { repeatContents: 'new' });
+test('a monthly package with nothing new reminds its owner three days before, with a link to it', async ({
+  world,
+  owner,
+}) => {
+  const { active } = await scheduleFor(owner, allOf(every('monthly', '2027-02-01')), {
+    repeatContents: 'new',
+  });
   await world.advanceTo('2027-02-28T00:00:00Z');
-  const reminders = (await world.mailTo(owner.email)).filter(({ subject }) => subject.includes('nothing new'));
+  const reminders = (await world.mailTo(owner.email)).filter(({ subject }) =>
+    subject.includes('nothing new'),
+  );
   expect(reminders.map(({ sentAt }) => sentAt.toISOString())).toEqual(['2027-02-26T09:00:00.000Z']);
   expect(reminders[0].text).toContain(`${world.context.settings.publicUrl}/package/${active.id}`);
 });

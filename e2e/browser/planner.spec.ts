@@ -15,7 +15,11 @@ async function writeFor(page: Page, age: number, text: string) {
   await sheet(page, /turns/).waitFor({ state: 'detached' });
 }
 
-test('ages 5 to 21 and 10 to 21 are planned in at most 20 taps beyond the letters', async ({ page, world, owner }) => {
+test('ages 5 to 21 and 10 to 21 are planned in at most 20 taps beyond the letters', async ({
+  page,
+  world,
+  owner,
+}) => {
   await owner.addPerson('Lily', { birthDate: '2022-09-06' });
   await owner.addPerson('Tom', { birthDate: '2017-03-15' });
   await signIn(page, owner);
@@ -46,7 +50,10 @@ test('ages 5 to 21 and 10 to 21 are planned in at most 20 taps beyond the letter
   ]);
 });
 
-test('a letter written offline in an active planner joins it once it has uploaded', async ({ page, owner }) => {
+test('a letter written offline in an active planner joins it once it has uploaded', async ({
+  page,
+  owner,
+}) => {
   const lily = await owner.addPerson('Lily', { birthDate: '2022-09-06' });
   const { planner } = await planFor(owner, lily, [5], [birthdaysOf(lily, 5, 21)]);
   await signIn(page, owner, `/package/${planner.id}/planner`);
@@ -72,7 +79,8 @@ test('a reminder’s link leads through sign-in to its package, and an item’s 
   const { active } = await scheduleFor(owner, allOf(every('monthly', '2027-02-01')), monthly);
   const photo = await owner.addMessage('February');
   await world.advanceTo('2027-02-27T00:00:00Z');
-  const [link = ''] = /http\S+\/package\/[\w-]+/.exec((await world.mailTo(owner.email)).at(-1)?.text ?? '') ?? [];
+  const [link = ''] =
+    /http\S+\/package\/[\w-]+/.exec((await world.mailTo(owner.email)).at(-1)?.text ?? '') ?? [];
 
   await page.goto(link);
   await button(page, 'Sign in').click();

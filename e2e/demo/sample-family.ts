@@ -27,9 +27,21 @@ All my love,
 Mum`;
 
 const BIRTHDAY_LETTERS = [
-  [11, 'You are 11', 'Your great-grandmother crossed an ocean with one suitcase and a jar of yeast. We still bake with it.'],
-  [12, 'You are 12', 'I once broke a window and let my brother take the blame. Owning up took a week, and was worth it.'],
-  [13, 'A teenager!', 'At thirteen I was sure that everyone was looking at me. They were all thinking the same.'],
+  [
+    11,
+    'You are 11',
+    'Your great-grandmother crossed an ocean with one suitcase and a jar of yeast. We still bake with it.',
+  ],
+  [
+    12,
+    'You are 12',
+    'I once broke a window and let my brother take the blame. Owning up took a week, and was worth it.',
+  ],
+  [
+    13,
+    'A teenager!',
+    'At thirteen I was sure that everyone was looking at me. They were all thinking the same.',
+  ],
   [16, 'You are 16', 'Be kind to whoever you fall for, and to yourself afterwards.'],
   [21, 'The last of these', 'I have loved every age that you have been.'],
 ] as const;
@@ -114,7 +126,9 @@ export async function addSampleFamily(world: World) {
     ties,
     repeatContents: 'planned',
     recipientIds: [leo.id],
-    conditionTree: allOf(birthdaysCondition({ recipientId: leo.id, time: '09:00', timeZone: HOME, fromAge: 11, toAge: 21 })),
+    conditionTree: allOf(
+      birthdaysCondition({ recipientId: leo.id, time: '09:00', timeZone: HOME, fromAge: 11, toAge: 21 }),
+    ),
   });
   await world.settle();
   return owner;

@@ -43,7 +43,10 @@ export async function sendsOf(world: World, { vault }: Owner, ...packages: { id:
   for (const { delivery, versionId } of rows) {
     if (!packages.some(({ id }) => id === delivery.packageId)) continue;
     const title = vault.contents.items.find((item) => item.versionId === versionId)?.title;
-    lines.set(delivery.id, `${lines.get(delivery.id) ?? delivery.createdAt.toISOString().slice(0, 16)} ${title}`);
+    lines.set(
+      delivery.id,
+      `${lines.get(delivery.id) ?? delivery.createdAt.toISOString().slice(0, 16)} ${title}`,
+    );
   }
   return [...lines.values()];
 }

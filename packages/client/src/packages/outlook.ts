@@ -15,10 +15,12 @@ import {
   lacksPlannedRepeat,
   plannedSends,
   sendsLeft,
+  unsentOccasions,
   type Outcome,
   type PackageChange,
   type Progress,
   type Schedule,
+  type Stock,
 } from '@sealpost/contract';
 import { mailAddressOf, type Contents, type Package } from '../vault/contents';
 import type { PackageDraft } from './actions';
@@ -55,6 +57,9 @@ function expectedFacts(planned: Progress, people: People, now: Date): Facts {
   return factsAt({ ...planned, deathConfirmed: true, evaluatedUntil }, birthDatesOf(people), now);
 }
 
+export const itemsByMoment = (planner: Stock, people: People) =>
+  new Map(unsentOccasions(planner, birthDatesOf(people)).map(({ at, itemIds }) => [at.getTime(), itemIds]));
+
 /**
  * What the engine needs to check, word or draw a tree. `saved` is the package being shown, if there is one, and
  * `edits` what is about to be saved to it: the forecast is that of the result.
@@ -66,9 +71,11 @@ export function conditionContext(
   saved?: Package,
   edits: Partial<Schedule> = {},
 ): ProblemContext {
-  const context = { people: conditionPeople(people), recipientIds, now };
-  if (!saved?.activatedAt) return context;
+  const draft = { people: conditionPeople(people), recipientIds, now };
+  if (!saved) return draft;
   const schedule = { ...saved, ...edits };
+  const context = { ...draft, planned: isPlanner(schedule) ? itemsByMoment(schedule, people) : undefined };
+  if (!saved.activatedAt) return context;
   const planned = isLive(saved.state)
     ? outcomeOf(saved, { kind: 'edit', schedule }, people, now).changed
     : progressOf(saved);

@@ -75,6 +75,8 @@ export interface ProblemContext {
   people: readonly ConditionPerson[];
   recipientIds: readonly string[];
   now: Instant;
+  /** For a package whose items have days of their own: the ids of those to go at each moment. */
+  planned?: ReadonlyMap<number, string[]>;
   /** Leave it out for a draft: all of a draft is new. */
   saved?: {
     /** The conditions that the active or paused package has now. */

@@ -23,6 +23,8 @@ export interface TimelineSend {
   countdown: string;
   /** The items run out before it, so it is skipped unless more are added. */
   isEmpty: boolean;
+  /** What is planned for this very send. */
+  itemIds?: string[];
   /** "Maya, aged 18: 09:00 Toronto time", then "14:00 for you". */
   clocks: string[];
 }
@@ -108,7 +110,10 @@ export function buildTimeline(tree: ConditionTree, context: WordingContext, what
     sends: shown.map((at, index) => ({
       ...describeSend(at, context),
       position: place(at.getTime()),
-      isEmpty: index >= (context.saved?.sendsLeft ?? Infinity),
+      isEmpty: context.planned
+        ? !context.planned.has(at.getTime())
+        : index >= (context.saved?.sendsLeft ?? Infinity),
+      itemIds: context.planned?.get(at.getTime()),
     })),
     continues: moments.length > shown.length,
     ticks: ticksBetween(start, end, context.reader.timeZone).map(({ label, millis }) => ({

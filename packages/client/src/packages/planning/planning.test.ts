@@ -10,7 +10,7 @@ import {
 } from '@sealpost/conditions';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import type { Package, Person } from '../../vault/contents';
+import type { Item, Package, Person } from '../../vault/contents';
 import { nextSends } from '../outlook';
 import { packageDraftSchema } from '../actions';
 import { renamed, splitByRecipient } from './handover';
@@ -21,10 +21,14 @@ import {
   packagesOf,
   planOfCopy,
   stepsOf,
+  plannerOf,
+  progressWords,
+  shortageOfItems,
   withAnswers,
   withItems,
   withOneEach,
   withPart,
+  withPlanned,
   withRecipients,
   withTemplate,
   type PackagePlan,
@@ -61,6 +65,7 @@ const people = [
   leo,
   person('Ma', { timeZone: 'Asia/Kolkata' }),
   person('Noor', { birthDate: '2001-01-10' }),
+  person('Lola', { birthDate: '--02-11', timeZone: 'Asia/Manila' }),
   person('Ana', { isVerifier: true }),
   person('Raj', { isVerifier: true }),
 ];
@@ -144,6 +149,27 @@ describe('templates', () => {
     expect(firstSends(plan, new Date('2027-01-10T14:00:00Z'))).toEqual(['2028-01-10T14:00:00.000Z']);
   });
 
+  test('a surprise takes a time, can come every year, and needs no birth year', () => {
+    const plan = withAnswers(planFor('birthday', 'Lola'), { time: '00:00' });
+    expect(firstSends(plan)).toEqual(['2027-02-10T16:00:00.000Z']);
+    const [yearly] = made(withAnswers(plan, { everyYear: true }));
+    expect(nextSends(saved({ ...yearly, itemIds: ['letter'] }), peopleById, now, 3)).toHaveLength(3);
+  });
+
+  test('“Every birthday until…” gives each child their own ages and letters, and counts the room they need', () => {
+    const plan = withPlanned(planFor('birthdays', 'Maya', 'Leo'), 'Leo', {
+      itemIds: ['letter'],
+      ties: { letter: 'age-10' },
+    });
+    const planners = made(plan).map((schedule) => ({ schedule }));
+    expect(
+      planners.map(({ schedule }) => progressWords(plannerOf(schedule, undefined, peopleById, now))),
+    ).toEqual(['0 of 15 written', '1 of 15 written']);
+    const shortageAt = (itemCount: number) =>
+      shortageOfItems(planners, { plan: 'free', itemCount, people: peopleById }, now);
+    expect([shortageAt(21), shortageAt(22)]).toEqual([undefined, { needed: 29, room: 28 }]);
+  });
+
   test('“Every month” sends what is new, from the next 1st on the recipient’s clock', () => {
     const plan = planFor('monthly', 'Ma');
     expect(firstSends(plan)).toEqual(['2027-02-01T03:30:00.000Z']);
@@ -217,6 +243,11 @@ describe('a copy for someone else', () => {
     expect(firstSends(plan)).toEqual(['2038-02-27T22:00:00.000Z']);
   });
 
+  test('of a birthday surprise takes their next birthday, whatever the year of the first', () => {
+    const original = saved({ ...made(planFor('birthday', 'Noor'), new Date('2030-06-01'))[0] });
+    expect(firstSends(copyFor(original, 'Lola'))).toEqual(['2027-02-11T01:00:00.000Z']);
+  });
+
   test('keeps the birthday of someone who was never its recipient', () => {
     const original = saved({ recipientIds: ['Ana'], conditionTree: allOf(mayaAt(18)) });
     expect(firstSends(copyFor(original, 'Raj'))).toEqual(['2038-05-17T13:00:00.000Z']);
@@ -230,6 +261,15 @@ describe('a copy for someone else', () => {
 describe('what is asked first', () => {
   const sendNow = (conditionTree: Package['conditionTree']) =>
     beforeSendNow(saved({ conditionTree }), { peopleById, itemsById: new Map() }, now, reader);
+
+  test('a tap beside a repeat names the item that it uses, and is refused when none is left', () => {
+    const queue = saved({ conditionTree: anyOf(monthly, manualCondition()), repeatContents: 'next' });
+    const contents = { peopleById, itemsById: new Map([['letter', { title: 'Year one' } as Item]]) };
+    expect(beforeSendNow(queue, contents, now, reader).question.message).toContain('This uses “Year one”');
+    expect(() => beforeSendNow({ ...queue, sentItemIds: ['letter'] }, contents, now, reader)).toThrow(
+      /already been sent/,
+    );
+  });
 
   test('Send now says that it sends, and to whom', () => {
     expect(sendNow(allOf(manualCondition()))).toMatchObject({

@@ -7,7 +7,15 @@ import {
   sendsAtOnce,
   type Reader,
 } from '@sealpost/conditions';
-import { filledOccasions, isLive, isPlanner, repeats, type Outcome } from '@sealpost/contract';
+import {
+  canRunOut,
+  filledOccasions,
+  isLive,
+  isPlanner,
+  nothingNew,
+  repeats,
+  type Outcome,
+} from '@sealpost/contract';
 import type { Contents, Package, Person } from '../../vault/contents';
 import { birthDatesOf, conditionContext, outcomeOf } from '../outlook';
 import type { PackageDraft } from '../actions';
@@ -148,9 +156,22 @@ export function beforeSendNow(
   const outcome = sendNowEffect(seen.conditionTree, factsOf(context), now);
   const goes = `It goes to ${everyoneIn([seen], people)} straight away`;
 
+  function jumpsTheQueue(itemId?: string | null) {
+    const next = itemsById.get(itemId ?? '');
+    return (
+      next !== undefined &&
+      `This uses “${next.title}”, which was next in line. Each item after it then goes one send earlier.`
+    );
+  }
+
   if (outcome.effect === 'sends') {
-    const question = { title: 'Send it now?', message: `${goes}. ${FINAL}`, confirmLabel: 'Send it' };
-    return { move: 'send', question };
+    const { sentItemIds } = outcomeOf(seen, { kind: 'approve' }, people, now);
+    if (sentItemIds?.length === 0) throw nothingNew(seen);
+    const message = paragraphs(
+      `${goes}. ${FINAL}`,
+      canRunOut(seen) && seen.repeatContents === 'next' && jumpsTheQueue(sentItemIds?.[0]),
+    );
+    return { move: 'send', question: { title: 'Send it now?', message, confirmLabel: 'Send it' } };
   }
   if (outcome.effect === 'waits') {
     const awaited = outcome.awaiting.map((node) => `• ${describeNode(node, context)}`).join('\n');
@@ -170,15 +191,10 @@ export function beforeSendNow(
     );
     return { move: 'send-today', question: { title: 'Send it early?', message, confirmLabel: 'Send today' } };
   }
-  const planned = itemsById.get(usesPlannedItemId ?? '');
   const afterwards = !ends ? 'as one extra send. Its repeats carry on' : 'and will not be sent again';
   const question = {
     title: 'Send today instead of waiting?',
-    message: paragraphs(
-      `${goes}, ${afterwards}. ${FINAL}`,
-      planned !== undefined &&
-        `This uses “${planned.title}”, which was next in line. Each item after it then goes one send earlier.`,
-    ),
+    message: paragraphs(`${goes}, ${afterwards}. ${FINAL}`, jumpsTheQueue(usesPlannedItemId)),
     confirmLabel: 'Send today',
   };
   return { move: 'send-today', question };

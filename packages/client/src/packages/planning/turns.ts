@@ -1,8 +1,8 @@
 // Which item goes when, in a repeat that does not send everything each time.
 import { countOf, factsOf, formatDay, needs, repeatsIn, upcomingDeliveries } from '@sealpost/conditions';
-import { frequencyOf, isPlanner, unsentItems, unsentOccasions, type Schedule } from '@sealpost/contract';
+import { frequencyOf, isPlanner, unsentItems, type Schedule } from '@sealpost/contract';
 import type { Contents, Package } from '../../vault/contents';
-import { birthDatesOf, conditionContext } from '../outlook';
+import { conditionContext, itemsByMoment } from '../outlook';
 
 type People = Contents['peopleById'];
 
@@ -59,6 +59,4 @@ export function howLongItLasts(schedule: Schedule): string | undefined {
 
 /** What a planner sends at this moment. Undefined for any other package. */
 export const plannedFor = (planned: Package, at: Date, people: People): string[] | undefined =>
-  isPlanner(planned)
-    ? unsentOccasions(planned, birthDatesOf(people)).find((one) => one.at.getTime() === at.getTime())?.itemIds
-    : undefined;
+  isPlanner(planned) ? itemsByMoment(planned, people).get(at.getTime()) : undefined;

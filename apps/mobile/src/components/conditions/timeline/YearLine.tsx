@@ -1,3 +1,4 @@
+import { titlesOf } from '@sealpost/client';
 import {
   buildTimeline,
   canSendAgain,
@@ -11,6 +12,7 @@ import {
 import { useState } from 'react';
 import { Button, Card, Column, Divider, Inline, StateChip, Text } from '@/components/kit';
 import { useConditionContext } from '@/hooks/useConditionContext';
+import { useContents } from '@/hooks/useContents';
 import type { PlanProps } from '../plan';
 import { Line } from './Line';
 import { WhatIfs } from './WhatIfs';
@@ -18,6 +20,7 @@ import { WhatIfs } from './WhatIfs';
 const SHOWN_AT_FIRST = 3;
 
 function SendRow({ send, isNext, isPaused }: { send: TimelineSend; isNext: boolean; isPaused: boolean }) {
+  const items = useContents(({ itemsById }) => itemsById);
   const label = send.isEmpty ? 'Nothing to send yet' : isPaused ? 'Only if you resume' : send.countdown;
   return (
     <Column role="listitem" gap="xs">
@@ -25,6 +28,7 @@ function SendRow({ send, isNext, isPaused }: { send: TimelineSend; isNext: boole
         <Text variant="strong">{send.day}</Text>
         <StateChip label={label} tone={isNext && label === send.countdown ? 'primary' : 'neutral'} />
       </Inline>
+      {send.itemIds && <Text variant="label">{titlesOf(send.itemIds, items)}</Text>}
       <Text variant="small" colour="muted">
         {send.clocks.join('\n')}
       </Text>
