@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { confirmDiscard, reportFailure, Sheet } from '@/components/kit';
+import { confirmDiscard, Sheet } from '@/components/kit';
 import { useVault } from '@/hooks/useVault';
 import { useDrafts } from '@/store/drafts';
 import { uploads } from '@/store/items/uploads';
 import { draftKeyOf } from './messageDrafts';
+import { useCanAdd } from './useCanAdd';
 import { useMessageForm } from './useMessageForm';
 
 interface LetterSheetProps {
@@ -21,21 +22,11 @@ interface LetterSheetProps {
 
 export const hasLetterAt = (place: string) => useDrafts.getState()[draftKeyOf(place)] !== undefined;
 
-/** Says whether the plan has room for a letter, and offers a larger one if not, before anything is typed. */
-export function useRoomForLetter() {
-  const vault = useVault();
-  return () => {
-    const lack = uploads.lackOfRoomFor(vault.contents, [0]);
-    if (lack) reportFailure(lack);
-    return !lack;
-  };
-}
-
 /** Whether the sheet for a place is open. It reopens by itself if a lock cut the letter short. */
 export function useWriting(place: string) {
-  const hasRoom = useRoomForLetter();
+  const canAdd = useCanAdd();
   const [writing, setWriting] = useState(() => hasLetterAt(place));
-  return { writing, start: () => setWriting(hasRoom()), stop: () => setWriting(false) };
+  return { writing, start: () => setWriting(canAdd()), stop: () => setWriting(false) };
 }
 
 /** Writes a new message in place. */

@@ -1,4 +1,5 @@
 export { describeItem, itemLook } from './itemLook';
 export { ItemPicker } from './ItemPicker';
-export { LetterSheet, useRoomForLetter, useWriting } from './LetterSheet';
+export { LetterSheet, useWriting } from './LetterSheet';
 export { UploadProgress } from './UploadProgress';
+export { useCanAdd } from './useCanAdd';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { Loading, MenuSheet, reportFailure, toast } from '@/components/kit';
+import { Loading, MenuSheet, toast } from '@/components/kit';
 import { useVault } from '@/hooks/useVault';
-import { pageProblem } from '@/services/items/pageProblem';
 import { pickDocuments, pickMedia } from '@/services/items/picker';
 import { uploads } from '@/store/items/uploads';
+import { useCanAdd } from './useCanAdd';
 
 // The screen may be gone when the picker returns, so its files go to a store.
 const choose = (pick: typeof pickMedia, accountId: string) =>
@@ -14,6 +14,7 @@ const choose = (pick: typeof pickMedia, accountId: string) =>
 /** The ways to add an item. `open` shows the upgrade prompt instead when the plan has no room for one. */
 export function useAddMenu(onWrite: () => void) {
   const vault = useVault();
+  const canAdd = useCanAdd();
   const [visible, setVisible] = useState(false);
 
   // A phone's picker closes first, and then takes its time over a large file or one in the cloud.
@@ -25,12 +26,7 @@ export function useAddMenu(onWrite: () => void) {
     setFetching(false);
   }
 
-  function open() {
-    const lack = uploads.lackOfRoomFor(vault.contents, [0]);
-    if (pageProblem) toast.error(pageProblem);
-    else if (lack) reportFailure(lack);
-    else setVisible(true);
-  }
+  const open = () => setVisible(canAdd());
 
   const menu = (
     <MenuSheet

@@ -21,9 +21,6 @@ import {
   packagesOf,
   planOfCopy,
   stepsOf,
-  plannerOf,
-  progressWords,
-  shortageOfItems,
   withAnswers,
   withItems,
   withOneEach,
@@ -33,6 +30,7 @@ import {
   withTemplate,
   type PackagePlan,
 } from './plan';
+import { plannerOf, progressWords, shortageOfItems } from './planner';
 import {
   beforeDeleting,
   beforePausing,

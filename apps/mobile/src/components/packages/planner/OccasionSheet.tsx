@@ -1,7 +1,7 @@
 import { occasionName, promptFor, suggestedTitleFor, type Item, type PlannerRow } from '@sealpost/client';
 import { formatDate } from '@sealpost/conditions';
 import * as z from 'zod';
-import { ItemPicker, LetterSheet, useRoomForLetter } from '@/components/items';
+import { ItemPicker, LetterSheet, useCanAdd } from '@/components/items';
 import { Button, Column, Notice, Row, Sheet, Text } from '@/components/kit';
 import { OccasionChoice } from './OccasionChoice';
 import { PlannedItems } from './PlannedItems';
@@ -25,7 +25,7 @@ interface OccasionSheetProps extends PlannerEditing {
 
 export function OccasionSheet({ task, rows, name, onTask, ...editing }: OccasionSheetProps) {
   const { packageId, schedule, saved, onAdd, onRemove } = editing;
-  const hasRoom = useRoomForLetter();
+  const canAdd = useCanAdd();
   const close = () => onTask(undefined);
 
   if (task.view === 'move') {
@@ -111,7 +111,7 @@ export function OccasionSheet({ task, rows, name, onTask, ...editing }: Occasion
           <Row
             icon="create-outline"
             title="Write a letter"
-            onPress={() => hasRoom() && onTask({ view: 'letter', key })}
+            onPress={() => canAdd() && onTask({ view: 'letter', key })}
           />
         )}
         {row.isOpen && <Row icon="add" title="Add a photo, video or file" onPress={pick} />}

@@ -2,7 +2,7 @@ import { occasionName, ROWS_AHEAD, type PlannerRow } from '@sealpost/client';
 import { NEEDS_PLANNED_REPEAT, plannedRepeat } from '@sealpost/contract';
 import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useRoomForLetter } from '@/components/items';
+import { useCanAdd } from '@/components/items';
 import { Button, Card, Column, Notice, SectionHeading, Text, useDraft } from '@/components/kit';
 import { useContents } from '@/hooks/useContents';
 import type { PlannerEditing } from './editing';
@@ -30,7 +30,7 @@ function encouragement(written: number, left: number, day: string): string {
 export function Planner({ waitingIds = [], children, ...editing }: PlannerProps) {
   const { packageId, schedule, saved, onRemove } = editing;
   const people = useContents(({ peopleById }) => peopleById);
-  const hasRoom = useRoomForLetter();
+  const canAdd = useCanAdd();
   const focused = useIsFocused();
   const [rowsAhead, setRowsAhead] = useState(ROWS_AHEAD);
   const planner = usePlanner(schedule, saved, rowsAhead);
@@ -44,7 +44,7 @@ export function Planner({ waitingIds = [], children, ...editing }: PlannerProps)
 
   function open({ key, standing }: PlannerRow) {
     // A full vault can still give a day something that it already holds.
-    setTask({ view: standing === 'empty' && hasRoom() ? 'letter' : 'contents', key });
+    setTask({ view: standing === 'empty' && canAdd() ? 'letter' : 'contents', key });
   }
 
   const repeat = plannedRepeat(schedule.conditionTree);
