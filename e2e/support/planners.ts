@@ -1,6 +1,6 @@
 import type { Item, PackageDraft, Person } from '@sealpost/client';
 import { allOf, birthdaysCondition, type ConditionNode } from '@sealpost/conditions';
-import { deliveries, snapshotItems } from '@sealpost/server/features/deliveries/tables';
+import { deliveries, deliveryWraps, snapshotItems } from '@sealpost/server/features/deliveries/tables';
 import { eq } from 'drizzle-orm';
 import type { Owner } from './owner';
 import type { World } from './world';
@@ -37,7 +37,8 @@ export async function sendsOf(world: World, { vault }: Owner, ...packages: { id:
   const rows = await world.context.db
     .select({ delivery: deliveries, versionId: snapshotItems.versionId })
     .from(deliveries)
-    .innerJoin(snapshotItems, eq(snapshotItems.snapshotId, deliveries.snapshotId))
+    .innerJoin(deliveryWraps, eq(deliveryWraps.id, deliveries.id))
+    .innerJoin(snapshotItems, eq(snapshotItems.snapshotId, deliveryWraps.snapshotId))
     .orderBy(deliveries.createdAt, deliveries.occurrence, snapshotItems.position);
   const lines = new Map<string, string>();
   for (const { delivery, versionId } of rows) {

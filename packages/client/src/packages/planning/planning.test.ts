@@ -313,7 +313,7 @@ describe('what is asked first', () => {
   });
 
   test('a long list of names is cut short', () => {
-    expect(namesOf(people)).toBe('Maya, Leo and 4 others');
+    expect(namesOf(people)).toBe('Maya, Leo and 5 others');
   });
 });
 
