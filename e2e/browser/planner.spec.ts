@@ -58,7 +58,7 @@ test('a letter written offline in an active planner joins it once it has uploade
   const { planner } = await planFor(owner, lily, [5], [birthdaysOf(lily, 5, 21)]);
   await signIn(page, owner, `/package/${planner.id}/planner`);
   await writeFor(page, 6, 'Six!');
-  await expect(button(page, 'Age 6, 6 September 2028. You are 6')).toBeVisible();
+  await expect(button(page, 'Age 6, 6 September 2028 You are 6')).toBeVisible();
   await page.context().setOffline(true);
   await writeFor(page, 8, 'Eight!');
   await expect(button(page, /^Age 8,/)).toContainText('Not in the plan yet');

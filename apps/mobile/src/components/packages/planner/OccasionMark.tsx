@@ -22,13 +22,13 @@ export function useStandingColours() {
   } satisfies Record<PlannerRow['standing'], unknown>;
 }
 
-/** A ring that fills once its day has something. The row beside it says the same in words. */
-export function OccasionMark({ row }: { row: PlannerRow }) {
+/** A ring that fills once its day has something. Without a `label` it is only decoration. */
+export function OccasionMark({ row, label }: { row: PlannerRow; label?: string }) {
   const { ground, edge, ink } = useStandingColours()[row.standing];
   const mark = markOf(row);
   return (
     <View
-      aria-hidden
+      {...(label ? { role: 'img', 'aria-label': label } : { 'aria-hidden': true })}
       style={[
         styles.ring,
         row.standing === 'empty' && styles.dashed,

@@ -34,12 +34,11 @@ export function OccasionRow({ row, isNext, isWaiting, onPress }: OccasionRowProp
   const outcome = outcomeOf(row);
   const day = formatDate(date) + (isNext ? ` · ${formatCountdown(row.at, now)}` : '');
   const named = age === undefined ? day : `${occasionName(row)}, ${day}`;
-  const state =
-    outcome?.text ?? (isWaiting ? 'Not in the plan yet' : standing === 'empty' && 'Not written yet');
+  const state = outcome?.text ?? (isWaiting ? 'Not in the plan yet' : undefined);
 
   const body = (
     <>
-      {!crowded && <OccasionMark row={row} />}
+      {!crowded && <OccasionMark row={row} label={age === undefined ? undefined : `${occasionName(row)},`} />}
       <View style={styles.words}>
         <Text variant="small" colour="muted">
           {crowded ? named : day}
@@ -47,7 +46,7 @@ export function OccasionRow({ row, isNext, isWaiting, onPress }: OccasionRowProp
         <Text variant={holds ? 'strong' : 'body'} colour={standing === 'skipped' ? 'muted' : 'text'}>
           {line}
         </Text>
-        {(outcome || isWaiting) && (
+        {state && (
           <Text variant="label" colour={outcome?.colour ?? 'muted'}>
             {state}
           </Text>
@@ -58,22 +57,14 @@ export function OccasionRow({ row, isNext, isWaiting, onPress }: OccasionRowProp
       </View>
     </>
   );
-  if (standing === 'skipped') {
-    return (
-      <View style={styles.row} accessible role="group" aria-label={`${named}. ${line}`}>
-        {body}
-      </View>
-    );
-  }
+  if (standing === 'skipped') return <View style={styles.row}>{body}</View>;
   return (
-    <Tappable
-      aria-label={[named, state, line].filter(Boolean).join('. ')}
-      onPress={onPress}
-      style={styles.row}
-    >
+    <Tappable onPress={onPress} style={styles.row}>
       {body}
       {standing === 'empty' ? (
-        <Icon name="create-outline" size={22} colour="primary" />
+        <View role="img" aria-label="Not written yet">
+          <Icon name="create-outline" size={22} colour="primary" />
+        </View>
       ) : (
         <Icon name="chevron-forward" size={18} colour="muted" />
       )}
