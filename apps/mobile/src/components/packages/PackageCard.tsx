@@ -36,7 +36,7 @@ export const PackageCard = memo(function PackageCard({ planned }: { planned: Pac
           </Text>
           <Text variant="small" colour="muted" numberOfLines={lines}>
             {isPlanner(planned) ? <WrittenCount planned={planned} /> : countsOf(planned)}
-            {recipients.length > 0 && `: ${namesOf(recipients)}`}
+            {recipients.length > 0 && `${isPlanner(planned) ? ' for' : ':'} ${namesOf(recipients)}`}
           </Text>
         </View>
       </View>

@@ -81,10 +81,7 @@ export function PackageDetail({ planned }: { planned: Package }) {
           </Column>
 
           <Column>
-            <SectionHeading
-              title={isPlanner(planned) ? 'With each send' : 'Inside'}
-              action={edit('Edit contents', 'edit')}
-            />
+            <SectionHeading title="Inside" action={edit('Edit contents', 'edit')} />
             <PackageContents planned={planned} />
           </Column>
 

@@ -6,7 +6,7 @@ import { Icon, space, Tappable, Text } from '@/components/kit';
 import { useCrowded } from '@/hooks/useCrowded';
 import { useItems } from '@/hooks/useItems';
 import { useNow } from '@/hooks/useNow';
-import { OccasionMark } from './OccasionMark';
+import { OccasionMark, useStandingColours } from './OccasionMark';
 
 interface OccasionRowProps {
   row: PlannerRow;
@@ -18,8 +18,8 @@ interface OccasionRowProps {
 }
 
 function outcomeOf({ standing, isOpen }: PlannerRow) {
-  if (standing === 'sent') return { text: isOpen ? 'Already sent' : 'Sent', colour: 'success' } as const;
-  return standing === 'missed' ? ({ text: 'Not sent', colour: 'error' } as const) : undefined;
+  if (standing === 'sent') return isOpen ? 'Already sent' : 'Sent';
+  return standing === 'missed' ? 'Not sent' : undefined;
 }
 
 export function OccasionRow({ row, isNext, isWaiting, onPress }: OccasionRowProps) {
@@ -27,6 +27,7 @@ export function OccasionRow({ row, isNext, isWaiting, onPress }: OccasionRowProp
   const now = useNow();
   const crowded = useCrowded();
   const { standing, itemIds, date, age } = row;
+  const { ink } = useStandingColours()[standing];
   const [first, ...others] = itemIds.flatMap((id) => itemsById.get(id) ?? []);
   const holds =
     first && first.title + (others.length > 0 ? ` and ${countOf(others.length, 'more item')}` : '');
@@ -34,7 +35,7 @@ export function OccasionRow({ row, isNext, isWaiting, onPress }: OccasionRowProp
   const outcome = outcomeOf(row);
   const day = formatDate(date) + (isNext ? ` · ${formatCountdown(row.at, now)}` : '');
   const named = age === undefined ? day : `${occasionName(row)}, ${day}`;
-  const state = outcome?.text ?? (isWaiting ? 'Not in the plan yet' : undefined);
+  const state = outcome ?? (isWaiting ? 'Not in the plan yet' : undefined);
 
   const body = (
     <>
@@ -47,7 +48,7 @@ export function OccasionRow({ row, isNext, isWaiting, onPress }: OccasionRowProp
           {line}
         </Text>
         {state && (
-          <Text variant="label" colour={outcome?.colour ?? 'muted'}>
+          <Text variant="label" colour="muted" style={outcome && { color: ink }}>
             {state}
           </Text>
         )}
