@@ -101,10 +101,12 @@ export async function startPlayer(world: World, { plans }: Sequence, history: Hi
     );
   }
 
+  /** False for someone with no link: a new address is not invited for a package that has gone. */
   async function answer(verifier: number, given: Parameters<typeof answerBody>[0]) {
     const admitted = await admit(world, people[verifier] ?? ana);
     await admitted?.page.answer(admitted.pass, answerBody(given));
     since.answered[verifier] = world.clock.now().getTime();
+    return admitted !== undefined;
   }
 
   async function cancelByLink() {
@@ -152,8 +154,8 @@ export async function startPlayer(world: World, { plans }: Sequence, history: Hi
       await answer(verifier, 'died');
       for (const model of models) model.confirm(verifier, now);
     } else if (kind === 'withdraw' || kind === 'deny') {
-      await answer(verifier, kind === 'deny' ? 'not_true' : 'none');
-      for (const model of models) model.withdraw(verifier);
+      if (await answer(verifier, kind === 'deny' ? 'not_true' : 'none'))
+        for (const model of models) model.withdraw(verifier);
     } else if (kind === 'cancel in the app') {
       await vault.account.cancelDeathReports();
       for (const model of models) model.cancel();
