@@ -4,7 +4,7 @@ import { Card, Choice, Column, SectionHeading } from '@/components/kit';
 export const REPEAT_WORDS: Record<RepeatContents, { label: string; hint: string }> = {
   everything: {
     label: 'Everything',
-    hint: 'The whole package goes again each time, with anything you have added.',
+    hint: 'They get the whole package each time, with anything you have added.',
   },
   new: { label: 'Only what is new', hint: 'Each send holds what you added since the last one.' },
   next: { label: 'The next item', hint: 'Each send holds one item, in order, such as a letter a year.' },

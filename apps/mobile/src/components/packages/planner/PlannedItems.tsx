@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeItem, itemLook, UploadProgress } from '@/components/items';
 import { Card, IconButton, Row, space, StateChip } from '@/components/kit';
+import { useCrowded } from '@/hooks/useCrowded';
 import { useItems } from '@/hooks/useItems';
 
 interface PlannedItemsProps {
@@ -18,6 +19,7 @@ interface PlannedItemsProps {
 /** Some of a planner's items. Each opens, and one that has not been sent can be moved or taken out. */
 export function PlannedItems({ itemIds, sentItemIds, changes, onLeave, children }: PlannedItemsProps) {
   const { itemsById } = useItems();
+  const crowded = useCrowded();
   return (
     <Card rows>
       {itemIds
@@ -40,7 +42,7 @@ export function PlannedItems({ itemIds, sentItemIds, changes, onLeave, children 
               action={
                 changes &&
                 !isSent && (
-                  <View style={styles.controls}>
+                  <View style={[styles.controls, crowded && styles.stacked]}>
                     <IconButton
                       icon="calendar-outline"
                       colour="primary"
@@ -66,4 +68,7 @@ export function PlannedItems({ itemIds, sentItemIds, changes, onLeave, children 
   );
 }
 
-const styles = StyleSheet.create({ controls: { flexDirection: 'row', marginRight: -space.md } });
+const styles = StyleSheet.create({
+  controls: { flexDirection: 'row', marginRight: -space.md },
+  stacked: { flexDirection: 'column' },
+});

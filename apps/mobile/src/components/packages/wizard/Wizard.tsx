@@ -38,7 +38,7 @@ function wordsFor(step: PlanStep, plan: PackagePlan, count: number): { title: st
       if (plan.template === 'birthdays' && !plan.source)
         return {
           title: 'A letter for each birthday',
-          message: 'Write one now. The rest can follow after you activate.',
+          message: `Write one${count > 1 ? ' for each of them' : ''} now. The rest can follow after you activate.`,
         };
       return {
         title: 'What goes inside?',
