@@ -2,12 +2,13 @@ import type { Addition } from '@sealpost/client';
 import { useEffect, useMemo } from 'react';
 import { ADDITIONS_KEY, additionsIn, watchAdditions } from '@/store/additions';
 import { useDrafts } from '@/store/drafts';
+import { reportFailure } from './useAction';
 import { useItems } from './useItems';
 import { useVault } from './useVault';
 
 export function useAdditionsWatch() {
   const vault = useVault();
-  useEffect(() => watchAdditions(vault), [vault]);
+  useEffect(() => watchAdditions(vault, reportFailure), [vault]);
 }
 
 /** The additions that the server does not have yet, without any whose upload was cancelled. */

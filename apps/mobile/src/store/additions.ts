@@ -3,7 +3,6 @@ import { savePackageEdit, Unreachable, withAdditions, type Addition, type OpenVa
 import { canMove, isRefusal } from '@sealpost/contract';
 import * as z from 'zod';
 import { create } from 'zustand';
-import { describeFailure, reportFailure } from '@/hooks/useAction';
 import { useConnection } from './connection';
 import { useDrafts } from './drafts';
 import { asking, toast } from './prompts';
@@ -24,7 +23,7 @@ const waiting = () => additionsIn(useDrafts.getState()[ADDITIONS_KEY]);
 const keep = (all: Waiting[]) => useDrafts.setState({ [ADDITIONS_KEY]: all.length > 0 ? all : undefined });
 
 /** Why a package refused its additions, by package id. They are not tried again until the owner asks. */
-export const useRefusedAdditions = create<Record<string, string | undefined>>(() => ({}));
+export const useRefusedAdditions = create<Record<string, unknown>>(() => ({}));
 onLock(() => useRefusedAdditions.setState({}, true));
 
 export const retryAdditions = (packageId: string) => useRefusedAdditions.setState({ [packageId]: undefined });
@@ -49,8 +48,15 @@ async function save(vault: OpenVault, packageId: string, additions: Addition[]) 
   await savePackageEdit(asking(vault), seen, withAdditions(seen, additions));
 }
 
+type Report = (failure: unknown) => void;
+
 /** Says whether the server could be reached. */
-async function apply(vault: OpenVault, packageId: string, additions: Waiting[]): Promise<boolean> {
+async function apply(
+  vault: OpenVault,
+  packageId: string,
+  additions: Waiting[],
+  report: Report,
+): Promise<boolean> {
   try {
     await save(vault, packageId, additions).catch(async (failure: unknown) => {
       if (!isRefusal(failure, 'stale')) throw failure;
@@ -61,8 +67,8 @@ async function apply(vault: OpenVault, packageId: string, additions: Waiting[]):
     if (isOpen(vault)) keep(waiting().filter((one) => !done.has(JSON.stringify(one))));
   } catch (failure) {
     if (failure instanceof Unreachable || !isOpen(vault)) return false;
-    useRefusedAdditions.setState({ [packageId]: describeFailure(failure) });
-    reportFailure(failure);
+    useRefusedAdditions.setState({ [packageId]: failure });
+    report(failure);
   }
   return true;
 }
@@ -76,14 +82,14 @@ function nextReady({ contents }: OpenVault): Waiting[] {
 }
 
 /** Puts each addition in its package as soon as it can be. Gives a function that stops this. */
-export function watchAdditions(vault: OpenVault): () => void {
+export function watchAdditions(vault: OpenVault, report: Report): () => void {
   let isBusy = false;
   async function work() {
     if (isBusy) return;
     isBusy = true;
     while (isOpen(vault) && useConnection.getState().online) {
       const additions = nextReady(vault);
-      if (!additions[0] || !(await apply(vault, additions[0].packageId, additions))) break;
+      if (!additions[0] || !(await apply(vault, additions[0].packageId, additions, report))) break;
     }
     isBusy = false;
   }
