@@ -1,4 +1,4 @@
-import { requestVerifierLinks, visitVerifier } from '@sealpost/client/recipient';
+import { requestVerifierLinks, visitTrusted } from '@sealpost/client/recipient';
 import { describe, expect, test } from '../support/api-test';
 import { addressOf, refusal } from '../support/sending';
 import { answerAs } from '../support/verifiers';
@@ -46,12 +46,12 @@ describe('a verifier’s invitation', () => {
     const will = await leave();
     const link = await world.linkTo(addressOf(ana), 'v');
     await world.advanceBy(6 * 365 * DAY);
-    expect(await visitVerifier(link)).toMatchObject({
+    expect(await visitTrusted(link)).toMatchObject({
       senderName: 'Elena Rossi',
       maskedAddress: 'a•••@example.com',
     });
     await (await owner.signInAgain()).packages.remove(will);
-    await expect(visitVerifier(link)).rejects.toMatchObject(refusal('link_invalid'));
+    await expect(visitTrusted(link)).rejects.toMatchObject(refusal('link_invalid'));
   });
 
   test('is mailed again on request, a few times a day, with the same reply for any address', async ({

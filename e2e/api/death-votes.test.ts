@@ -1,4 +1,4 @@
-import { visitVerifier } from '@sealpost/client/recipient';
+import { visitTrusted } from '@sealpost/client/recipient';
 import { allOf, conditionsOfKind, updateCondition } from '@sealpost/conditions';
 import { routes } from '@sealpost/contract';
 import { createApi } from '@sealpost/client';
@@ -177,7 +177,7 @@ describe('answers', () => {
       await world.linkTo(addressOf(ana), 'v'),
       await world.linkTo(addressOf(raj), 'v'),
     ];
-    const visit = await visitVerifier(anasLink);
+    const visit = await visitTrusted(anasLink);
     const pass = await visit.enterCode(await world.codeAfter(addressOf(ana), visit.requestCode));
     const answer = (link: string, typed: string) =>
       createApi({ baseUrl: world.url, token: pass }).call(routes.answerAsVerifier, {

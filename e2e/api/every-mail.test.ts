@@ -6,13 +6,13 @@ import {
   visitAliveLink,
   visitDelivery,
   visitStopLink,
-  visitVerifier,
+  visitTrusted,
 } from '@sealpost/client/recipient';
 import { allOf } from '@sealpost/conditions';
 import { invite } from '@sealpost/server/features/accounts/invitations';
 import { SECURITY_EVENTS } from '@sealpost/server/features/accounts/security-mail';
 import { itemVersions } from '@sealpost/server/features/items/tables';
-import { OCCASIONS } from '@sealpost/server/platform/mail/courier';
+import { type DeputyNews, OCCASIONS } from '@sealpost/server/platform/mail/courier';
 import { lanes, mailKindNames } from '@sealpost/server/platform/outbox/outbox';
 import { eraseAccount } from '@sealpost/server/workflows/accounts/erase';
 import { randomUUID } from 'node:crypto';
@@ -26,11 +26,14 @@ import { addressOf, every, newestDelivery, on } from '../support/sending';
 import { startSmtpSink } from '../support/smtp-sink';
 import { addFamily, answerAs, confirmAs } from '../support/verifiers';
 import { DAY, HOUR, startWorld } from '../support/world';
+import { admitDeputy, giveAddress } from '../support/deputies';
 
 interface QueuedLetter {
   kind: string;
   messageId: string;
   data: { event?: string };
+  /** In place of the rest, in mail to a deputy. */
+  topic?: { kind: string };
 }
 type Scene = Awaited<ReturnType<typeof startScene>>;
 type Step = (scene: Scene) => Promise<unknown>;
@@ -102,6 +105,43 @@ const DEATH: Step[] = [
   ({ world, family }) => answerAs(world, family.raj, 'none'),
 ];
 
+const DEPUTY_NEWS: DeputyNews['kind'][] = [
+  'named',
+  'link',
+  'coming',
+  'trouble',
+  'yearly',
+  'change',
+  'stopped',
+  'offered',
+];
+
+const DEPUTIES: Step[] = [
+  async ({ owner, family, sink }) => {
+    sink.answers.set(addressOf(family.maya), 550);
+    await owner.vault.deputies.name(family.maya, family.raj);
+    const conditionTree = allOf(every('yearly', '2027-01-18'));
+    await owner.activatePackage({ recipientIds: [family.maya.id], conditionTree });
+    await family.leave();
+  },
+  ({ world, family }) => requestVerifierLinks(world.url, addressOf(family.raj)),
+  ({ world }) => world.advanceBy(16 * DAY),
+  async ({ world, family }) => {
+    const { change } = await giveAddress(world, addressOf(family.raj), 'Maya', 'maya@example.org');
+    const deputy = await admitDeputy(world, addressOf(family.raj));
+    await deputy.stop(change?.id ?? '');
+    await deputy.visit.accept(deputy.pass, { answer: 'declined', roles: ['deputy', 'verifier'] });
+    const [appointment] = (await deputy.read()).appointments;
+    await deputy.moveRole(appointment, { address: 'nina@example.org', forAnother: true });
+  },
+  ({ world }) => world.advanceBy(7 * DAY),
+  async ({ world }) => {
+    const successor = await admitDeputy(world, 'nina@example.org');
+    await successor.takeOver((await successor.read()).offers[0].changeId);
+  },
+  ({ world }) => world.outageUntil('2028-02-10T00:00:00Z'),
+];
+
 const ACCOUNT: Step[] = [
   ({ world }) => invite(world.context, 'guest@example.com'),
   async ({ world, owner: { email } }) => {
@@ -125,7 +165,7 @@ const ACCOUNT: Step[] = [
 ];
 
 /** What each page does first with the address that it finds itself at. */
-const VISITS = { r: visitDelivery, v: visitVerifier, alive: visitAliveLink, stop: visitStopLink };
+const VISITS = { r: visitDelivery, v: visitTrusted, alive: visitAliveLink, stop: visitStopLink };
 
 async function startScene() {
   const [sink, gateway] = [await startSmtpSink(), await startLinkGateway()];
@@ -159,6 +199,7 @@ async function startScene() {
     const id = /^<(.*)@/.exec(messageId)?.[1] ?? '';
     const letters = queued.mock.calls.flatMap(([, , batch]) => batch as QueuedLetter[]);
     const letter = letters.find((one) => one.messageId === id);
+    if (letter?.topic) return [letter.topic.kind];
     return letter
       ? [letter.kind, letter.data.event ?? letter.kind]
       : [id.replace(/.*\./, '').replace('-', '_')];
@@ -210,7 +251,7 @@ async function startScene() {
 
 test('every kind of mail gets through a mail server, and its links through a gateway', async () => {
   const arrived = new Set<string>();
-  for (const story of [DELIVERIES, PLANNER, DEATH, ACCOUNT]) {
+  for (const story of [DELIVERIES, PLANNER, DEATH, DEPUTIES, ACCOUNT]) {
     const scene = await startScene();
     for (const step of story) {
       await step(scene);
@@ -218,7 +259,9 @@ test('every kind of mail gets through a mail server, and its links through a gat
     }
   }
   // outbox.test.ts declares that one, and may have run in this worker.
-  const kinds = [...mailKindNames(), ...OCCASIONS, ...SECURITY_EVENTS].filter((kind) => kind !== 'hello');
+  const kinds = [...mailKindNames(), ...OCCASIONS, ...DEPUTY_NEWS, ...SECURITY_EVENTS].filter(
+    (kind) => kind !== 'hello',
+  );
   expect(
     kinds.filter((kind) => !arrived.has(kind)),
     'No story causes these',

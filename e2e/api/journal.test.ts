@@ -6,12 +6,13 @@ import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
 import { expect, test } from '../support/api-test';
 import { filesUnder } from '../support/damage';
+import { giveAddress } from '../support/deputies';
 import { sendLetterAndPhoto } from '../support/installation';
 import { backupOf, newFolder, said } from '../support/operator';
 import { nodePlatform } from '../support/platform';
 import { addressOf, every, newestDelivery, on, scheduleFor, sentToAna } from '../support/sending';
 import { addFamily, answerAs, confirmAs, subjectsFor } from '../support/verifiers';
-import { startWorld, type World } from '../support/world';
+import { DAY, startWorld, type World } from '../support/world';
 
 const FEBRUARY = allOf(on('2027-02-01'));
 const journalOf = ({ context }: World) => join(context.settings.dataDir, 'journal');
@@ -190,4 +191,29 @@ test('the journal keeps nothing of an erased account but its id', async ({ world
   await owner.vault.account.remove();
   expect((await written()).match(/"kind":"\w+"/g)).toEqual(['"kind":"account_erased"']);
   expect(await written()).not.toMatch('@');
+});
+
+test('a deputy who was removed, and a change that was stopped or undone, stay so', async ({ world }) => {
+  const owner = await world.newOwner({ plan: 'professional' });
+  const { deputies } = owner.vault;
+  const raj = await owner.addPerson('Raj');
+  const names = ['Undone', 'Removed', 'Stopped', 'Kept'];
+  for (const name of names) {
+    const ward = await deputies.name(await owner.addPerson(name), raj);
+    await owner.activatePackage({ recipientIds: [ward.id], conditionTree: allOf(on('2027-04-20')) });
+    await giveAddress(world, addressOf(raj), name, `${name.toLowerCase()}@example.org`);
+    if (name === 'Undone') await world.advanceBy(8 * DAY);
+  }
+  const backup = await backupOf(world);
+  await owner.vault.refresh();
+  const [undone, removed, stopped] = names.map((name) =>
+    owner.vault.contents.people.find((one) => one.name === name),
+  );
+  await deputies.undo(undone);
+  await deputies.remove(removed, removed.deputies[0]);
+  await deputies.stop(stopped, stopped.addressChanges[0]);
+
+  expect(await reachedAfterRelease(await restoredBeside(world, backup))).toEqual(
+    ['kept@example.org', ...[undone, removed, stopped].map(addressOf)].sort(),
+  );
 });

@@ -3,6 +3,7 @@ import { pathOf, type Route, type routes } from '@sealpost/contract';
 import { randomUUID } from 'node:crypto';
 import type { Owner } from './owner';
 import type { World } from './world';
+import { giveAddress } from './deputies';
 
 export interface SampleRequest {
   params?: Record<string, string>;
@@ -27,6 +28,11 @@ export async function sampleRequests(
     new URL(await world.linkTo(address, kind)).pathname.split('/')[2] ?? '';
   const link = { params: { token: await tokenOf('r') } };
   const verifier = { params: { token: await tokenOf('v') } };
+  const ward = await owner.vault.deputies.name(await owner.addPerson('Lily'), person);
+  const deputyId = ward.deputies?.[0]?.id ?? '';
+  const changeId = (await giveAddress(world, address, 'Lily', 'lily@example.org')).change?.id ?? '';
+  await world.settle();
+  await owner.vault.refresh();
   const guessed = { params: { token: randomUUID() } };
   const [delivery] = (await owner.vault.deliveries.list()).deliveries;
 
@@ -123,6 +129,19 @@ export async function sampleRequests(
     getVerifierStatus: verifier,
     answerAsVerifier: { ...verifier, body: { answer: 'died', typed: 'I confirm' } },
     requestVerifierLinks: { body: { email: 'someone@example.com' } },
+    getTrustedPage: verifier,
+    answerAsTrusted: { ...verifier, body: { answer: 'declined', roles: ['verifier'] } },
+    removeDeputy: { params: { id: ward.id, deputyId } },
+    resealDeputy: { params: { id: deputyId }, body: { courierKeyId: active.courierKeyId, envelope: sealed } },
+    stopAddressChange: { params: { id: changeId } },
+    getDeputyPage: verifier,
+    askForAddressChange: {
+      ...verifier,
+      body: { deputyId, subjectId: ward.id, epoch: 0, counter: 1, address, forAnother: false, proof: 'AA' },
+    },
+    stopChangeAsDeputy: { params: { ...verifier.params, changeId } },
+    acceptDeputyOffer: { ...verifier, body: { changeId } },
+    resendAsDeputy: { ...verifier, body: { deliveryId: (delivery ?? item).id } },
     getAliveLink: guessed,
     cancelByAliveLink: guessed,
     revokeByAliveLink: guessed,

@@ -1,5 +1,5 @@
 import type { Person } from '@sealpost/client';
-import { visitVerifier } from '@sealpost/client/recipient';
+import { visitTrusted } from '@sealpost/client/recipient';
 import { allOf, deathCondition, type ConditionNode, type ConditionTree } from '@sealpost/conditions';
 import { DEATH_CONFIRMATION, type VerifierStatus } from '@sealpost/contract';
 import type { Inbox } from './mail';
@@ -13,7 +13,7 @@ export const answerBody = (answer: Answer) =>
 /** Follows a verifier's newest link and gets past its emailed code. */
 export async function admitVerifier(mail: Inbox, { email }: Pick<Person, 'email'>) {
   const address = email ?? '';
-  const visit = await visitVerifier(await mail.linkTo(address, 'v'));
+  const visit = await visitTrusted(await mail.linkTo(address, 'v'));
   const pass = await visit.enterCode(await mail.codeAfter(address, visit.requestCode));
   return {
     status: () => visit.status(pass),

@@ -6,11 +6,11 @@ import { DeliveryPage } from './delivery/DeliveryPage';
 import { StopPage } from './StopPage';
 import { AlivePage } from './verifier/AlivePage';
 import { ReportPage } from './verifier/ReportPage';
-import { VerifierPage } from './verifier/VerifierPage';
+import { TrustedPage } from './trusted/TrustedPage';
 
 const PAGES: Record<string, FunctionComponent> = {
   r: DeliveryPage,
-  v: VerifierPage,
+  v: TrustedPage,
   alive: AlivePage,
   stop: StopPage,
 };

@@ -1,5 +1,5 @@
 import type { Person } from '@sealpost/client';
-import { visitAliveLink, visitVerifier } from '@sealpost/client/recipient';
+import { visitAliveLink, visitTrusted } from '@sealpost/client/recipient';
 import {
   allOf,
   anyOf,
@@ -58,7 +58,7 @@ async function admit({ context: { db }, url }: World, { email }: Person) {
   await db
     .insert(passes)
     .values({ tokenHash, subject: `verifier:${named.id}`, expiresAt: new Date('2100-01-01') });
-  return { page: await visitVerifier(`${url}/v/${token}`), pass: token };
+  return { page: await visitTrusted(`${url}/v/${token}`), pass: token };
 }
 
 /** One owner on the real server, with the model kept in step beside them. */

@@ -25,6 +25,7 @@ export { SameSecret } from './accounts/secrets-apart';
 export type { OpenVault } from './open-vault';
 export { blockersOf, conditionContext, outcomeOf } from './packages/outlook';
 export { packageDraftSchema, type PackageDraft, type SaveOptions } from './packages/actions';
+export { deputiesOf, wardsOf, type Deputy } from './deputies/changes';
 export { personDraftSchema, type PersonDraft } from './people/actions';
 export {
   inCareOf,

@@ -7,6 +7,7 @@ import { packageActions } from './packages/actions';
 import { peopleActions } from './people/actions';
 import { rollbackActions } from './vault/rollback/actions';
 import type { VaultSession } from './vault/session';
+import { deputyActions } from './deputies/actions';
 
 export type OpenVault = ReturnType<typeof openVault>;
 
@@ -29,6 +30,7 @@ export function openVault(session: VaultSession) {
     account: accountActions(session),
     items: itemActions(session),
     people: peopleActions(session),
+    deputies: deputyActions(session),
     packages: packageActions(session),
     deliveries: deliveryActions(session),
     rollback: rollbackActions(session),

@@ -6,6 +6,8 @@ import { packageRoutes } from './packages';
 import { peopleRoutes } from './people';
 import { vaultRoutes } from './vault';
 import { verificationRoutes } from './verification';
+import { deputyRoutes } from './deputies';
+import { trustedRoutes } from './trusted';
 
 export * from './accounts';
 export * from './death-standing';
@@ -33,4 +35,6 @@ export const routes = {
   ...deliveryRoutes,
   ...verificationRoutes,
   ...linkRoutes,
+  ...trustedRoutes,
+  ...deputyRoutes,
 };

@@ -11,6 +11,8 @@ import {
 } from './packages';
 import type { Route } from './route';
 import { sealedLengthOf, TEXT_LIMITS } from './text';
+import { addressChangeSchema, deputyEditSchema, deputyRowSchema } from './deputies';
+import { trustSchema } from './trusted';
 
 const personFieldsSchema = z.object({
   /** The name, and the address that envelopes are made from. */
@@ -30,6 +32,11 @@ export const personRowSchema = personFieldsSchema.extend({
   invitation: z.enum(['none', 'pending', 'sent', 'failed']),
   /** They have asked for no more mail from this sender. */
   mailStopped: z.boolean(),
+  /** Set if their address holds a role. */
+  trust: trustSchema.optional(),
+  deputies: z.array(deputyRowSchema).optional(),
+  /** What deputies have changed about their address: one in force, and one under way. */
+  addressChanges: z.array(addressChangeSchema).optional(),
   createdAt: instantSchema,
 });
 
@@ -79,6 +86,8 @@ export const peopleRoutes = {
       fields: personFieldsSchema,
       /** The sealings that were sent ahead, and how many packages and deliveries they were for. */
       staged: z.object({ id: idSchema, count: z.int32().min(1) }).optional(),
+      /** Left out, their deputies stay as they are. A new person has none. */
+      deputies: deputyEditSchema.optional(),
       sendAtOnce: consentSchema,
     }),
     maxBodyBytes: PACKAGE_BODY_BYTES,

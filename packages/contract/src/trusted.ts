@@ -20,7 +20,11 @@ export const trustSchema = z.object({
   mail: z.enum(['pending', 'sent', 'failed']),
 });
 
-const trustedPageSchema = trustSchema.omit({ mail: true }).extend({ isOwnerGone: z.boolean() });
+const trustedPageSchema = trustSchema.omit({ mail: true }).extend({
+  isOwnerGone: z.boolean(),
+  /** All that is asked of them is whether they will take over from a deputy. */
+  isOnlyOffered: z.boolean(),
+});
 
 export type Trust = z.infer<typeof trustSchema>;
 export type TrustedPage = z.infer<typeof trustedPageSchema>;

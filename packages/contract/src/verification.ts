@@ -31,6 +31,7 @@ export const verificationSchema = z.object({
 });
 
 export const NOTICE_KINDS = [
+  'address_change',
   'death_reported',
   'death_denied',
   'death_wait_began',

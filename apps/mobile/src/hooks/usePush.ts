@@ -9,6 +9,7 @@ onForget((accountId) => pushProgress(accountId).clear());
 
 /** A death report needs no words here: the refresh brings up its full-screen notice. */
 const NEWS: Partial<Record<PushMessage['kind'], string>> = {
+  address_change: 'A deputy has asked for a change of address.',
   delivery_failed: 'An email with a delivery could not be sent.',
   link_unopened: 'A package has not been opened yet.',
   link_stuck: 'Someone has not been able to open a package.',
@@ -28,7 +29,10 @@ export function usePush() {
     const stopListening = push.onMessage(({ kind, packageId }) => {
       // Several that come at once share a refresh. If it fails, the regular one catches up.
       vault.refresh().catch(() => undefined);
-      const show = () => (packageId ? router.push(`/package/${packageId}`) : router.navigate('/activity'));
+      const show = () =>
+        packageId
+          ? router.push(`/package/${packageId}`)
+          : router.navigate(kind === 'address_change' ? '/people' : '/activity');
       const news = NEWS[kind];
       if (news) toast.info(news, { label: 'Show', onPress: show });
     });

@@ -3,7 +3,10 @@ import { isRefusal } from '@sealpost/contract/links';
 /** The page is in English, so dates are too, in the reader's own order where we know it. */
 const locales = [...navigator.languages.filter((tag) => /^en(-[A-Z]{2})?$/.test(tag)), 'en-GB'];
 
-export const day = (instant: string) => new Date(instant).toLocaleDateString(locales, { dateStyle: 'long' });
+export const day = (instant: string, timeZone?: string) =>
+  new Date(instant).toLocaleDateString(locales, { dateStyle: 'long', timeZone });
+
+export const listed = (names: string[]) => new Intl.ListFormat('en-GB').format(names);
 
 /** Canada writes “10:00 a.m.”, which would end a sentence with two full stops. */
 export const dayAndTime = (instant: string) =>

@@ -1,4 +1,4 @@
-import type { Verifier, VerifierAnswer } from '@sealpost/client/recipient';
+import type { TrustedVisit, VerifierAnswer } from '@sealpost/client/recipient';
 import {
   DEATH_CONFIRMATION,
   isDeathConfirmation,
@@ -12,7 +12,7 @@ import { useTask } from '../parts/use-task';
 import { Standing } from './Standing';
 
 interface AnsweringProps {
-  verifier: Verifier;
+  verifier: TrustedVisit;
   pass: string;
   initial: VerifierStatus;
 }

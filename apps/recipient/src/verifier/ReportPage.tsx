@@ -12,8 +12,8 @@ export function ReportPage() {
   return (
     <Screen icon="person" title="Report a death">
       <p>
-        If someone named you as their verifier, we emailed you a link at the time. Enter the address they had
-        for you, and we will send it again. This step reports nothing.
+        If someone named you in Sealpost, as a verifier or in any other role, we emailed you a link at the
+        time. Enter the address they had for you, and we will send it again. This step reports nothing.
       </p>
       <Form
         onSubmit={() => asking.run(() => requestVerifierLinks(location.origin, address).then(() => true))}
@@ -30,8 +30,8 @@ export function ReportPage() {
       <Failure error={isLimited && asking.error} />
       {asking.result && (
         <Notice tone="success">
-          If that address is named as a verifier, its link is on the way. If nothing comes, look in your junk
-          folder or try an older address.
+          If that address has been named, its link is on the way. If nothing comes, look in your junk folder
+          or try an older address.
         </Notice>
       )}
     </Screen>

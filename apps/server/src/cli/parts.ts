@@ -48,7 +48,7 @@ export async function openCourier(settings: Settings, mail: Mailer, log: Log, { 
   if (!sends) return courierFromKeyFile(mail, settings);
   // It has connections of its own, so a code never queues behind a rush of links.
   const ownMail = settings.smtp ? smtpInThread(settings.smtp, settings.mailFrom) : openMail(settings);
-  return courierFromKeyFile(ownMail, settings, openingInThreads());
+  return courierFromKeyFile(ownMail, settings, { open: openingInThreads() });
 }
 
 export const codeKeyPath = (settings: Settings) => join(settings.keysDir, 'code.key');

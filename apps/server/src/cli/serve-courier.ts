@@ -1,5 +1,7 @@
 import { existsSync } from 'node:fs';
+import { join } from 'node:path';
 import { courierFromKeyFile, courierKeyPath, createCourierKey } from '../courier/key-file';
+import { memoryIn } from '../courier/memory';
 import { courierSite } from '../courier/remote';
 import { openingInThreads } from '../courier/threads';
 import { createLog } from '../platform/log';
@@ -26,7 +28,10 @@ export async function serveCourier(settings: Settings, { newKey = false }): Prom
     console.error(`Made the courier’s key. ${backUpKeysAdvice(settings)}`);
   }
   const log = createLog(settings.logLevel);
-  const courier = await courierFromKeyFile(openMail(settings), settings, openingInThreads());
+  const courier = await courierFromKeyFile(openMail(settings), settings, {
+    open: openingInThreads(),
+    memory: memoryIn(join(settings.keysDir, 'moved')),
+  });
   const site = await courierSite(courier, settings.courierToken, settings, log);
   const { port, host } = settings;
   const address = await site.listen({ port, host }).catch(explainListenFailure('PORT', port));

@@ -4,8 +4,9 @@ import { createFileOnce, unlessMissing } from '../platform/disk';
 import type { Mailer } from '../platform/mail/mailer';
 import { OperatorError } from '../platform/operator-error';
 import type { Settings } from '../platform/settings';
-import { localCourier, newCourierKeyFile } from './local-courier';
-import type openEnvelope from './open-envelope';
+import { type CourierParts, localCourier, newCourierKeyFile } from './local-courier';
+
+type Extras = Pick<CourierParts, 'open' | 'memory'>;
 
 export const courierKeyPath = (settings: Settings) => join(settings.keysDir, 'courier.key');
 
@@ -16,12 +17,12 @@ export const courierWithKey = (
   keyFile: string | null,
   mail: Mailer,
   settings: Settings,
-  open?: typeof openEnvelope,
+  extras: Extras = {},
 ) =>
   localCourier({
     keyFile,
     mail,
-    open,
+    ...extras,
     // A server on a free port learns its address only once it is listening.
     get publicUrl() {
       return settings.publicUrl;
@@ -29,10 +30,10 @@ export const courierWithKey = (
   });
 
 /** Without its key file the courier still answers, and holds every delivery. */
-export async function courierFromKeyFile(mail: Mailer, settings: Settings, open?: typeof openEnvelope) {
+export async function courierFromKeyFile(mail: Mailer, settings: Settings, extras: Extras = {}) {
   const path = courierKeyPath(settings);
   const keyFile = await unlessMissing(readFile(path, 'utf8'));
-  return courierWithKey(keyFile ?? null, mail, settings, open).catch(() => {
+  return courierWithKey(keyFile ?? null, mail, settings, extras).catch(() => {
     throw new OperatorError(`${path} is not a courier key. Put back the copy from your backup.`);
   });
 }

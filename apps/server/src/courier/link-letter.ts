@@ -2,8 +2,9 @@ import { formatDay, formatMoment, formatZone } from '@sealpost/conditions';
 import type { EnvelopeContent } from '@sealpost/sealing/envelopes';
 import { type Block, type LetterContent, stopUrl } from '../platform/mail/layout';
 import type { Order } from '../platform/mail/courier';
+import type { Destination } from './addresses';
 
-function subjectOf({ occasion, senderName }: Order, forWhom: string | undefined): string {
+function subjectOf({ occasion, senderName, afterDeath }: Order, forWhom: string | undefined): string {
   const sent = forWhom
     ? `${senderName} has sent something for ${forWhom}`
     : `${senderName} has sent you something`;
@@ -11,8 +12,8 @@ function subjectOf({ occasion, senderName }: Order, forWhom: string | undefined)
     delivery: sent,
     resend: `New link: ${sent}`,
     renewal: `Your new link: ${sent}`,
-    reminder: `Reminder: ${sent}`,
-    last_reminder: `Last reminder: ${sent}`,
+    reminder: `${afterDeath ? 'When you are ready' : 'Reminder'}: ${sent}`,
+    last_reminder: `${afterDeath ? 'Still here for you' : 'Last reminder'}: ${sent}`,
     preview: `Preview: ${sent}`,
   };
   return subjects[occasion];
@@ -25,21 +26,35 @@ const REASONS: Partial<Record<Order['occasion'], string>> = {
   last_reminder: 'It has not been opened yet, and its link will end soon.',
 };
 
+/** Nobody who is grieving is to be hurried, and there is no need: an old link can always ask for a new one. */
+const NO_HURRY =
+  'There is no hurry. If this link has ended by the time you are ready, open it anyway, and it will offer you a new one.';
+
 /** It may come unannounced after 18 years, so it says who, when and what next, and asks for nothing. */
-export function linkLetter(order: Order, content: EnvelopeContent, publicUrl: string): LetterContent {
+export function linkLetter(
+  order: Order,
+  content: EnvelopeContent,
+  to: Destination,
+  publicUrl: string,
+): LetterContent {
   const { senderName, occasion, timeZone } = order;
-  const { name, careOfName, greeting } = content;
-  const child = careOfName ? name : undefined;
+  const { name, greeting } = content;
+  // A deputy's address is the recipient's own, or that of an adult whose name we do not know.
+  const isMoved = to.counter > 0;
+  const careOfName = isMoved ? undefined : content.careOfName;
+  const child = careOfName || to.forAnother ? name : undefined;
+  const isGentle = order.afterDeath && occasion !== 'preview';
   const isPreview = occasion === 'preview';
   const words = isPreview ? 'that the app showed you for this preview' : `on the key card from ${senderName}`;
 
   const blocks: (Block | false | undefined)[] = [
-    `Dear ${careOfName ?? name},`,
+    to.forAnother ? 'Hello,' : `Dear ${careOfName ?? name},`,
     `On ${formatDay(order.preparedAt, timeZone)}, ${senderName} prepared a private package for ${child ?? 'you'} ` +
       'and asked Sealpost to deliver it when the time came.',
     child &&
-      `It comes to you because ${senderName} gave your address for ${child}. Please help ${child} to open it.`,
-    REASONS[occasion],
+      `It comes to you because ${isMoved ? `a deputy of ${senderName}` : senderName} gave your address for ${child}. Please help ${child} to open it.`,
+    isMoved && !child && `Someone whom ${senderName} trusted gave us this address for you.`,
+    REASONS[isGentle && occasion === 'last_reminder' ? 'reminder' : occasion],
     greeting !== '' && { quote: greeting },
     { button: 'Open the package', url: `${publicUrl}/r/${order.token}#${content.secret}` },
     'What happens next:',
@@ -51,10 +66,11 @@ export function linkLetter(order: Order, content: EnvelopeContent, publicUrl: st
       ],
     },
     `The link works until ${formatMoment(order.expiresAt, { timeZone })} ${formatZone(timeZone)}. Please don’t forward this email.`,
+    isGentle && NO_HURRY,
   ];
 
   return {
-    to: content.address,
+    to: to.address,
     subject: subjectOf(order, child),
     banner: isPreview ? `This is your preview. Nothing has been sent to ${name}.` : undefined,
     heading: `A package ${child ? `for ${child} ` : ''}from ${senderName}`,

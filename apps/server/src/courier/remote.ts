@@ -6,7 +6,7 @@ import { createHttpServer } from '../platform/http/app';
 import { carriesToken } from '../platform/http/bearer';
 import type { Log } from '../platform/log';
 import type { Settings } from '../platform/settings';
-import { orderSchema, resultSchema, type Courier } from '../platform/mail/courier';
+import { deputyOrderSchema, orderSchema, resultSchema, type Courier } from '../platform/mail/courier';
 
 const keySchema = z.object({ publicKey: z.string().nullable() });
 const KEY_TIMEOUT_MS = 3000;
@@ -27,11 +27,19 @@ export async function courierSite(courier: Courier, token: string, settings: Set
     return reply.code(ok ? 200 : 503).send({ ok });
   });
   site.get('/key', { onRequest }, async () => ({ publicKey: await courier.publicKey() }));
-  site.post('/orders', { onRequest }, async ({ body }) => {
-    const order = orderSchema.safeParse(body);
-    if (!order.success) throw new Refusal('invalid_request');
-    return courier.post(order.data);
-  });
+  function takeOrders<Order>(
+    path: string,
+    schema: z.ZodType<Order>,
+    post: (order: Order) => Promise<unknown>,
+  ) {
+    site.post(path, { onRequest }, async ({ body }) => {
+      const order = schema.safeParse(body);
+      if (!order.success) throw new Refusal('invalid_request');
+      return post(order.data);
+    });
+  }
+  takeOrders('/orders', orderSchema, (order) => courier.post(order));
+  takeOrders('/deputy-orders', deputyOrderSchema, (order) => courier.postToDeputy(order));
   return site;
 }
 
@@ -69,10 +77,12 @@ export function remoteCourier(url: string, token: string, log: Log): Courier {
     }
     return asked.key;
   }
+  const post = async (path: string, order: object) =>
+    (await call(path, resultSchema, POST_TIMEOUT_MS, order)) ?? { outcome: 'held' as const };
   return {
     publicKey,
     keyId: () => publicKey().then((key) => key && courierKeyId(key)),
-    post: async (order) =>
-      (await call('/orders', resultSchema, POST_TIMEOUT_MS, order)) ?? { outcome: 'held' },
+    post: (order) => post('/orders', order),
+    postToDeputy: (order) => post('/deputy-orders', order),
   };
 }

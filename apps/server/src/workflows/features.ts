@@ -8,6 +8,8 @@ import { operationsFeature } from './operations/feature';
 import { packagesFeature } from './packages/feature';
 import { peopleFeature } from './people/feature';
 import { verificationFeature } from '../features/verification/feature';
+import { deputiesFeature } from './deputies/feature';
+import { trustedFeature } from './trusted/feature';
 
 export const features: Feature[] = [
   operationsFeature,
@@ -19,4 +21,6 @@ export const features: Feature[] = [
   packagesFeature,
   deliveriesFeature,
   verificationFeature,
+  deputiesFeature,
+  trustedFeature,
 ];

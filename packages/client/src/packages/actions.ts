@@ -26,6 +26,7 @@ import { lostReplies } from '../http/lost-replies';
 import { withRows } from '../vault/changes';
 import { checked } from '../typed-input';
 import type { VaultSession } from '../vault/session';
+import { resealDeputies } from '../deputies/sealing';
 
 /** All that an owner chooses about a package. */
 export const packageDraftSchema = z.object({
@@ -238,6 +239,7 @@ export function packageActions(session: VaultSession) {
           const sealing = await sealPackage(session, seen, {});
           await keep(session.call(routes.resealPackage, at(seen, { sealing })));
         }
+        await resealDeputies(session, courierKeyId);
         // Last, since a package may fall due under the old key until its turn has come.
         await resendDeliveries(session, { where: (unsent) => unsent.courierKeyId !== courierKeyId });
       }),

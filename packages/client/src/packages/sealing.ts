@@ -20,6 +20,7 @@ import type { PackageRecord } from '../vault/owner-records';
 import { madeFor } from './binding';
 import type { VaultSession } from '../vault/session';
 import { mapYielding } from '../yielding';
+import { deputyPartOf } from '../deputies/changes';
 
 /** Hears what share of the sealing is done, from 0 to 1. */
 export type OnProgress = (share: number) => void;
@@ -33,7 +34,7 @@ export interface SealingOptions {
 }
 
 /** The web app fetches this code when it first seals, which needs the server anyway. */
-const envelopes = () =>
+export const envelopes = () =>
   import('@sealpost/sealing/envelopes').catch((cause: unknown) => Promise.reject(new Unreachable(cause)));
 
 function found<T>(value: T | null | undefined): T {
@@ -64,6 +65,7 @@ export async function sealLink(
     name: person.name,
     greeting,
     careOfName: person.careOfId === null ? undefined : people.get(person.careOfId)?.name,
+    ...(previewTo ? { isPreview: true } : deputyPartOf(masterKey, person)),
   };
   return {
     recipientId,

@@ -9,6 +9,7 @@ import { resealsFor, type NewConditions } from './reseals';
 import { withRows } from '../vault/changes';
 import { checked } from '../typed-input';
 import type { VaultSession } from '../vault/session';
+import { type DeputyOptions, deputyRecordOf, sealDeputies } from '../deputies/sealing';
 
 export const personDraftSchema = z
   .object({
@@ -26,7 +27,7 @@ export const personDraftSchema = z
 
 export type PersonDraft = z.infer<typeof personDraftSchema>;
 
-interface PersonOptions extends SaveOptions {
+interface PersonOptions extends SaveOptions, DeputyOptions {
   conditions?: NewConditions;
 }
 
@@ -37,13 +38,19 @@ const ROOM_FOR_ONE =
 export function peopleActions(session: VaultSession) {
   async function save(id: string, seen: Person | null, typed: PersonDraft, options: PersonOptions = {}) {
     const { name, ...open } = checked(personDraftSchema, typed);
-    const record: PersonRecord = { name, email: open.email, careOfId: open.careOfId };
+    const record: PersonRecord = {
+      name,
+      email: open.email,
+      careOfId: open.careOfId,
+      ...deputyRecordOf(session, seen, open, options),
+    };
     const { person, packages } = await session.call(routes.savePerson, {
       params: { id },
       body: {
         revision: seen?.revision ?? 0,
         fields: { ...open, encRecord: session.sealOwnerRecord('person', id, record) },
         ...(seen ? await resealsFor(session, seen, { ...seen, ...record }, options) : { reseals: [] }),
+        deputies: seen ? await sealDeputies(session, seen, { ...seen, ...record }) : undefined,
         sendAtOnce: options.sendAtOnce,
       },
     });

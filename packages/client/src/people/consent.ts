@@ -10,6 +10,7 @@ import { mailAddressOf, type Person } from '../vault/contents';
 import type { PersonDraft } from './actions';
 import { likelyMeant } from './address-typos';
 import { inCareOf, packagesMailedTo, packagesNeeding } from './outlook';
+import { wardsOf } from '../deputies/changes';
 
 const quoted = (named: { name: string }[]) => formatList(named.map(({ name }) => `“${name}”`));
 
@@ -127,6 +128,9 @@ export function whatKeeps({ id, name }: Person, contents: OpenVault['contents'])
   }
   if (children.length > 0)
     return `Mail for ${formatList(children)} goes care of ${name}. Give another address first.`;
+  const wards = wardsOf(id, contents).map((ward) => ward.name);
+  if (wards.length > 0)
+    return `You named ${name} as deputy for ${formatList(wards)}. Remove that deputy first.`;
   return undefined;
 }
 

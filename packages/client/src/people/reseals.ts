@@ -50,8 +50,13 @@ export async function resealsFor(
   const { contents } = session;
   const pieces = inPieces(session);
   const people = new Map(contents.peopleById).set(seen.id, changed);
-  const hasMoved = mailAddressOf(seen, contents.peopleById) !== mailAddressOf(changed, people);
-  const changesEnvelopes = hasMoved || seen.name !== changed.name || seen.careOfId !== changed.careOfId;
+  // A new epoch may take their mail back from an address that a deputy gave.
+  const hasMoved =
+    seen.epoch !== changed.epoch ||
+    mailAddressOf(seen, contents.peopleById) !== mailAddressOf(changed, people);
+  const hasOtherDeputies = JSON.stringify(seen.appointments) !== JSON.stringify(changed.appointments);
+  const changesEnvelopes =
+    hasMoved || hasOtherDeputies || seen.name !== changed.name || seen.careOfId !== changed.careOfId;
   const outdated = new Set(changesEnvelopes ? packagesSealedFor(seen.id, contents) : []);
 
   const work = contents.packages.flatMap((planned) => {

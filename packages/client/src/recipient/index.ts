@@ -2,12 +2,13 @@ export { Unreachable } from '../http/api';
 export { distinctNames, savedNameOf } from '../items/file-names';
 export type { DeliveredItem } from './delivered-items';
 export { IncompleteLink, renewDelivery, visitDelivery, type Delivery, type OpenDelivery } from './delivery';
+export { actAsDeputy, type Appointment, type Deputation, type DeputyView, type LookedAfter } from './deputy';
 export { pathOfLink, readDeliveryLink } from './link-text';
 export {
   requestVerifierLinks,
   visitAliveLink,
   visitStopLink,
-  visitVerifier,
-  type Verifier,
+  visitTrusted,
+  type TrustedVisit,
   type VerifierAnswer,
 } from './visits';

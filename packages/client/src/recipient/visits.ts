@@ -1,10 +1,18 @@
-// The emailed links that carry no secret. Following one changes nothing, because mail scanners follow them too.
-import { codeSchema, emailSchema, linkRoutes, Refusal, type RequestOf } from '@sealpost/contract/links';
+// The emailed links that lead to no contents. Following one changes nothing, because mail scanners follow them too.
+import {
+  codeSchema,
+  emailSchema,
+  linkRoutes,
+  Refusal,
+  type RequestOf,
+  type Route,
+} from '@sealpost/contract/links';
 import { createApi } from '../http/api';
 import { checked } from '../typed-input';
+import { trustedRoutes } from '@sealpost/contract/trusted';
 
 export type VerifierAnswer = RequestOf<typeof linkRoutes.answerAsVerifier>['body'];
-export type Verifier = Awaited<ReturnType<typeof visitVerifier>>;
+export type TrustedVisit = Awaited<ReturnType<typeof visitTrusted>>;
 
 function locate(link: string) {
   const { origin: baseUrl, pathname } = new URL(link);
@@ -13,22 +21,39 @@ function locate(link: string) {
   return { baseUrl, api: createApi({ baseUrl }), params: { token } };
 }
 
-export async function visitVerifier(link: string) {
+/** The page of a verifier, deputy or confirmer. */
+export async function visitTrusted(link: string) {
   const { baseUrl, api, params } = locate(link);
-  const admitted = (pass: string) => createApi({ baseUrl, token: pass });
+
+  /** Calls a route under this link, adding its token. */
+  const call = <R extends Route>(
+    route: R,
+    pass: string,
+    request: Omit<RequestOf<R>, 'params'> & { params?: Record<string, string> },
+  ) =>
+    createApi({ baseUrl, token: pass }).call(route, {
+      ...request,
+      params: { ...request.params, ...params },
+    } as RequestOf<R>);
+
   return {
+    call,
+    /** Holds the secrets of the roles that have any. */
+    fragment: new URL(link).hash,
     ...(await api.call(linkRoutes.getVerifierLink, { params })),
     requestCode: () => api.call(linkRoutes.requestVerifierCode, { params }),
 
-    /** Gives the pass that `status` and `answer` take. */
+    /** Gives the pass that all the other calls take. */
     async enterCode(typed: string): Promise<string> {
       const body = { code: checked(codeSchema, typed) };
       return (await api.call(linkRoutes.enterVerifierCode, { params, body })).pass;
     },
 
-    status: (pass: string) => admitted(pass).call(linkRoutes.getVerifierStatus, { params }),
-    answer: (pass: string, body: VerifierAnswer) =>
-      admitted(pass).call(linkRoutes.answerAsVerifier, { params, body }),
+    page: (pass: string) => call(trustedRoutes.getTrustedPage, pass, {}),
+    accept: (pass: string, body: RequestOf<typeof trustedRoutes.answerAsTrusted>['body']) =>
+      call(trustedRoutes.answerAsTrusted, pass, { body }),
+    status: (pass: string) => call(linkRoutes.getVerifierStatus, pass, {}),
+    answer: (pass: string, body: VerifierAnswer) => call(linkRoutes.answerAsVerifier, pass, { body }),
   };
 }
 

@@ -6,6 +6,10 @@ const personRecordSchema = z.object({
   name: z.string(),
   email: z.string().nullable(),
   careOfId: z.string().nullable(),
+  /** When the owner last settled their address. It voids what deputies had changed before. */
+  epoch: z.number().optional(),
+  /** Their deputies. Each `id` gives a secret. */
+  appointments: z.array(z.object({ id: z.string(), personId: z.string() })).optional(),
 });
 
 const packageRecordSchema = z.object({

@@ -1,6 +1,7 @@
 import type { Person } from '@sealpost/client';
 import { router } from 'expo-router';
 import { memo } from 'react';
+import { openChangesOf } from '@/components/deputies/ChangeNotices';
 import { Avatar, Card, Inline, Row, StateChip, Text } from '@/components/kit';
 import { useContents } from '@/hooks/useContents';
 import { useNow } from '@/hooks/useNow';
@@ -26,6 +27,10 @@ export const PersonCard = memo(function PersonCard({ person }: { person: Person 
           {servesAsVerifier(person) && (
             <StateChip label="Verifier" tone="accent" icon="shield-checkmark-outline" />
           )}
+          {person.trust?.roles.includes('deputy') && (
+            <StateChip label="Deputy" tone="accent" icon="people-outline" />
+          )}
+          {openChangesOf(person).length > 0 && <StateChip label="Check a deputy’s change" tone="warning" />}
           {person.mailStopped && <StateChip label="Stopped your mail" tone="error" />}
         </Inline>
       </Row>

@@ -2,6 +2,8 @@ import { isLive } from '@sealpost/contract';
 import { deletePerson, whatKeeps, type Person } from '@sealpost/client';
 import { useState } from 'react';
 import { DeliveryHistory } from '@/components/deliveries/DeliveryHistory';
+import { ChangeNotices } from '@/components/deputies/ChangeNotices';
+import { DeputiesCard } from '@/components/deputies/DeputiesCard';
 import { Button, Column, goBack, Notice, Screen, SectionHeading, Text, useAction } from '@/components/kit';
 import { KeyCards } from '@/components/packages/cards/KeyCards';
 import { PackageCard } from '@/components/packages/PackageCard';
@@ -45,6 +47,7 @@ export function PersonDetail({ person }: { person: Person }) {
           Nothing reaches them until they allow it again, by the link at the foot of any email from you.
         </Notice>
       )}
+      <ChangeNotices person={person} />
       <PersonFacts person={person} />
       <Column gap="sm">
         <SectionHeading
@@ -61,6 +64,7 @@ export function PersonDetail({ person }: { person: Person }) {
           <PackageCard key={one.id} planned={one} />
         ))}
       </Column>
+      <DeputiesCard person={person} />
       <DeliveryHistory recipientId={person.id} />
       <Column gap="sm">
         <SectionHeading title="Key card" />

@@ -1,10 +1,11 @@
-import { inCareOf, type Person } from '@sealpost/client';
+import { inCareOf, type Person, wardsOf } from '@sealpost/client';
 import { formatDate, formatList, formatZoneGap } from '@sealpost/conditions';
-import { Card, Row } from '@/components/kit';
+import { Card, Inline, Row, StateChip } from '@/components/kit';
 import { useContents } from '@/hooks/useContents';
 import { useNow } from '@/hooks/useNow';
 import { useReader } from '@/hooks/useReader';
 import { ageLine, mailLine, servesAsVerifier, timeLine } from '@/services/personWords';
+import { trustLook } from '@/services/trustWords';
 
 const INVITATIONS: Record<Person['invitation'], string> = {
   none: 'They are emailed once an active package names them.',
@@ -18,6 +19,14 @@ export function PersonFacts({ person }: { person: Person }) {
   const now = useNow();
   const reader = useReader();
   const children = inCareOf(person.id, contents).map(({ name }) => name);
+  const wards = wardsOf(person.id, contents)
+    .filter((ward) => ward.deputies?.some(({ address }) => address === person.email))
+    .map(({ name }) => name);
+  const answer = person.trust && (
+    <Inline>
+      <StateChip {...trustLook(person.trust, reader.timeZone)} />
+    </Inline>
+  );
   const mailNote = person.careOfId
     ? 'Until they have an address of their own'
     : children.length > 0
@@ -43,7 +52,14 @@ export function PersonFacts({ person }: { person: Person }) {
           tone={person.invitation === 'failed' ? 'error' : 'accent'}
           title="Verifier"
           subtitle={INVITATIONS[person.invitation]}
-        />
+        >
+          {person.invitation === 'sent' && answer}
+        </Row>
+      )}
+      {wards.length > 0 && (
+        <Row icon="people-outline" tone="accent" title={`Deputy for ${formatList(wards)}`}>
+          {answer}
+        </Row>
       )}
     </Card>
   );

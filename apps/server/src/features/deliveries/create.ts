@@ -8,6 +8,7 @@ import { sentItems } from './history-tables';
 import { queueLinkMail } from './posting';
 import { presentSealingOf } from './sealed';
 import { deliveries, deliveryWraps, snapshotItems, snapshots, type StoredDelivery } from './tables';
+import { changesInForce } from '../deputies/rows';
 
 export interface Send {
   /** The package, its `occurrence` already counting this send. */
@@ -19,7 +20,7 @@ interface Consignment extends Omit<typeof snapshots.$inferInsert, 'id'> {
   courierKeyId: string;
   keyCards: boolean;
   items: Pick<typeof snapshotItems.$inferInsert, 'versionId' | 'encTitle' | 'wrappedItemKey'>[];
-  recipients: Sealing['recipients'];
+  recipients: (Sealing['recipients'][number] & Pick<typeof deliveryWraps.$inferInsert, 'change'>)[];
   delivery: Pick<StoredDelivery, 'ownerId' | 'occurrence'> &
     Partial<Pick<StoredDelivery, 'expiresAt' | 'followUpAt'>>;
 }
@@ -66,8 +67,16 @@ export async function createDeliveries(context: Context, tx: Transaction, sends:
     tx,
     sends.map(({ of }) => of),
   );
+  const recipientIds = sends.flatMap(({ of }) =>
+    sealingOf(of).recipients.map(({ recipientId }) => recipientId),
+  );
+  const changes = await changesInForce(tx, recipientIds);
   const consignments = sends.map(({ of, itemIds }) => {
-    const { heading, items, recipients } = sealingOf(of);
+    const { heading, items, recipients: sealed } = sealingOf(of);
+    const recipients = sealed.map((recipient) => {
+      const change = changes.get(recipient.recipientId);
+      return change ? { ...recipient, address: change.address, change } : recipient;
+    });
     const delivery = { ownerId: of.ownerId, occurrence: of.occurrence };
     return { ...heading, recipients, delivery, items: itemIds.flatMap((id) => items.get(id) ?? []) };
   });

@@ -4,9 +4,11 @@ import { among } from '../../platform/database/many-rows';
 import type { Context, Transaction } from '../../platform/context';
 import { defineOwnerMail } from '../accounts/owner-mail';
 import { notifyOwner } from '../accounts/notices';
+import { mournedAmong } from '../packages/mourned';
 import { packages } from '../packages/tables';
 import { later, MINUTE } from '../../platform/time';
 import { deliveries, isSend, type StoredDelivery } from './tables';
+import { noteTroubles } from '../deputies/troubles';
 
 const EXPLANATIONS: Record<FailReason, string> = {
   address_refused: 'the address was refused, so it may be mistyped or closed',
@@ -23,7 +25,8 @@ const failureMail = defineOwnerMail('delivery-failed', async ({ db }, ownerId) =
     .from(deliveries)
     .where(and(eq(deliveries.ownerId, ownerId), eq(deliveries.status, 'failed'), isSend))
     .orderBy(deliveries.address);
-  if (failed.length === 0) return null;
+  // After a death it is deputies who are told.
+  if (failed.length === 0 || (await mournedAmong(db, [ownerId])).size > 0) return null;
   return {
     subject: 'A package could not be delivered',
     blocks: [
@@ -48,6 +51,7 @@ export async function tellOfFailures(
 ): Promise<void> {
   if (failed.length === 0) return;
   const now = context.clock.now();
+  await noteTroubles(tx, failed, now);
   const untold = await tx
     .update(packages)
     .set({ failureToldAt: now })

@@ -12,8 +12,15 @@ import { unusableVersions } from '../items/integrity';
 import { expiryOfLinkSent, isStillWanted, type LinkMail } from './link-mail';
 import { selectWhole, type WholeDelivery } from './snapshots';
 import { deliveries, deliveryWraps, links, snapshotItems } from './tables';
+import { mournedAmong } from '../packages/mourned';
 
-function orderFor(context: Context, mail: LinkMail, whole: WholeDelivery, now: Date): Order {
+function orderFor(
+  context: Context,
+  mail: LinkMail,
+  whole: WholeDelivery,
+  afterDeath: boolean,
+  now: Date,
+): Order {
   const { delivery, wraps, snapshot, recipient } = whole;
   if (wraps.envelope === null) throw new Error(`Delivery ${delivery.id} has no envelope.`);
   return {
@@ -23,6 +30,8 @@ function orderFor(context: Context, mail: LinkMail, whole: WholeDelivery, now: D
     envelope: wraps.envelope,
     courierKeyId: wraps.courierKeyId,
     address: delivery.address,
+    change: wraps.change ?? undefined,
+    afterDeath,
     token: newToken(),
     stopToken: stopTokenFor(context, delivery),
     messageId: `${delivery.id}.${mail.round}.${mail.occasion.replace('_', '-')}`,
@@ -71,6 +80,10 @@ export async function prepareOrders(context: Context, batch: LinkMail[]): Promis
     await lockOwners(tx, batch);
     const now = context.clock.now();
     const found = await selectWhole(tx, among(deliveries.id, ids));
+    const mourned = await mournedAmong(
+      tx,
+      batch.map(({ ownerId }) => ownerId),
+    );
 
     const drafts = new Map<LinkMail, Draft>();
     const made: (typeof links.$inferInsert)[] = [];
@@ -85,7 +98,7 @@ export async function prepareOrders(context: Context, batch: LinkMail[]): Promis
       } else if (damaged.has(wraps.snapshotId)) {
         drafts.set(mail, heldFor('item_damaged'));
       } else {
-        const order = orderFor(context, mail, whole, now);
+        const order = orderFor(context, mail, whole, mourned.has(delivery.ownerId), now);
         drafts.set(mail, draftOf(context, mail, whole, order));
         made.push({ ...mail, tokenHash: hashToken(order.token), createdAt: now });
       }

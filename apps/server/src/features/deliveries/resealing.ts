@@ -52,7 +52,7 @@ export async function resealDeliveries(
     requireCourierKey(sealing, courierKeyId);
     return { ...sealing, id };
   });
-  const wraps = ['courierKeyId', 'keyCards', 'wrappedPackageKey', 'encName', 'envelope'] as const;
+  const wraps = ['courierKeyId', 'keyCards', 'wrappedPackageKey', 'encName', 'envelope', 'change'] as const;
   await updateRows(tx, deliveryWraps, wraps, resealed);
   await updateRows(tx, deliveries, ['address'], resealed);
 }

@@ -75,3 +75,20 @@ export async function setRole(
   }
   return added;
 }
+
+/** An answer counts only if it was given for every role that they have now. Gives them as they were, if it did. */
+export async function recordAcceptance(
+  context: Context,
+  tx: Transaction,
+  reader: Reader,
+  answer: Exclude<Trust['answer'], 'none'>,
+  shownRoles: Role[],
+): Promise<TrustedPerson | undefined> {
+  const before = await trustedAt(tx, reader);
+  if (!before?.roles.every((role) => shownRoles.includes(role))) return undefined;
+  await tx
+    .update(trustedPeople)
+    .set({ answer, answeredAt: context.clock.now(), isAsked: false })
+    .where(eq(trustedPeople.id, before.id));
+  return before;
+}

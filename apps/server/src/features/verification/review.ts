@@ -11,6 +11,7 @@ import { ended, recounted } from './stages';
 import { verifiers } from './tables';
 import { invitationMail, type Ending } from './verifier-mail';
 import { deathTermsOf, standingReports, watchedPackages } from './watched';
+import { setRole } from '../trusted/roles';
 
 /** Invites each address that has come to be named, and ends the links of each that no longer is. */
 export async function followNames(
@@ -35,6 +36,8 @@ export async function followNames(
     address,
     invitation: 'pending' as const,
   }));
+  const holders = [...known, ...added].map(({ address }) => address).filter((address) => named.has(address));
+  await setRole(context, tx, ownerId, 'verifier', holders);
   if (added.length > 0) {
     await tx.insert(verifiers).values(added);
     await invitationMail.queue(

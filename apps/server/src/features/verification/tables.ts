@@ -15,7 +15,7 @@ import { instant } from '../../platform/database/columns';
 import { packageColumn } from '../packages/tables';
 import type { Stage } from './stages';
 
-/** An address that an owner's packages name as a verifier. The row, and its links, last while it is named. */
+/** An address that an owner's packages name as a verifier. The row lasts while it is named. Its links are the trusted person's. */
 export const verifiers = pgTable(
   'verifiers',
   {
@@ -38,17 +38,6 @@ export const verifiers = pgTable(
 );
 
 export type Verifier = typeof verifiers.$inferSelect;
-
-export const verifierLinks = pgTable(
-  'verifier_links',
-  {
-    tokenHash: text('token_hash').primaryKey(),
-    verifierId: uuid('verifier_id')
-      .notNull()
-      .references(() => verifiers.id, { onDelete: 'cascade' }),
-  },
-  (table) => [index().on(table.verifierId)],
-);
 
 /** A report of the owner's death, for one package. Editing the condition ends it, so its terms never change. */
 export const reports = pgTable(

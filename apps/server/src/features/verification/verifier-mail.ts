@@ -3,13 +3,15 @@
 import type { VerifierStatus } from '@sealpost/contract';
 import { and, eq, inArray, ne } from 'drizzle-orm';
 import { users } from '../accounts/tables';
-import { hashToken, newToken } from '../../platform/tokens';
+import { noteInvitation } from '../trusted/mail';
+import { trustedAt } from '../trusted/roles';
+import { newTrustedLink } from '../trusted/visits';
 import type { Context, Database } from '../../platform/context';
 import type { Block } from '../../platform/mail/layout';
 import { defineMail, type Letter } from '../../platform/outbox/outbox';
 import { GATHERING_DAYS } from './stages';
 import { readStanding } from './standing';
-import { verifierLinks, verifiers, type Verifier } from './tables';
+import { verifiers, type Verifier } from './tables';
 import { isAsked, statusOf } from './verifier-status';
 
 type Named = { verifier: Verifier; name: string };
@@ -22,14 +24,10 @@ function namedBy(db: Database, verifierIds: string[]): Promise<Named[]> {
     .where(inArray(verifiers.id, verifierIds));
 }
 
-async function newLink({ db, settings }: Context, verifierId: string): Promise<string> {
-  const token = newToken();
-  await db.transaction(async (tx) => {
-    // The owner may drop this verifier while the mail is being written, which ends this link like their others.
-    const [named] = await tx.select().from(verifiers).where(eq(verifiers.id, verifierId)).for('key share');
-    if (named) await tx.insert(verifierLinks).values({ tokenHash: hashToken(token), verifierId });
-  });
-  return `${settings.publicUrl}/v/${token}`;
+async function newLink(context: Context, { verifier }: Named): Promise<string> {
+  const trusted = await trustedAt(context.db, verifier);
+  // They were dropped while the mail was being written.
+  return trusted ? newTrustedLink(context, trusted.id) : `${context.settings.publicUrl}/report`;
 }
 
 const letterTo = ({ verifier, name }: Named, subject: string, blocks: Block[]): Letter => ({
@@ -54,16 +52,20 @@ export const invitationMail = defineMail<{ verifierId: string }>({
     return letterTo(named, `${name} has named you as someone they trust`, [
       isReported
         ? 'Please keep this email.'
-        : 'Nothing has happened, and there is nothing to do now. Please keep this email.',
+        : 'Nothing has happened. Please keep this email, and say on your page whether you are willing.',
       `${name} keeps something in Sealpost that is to be passed on after their death, and has asked that you be one who can confirm it.`,
       `If ${name} dies, open the link below. We will email you a code and ask you one question. Opening it by itself reports nothing.`,
-      { button: 'Open your verifier page', url: await newLink(context, verifierId) },
+      { button: 'Open your verifier page', url: await newLink(context, named) },
       {
         small: `If you lose this email, you can have the link sent again at ${context.settings.publicUrl}/report`,
       },
     ]);
   },
-  async tried({ db }, { verifierId }, { outcome, last }) {
+  async tried({ db }, { verifierId }, result) {
+    const { outcome, last } = result;
+    const [named] = await namedBy(db, [verifierId]);
+    const trusted = named && (await trustedAt(db, named.verifier));
+    if (trusted) await noteInvitation(db, trusted.id, result);
     const invitation = outcome === 'accepted' ? 'sent' : last || outcome === 'refused' ? 'failed' : 'pending';
     await db
       .update(verifiers)
@@ -95,7 +97,7 @@ export const askMail = defineMail<{ verifierId: string; isReminder?: boolean }>(
           ? `We are sorry to write again. We have been told that ${name} has died, and we do not have your confirmation.`
           : `We have been told that ${name} has died. If this is how you are hearing it, we are very sorry. It may also be a mistake.`,
         `${name} once named you in Sealpost as someone who would know. When you are ready, please tell us whether it is true. If you aren’t sure, find out first.`,
-        { button: 'Give your answer', url: await newLink(context, verifierId) },
+        { button: 'Give your answer', url: await newLink(context, named) },
         progress(name, status),
         ...(status.isNeeded
           ? ['Some of what they prepared cannot be passed on until more people have confirmed it.']
@@ -134,35 +136,11 @@ export const endingMail = defineMail<{ verifierId: string; ending: Ending; hadSe
       ...(ending === 'lapsed' || ending === 'overtaken'
         ? [
             'If it was true, please report it again.',
-            { button: 'Open your verifier page', url: await newLink(context, verifierId) },
+            { button: 'Open your verifier page', url: await newLink(context, named) },
           ]
         : [
             'No answer counts any longer, and there is nothing more to do. Your link still works if it is ever needed.',
           ]),
     ]);
-  },
-});
-
-/** Asked for by its reader, so it is from nobody in particular and goes even where a sender's mail is stopped. */
-export const lostLinksMail = defineMail<{ verifierIds: string[] }>({
-  name: 'verifier-links',
-  lane: 'urgent',
-  async write(context, { verifierIds }) {
-    const named = await namedBy(context.db, verifierIds);
-    const to = named[0]?.verifier.address;
-    if (!to) return null;
-    const buttons: Block[] = [];
-    for (const { verifier, name } of named)
-      buttons.push({ button: `Answer about ${name}`, url: await newLink(context, verifier.id) });
-    return {
-      to,
-      subject: 'Your Sealpost verifier link',
-      heading: 'Here is your link',
-      blocks: [
-        'If you have lost someone, we are very sorry. Open the link when you are ready. We will email you a code and ask you one question.',
-        ...buttons,
-        { small: 'If you didn’t ask for this, you can ignore it. Nothing has been reported by asking.' },
-      ],
-    };
   },
 });

@@ -17,7 +17,7 @@ async function sealedVaultOf(context: Context, ownerId: string): Promise<SealedV
       server,
       user: await userRecord(tx, await findOwner(tx, ownerId)),
       items: await itemRows(tx, ownerId),
-      people: await personRows(tx, ownerId),
+      people: await personRows(tx, ownerId, context.clock.now()),
       packages: await packageRows(tx, ownerId),
       verifications: await verificationRows(tx, ownerId, context.clock.now()),
     }),

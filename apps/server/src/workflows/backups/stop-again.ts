@@ -22,6 +22,7 @@ import { eraseAccount } from '../accounts/erase';
 import { deleteItem } from '../items/delete';
 import { applyChange } from '../packages/change';
 import { deletePerson } from '../people/people';
+import { deputySteps } from './deputy-steps';
 
 /** The replay of one account's entries. */
 export interface Replay {
@@ -34,7 +35,7 @@ export interface Replay {
 }
 
 /** A `Refusal` means that the backup has nothing left to stop. */
-type Step = (replay: Replay, entry: JournalEntry) => Promise<unknown>;
+export type Step = (replay: Replay, entry: JournalEntry) => Promise<unknown>;
 
 const move = (
   { context, ownerId }: Replay,
@@ -184,6 +185,7 @@ export const steps: [kind: string, step: Step][] = [
     ({ context }, { subject }) => context.db.delete(sessions).where(eq(sessions.tokenHash, subject)),
   ],
   ['mail_stop_changed', restoreMailStop],
+  ...deputySteps,
   [
     'package_deleted',
     (replay, { subject: id }) =>

@@ -10,6 +10,7 @@ import { notifyOwner } from '../../features/accounts/notices';
 import { defineLivingOwnerMail } from '../../features/verification/living-owner-mail';
 import { REMINDER_DAYS, STUCK_AFTER_MS } from '../../features/deliveries/link-mail';
 import { deliveries, isSend, type StoredDelivery } from '../../features/deliveries/tables';
+import { noteTroubles } from '../../features/deputies/troubles';
 
 /** The links of one send go out within moments of each other, and make one notice. */
 const TOGETHER_MS = 10 * MINUTE;
@@ -118,6 +119,7 @@ export async function tellOfSilence(
   kind: keyof typeof SILENCE_MAILS,
   rows: StoredDelivery[],
 ) {
+  await noteTroubles(tx, rows, context.clock.now());
   const untold = [];
   for (const { ownerId, packageId } of uniqBy(rows, (row) => row.ownerId)) {
     const { count } = await countUse(context, `${kind}:${ownerId}`, TOGETHER_MS, tx);

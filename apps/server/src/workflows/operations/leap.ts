@@ -13,10 +13,12 @@ import type { Leap } from '../../platform/operations/vault-clock';
 import type { Context, Transaction } from '../../platform/context';
 import { rateCounts } from '../../platform/operations/tables';
 import { DAY } from '../../platform/time';
+import { addressChanges } from '../../features/deputies/tables';
 
 const shifted = (column: AnyColumn, { byMs }: Leap) => sql`${column} + make_interval(secs => ${byMs / 1000})`;
 
 const isOpenReport = inArray(reports.stage, OPEN_STAGES);
+const isWaitingChange = isNotNull(addressChanges.nextStepAt);
 const awaitsRenewal = and(isNotNull(deliveries.followUpAt), isNotNull(deliveries.renewsAt));
 const mailedInDoubt = ({ doubtedSince }: Leap) =>
   and(isNotNull(deliveries.followUpAt), gte(deliveries.sentAt, doubtedSince));
@@ -30,6 +32,10 @@ async function moveWaits(context: Context, tx: Transaction, leap: Leap): Promise
   }
   const renewsAt = shifted(deliveries.renewsAt, leap);
   await tx.update(deliveries).set({ renewsAt, followUpAt: renewsAt }).where(awaitsRenewal);
+  await tx
+    .update(addressChanges)
+    .set({ nextStepAt: shifted(addressChanges.nextStepAt, leap) })
+    .where(isWaitingChange);
 }
 
 /**
@@ -73,6 +79,7 @@ export async function onLeap(context: Context, tx: Transaction, leap: Leap): Pro
   await lockOwners(tx, [
     ...(await ownersOf(reports, isOpenReport)),
     ...(await ownersOf(deliveries, awaitsRenewal)),
+    ...(await tx.select({ ownerId: addressChanges.ownerId }).from(addressChanges).where(isWaitingChange)),
     ...(redates ? await ownersOf(deliveries, mailedInDoubt(leap)) : []),
     ...(redates ? await ownersOf(packages, activatedInDoubt(leap)) : []),
   ]);

@@ -30,6 +30,7 @@ import { storeChange } from '../packages/change';
 import { storeOutcomes } from '../packages/outcomes';
 import { applyReseals } from '../packages/reseal';
 import { takeStaged } from './staging';
+import { changesInForce } from '../../features/deputies/rows';
 
 export type PersonEdit = Call<typeof routes.savePerson>['body'];
 
@@ -93,7 +94,15 @@ export async function followPersonChange(
   if (edit.staged) for await (const piece of takeStaged(tx, ownerId, edit.staged)) await take(piece);
   await take(edit);
   await requireNoOldAddress(tx, household, book);
-  await followAddresses(context, tx, household, sealings, book);
+  // Whoever has an address from a deputy keeps it until the owner settles that.
+  const moved = await changesInForce(tx, household);
+  await followAddresses(
+    context,
+    tx,
+    household.filter((id) => !moved.has(id)),
+    sealings,
+    book,
+  );
 
   const naming = (await storedPackages(tx, ownerId)).filter(
     (row) => isLive(row.state) && peopleIn(row.conditionTree).some((id) => household.includes(id)),

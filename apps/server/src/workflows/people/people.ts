@@ -12,6 +12,7 @@ import { packageRows } from '../packages/rows';
 import { followNames } from '../../features/verification/review';
 import { storedPeople } from '../../features/people/rows';
 import { people, type Person } from '../../features/people/tables';
+import { followDeputies, requireNoDeputy, saveDeputies } from '../deputies/appointments';
 
 const invalid = (message: string) => new Refusal('invalid_request', {}, message);
 
@@ -58,6 +59,7 @@ export const savePerson = (context: Context, ownerId: string, id: string, edit: 
     if (before) {
       const oldBook = await addressBookOf(tx, ownerId);
       await tx.update(people).set(after).where(eq(people.id, id));
+      await saveDeputies(context, tx, { before, after }, edit.deputies);
       changedIds = await followPersonChange(context, tx, after, oldBook, edit);
     } else {
       await requireRoom(tx, owner, { people: 1 });
@@ -69,7 +71,7 @@ export const savePerson = (context: Context, ownerId: string, id: string, edit: 
       if (created.length === 0) throw new Refusal('already_exists');
     }
 
-    const person = (await personRows(tx, ownerId)).find((row) => row.id === id);
+    const person = (await personRows(tx, ownerId, now)).find((row) => row.id === id);
     if (!person) throw new Error('The person was not stored.');
     return { person, packages: changedIds.length > 0 ? await packageRows(tx, ownerId, changedIds) : [] };
   });
@@ -79,7 +81,9 @@ export const deletePerson = (context: Context, ownerId: string, id: string) =>
     const everyone = await storedPeople(tx, ownerId);
     if (!everyone.some((person) => person.id === id)) throw new Refusal('not_found');
     requireNobodyInCare(id, everyone);
+    await requireNoDeputy(tx, id, 'This person is a deputy for someone.');
     await detachPerson(tx, ownerId, id, context.clock.now());
     await tx.delete(people).where(eq(people.id, id));
     await followNames(context, tx, ownerId);
+    await followDeputies(context, tx, ownerId);
   });

@@ -116,7 +116,11 @@ export async function putBack(reviewed: VaultSession, differences: Difference[])
       if (wantsCards.has(one.id) && !one.keyCards) await save(one, { keyCards: true });
     }
     supersede(difference);
-    await people.update(needsNoSealing ? wanted : now, known);
+    const deputies = {
+      appointments: known.appointments ?? [],
+      settles: known.epoch !== now.epoch && !needsNoSealing,
+    };
+    await people.update(needsNoSealing ? wanted : now, known, deputies);
   }
 
   // From here on one refusal, such as for a date that has passed, does not hold up the rest.

@@ -1,0 +1,17 @@
+import { and, eq, lte } from 'drizzle-orm';
+import type { Database } from '../../platform/context';
+import { among } from '../../platform/database/many-rows';
+import { users } from '../accounts/tables';
+import { packages } from './tables';
+
+/** Those of these owners whose death is confirmed for a package, and who have not used the account since its wait began. */
+export async function mournedAmong(db: Database, ownerIds: string[]): Promise<Set<string>> {
+  const found = await db
+    .selectDistinct({ id: users.id })
+    .from(packages)
+    .innerJoin(users, eq(users.id, packages.ownerId))
+    .where(
+      and(among(users.id, ownerIds), packages.deathConfirmed, lte(users.lastActiveAt, packages.quorumAt)),
+    );
+  return new Set(found.map(({ id }) => id));
+}
