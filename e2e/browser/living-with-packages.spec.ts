@@ -136,7 +136,7 @@ test('Send now on a repeating package is one extra send', async ({ page, world, 
   await button(page, 'Send now').click();
   await expect(sheet(page, 'Send today instead of waiting?')).toContainText('one extra send');
   await button(page, 'Send today').click();
-  await expect(shown(page, 'Goes again')).toBeVisible();
+  await expect(shown(page, /^Goes again$/)).toBeVisible();
 
   await world.advanceTo('2027-02-02T00:00:00Z');
   expect(await arrivals(world, ana)).toEqual(['2027-01-10T12:00', '2027-02-01T09:00']);

@@ -112,7 +112,7 @@ export function PackageEditor({ planned }: { planned: Package }) {
       }
     >
       {!canMove(planned.state, 'edit') && (
-        <Notice kind="warning">This package has been delivered, so it can no longer be changed.</Notice>
+        <Notice kind="warning">This package is finished, so it can no longer be changed.</Notice>
       )}
       {changedElsewhere && !save.busy && (
         <>
