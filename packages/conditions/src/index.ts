@@ -106,6 +106,7 @@ export {
   formatDate,
   formatDay,
   formatMoment,
+  formatMonth,
   formatOwnClock,
   formatTime,
   formatZone,
@@ -117,4 +118,5 @@ export { capitalised, countOf, formatList, nameOf, type WordingContext } from '.
 export { cardWords, CONDITION_NAMES, describeNode } from './wording/phrases';
 export { formatDelay } from './wording/spans';
 export { type Clause, summarize, type Summary } from './wording/summary';
-export { buildTimeline, type Timeline, type TimelineSend, type WhatIf } from './wording/timeline';
+export { buildTimeline, type Timeline, type TimelineSend } from './wording/timeline';
+export { type WhatIf, type WhatIfQuestion, whatIfQuestions, whyUndated } from './wording/what-if';

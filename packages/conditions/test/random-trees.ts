@@ -1,14 +1,29 @@
 import fc from 'fast-check';
 import {
+  ageCondition,
   allOf,
   anyOf,
+  type Condition,
+  type ConditionNode,
+  conditionsOfKind,
+  type ConditionTree,
   daysAfter,
   manualCondition,
   nowCondition,
-  type Condition,
-  type ConditionNode,
 } from '../src';
-import { death, every, facts, NOW, on, turns } from './family';
+import {
+  afterDeath,
+  birthday,
+  birthdays,
+  death,
+  event,
+  every,
+  facts,
+  NOW,
+  on,
+  silence,
+  turns,
+} from './family';
 
 export const DAY = 86_400_000;
 
@@ -38,15 +53,37 @@ const repeat = fc
   })
   .map((params) => every(params.frequency, params.startDate, params));
 
+const maybe = (min: number, max: number) => fc.option(fc.integer({ min, max }), { nil: undefined });
+const child = fc.constantFrom('maya', 'leo');
+
+const onBirthday = fc.oneof(
+  fc
+    .record({ recipientId: child, years: fc.integer({ min: 6, max: 8 }), time, timeZone: zone })
+    .map(ageCondition),
+  fc
+    .tuple(fc.constantFrom('leo', 'lola'), fc.integer({ min: 2026, max: 2028 }), time, zone)
+    .map((args) => birthday(...args)),
+  fc.record({ time, timeZone: zone }).map((clock) => birthdays('lola', clock)),
+  fc
+    .tuple(child, fc.record({ time, timeZone: zone, fromAge: maybe(5, 8), toAge: maybe(8, 9) }))
+    .map((args) => birthdays(...args)),
+);
+
+const reported = fc.oneof(
+  fc.integer({ min: 0, max: 200 }).map(afterDeath),
+  fc.record({ holdDays: maybe(0, 30), delayDays: maybe(0, 200) }).map(event),
+  fc.integer({ min: 3, max: 24 }).map(silence),
+);
+
 /** Each is sound by itself, and falls within about two years of NOW. */
 export const soundCondition: fc.Arbitrary<Condition> = fc.oneof(
   { weight: 4, arbitrary: fc.tuple(day(-20, 600), time, zone).map((args) => on(...args)) },
   { weight: 3, arbitrary: repeat },
+  { weight: 4, arbitrary: onBirthday },
+  { weight: 3, arbitrary: reported },
   {
     weight: 2,
-    arbitrary: fc
-      .tuple(fc.constantFrom('maya', 'leo'), fc.integer({ min: 6, max: 8 }))
-      .map((args) => turns(...args)),
+    arbitrary: fc.tuple(child, fc.integer({ min: 6, max: 8 })).map((args) => turns(...args)),
   },
   fc
     .tuple(fc.integer({ min: 1, max: 3 }), fc.integer({ min: 1, max: 90 }))
@@ -70,16 +107,24 @@ export const brokenNode: fc.Arbitrary<ConditionNode> = fc
     () => death('ana raj', 2, 91),
     () => every('weekly', '2027-06-01', { endDate: '2027-05-01' }),
     () => every('monthly', '2027-13-01'),
+    () => birthday('maya', 99),
+    () => birthday('maya', 2030, '24:00'),
+    () => birthdays('maya', { fromAge: 0 }),
+    () => birthdays('maya', { fromAge: 9, toAge: 8 }),
+    () => afterDeath(-1),
+    () => event({ confirmerIds: [] }),
+    () => event({ delayDays: -1 }),
+    () => silence(2),
     allOf,
     anyOf,
   )
   .map((make) => make());
 
 export function treeOf(leaf: fc.Arbitrary<ConditionNode>, levels = 3) {
-  const child: fc.Arbitrary<ConditionNode> =
+  const member: fc.Arbitrary<ConditionNode> =
     levels > 1 ? fc.oneof({ weight: 2, arbitrary: leaf }, treeOf(leaf, levels - 1)) : leaf;
   return fc
-    .tuple(fc.boolean(), fc.array(child, { minLength: 1, maxLength: 3 }))
+    .tuple(fc.boolean(), fc.array(member, { minLength: 1, maxLength: 3 }))
     .map(([isAnd, children]) => (isAnd ? allOf : anyOf)(...children));
 }
 
@@ -87,6 +132,13 @@ const moment = fc.option(
   fc.integer({ min: 0, max: 500 * 96 }).map((quarters) => Date.parse(NOW) + quarters * 900_000),
 );
 
-export const someFacts = fc
-  .record({ manualAt: moment, quorumAt: moment })
-  .map((more) => ({ ...facts, ...more }));
+/** Each tree with what may have happened to it. */
+export const withFacts = (trees: fc.Arbitrary<ConditionTree>) =>
+  trees.chain((tree) => {
+    const eventsAt = fc.record(
+      Object.fromEntries(conditionsOfKind(tree, 'event').map(({ id }) => [id, moment])),
+    );
+    return fc
+      .record({ manualAt: moment, quorumAt: moment, silentAt: moment, eventsAt })
+      .map((more) => [tree, { ...facts, ...more }] as const);
+  });

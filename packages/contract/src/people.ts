@@ -1,4 +1,4 @@
-import { calendarDateSchema, timeZoneSchema } from '@sealpost/conditions';
+import { birthDateSchema, timeZoneSchema } from '@sealpost/conditions';
 import * as z from 'zod';
 import { byId, emailSchema, idSchema, instantSchema, revisionSchema, sealedSchema } from './fields';
 import { MAX_PACKAGE_RECIPIENTS, MAX_PACKAGES, PACKAGE_BODY_BYTES } from './limits';
@@ -20,7 +20,7 @@ const personFieldsSchema = z.object({
   /** A person has either an address or someone, with an address, whom their mail goes care of. */
   email: emailSchema.nullable(),
   careOfId: idSchema.nullable(),
-  birthDate: calendarDateSchema.nullable(),
+  birthDate: birthDateSchema.nullable(),
   timeZone: timeZoneSchema,
   isVerifier: z.boolean(),
 });

@@ -1,5 +1,5 @@
 import type { Contents, MovedDelivery, Person } from '@sealpost/client';
-import { ageOn, clockAt, formatDay, formatTime, zoneCity, type Reader } from '@sealpost/conditions';
+import { ageIfKnown, clockAt, formatDay, formatTime, type Reader, zoneCity } from '@sealpost/conditions';
 import { search } from './search';
 
 const ADULT_AGE = 18;
@@ -15,7 +15,7 @@ export const timeLine = ({ timeZone }: Person, now: Date, reader: Reader) =>
   `${formatTime(clockAt(now, timeZone).time, reader.hour12)} in ${zoneCity(timeZone)}`;
 
 const ageOf = ({ birthDate, timeZone }: Person, now: Date) =>
-  birthDate === null ? undefined : ageOn(birthDate, clockAt(now, timeZone).date);
+  ageIfKnown(birthDate, clockAt(now, timeZone).date);
 
 export function ageLine(person: Person, now: Date): string | undefined {
   const age = ageOf(person, now);
@@ -31,6 +31,7 @@ export const servesAsVerifier = ({ isVerifier, email, invitation }: Person) =>
 
 export function movedLine({ moved, from, to }: MovedDelivery, timeZone: string, now: Date): string {
   const name = `“${moved.name}”`;
+  if (from && !to) return `${name} will no longer be sent on ${formatDay(from, timeZone)}, or after that.`;
   if (!to) return `${name} will wait for the new birthday.`;
   const instead = from ? ` instead of ${formatDay(from, timeZone)}` : '';
   return `${name} will be sent ${to <= now ? 'at once' : `on ${formatDay(to, timeZone)}`}${instead}.`;

@@ -335,5 +335,5 @@ test('every problem can be put into words, and a one-tap fix removes its problem
     }),
     { seed: 2027, numRuns: 1000 },
   );
-  expect(fixed.size).toBe(14);
+  expect(fixed.size).toBe(17);
 });

@@ -3,7 +3,7 @@ import moment from 'moment-timezone';
 import { expect, test } from 'vitest';
 import { allOf, anyOf, canSendAgain, dueSend, upcomingDeliveries, type ConditionNode } from '..';
 import { facts, NOW } from '../../test/family';
-import { brokenNode, DAY, someFacts, soundCondition, treeOf } from '../../test/random-trees';
+import { brokenNode, DAY, soundCondition, treeOf, withFacts } from '../../test/random-trees';
 import { findFlaws } from '../problems/flaws';
 
 const START = Date.parse(NOW);
@@ -13,7 +13,7 @@ const seeded = (numRuns: number) => ({ seed: 2027, numRuns });
 const soundTree = treeOf(soundCondition).filter((tree) => findFlaws(tree).length === 0);
 
 // An independent reading of the rules: walk the calendar a day at a time, and let moment resolve wall times.
-function occurrences({ frequency, startDate, endDate, lastDayOfMonth, time, timeZone }) {
+function occurrences({ frequency, startDate, from = startDate, endDate, lastDayOfMonth, time, timeZone }) {
   const first = moment.utc(startDate);
   const found = new Set();
   for (const day = moment.utc(START - 2 * DAY).startOf('day'); +day < END + 2 * DAY; day.add(1, 'day')) {
@@ -26,29 +26,43 @@ function occurrences({ frequency, startDate, endDate, lastDayOfMonth, time, time
     };
     if (!falls[frequency]) continue;
     const date = day.format('YYYY-MM-DD');
-    if (date >= startDate && date <= (endDate ?? date)) found.add(+moment.tz(`${date} ${time}`, timeZone));
+    if (date >= from && date <= (endDate ?? date)) found.add(+moment.tz(`${date} ${time}`, timeZone));
   }
   return found;
 }
 
+const bornOn = ({ recipientId }, known) => moment.utc(known.birthDates[recipientId].replace('--', '1904-'));
+
+function asYearly(params, known) {
+  const born = bornOn(params, known);
+  const turning = (age) => born.clone().add(age, 'years').format('YYYY-MM-DD');
+  const [from, endDate] = [turning(params.fromAge ?? 1), params.toAge && turning(params.toAge)];
+  return { ...params, frequency: 'yearly', startDate: turning(0), from, endDate };
+}
+
 /** A node as a question: is it true at this moment? Repeats count as false. */
-function question({ kind, params, children }, known) {
+function question({ id, kind, params, children }, known) {
   const asked = children.map((child) => question(child, known));
   const from = (instant) => (at) => instant !== null && at >= instant;
   if (kind === 'and') return (at) => asked.every((ask) => ask(at));
   if (kind === 'or') return (at) => asked.some((ask) => ask(at));
   if (kind === 'now') return from(START);
   if (kind === 'manual') return from(known.manualAt);
-  if (kind === 'death') return from(known.quorumAt && known.quorumAt + params.waitingDays * DAY);
+  const delay = (params.delayDays ?? 0) * DAY;
+  if (kind === 'death') return from(known.quorumAt && known.quorumAt + params.waitingDays * DAY + delay);
+  if (kind === 'event') return from(known.eventsAt[id] && known.eventsAt[id] + delay);
+  if (kind === 'silence') return from(known.silentAt);
   if (kind === 'date') return from(+moment.tz(`${params.date} ${params.time}`, params.timeZone));
-  if (kind === 'recurring') return () => false;
-  const birthday = moment.utc(known.birthDates[params.recipientId]).add(params.years, 'years');
-  return from(+moment.tz(`${birthday.format('YYYY-MM-DD')} 09:00`, params.timeZone));
+  if (kind === 'recurring' || kind === 'birthdays') return () => false;
+  const born = bornOn(params, known);
+  const birthday = born.add(params.years ?? params.year - born.year(), 'years');
+  return from(+moment.tz(`${birthday.format('YYYY-MM-DD')} ${params.time ?? '09:00'}`, params.timeZone));
 }
 
 /** Does a repeat inside this node fall at this moment, with all that it waits for true? */
 function repeating(node, known) {
   if (node.kind === 'recurring') return Set.prototype.has.bind(occurrences(node.params));
+  if (node.kind === 'birthdays') return Set.prototype.has.bind(occurrences(asYearly(node.params, known)));
   const members = node.children.map((child) => ({
     falls: repeating(child, known),
     isTrue: question(child, known),
@@ -80,7 +94,7 @@ const planned = (tree, known) =>
 
 test('the schedule equals a replay of every quarter of an hour for two years', () => {
   fc.assert(
-    fc.property(soundTree, someFacts, (tree, known) => {
+    fc.property(withFacts(soundTree), ([tree, known]) => {
       expect(planned(tree, known)).toEqual(replay(tree, known));
     }),
     seeded(200),
@@ -89,7 +103,7 @@ test('the schedule equals a replay of every quarter of an hour for two years', (
 
 test('a scheduler that wakes at each moment sends at each once, and never a moment early', () => {
   fc.assert(
-    fc.property(soundTree, someFacts, (tree, known) => {
+    fc.property(withFacts(soundTree), ([tree, known]) => {
       let state = { ...known, onceSent: false, evaluatedUntil: null };
       for (const at of upcomingDeliveries(tree, known, 8).map(Number)) {
         expect(canSendAgain(tree, state)).toBe(true);
@@ -111,7 +125,7 @@ test('the order of a group’s members changes nothing', () => {
       .map(({ child }) => child),
   });
   fc.assert(
-    fc.property(treeOf(soundCondition), someFacts, fc.infiniteStream(fc.nat()), (tree, known, random) => {
+    fc.property(withFacts(treeOf(soundCondition)), fc.infiniteStream(fc.nat()), ([tree, known], random) => {
       expect(upcomingDeliveries(shuffled(tree, random), known, 12)).toEqual(
         upcomingDeliveries(tree, known, 12),
       );

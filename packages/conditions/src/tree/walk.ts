@@ -1,4 +1,4 @@
-import { isOnBirthday, isRepeat, type Repeat } from './kinds';
+import { BIRTHDAY_TIME, isOnBirthday, isRepeat, type Repeat } from './kinds';
 import type {
   Condition,
   ConditionGroup,
@@ -78,10 +78,17 @@ export const birthdayPeopleIn = (node: ConditionNode): string[] => [
 export const peopleIn = (tree: ConditionTree): string[] =>
   [...new Set(conditionsIn(tree).flatMap(peopleOf))].filter((id) => id !== '');
 
-const sortedParams = ({ params }: ConditionNode) =>
+/** A value that says what leaving it out would. */
+const goesUnsaid = (kind: ConditionNode['kind'], key: string, value: unknown) =>
+  value === undefined ||
+  value === false ||
+  (key === 'delayDays' && value === 0) ||
+  (kind === 'age' && key === 'time' && value === BIRTHDAY_TIME);
+
+const sortedParams = ({ kind, params }: ConditionNode) =>
   JSON.stringify(
     Object.entries(params)
-      .filter(([, value]) => value !== undefined && value !== false)
+      .filter(([key, value]) => !goesUnsaid(kind, key, value))
       .sort(([a], [b]) => (a < b ? -1 : 1)),
   );
 

@@ -2,7 +2,17 @@ import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { hasBirthYear, inLeapYear } from '../time/birth-dates';
-import { dateParts, DAY, HOUR, type Instant, MINUTE, millisOf, timeParts, utcMillis } from '../time/calendar';
+import {
+  dateFrom,
+  dateParts,
+  DAY,
+  HOUR,
+  type Instant,
+  millisOf,
+  MINUTE,
+  timeParts,
+  utcMillis,
+} from '../time/calendar';
 import { clockAt, offsetAt } from '../time/zones';
 
 /** Whoever reads the words: their zone, and whether their clock has 12 hours. */
@@ -44,6 +54,9 @@ export function formatDate(
       return named(date, 'do', day);
   }
 }
+
+/** "February" for 2. */
+export const formatMonth = (month: number): string => named(dateFrom(2000, month, 1), 'MMMM', month);
 
 /** "17 May 2020", or "17 May" when the year is not known. */
 export const formatBirthDate = (birthDate: string): string =>

@@ -1,18 +1,12 @@
 import { factsOf, personIn } from '../problems/problem';
 import { upcomingDeliveries } from '../schedule/sends';
 import { ageIfKnown } from '../time/birth-dates';
-import { dateFrom, dateParts, DAY, isCalendarDate, millisOf, monthsAfter } from '../time/calendar';
+import { dateFrom, dateParts, DAY, millisOf, monthsAfter } from '../time/calendar';
 import { clockAt, instantOf } from '../time/zones';
 import type { ConditionTree } from '../tree/schema';
-import { conditionsOfKind } from '../tree/walk';
 import { formatCountdown, formatDate, formatOwnClock, formatTime, formatZone } from './dates';
 import { nameOf, type WordingContext } from './names';
-
-/** Days, on the owner's calendar, on which to suppose a tap on Send now, or enough confirmations of death. */
-export interface WhatIf {
-  manual?: string;
-  death?: string;
-}
+import { suppose, type Undated, type WhatIf } from './what-if';
 
 export interface TimelineSend {
   at: Date;
@@ -34,18 +28,13 @@ export interface Timeline {
   /** Whether more sends follow those listed. */
   continues: boolean;
   ticks: Array<{ label: string; position: number }>;
-  supposed: Array<{ kind: keyof WhatIf; position: number }>;
+  supposed: Array<{ kind: Undated['kind']; position: number }>;
 }
 
 const MOST_SENDS = 12;
 const MOST_PEOPLE = 3;
 const MOST_TICKS = 5;
 const TICK_MONTHS = [1, 2, 3, 6, 12, 24, 60, 120, 240, 600, 1200];
-
-function supposedMoment(day: string | undefined, { now, reader }: WordingContext): number | undefined {
-  if (!day || !isCalendarDate(day)) return undefined;
-  return Math.max(millisOf(now), instantOf(day, '12:00', reader.timeZone).getTime());
-}
 
 function describeSend(at: Date, context: WordingContext) {
   const { reader, recipientIds } = context;
@@ -87,14 +76,7 @@ function ticksBetween(start: number, end: number, timeZone: string) {
 
 /** The next sends, placed on a line that starts today. */
 export function buildTimeline(tree: ConditionTree, context: WordingContext, whatIf: WhatIf = {}): Timeline {
-  const supposing = (['manual', 'death'] as const).flatMap((kind) => {
-    const millis =
-      conditionsOfKind(tree, kind).length > 0 ? supposedMoment(whatIf[kind], context) : undefined;
-    return millis === undefined ? [] : [{ kind, millis }];
-  });
-  const facts = factsOf(context);
-  for (const { kind, millis } of supposing) facts[kind === 'manual' ? 'manualAt' : 'quorumAt'] = millis;
-
+  const { facts, supposed } = suppose(tree, factsOf(context), whatIf, context);
   const start = millisOf(context.now);
   // Repeats that fell in a pause are skipped, so none behind today is drawn.
   const evaluatedUntil = Math.max(start - 1, millisOf(facts.evaluatedUntil ?? 0));
@@ -102,7 +84,7 @@ export function buildTimeline(tree: ConditionTree, context: WordingContext, what
   const upcoming = upcomingDeliveries(tree, { ...facts, evaluatedUntil }, MOST_SENDS + 2);
   const moments = [...new Set(upcoming.map((at) => Math.max(start, at.getTime())))].map((at) => new Date(at));
   const shown = moments.slice(0, MOST_SENDS);
-  const last = Math.max(start + 60 * DAY, ...shown.map(Number), ...supposing.map(({ millis }) => millis));
+  const last = Math.max(start + 60 * DAY, ...shown.map(Number), ...supposed.map(({ millis }) => millis));
   const end = last + (last - start) * 0.08;
   const place = (millis: number) => Math.max(0, (millis - start) / (end - start));
 
@@ -120,6 +102,6 @@ export function buildTimeline(tree: ConditionTree, context: WordingContext, what
       label,
       position: place(millis),
     })),
-    supposed: supposing.map(({ kind, millis }) => ({ kind, position: place(millis) })),
+    supposed: supposed.map(({ kind, millis }) => ({ kind, position: place(millis) })),
   };
 }

@@ -1,5 +1,5 @@
 import { inCareOf, type Person, wardsOf } from '@sealpost/client';
-import { formatDate, formatList, formatZoneGap } from '@sealpost/conditions';
+import { formatBirthDate, formatList, formatZoneGap } from '@sealpost/conditions';
 import { Card, Inline, Row, StateChip } from '@/components/kit';
 import { useContents } from '@/hooks/useContents';
 import { useNow } from '@/hooks/useNow';
@@ -38,7 +38,7 @@ export function PersonFacts({ person }: { person: Person }) {
       <Row icon="mail-outline" title={mailLine(person, contents.peopleById)} subtitle={mailNote} />
       <Row
         icon="gift-outline"
-        title={person.birthDate ? `Born ${formatDate(person.birthDate)}` : 'No birth date'}
+        title={person.birthDate ? `Born ${formatBirthDate(person.birthDate)}` : 'No birth date'}
         subtitle={ageLine(person, now) ?? 'Add one to send something at a certain age'}
       />
       <Row

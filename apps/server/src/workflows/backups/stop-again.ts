@@ -1,5 +1,5 @@
 // What each kind of journal entry does to a restored vault.
-import { conditionsOfKind, peopleIn } from '@sealpost/conditions';
+import { birthdayPeopleIn, peopleIn } from '@sealpost/conditions';
 import { isLive, Refusal, vaultKeysSchema } from '@sealpost/contract';
 import { and, eq, ne } from 'drizzle-orm';
 import * as z from 'zod';
@@ -201,7 +201,7 @@ export const steps: [kind: string, step: Step][] = [
     'birth_date_changed',
     (replay, { subject }) =>
       pauseForReview(replay, 'it depends on a birth date that was changed', ({ conditionTree }) =>
-        conditionsOfKind(conditionTree, 'age').some(({ params }) => params.recipientId === subject),
+        birthdayPeopleIn(conditionTree).includes(subject),
       ),
   ],
   ['delivery_revoked', revokeAgain],

@@ -1,4 +1,4 @@
-import { clockAt } from '@sealpost/conditions';
+import { clockAt, isBornAfter } from '@sealpost/conditions';
 import { Refusal, type PersonFields } from '@sealpost/contract';
 import { eq } from 'drizzle-orm';
 import { withOwner } from '../../features/accounts/owner-lock';
@@ -39,7 +39,7 @@ function requireAddress(id: string, { email, careOfId, isVerifier }: PersonField
 const EARLIEST_ZONE = 'Pacific/Kiritimati';
 
 function requirePastBirth({ birthDate }: PersonFields, now: Date): void {
-  if (birthDate !== null && birthDate > clockAt(now, EARLIEST_ZONE).date) {
+  if (birthDate !== null && isBornAfter(birthDate, clockAt(now, EARLIEST_ZONE).date)) {
     throw invalid('That birth date is in the future. Check the year.');
   }
 }

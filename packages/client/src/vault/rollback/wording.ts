@@ -1,11 +1,11 @@
 import {
+  type Clause,
   countOf,
-  formatDate,
+  formatBirthDate,
   formatList,
   formatZone,
-  summarize,
-  type Clause,
   type Reader,
+  summarize,
 } from '@sealpost/conditions';
 import type { PackageState, RepeatContents } from '@sealpost/contract';
 import type { Contents } from '../contents';
@@ -110,7 +110,7 @@ export function describeDifferences(
         return {
           Name: state.name,
           Address: state.email ?? `Care of ${nameOf(state.careOfId ?? '') ?? 'someone else'}`,
-          'Birth date': state.birthDate ? formatDate(state.birthDate) : 'None',
+          'Birth date': state.birthDate ? formatBirthDate(state.birthDate) : 'None',
           'Time zone': formatZone(state.timeZone),
           Verifier: yesOrNo(state.isVerifier),
         };

@@ -1,29 +1,42 @@
 import { CONDITION_NAMES, conditionsOfKind, type ConditionTree } from '@sealpost/conditions';
-import { Card, Row } from '@/components/kit';
+import { Card, Column, Row, Text } from '@/components/kit';
 import type { OfferedKind } from '../editors/editor';
 import { CONDITION_LOOKS } from '../kinds';
 
-const KINDS: OfferedKind[] = ['date', 'age', 'recurring', 'death', 'manual', 'now'];
+const GROUPS: Array<{ title: string; kinds: OfferedKind[] }> = [
+  { title: 'A day', kinds: ['date', 'recurring', 'now'] },
+  { title: 'A birthday', kinds: ['birthday', 'birthdays', 'age'] },
+  { title: 'Something that happens', kinds: ['manual'] },
+  { title: 'If I’m gone', kinds: ['death'] },
+];
 const ONLY_ONE: OfferedKind[] = ['death', 'manual', 'now'];
 
 export function KindList({ tree, onChoose }: { tree: ConditionTree; onChoose: (kind: OfferedKind) => void }) {
+  const rowOf = (kind: OfferedKind) => {
+    const { icon, tone, hint } = CONDITION_LOOKS[kind];
+    const isUsed = ONLY_ONE.includes(kind) && conditionsOfKind(tree, kind).length > 0;
+    return (
+      <Row
+        key={kind}
+        title={CONDITION_NAMES[kind]}
+        subtitle={isUsed ? 'Already one of the conditions' : hint}
+        icon={icon}
+        tone={tone}
+        disabled={isUsed}
+        onPress={() => onChoose(kind)}
+      />
+    );
+  };
   return (
-    <Card rows>
-      {KINDS.map((kind) => {
-        const { icon, tone, hint } = CONDITION_LOOKS[kind];
-        const isUsed = ONLY_ONE.includes(kind) && conditionsOfKind(tree, kind).length > 0;
-        return (
-          <Row
-            key={kind}
-            title={CONDITION_NAMES[kind]}
-            subtitle={isUsed ? 'Already one of the conditions' : hint}
-            icon={icon}
-            tone={tone}
-            disabled={isUsed}
-            onPress={() => onChoose(kind)}
-          />
-        );
-      })}
-    </Card>
+    <Column gap="md">
+      {GROUPS.map(({ title, kinds }) => (
+        <Column key={title} gap="xs" role="group" aria-label={title}>
+          <Text aria-hidden variant="label" colour="muted">
+            {title}
+          </Text>
+          <Card rows>{kinds.map(rowOf)}</Card>
+        </Column>
+      ))}
+    </Column>
   );
 }

@@ -50,7 +50,7 @@ export function NodeMenu({ node, bench }: { node: ConditionNode; bench: Workbenc
     {
       label: 'Combine with…',
       icon: 'git-merge-outline',
-      hint: fullHint ?? 'Tie a new condition to this one alone',
+      hint: fullHint ?? 'Add an “or” or an “only if” that applies just to this',
       disabled: isFull,
       onPress: () => open({ joinId: node.id }),
     },

@@ -63,7 +63,7 @@ export function joinsFor(
     `Only when ${isPair ? 'both have' : 'this too has'} happened (AND)`,
     isPair
       ? repeats
-        ? 'The repeat starts only after the other.'
+        ? 'Nothing repeats until the other one has happened.'
         : 'It waits for the later of the two.'
       : 'Nothing is sent without this.',
   );

@@ -1,75 +1,38 @@
-import { CONDITION_LIMITS, nameOf, personIn } from '@sealpost/conditions';
-import { useState } from 'react';
-import { ChipGroup, Column, FieldFrame, Notice, Stepper } from '@/components/kit';
-import { PersonPicker } from '@/components/people/PersonPicker';
-import { useVault } from '@/hooks/useVault';
-import { FieldButton } from '../fields/FieldButton';
-import { ZoneField } from '../fields/ZoneField';
-import { BirthDateSheet } from './BirthDateSheet';
-import { type EditorProps, MILESTONE_AGES, recipientZones } from './editor';
+import { BIRTHDAY_TIME, CONDITION_LIMITS } from '@sealpost/conditions';
+import { ChipGroup, Column, Stepper } from '@/components/kit';
+import { ClockFields } from './ClockFields';
+import { type EditorProps, MILESTONE_AGES } from './editor';
+import { WhoseBirthday } from './WhoseBirthday';
 
 const AGES = MILESTONE_AGES.map((years) => ({ value: years, label: String(years) }));
 
-export function AgeEditor({ params, onChange, errorOf, context }: EditorProps<'age'>) {
-  const vault = useVault();
-  const [picking, setPicking] = useState(false);
-  const [addingBirthDate, setAddingBirthDate] = useState(false);
-  const noBirthDate = errorOf('no-birth-date');
-  const person = personIn(context, params.recipientId);
-  const setYears = (years: number) => onChange({ ...params, years });
-  const choose = ([id = '']: string[]) => {
-    // Read from the vault, since someone added in the picker is not in this render's context yet.
-    const chosen = vault.contents.peopleById.get(id);
-    if (chosen) onChange({ ...params, recipientId: chosen.id, timeZone: chosen.timeZone });
-    setPicking(false);
-  };
+export function AgeEditor({ params, onChange, ...shared }: EditorProps<'age'>) {
+  const change = (changes: Partial<typeof params>) => onChange({ ...params, ...changes });
+  const setYears = (years: number) => change({ years });
   return (
     <>
-      <FieldFrame label="Whose birthday">
-        {picking || !person ? (
-          <PersonPicker
-            single
-            needsBirthDate
-            label="Whose birthday"
-            selectedIds={[params.recipientId]}
-            onChange={choose}
-          />
-        ) : (
-          <FieldButton
-            label="Whose birthday"
-            value={nameOf(person.id, context)}
-            placeholder="Choose a person"
-            icon="person-outline"
-            onPress={() => setPicking(true)}
-          />
-        )}
-      </FieldFrame>
-      {noBirthDate && (
-        <Notice kind="warning" action={{ label: 'Add it here', onPress: () => setAddingBirthDate(true) }}>
-          {noBirthDate}
-        </Notice>
-      )}
-      {addingBirthDate && (
-        <BirthDateSheet personId={params.recipientId} onClose={() => setAddingBirthDate(false)} />
-      )}
+      <WhoseBirthday
+        {...shared}
+        personId={params.recipientId}
+        needsYear
+        onChoose={({ id, timeZone }) => change({ recipientId: id, timeZone })}
+      />
       <Column gap="sm">
         <Stepper
           label="Age"
           unit="years old"
           value={params.years}
           {...CONDITION_LIMITS.age}
-          error={errorOf('age-out-of-range', 'already-that-age')}
+          error={shared.errorOf('age-out-of-range', 'already-that-age')}
           onChange={setYears}
         />
         <ChipGroup label="Milestone ages" options={AGES} value={params.years} fill onChange={setYears} />
       </Column>
-      <ZoneField
-        label="Time zone"
-        hint="It is sent at nine in the morning there."
-        value={params.timeZone}
-        error={errorOf('unknown-zone')}
-        suggestions={recipientZones(context)}
-        onChange={(timeZone) => onChange({ ...params, timeZone })}
+      <ClockFields
+        {...shared}
+        withUsualHours
+        clock={{ time: params.time ?? BIRTHDAY_TIME, timeZone: params.timeZone }}
+        onChange={change}
       />
     </>
   );

@@ -1,6 +1,7 @@
 import {
   allOf,
   type Condition,
+  type ConditionKind,
   conditionsIn,
   type ConditionTree,
   explainProblem,
@@ -15,9 +16,12 @@ import {
 import { Notice, Text } from '@/components/kit';
 import { SummaryCard } from '../ConditionSummary';
 import { AgeEditor } from './AgeEditor';
+import { BirthdayEditor } from './BirthdayEditor';
+import { BirthdaysEditor } from './BirthdaysEditor';
 import { DateEditor } from './DateEditor';
 import { DeathEditor } from './DeathEditor';
 import { RepeatEditor } from './RepeatEditor';
+import type { EditorProps } from './editor';
 
 interface ConditionEditorProps {
   condition: Condition;
@@ -44,50 +48,35 @@ export function ConditionEditor({ condition, onChange, tree, context, insists }:
   const problems = findProblems(whole, within)
     .filter(({ nodeId, code }) => nodeId === condition.id && (insists || !GAPS.includes(code)))
     .map((problem) => ({ code: problem.code, message: explainProblem(problem, whole, within).message }));
-  const shared = {
+  const propsOf = <Kind extends ConditionKind>({
+    params,
+  }: {
+    kind: Kind;
+    params: EditorProps<Kind>['params'];
+  }): EditorProps<Kind> => ({
+    params,
     context,
-    errorOf: (...codes: ProblemCode[]) => problems.find(({ code }) => codes.includes(code))?.message,
-  };
+    errorOf: (...codes) => problems.find(({ code }) => codes.includes(code))?.message,
+    onChange: (changed) => onChange(Object.assign({}, condition, { params: changed })),
+  });
 
   const fields = () => {
     switch (condition.kind) {
       case 'date':
-        return (
-          <DateEditor
-            {...shared}
-            params={condition.params}
-            onChange={(params) => onChange({ ...condition, params })}
-          />
-        );
+        return <DateEditor {...propsOf(condition)} />;
       case 'age':
-        return (
-          <AgeEditor
-            {...shared}
-            params={condition.params}
-            onChange={(params) => onChange({ ...condition, params })}
-          />
-        );
-      case 'recurring':
-        return (
-          <RepeatEditor
-            {...shared}
-            params={condition.params}
-            onChange={(params) => onChange({ ...condition, params })}
-          />
-        );
-      case 'death':
-        return (
-          <DeathEditor
-            {...shared}
-            params={condition.params}
-            onChange={(params) => onChange({ ...condition, params })}
-          />
-        );
+        return <AgeEditor {...propsOf(condition)} />;
       case 'birthday':
+        return <BirthdayEditor {...propsOf(condition)} />;
       case 'birthdays':
+        return <BirthdaysEditor {...propsOf(condition)} />;
+      case 'recurring':
+        return <RepeatEditor {...propsOf(condition)} />;
+      case 'death':
+        return <DeathEditor {...propsOf(condition)} />;
       case 'event':
       case 'silence':
-        return null;
+        return <Text>This kind of condition can’t be used yet. Remove it to activate the package.</Text>;
       case 'manual':
         return (
           <Text>

@@ -2,6 +2,7 @@ import { CONDITION_LIMITS, countOf } from '@sealpost/conditions';
 import { useState } from 'react';
 import { FieldFrame, Stepper } from '@/components/kit';
 import { PersonPicker } from '@/components/people/PersonPicker';
+import { DelayFields } from './DelayFields';
 import type { EditorProps } from './editor';
 
 export function DeathEditor({ params, onChange, errorOf }: EditorProps<'death'>) {
@@ -46,6 +47,12 @@ export function DeathEditor({ params, onChange, errorOf }: EditorProps<'death'>)
         max={CONDITION_LIMITS.waitingDays.max}
         error={errorOf('waiting-days-out-of-range')}
         onChange={(days) => onChange({ ...params, waitingDays: days })}
+      />
+      <DelayFields
+        days={params.delayDays}
+        hint="Counted from the end of the wait. If you are alive, you can still stop it."
+        error={errorOf('delay-out-of-range')}
+        onChange={(delayDays) => onChange({ ...params, delayDays })}
       />
     </>
   );

@@ -54,7 +54,7 @@ export function Line({ sends, ticks, supposed }: Timeline) {
         style={[styles.dot, styles.today, { borderColor: colours.primary, backgroundColor: colours.surface }]}
       />
       {supposed.map(({ kind, position }, index) => (
-        <View key={kind} style={[styles.flag, left(position)]}>
+        <View key={index} style={[styles.flag, left(position)]}>
           <View style={{ left: leanOf(index, supposed, width) }}>
             <IconTile name={CONDITION_LOOKS[kind].icon} tone={CONDITION_LOOKS[kind].tone} size={FLAG} />
           </View>

@@ -4,10 +4,11 @@ import {
   canSendAgain,
   clockAt,
   factsOf,
-  conditionsOfKind,
   findProblems,
   type TimelineSend,
   type WhatIf,
+  whatIfQuestions,
+  whyUndated,
 } from '@sealpost/conditions';
 import { useState } from 'react';
 import { Button, Card, Column, Divider, Inline, StateChip, Text } from '@/components/kit';
@@ -45,9 +46,7 @@ export function YearLine({ tree, recipientIds, saved }: PlanProps) {
   const timeline = buildTimeline(tree, context, whatIf);
   const { sends, continues } = timeline;
   const facts = factsOf(context);
-  const undated = (['death', 'manual'] as const).filter(
-    (kind) => conditionsOfKind(tree, kind).length > 0 && !facts[kind === 'death' ? 'quorumAt' : 'manualAt'],
-  );
+  const undated = whatIfQuestions(tree, facts, context);
   const mayYetSend = undated.length > 0 && canSendAgain(tree, facts);
 
   if (findProblems(tree, context).some(({ severity }) => severity === 'error')) {
@@ -61,11 +60,7 @@ export function YearLine({ tree, recipientIds, saved }: PlanProps) {
     <Card>
       {(sends.length > 0 || timeline.supposed.length > 0) && <Line {...timeline} />}
       {sends.length === 0 ? (
-        <Text colour="muted">
-          {mayYetSend
-            ? 'No date yet: it waits for something that has not happened.'
-            : 'Nothing is left to send.'}
-        </Text>
+        <Text colour="muted">{mayYetSend ? whyUndated(undated) : 'Nothing is left to send.'}</Text>
       ) : (
         <Column role="list" aria-label="Next sends">
           {sends.slice(0, showsAll ? undefined : SHOWN_AT_FIRST).map((send, index) => (
@@ -95,7 +90,7 @@ export function YearLine({ tree, recipientIds, saved }: PlanProps) {
         <>
           <Divider />
           <WhatIfs
-            kinds={undated}
+            questions={undated}
             today={clockAt(context.now, context.reader.timeZone).date}
             whatIf={whatIf}
             nextDay={sends[0]?.day}
