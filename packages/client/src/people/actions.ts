@@ -1,4 +1,4 @@
-import { calendarDateSchema, timeZoneSchema } from '@sealpost/conditions';
+import { birthDateSchema, timeZoneSchema } from '@sealpost/conditions';
 import { emailSchema, isRefusal, limitPassed, nameSchema, Refusal, routes } from '@sealpost/contract';
 import { keyCardWords, newId } from '@sealpost/sealing';
 import * as z from 'zod';
@@ -16,7 +16,7 @@ export const personDraftSchema = z
     name: nameSchema,
     email: emailSchema.nullable(),
     careOfId: z.string().nullable(),
-    birthDate: calendarDateSchema.nullable(),
+    birthDate: birthDateSchema.nullable(),
     timeZone: timeZoneSchema,
     isVerifier: z.boolean(),
   })

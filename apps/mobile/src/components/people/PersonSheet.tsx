@@ -1,8 +1,8 @@
 import { savePerson, inCareOf, movedByBirthDate, type Person } from '@sealpost/client';
-import { clockAt } from '@sealpost/conditions';
+import { clockAt, hasBirthYear, isBirthDate } from '@sealpost/conditions';
 import { isRefusal } from '@sealpost/contract';
 import { useMemo, useState } from 'react';
-import { DateField } from '@/components/conditions/fields/DateTimeFields';
+import { BirthDateField } from '@/components/conditions/fields/BirthDateField';
 import { ZoneField } from '@/components/conditions/fields/ZoneField';
 import {
   Button,
@@ -61,7 +61,7 @@ function OpenPersonSheet({ person, role, needsBirthDate, onClose, onSaved }: Per
   const today = clockAt(now, form.timeZone).date;
   const { draft, errors } = checkPersonForm(form, { today, needsBirthDate });
   const shownErrors = showErrors ? errors : {};
-  const birthDate = form.birthDate && !errors.birthDate ? form.birthDate : undefined;
+  const birthDate = isBirthDate(form.birthDate) && !errors.birthDate ? form.birthDate : undefined;
   const moved = useMemo(
     () => (seen && birthDate ? movedByBirthDate(seen, birthDate, contents, now) : []),
     [seen, birthDate, contents, now],
@@ -122,12 +122,12 @@ function OpenPersonSheet({ person, role, needsBirthDate, onClose, onSaved }: Per
         onChange={change}
         onAddAdult={addingAdult.open}
       />
-      <DateField
+      <BirthDateField
         label={needsBirthDate ? 'Birth date' : 'Birth date (optional)'}
         optional={!needsBirthDate}
         value={form.birthDate}
-        max={today}
-        error={form.birthDate ? errors.birthDate : shownErrors.birthDate}
+        today={today}
+        error={form.birthDate && hasBirthYear(form.birthDate) ? errors.birthDate : shownErrors.birthDate}
         onChange={(typed) => change({ birthDate: typed })}
       />
       {moved.length > 0 && (
