@@ -1,4 +1,3 @@
-import { visitAliveLink } from '@sealpost/client/recipient';
 import {
   ageCondition,
   allOf,
@@ -78,7 +77,10 @@ test.for([
   await confirmAs(world, ana, raj);
   await world.advanceTo('2027-02-23T11:00:00Z');
   expect(await arrivals(world, maya)).toEqual([]);
-  if (isAlive) await (await visitAliveLink(await world.linkTo(owner.email, 'alive'))).cancel();
+  if (isAlive) {
+    await owner.signInAgain();
+    await owner.vault.account.cancelDeathReports();
+  }
   await world.advanceTo('2027-03-10T00:00:00Z');
   expect(await arrivals(world, maya)).toEqual(isAlive ? [] : ['2027-02-23T12:00']);
 });

@@ -1,5 +1,5 @@
-import { useId, type ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { createContext, type ReactNode, useContext, useEffect, useId, useReducer } from 'react';
+import { Modal, type ModalProps, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, size, space } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme';
@@ -46,6 +46,24 @@ export function DialogHeader({ title, onClose }: Pick<DialogProps, 'title' | 'on
   );
 }
 
+/** Tells a dialog that another has opened over it (1) or closed again (-1). */
+const CoverContext = createContext<((change: 1 | -1) => void) | undefined>(undefined);
+
+/** In a browser, a dialog under another would still be read out, though it is no longer announced as a dialog. */
+function CoverableModal({ children, ...modal }: ModalProps) {
+  const [covers, cover] = useReducer((count: number, change: number) => count + change, 0);
+  const coverBelow = useContext(CoverContext);
+  useEffect(() => {
+    coverBelow?.(1);
+    return () => coverBelow?.(-1);
+  }, [coverBelow]);
+  return (
+    <Modal {...modal} aria-hidden={covers > 0}>
+      <CoverContext value={cover}>{children}</CoverContext>
+    </Modal>
+  );
+}
+
 /**
  * The panel behind Sheet and `confirm`. The system's own animation is off, because iOS refuses to
  * present a picker or another dialog while one is still sliding away.
@@ -64,7 +82,7 @@ export function Dialog({
   useBackCloses(onClose);
 
   return (
-    <Modal
+    <CoverableModal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -109,7 +127,7 @@ export function Dialog({
         </View>
       </KeyboardAvoidingView>
       {above}
-    </Modal>
+    </CoverableModal>
   );
 }
 

@@ -35,7 +35,7 @@ export function BirthdayEditor({ params, onChange, ...shared }: EditorProps<'bir
       />
       <Stepper
         label="Which year"
-        unit={params.year === next ? 'their next' : undefined}
+        unit={params.year === next ? 'their next birthday' : undefined}
         value={params.year}
         min={Math.min(params.year, next ?? yearOf(clockAt(context.now, context.reader.timeZone).date))}
         max={yearOf(LAST_DATE)}

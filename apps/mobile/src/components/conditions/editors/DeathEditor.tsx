@@ -50,7 +50,7 @@ export function DeathEditor({ params, onChange, errorOf }: EditorProps<'death'>)
       />
       <DelayFields
         days={params.delayDays}
-        hint="Counted from the end of the wait. If you are alive, you can still stop it."
+        hint="Counted from the end of the wait. If you are alive, you can still stop it in the app."
         error={errorOf('delay-out-of-range')}
         onChange={(delayDays) => onChange({ ...params, delayDays })}
       />
