@@ -19,7 +19,7 @@ export const CONDITION_LOOKS: Record<ConditionKind, { icon: IconName; tone: Tone
   event: { icon: 'flag-outline', tone: 'warning', hint: 'A wedding day, or when they need you' },
   silence: { icon: 'hourglass-outline', tone: 'neutral', hint: 'After months with no word from you' },
   manual: { icon: 'hand-left-outline', tone: 'warning', hint: 'When you tap Send now' },
-  now: { icon: 'flash-outline', tone: 'warning', hint: 'As soon as you activate' },
+  now: { icon: 'flash-outline', tone: 'warning', hint: 'As soon as it is active' },
 };
 
 export const GROUP_TONES: Record<GroupKind, Tone> = { or: 'primary', and: 'accent' };
