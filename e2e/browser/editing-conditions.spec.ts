@@ -177,7 +177,7 @@ test('an active package refuses an error, and asks before an edit that sends at 
   await expect(button(page, /^1 January 2038.*Due in 11 years$/)).toBeVisible();
   await add(page, rightAway, '(AND)');
   await button(page, 'Save').click();
-  await expect(shown(page, /must be fixed first/)).toBeVisible();
+  await expect(shown(page, /^Not saved\. Fix what is marked/)).toBeVisible();
 
   await button(page, 'Whichever comes first').click();
   await button(page, 'Save').click();

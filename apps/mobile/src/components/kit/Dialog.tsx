@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, useContext, useEffect, useId, useReducer } from 'react';
-import { Modal, type ModalProps, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, type ModalProps, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, size, space } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme';
@@ -49,7 +49,10 @@ export function DialogHeader({ title, onClose }: Pick<DialogProps, 'title' | 'on
 /** Tells a dialog that another has opened over it (1) or closed again (-1). */
 const CoverContext = createContext<((change: 1 | -1) => void) | undefined>(undefined);
 
-/** In a browser, a dialog under another would still be read out, though it is no longer announced as a dialog. */
+/**
+ * In a browser, a dialog under another would still be read out, though it is no longer announced as a dialog.
+ * A phone sees to that itself, and there the upper one lies inside the lower.
+ */
 function CoverableModal({ children, ...modal }: ModalProps) {
   const [covers, cover] = useReducer((count: number, change: number) => count + change, 0);
   const coverBelow = useContext(CoverContext);
@@ -58,7 +61,7 @@ function CoverableModal({ children, ...modal }: ModalProps) {
     return () => coverBelow?.(-1);
   }, [coverBelow]);
   return (
-    <Modal {...modal} aria-hidden={covers > 0}>
+    <Modal {...modal} aria-hidden={Platform.OS === 'web' && covers > 0}>
       <CoverContext value={cover}>{children}</CoverContext>
     </Modal>
   );

@@ -3,7 +3,7 @@ import { Card, Column, Row, Text } from '@/components/kit';
 import type { OfferedKind } from '../editors/editor';
 import { CONDITION_LOOKS } from '../kinds';
 
-const GROUPS: Array<{ title: string; kinds: OfferedKind[] }> = [
+const GROUPS: { title: string; kinds: OfferedKind[] }[] = [
   { title: 'A day', kinds: ['date', 'recurring', 'now'] },
   { title: 'A birthday', kinds: ['birthday', 'birthdays', 'age'] },
   { title: 'Something that happens', kinds: ['manual'] },

@@ -2,7 +2,7 @@ import { CONDITION_LIMITS, formatDelay } from '@sealpost/conditions';
 import { ChipGroup, Column, Stepper, Toggle } from '@/components/kit';
 
 const USUAL_DAYS = 90;
-const DELAYS = [30, USUAL_DAYS, 180, 365].map((days) => ({ value: days, label: formatDelay(days) }));
+const DELAYS = [USUAL_DAYS, 180, 365].map((days) => ({ value: days, label: formatDelay(days) }));
 
 interface DelayFieldsProps {
   days: number | undefined;
