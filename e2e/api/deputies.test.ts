@@ -256,3 +256,15 @@ test('a separate courier mails nothing for a vault that forges, alters or replay
   await requestVerifierLinks(world.url, EVE);
   expect(await world.mailTo(EVE)).toEqual([]);
 });
+
+test('a package that was sealed by a device that had not heard of a deputy asks to be checked', async ({
+  owner,
+}) => {
+  const [lily, raj] = [await owner.addPerson('Lily'), await owner.addPerson('Raj')];
+  const draft = await owner.addPackage({ recipientIds: [lily.id], conditionTree: allOf(on('2030-01-01')) });
+  await owner.activatePackage({ recipientIds: [raj.id], conditionTree: allOf(on('2030-01-01')) });
+  const behind = await owner.openOnAnotherDevice();
+  await owner.vault.deputies.name(lily, raj);
+  await behind.packages.activate(draft);
+  expect(owner.vault.packages.isAsSealed(await owner.latest(draft))).toBe(false);
+});

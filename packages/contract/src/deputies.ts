@@ -40,6 +40,8 @@ export const deputyRowSchema = z.object({
   id: idSchema,
   /** Where the role is now. */
   address: z.string(),
+  /** The one that its envelope holds. */
+  epoch: serialSchema,
   courierKeyId: z.string(),
   trust: trustSchema,
   /** Of the role itself: the last that took effect, and any that is under way. */

@@ -21,7 +21,7 @@ function OwnRole({ appointment, act }: { appointment: Appointment; act: Act }) {
         <UnderWay change={change} what="Your role" isRole act={act} />
       ) : moving ? (
         <AddressForm
-          label={moving.forAnother ? 'Their address' : 'Your new address'}
+          label={moving.forAnother ? 'The address of whoever would take over' : 'Your new address'}
           onSubmit={(address) => act((deputy) => deputy.moveRole(appointment, { ...moving, address }))}
           onClose={() => setMoving(undefined)}
         >

@@ -91,9 +91,8 @@ export async function sealDeputies(
 
 /** Seals deputies' envelopes to another courier key. A role that has moved stays where it is. */
 export async function resealDeputies(session: VaultSession, keyId: string): Promise<void> {
-  for (const { id, person, changes, courierKeyId: sealedTo } of everyDeputy(session.contents)) {
+  for (const { id, person, epoch, courierKeyId: sealedTo } of everyDeputy(session.contents)) {
     if (sealedTo === keyId) continue;
-    const epoch = Math.min(person.epoch ?? 0, ...changes.map((change) => change.epoch));
     const body = await sealDeputy(session, id, { ...person, epoch });
     await session.call(routes.resealDeputy, { params: { id }, body });
   }

@@ -15,7 +15,9 @@ export function madeFor(
 ) {
   const addresses = recipientIds.map((id) => {
     const person = people.get(id);
-    return `${id} ${person && mailAddressOf(person, people)}`;
+    // A device that had not heard of a deputy would seal envelopes that they could not move.
+    const deputyIds = person?.appointments?.map((appointment) => ` ${appointment.id}`).join('') ?? '';
+    return `${id} ${person && mailAddressOf(person, people)}${deputyIds}`;
   });
   return { record: digestOf(encRecord), addresses: digestOf(addresses.join('\n')) };
 }

@@ -69,9 +69,9 @@ export function deputyRowsFor(
   trusted: TrustedPerson[],
   now: Date,
 ): DeputyRow[] {
-  return all.deputiesFor(personId).flatMap(({ id, address, courierKeyId }) => {
+  return all.deputiesFor(personId).flatMap(({ id, address, epoch, courierKeyId }) => {
     const holder = trusted.find((one) => one.address === address);
     const changes = all.changesOf(id).map((change) => changeRow(change, now));
-    return holder ? { id, address, courierKeyId, trust: trustOf(holder), changes } : [];
+    return holder ? { id, address, epoch, courierKeyId, trust: trustOf(holder), changes } : [];
   });
 }
