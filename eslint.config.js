@@ -52,7 +52,18 @@ const serverOrder = {
     ...['database', 'clock', 'blobs', 'mail', 'mailbox', 'context.ts', 'feature.ts'],
     ...['operations', 'jobs', 'outbox', 'journal', 'http'],
   ],
-  features: ['accounts', 'items', 'people', 'trusted', 'packages', 'deputies', 'deliveries', 'verification'],
+  features: [
+    'accounts',
+    'items',
+    'people',
+    'trusted',
+    'packages',
+    'deputies',
+    'deliveries',
+    'verification',
+    'events',
+    'check-ins',
+  ],
   workflows: [
     ...[
       'usage.ts',

@@ -7,6 +7,7 @@ import { openDelivery } from '../support/recipient';
 import { addressOf, every, on } from '../support/sending';
 import { confirmAs, subjectsFor } from '../support/verifiers';
 import { DAY } from '../support/world';
+import { confirmEventAs, leaveForEvent } from '../support/events';
 
 test('for 25 years after the owner’s death every letter arrives and opens, with no act of theirs', async ({
   world,
@@ -39,6 +40,7 @@ test('for 25 years after the owner’s death every letter arrives and opens, wit
   const last = await owner.addMessage('For Lily');
   const toLily = { recipientIds: [lily.id], keyCards: true };
   await owner.activatePackage({ ...toLily, itemIds: [last.id], conditionTree: allOf(on('2052-01-30')) });
+  await leaveForEvent(owner, { recipient: lily, confirmers: [ana], itemIds: [last.id], keyCards: true });
   await leave({ quorum: 2, verifiers: [ana, raj] });
   await confirmAs(world, ana, raj);
   await world.advanceBy(15 * DAY);
@@ -96,6 +98,10 @@ test('for 25 years after the owner’s death every letter arrives and opens, wit
 
   await liveUntil('2047-06-01');
   await giveAddress(world, ninas, 'Lily', lilysNext);
+  // Lily marries.
+  await liveUntil('2048-06-20');
+  await confirmEventAs(world, ana);
+  await liveUntil('2048-06-21');
   await liveUntil('2052-01-30');
 
   const years = (name: string, from: number, to: number, address: string) =>
@@ -103,6 +109,7 @@ test('for 25 years after the owner’s death every letter arrives and opens, wit
   expect(opened.sort()).toEqual([
     ...years('Lily', 2027, 2031, addressOf(tom)),
     ...years('Lily', 2032, 2043, lilys),
+    `Lily 2048 ${lilysNext}`,
     `Lily 2052 ${lilysNext}`,
     ...years('Max', 2027, 2031, addressOf(tom)),
     ...years('Max', 2032, 2039, maxs),

@@ -4,7 +4,9 @@ import {
   renewDelivery,
   requestVerifierLinks,
   visitAliveLink,
+  visitCheckInLink,
   visitDelivery,
+  visitHoldLink,
   visitStopLink,
   visitTrusted,
 } from '@sealpost/client/recipient';
@@ -27,6 +29,7 @@ import { startSmtpSink } from '../support/smtp-sink';
 import { addFamily, answerAs, confirmAs } from '../support/verifiers';
 import { DAY, HOUR, startWorld } from '../support/world';
 import { admitDeputy, giveAddress } from '../support/deputies';
+import { confirmEventAs, leaveForEvent } from '../support/events';
 
 interface QueuedLetter {
   kind: string;
@@ -142,6 +145,19 @@ const DEPUTIES: Step[] = [
   ({ world }) => world.outageUntil('2028-02-10T00:00:00Z'),
 ];
 
+const LIFE: Step[] = [
+  ({ owner, family: { maya, ana } }) =>
+    leaveForEvent(owner, { recipient: maya, confirmers: [ana], delayDays: 900 }),
+  ({ world, family }) => confirmEventAs(world, family.ana),
+  ({ owner, family: { maya, raj } }) =>
+    leaveForEvent(owner, { recipient: maya, confirmers: [raj], holdDays: 0, delayDays: 900 }),
+  ({ world, family }) => confirmEventAs(world, family.raj),
+  ({ family }) => family.leave(),
+  ({ owner }) => owner.vault.events.setCheckIns({ months: 1 }),
+  ({ world }) => world.advanceBy(62 * DAY),
+  ({ owner }) => owner.vault.refresh(),
+];
+
 const ACCOUNT: Step[] = [
   ({ world }) => invite(world.context, 'guest@example.com'),
   async ({ world, owner: { email } }) => {
@@ -165,7 +181,14 @@ const ACCOUNT: Step[] = [
 ];
 
 /** What each page does first with the address that it finds itself at. */
-const VISITS = { r: visitDelivery, v: visitTrusted, alive: visitAliveLink, stop: visitStopLink };
+const VISITS = {
+  r: visitDelivery,
+  v: visitTrusted,
+  alive: visitAliveLink,
+  hold: visitHoldLink,
+  here: visitCheckInLink,
+  stop: visitStopLink,
+};
 
 async function startScene() {
   const [sink, gateway] = [await startSmtpSink(), await startLinkGateway()];
@@ -200,7 +223,7 @@ async function startScene() {
     const letters = queued.mock.calls.flatMap(([, , batch]) => batch as QueuedLetter[]);
     const letter = letters.find((one) => one.messageId === id);
     if (letter?.topic) return [letter.topic.kind];
-    return letter
+    return letter?.kind
       ? [letter.kind, letter.data.event ?? letter.kind]
       : [id.replace(/.*\./, '').replace('-', '_')];
   }
@@ -251,7 +274,7 @@ async function startScene() {
 
 test('every kind of mail gets through a mail server, and its links through a gateway', async () => {
   const arrived = new Set<string>();
-  for (const story of [DELIVERIES, PLANNER, DEATH, DEPUTIES, ACCOUNT]) {
+  for (const story of [DELIVERIES, PLANNER, DEATH, LIFE, DEPUTIES, ACCOUNT]) {
     const scene = await startScene();
     for (const step of story) {
       await step(scene);

@@ -54,12 +54,14 @@ test('what a birthday needs of a person cannot be taken away, and the last one e
   expect(owner.vault.contents.packages).toMatchObject([{ state: 'delivered' }]);
 });
 
-test('an age with no birth year, an event and a silence cannot be activated', async ({ owner }) => {
+test('an age with no birth year, an event with no confirmer and too short a silence cannot be activated', async ({
+  owner,
+}) => {
   const lola = await owner.addPerson('Lola', { birthDate: '--02-11' });
   for (const [condition, code] of [
     [ageCondition({ recipientId: lola.id, years: 90, ...MIDNIGHT }), 'no-birth-year'],
-    [eventCondition({ confirmerIds: [lola.id] }), 'unsupported-kind'],
-    [silenceCondition({ months: 12 }), 'unsupported-kind'],
+    [eventCondition({ confirmerIds: [] }), 'no-confirmers'],
+    [silenceCondition({ months: 2 }), 'months-out-of-range'],
   ]) {
     const conditionTree = anyOf(condition, on('2060-01-01'));
     await expect(owner.activatePackage({ recipientIds: [lola.id], conditionTree })).rejects.toMatchObject(

@@ -6,6 +6,7 @@ import {
   clockAt,
   daysAfter,
   deathCondition,
+  eventCondition,
   manualCondition,
   recurringCondition,
   yearsAfter,
@@ -66,6 +67,8 @@ export async function addSampleFamily(world: World) {
   const maya = await owner.addPerson('Maya', { email: 'maya@example.com', birthDate: born(7, 126) });
   const leo = await owner.addPerson('Leo', { careOfId: jo.id, birthDate: born(0, 40) });
 
+  await owner.vault.deputies.name(leo, jo);
+
   const letter = await owner.addMessage('On your 18th birthday', LETTER);
   const photo = await owner.addFile(
     'The lake.jpg',
@@ -116,6 +119,19 @@ export async function addSampleFamily(world: World) {
     itemIds: [papers.id],
     recipientIds: [jo.id, raj.id],
     conditionTree: anyOf(death(), manualCondition()),
+  });
+  const forWedding = await owner.addMessage(
+    'On your wedding day',
+    'Dear Maya,\n\nEat something before the speeches, and dance with your brother.\n\nMum',
+  );
+  await owner.activatePackage({
+    name: 'For Maya’s wedding',
+    itemIds: [forWedding.id],
+    recipientIds: [maya.id],
+    conditionTree: anyOf(
+      eventCondition({ name: 'Maya’s wedding day', confirmerIds: [raj.id, maya.id] }),
+      turns(maya, 35),
+    ),
   });
   const ties: Record<string, string> = {};
   for (const [age, title, text] of BIRTHDAY_LETTERS)

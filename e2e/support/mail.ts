@@ -9,8 +9,8 @@ export interface ReadableMail {
 /** All mail accepted so far, oldest first. */
 export type ReadMail = () => Promise<readonly ReadableMail[]>;
 
-/** `r` is a delivery; the others are a verifier's link, "I'm alive" and "stop mail". */
-export type LinkKind = 'r' | 'v' | 'alive' | 'stop';
+/** `r` is a delivery; the others are a verifier's link, "I'm alive", "stop mail", an event's hold and a check-in. */
+export type LinkKind = 'r' | 'v' | 'alive' | 'stop' | 'hold' | 'here';
 
 const WAIT_MS = 90_000;
 

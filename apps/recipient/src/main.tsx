@@ -7,11 +7,14 @@ import { StopPage } from './StopPage';
 import { AlivePage } from './verifier/AlivePage';
 import { ReportPage } from './verifier/ReportPage';
 import { TrustedPage } from './trusted/TrustedPage';
+import { CheckInPage, HoldPage } from './events/OwnerPages';
 
 const PAGES: Record<string, FunctionComponent> = {
   r: DeliveryPage,
   v: TrustedPage,
   alive: AlivePage,
+  hold: HoldPage,
+  here: CheckInPage,
   stop: StopPage,
 };
 

@@ -23,6 +23,7 @@ export * from './items';
 export { createVault, type UnstoredVault } from './accounts/new-vault';
 export { SameSecret } from './accounts/secrets-apart';
 export type { OpenVault } from './open-vault';
+export { arrivalOutlook, risksOf, waitsLong, type Risk } from './packages/arrival';
 export { blockersOf, conditionContext, outcomeOf } from './packages/outlook';
 export { packageDraftSchema, type PackageDraft, type SaveOptions } from './packages/actions';
 export { deputiesOf, wardsOf, type Deputy } from './deputies/changes';

@@ -8,6 +8,7 @@ import { peopleActions } from './people/actions';
 import { rollbackActions } from './vault/rollback/actions';
 import type { VaultSession } from './vault/session';
 import { deputyActions } from './deputies/actions';
+import { eventActions } from './events/actions';
 
 export type OpenVault = ReturnType<typeof openVault>;
 
@@ -33,6 +34,7 @@ export function openVault(session: VaultSession) {
     deputies: deputyActions(session),
     packages: packageActions(session),
     deliveries: deliveryActions(session),
+    events: eventActions(session),
     rollback: rollbackActions(session),
 
     /** The master key, for the device's biometric store and nowhere else. */

@@ -4,6 +4,7 @@ import { codeSchema, emailSchema, idSchema, instantSchema, sealedSchema } from '
 import { PLANS } from './limits';
 import type { Route } from './route';
 import { nameSchema, passwordSchema } from './text';
+import { checkInChoicesSchema, USUAL_CHECK_INS } from './check-ins';
 
 export const THEMES = ['system', 'light', 'dark'] as const;
 
@@ -57,6 +58,7 @@ export const userSchema = z.object({
   theme: z.enum(THEMES),
   /** That of the device which last unlocked the vault. Deadlines in mail are given in it. */
   timeZone: z.string().nullable().default(null),
+  checkIns: checkInChoicesSchema.default(USUAL_CHECK_INS),
   createdAt: instantSchema,
   /** Null until a passphrase has been chosen. */
   keys: vaultKeysSchema.nullable(),

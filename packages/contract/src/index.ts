@@ -8,10 +8,13 @@ import { vaultRoutes } from './vault';
 import { verificationRoutes } from './verification';
 import { deputyRoutes } from './deputies';
 import { trustedRoutes } from './trusted';
+import { checkInRoutes } from './check-ins';
+import { eventRoutes } from './events';
 
 export * from './accounts';
 export * from './death-standing';
 export * from './deliveries';
+export { confirmersOf } from './event-progress';
 export * from './fields';
 export * from './items';
 export { planNames } from './plan-names';
@@ -34,6 +37,8 @@ export const routes = {
   ...packageRoutes,
   ...deliveryRoutes,
   ...verificationRoutes,
+  ...eventRoutes,
+  ...checkInRoutes,
   ...linkRoutes,
   ...trustedRoutes,
   ...deputyRoutes,

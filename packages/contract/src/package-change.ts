@@ -26,6 +26,8 @@ import {
   type Stock,
 } from './planner';
 import { Refusal } from './refusal';
+import { eventsAt, keptThroughEdit, keptThroughMove, withHoldsSuspended } from './event-progress';
+import type { ConfirmedEvent } from './events';
 
 /** A schedule, and how far it has got. */
 export interface Progress extends Schedule {
@@ -36,6 +38,8 @@ export interface Progress extends Schedule {
   manualAt: Date | null;
   quorumAt: Date | null;
   deathConfirmed: boolean;
+  events: ConfirmedEvent[];
+  silentAt: Date | null;
   occurrence: number;
   sentItemIds: string[];
 }
@@ -61,6 +65,8 @@ export interface Outcome<Package extends Progress = Progress> {
   clearsApproval: boolean;
   /** Any report of the owner's death is cancelled for this package, with its votes. */
   cancelsReport: boolean;
+  /** The conditions whose confirmation no longer counts, and would have to be given again. */
+  clearedEventIds: string[];
   /** It will never send again. */
   ends: boolean;
   /** An item that was waiting for a later send goes now, and those behind it move up. */
@@ -141,6 +147,8 @@ export const factsAt = (planned: Timing, birthDates: BirthDates, now: Date): Fac
   onceSent: planned.onceSent,
   manualAt: planned.manualAt,
   quorumAt: planned.deathConfirmed ? planned.quorumAt : null,
+  eventsAt: eventsAt(planned.events),
+  silentAt: planned.silentAt,
 });
 
 /** A package that does not repeat is finished only by its send, whatever its tree seems to say. */
@@ -200,6 +208,16 @@ function effectOf(before: Progress, change: PackageChange, facts: Facts, now: Da
     case 'time':
       return {};
   }
+}
+
+/** What is left of other people's word, and of the owner's silence, which any change of theirs breaks. */
+function reportsAfter(before: Progress, edited: Progress, change: PackageChange) {
+  const kept = keptThroughEdit(before.events, before.conditionTree, edited.conditionTree);
+  const events = change.kind === 'people' ? keptThroughMove(kept, change.movedIds) : kept;
+  return {
+    events: edited.state === 'paused' ? withHoldsSuspended(events) : events,
+    silentAt: change.kind === 'time' ? before.silentAt : null,
+  };
 }
 
 function cancelsReport(before: Progress, changed: Progress, change: PackageChange): boolean {
@@ -275,7 +293,11 @@ export function changePackage<Package extends Progress>(
   if (!state) throw new Refusal('wrong_state');
   const edited = { ...before, ...effectOf(before, change, factsAt(before, birthDates, now), now), state };
   const isCancelled = cancelsReport(before, edited, change);
-  const changed = isCancelled ? { ...edited, quorumAt: null, deathConfirmed: false } : edited;
+  const changed = {
+    ...edited,
+    ...reportsAfter(before, edited, change),
+    ...(isCancelled && { quorumAt: null, deathConfirmed: false }),
+  };
 
   const newDates = kind === 'people' ? change.birthDates : birthDates;
   const { after, sentItemIds } = sendWhatIsDue(changed, newDates, now, kind === 'sendToday');
@@ -288,6 +310,9 @@ export function changePackage<Package extends Progress>(
     needsSealing: goesByItself(changed) && (kind === 'edit' || !goesByItself(before)),
     clearsApproval: kind === 'edit' && before.manualAt !== null && changed.manualAt === null,
     cancelsReport: isCancelled,
+    clearedEventIds: before.events
+      .map(({ nodeId }) => nodeId)
+      .filter((id) => !changed.events.some(({ nodeId }) => nodeId === id)),
     ends: after.state === 'delivered' && before.state !== 'delivered',
     usesPlannedItemId: (jumpsTheQueue && sentItemIds?.[0]) || null,
     strandedItemIds:

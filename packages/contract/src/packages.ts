@@ -1,4 +1,4 @@
-import { conditionTreeSchema } from '@sealpost/conditions';
+import { CONDITION_LIMITS, conditionsOfKind, conditionTreeSchema } from '@sealpost/conditions';
 import * as z from 'zod';
 import {
   byId,
@@ -13,6 +13,7 @@ import { MAX_PACKAGE_ITEMS, MAX_PACKAGE_RECIPIENTS, MAX_PACKAGES, PACKAGE_BODY_B
 import { PACKAGE_STATES } from './package-states';
 import type { Route } from './route';
 import { sealedLengthOf, TEXT_LIMITS } from './text';
+import { confirmedEventSchema } from './events';
 
 /** What each send of a repeating package holds. */
 export const REPEAT_CONTENTS = ['everything', 'new', 'next', 'planned'] as const;
@@ -28,10 +29,15 @@ export const packageFieldsSchema = z.object({
   /** The owner's own record: name, note, greeting, and the lists below where the server cannot add to them. */
   encRecord: sealedSchema(512 * 1024),
   // JSON writes control characters and broken ones as \u escapes, and a database takes neither kind.
-  conditionTree: conditionTreeSchema.refine(
-    (tree) => !JSON.stringify(tree).includes('\\u'),
-    'A condition holds a character that is not text.',
-  ),
+  conditionTree: conditionTreeSchema
+    .refine(
+      (tree) => !JSON.stringify(tree).includes('\\u'),
+      'A condition holds a character that is not text.',
+    )
+    .refine(
+      (tree) => conditionsOfKind(tree, 'event').every(({ params }) => params.name === undefined),
+      'An event’s name is private, and belongs in the package’s record.',
+    ),
   /** In the order in which recipients see them. */
   itemIds: distinctIds(MAX_PACKAGE_ITEMS),
   recipientIds: distinctIds(MAX_PACKAGE_RECIPIENTS),
@@ -50,6 +56,11 @@ const recipientSealingSchema = z.object({
   envelope: sealedSchema(sealedLengthOf(TEXT_LIMITS.greeting + 2 * TEXT_LIMITS.name)),
 });
 
+const confirmerSealingSchema = recipientSealingSchema.pick({ address: true, envelope: true }).extend({
+  personId: idSchema,
+  encNames: sealedSchema(sealedLengthOf(CONDITION_LIMITS.conditions * 2 * CONDITION_LIMITS.eventName)),
+});
+
 /** All that a send needs while the owner is away. It lists exactly the package's items and recipients. */
 export const sealingSchema = z.object({
   courierKeyId: z.string().max(128),
@@ -58,6 +69,11 @@ export const sealingSchema = z.object({
   encNote: sealedSchema(sealedLengthOf(TEXT_LIMITS.note)),
   items: z.array(z.object({ itemId: idSchema, wrappedItemKey: sealedSchema() })).max(MAX_PACKAGE_ITEMS),
   recipients: z.array(recipientSealingSchema).max(MAX_PACKAGE_RECIPIENTS),
+  /** One for each person who can confirm one of its events. */
+  confirmers: z
+    .array(confirmerSealingSchema)
+    .max(CONDITION_LIMITS.confirmers * CONDITION_LIMITS.conditions)
+    .optional(),
 });
 
 /** A new link secret and envelope for one delivery, whose contents stay under the package key that they had. */
@@ -90,6 +106,9 @@ export const packageRowSchema = packageFieldsSchema.extend({
   quorumAt: instantSchema.nullable(),
   /** That wait is over, and the owner had their chance to cancel. */
   deathConfirmed: z.boolean().default(false),
+  events: z.array(confirmedEventSchema).default([]),
+  /** When its silence condition was met. Any word from the owner clears it. */
+  silentAt: instantSchema.nullable().default(null),
   /** How many times it has been sent. */
   occurrence: z.int(),
   /** The items that have gone out at least once. */

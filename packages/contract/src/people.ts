@@ -32,6 +32,8 @@ export const personRowSchema = personFieldsSchema.extend({
   invitation: z.enum(['none', 'pending', 'sent', 'failed']),
   /** They have asked for no more mail from this sender. */
   mailStopped: z.boolean(),
+  /** When the owner last saved this person, if that is known. */
+  checkedAt: instantSchema.optional(),
   /** Set if their address holds a role. */
   trust: trustSchema.optional(),
   deputies: z.array(deputyRowSchema).optional(),

@@ -36,6 +36,7 @@ export const NOTICE_KINDS = [
   'death_denied',
   'death_wait_began',
   'death_reminder',
+  'event_confirmed',
   'delivery_failed',
   'link_unopened',
   'link_stuck',

@@ -26,8 +26,9 @@ const contentSchema = z.object({
 
 export type EnvelopeContent = z.infer<typeof contentSchema>;
 
-/** A recipient's envelope in one package, or a deputy's. Neither kind opens as the other. */
-export type EnvelopeBinding = { packageId: string; recipientId: string } | { deputyId: string };
+/** A recipient's envelope in one package, a deputy's, or a confirmer's in one package. No kind opens as another. */
+export type EnvelopeBinding =
+  { packageId: string; recipientId: string } | { deputyId: string } | { confirmerOf: string };
 
 export interface CourierKey {
   publicKey: string;
@@ -44,7 +45,9 @@ const boundTo = (binding: EnvelopeBinding) => ({
   info:
     'deputyId' in binding
       ? label('deputy-envelope', binding.deputyId)
-      : label('envelope', binding.packageId, binding.recipientId),
+      : 'confirmerOf' in binding
+        ? label('confirmer-envelope', binding.confirmerOf)
+        : label('envelope', binding.packageId, binding.recipientId),
 });
 
 /** The id of the key that an envelope was sealed to. */

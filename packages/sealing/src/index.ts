@@ -1,3 +1,4 @@
+export { confirmerSecret, openEventNames, sealEventNames } from './confirmers';
 export { courierKeyId } from './courier-key-id';
 export {
   addressKey,

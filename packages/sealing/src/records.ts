@@ -23,6 +23,7 @@ type RecordPurpose =
   | 'package-keys' //         master key                package id
   | 'package-note' //         package key               package id
   | 'link-name' //            recipient's secret        package id
+  | 'event-names' //          confirmer's secret        package id
   | 'ward' //                 deputy's secret           person id
   | 'trusted' //              master key                account id
   | 'deletion' //             master key                the deleted row's id

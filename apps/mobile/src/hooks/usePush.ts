@@ -10,6 +10,7 @@ onForget((accountId) => pushProgress(accountId).clear());
 /** A death report needs no words here: the refresh brings up its full-screen notice. */
 const NEWS: Partial<Record<PushMessage['kind'], string>> = {
   address_change: 'A deputy has asked for a change of address.',
+  event_confirmed: 'Someone says that a day you were waiting for has come.',
   delivery_failed: 'An email with a delivery could not be sent.',
   link_unopened: 'A package has not been opened yet.',
   link_stuck: 'Someone has not been able to open a package.',

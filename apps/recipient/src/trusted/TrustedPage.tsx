@@ -9,6 +9,8 @@ import { Answering } from '../verifier/Answering';
 import { Acceptance } from './Acceptance';
 import { DeputySection } from './DeputySection';
 import type { SectionProps } from './section';
+import { ConfirmerSection } from '../events/ConfirmerSection';
+import { LookInSection } from '../events/LookInSection';
 
 const lostLink = () => (
   <>
@@ -21,7 +23,11 @@ const lostLink = () => (
 
 /** One section for each role but the verifier's, whose question takes the head of the page when it is put. */
 const Sections = (props: SectionProps) => (
-  <>{props.page.roles.includes('deputy') && <DeputySection {...props} />}</>
+  <>
+    <LookInSection {...props} />
+    {props.page.roles.includes('confirmer') && <ConfirmerSection {...props} />}
+    {props.page.roles.includes('deputy') && <DeputySection {...props} />}
+  </>
 );
 
 interface RolesProps extends SectionProps {

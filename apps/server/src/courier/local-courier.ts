@@ -2,12 +2,13 @@ import { addressKey, keyFromText, openWard, parseFragment, SealingError, type Ke
 import { loadCourierKey } from '@sealpost/sealing/envelopes';
 import type { Mailer } from '../platform/mail/mailer';
 import { layOut, type LetterContent } from '../platform/mail/layout';
-import type { Courier, CourierResult, DeputyOrder, Order } from '../platform/mail/courier';
+import type { ConfirmerOrder, Courier, CourierResult, DeputyOrder, Order } from '../platform/mail/courier';
 import { destinationOf } from './addresses';
 import { type Deputation, deputyLetter } from './deputy-letter';
 import { linkLetter } from './link-letter';
 import type { AddressMemory } from './memory';
 import openEnvelope from './open-envelope';
+import { confirmerLetter } from './confirmer-letter';
 
 export { generateCourierKey as newCourierKeyFile } from '@sealpost/sealing/envelopes';
 
@@ -71,6 +72,13 @@ export async function localCourier(parts: CourierParts): Promise<Courier> {
     return deputation.fragment ? deputyLetter(order, deputation, parts.publicUrl) : 'unusable';
   }
 
+  async function toConfirmer(order: ConfirmerOrder): Promise<Written> {
+    const { confirmerOf, envelope } = order;
+    if (keyFile === null || order.courierKeyId !== key?.keyId) return 'held';
+    const content = await open({ confirmerOf, envelope, keyFile });
+    return content?.address === order.address ? confirmerLetter(order, content, parts.publicUrl) : 'unusable';
+  }
+
   async function post(writing: Promise<Written>): Promise<CourierResult> {
     // A thread that dies, or a disk that fails, says nothing about the envelope.
     const letter = await writing.catch(() => 'held' as const);
@@ -82,5 +90,6 @@ export async function localCourier(parts: CourierParts): Promise<Courier> {
     keyId: async () => key?.keyId ?? null,
     post: (order) => post(toRecipient(order)),
     postToDeputy: (order) => post(toDeputy(order)),
+    postToConfirmer: (order) => post(toConfirmer(order)),
   };
 }

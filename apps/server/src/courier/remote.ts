@@ -6,7 +6,13 @@ import { createHttpServer } from '../platform/http/app';
 import { carriesToken } from '../platform/http/bearer';
 import type { Log } from '../platform/log';
 import type { Settings } from '../platform/settings';
-import { deputyOrderSchema, orderSchema, resultSchema, type Courier } from '../platform/mail/courier';
+import {
+  confirmerOrderSchema,
+  type Courier,
+  deputyOrderSchema,
+  orderSchema,
+  resultSchema,
+} from '../platform/mail/courier';
 
 const keySchema = z.object({ publicKey: z.string().nullable() });
 const KEY_TIMEOUT_MS = 3000;
@@ -40,6 +46,7 @@ export async function courierSite(courier: Courier, token: string, settings: Set
   }
   takeOrders('/orders', orderSchema, (order) => courier.post(order));
   takeOrders('/deputy-orders', deputyOrderSchema, (order) => courier.postToDeputy(order));
+  takeOrders('/confirmer-orders', confirmerOrderSchema, (order) => courier.postToConfirmer(order));
   return site;
 }
 
@@ -84,5 +91,6 @@ export function remoteCourier(url: string, token: string, log: Log): Courier {
     keyId: () => publicKey().then((key) => key && courierKeyId(key)),
     post: (order) => post('/orders', order),
     postToDeputy: (order) => post('/deputy-orders', order),
+    postToConfirmer: (order) => post('/confirmer-orders', order),
   };
 }

@@ -48,6 +48,10 @@ export class CapturedMailbox implements Mailbox {
     return result;
   }
 
+  async isReachable(): Promise<boolean> {
+    return !this.unreachable && (this.#relay?.isReachable() ?? true);
+  }
+
   async #answer(mail: Mail): Promise<MailResult> {
     if (this.unreachable) return { outcome: 'unreachable', reason: 'ECONNECTION' };
     return this.#answers.get(mail.to)?.() ?? this.#relay?.send(mail) ?? { outcome: 'accepted' };

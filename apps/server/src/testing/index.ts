@@ -22,6 +22,7 @@ import { CapturedMailbox } from './captured-mailbox';
 import { FakeClock } from './fake-clock';
 import { openMigratedDatabase, openTestBlobs, openTestDatabase, openTestRelay } from './stores';
 import { timeTravel, withRunsLimited } from './time-travel';
+import { eventReports } from '../features/events/tables';
 
 export interface TestServerOptions {
   /** Where the fake clock starts: the present, unless given. `real` uses the machine's clock, which cannot be moved. */
@@ -39,11 +40,12 @@ export interface TestServerOptions {
   extraFeatures?: Feature[];
 }
 
-/** The next send, or the next step of a death report's wait. */
+/** The next send, or the next step of a death report's wait or an event's hold. */
 async function nextDeliveryAt({ db }: Context): Promise<Date | null> {
   const moments = [
     ...(await db.select({ at: min(packages.nextDueAt) }).from(packages)),
     ...(await db.select({ at: min(reports.nextStepAt) }).from(reports)),
+    ...(await db.select({ at: min(eventReports.nextStepAt) }).from(eventReports)),
   ].flatMap(({ at }) => at?.getTime() ?? []);
   return moments.length > 0 ? new Date(Math.min(...moments)) : null;
 }

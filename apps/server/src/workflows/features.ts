@@ -10,6 +10,8 @@ import { peopleFeature } from './people/feature';
 import { verificationFeature } from '../features/verification/feature';
 import { deputiesFeature } from './deputies/feature';
 import { trustedFeature } from './trusted/feature';
+import { checkInsFeature } from '../features/check-ins/feature';
+import { eventsFeature } from '../features/events/feature';
 
 export const features: Feature[] = [
   operationsFeature,
@@ -21,6 +23,8 @@ export const features: Feature[] = [
   packagesFeature,
   deliveriesFeature,
   verificationFeature,
+  eventsFeature,
+  checkInsFeature,
   deputiesFeature,
   trustedFeature,
 ];

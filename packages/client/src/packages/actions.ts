@@ -27,6 +27,7 @@ import { withRows } from '../vault/changes';
 import { checked } from '../typed-input';
 import type { VaultSession } from '../vault/session';
 import { resealDeputies } from '../deputies/sealing';
+import { withRenamedAsNew } from '../events/names';
 
 /** All that an owner chooses about a package. */
 export const packageDraftSchema = z.object({
@@ -84,7 +85,12 @@ export function packageActions(session: VaultSession) {
 
   function edited(seen: Package, changes: Partial<PackageDraft>): PackageDraft {
     const draft = checked(packageDraftSchema, { ...seen, ...changes });
-    return { ...draft, ties: tiesOf(draft), name: followedName(seen, draft, session.contents.peopleById) };
+    return {
+      ...draft,
+      conditionTree: withRenamedAsNew(seen, draft.conditionTree),
+      ties: tiesOf(draft),
+      name: followedName(seen, draft, session.contents.peopleById),
+    };
   }
 
   function save(
@@ -217,7 +223,7 @@ export function packageActions(session: VaultSession) {
     /** For a package that is not as it was sealed: the owner has looked, and wants it as it is shown. */
     async sealAsShown(seen: Package) {
       const fields = fieldsOf(session, seen.id, checked(packageDraftSchema, seen));
-      const sealing = await sealPackage(session, { ...seen, ...fields }, {});
+      const sealing = await sealPackage(session, { ...seen, encRecord: fields.encRecord }, {});
       return keep(session.call(routes.savePackage, at(seen, { fields, sealing })));
     },
 

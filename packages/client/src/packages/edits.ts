@@ -6,21 +6,14 @@ import { outcomeOf } from './outlook';
 import { sealPackage, type SealingOptions } from './sealing';
 import type { PackageDraft } from './actions';
 import type { VaultSession } from '../vault/session';
+import { apartFromNames } from '../events/names';
 
 export function fieldsOf(session: VaultSession, id: string, draft: PackageDraft): PackageFields {
-  const {
-    conditionTree,
-    repeatContents,
-    name,
-    note,
-    greeting,
-    itemIds,
-    recipientIds,
-    keyCards,
-    openingChosen,
-  } = draft;
+  const { repeatContents, name, note, greeting, itemIds, recipientIds, keyCards, openingChosen } = draft;
   const ties = tiesOf(draft);
+  const { conditionTree, eventNames } = apartFromNames(draft.conditionTree);
   const record: PackageRecord = {
+    eventNames,
     name,
     note,
     greeting,
@@ -58,6 +51,6 @@ export async function sealEdit(
   const change = { kind: 'edit', schedule: draft } as const;
   return {
     fields,
-    sealing: await sealingFor(session, seen, change, options, { ...seen, ...draft, ...fields }),
+    sealing: await sealingFor(session, seen, change, options, { ...seen, ...fields, ...draft }),
   };
 }

@@ -45,16 +45,18 @@ export const progressOf = (planned: Package): Progress => ({
   evaluatedUntil: dateOf(planned.evaluatedUntil),
   manualAt: dateOf(planned.manualAt),
   quorumAt: dateOf(planned.quorumAt),
+  silentAt: dateOf(planned.silentAt),
 });
 
 /** What the server will make of a change. */
 export const outcomeOf = (planned: Package, change: PackageChange, people: People, now: Date): Outcome =>
   changePackage(progressOf(planned), change, birthDatesOf(people), now);
 
-/** A forecast takes it that a wait after a reported death will run to its end, and that a pause ends now. */
+/** A forecast takes it that a wait after a reported death or event will run to its end, and that a pause ends now. */
 function expectedFacts(planned: Progress, people: People, now: Date): Facts {
   const evaluatedUntil = planned.state === 'paused' ? now : planned.evaluatedUntil;
-  return factsAt({ ...planned, deathConfirmed: true, evaluatedUntil }, birthDatesOf(people), now);
+  const events = planned.events.map((event) => ({ ...event, isMet: true }));
+  return factsAt({ ...planned, deathConfirmed: true, events, evaluatedUntil }, birthDatesOf(people), now);
 }
 
 export const itemsByMoment = (planner: Stock, people: People) =>

@@ -21,6 +21,7 @@ import { madeFor } from './binding';
 import type { VaultSession } from '../vault/session';
 import { mapYielding } from '../yielding';
 import { deputyPartOf } from '../deputies/changes';
+import { sealConfirmers } from '../events/sealing';
 
 /** Hears what share of the sealing is done, from 0 to 1. */
 export type OnProgress = (share: number) => void;
@@ -82,7 +83,7 @@ export async function sealLink(
  */
 export async function sealPackage(
   session: VaultSession,
-  sealed: PackageRecord & Pick<Package, 'id' | 'encRecord'>,
+  sealed: PackageRecord & Pick<Package, 'id' | 'encRecord' | 'conditionTree'>,
   { people = session.contents.peopleById, previewTo, onProgress }: SealingOptions,
 ): Promise<Sealing> {
   const { masterKey } = session;
@@ -117,5 +118,13 @@ export async function sealPackage(
     encNote: sealRecord(packageKey, 'package-note', packageId, sealed.note),
     items,
     recipients,
+    confirmers: previewTo
+      ? undefined
+      : await sealConfirmers(sealed, {
+          masterKey,
+          courierKey,
+          people,
+          seal: (await envelopes()).sealEnvelope,
+        }),
   };
 }

@@ -1,6 +1,6 @@
 // What depends on a person, so that the owner sees what a change to them would do before making it.
 import { birthdayPeopleIn, peopleIn } from '@sealpost/conditions';
-import { goesByItself, isLive } from '@sealpost/contract';
+import { confirmersOf, goesByItself, isLive } from '@sealpost/contract';
 import type { Contents, Package, Person } from '../vault/contents';
 import { nextSends } from '../packages/outlook';
 
@@ -18,9 +18,13 @@ export function packagesMailedTo(personId: string, contents: Contents): Package[
   );
 }
 
-/** Those of them that have envelopes waiting. */
-export const packagesSealedFor = (personId: string, contents: Contents): Package[] =>
-  packagesMailedTo(personId, contents).filter(goesByItself);
+/** The packages with an envelope waiting for this person, or for someone in their care, as a recipient or a confirmer. */
+export function packagesSealedFor(personId: string, contents: Contents): Package[] {
+  const named = new Set([personId, ...inCareOf(personId, contents).map(({ id }) => id)]);
+  return contents.packages.filter(
+    (one) => goesByItself(one) && [...one.recipientIds, ...confirmersOf(one)].some((id) => named.has(id)),
+  );
+}
 
 /** The active and paused packages of which a person is a recipient, a verifier or the one whose birthday it follows. */
 export const packagesNeeding = (personId: string, { packages }: Contents): Package[] =>

@@ -10,6 +10,8 @@ import {
 import { createApi } from '../http/api';
 import { checked } from '../typed-input';
 import { trustedRoutes } from '@sealpost/contract/trusted';
+import { checkInRoutes } from '@sealpost/contract/check-ins';
+import { eventRoutes } from '@sealpost/contract/events';
 
 export type VerifierAnswer = RequestOf<typeof linkRoutes.answerAsVerifier>['body'];
 export type TrustedVisit = Awaited<ReturnType<typeof visitTrusted>>;
@@ -71,6 +73,22 @@ export async function visitAliveLink(link: string) {
     cancel: () => api.call(linkRoutes.cancelByAliveLink, { params }),
     revoke: () => api.call(linkRoutes.revokeByAliveLink, { params }),
     requestNewLink: () => api.call(linkRoutes.renewAliveLink, { params }),
+  };
+}
+
+export async function visitHoldLink(link: string) {
+  const { api, params } = locate(link);
+  return {
+    ...(await api.call(eventRoutes.getHoldLink, { params })),
+    stop: () => api.call(eventRoutes.stopByHoldLink, { params }),
+  };
+}
+
+export async function visitCheckInLink(link: string) {
+  const { api, params } = locate(link);
+  return {
+    ...(await api.call(checkInRoutes.getCheckInLink, { params })),
+    answer: () => api.call(checkInRoutes.answerCheckIn, { params }),
   };
 }
 

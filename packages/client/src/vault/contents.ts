@@ -15,6 +15,7 @@ import { plainSize, SealingError, unwrapKey, type Key } from '@sealpost/sealing'
 import { openItemMeta, openItemTitle, type ItemMeta } from '../items/records';
 import { openPackageRecord, openPersonRecord, type PackageRecord, type PersonRecord } from './owner-records';
 import { remembered } from '../remembered';
+import { withEventNames } from '../events/names';
 
 export interface ItemDetails {
   readonly title: string;
@@ -116,6 +117,7 @@ function openPackage(masterKey: Key, row: PackageRow): Package {
   return {
     ...row,
     ...record,
+    conditionTree: withEventNames(row.conditionTree, record.eventNames),
     itemIds,
     repeatContents,
     ties,

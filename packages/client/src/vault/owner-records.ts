@@ -19,6 +19,8 @@ const packageRecordSchema = z.object({
   itemIds: z.array(z.string()),
   /** Only in a planner: by item id, the occasion that it is for. */
   ties: z.record(z.string(), z.string()).optional(),
+  /** Pairs of a condition's id and the name of its event. */
+  eventNames: z.array(z.tuple([z.string(), z.string()])).optional(),
   recipientIds: z.array(z.string()),
   keyCards: z.boolean(),
   /** The owner has been asked about key cards, and `keyCards` is their answer. */

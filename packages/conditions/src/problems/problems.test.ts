@@ -65,6 +65,12 @@ const errors = [
   ],
   ['delay-out-of-range', allOf(afterDeath(3651)), 'The delay can be up to 10 years.', 'Change the delay'],
   [
+    'no-event-name',
+    allOf(event({ name: ' ' })),
+    'Say what has to happen, so that those you ask know what to look out for.',
+    'Name it',
+  ],
+  [
     'no-confirmers',
     allOf(event({ confirmerIds: [] })),
     'Nobody is named to say that this has happened.',

@@ -25,8 +25,7 @@ import {
 const MANILA = { time: '00:00', timeZone: 'Asia/Manila' };
 const CONFIRMED =
   'Confirmed means that 2 of Ana, Raj and Sam confirm it, and 14 days pass without you cancelling.';
-const wedding = event({ delayDays: 365 });
-const named = { eventNames: { [wedding.id]: 'Maya’s wedding day' } };
+const wedding = event({ name: 'Maya’s wedding day', delayDays: 365 });
 const turnsAt = (time: string) => ageCondition({ ...turns('maya', 18).params, time });
 
 test.each([
@@ -78,7 +77,7 @@ test.each([
     'Sends to Jo once, when you have not been heard from for 12 months. Silence counts only once three emails to you have gone unanswered, and 30 more days pass in which nobody you trust says that you are alive.',
   ],
 ])('summary %#, to %s', (recipient, node, words) => {
-  expect(said(allOf(node), to(recipient, named))).toBe(words);
+  expect(said(allOf(node), to(recipient))).toBe(words);
 });
 
 test('cards say what is missing, and what a delay is counted from', () => {
@@ -95,8 +94,8 @@ test('cards say what is missing, and what a delay is counted from', () => {
 
 test('What if counts each wait, hold and delay from the day supposed', () => {
   const tree = anyOf(afterDeath(90), wedding, silence());
-  const context = to('maya', named);
-  const questions = whatIfQuestions(tree, facts, context);
+  const context = to('maya');
+  const questions = whatIfQuestions(tree, facts);
   expect(whyUndated(questions)).toBe(
     'The date depends on when your death is confirmed, when “Maya’s wedding day” is confirmed and when you stop answering.',
   );

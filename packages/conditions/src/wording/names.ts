@@ -3,8 +3,6 @@ import type { Reader } from './dates';
 
 export interface WordingContext extends ProblemContext {
   reader: Reader;
-  /** By the id of each event's condition. The names are private, so they are never in the tree. */
-  eventNames?: Readonly<Record<string, string>>;
 }
 
 /** Two people of one name are told apart by their addresses. */

@@ -53,7 +53,7 @@ function conditionNotes(tree: ConditionTree, condition: Condition, context: Word
       const { holdDays = CONDITION_LIMITS.holdDays.usual } = condition.params;
       const hold = holdDays > 0 ? `, and you do not stop it within ${countOf(holdDays, 'day')}` : '';
       return [
-        `${capitalised(eventName(condition, context))} is confirmed when ${eventConfirmers(condition, context)} says that it has happened${hold}.`,
+        `${capitalised(eventName(condition))} is confirmed when ${eventConfirmers(condition, context)} says that it has happened${hold}.`,
         ...delayNotes(condition),
       ];
     }

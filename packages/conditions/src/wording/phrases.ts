@@ -69,10 +69,8 @@ const missingBirth = ({ params }: OnBirthday, context: WordingContext) =>
   personIn(context, params.recipientId)?.birthDate ? 'birth year needed' : 'birth date needed';
 
 /** "“Lily’s wedding day”". */
-export function eventName({ id }: ConditionOf<'event'>, { eventNames }: WordingContext): string {
-  const name = eventNames?.[id];
-  return typeof name === 'string' && name ? `“${name}”` : 'the event';
-}
+export const eventName = ({ params: { name } }: ConditionOf<'event'>): string =>
+  name?.trim() ? `“${name.trim()}”` : 'the event';
 
 /** "Ana or Raj". */
 export const eventConfirmers = ({ params }: ConditionOf<'event'>, context: WordingContext) =>
@@ -82,8 +80,8 @@ export const eventConfirmers = ({ params }: ConditionOf<'event'>, context: Wordi
   );
 
 /** What other people must confirm. */
-const reported = (condition: ConditionOf<'death' | 'event'>, context: WordingContext) =>
-  condition.kind === 'death' ? 'your death' : eventName(condition, context);
+const reported = (condition: ConditionOf<'death' | 'event'>) =>
+  condition.kind === 'death' ? 'your death' : eventName(condition);
 
 function repeatDay({ frequency, startDate, lastDayOfMonth }: ConditionOf<'recurring'>['params']): string {
   if (frequency === 'weekly') return `every ${formatDate(startDate, 'dayName')}`;
@@ -176,7 +174,7 @@ export function eventWords(condition: Condition, context: WordingContext): { tex
     case 'death':
     case 'event': {
       const { delayDays } = condition.params;
-      const what = reported(condition, context);
+      const what = reported(condition);
       return {
         text: delayDays ? `${delayPassed(delayDays)} since ${what} was confirmed` : `${what} is confirmed`,
       };
@@ -231,7 +229,7 @@ export function whenPhrase(condition: Condition, context: WordingContext): strin
   if (condition.kind === 'date') return onDate(condition, context);
   if (condition.kind === 'birthday') return onBirthday(condition, context);
   if ((condition.kind === 'death' || condition.kind === 'event') && condition.params.delayDays)
-    return `${formatDelay(condition.params.delayDays)} after ${reported(condition, context)} is confirmed`;
+    return `${formatDelay(condition.params.delayDays)} after ${reported(condition)} is confirmed`;
   const clocks = condition.kind === 'age' && clocksOf(condition, context);
   return clocks
     ? `when ${turns(condition, context)}: ${clocks.there}${inBrackets(clocks.own)}`
@@ -269,7 +267,7 @@ export function cardWords(
     }
     case 'event': {
       const { delayDays } = condition.params;
-      const name = eventName(condition, context);
+      const name = eventName(condition);
       return {
         title: capitalised(delayDays ? `${formatDelay(delayDays)} after ${name}` : name),
         detail: `${eventConfirmers(condition, context)} confirms that it has happened`,

@@ -50,7 +50,7 @@ function subject(node: ConditionNode | undefined, context: WordingContext): stri
     case 'birthday':
       return birthdayInYear(node, context);
     case 'event':
-      return eventName(node, context);
+      return eventName(node);
     case 'silence':
       return 'your silence';
     case 'now':

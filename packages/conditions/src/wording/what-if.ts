@@ -28,7 +28,7 @@ const isUndated = (condition: Condition): condition is Undated =>
 
 const keyOf = ({ kind, id }: Undated): WhatIfKey => (kind === 'event' ? `event:${id}` : kind);
 
-function questionOf(condition: Undated, context: WordingContext): Omit<WhatIfQuestion, 'key'> {
+function questionOf(condition: Undated): Omit<WhatIfQuestion, 'key'> {
   switch (condition.kind) {
     case 'manual':
       return { label: 'I tap Send now', dayLabel: 'Day I tap it', happens: 'you tap Send now' };
@@ -45,22 +45,18 @@ function questionOf(condition: Undated, context: WordingContext): Omit<WhatIfQue
         happens: 'you stop answering',
       };
     case 'event': {
-      const happens = `${eventName(condition, context)} is confirmed`;
+      const happens = `${eventName(condition)} is confirmed`;
       return { label: capitalised(happens), dayLabel: 'Day it is confirmed', happens };
     }
   }
 }
 
 /** One question for each condition that still has no date. */
-export const whatIfQuestions = (
-  tree: ConditionTree,
-  facts: Facts,
-  context: WordingContext,
-): WhatIfQuestion[] =>
+export const whatIfQuestions = (tree: ConditionTree, facts: Facts): WhatIfQuestion[] =>
   conditionsIn(tree)
     .filter(isUndated)
     .filter((condition) => trueFrom(condition, facts) === NEVER)
-    .map((condition) => ({ key: keyOf(condition), ...questionOf(condition, context) }));
+    .map((condition) => ({ key: keyOf(condition), ...questionOf(condition) }));
 
 /** In place of the dates that these questions leave open. */
 export const whyUndated = (questions: WhatIfQuestion[]): string =>

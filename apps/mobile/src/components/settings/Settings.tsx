@@ -31,6 +31,7 @@ import { PassphraseSheet } from './PassphraseSheet';
 import { PasswordSheet } from './PasswordSheet';
 import { RecoverySheet } from './RecoverySheet';
 import { RemoveAddressSheet } from './RemoveAddressSheet';
+import { CheckInRow } from '@/components/check-ins/CheckInRow';
 
 const themes = [
   { value: 'system', label: 'System' },
@@ -130,6 +131,7 @@ export function Settings() {
             )
           }
         />
+        <CheckInRow />
         <Row icon="log-in-outline" title="Change password" onPress={() => setOpen('password')} />
       </Card>
 

@@ -6,11 +6,21 @@ import type { Chore } from '../../platform/feature';
 import type { Session } from '../../platform/http/session';
 import { DAY, HOUR, later } from '../../platform/time';
 import { endedSessions, sessions, users } from './tables';
+import { checkIns } from './check-in-tables';
 
 /** How long a device can stay away and still be told that its account was erased. */
 const ENDED_KEPT_MS = 5 * 365 * DAY;
 
 const oldestUse = (now: Date) => later(now, -90 * DAY);
+
+/** Any use of an account answers a check-in, so one that is under way is looked at again at once. */
+async function noteUse(db: Database, ownerId: string, now: Date): Promise<void> {
+  await db.update(users).set({ lastActiveAt: now }).where(eq(users.id, ownerId));
+  await db
+    .update(checkIns)
+    .set({ nextStepAt: now })
+    .where(and(eq(checkIns.ownerId, ownerId), ne(checkIns.stage, 'quiet')));
+}
 
 export async function startSession(
   { db, clock }: Context,
@@ -21,7 +31,7 @@ export async function startSession(
   await db
     .insert(sessions)
     .values({ tokenHash: hashToken(token), ownerId, mayResetUntil, lastUsedAt: clock.now() });
-  await db.update(users).set({ lastActiveAt: clock.now() }).where(eq(users.id, ownerId));
+  await noteUse(db, ownerId, clock.now());
   return token;
 }
 
@@ -42,7 +52,7 @@ export async function findSession({ db, clock }: Context, token: string): Promis
   // Use is recorded to the hour, so that most requests write nothing.
   if (session && session.lastUsedAt <= later(now, -HOUR)) {
     await db.update(sessions).set({ lastUsedAt: now }).where(ofToken);
-    await db.update(users).set({ lastActiveAt: now }).where(eq(users.id, session.ownerId));
+    await noteUse(db, session.ownerId, now);
   }
   return session;
 }

@@ -1,12 +1,7 @@
-import {
-  type ConditionKind,
-  conditionsIn,
-  type ConditionTree,
-  findProblems,
-  peopleIn,
-} from '@sealpost/conditions';
+import { type ConditionTree, findProblems, peopleIn } from '@sealpost/conditions';
 import {
   addressOf,
+  confirmersOf,
   factsAt,
   type Outcome,
   Refusal,
@@ -61,9 +56,6 @@ export async function checkContents(
   return Object.entries(faults).flatMap(([code, applies]) => (applies ? [{ code }] : []));
 }
 
-/** Nothing here can report these yet, so a package that waited for one would wait for ever. */
-const UNSUPPORTED_KINDS: ConditionKind[] = ['event', 'silence'];
-
 /** The errors in a package's tree. `savedTree` is the one before this change, if the package had been activated. */
 export function treeErrors(
   row: StoredPackage,
@@ -71,8 +63,6 @@ export function treeErrors(
   book: AddressBook,
   now: Date,
 ): Problems {
-  const unsupported = conditionsIn(row.conditionTree).filter(({ kind }) => UNSUPPORTED_KINDS.includes(kind));
-  if (unsupported.length > 0) return unsupported.map(({ id }) => ({ code: 'unsupported-kind', nodeId: id }));
   return findProblems(row.conditionTree, {
     now,
     people: peopleIn(row.conditionTree).flatMap((id) => book.get(id) ?? []),
@@ -119,6 +109,16 @@ export function requireWholeSealing(
     ) &&
     sealing.recipients.every(({ recipientId, address }) => address === addressFor(recipientId));
   if (!whole) throw new Refusal('stale', { packageIds: [packageId] });
+}
+
+/** An event whose confirmer has no envelope could never be confirmed. */
+export function requireConfirmers({ confirmers = [] }: Sealing, row: StoredPackage, book: AddressBook): void {
+  const whole =
+    sameIds(
+      confirmers.map(({ personId }) => personId),
+      confirmersOf(row),
+    ) && confirmers.every(({ personId, address }) => address === book.get(personId)?.email);
+  if (!whole) throw new Refusal('stale', { packageIds: [row.id] });
 }
 
 /** Refuses a change that sends one of these packages at once, unless the owner has agreed to that. */

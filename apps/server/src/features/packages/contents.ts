@@ -4,6 +4,7 @@ import { groupBy } from 'es-toolkit';
 import { among, insertRows, updateRows } from '../../platform/database/many-rows';
 import type { Database, Transaction } from '../../platform/context';
 import { packageItems, packageRecipients, packages, type StoredPackage } from './tables';
+import { packageConfirmers } from './confirmer-tables';
 
 export type ItemsAndRecipients = Pick<PackageFields, 'itemIds' | 'ties' | 'recipientIds'>;
 
@@ -52,6 +53,7 @@ export async function storeContents(tx: Transaction, all: NewContents[]): Promis
   const ids = all.map(({ packageId }) => packageId);
   await tx.delete(packageItems).where(inArray(packageItems.packageId, ids));
   await tx.delete(packageRecipients).where(inArray(packageRecipients.packageId, ids));
+  await tx.delete(packageConfirmers).where(inArray(packageConfirmers.packageId, ids));
 
   const items = all.flatMap(({ packageId, itemIds, ties, sealing }) => {
     const wraps = new Map(sealing?.items.map((wrap) => [wrap.itemId, wrap]));
@@ -69,6 +71,10 @@ export async function storeContents(tx: Transaction, all: NewContents[]): Promis
   });
   await insertRows(tx, packageItems, items);
   await insertRows(tx, packageRecipients, recipients);
+  const confirmers = all.flatMap(
+    ({ packageId, sealing }) => sealing?.confirmers?.map((one) => ({ ...one, packageId })) ?? [],
+  );
+  await insertRows(tx, packageConfirmers, confirmers);
   await updateRows(
     tx,
     packages,
@@ -80,6 +86,7 @@ export async function storeContents(tx: Transaction, all: NewContents[]): Promis
 /** Deletes the wraps and envelopes of packages that can no longer go by themselves. Deliveries keep their own. */
 export async function dropSealings(tx: Transaction, rows: StoredPackage[]): Promise<void> {
   if (rows.length === 0) return;
+  await tx.delete(packageConfirmers).where(among(packageConfirmers.packageId, rows));
   await tx.update(packageItems).set({ wrappedItemKey: null }).where(among(packageItems.packageId, rows));
   await tx
     .update(packageRecipients)

@@ -6,6 +6,7 @@ import { ownerColumn } from '../accounts/tables';
 import { instant } from '../../platform/database/columns';
 import { items } from '../items/tables';
 import { people } from '../people/tables';
+import type { ConfirmedEvent } from '@sealpost/contract/events';
 
 export const packages = pgTable(
   'packages',
@@ -31,6 +32,8 @@ export const packages = pgTable(
     quorumAt: instant('quorum_at'),
     /** The wait is over and the owner had their chance to cancel. Until then `quorumAt` sends nothing. */
     deathConfirmed: boolean('death_confirmed').notNull().default(false),
+    events: jsonb('events').$type<ConfirmedEvent[]>().notNull().default([]),
+    silentAt: instant('silent_at'),
     occurrence: integer('occurrence').notNull().default(0),
     sentItemIds: uuid('sent_item_ids')
       .array()

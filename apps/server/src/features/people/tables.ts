@@ -15,6 +15,8 @@ export const people = pgTable(
     timeZone: text('time_zone').notNull(),
     isVerifier: boolean('is_verifier').notNull(),
     revision: integer('revision').notNull(),
+    /** When the owner last saved them, and so saw their address. Null for a row from before that was noted. */
+    checkedAt: instant('checked_at'),
     createdAt: instant('created_at').notNull(),
   },
   (table) => [index().on(table.ownerId), index().on(table.careOfId)],

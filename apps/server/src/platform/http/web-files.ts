@@ -6,7 +6,15 @@ import { join } from 'node:path';
 import { locations } from '../../locations';
 import { refuse } from './failures';
 
-const PUBLIC_PAGES = ['/r/:token', '/v/:token', '/alive/:token', '/stop/:token', '/report'];
+const PUBLIC_PAGES = [
+  '/r/:token',
+  '/v/:token',
+  '/alive/:token',
+  '/hold/:token',
+  '/here/:token',
+  '/stop/:token',
+  '/report',
+];
 
 const sharedPolicy = [
   "default-src 'none'",

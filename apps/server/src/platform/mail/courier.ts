@@ -67,6 +67,14 @@ export const deputyOrderSchema = addressedSchema.extend({
   ),
 });
 
+export const confirmerOrderSchema = addressedSchema.extend({
+  reason: z.enum(['invitation', 'asked_for']),
+  /** The package that the envelope belongs to. */
+  confirmerOf: idSchema,
+  envelope: z.string(),
+  courierKeyId: z.string(),
+});
+
 export const resultSchema = z.object({
   /**
    * A mail server's answer, or one of two of the courier's own.
@@ -81,6 +89,7 @@ export const resultSchema = z.object({
 export type Order = z.infer<typeof orderSchema>;
 export type DeputyOrder = z.infer<typeof deputyOrderSchema>;
 export type DeputyNews = DeputyOrder['news'];
+export type ConfirmerOrder = z.infer<typeof confirmerOrderSchema>;
 export type CourierResult = z.infer<typeof resultSchema>;
 
 /** The only part of the server that ever sees a link's secret. No call rejects. */
@@ -93,4 +102,6 @@ export interface Courier {
   post(order: Order): Promise<CourierResult>;
   /** The same for a deputy's link. */
   postToDeputy(order: DeputyOrder): Promise<CourierResult>;
+  /** The same for a confirmer's link, which goes to the envelope's address alone. */
+  postToConfirmer(order: ConfirmerOrder): Promise<CourierResult>;
 }

@@ -28,4 +28,6 @@ export type MailFailure = Exclude<MailResult['outcome'], 'accepted'>;
 export interface Mailer {
   /** Never rejects: every failure is an outcome. */
   send(mail: Mail): Promise<MailResult>;
+  /** Whether the mail server lets us in just now. It sends nothing, and never rejects. */
+  isReachable(): Promise<boolean>;
 }

@@ -2,4 +2,7 @@
 import Tinypool from 'tinypool';
 import { smtpMailer } from './smtp';
 
-export default smtpMailer(...(Tinypool.workerData as Parameters<typeof smtpMailer>)).send;
+const mailer = smtpMailer(...(Tinypool.workerData as Parameters<typeof smtpMailer>));
+
+export const { isReachable } = mailer;
+export default mailer.send;

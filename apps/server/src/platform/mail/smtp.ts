@@ -75,6 +75,7 @@ export function smtpMailer(smtp: { url: string; timeoutSeconds: number }, from: 
       return sending;
     },
     sendOrThrow,
+    isReachable: () => transport.verify().catch(() => false),
     close: () => transport.close(),
   };
 }

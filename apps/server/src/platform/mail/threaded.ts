@@ -14,5 +14,8 @@ export function smtpInThread(...settings: Parameters<typeof smtpMailer>): Mailer
     // Waiting on an atomic would stop the thread from hearing that an idle connection has closed.
     useAtomics: false,
   });
-  return { send: (mail) => pool.run(mail).catch(() => ({ outcome: 'unreachable', reason: 'thread ended' })) };
+  return {
+    send: (mail) => pool.run(mail).catch(() => ({ outcome: 'unreachable', reason: 'thread ended' })),
+    isReachable: () => pool.run(undefined, { name: 'isReachable' }).catch(() => false),
+  };
 }

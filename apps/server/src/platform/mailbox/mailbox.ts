@@ -27,6 +27,7 @@ export function folderMailbox(folder: string, clock: Clock): Mailbox {
         return { outcome: 'unreachable', reason: 'mailbox folder not writable' };
       }
     },
+    isReachable: async () => true,
     async newest(count) {
       const names = ((await unlessMissing(readdir(folder))) ?? []).filter((name) => name.endsWith('.json'));
       const read = async (name: string) => {

@@ -3,6 +3,7 @@ import type { SignedIn } from '../../features/accounts/sign-in';
 import type { Owner } from '../../features/accounts/tables';
 import { storageUsedBy } from '../usage';
 import type { Database } from '../../platform/context';
+import { choicesOf } from '../../features/check-ins/store';
 
 export async function userRecord(db: Database, owner: Owner): Promise<User> {
   const { id, email, secondEmail, displayName, plan, biometricEnabled, theme, keys, createdAt } = owner;
@@ -16,6 +17,7 @@ export async function userRecord(db: Database, owner: Owner): Promise<User> {
     theme,
     timeZone: owner.timeZone,
     keys,
+    checkIns: await choicesOf(db, id),
     storageUsedBytes: await storageUsedBy(db, id),
     createdAt: createdAt.toISOString(),
   };

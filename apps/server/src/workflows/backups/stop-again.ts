@@ -23,6 +23,9 @@ import { deleteItem } from '../items/delete';
 import { applyChange } from '../packages/change';
 import { deletePerson } from '../people/people';
 import { deputySteps } from './deputy-steps';
+import { restartCheckIns } from '../../features/check-ins/steps';
+import { stopEvent } from '../../features/events/reports';
+import { standingEvents } from '../../features/events/store';
 
 /** The replay of one account's entries. */
 export interface Replay {
@@ -124,6 +127,22 @@ const setReportBack: Step = ({ context, ownerId, note }, { subject, detail }) =>
     note(`package ${before.packageId}  ${isOver ? 'death report ended' : 'confirmation withdrawn'} again`);
   });
 
+const stopEventAgain: Step = ({ context, ownerId, note }, { subject }) =>
+  withOwner(context, ownerId, async (tx) => {
+    const report = (await standingEvents(tx, ownerId)).find(({ id }) => id === subject);
+    if (report && (await stopEvent(context, tx, report)))
+      note(`package ${report.packageId}  event stopped again`);
+  });
+
+const checkInSchema = z.object({ months: z.int().nullable(), away_until: z.coerce.date().nullable() });
+
+const endSilenceAgain: Step = ({ context, ownerId, note }, { detail }) =>
+  withOwner(context, ownerId, async (tx) => {
+    const { months, away_until: awayUntil } = checkInSchema.parse(detail);
+    await restartCheckIns(context, tx, ownerId, { months, awayUntil });
+    note('was heard from, so check-ins count from now');
+  });
+
 const revokeAgain: Step = async (replay, { subject: id, detail }) => {
   const { context, ownerId } = replay;
   if ((await context.db.$count(deliveries, eq(deliveries.id, id))) > 0) {
@@ -192,6 +211,8 @@ export const steps: [kind: string, step: Step][] = [
       move(replay, id, 'delete').then(() => replay.note(`package ${id}  deleted again`)),
   ],
   ['report_set_back', setReportBack],
+  ['event_stopped', stopEventAgain],
+  ['owner_heard', endSilenceAgain],
   [
     'package_edited',
     (replay, { subject }) => pauseForReview(replay, 'it was edited', ({ id }) => id === subject),

@@ -14,11 +14,16 @@ import type { Context, Transaction } from '../../platform/context';
 import { rateCounts } from '../../platform/operations/tables';
 import { DAY } from '../../platform/time';
 import { addressChanges } from '../../features/deputies/tables';
+import { checkInsAfterLeap, isAsked } from '../../features/check-ins/leap';
+import { checkIns } from '../../features/accounts/check-in-tables';
+import { storeEventMoves } from '../../features/events/store';
+import { eventReports } from '../../features/events/tables';
 
 const shifted = (column: AnyColumn, { byMs }: Leap) => sql`${column} + make_interval(secs => ${byMs / 1000})`;
 
 const isOpenReport = inArray(reports.stage, OPEN_STAGES);
 const isWaitingChange = isNotNull(addressChanges.nextStepAt);
+const isHeldEvent = inArray(eventReports.stage, OPEN_STAGES);
 const awaitsRenewal = and(isNotNull(deliveries.followUpAt), isNotNull(deliveries.renewsAt));
 const mailedInDoubt = ({ doubtedSince }: Leap) =>
   and(isNotNull(deliveries.followUpAt), gte(deliveries.sentAt, doubtedSince));
@@ -30,6 +35,13 @@ async function moveWaits(context: Context, tx: Transaction, leap: Leap): Promise
     await storeReports(tx, moves);
     await passOnWaits(context, tx, moves);
   }
+  const held = await tx.select().from(eventReports).where(isHeldEvent);
+  await storeEventMoves(
+    context,
+    tx,
+    held.map((before) => ({ after: waitAfterLeap(before, leap) })),
+  );
+  await checkInsAfterLeap(tx, leap);
   const renewsAt = shifted(deliveries.renewsAt, leap);
   await tx.update(deliveries).set({ renewsAt, followUpAt: renewsAt }).where(awaitsRenewal);
   await tx
@@ -74,10 +86,14 @@ async function moveExpiries(tx: Transaction, leap: Leap): Promise<void> {
 export async function onLeap(context: Context, tx: Transaction, leap: Leap): Promise<void> {
   // Finding that work reads every package, which the small leap of an ordinary restart must not.
   const redates = leap.byMs >= DAY;
-  const ownersOf = (table: typeof reports | typeof deliveries | typeof packages, which: SQL | undefined) =>
-    tx.select({ ownerId: table.ownerId }).from(table).where(which);
+  const ownersOf = (
+    table: typeof eventReports | typeof checkIns | typeof reports | typeof deliveries | typeof packages,
+    which: SQL | undefined,
+  ) => tx.select({ ownerId: table.ownerId }).from(table).where(which);
   await lockOwners(tx, [
     ...(await ownersOf(reports, isOpenReport)),
+    ...(await ownersOf(eventReports, isHeldEvent)),
+    ...(await ownersOf(checkIns, Math.abs(leap.byMs) >= DAY ? undefined : isAsked)),
     ...(await ownersOf(deliveries, awaitsRenewal)),
     ...(await tx.select({ ownerId: addressChanges.ownerId }).from(addressChanges).where(isWaitingChange)),
     ...(redates ? await ownersOf(deliveries, mailedInDoubt(leap)) : []),

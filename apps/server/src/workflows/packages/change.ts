@@ -18,6 +18,7 @@ import {
   addressBookOf,
   birthDatesIn,
   checkContents,
+  requireConfirmers,
   requireConsent,
   requireCourierKey,
   requireReady,
@@ -33,6 +34,7 @@ import type { Context, Transaction } from '../../platform/context';
 import { watchAddresses } from './address-checks';
 import { storeOutcomes } from './outcomes';
 import { packageRow } from './rows';
+import { followOwnersChange } from '../../features/check-ins/steps';
 
 type OwnerChange =
   Exclude<PackageChange, { kind: 'edit' | 'people' | 'time' }> | { kind: 'edit'; schedule: PackageFields };
@@ -117,6 +119,7 @@ export async function storeChange(
     }
   }
   if (sealing) requireWholeSealing(id, sealing, after, (recipientId) => book.get(recipientId)?.email);
+  if (sealing) requireConfirmers(sealing, after, book);
   requireConsent([outcome], sendAtOnce);
 
   await tx.update(packages).set(own).where(eq(packages.id, id));
@@ -126,6 +129,7 @@ export async function storeChange(
   if (own.deleted)
     await endDeliveries(tx, eq(deliveries.packageId, id), { reason: 'package_deleted', at: now });
   await storeOutcomes(context, tx, [{ ...outcome, before, after }], birthDates, now);
+  await followOwnersChange(context, tx, after);
 }
 
 /** A change as a transaction of its own. An edit at revision 0 makes a draft. */

@@ -10,6 +10,7 @@ import { withContents } from '../../features/packages/contents';
 import { BATCH, birthDatesFor } from '../../features/packages/schedule';
 import { packages } from '../../features/packages/tables';
 import { settleMovedRepeats } from '../../features/packages/zone-rules';
+import { withoutBrokenSilences } from '../../features/check-ins/store';
 
 type Due = { id: string; ownerId: string };
 
@@ -22,7 +23,7 @@ const send = (context: Context, due: Due[]) =>
     const rows = await tx.select().from(packages).where(among(packages.id, due));
     const now = context.clock.now();
     const birthDates = await birthDatesFor(tx, rows);
-    const outcomes = (await withContents(tx, rows))
+    const outcomes = (await withContents(tx, await withoutBrokenSilences(tx, rows)))
       .map((row) => settleMovedRepeats(row, birthDates, now))
       .map((before) => ({ before, ...changePackage(before, { kind: 'time' }, birthDates, now) }));
     await storeOutcomes(context, tx, outcomes, birthDates, now);

@@ -7,6 +7,7 @@ import { followPackage } from '../../features/verification/review';
 import type { Context, Transaction } from '../../platform/context';
 import { updateRows } from '../../platform/database/many-rows';
 import { tellOwners } from './package-mail';
+import { followEvents } from '../../features/events/follow';
 
 const PROGRESS = [
   'state',
@@ -15,6 +16,8 @@ const PROGRESS = [
   'manualAt',
   'quorumAt',
   'deathConfirmed',
+  'events',
+  'silentAt',
   'occurrence',
   'sentItemIds',
 ] as const;
@@ -51,4 +54,5 @@ export async function storeOutcomes(
     rows.filter((row) => row.wrappedKeys !== null && !goesByItself(row)),
   );
   for (const outcome of outcomes) await followPackage(context, tx, outcome);
+  for (const outcome of outcomes) await followEvents(context, tx, outcome);
 }

@@ -1,7 +1,12 @@
 import { goesByItself, type PackageRow, Refusal, type Reseals } from '@sealpost/contract';
 import { sql } from 'drizzle-orm';
 import { withOwner } from '../../features/accounts/owner-lock';
-import { addressBookOf, requireCourierKey, requireWholeSealing } from '../../features/packages/checks';
+import {
+  addressBookOf,
+  requireConfirmers,
+  requireCourierKey,
+  requireWholeSealing,
+} from '../../features/packages/checks';
 import { storeContents, withContents } from '../../features/packages/contents';
 import { packageFor, storedPackages } from '../../features/packages/rows';
 import { packageRow } from './rows';
@@ -30,6 +35,7 @@ export async function applyReseals(
     if (!sealing) throw new Refusal('stale', { packageIds: [packageId] });
     requireCourierKey(sealing, courierKeyId);
     requireWholeSealing(packageId, sealing, row, (id) => book.get(id)?.email);
+    requireConfirmers(sealing, row, book);
     return { ...row, packageId, sealing };
   });
   await storeContents(tx, sealed);

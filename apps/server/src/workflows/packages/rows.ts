@@ -28,6 +28,8 @@ export async function packageRows(db: Database, ownerId: string, ids?: string[])
     manualAt: row.manualAt?.toISOString() ?? null,
     quorumAt: row.quorumAt?.toISOString() ?? null,
     deathConfirmed: row.deathConfirmed,
+    events: row.events,
+    silentAt: row.silentAt?.toISOString() ?? null,
     occurrence: row.occurrence,
     sentItemIds: row.sentItemIds,
     unsent: unsent.get(row.id),

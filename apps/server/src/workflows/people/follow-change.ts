@@ -31,6 +31,7 @@ import { storeOutcomes } from '../packages/outcomes';
 import { applyReseals } from '../packages/reseal';
 import { takeStaged } from './staging';
 import { changesInForce } from '../../features/deputies/rows';
+import { packageConfirmers } from '../../features/packages/confirmer-tables';
 
 export type PersonEdit = Call<typeof routes.savePerson>['body'];
 
@@ -41,7 +42,17 @@ async function requireNoOldAddress(tx: Transaction, personIds: string[], book: A
     .select({ packageId, recipientId, address })
     .from(packageRecipients)
     .where(and(among(recipientId, personIds), isNotNull(address)));
-  const outdated = sealed.filter((row) => row.address !== book.get(row.recipientId)?.email);
+  const confirming = await tx
+    .select({
+      packageId: packageConfirmers.packageId,
+      recipientId: packageConfirmers.personId,
+      address: packageConfirmers.address,
+    })
+    .from(packageConfirmers)
+    .where(among(packageConfirmers.personId, personIds));
+  const outdated = [...sealed, ...confirming].filter(
+    (row) => row.address !== book.get(row.recipientId)?.email,
+  );
   if (outdated.length > 0)
     throw new Refusal('stale', { packageIds: [...new Set(outdated.map((row) => row.packageId))] });
 }

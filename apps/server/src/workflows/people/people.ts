@@ -54,7 +54,14 @@ export const savePerson = (context: Context, ownerId: string, id: string, edit: 
     requireAddress(id, fields, everyone);
     requirePastBirth(fields, now);
 
-    const after = { ...fields, id, ownerId, revision: revision + 1, createdAt: before?.createdAt ?? now };
+    const after = {
+      ...fields,
+      id,
+      ownerId,
+      revision: revision + 1,
+      checkedAt: now,
+      createdAt: before?.createdAt ?? now,
+    };
     let changedIds: string[] = [];
     if (before) {
       const oldBook = await addressBookOf(tx, ownerId);

@@ -27,6 +27,7 @@ export async function personRows(db: Database, ownerId: string, now: Date): Prom
       ...(holder && { trust: trustOf(holder) }),
       ...(deputies.length > 0 && { deputies }),
       ...(changes.length > 0 && { addressChanges: changes }),
+      checkedAt: person.checkedAt?.toISOString(),
       createdAt: person.createdAt.toISOString(),
     };
   });

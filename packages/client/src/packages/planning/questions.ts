@@ -64,7 +64,7 @@ export function beforeSendingAtOnce(move: keyof typeof AT_ONCE, drafts: PackageD
 /** Undefined if saving an edit does no more than the edit says. `isReported` is whether a death report stands on it. */
 export function beforeSaving(
   edited: PackageDraft,
-  { sentItemIds, clearsApproval, cancelsReport, ends, strandedItemIds, unties }: Outcome,
+  { sentItemIds, clearsApproval, cancelsReport, clearedEventIds, ends, strandedItemIds, unties }: Outcome,
   isReported: boolean,
   { peopleById: people, itemsById }: Pick<Contents, 'peopleById' | 'itemsById'>,
 ): MoveQuestion | undefined {
@@ -78,6 +78,8 @@ export function beforeSaving(
     cancelsReport &&
       isReported &&
       'The report of your death is cancelled for this package, and its verifiers are told. They would have to confirm again.',
+    clearedEventIds.length > 0 &&
+      'You have changed an event that someone has said has happened. Their word no longer counts for it, so it would have to be confirmed again.',
     ends && !sending && 'Nothing is left to send, so the package ends for good and can no longer be changed.',
   ].filter((line) => line !== false);
   if (sending) return { ...sending, message: paragraphs(sending.message, ...consequences) };

@@ -6,14 +6,15 @@ import {
   birthYearOf,
   clockAt,
   CONDITION_LIMITS,
+  type ConditionTree,
   deathCondition,
   emptyTree,
+  eventCondition,
   isClockTime,
   manualCondition,
   monthsAfter,
   nextBirthdayYear,
   recurringCondition,
-  type ConditionTree,
 } from '@sealpost/conditions';
 import type { RepeatContents } from '@sealpost/contract';
 import type { Person } from '../../vault/contents';
@@ -24,6 +25,8 @@ export const TEMPLATE_IDS = [
   'grow-up',
   'death',
   'anniversaries',
+  'day-to-come',
+  'open-when',
   'birthday',
   'monthly',
   'manual',
@@ -134,6 +137,24 @@ export const TEMPLATES: Record<TemplateId, Template> = {
     repeatContents: 'next',
     name: 'yearly',
     tree: (occasion) => allOf(afterDeath(occasion), repeating('yearly', '', occasion)),
+  },
+  'day-to-come': {
+    title: 'For a day that will come',
+    hint: 'A wedding, a first child, graduation. Someone tells us when.',
+    name: 'plain',
+    tree: () => allOf(eventCondition({ name: '', confirmerIds: [] })),
+  },
+  'open-when': {
+    title: 'Open when…',
+    hint: '“When you need me.” They choose the moment themselves.',
+    name: 'plain',
+    tree: ({ recipients }) => {
+      const confirmerIds = recipients
+        .filter(({ email }) => email !== null)
+        .map(({ id }) => id)
+        .slice(0, CONDITION_LIMITS.confirmers);
+      return allOf(eventCondition({ name: '', confirmerIds, holdDays: 0 }));
+    },
   },
   birthday: {
     title: 'Birthday surprise',

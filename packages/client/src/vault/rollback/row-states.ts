@@ -3,6 +3,7 @@ import { itemKeyOf } from '../contents';
 import { openItemTitle } from '../../items/records';
 import { openPackageRecord, openPersonRecord, openTrusted } from '../owner-records';
 import type { KeptRow, Kind } from './versions';
+import { withEventNames } from '../../events/names';
 
 function open(masterKey: Key, row: KeptRow) {
   switch (row.kind) {
@@ -14,7 +15,8 @@ function open(masterKey: Key, row: KeptRow) {
     }
     case 'package': {
       const { encRecord, ...plain } = row;
-      return { ...plain, ...openPackageRecord(masterKey, row.id, encRecord) };
+      const { eventNames, ...record } = openPackageRecord(masterKey, row.id, encRecord);
+      return { ...plain, ...record, conditionTree: withEventNames(plain.conditionTree, eventNames) };
     }
     case 'item':
       return {

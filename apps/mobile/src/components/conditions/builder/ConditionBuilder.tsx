@@ -1,6 +1,7 @@
 import {
   combineWith,
   CONDITION_LIMITS,
+  type ConditionKind,
   conditionsIn,
   type ConditionTree,
   findNode,
@@ -17,7 +18,6 @@ import { Button, Column, IconButton, SectionHeading, space, Text } from '@/compo
 import { useConditionContext } from '@/hooks/useConditionContext';
 import { SummaryCard } from '../ConditionSummary';
 import { BirthDateSheet } from '../editors/BirthDateSheet';
-import type { OfferedKind } from '../editors/editor';
 import type { PlanProps } from '../plan';
 import { YearLine } from '../timeline/YearLine';
 import { ConditionSheet, type SheetTask } from './ConditionSheet';
@@ -60,7 +60,7 @@ export function ConditionBuilder({ onChange, onSplit, onDuplicate, asks, ...plan
   };
   const bench = { tree, saved, context, problems: findProblems(tree, context), change, open: setTask, fixer };
 
-  const startWith = (kind: OfferedKind) => {
+  const startWith = (kind: ConditionKind) => {
     if (kind !== 'now' && kind !== 'manual') return setTask({ joinId: tree.id, kind });
     change(combineWith(tree, tree.id, tree.kind, kind === 'now' ? nowCondition() : manualCondition()));
   };

@@ -4,6 +4,7 @@ import {
   type Condition,
   CONDITION_LIMITS,
   CONDITION_NAMES,
+  type ConditionKind,
   type ConditionTree,
   findNode,
   type GroupKind,
@@ -20,14 +21,14 @@ import { useConditionContextFor } from '@/hooks/useConditionContext';
 import { useVault } from '@/hooks/useVault';
 import { SummaryCard } from '../ConditionSummary';
 import { ConditionEditor } from '../editors/ConditionEditor';
-import { type OfferedKind, startCondition } from '../editors/editor';
+import { startCondition } from '../editors/editor';
 import { joinsFor, shortTitleOf, titleOf } from './joins';
 import { KindList } from './KindList';
 
 export type SheetTask =
   | { edit: Condition }
   /** A new condition joins the node with this id. Unless `as` says how, the owner is asked. */
-  | { joinId: string; as?: GroupKind; kind?: OfferedKind };
+  | { joinId: string; as?: GroupKind; kind?: ConditionKind };
 
 interface ConditionSheetProps {
   task: SheetTask;
@@ -42,7 +43,7 @@ interface ConditionSheetProps {
 export function ConditionSheet({ task, tree, context, saved, onDone, onClose }: ConditionSheetProps) {
   const vault = useVault();
   const contextFor = useConditionContextFor();
-  const start = (kind: OfferedKind) => startCondition(kind, tree, context, vault.contents.people);
+  const start = (kind: ConditionKind) => startCondition(kind, tree, context, vault.contents.people);
   const [initial, setInitial] = useState(() => ('edit' in task ? task.edit : task.kind && start(task.kind)));
   const [condition, setCondition] = useState(initial);
   const [joining, setJoining] = useState(false);
@@ -62,7 +63,7 @@ export function ConditionSheet({ task, tree, context, saved, onDone, onClose }: 
     else if (joinsAs) onDone(combineWith(tree, target.id, joinsAs, finished));
     else setJoining(true);
   };
-  const choose = (kind: OfferedKind | undefined) => {
+  const choose = (kind: ConditionKind | undefined) => {
     const started = kind && start(kind);
     setInitial(started);
     setCondition(started);

@@ -1,18 +1,28 @@
-import { CONDITION_NAMES, conditionsOfKind, type ConditionTree } from '@sealpost/conditions';
+import {
+  CONDITION_NAMES,
+  type ConditionKind,
+  conditionsOfKind,
+  type ConditionTree,
+} from '@sealpost/conditions';
 import { Card, Column, Row, Text } from '@/components/kit';
-import type { OfferedKind } from '../editors/editor';
 import { CONDITION_LOOKS } from '../kinds';
 
-const GROUPS: { title: string; kinds: OfferedKind[] }[] = [
+const GROUPS: { title: string; kinds: ConditionKind[] }[] = [
   { title: 'A day', kinds: ['date', 'recurring', 'now'] },
   { title: 'A birthday', kinds: ['birthday', 'birthdays', 'age'] },
-  { title: 'Something that happens', kinds: ['manual'] },
-  { title: 'If I’m gone', kinds: ['death'] },
+  { title: 'Something that happens', kinds: ['event', 'manual'] },
+  { title: 'If I’m gone', kinds: ['death', 'silence'] },
 ];
-const ONLY_ONE: OfferedKind[] = ['death', 'manual', 'now'];
+const ONLY_ONE: ConditionKind[] = ['death', 'silence', 'manual', 'now'];
 
-export function KindList({ tree, onChoose }: { tree: ConditionTree; onChoose: (kind: OfferedKind) => void }) {
-  const rowOf = (kind: OfferedKind) => {
+export function KindList({
+  tree,
+  onChoose,
+}: {
+  tree: ConditionTree;
+  onChoose: (kind: ConditionKind) => void;
+}) {
+  const rowOf = (kind: ConditionKind) => {
     const { icon, tone, hint } = CONDITION_LOOKS[kind];
     const isUsed = ONLY_ONE.includes(kind) && conditionsOfKind(tree, kind).length > 0;
     return (

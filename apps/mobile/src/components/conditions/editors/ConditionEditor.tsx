@@ -22,6 +22,8 @@ import { DateEditor } from './DateEditor';
 import { DeathEditor } from './DeathEditor';
 import { RepeatEditor } from './RepeatEditor';
 import type { EditorProps } from './editor';
+import { EventEditor } from './EventEditor';
+import { SilenceEditor } from './SilenceEditor';
 
 interface ConditionEditorProps {
   condition: Condition;
@@ -34,7 +36,7 @@ interface ConditionEditorProps {
 }
 
 /** What is merely not filled in yet. */
-const GAPS: ProblemCode[] = ['no-date', 'no-verifiers'];
+const GAPS: ProblemCode[] = ['no-date', 'no-event-name', 'no-confirmers', 'no-verifiers'];
 
 /** Advice that this sheet's own fields can act on. */
 const OWN_WARNINGS: ProblemCode[] = ['skipped-time', 'repeated-time', 'night-arrival', 'lone-verifier'];
@@ -75,8 +77,9 @@ export function ConditionEditor({ condition, onChange, tree, context, insists }:
       case 'death':
         return <DeathEditor {...propsOf(condition)} />;
       case 'event':
+        return <EventEditor {...propsOf(condition)} />;
       case 'silence':
-        return <Text>This kind of condition can’t be used yet. Remove it to activate the package.</Text>;
+        return <SilenceEditor {...propsOf(condition)} />;
       case 'manual':
         return (
           <Text>

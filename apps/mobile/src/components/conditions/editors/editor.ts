@@ -13,6 +13,7 @@ import {
   type ConditionTree,
   dateCondition,
   daysAfter,
+  eventCondition,
   manualCondition,
   nameOf,
   nextBirthdayYear,
@@ -20,6 +21,7 @@ import {
   personIn,
   type ProblemCode,
   recurringCondition,
+  silenceCondition,
   type WordingContext,
 } from '@sealpost/conditions';
 import type { ZoneSuggestion } from '../fields/ZoneSearch';
@@ -34,6 +36,7 @@ export interface EditorProps<Kind extends ConditionKind> {
 
 export const MILESTONE_AGES = [16, 18, 21, 25, 30];
 const USUAL_AGE = 18;
+const USUAL_SILENT_MONTHS = 12;
 const USUAL_TIME = '09:00';
 
 export const recipientZones = (context: WordingContext): ZoneSuggestion[] =>
@@ -42,12 +45,9 @@ export const recipientZones = (context: WordingContext): ZoneSuggestion[] =>
     return timeZone ? [{ timeZone, region: `Where ${nameOf(id, context)} is` }] : [];
   });
 
-/** The kinds that the builder can add. */
-export type OfferedKind = Exclude<ConditionKind, 'event' | 'silence'>;
-
 /** A new condition with the likeliest values: the recipient's zone, tomorrow morning, the next milestone. */
 export function startCondition(
-  kind: OfferedKind,
+  kind: ConditionKind,
   tree: ConditionTree,
   context: WordingContext,
   people: Person[],
@@ -71,6 +71,10 @@ export function startCondition(
       });
     case 'death':
       return afterDeath({ people });
+    case 'event':
+      return eventCondition({ name: '', confirmerIds: [] });
+    case 'silence':
+      return silenceCondition({ months: USUAL_SILENT_MONTHS });
     case 'birthday': {
       const clock = { time: USUAL_TIME, timeZone };
       const year = nextBirthdayYear(recipient?.birthDate ?? today, clock, context.now);

@@ -46,7 +46,7 @@ export function YearLine({ tree, recipientIds, saved }: PlanProps) {
   const timeline = buildTimeline(tree, context, whatIf);
   const { sends, continues } = timeline;
   const facts = factsOf(context);
-  const undated = whatIfQuestions(tree, facts, context);
+  const undated = whatIfQuestions(tree, facts);
   const mayYetSend = undated.length > 0 && canSendAgain(tree, facts);
 
   if (findProblems(tree, context).some(({ severity }) => severity === 'error')) {

@@ -17,6 +17,8 @@ import { PackageContents } from './PackageContents';
 import { Recipients } from './Recipients';
 import { RefusedAdditions } from './RefusedAdditions';
 import { Standing } from './Standing';
+import { PackageEvents } from '@/components/events/PackageEvents';
+import { WillItArrive } from '../WillItArrive';
 
 export function PackageDetail({ planned }: { planned: Package }) {
   const { id, state, conditionTree, recipientIds } = planned;
@@ -61,6 +63,7 @@ export function PackageDetail({ planned }: { planned: Package }) {
           Until you save them, the conditions below still stand.
         </Notice>
       )}
+      <PackageEvents planned={planned} />
       <Mismatch planned={planned} />
       <RefusedAdditions packageId={id} />
       <Approval planned={planned} />
@@ -74,6 +77,7 @@ export function PackageDetail({ planned }: { planned: Package }) {
       {isOpen && (
         <>
           <PackageVerification shown={planned} />
+          <WillItArrive planned={planned} />
 
           <Column>
             <SectionHeading title="To" action={edit('Edit recipients', 'edit')} />

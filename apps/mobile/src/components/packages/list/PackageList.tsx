@@ -10,6 +10,8 @@ import { STATE_LOOK } from '../look';
 import { PackageCard } from '../PackageCard';
 import { UnfinishedPlans } from './UnfinishedPlans';
 import { YearsAheadCard } from './YearsAheadCard';
+import { HeldEvents } from '@/components/events/PackageEvents';
+import { ArrivalLine } from '../WillItArrive';
 
 const create = { label: 'Create package', icon: 'add', onPress: () => openPlan() } as const;
 const renderPackage = ({ item }: { item: Package }) => <PackageCard planned={item} />;
@@ -45,8 +47,10 @@ export function PackageList() {
       initialNumToRender={4}
       header={
         <>
+          <HeldEvents />
           <UnfinishedPlans />
           <YearsAheadCard />
+          <ArrivalLine />
           {packages.length > 0 && (
             <>
               <SearchField label="Search packages and people" value={query} onChangeText={setQuery} />

@@ -7,6 +7,8 @@ const LOOKS: Record<TemplateId, Look> = {
   birthdays: CONDITION_LOOKS.birthdays,
   'grow-up': CONDITION_LOOKS.age,
   death: CONDITION_LOOKS.death,
+  'day-to-come': CONDITION_LOOKS.event,
+  'open-when': { icon: 'mail-open-outline', tone: 'accent' },
   anniversaries: { icon: 'heart-outline', tone: 'error' },
   birthday: { icon: 'balloon-outline', tone: 'primary' },
   monthly: CONDITION_LOOKS.recurring,

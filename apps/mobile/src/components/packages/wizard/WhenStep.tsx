@@ -1,10 +1,11 @@
 import { withOneEach, withPart, type PlannedPackage } from '@sealpost/client';
-import { repeats } from '@sealpost/contract';
+import { repeats, verifiersOf } from '@sealpost/contract';
 import { useState } from 'react';
 import { ConditionBuilder } from '@/components/conditions';
 import { useVault } from '@/hooks/useVault';
 import { RepeatChoice } from '../fields/RepeatChoice';
 import type { StepProps } from './step';
+import { IfNobodyKnows } from '@/components/check-ins/IfNobodyKnows';
 
 export function WhenStep({
   plan,
@@ -30,6 +31,7 @@ export function WhenStep({
           }))
         }
       />
+      {verifiersOf({ conditionTree }).length > 0 && <IfNobodyKnows recipientIds={planned.recipientIds} />}
       {repeats({ conditionTree }) && !repeats({ conditionTree: suggested }) && (
         <RepeatChoice
           value={plan.repeatContents}
