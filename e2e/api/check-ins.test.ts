@@ -1,6 +1,8 @@
 import { visitCheckInLink } from '@sealpost/client/recipient';
 import { allOf, silenceCondition } from '@sealpost/conditions';
 import { checkInRoutes } from '@sealpost/contract/check-ins';
+import { sql } from 'drizzle-orm';
+import { readFile } from 'node:fs/promises';
 import { expect, test } from '../support/api-test';
 import { admitTrusted } from '../support/events';
 import { linkIn } from '../support/mail';
@@ -60,4 +62,23 @@ test('an owner who comes back undoes a silence that was met but has not sent', a
   await world.advanceTo('2027-06-02');
   expect((await owner.latest(active)).silentAt).toBeNull();
   expect(await arrivals(world, ana)).toEqual([]);
+});
+
+test('the upgrade starts check-ins for those whose packages already wait on a death', async ({
+  world,
+  owner,
+  family,
+}) => {
+  await family.leave();
+  const other = await world.newOwner();
+  await scheduleFor(other, allOf(on('2040-01-01')));
+  const migration = await readFile(
+    new URL('../../apps/server/migrations/0013_events_and_check_ins.sql', import.meta.url),
+    'utf8',
+  );
+  const backfill = migration.split('--> statement-breakpoint').find((text) => /^INSERT/m.test(text));
+  await world.context.db.execute(sql`delete from check_ins`);
+  await world.context.db.execute(sql.raw(backfill ?? ''));
+  await world.advanceTo('2027-07-11');
+  expect([askedOn(world, owner.email), askedOn(world, other.email)]).toEqual([['07-10'], []]);
 });

@@ -1,12 +1,13 @@
 import { createApi, fetchSealedVault, signInWithPassword, unlockVault } from '@sealpost/client';
 import { visitDelivery, visitStopLink } from '@sealpost/client/recipient';
-import { ageCondition, allOf, manualCondition } from '@sealpost/conditions';
+import { ageCondition, allOf, manualCondition, silenceCondition } from '@sealpost/conditions';
 import { appendFileSync, cpSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
 import { expect, test } from '../support/api-test';
 import { filesUnder } from '../support/damage';
 import { giveAddress } from '../support/deputies';
+import { confirmEventAs, leaveForEvent } from '../support/events';
 import { sendLetterAndPhoto } from '../support/installation';
 import { backupOf, newFolder, said } from '../support/operator';
 import { nodePlatform } from '../support/platform';
@@ -216,4 +217,21 @@ test('a deputy who was removed, and a change that was stopped or undone, stay so
   expect(await reachedAfterRelease(await restoredBeside(world, backup))).toEqual(
     ['kept@example.org', ...[undone, removed, stopped].map(addressOf)].sort(),
   );
+});
+
+test('an event that was stopped, and an absence, outlast a restore', async ({ world, owner }) => {
+  const [maya, raj] = [await owner.addPerson('Maya'), await owner.addPerson('Raj')];
+  const planned = await leaveForEvent(owner, { recipient: maya, confirmers: [raj] });
+  await scheduleFor(owner, allOf(silenceCondition({ months: 3 })));
+  await confirmEventAs(world, raj);
+  const backup = await backupOf(world);
+  await owner.vault.events.stop(planned, planned.conditionTree.children[0].id);
+  await owner.vault.events.setCheckIns({ awayUntil: '2027-12-01T00:00:00.000Z' });
+
+  const again = await restoredBeside(world, backup);
+  expect(await reachedAfterRelease(again)).toEqual([]);
+  await again.advanceTo('2028-01-15');
+  expect(await again.linksTo(owner.email, 'here')).toEqual([]);
+  await again.advanceTo('2028-02-01');
+  expect(await again.linksTo(owner.email, 'here')).toHaveLength(1);
 });

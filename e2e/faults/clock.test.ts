@@ -1,11 +1,12 @@
 // The real server on a simulated machine, whose clock jumps and which sleeps and goes down. CLOCK_RUNS sets more runs.
 import { renewDelivery } from '@sealpost/client/recipient';
-import { allOf } from '@sealpost/conditions';
+import { allOf, silenceCondition } from '@sealpost/conditions';
 import { SimulatedHost } from '@sealpost/server/testing/simulated-host';
 import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { globalAgent } from 'node:http';
 import { expect, onTestFinished, test } from 'vitest';
+import { confirmEventAs, leaveForEvent } from '../support/events';
 import { treeDueAt } from '../support/installation';
 import { addressOf, arrivals, every, lettersAt, on, scheduleFor, sentToAna } from '../support/sending';
 import { addFamily, confirmAs, subjectsFor } from '../support/verifiers';
@@ -162,6 +163,25 @@ test('a leap takes nothing from the week in which an owner can refuse a renewal'
   expect([await machine.problems(), await world.linksTo(addressOf(ana))]).toEqual([[], [link]]);
   await machine.run(MINUTE);
   expect(await world.linksTo(addressOf(ana))).toHaveLength(2);
+});
+
+test('a leap of a year is no part of an event’s hold, nor of a silence', async () => {
+  const machine = await startMachine();
+  const { world } = machine;
+  const owner = await world.newOwner();
+  const [maya, raj] = [await owner.addPerson('Maya'), await owner.addPerson('Raj')];
+  await leaveForEvent(owner, { recipient: maya, confirmers: [raj] });
+  await scheduleFor(owner, allOf(silenceCondition({ months: 3 })));
+  await confirmEventAs(world, raj);
+  await world.settle();
+
+  await machine.restart(YEAR);
+  await world.context.clock.confirm(world.context);
+  await machine.run(3 * DAY - HOUR, HOUR);
+  expect(await machine.has(maya)).toBe(false);
+  await machine.run(2 * HOUR, HOUR);
+  expect(await machine.has(maya)).toBe(true);
+  expect(await world.linksTo(owner.email, 'here')).toEqual([]);
 });
 
 test('a long outage in the last day of a wait brings a new reminder and a whole day', async () => {

@@ -84,6 +84,7 @@ const saved = (more: Partial<Package>) =>
     evaluatedUntil: null,
     manualAt: null,
     quorumAt: null,
+    events: [],
     onceSent: false,
     occurrence: 0,
     ...more,
@@ -184,7 +185,7 @@ describe('templates', () => {
 
   test('only the templates that need an answer ask when', () => {
     const asking = TEMPLATE_IDS.filter((id) => stepsOf(planFor(id)).includes('when'));
-    expect(asking).toEqual(['death', 'anniversaries', 'monthly', 'blank']);
+    expect(asking).toEqual(['death', 'anniversaries', 'day-to-come', 'open-when', 'monthly', 'blank']);
   });
 
   test('any template, for any people, gives each one valid draft that does not send at once', () => {

@@ -25,6 +25,7 @@ const monthly = recurringCondition({
 function zonesAfter(conditions, { to = SYDNEY, now = '2027-01-05T12:00:00Z', ...more } = {}) {
   const planned = {
     state: 'active',
+    events: [],
     activatedAt: '2027-01-01T00:00:00Z',
     recipientIds: ['maya'],
     itemIds: ['letter'],
