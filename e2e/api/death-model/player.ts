@@ -12,7 +12,7 @@ import { deathStanding, isRefusal } from '@sealpost/contract';
 import { passes } from '@sealpost/server/features/accounts/code-tables';
 import { hashToken, newToken } from '@sealpost/server/platform/tokens';
 import { deliveries } from '@sealpost/server/features/deliveries/tables';
-import { verifierLinks, verifiers } from '@sealpost/server/features/verification/tables';
+import { trustedLinks, trustedPeople } from '@sealpost/server/features/trusted/tables';
 import { eq } from 'drizzle-orm';
 import { expect } from 'vitest';
 import { linkIn } from '../../support/mail';
@@ -49,12 +49,12 @@ function treeOf({ shape, date: instant, terms: { named, ...terms } }: ModelPacka
 async function admit({ context: { db }, url }: World, { email }: Person) {
   const [named] = await db
     .select()
-    .from(verifiers)
-    .where(eq(verifiers.address, email ?? ''));
+    .from(trustedPeople)
+    .where(eq(trustedPeople.address, email ?? ''));
   if (!named) return;
   const token = newToken();
   const tokenHash = hashToken(token);
-  await db.insert(verifierLinks).values({ tokenHash, verifierId: named.id });
+  await db.insert(trustedLinks).values({ tokenHash, trustedId: named.id });
   await db
     .insert(passes)
     .values({ tokenHash, subject: `verifier:${named.id}`, expiresAt: new Date('2100-01-01') });
