@@ -14,8 +14,9 @@ export default defineConfig({
     // A worker loads the server and starts its database once, for all its files.
     isolate: false,
     restoreMocks: true,
-    testTimeout: 120_000,
-    hookTimeout: 120_000,
+    // These only end a hang. Other suites share the machine, and can make a test ten times slower.
+    testTimeout: 600_000,
+    hookTimeout: 600_000,
     // Other suites share the machine, so the usual second is no measure of anything.
     expect: { poll: { timeout: 60_000 } },
   },

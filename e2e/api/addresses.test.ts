@@ -1,5 +1,5 @@
 import { requestSignInCode, signInWithCode, signInWithPassword } from '@sealpost/client';
-import { visitAliveLink } from '@sealpost/client/recipient';
+import { visitAliveLink } from '@sealpost/client/roles';
 import { routes, type Mailbox } from '@sealpost/contract';
 import { openRecord, keyFromText } from '@sealpost/sealing';
 import { describe, expect, test } from '../support/api-test';

@@ -1,4 +1,4 @@
-import { visitCheckInLink } from '@sealpost/client/recipient';
+import { visitCheckInLink } from '@sealpost/client/roles';
 import { allOf, silenceCondition } from '@sealpost/conditions';
 import { checkInRoutes } from '@sealpost/contract/check-ins';
 import { sql } from 'drizzle-orm';

@@ -1,4 +1,4 @@
-import { requestVerifierLinks, visitTrusted } from '@sealpost/client/recipient';
+import { requestVerifierLinks, visitTrusted } from '@sealpost/client/roles';
 import { describe, expect, test } from '../support/api-test';
 import { addressOf, refusal } from '../support/sending';
 import { answerAs } from '../support/verifiers';

@@ -1,5 +1,6 @@
 import { describeStanding, reviewDeathReports, type OpenVault } from '@sealpost/client';
-import { visitAliveLink, visitDelivery, visitStopLink } from '@sealpost/client/recipient';
+import { visitDelivery } from '@sealpost/client/recipient';
+import { visitAliveLink, visitStopLink } from '@sealpost/client/roles';
 import { deathStanding } from '@sealpost/contract';
 import { describe, expect, test } from '../support/api-test';
 import { addressOf, arrivals, refusal } from '../support/sending';

@@ -1,4 +1,4 @@
-import { visitTrusted } from '@sealpost/client/recipient';
+import { visitTrusted } from '@sealpost/client/roles';
 import { allOf, conditionsOfKind, updateCondition } from '@sealpost/conditions';
 import { routes } from '@sealpost/contract';
 import { createApi } from '@sealpost/client';

@@ -1,4 +1,4 @@
-import { visitAliveLink } from '@sealpost/client/recipient';
+import { visitAliveLink } from '@sealpost/client/roles';
 import { ageCondition, allOf, anyOf } from '@sealpost/conditions';
 import { isRefusal } from '@sealpost/contract';
 import { describe, expect, test } from '../support/api-test';

@@ -1,5 +1,5 @@
 import { deputiesOf, type Person } from '@sealpost/client';
-import { requestVerifierLinks, visitTrusted } from '@sealpost/client/recipient';
+import { requestVerifierLinks, visitTrusted } from '@sealpost/client/roles';
 import { allOf } from '@sealpost/conditions';
 import { newCourierKeyFile } from '@sealpost/server/courier/local-courier';
 import { addressChanges, deputies } from '@sealpost/server/features/deputies/tables';

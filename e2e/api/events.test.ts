@@ -1,5 +1,5 @@
 import { outcomeOf, risksOf } from '@sealpost/client';
-import { actAsConfirmer, visitHoldLink } from '@sealpost/client/recipient';
+import { visitHoldLink, actAsConfirmer } from '@sealpost/client/roles';
 import { allOf, anyOf, conditionsOfKind, updateCondition } from '@sealpost/conditions';
 import { packageConfirmers } from '@sealpost/server/features/packages/confirmer-tables';
 import { packages } from '@sealpost/server/features/packages/tables';

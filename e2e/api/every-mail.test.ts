@@ -1,15 +1,13 @@
 import { createApi, requestSignInCode, resetPassword, signInWithCode } from '@sealpost/client';
+import { readDeliveryLink, renewDelivery, visitDelivery } from '@sealpost/client/recipient';
 import {
-  readDeliveryLink,
-  renewDelivery,
   requestVerifierLinks,
   visitAliveLink,
   visitCheckInLink,
-  visitDelivery,
   visitHoldLink,
   visitStopLink,
   visitTrusted,
-} from '@sealpost/client/recipient';
+} from '@sealpost/client/roles';
 import { allOf } from '@sealpost/conditions';
 import { invite } from '@sealpost/server/features/accounts/invitations';
 import { SECURITY_EVENTS } from '@sealpost/server/features/accounts/security-mail';

@@ -50,7 +50,7 @@ const runs = fc.sample(fc.tuple(fc.nat(1000), fc.array(act, { minLength: 7, maxL
 
 test(
   'the server does exactly what the app forecast',
-  { timeout: 120_000 + RUNS * 5000 },
+  { timeout: 600_000 + RUNS * 5000 },
   async ({ world, owner }) => {
     const verifier = await owner.addPerson('Raj', { isVerifier: true });
     const recipientIds = [(await owner.addPerson('Ana')).id];

@@ -1,5 +1,6 @@
 import { createApi, fetchSealedVault, signInWithPassword, unlockVault } from '@sealpost/client';
-import { visitDelivery, visitStopLink } from '@sealpost/client/recipient';
+import { visitDelivery } from '@sealpost/client/recipient';
+import { visitStopLink } from '@sealpost/client/roles';
 import { ageCondition, allOf, manualCondition, silenceCondition } from '@sealpost/conditions';
 import { appendFileSync, cpSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';

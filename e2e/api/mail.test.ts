@@ -1,4 +1,5 @@
-import { visitDelivery, visitStopLink } from '@sealpost/client/recipient';
+import { visitDelivery } from '@sealpost/client/recipient';
+import { visitStopLink } from '@sealpost/client/roles';
 import { allOf, anyOf, nowCondition } from '@sealpost/conditions';
 import { postLinks } from '@sealpost/server/features/deliveries/posting';
 import { deliveries } from '@sealpost/server/features/deliveries/tables';

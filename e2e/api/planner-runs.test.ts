@@ -33,7 +33,7 @@ const minute = (millis: number) => new Date(millis).toISOString().slice(0, 16);
 
 test.for(runs.map((run, index) => ({ ...run, index })))(
   'each letter goes on its own birthday, or as soon as it can after an outage (run %#)',
-  { timeout: 120_000 },
+  { timeout: 600_000 },
   async ({ events, diesAfter, emptyAge, index }, { world, owner }) => {
     const verifier = await owner.addPerson('Raj', { isVerifier: true });
     const death = () => deathCondition({ verifierIds: [verifier.id], quorum: 1, waitingDays: WAITING_DAYS });

@@ -1,4 +1,4 @@
-import { visitStopLink } from '@sealpost/client/recipient';
+import { visitStopLink } from '@sealpost/client/roles';
 import { allOf } from '@sealpost/conditions';
 import { expect, test } from '../support/api-test';
 import { addressOf, every, newestDelivery } from '../support/sending';

@@ -1,4 +1,4 @@
-import { visitAliveLink } from '@sealpost/client/recipient';
+import { visitAliveLink } from '@sealpost/client/roles';
 import { allOf } from '@sealpost/conditions';
 import { randomBytes } from 'node:crypto';
 import { expect, test } from '../support/api-test';

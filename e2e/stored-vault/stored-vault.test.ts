@@ -1,5 +1,5 @@
 import { createApi, fetchSealedVault, signInWithPassword, unlockVault } from '@sealpost/client';
-import { visitTrusted } from '@sealpost/client/recipient';
+import { visitTrusted } from '@sealpost/client/roles';
 import { endHold } from '@sealpost/server/platform/operations/hold';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';

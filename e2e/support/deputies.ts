@@ -1,4 +1,4 @@
-import { actAsDeputy, visitTrusted } from '@sealpost/client/recipient';
+import { visitTrusted, actAsDeputy } from '@sealpost/client/roles';
 import { courierWithKey } from '@sealpost/server/courier/key-file';
 import { memoryIn } from '@sealpost/server/courier/memory';
 import { courierSite, remoteCourier } from '@sealpost/server/courier/remote';

@@ -1,5 +1,5 @@
 import type { PackageDraft, Person } from '@sealpost/client';
-import { actAsConfirmer, visitTrusted } from '@sealpost/client/recipient';
+import { visitTrusted, actAsConfirmer } from '@sealpost/client/roles';
 import { allOf, eventCondition, type ConditionNode, type ConditionTree } from '@sealpost/conditions';
 import { linkIn, type Inbox } from './mail';
 import type { Owner } from './owner';

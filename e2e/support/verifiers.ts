@@ -1,5 +1,5 @@
 import type { Person } from '@sealpost/client';
-import { visitTrusted } from '@sealpost/client/recipient';
+import { visitTrusted } from '@sealpost/client/roles';
 import { allOf, deathCondition, type ConditionNode, type ConditionTree } from '@sealpost/conditions';
 import { DEATH_CONFIRMATION, type VerifierStatus } from '@sealpost/contract';
 import type { Inbox } from './mail';

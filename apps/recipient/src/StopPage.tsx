@@ -1,4 +1,4 @@
-import { visitStopLink } from '@sealpost/client/recipient';
+import { visitStopLink } from '@sealpost/client/roles';
 import type { MailStop } from '@sealpost/contract/links';
 import { useState } from 'preact/hooks';
 import { Button } from './parts/controls';

@@ -3,19 +3,22 @@ import { pathOfLink, readDeliveryLink } from '@sealpost/client/recipient';
 import { shieldFromDoubleTaps } from '@sealpost/client/taps';
 import { render, type FunctionComponent } from 'preact';
 import { DeliveryPage } from './delivery/DeliveryPage';
-import { StopPage } from './StopPage';
-import { AlivePage } from './verifier/AlivePage';
-import { ReportPage } from './verifier/ReportPage';
-import { TrustedPage } from './trusted/TrustedPage';
-import { CheckInPage, HoldPage } from './events/OwnerPages';
+import { Loaded } from './parts/layout';
+
+/** A delivery's page comes with the first script. Each of the others is fetched by those who need it. */
+const fetched =
+  (load: () => Promise<FunctionComponent>): FunctionComponent =>
+  () => <Loaded load={async () => ({ Page: await load() })}>{({ Page }) => <Page />}</Loaded>;
+
+const ReportPage = fetched(async () => (await import('./verifier/ReportPage')).ReportPage);
 
 const PAGES: Record<string, FunctionComponent> = {
   r: DeliveryPage,
-  v: TrustedPage,
-  alive: AlivePage,
-  hold: HoldPage,
-  here: CheckInPage,
-  stop: StopPage,
+  v: fetched(async () => (await import('./trusted/TrustedPage')).TrustedPage),
+  alive: fetched(async () => (await import('./verifier/AlivePage')).AlivePage),
+  hold: fetched(async () => (await import('./events/OwnerPages')).HoldPage),
+  here: fetched(async () => (await import('./events/OwnerPages')).CheckInPage),
+  stop: fetched(async () => (await import('./StopPage')).StopPage),
 };
 
 // A secret that a gateway moved out of the fragment is put back, so that a reload doesn't send it to the server again.

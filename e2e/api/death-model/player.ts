@@ -1,5 +1,5 @@
 import type { Person } from '@sealpost/client';
-import { visitAliveLink, visitTrusted } from '@sealpost/client/recipient';
+import { visitAliveLink, visitTrusted } from '@sealpost/client/roles';
 import {
   allOf,
   anyOf,

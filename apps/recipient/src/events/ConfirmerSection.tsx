@@ -1,4 +1,4 @@
-import { actAsConfirmer, type NamedEvent } from '@sealpost/client/recipient';
+import { actAsConfirmer, type NamedEvent } from '@sealpost/client/roles';
 import { useState } from 'preact/hooks';
 import { Button } from '../parts/controls';
 import { Failure, Notice, Waiting } from '../parts/layout';

@@ -1,5 +1,5 @@
 // The pages behind an owner's one-button mails. Each acts only when its button is pressed, since scanners open links.
-import { visitCheckInLink, visitHoldLink } from '@sealpost/client/recipient';
+import { visitCheckInLink, visitHoldLink } from '@sealpost/client/roles';
 import type { HoldStatus } from '@sealpost/contract/events';
 import { Button } from '../parts/controls';
 import { Failure, Loaded, Screen } from '../parts/layout';

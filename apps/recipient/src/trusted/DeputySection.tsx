@@ -1,4 +1,4 @@
-import { actAsDeputy, type Appointment, type DeputyView } from '@sealpost/client/recipient';
+import { actAsDeputy, type Appointment, type DeputyView } from '@sealpost/client/roles';
 import { CHANGE_WAIT_DAYS } from '@sealpost/contract/deputies';
 import { useState } from 'preact/hooks';
 import { Button } from '../parts/controls';

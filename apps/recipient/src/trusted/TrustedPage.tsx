@@ -1,4 +1,4 @@
-import { type TrustedVisit, visitTrusted } from '@sealpost/client/recipient';
+import { type TrustedVisit, visitTrusted } from '@sealpost/client/roles';
 import type { VerifierStatus } from '@sealpost/contract/links';
 import type { TrustedPage as Page } from '@sealpost/contract/trusted';
 import { useState } from 'preact/hooks';

@@ -1,4 +1,4 @@
-import type { Deputation, DeputyView } from '@sealpost/client/recipient';
+import type { Deputation, DeputyView } from '@sealpost/client/roles';
 import type { ShownChange } from '@sealpost/contract/deputies';
 import type { ComponentChildren } from 'preact';
 import { Button } from '../parts/controls';

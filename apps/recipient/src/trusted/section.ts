@@ -1,4 +1,4 @@
-import type { TrustedVisit } from '@sealpost/client/recipient';
+import type { TrustedVisit } from '@sealpost/client/roles';
 import type { TrustedPage } from '@sealpost/contract/trusted';
 
 /** What each role's part of the page is given. */

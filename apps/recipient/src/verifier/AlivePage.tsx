@@ -1,4 +1,4 @@
-import { visitAliveLink } from '@sealpost/client/recipient';
+import { visitAliveLink } from '@sealpost/client/roles';
 import { isRefusal, type AliveStatus } from '@sealpost/contract/links';
 import { useState } from 'preact/hooks';
 import { Button } from '../parts/controls';

@@ -1,4 +1,4 @@
-import type { TrustedVisit, VerifierAnswer } from '@sealpost/client/recipient';
+import type { TrustedVisit, VerifierAnswer } from '@sealpost/client/roles';
 import {
   DEATH_CONFIRMATION,
   isDeathConfirmation,

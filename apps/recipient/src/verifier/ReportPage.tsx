@@ -1,4 +1,4 @@
-import { requestVerifierLinks } from '@sealpost/client/recipient';
+import { requestVerifierLinks } from '@sealpost/client/roles';
 import { isRefusal } from '@sealpost/contract/links';
 import { useState } from 'preact/hooks';
 import { Button, Field, Form } from '../parts/controls';

@@ -49,8 +49,10 @@ export async function sealEdit(
 ) {
   const fields = fieldsOf(session, seen.id, draft);
   const change = { kind: 'edit', schedule: draft } as const;
+  // The draft keeps its events' names, and may be a whole package that still has the old record.
+  const edited = { ...seen, ...fields, ...draft, encRecord: fields.encRecord };
   return {
     fields,
-    sealing: await sealingFor(session, seen, change, options, { ...seen, ...fields, ...draft }),
+    sealing: await sealingFor(session, seen, change, options, edited),
   };
 }
