@@ -1,5 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { View } from 'react-native';
 import { PlansSlot, Prompts } from '@/components/kit/Prompts';
+import { ToastSlot } from '@/components/kit/ToastSlot';
 import { Billing } from '@/contexts/billing';
 import { localBilling } from '@/services/billing';
 import { showPlans } from '@/store/prompts';
@@ -24,7 +26,10 @@ async function openPlans(trouble?) {
   render(
     <Billing value={() => billing}>
       <PlansSlot value={<PlansSheet />}>
-        <Prompts />
+        <View>
+          <ToastSlot />
+          <Prompts />
+        </View>
       </PlansSlot>
     </Billing>,
   );
