@@ -76,8 +76,8 @@ export function Stepper({ label, value, min, max, onChange, unit, hint, error }:
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md },
   control: { width: 164 },
   number: { textAlign: 'center', paddingHorizontal: 0, fontFamily: font.semibold },
-  unit: { flex: 1 },
+  unit: { flexShrink: 1 },
 });
