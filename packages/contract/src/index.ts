@@ -25,6 +25,8 @@ export * from './package-states';
 export * from './packages';
 export * from './people';
 export * from './planner';
+export * from './progress';
+export * from './send-contents';
 export * from './text';
 export * from './vault';
 export * from './verification';

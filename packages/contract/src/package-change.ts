@@ -1,50 +1,23 @@
 // What a change does to a package. The server applies this and the app shows it first, so the two cannot differ.
 import {
   birthdayPeopleIn,
-  canSendAgain,
   conditionsOfKind,
   type ConditionTree,
   dueSend,
   emptyTree,
   type Facts,
   findNode,
-  hasRepeat,
   needs,
   sameConditions,
   sendNowEffect,
   upcomingDeliveries,
 } from '@sealpost/conditions';
-import { isLive, stateAfter, type PackageMove, type PackageState } from './package-states';
-import {
-  isPlanner,
-  plannedSends,
-  tiesOf,
-  unsentItems,
-  unsentOccasions,
-  type FilledOccasion,
-  type Schedule,
-  type Stock,
-} from './planner';
+import { isLive, stateAfter, type PackageMove } from './package-states';
+import { isPlanner, plannedSends, tiesOf, unsentItems, type Schedule } from './planner';
+import { type BirthDates, factsAt, isFinished, type Progress, repeats } from './progress';
 import { Refusal } from './refusal';
-import { eventsAt, keptThroughEdit, keptThroughMove, withHoldsSuspended } from './event-progress';
-import type { ConfirmedEvent } from './events';
-
-/** A schedule, and how far it has got. */
-export interface Progress extends Schedule {
-  state: PackageState;
-  activatedAt: Date | null;
-  evaluatedUntil: Date | null;
-  onceSent: boolean;
-  manualAt: Date | null;
-  quorumAt: Date | null;
-  deathConfirmed: boolean;
-  events: ConfirmedEvent[];
-  silentAt: Date | null;
-  occurrence: number;
-  sentItemIds: string[];
-}
-
-export type BirthDates = Facts['birthDates'];
+import { keptThroughEdit, keptThroughMove, withHoldsSuspended } from './event-progress';
+import { itemsToSend, nothingNew, waitingOccasions } from './send-contents';
 
 export type PackageChange =
   | { kind: 'activate' | 'pause' | 'resume' | 'approve' | 'withdrawApproval' | 'sendToday' | 'delete' }
@@ -88,8 +61,6 @@ const MOVES: Record<Exclude<PackageChange['kind'], 'people' | 'time'>, PackageMo
   delete: 'delete',
 };
 
-export const repeats = ({ conditionTree }: Pick<Schedule, 'conditionTree'>) => hasRepeat(conditionTree);
-
 export const verifiersOf = ({ conditionTree }: Pick<Schedule, 'conditionTree'>) =>
   conditionsOfKind(conditionTree, 'death').flatMap(({ params }) => params.verifierIds);
 
@@ -100,60 +71,6 @@ export const needsTap = ({ conditionTree, manualAt }: { conditionTree: Condition
 /** Only a package that must be able to go while its owner is away leaves keys with the courier. */
 export const goesByItself = (planned: Parameters<typeof needsTap>[0] & Pick<Progress, 'state'>) =>
   isLive(planned.state) && !needsTap(planned);
-
-export const canRunOut = (planned: Pick<Schedule, 'conditionTree' | 'repeatContents'>) =>
-  repeats(planned) && planned.repeatContents !== 'everything';
-
-/** A planner's unsent occasions that can still go: those to come, and those that are overdue. */
-export function waitingOccasions(planned: Progress, birthDates: BirthDates, now: Date): FilledOccasion[] {
-  if (planned.state === 'delivered') return [];
-  const coming = planned.state === 'active' ? plannedSends(planned, factsAt(planned, birthDates, now)) : [];
-  return [
-    ...coming.filter(({ at }) => at <= now),
-    ...unsentOccasions(planned, birthDates).filter(({ at }) => at > now),
-  ];
-}
-
-/** What a send would hold now. It may be nothing. */
-export function itemsToSend(planned: Progress, birthDates: BirthDates, now: Date): string[] {
-  if (isPlanner(planned)) return waitingOccasions(planned, birthDates, now)[0]?.itemIds ?? [];
-  if (!canRunOut(planned)) return planned.itemIds;
-  return unsentItems(planned).slice(0, planned.repeatContents === 'next' ? 1 : undefined);
-}
-
-/** The most sends that could still hold something, if nothing were added. */
-export function sendsLeft(planned: Stock): number {
-  if (!canRunOut(planned)) return Infinity;
-  const { length } = unsentItems(planned);
-  return planned.repeatContents === 'new' ? Math.min(1, length) : length;
-}
-
-export const nothingNew = (planned: Schedule) =>
-  new Refusal(
-    'wrong_state',
-    {},
-    isPlanner(planned)
-      ? 'Nothing is planned for any day to come. Write for one first.'
-      : 'Everything in this package has already been sent. Add something new first.',
-  );
-
-type Timing = Omit<Progress, 'itemIds'>;
-
-/** A draft is taken as activated now. A death counts only once its wait has been seen out. */
-export const factsAt = (planned: Timing, birthDates: BirthDates, now: Date): Facts => ({
-  birthDates,
-  activatedAt: planned.activatedAt ?? now,
-  evaluatedUntil: planned.evaluatedUntil,
-  onceSent: planned.onceSent,
-  manualAt: planned.manualAt,
-  quorumAt: planned.deathConfirmed ? planned.quorumAt : null,
-  eventsAt: eventsAt(planned.events),
-  silentAt: planned.silentAt,
-});
-
-/** A package that does not repeat is finished only by its send, whatever its tree seems to say. */
-export const isFinished = (planned: Timing, facts: Facts) =>
-  (planned.onceSent || repeats(planned)) && !canSendAgain(planned.conditionTree, facts);
 
 /**
  * The `evaluatedUntil` after an owner's change, which looks only forward. A send that has fallen due but not yet
