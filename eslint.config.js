@@ -48,7 +48,8 @@ const SERVER = 'apps/server/src';
 // An entry of one of these folders imports only the entries before it, so nothing runs upward or in a cycle.
 const serverOrder = {
   platform: [
-    ...['time.ts', 'tokens.ts', 'log.ts', 'disk.ts', 'operator-error.ts', 'folder-lock.ts', 'settings.ts'],
+    ...['time.ts', 'tokens.ts', 'log.ts', 'disk.ts', 'operator-error.ts', 'folder-lock.ts'],
+    ...['setting-kinds.ts', 'settings.ts'],
     ...['database', 'clock', 'blobs', 'mail', 'mailbox', 'context.ts', 'feature.ts'],
     ...['operations', 'jobs', 'outbox', 'journal', 'http'],
   ],

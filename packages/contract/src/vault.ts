@@ -17,6 +17,8 @@ const serverInfoSchema = z.object({
   mailboxUrl: z.string().nullable(),
   /** Whether an owner may grant themselves a paid plan. */
   selfServePlans: z.boolean(),
+  /** Who runs this server, and where to write to them, if they have said. */
+  operator: z.object({ name: z.string(), email: z.string() }).optional(),
 });
 
 /** Everything that the server holds for one owner, apart from blobs and deliveries. */

@@ -52,8 +52,47 @@ test.each([
     'SMTP_URL must have its user and password percent-encoded',
   ],
   [{ SMTP_URL: 'smtp://me:100%fee@mail.example.org' }, 'percent-encoded'],
+  [
+    { SMTP_URL: 'smtps://user:ab/cd#e@mail.example.org' },
+    'password percent-encoded: write / as %2F, # as %23',
+  ],
+  [{ SMTP_URL: 'smtps://user:123/abc@mail.example.org' }, 'SMTP_URL must have its user and password'],
+  [{ SMTP_URL: 'smtps://me@example.org:12?ab@mail.example.org' }, 'SMTP_URL must have its user and password'],
+  [{ IMAP_URL: 'imaps://user:#abc@mail.example.org' }, 'IMAP_URL must have its user and password'],
+  [{ DATABASE_URL: 'postgres://user:123/abc@db/vault' }, 'DATABASE_URL must have its user and password'],
+  [{ MAIL_FROM: 'ann@example.org, bob@example.org' }, 'MAIL_FROM must be one email address'],
+  [{ OPERATOR_NAME: 'Pat' }, 'OPERATOR_NAME and OPERATOR_EMAIL are needed together'],
+  [{ DEFAULT_PLAN: 'family' }, 'DEFAULT_PLAN must be one of free, personal, professional'],
+  [{ DATA_DIR: '/srv/vault', BACKUP_DIR: '/srv/vault/copies' }, 'BACKUP_DIR must be outside DATA_DIR'],
+  [{ BACKUP_S3_BUCKET: 'copies' }, 'BACKUP_S3_ACCESS_KEY_ID and BACKUP_S3_SECRET_ACCESS_KEY are needed'],
+  [
+    { IMAP_URL: 'imaps://mail.example.org', COURIER_URL: 'http://127.0.0.1:9000' },
+    'IMAP_URL belongs in the courier’s settings',
+  ],
 ])('%j is refused', (variables, message) => {
   expect(() => readSettings(variables)).toThrow(message);
+});
+
+test('an email address may come with a name', () => {
+  expect(
+    readSettings({
+      ...production,
+      MAIL_FROM: 'Family Post <post@example.org>',
+      OPERATOR_EMAIL: '"O’Neil, Pat" <Pat@example.org>',
+    }),
+  ).toMatchObject({
+    mailFrom: 'post@example.org',
+    smtp: { senderName: 'Family Post' },
+    operator: { name: 'O’Neil, Pat', email: 'pat@example.org' },
+    checkMailTo: 'pat@example.org',
+  });
+});
+
+test.each([
+  { SMTP_URL: 'smtps://me@example.org:ab%2Fcd%23e@mail.example.org?tls=optional' },
+  { DATABASE_URL: 'postgres://db:5432/vault?sslmode=require&user=me@example.org' },
+])('%j is accepted', (variables) => {
+  expect(readSettings(variables).variables).toEqual(variables);
 });
 
 test('a refusal never quotes a password', () => {

@@ -1,19 +1,18 @@
-import { attempt } from 'es-toolkit';
+import { PLANS } from '@sealpost/contract/limits';
+import { pickBy } from 'es-toolkit';
 import { BlockList, isIP } from 'node:net';
 import { relative, resolve } from 'node:path';
 import { z } from 'zod';
 import { OperatorError } from './operator-error';
-
-const wholeNumber = (min: number, max: number) => {
-  const error = `must be a whole number from ${min} to ${max}`;
-  return z.coerce.number({ error }).int({ error }).min(min, { error }).max(max, { error });
-};
-const address = (protocol: RegExp, example: string) =>
-  z.url({ protocol, hostname: /./, error: `must be an address like ${example}`, abort: true });
-const origin = (example: string) =>
-  address(/^https?$/, example)
-    .refine((url) => new URL(url).pathname === '/', `must have no path, like ${example}`)
-    .transform((url) => new URL(url).origin);
+import {
+  address,
+  addressWithLogin,
+  mailbox,
+  mailServer,
+  origin,
+  plainName,
+  wholeNumber,
+} from './setting-kinds';
 
 const environment = z.object({
   PORT: wholeNumber(0, 65535).default(8080),
@@ -21,21 +20,32 @@ const environment = z.object({
   PUBLIC_URL: origin('https://vault.example.org').optional(),
   DATA_DIR: z.string().default('.sealpost/data'),
   KEYS_DIR: z.string().optional(),
-  DATABASE_URL: address(/^postgres(ql)?$/, 'postgres://user:password@host/sealpost').optional(),
+  DATABASE_URL: addressWithLogin(/^postgres(ql)?$/, 'postgres://user:password@host/sealpost').optional(),
   S3_BUCKET: z.string().optional(),
   S3_ENDPOINT: address(/^https?$/, 'https://s3.example.org').optional(),
   S3_REGION: z.string().default('us-east-1'),
   S3_ACCESS_KEY_ID: z.string().optional(),
   S3_SECRET_ACCESS_KEY: z.string().optional(),
-  SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.org').optional(),
+  BACKUP_DIR: z.string().optional(),
+  BACKUP_S3_BUCKET: z.string().optional(),
+  BACKUP_S3_ENDPOINT: address(/^https?$/, 'https://s3.example.org').optional(),
+  BACKUP_S3_REGION: z.string().default('us-east-1'),
+  BACKUP_S3_ACCESS_KEY_ID: z.string().optional(),
+  BACKUP_S3_SECRET_ACCESS_KEY: z.string().optional(),
+  SMTP_URL: mailServer(/^smtps?$/, 'smtps://user:password@mail.example.org').optional(),
   SMTP_TIMEOUT_SECONDS: wholeNumber(1, 600).default(60),
-  MAIL_FROM: z.email({ error: 'must be a bare address like post@example.org' }).optional(),
-  CHECK_MAIL_TO: z.email({ error: 'must be a bare address like you@example.org' }).optional(),
+  IMAP_URL: mailServer(/^imaps?$/, 'imaps://user:password@mail.example.org').optional(),
+  MAIL_FROM: mailbox('post@example.org').optional(),
+  CHECK_MAIL_TO: mailbox('you@example.org').optional(),
+  OPERATOR_NAME: plainName.optional(),
+  OPERATOR_EMAIL: mailbox('you@example.org').optional(),
+  HEARTBEAT_URL: address(/^https?$/, 'https://watcher.example.org/ping/1234').optional(),
   MAILBOX_PORT: wholeNumber(0, 65535).optional(),
   DAILY_MAIL_CAP: wholeNumber(1, 1_000_000).default(2000),
   REQUESTS_PER_MINUTE: wholeNumber(1, 1_000_000_000).default(120),
   OPEN_SIGN_UP: z.stringbool('must be true or false').optional(),
   SELF_SERVE_PLANS: z.stringbool('must be true or false').optional(),
+  DEFAULT_PLAN: z.enum(PLANS, `must be one of ${PLANS.join(', ')}`).default('free'),
   COURIER_URL: origin('https://courier.example.org').optional(),
   COURIER_TOKEN: z.string().min(32, 'must be at least 32 characters').optional(),
   TRUST_PROXY: z
@@ -50,6 +60,7 @@ const environment = z.object({
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error'], 'must be debug, info, warn or error').default('info'),
 });
 type Environment = z.infer<typeof environment>;
+export type Variables = Partial<Record<keyof Environment, string>>;
 
 const privateNetworks = new BlockList();
 privateNetworks.addSubnet('10.0.0.0', 8);
@@ -65,9 +76,41 @@ export function isPublic(url: string | undefined): boolean {
   return !isLoopback(hostname) && !(isIP(hostname) === 4 && privateNetworks.check(hostname));
 }
 
+/** The vault's own bucket and the backups' are described by the same five settings, under two prefixes. */
+type BucketPrefix = 'S3' | 'BACKUP_S3';
+
+function bucketOf(env: Environment, prefix: BucketPrefix) {
+  const bucket = env[`${prefix}_BUCKET`];
+  const accessKeyId = env[`${prefix}_ACCESS_KEY_ID`];
+  const secretAccessKey = env[`${prefix}_SECRET_ACCESS_KEY`];
+  if (!bucket || !accessKeyId || !secretAccessKey) return undefined;
+  const credentials = { accessKeyId, secretAccessKey };
+  return { bucket, endpoint: env[`${prefix}_ENDPOINT`], region: env[`${prefix}_REGION`], credentials };
+}
+
+export type BucketSettings = NonNullable<ReturnType<typeof bucketOf>>;
+
+type Rule = [broken: unknown, message: string];
+
+const bucketRules = (env: Environment, prefix: BucketPrefix): Rule[] => [
+  [
+    env[`${prefix}_BUCKET`] && !bucketOf(env, prefix),
+    `${prefix}_ACCESS_KEY_ID and ${prefix}_SECRET_ACCESS_KEY are needed with ${prefix}_BUCKET.`,
+  ],
+  [
+    env[`${prefix}_ENDPOINT`] && !env[`${prefix}_BUCKET`],
+    `${prefix}_BUCKET is needed with ${prefix}_ENDPOINT.`,
+  ],
+];
+
+const isInside = (folder: string, path: string | undefined) =>
+  path && !relative(folder, path).startsWith('..');
+
+const operatorName = (env: Environment) => env.OPERATOR_NAME ?? env.OPERATOR_EMAIL?.name;
+
 function conflicts(env: Environment): string[] {
   const publicly = isPublic(env.PUBLIC_URL);
-  const rules: [broken: unknown, message: string][] = [
+  const rules: Rule[] = [
     [publicly && !env.SMTP_URL, 'SMTP_URL is needed with a public address, or no mail would ever leave.'],
     [
       publicly && !env.PUBLIC_URL?.startsWith('https:'),
@@ -78,19 +121,19 @@ function conflicts(env: Environment): string[] {
       !isLoopback(env.HOST) && !env.PUBLIC_URL,
       'PUBLIC_URL is needed when HOST is not loopback: mailed links use it.',
     ],
+    ...bucketRules(env, 'S3'),
+    ...bucketRules(env, 'BACKUP_S3'),
     [
-      env.S3_BUCKET && !(env.S3_ACCESS_KEY_ID && env.S3_SECRET_ACCESS_KEY),
-      'S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY are needed with S3_BUCKET.',
-    ],
-    [
-      env.KEYS_DIR && !relative(env.DATA_DIR, env.KEYS_DIR).startsWith('..'),
+      isInside(env.DATA_DIR, env.KEYS_DIR),
       'KEYS_DIR must be outside DATA_DIR: whoever has both can open link-only packages.',
     ],
+    [isInside(env.DATA_DIR, env.BACKUP_DIR), 'BACKUP_DIR must be outside DATA_DIR, on another disk.'],
+    [env.BACKUP_DIR && env.BACKUP_S3_BUCKET, 'Set BACKUP_DIR or BACKUP_S3_BUCKET, and not both.'],
+    [!operatorName(env) !== !env.OPERATOR_EMAIL, 'OPERATOR_NAME and OPERATOR_EMAIL are needed together.'],
     [
-      attempt(() => decodeURIComponent(env.SMTP_URL ?? ''))[0],
-      'SMTP_URL must have its user and password percent-encoded.',
+      env.IMAP_URL && env.COURIER_URL,
+      'IMAP_URL belongs in the courier’s settings and not here: a bounce quotes the link that it carried.',
     ],
-    [env.S3_ENDPOINT && !env.S3_BUCKET, 'S3_BUCKET is needed with S3_ENDPOINT.'],
     [env.COURIER_URL && !env.COURIER_TOKEN, 'COURIER_TOKEN is needed with COURIER_URL.'],
     [
       env.COURIER_URL?.startsWith('http:') && isPublic(env.COURIER_URL),
@@ -106,8 +149,10 @@ function refuse(problems: string[]): never {
 
 /** Checks the environment. Messages name the variable and never quote its value, which may hold a password. */
 export function readSettings(variables: Record<string, string | undefined>) {
-  const given = Object.entries(variables).map(([name, value]) => [name, value?.trim() || undefined]);
-  const parsed = environment.safeParse(Object.fromEntries(given));
+  const given = Object.fromEntries(
+    Object.keys(environment.shape).map((name) => [name, variables[name]?.trim() || undefined]),
+  );
+  const parsed = environment.safeParse(given);
   if (!parsed.success)
     refuse(parsed.error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}.`));
   const env = parsed.data;
@@ -115,7 +160,10 @@ export function readSettings(variables: Record<string, string | undefined>) {
   if (problems.length > 0) refuse(problems);
 
   const dataDir = resolve(env.DATA_DIR);
+  const name = operatorName(env);
   return {
+    /** The settings that were given, as they were written. */
+    variables: pickBy(given, Boolean) as Variables,
     port: env.PORT,
     host: env.HOST,
     /** The origin that mailed links start with. It has no trailing slash. */
@@ -124,18 +172,19 @@ export function readSettings(variables: Record<string, string | undefined>) {
     dataDir,
     keysDir: resolve(env.KEYS_DIR ?? `${dataDir}-keys`),
     databaseUrl: env.DATABASE_URL,
-    s3:
-      env.S3_BUCKET && env.S3_ACCESS_KEY_ID && env.S3_SECRET_ACCESS_KEY
-        ? {
-            bucket: env.S3_BUCKET,
-            endpoint: env.S3_ENDPOINT,
-            region: env.S3_REGION,
-            credentials: { accessKeyId: env.S3_ACCESS_KEY_ID, secretAccessKey: env.S3_SECRET_ACCESS_KEY },
-          }
-        : undefined,
-    smtp: env.SMTP_URL ? { url: env.SMTP_URL, timeoutSeconds: env.SMTP_TIMEOUT_SECONDS } : undefined,
-    mailFrom: env.MAIL_FROM ?? 'sealpost@localhost.localdomain',
-    checkMailTo: env.CHECK_MAIL_TO,
+    s3: bucketOf(env, 'S3'),
+    /** Where off-site backups go: one of the two, or neither. */
+    backupDir: env.BACKUP_DIR && resolve(env.BACKUP_DIR),
+    backupS3: bucketOf(env, 'BACKUP_S3'),
+    smtp: env.SMTP_URL
+      ? { url: env.SMTP_URL, timeoutSeconds: env.SMTP_TIMEOUT_SECONDS, senderName: env.MAIL_FROM?.name }
+      : undefined,
+    imapUrl: env.IMAP_URL,
+    mailFrom: env.MAIL_FROM?.email ?? 'sealpost@localhost.localdomain',
+    checkMailTo: (env.CHECK_MAIL_TO ?? env.OPERATOR_EMAIL)?.email,
+    /** Who runs this server. Anyone may see both. */
+    operator: name && env.OPERATOR_EMAIL ? { name, email: env.OPERATOR_EMAIL.email } : undefined,
+    heartbeatUrl: env.HEARTBEAT_URL,
     mailbox: { dir: `${dataDir}-mailbox`, port: env.MAILBOX_PORT ?? (env.PORT && (env.PORT + 1) % 65536) },
     /** The most mails that one account may cause in a day. */
     dailyMailCap: env.DAILY_MAIL_CAP,
@@ -144,6 +193,7 @@ export function readSettings(variables: Record<string, string | undefined>) {
     openSignUp: env.OPEN_SIGN_UP ?? !isPublic(env.PUBLIC_URL),
     /** Whether owners may grant themselves a paid plan. No payment is taken, so a public server says no. */
     selfServePlans: env.SELF_SERVE_PLANS ?? !isPublic(env.PUBLIC_URL),
+    defaultPlan: env.DEFAULT_PLAN,
     courierUrl: env.COURIER_URL,
     courierToken: env.COURIER_TOKEN,
     trustedProxies: env.TRUST_PROXY,

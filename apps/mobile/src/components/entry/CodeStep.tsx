@@ -118,8 +118,9 @@ export function CodeStep({ claim, onBack }: { claim: Claim; onBack: () => void }
       <CodeField control={control} mailboxUrl={server?.mailboxUrl} onSubmit={submit} />
       {!claim.openToAll && mailbox === 'main' && (
         <Notice title="No code?">
-          This server takes new accounts by invitation, and mails nobody else. Ask the person who runs it to
-          invite you.
+          This server takes new accounts by invitation, and mails nobody else. Ask{' '}
+          {server?.operator ? `${server.operator.name} (${server.operator.email})` : 'the person who runs it'}{' '}
+          to invite you.
         </Notice>
       )}
       {!signingUp && mailbox === 'main' && (

@@ -37,7 +37,14 @@ async function createAccount(context: Context, email: string, displayName: strin
   return context.db.transaction(async (tx) => {
     const [owner] = await tx
       .insert(users)
-      .values({ id: randomUUID(), email, displayName, lastActiveAt: now, createdAt: now })
+      .values({
+        id: randomUUID(),
+        email,
+        displayName,
+        plan: context.settings.defaultPlan,
+        lastActiveAt: now,
+        createdAt: now,
+      })
       .onConflictDoNothing()
       .returning();
     // Another account moved to this address a moment ago.

@@ -31,8 +31,10 @@ export async function openPostgres(connectionString: string, log: Log): Promise<
     async migrate(migrationsFolder) {
       const client = await pool.connect();
       try {
-        // Processes that start together take turns. Ending the connection frees the lock.
-        await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
+        // Processes that start together take turns. The lock is a transaction's, since a pooler such as PgBouncer
+        // would leave a session's on a connection that it keeps open. Drizzle's own transaction joins this one.
+        await client.query('begin');
+        await client.query('select pg_advisory_xact_lock($1)', [MIGRATION_LOCK]);
         await migrate(drizzle(client), { migrationsFolder });
       } finally {
         client.release(true);

@@ -3,7 +3,7 @@ export interface Mail {
   subject: string;
   text: string;
   html: string;
-  /** The name shown beside the server's own address. "Sealpost" if left out. */
+  /** The name shown beside the server's own address. The one in MAIL_FROM, or "Sealpost", if left out. */
   fromName?: string;
   /** Letters, digits, `.` and `-`. The same value gives the same Message-ID, so mail programs fold a repeat. */
   messageId?: string;

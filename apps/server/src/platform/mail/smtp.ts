@@ -19,7 +19,10 @@ export interface SmtpMailer extends Mailer {
   close(): void;
 }
 
-export function smtpMailer(smtp: { url: string; timeoutSeconds: number }, from: string): SmtpMailer {
+export function smtpMailer(
+  smtp: { url: string; timeoutSeconds: number; senderName?: string },
+  from: string,
+): SmtpMailer {
   const url = new URL(smtp.url);
   const secure = url.protocol === 'smtps:';
   const local = isLoopback(url.hostname);
@@ -47,7 +50,7 @@ export function smtpMailer(smtp: { url: string; timeoutSeconds: number }, from: 
     disableUrlAccess: true,
   });
 
-  const sendOrThrow = ({ to, fromName = 'Sealpost', messageId, ...content }: Mail) =>
+  const sendOrThrow = ({ to, fromName = smtp.senderName ?? 'Sealpost', messageId, ...content }: Mail) =>
     transport.sendMail({
       ...content,
       from: { name: fromName, address: from },

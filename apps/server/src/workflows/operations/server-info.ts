@@ -8,5 +8,6 @@ export async function serverInfo({ clock, courier, settings }: Context): Promise
     clockInDoubt: clock.doubt() !== undefined,
     mailboxUrl: settings.mailboxUrl ?? null,
     selfServePlans: settings.selfServePlans,
+    operator: settings.operator,
   };
 }

@@ -15,6 +15,7 @@ interface OpeningChoiceProps {
 
 export function OpeningChoice({ packages, keyCards, onChange }: OpeningChoiceProps) {
   const contents = useContents((all) => all);
+  const { operator } = contents.server;
   const advice = openingAdvice(packages, contents, useNow());
   return (
     <Column>
@@ -38,6 +39,11 @@ export function OpeningChoice({ packages, keyCards, onChange }: OpeningChoicePro
           onChange={() => onChange({ keyCards: true, openingChosen: true })}
         />
       </Card>
+      {operator && (
+        <Text variant="small" colour="muted">
+          This server is run by {operator.name} ({operator.email}).
+        </Text>
+      )}
       <Text variant="small" colour="muted">
         For this one we suggest {advice.keyCards ? 'a key card' : 'link only'}. {advice.reason}
       </Text>
