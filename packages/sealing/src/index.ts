@@ -46,6 +46,7 @@ export { matchesHash } from './password-match';
 export { joinPieces, type Pieces } from './pieces';
 export { nobleAes, webCryptoAes, type Aes, type Argon2id, type KdfParams, type Platform } from './platform';
 export { digestOf, openRecord, sealRecord, unwrapKey, wrapKey } from './records';
+export { parseSlip, sendKey, SLIP_WORD_COUNT, slipOf, slipWords } from './slips';
 export {
   createRecoveryKey,
   createVaultKeys,

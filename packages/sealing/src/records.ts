@@ -27,6 +27,8 @@ type RecordPurpose =
   | 'ward' //                 deputy's secret           person id
   | 'trusted' //              master key                account id
   | 'deletion' //             master key                the deleted row's id
+  | 'vault-copy' //           master key                copy id
+  | 'send' //                 a slip's send key         copy id
   | 'known-row' //            master key                the row's kind and id
   | 'draft'; //               master key                the draft's name
 

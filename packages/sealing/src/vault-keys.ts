@@ -86,7 +86,11 @@ export async function openWithPassphrase(
   );
 }
 
-export function openWithRecoveryWords(accountId: string, stored: StoredKeys, typed: string): Key {
+export function openWithRecoveryWords(
+  accountId: string,
+  stored: Pick<StoredKeys, 'recoveryWrappedMasterKey'>,
+  typed: string,
+): Key {
   const recoveryKey = fromWords(typed, RECOVERY_WORD_COUNT);
   return blaming('wrong-recovery-key', 'These words are not the recovery key for this vault.', () =>
     unwrapKey(recoveryKey, 'recovery-master-key', accountId, stored.recoveryWrappedMasterKey),
