@@ -1,4 +1,5 @@
 import { colours, type Colours } from '@sealpost/contract/colours';
+import { installLibraries } from '@sealpost/viewing/install';
 import { build, type BuildOptions } from 'esbuild';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
@@ -69,3 +70,4 @@ for (const { path, contents } of [...page.outputFiles, ...relay.outputFiles, ind
   await writeFile(path, contents);
   if (/\.(js|css)$/.test(path)) await writeFile(`${path}.gz`, gzipSync(contents, { level: 9 }));
 }
+await installLibraries(join(dist, 'libraries'), shared);

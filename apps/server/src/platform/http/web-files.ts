@@ -36,6 +36,8 @@ const pagesPolicy = [
   // The browser's own PDF viewer.
   'object-src blob:',
 ].join('; ');
+/** A worker runs under the policy that its own script came with, so the decoders get WebAssembly and the pages do not. */
+const decoderPolicy = "default-src 'none'; script-src 'self' 'wasm-unsafe-eval'; connect-src 'self'";
 const appPolicy = [
   ...sharedPolicy,
   "script-src 'self' 'wasm-unsafe-eval'",
@@ -75,6 +77,9 @@ function serveFolder(app: FastifyInstance, root: string, prefix: string, policy:
 /** The pages behind emailed links. One document serves them all, and reads its own address. */
 export async function publicPages(app: FastifyInstance): Promise<void> {
   const sendPage = serveFolder(app, locations.publicPages, '/pages/', pagesPolicy);
+  app.addHook('onRequest', async ({ url }, reply) => {
+    if (url.startsWith('/pages/libraries/')) reply.header('content-security-policy', decoderPolicy);
+  });
   // The web app uses these pages' relay too.
   app.addHook('onRequest', async (_request, reply) => void reply.header('service-worker-allowed', '/'));
   for (const path of PUBLIC_PAGES) app.get(path, (_request, reply) => sendPage(reply));

@@ -1,0 +1,2 @@
+export { heicAsJpeg, showablePicture } from './heic';
+export { isHeic } from './heic-decoding';
