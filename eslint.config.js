@@ -77,7 +77,7 @@ const serverOrder = {
       'operations',
       'accounts',
     ],
-    ...['features.ts', 'backups'],
+    ...['moving', 'features.ts', 'backups'],
   ],
 };
 const floorsBelow = {

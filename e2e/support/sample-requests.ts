@@ -54,6 +54,7 @@ export async function sampleRequests(
     ...row(of),
     body: { revision: of.revision, sendAtOnce: true, ...body },
   });
+  const madeCopy = { madeAt: draft.createdAt, mark: 'AAAA' };
   const wrongCode = { body: { code: '000000' } };
 
   return {
@@ -159,6 +160,12 @@ export async function sampleRequests(
     renewAliveLink: guessed,
     getStopLink: guessed,
     setMailStopped: { ...guessed, body: { stopped: true } },
+    listHistory: {},
+    noteVaultCopy: { body: madeCopy },
+    noteSealedCopy: { ...row(person), body: madeCopy },
+    saveMove: { body: { id: randomUUID(), stage: 'arriving', encRecord: sealed } },
+    bringPackage: { ...row(draft), body: { fields: draft, progress: draft } },
+    bringHistory: { ...row(active), body: { sends: [], deliveries: [] } },
     // Last, because they end the session that calls them.
     deleteAccount: {},
     logout: {},

@@ -1,5 +1,6 @@
 import { timeZoneSchema } from '@sealpost/conditions';
 import * as z from 'zod';
+import { madeCopySchema, moveSchema } from './copy-fields';
 import { codeSchema, emailSchema, idSchema, instantSchema, sealedSchema } from './fields';
 import { PLANS } from './limits';
 import type { Route } from './route';
@@ -59,6 +60,10 @@ export const userSchema = z.object({
   /** That of the device which last unlocked the vault. Deadlines in mail are given in it. */
   timeZone: z.string().nullable().default(null),
   checkIns: checkInChoicesSchema.default(USUAL_CHECK_INS),
+  /** The latest copy of the whole vault. */
+  vaultCopy: madeCopySchema.nullish(),
+  /** Set if this vault was brought in from a copy, or is being. */
+  move: moveSchema.nullish(),
   createdAt: instantSchema,
   /** Null until a passphrase has been chosen. */
   keys: vaultKeysSchema.nullable(),

@@ -27,6 +27,8 @@ export const END_REASONS = [
   'package_deleted',
   /** A restored backup brought back an item that had been deleted. */
   'restored',
+  /** It was made on another server, before the vault moved here. */
+  'moved',
 ] as const;
 export type EndReason = (typeof END_REASONS)[number];
 
@@ -55,7 +57,7 @@ const eventSchema = z.object({
 });
 
 /** A delivery as it was made out to one address under one secret, and all that became of that. */
-const mailingSchema = z.object({
+export const mailingSchema = z.object({
   /** `unknown`: release 0.1.0 had overwritten whatever came before. */
   cause: z.enum(['release', 'resend', 'new_address', 'unknown']),
   address: z.string(),
@@ -72,7 +74,7 @@ const sentItemSchema = z.object({ id: idSchema, encTitle: z.string() });
 /** How many of its items a delivery names in the log. */
 export const LISTED_ITEMS = 3;
 
-const deliverySchema = z.object({
+export const deliverySchema = z.object({
   id: idSchema,
   packageId: idSchema,
   /** Null once that person has been deleted. */

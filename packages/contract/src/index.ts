@@ -2,6 +2,7 @@ import { accountRoutes } from './accounts';
 import { deliveryRoutes } from './deliveries';
 import { itemRoutes } from './items';
 import { linkRoutes } from './links';
+import { movingRoutes } from './moving';
 import { packageRoutes } from './packages';
 import { peopleRoutes } from './people';
 import { vaultRoutes } from './vault';
@@ -20,6 +21,7 @@ export * from './items';
 export { planNames } from './plan-names';
 export * from './limits';
 export * from './links';
+export * from './moving';
 export * from './package-change';
 export * from './package-states';
 export * from './packages';
@@ -44,4 +46,5 @@ export const routes = {
   ...linkRoutes,
   ...trustedRoutes,
   ...deputyRoutes,
+  ...movingRoutes,
 };

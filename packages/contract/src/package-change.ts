@@ -69,8 +69,8 @@ export const needsTap = ({ conditionTree, manualAt }: { conditionTree: Condition
   !manualAt && needs(conditionTree, 'manual');
 
 /** Only a package that must be able to go while its owner is away leaves keys with the courier. */
-export const goesByItself = (planned: Parameters<typeof needsTap>[0] & Pick<Progress, 'state'>) =>
-  isLive(planned.state) && !needsTap(planned);
+export const goesByItself = (planned: Parameters<typeof needsTap>[0] & Pick<Progress, 'state' | 'movedIn'>) =>
+  isLive(planned.state) && !planned.movedIn && !needsTap(planned);
 
 /**
  * The `evaluatedUntil` after an owner's change, which looks only forward. A send that has fallen due but not yet
@@ -80,6 +80,9 @@ function lookingForward({ state, conditionTree }: Progress, facts: Facts, now: D
   const [dueAt] = state === 'active' ? upcomingDeliveries(conditionTree, facts, 1) : [];
   return dueAt && dueAt <= now ? new Date(dueAt.getTime() - 1) : now;
 }
+
+/** The server that a package came from may have had its clock ahead of this one's. */
+const laterOf = (now: Date, settled: Date | null) => (settled && settled > now ? settled : now);
 
 /** A tap approves the Manual condition that it was given to, never one added later. */
 function keptApproval({ conditionTree, manualAt }: Progress, edited: ConditionTree): Date | null {
@@ -108,7 +111,7 @@ function effectOf(before: Progress, change: PackageChange, facts: Facts, now: Da
     }
     case 'resume':
       // Repeats that fell in the pause are now behind it. A one-time send is not.
-      return { evaluatedUntil: now };
+      return { evaluatedUntil: laterOf(now, before.movedIn ? before.evaluatedUntil : null), movedIn: false };
     case 'approve':
       if (!takesTap()) throw new Refusal('wrong_state');
       return { ...fromNowOn(), manualAt: now };

@@ -113,6 +113,8 @@ export const packageRowSchema = packageFieldsSchema.extend({
   occurrence: z.int(),
   /** The items that have gone out at least once. */
   sentItemIds: z.array(idSchema),
+  /** It came from a copy and has not been resumed yet. Until then it holds no keys, and nobody is asked about it. */
+  movedIn: z.boolean().optional(),
   /** Absent when every delivery has been mailed. `delivered` says only that nothing more falls due. */
   unsent: unsentSchema.optional(),
   /** A deleted package keeps only its record, so that Activity can still name it. */
@@ -183,8 +185,9 @@ export const packageRoutes = {
     method: 'POST',
     path: '/packages/:id/resume',
     summary:
-      'Resume. Repeats that fell in the pause are skipped; a one-time send that fell due needs consent.',
-    body: atRevision.extend({ sendAtOnce: consentSchema }),
+      'Resume. Repeats that fell in the pause are skipped; a one-time send that fell due needs consent. One that came from a copy brings its sealing.',
+    body: atRevision.extend({ sealing: sealingSchema.optional(), sendAtOnce: consentSchema }),
+    maxBodyBytes: PACKAGE_BODY_BYTES,
   },
   approvePackage: {
     ...change,

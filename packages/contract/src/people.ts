@@ -1,5 +1,6 @@
 import { birthDateSchema, timeZoneSchema } from '@sealpost/conditions';
 import * as z from 'zod';
+import { madeCopySchema } from './copy-fields';
 import { byId, emailSchema, idSchema, instantSchema, revisionSchema, sealedSchema } from './fields';
 import { MAX_PACKAGE_RECIPIENTS, MAX_PACKAGES, PACKAGE_BODY_BYTES } from './limits';
 import {
@@ -34,6 +35,8 @@ export const personRowSchema = personFieldsSchema.extend({
   mailStopped: z.boolean(),
   /** When the owner last saved this person, if that is known. */
   checkedAt: instantSchema.optional(),
+  /** The latest sealed copy that was made for them. */
+  sealedCopy: madeCopySchema.nullish(),
   /** Set if their address holds a role. */
   trust: trustSchema.optional(),
   deputies: z.array(deputyRowSchema).optional(),

@@ -17,6 +17,8 @@ export interface Progress extends Schedule {
   silentAt: Date | null;
   occurrence: number;
   sentItemIds: string[];
+  /** It came from a copy and has not been resumed yet. */
+  movedIn?: boolean;
 }
 
 export type BirthDates = Facts['birthDates'];

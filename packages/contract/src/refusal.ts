@@ -22,6 +22,7 @@ export const REFUSALS = {
   wrong_state: [409, 'That can’t be done with this package as it is now.'],
   wrong_offset: [409, 'The upload is at another position.'],
   in_use: [409, 'An active package depends on this.'],
+  vault_in_use: [409, 'A vault can be brought only into a new account, which has no people or packages yet.'],
   consent_needed: [409, 'This would send at once.'],
   courier_changed: [409, 'The key of this server’s courier has changed.'],
   too_large: [413, 'That is too large.'],

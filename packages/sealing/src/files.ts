@@ -52,10 +52,15 @@ async function* throughCipher(chunks: AsyncIterable<Chunk>, apply: (chunk: Chunk
 
 /**
  * Yields the header and then each sealed chunk. Every call draws a new salt, so an interrupted upload
- * must resume from stored output or start again from its first byte.
+ * must resume from stored output or start again from its first byte. A given `salt` must never meet other content.
  */
-export async function* sealFile(aes: Aes, binding: FileBinding, plain: Pieces): AsyncGenerator<Bytes> {
-  const header = concatBytes(MAGIC, Uint8Array.of(FORMAT_VERSION), randomBytes(SALT_BYTES));
+export async function* sealFile(
+  aes: Aes,
+  binding: FileBinding,
+  plain: Pieces,
+  salt = randomBytes(SALT_BYTES),
+): AsyncGenerator<Bytes> {
+  const header = concatBytes(MAGIC, Uint8Array.of(FORMAT_VERSION), salt);
   const cipher = await aes(fileKey(binding, header));
   let index = 0;
   yield header;

@@ -40,6 +40,7 @@ export {
   unwrapPackageKey,
   wrapPackageKey,
 } from './links';
+export { movedId, movedSalt, slipRoot } from './moving';
 export { nobleArgon2id } from './noble-argon2id';
 export { MIN_PASSPHRASE_LENGTH, normalisePassphrase } from './passphrase';
 export { matchesHash } from './password-match';
@@ -60,3 +61,4 @@ export {
   type PassphraseWrap,
   type StoredKeys,
 } from './vault-keys';
+export { toWords } from './words';

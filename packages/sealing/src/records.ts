@@ -26,6 +26,7 @@ type RecordPurpose =
   | 'event-names' //          confirmer's secret        package id
   | 'ward' //                 deputy's secret           person id
   | 'trusted' //              master key                account id
+  | 'move' //                 master key                account id
   | 'deletion' //             master key                the deleted row's id
   | 'vault-copy' //           master key                copy id
   | 'send' //                 a slip's send key         copy id

@@ -25,6 +25,7 @@ const REASONS: Record<NonNullable<DeliveryEvent['reason']>, string> = {
   items_deleted: 'all that it held was deleted',
   package_deleted: 'the package was deleted',
   restored: 'the server was restored from a backup',
+  moved: 'your vault moved to this server',
 };
 
 const EVENTS: Record<DeliveryEvent['kind'], string> = {
@@ -45,6 +46,7 @@ const eventIn = (mailing: Mailing | undefined, wanted: DeliveryEvent['kind']) =>
 /** Where a delivery stands, which is finer than its status. */
 export function standingOf({ status, failReason, codeEnteredAt, history }: Delivery) {
   if (status === 'pending' && failReason) return failReason === 'item_damaged' ? 'held' : 'delayed';
+  if (eventIn(history.at(-1), 'ended')?.reason === 'moved') return 'moved';
   if (status === 'sent' && codeEnteredAt) return 'stuck';
   // Release 0.1.0 called it opened once the code was entered.
   if (status === 'opened' && !eventIn(history.at(-1), 'opened')) return 'code_entered';
@@ -81,6 +83,10 @@ export function deliveryLine(delivery: Delivery, reader: Reader): string {
       return `Due ${moment(createdAt)}. ${failure}`;
     case 'expired':
       return `Sent ${moment(sentAt)}. The link ended unopened on ${ends}. They can still ask for a new one.`;
+    case 'moved':
+      return sentAt
+        ? `Sent ${moment(sentAt)}, before your vault moved here. Its link is with the old server.`
+        : `Due ${moment(createdAt)}, and not yet sent to ${address} when your vault was copied. It will not go from here.`;
     case 'revoked': {
       const reason = eventIn(mailing, 'ended')?.reason;
       const why = reason ? `: ${REASONS[reason]}` : '';
@@ -103,7 +109,9 @@ export function earlierVisits(delivery: Delivery, reader: Reader): string[] {
 
 /** What happened, and when. */
 export function eventWords({ kind, reason, firstAt, lastAt, times }: DeliveryEvent, reader: Reader) {
-  const what = reason ? `${EVENTS[kind]}: ${REASONS[reason]}` : EVENTS[kind];
+  // This server can't tell whether the old one has ended the link.
+  const happened = reason === 'moved' ? 'Nothing later is known' : EVENTS[kind];
+  const what = reason ? `${happened}: ${REASONS[reason]}` : happened;
   if (!firstAt || !lastAt) return { what, when: 'The time was not recorded' };
   const [first, last] = [formatMoment(firstAt, reader), formatMoment(lastAt, reader)];
   if (times === 1) return { what, when: first };

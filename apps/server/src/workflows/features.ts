@@ -4,6 +4,7 @@ import type { Feature } from '../platform/feature';
 import { deletionProofsFeature } from '../features/accounts/deletion-proofs';
 import { journalFeature } from '../platform/journal/journal';
 import { itemsFeature } from './items/feature';
+import { movingFeature } from './moving/feature';
 import { operationsFeature } from './operations/feature';
 import { packagesFeature } from './packages/feature';
 import { peopleFeature } from './people/feature';
@@ -27,4 +28,5 @@ export const features: Feature[] = [
   checkInsFeature,
   deputiesFeature,
   trustedFeature,
+  movingFeature,
 ];

@@ -111,8 +111,8 @@ export function packageActions(session: VaultSession) {
   const update = async (seen: Package, changes: Partial<PackageDraft>, options: SaveOptions = {}) =>
     save(seen, edited(seen, changes), [], options);
 
-  async function create(draft: PackageDraft, id: string = newId()) {
-    const fields = fieldsOf(session, id, checked(packageDraftSchema, draft));
+  async function create(draft: PackageDraft, id: string = newId(), originId?: string) {
+    const fields = fieldsOf(session, id, checked(packageDraftSchema, draft), originId);
     return keep(session.call(routes.savePackage, at({ id, revision: 0 }, { fields })));
   }
 
@@ -172,12 +172,17 @@ export function packageActions(session: VaultSession) {
         () => session.call(routes.pausePackage, at(seen)),
       ),
 
-    resume: (seen: Package, { sendAtOnce }: SaveOptions = {}) =>
+    resume: (seen: Package, { sendAtOnce, onProgress }: SaveOptions = {}) =>
       move(
         seen,
         'resume',
         ({ state, deleted }) => state !== 'paused' && !deleted,
-        () => session.call(routes.resumePackage, at(seen, { sendAtOnce })),
+        async () => {
+          const sealing = seen.movedIn
+            ? await sealingFor(session, seen, { kind: 'resume' }, { onProgress })
+            : undefined;
+          return session.call(routes.resumePackage, at(seen, { sealing, sendAtOnce }));
+        },
       ),
 
     /** Makes the Manual condition true. A package that could not go without that gets its keys only now. */

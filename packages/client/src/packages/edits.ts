@@ -8,7 +8,12 @@ import type { PackageDraft } from './actions';
 import type { VaultSession } from '../vault/session';
 import { apartFromNames } from '../events/names';
 
-export function fieldsOf(session: VaultSession, id: string, draft: PackageDraft): PackageFields {
+export function fieldsOf(
+  session: VaultSession,
+  id: string,
+  draft: PackageDraft,
+  originId = session.contents.packagesById.get(id)?.originId,
+): PackageFields {
   const { repeatContents, name, note, greeting, itemIds, recipientIds, keyCards, openingChosen } = draft;
   const ties = tiesOf(draft);
   const { conditionTree, eventNames } = apartFromNames(draft.conditionTree);
@@ -22,6 +27,7 @@ export function fieldsOf(session: VaultSession, id: string, draft: PackageDraft)
     recipientIds,
     keyCards,
     openingChosen,
+    originId,
   };
   const encRecord = session.sealOwnerRecord('package', id, record);
   return { encRecord, conditionTree, itemIds, ties: ties ?? {}, recipientIds, repeatContents, keyCards };

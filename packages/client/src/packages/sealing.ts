@@ -1,7 +1,6 @@
 import { Refusal, type Sealing } from '@sealpost/contract';
 import {
   courierKeyId,
-  keyCard,
   previewCard,
   keyToText,
   randomKey,
@@ -21,6 +20,7 @@ import { madeFor } from './binding';
 import type { VaultSession } from '../vault/session';
 import { mapYielding } from '../yielding';
 import { deputyPartOf } from '../deputies/changes';
+import { personSecrets } from '../people/secrets';
 import { sealConfirmers } from '../events/sealing';
 
 /** Hears what share of the sealing is done, from 0 to 1. */
@@ -58,7 +58,7 @@ export async function sealLink(
   { recipientId, secret, packageKey, courierKey, people, previewTo }: Link,
 ) {
   const person = found(people.get(recipientId));
-  const ownCard = keyCards ? keyCard(masterKey, recipientId) : undefined;
+  const ownCard = keyCards ? personSecrets(masterKey, person).card : undefined;
   const card = previewTo ? previewCard(masterKey, packageId) : ownCard;
   const content = {
     address: previewTo ?? found(mailAddressOf(person, people)),

@@ -1,11 +1,12 @@
 import { birthDateSchema, timeZoneSchema } from '@sealpost/conditions';
 import { emailSchema, isRefusal, limitPassed, nameSchema, Refusal, routes } from '@sealpost/contract';
-import { keyCardWords, newId } from '@sealpost/sealing';
+import { newId, toWords } from '@sealpost/sealing';
 import * as z from 'zod';
 import type { Person } from '../vault/contents';
 import type { PersonRecord } from '../vault/owner-records';
 import type { SaveOptions } from '../packages/actions';
 import { resealsFor, type NewConditions } from './reseals';
+import { personSecrets } from './secrets';
 import { withRows } from '../vault/changes';
 import { checked } from '../typed-input';
 import type { VaultSession } from '../vault/session';
@@ -29,6 +30,7 @@ export type PersonDraft = z.infer<typeof personDraftSchema>;
 
 interface PersonOptions extends SaveOptions, DeputyOptions {
   conditions?: NewConditions;
+  printed?: PersonRecord['printed'];
 }
 
 const ROOM_FOR_ONE =
@@ -42,6 +44,7 @@ export function peopleActions(session: VaultSession) {
       name,
       email: open.email,
       careOfId: open.careOfId,
+      printed: seen ? seen.printed : options.printed,
       ...deputyRecordOf(session, seen, open, options),
     };
     const { person, packages } = await session.call(routes.savePerson, {
@@ -76,9 +79,9 @@ export function peopleActions(session: VaultSession) {
       if (limit) throw new Refusal(limit, {}, ROOM_FOR_ONE);
     },
 
-    async add(draft: PersonDraft, id: string = newId()) {
+    async add(draft: PersonDraft, id: string = newId(), printed?: PersonRecord['printed']) {
       checkRoom();
-      return save(id, null, draft);
+      return save(id, null, draft, { printed });
     },
 
     /** A changed name or address seals their packages again, in the same transaction. */
@@ -95,6 +98,7 @@ export function peopleActions(session: VaultSession) {
       await session.refresh();
     },
 
-    keyCardWords: ({ id }: Pick<Person, 'id'>) => keyCardWords(session.masterKey, id),
+    keyCardWords: ({ id }: Pick<Person, 'id'>) =>
+      toWords(personSecrets(session.masterKey, session.contents.peopleById.get(id) ?? { id }).card),
   };
 }

@@ -10,6 +10,8 @@ const personRecordSchema = z.object({
   epoch: z.number().optional(),
   /** Their deputies. Each `id` gives a secret. */
   appointments: z.array(z.object({ id: z.string(), personId: z.string() })).optional(),
+  /** After a move, the secrets behind the card and slips that were printed before it, in text form. */
+  printed: z.object({ card: z.string(), slipRoot: z.string() }).optional(),
 });
 
 const packageRecordSchema = z.object({
@@ -25,6 +27,8 @@ const packageRecordSchema = z.object({
   keyCards: z.boolean(),
   /** The owner has been asked about key cards, and `keyCards` is their answer. */
   openingChosen: z.boolean().optional(),
+  /** After a move, the id that it had in its first vault, which its slips are made from. */
+  originId: z.string().optional(),
 });
 
 const keySchema = z.string().transform((text) => keyFromText(text));

@@ -41,6 +41,7 @@ export const STATUS_LOOKS: Record<
   failed: { label: 'Failed', tone: 'error', icon: 'alert-circle-outline' },
   expired: { label: 'Expired', tone: 'neutral', icon: 'time-outline' },
   revoked: { label: 'Revoked', tone: 'neutral', icon: 'close-circle-outline' },
+  moved: { label: 'Before the move', tone: 'neutral', icon: 'archive-outline' },
 };
 
 interface DeliveryCardProps {

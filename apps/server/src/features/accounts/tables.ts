@@ -1,4 +1,4 @@
-import { PLANS, THEMES, type StoredKeys } from '@sealpost/contract';
+import { type MadeCopy, type Move, PLANS, THEMES, type StoredKeys } from '@sealpost/contract';
 import { boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../platform/database/columns';
 
@@ -16,6 +16,8 @@ export const users = pgTable('users', {
   timeZone: text('time_zone'),
   keys: jsonb('keys').$type<StoredKeys>(),
   keyProofHash: text('key_proof_hash'),
+  vaultCopy: jsonb('vault_copy').$type<MadeCopy>(),
+  move: jsonb('move').$type<Move>(),
   lastActiveAt: instant('last_active_at').notNull(),
   createdAt: instant('created_at').notNull(),
 });

@@ -72,6 +72,7 @@ export async function listDeliveries(
   db: Database,
   ownerId: string,
   { packageId, recipientId, status, cursor }: DeliveryFilter,
+  most = PAGE,
 ) {
   const rows = await db
     .select()
@@ -86,9 +87,9 @@ export async function listDeliveries(
       ),
     )
     .orderBy(desc(deliveries.createdAt), desc(deliveries.id))
-    .limit(PAGE + 1);
-  const page = rows.slice(0, PAGE).map(await showing(db, rows));
-  const last = rows.length > PAGE ? page.at(-1) : undefined;
+    .limit(most + 1);
+  const page = rows.slice(0, most).map(await showing(db, rows));
+  const last = rows.length > most ? page.at(-1) : undefined;
   return { deliveries: page, nextCursor: last ? `${last.createdAt}_${last.id}` : null };
 }
 

@@ -39,6 +39,7 @@ export const packages = pgTable(
       .array()
       .notNull()
       .default(sql`'{}'`),
+    movedIn: boolean('moved_in').notNull().default(false),
     /** Null unless the package is active and its next send has a known moment. */
     nextDueAt: instant('next_due_at'),
     /** The release of the time zone data that `nextDueAt` was worked out with. */

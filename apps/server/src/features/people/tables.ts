@@ -1,4 +1,5 @@
-import { boolean, index, integer, pgTable, text, uuid, type AnyPgColumn } from 'drizzle-orm/pg-core';
+import type { MadeCopy } from '@sealpost/contract';
+import { boolean, index, integer, jsonb, pgTable, text, uuid, type AnyPgColumn } from 'drizzle-orm/pg-core';
 import { ownerColumn } from '../accounts/tables';
 import { instant } from '../../platform/database/columns';
 
@@ -17,6 +18,7 @@ export const people = pgTable(
     revision: integer('revision').notNull(),
     /** When the owner last saved them, and so saw their address. Null for a row from before that was noted. */
     checkedAt: instant('checked_at'),
+    sealedCopy: jsonb('sealed_copy').$type<MadeCopy>(),
     createdAt: instant('created_at').notNull(),
   },
   (table) => [index().on(table.ownerId), index().on(table.careOfId)],

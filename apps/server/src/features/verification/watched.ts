@@ -32,12 +32,17 @@ export const standingReports = (db: Database, ownerId: string): Promise<Report[]
     );
 
 export async function watchedPackages(db: Database, ownerId: string): Promise<WatchedPackage[]> {
-  const { id, state, conditionTree, deathConfirmed, deleted } = packages;
+  const { id, state, conditionTree, deathConfirmed, deleted, movedIn } = packages;
   const rows = await db
     .select({ id, state, conditionTree })
     .from(packages)
     .where(
-      and(eq(packages.ownerId, ownerId), eq(deleted, false), or(inArray(state, LIVE_STATES), deathConfirmed)),
+      and(
+        eq(packages.ownerId, ownerId),
+        eq(deleted, false),
+        eq(movedIn, false),
+        or(inArray(state, LIVE_STATES), deathConfirmed),
+      ),
     );
   const addresses = addressesOf(await storedPeople(db, ownerId));
   const standing = new Map((await standingReports(db, ownerId)).map((report) => [report.packageId, report]));

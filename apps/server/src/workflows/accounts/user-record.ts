@@ -17,6 +17,8 @@ export async function userRecord(db: Database, owner: Owner): Promise<User> {
     theme,
     timeZone: owner.timeZone,
     keys,
+    vaultCopy: owner.vaultCopy,
+    move: owner.move,
     checkIns: await choicesOf(db, id),
     storageUsedBytes: await storageUsedBy(db, id),
     createdAt: createdAt.toISOString(),

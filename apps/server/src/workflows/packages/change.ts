@@ -96,6 +96,7 @@ export async function storeChange(
     conditionTree: outcome.after.conditionTree,
     repeatContents: outcome.after.repeatContents,
     activatedAt: outcome.after.activatedAt,
+    movedIn: outcome.after.movedIn && kind !== 'delete',
     deleted: kind === 'delete',
     revision: before.revision + 1,
     updatedAt: now,
@@ -109,12 +110,14 @@ export async function storeChange(
     recipientIds: own.deleted ? [] : recipientIds,
   };
 
-  if (kind === 'edit' || kind === 'activate') {
+  // A package from a copy has passed none of this server's checks until it is first resumed.
+  const begins = kind === 'activate' || (kind === 'resume' && before.movedIn);
+  if (kind === 'edit' || begins) {
     const problems = await checkContents(tx, ownerId, after, book);
     if (after.state !== 'draft') {
       if (lacksPlannedRepeat(after))
         throw new Refusal('not_ready', { packageIds: [id] }, NEEDS_PLANNED_REPEAT);
-      const savedTree = kind === 'edit' ? before.conditionTree : undefined;
+      const savedTree = kind === 'activate' ? undefined : before.conditionTree;
       requireReady(id, [...problems, ...treeErrors(outcome.changed, savedTree, book, now)]);
     }
   }
@@ -125,7 +128,7 @@ export async function storeChange(
   await tx.update(packages).set(own).where(eq(packages.id, id));
   if (sealing || kind === 'edit' || own.deleted)
     await storeContents(tx, [{ ...after, packageId: id, sealing }]);
-  if (kind === 'activate') await watchAddresses(tx, ownerId, now);
+  if (begins) await watchAddresses(tx, ownerId, now);
   if (own.deleted)
     await endDeliveries(tx, eq(deliveries.packageId, id), { reason: 'package_deleted', at: now });
   await storeOutcomes(context, tx, [{ ...outcome, before, after }], birthDates, now);

@@ -32,6 +32,7 @@ export async function packageRows(db: Database, ownerId: string, ids?: string[])
     silentAt: row.silentAt?.toISOString() ?? null,
     occurrence: row.occurrence,
     sentItemIds: row.sentItemIds,
+    movedIn: row.movedIn || undefined,
     unsent: unsent.get(row.id),
     createdAt: row.createdAt.toISOString(),
     updatedAt: row.updatedAt.toISOString(),

@@ -60,6 +60,7 @@ export const savePerson = (context: Context, ownerId: string, id: string, edit: 
       ownerId,
       revision: revision + 1,
       checkedAt: now,
+      sealedCopy: before?.sealedCopy ?? null,
       createdAt: before?.createdAt ?? now,
     };
     let changedIds: string[] = [];

@@ -101,7 +101,7 @@ export async function putBack(reviewed: VaultSession, differences: Difference[])
     if (!now) {
       supersede(difference);
       // Their packages and their key card go by this id.
-      await people.add(known, id);
+      await people.add(known, id, known.printed);
       continue;
     }
     const wanted = { ...now, ...known };
@@ -139,7 +139,7 @@ export async function putBack(reviewed: VaultSession, differences: Difference[])
     };
     supersede(difference);
     const now = packageNow(id);
-    await attempt(now ? save(now, draft) : packages.create(draft, id));
+    await attempt(now ? save(now, draft) : packages.create(draft, id, known.originId));
   }
   for (const { id } of ofKind('item', returned)) await attempt(itemActions(session).remove({ id }));
   for (const { id } of ofKind('person', returned)) await attempt(people.remove({ id }));
