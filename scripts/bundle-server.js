@@ -1,6 +1,7 @@
 import { build } from 'esbuild';
 import { readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
+import { writeEmptyCluster } from './empty-cluster.js';
 import { root } from './run.js';
 
 const { dependencies } = JSON.parse(readFileSync(join(root, 'package.json'), 'utf8'));
@@ -24,3 +25,4 @@ await build({
   external: Object.keys(dependencies),
   logLevel: 'warning',
 });
+await writeEmptyCluster(join(outdir, 'empty-cluster.tgz'), dependencies['@electric-sql/pglite']);

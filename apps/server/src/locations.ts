@@ -5,6 +5,7 @@ const beside = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
 export const locations = {
   migrations: beside('../migrations'),
+  emptyCluster: beside('../dist/empty-cluster.tgz'),
   databaseThread: beside('../dist/database-thread.js'),
   envelopeThread: beside('../dist/envelope-thread.js'),
   smtpThread: beside('../dist/smtp-thread.js'),
