@@ -1,21 +1,12 @@
-import { colours, type Colours } from '@sealpost/contract/colours';
 import { installLibraries } from '@sealpost/viewing/install';
 import { build, type BuildOptions } from 'esbuild';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 import { gzipSync } from 'node:zlib';
+import { theme } from './theme';
 
 const root = import.meta.dirname;
 const dist = join(root, 'dist');
-
-const variables = ({ tones, ...plain }: Colours) =>
-  [
-    ...Object.entries(plain).map(([name, value]) => `--${name}:${value};`),
-    ...Object.entries(tones).map(([name, { soft, ink }]) => `--${name}Soft:${soft};--${name}Ink:${ink};`),
-  ].join('');
-
-// Paper is always light.
-const theme = `:root{${variables(colours.light)}}@media screen and (prefers-color-scheme:dark){:root{${variables(colours.dark)}}}`;
 
 const shared = {
   absWorkingDir: root,

@@ -1,7 +1,7 @@
 import { conditionsOfKind } from '@sealpost/conditions';
 import { readFile } from 'node:fs/promises';
 import { expect, expectAccessible, signIn, test } from '../support/browser-test';
-import { confirmDeath, openLink, saveFrom } from '../support/public-pages';
+import { confirmDeath, openLink, savePhotoFrom } from '../support/public-pages';
 import { button, openTab } from '../support/screen';
 import { addressOf } from '../support/sending';
 import { unlock } from '../support/sign-in';
@@ -72,7 +72,7 @@ test('when nobody cancels and the owner never signs in again, the recipient decr
   await world.advanceBy(MINUTE);
   await openLink(page, world, { address, link: await world.linkTo(address) });
   await expect(page.getByText('With all my love.')).toBeVisible();
-  expect((await saveFrom(page, 'lake.jpg')).bytes.equals(photo)).toBe(true);
+  expect((await savePhotoFrom(page, 'lake.jpg')).bytes.equals(photo)).toBe(true);
 });
 
 test('putting the notice aside cancels nothing: Activity and the package show the report, and unlocking shows it again', async ({

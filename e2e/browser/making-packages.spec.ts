@@ -15,7 +15,7 @@ import {
   writeLetter,
 } from '../support/package-screens';
 import { button, field, openTab } from '../support/screen';
-import { openLink, saveFrom } from '../support/public-pages';
+import { openLink, savePhotoFrom } from '../support/public-pages';
 import { openDelivery } from '../support/recipient';
 import { addressOf, arrivals, lettersAt } from '../support/sending';
 import { signUpInBrowser, unlock } from '../support/sign-in';
@@ -98,7 +98,7 @@ test('acceptance 4: a new owner’s package set ten minutes ahead is mailed, and
   const ana = await anotherBrowser();
   await openLink(ana, world, { link, address: 'ana@example.com' });
   await expect(ana.getByText('See you at the lake.')).toBeVisible();
-  expect((await saveFrom(ana, 'The lake')).bytes).toEqual(await readFile(LAKE));
+  expect((await savePhotoFrom(ana, 'The lake')).bytes).toEqual(await readFile(LAKE));
   expect((await openDelivery(world, link)).items.map(({ title }) => title)).toEqual(['The lake', 'A letter']);
 });
 

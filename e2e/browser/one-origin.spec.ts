@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from '../support/browser-test';
 import { addressFor } from '../support/owner';
-import { deliver, openLink, saveFrom } from '../support/public-pages';
+import { deliver, openLink, savePhotoFrom } from '../support/public-pages';
 import { button, heading, openTab } from '../support/screen';
 import { signInByHand, signUpInBrowser } from '../support/sign-in';
 
@@ -44,7 +44,7 @@ test('neither the app nor the public pages ask anything of another origin', asyn
   await expect(button(page, 'Choose Personal')).toBeVisible();
 
   await openLink(page, world, delivery);
-  await saveFrom(page, 'lake.jpg');
+  await savePhotoFrom(page, 'lake.jpg');
   for (const path of ['/report', '/v/unknown', '/alive/unknown', '/stop/unknown']) {
     await page.goto(path);
     await expect(page.getByRole('heading', { level: 1 })).toBeVisible();

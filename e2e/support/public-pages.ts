@@ -43,6 +43,14 @@ export async function saveFrom(page: Page, title: string, nth = 0) {
   return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
 }
 
+/** A photo is saved from where it is shown large. */
+export async function savePhotoFrom(page: Page, title: string) {
+  await page.getByRole('button', { name: `See ${title}`, exact: true }).click();
+  const saved = await saveFrom(page, title);
+  await page.getByRole('button', { name: 'Close' }).click();
+  return saved;
+}
+
 export async function confirmDeath(page: Page, typed = 'I confirm') {
   await page.getByRole('button', { name: /^I confirm .+ has died$/ }).click();
   await page.getByLabel('Type').fill(typed);

@@ -14,13 +14,18 @@ interface ScreenProps {
   children?: ComponentChildren;
 }
 
-/** A step of a visit. It starts at its top, and a screen reader starts at its title. */
-export function Screen({ icon, lead, title, children }: ScreenProps) {
+/** For the title of a step of a visit, which starts at its top. A screen reader starts at that title. */
+export function useStartHere() {
   const heading = useRef<HTMLHeadingElement>(null);
   useLayoutEffect(() => {
     heading.current?.focus({ preventScroll: true });
     scrollTo(0, 0);
   }, []);
+  return heading;
+}
+
+export function Screen({ icon, lead, title, children }: ScreenProps) {
+  const heading = useStartHere();
   return (
     <div class="screen">
       <header class="opening">

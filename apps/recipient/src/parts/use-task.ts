@@ -52,7 +52,7 @@ export function useTask<Result>() {
 }
 
 /** A task that starts by itself. */
-export function useLoaded<Result>(load: () => Promise<Result>) {
+export function useLoaded<Result>(load: (signal: AbortSignal) => Promise<Result>) {
   const task = useTask<Result>();
   function retry() {
     task.stop();

@@ -1,14 +1,15 @@
 import { formatSize } from '@sealpost/contract/links';
-import type { Outgoing, Transfer } from '@sealpost/saving';
+import type { Transfer } from '@sealpost/saving';
 import { SealingError } from '@sealpost/sealing';
 import { useState } from 'preact/hooks';
 import { Button } from '../parts/controls';
 import { Notice } from '../parts/layout';
 import { useTask } from '../parts/use-task';
 import { messageOf } from '../parts/wording';
+import type { Savable } from './shown-item';
 
-/** A task that downloads a file, with the `status` to draw while it runs or after it fails. */
-export function useTransfer<Result>(file: Outgoing, failed: string) {
+/** A task that reads a file, with the `status` to draw while it runs or after it fails. */
+export function useTransfer<Result>(file: Savable, failed: string) {
   const task = useTask<Result>();
   const [percent, setPercent] = useState(0);
 
@@ -23,7 +24,7 @@ export function useTransfer<Result>(file: Outgoing, failed: string) {
 
   const status = task.busy ? (
     <div class="progress">
-      <progress max={100} value={percent} aria-label={`Downloading ${file.fileName}`} />
+      <progress max={100} value={percent} aria-label={`Opening ${file.fileName}`} />
       <span class="muted">
         {percent}% of {formatSize(file.sizeBytes)}. Keep this page open.
       </span>

@@ -1,27 +1,26 @@
 import { useState } from 'preact/hooks';
 import { Notice } from '../parts/layout';
-import type { View } from '../saving/viewing';
+import type { View } from './viewing';
 
-export function Viewer({ kind, src, title }: { kind: View['kind']; src: string; title: string }) {
+interface ViewerProps {
+  kind: Exclude<View['kind'], 'photo'>;
+  src: string;
+  title: string;
+}
+
+export function Viewer({ kind, src, title }: ViewerProps) {
   const [unsupported, setUnsupported] = useState(false);
   const onError = () => setUnsupported(true);
   if (unsupported) {
     return (
       <Notice tone="info">
-        This browser can’t {kind === 'photo' ? 'show' : 'play'} this kind of {kind}. Save it, then open it
-        from your downloads.
+        This browser can’t play this kind of {kind}. Save it, then open it from your downloads.
       </Notice>
     );
   }
 
   const player = { src, controls: true, autoplay: true, 'aria-label': title, onError };
   switch (kind) {
-    case 'photo':
-      return (
-        <a class="picture" href={src} target="_blank" rel="noopener" aria-label={`See ${title} at full size`}>
-          <img src={src} alt={title} onError={onError} />
-        </a>
-      );
     case 'video':
       // A browser without HEVC reports no error: it plays the sound over a picture of no width.
       return (

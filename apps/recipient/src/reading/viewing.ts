@@ -1,5 +1,5 @@
-import type { DeliveredItem } from '@sealpost/client/recipient';
-import { streamingAddress, toBlob, type Transfer } from '@sealpost/saving';
+import type { Transfer } from '@sealpost/saving';
+import type { ShownItem } from './shown-item';
 
 export interface View {
   kind: 'photo' | 'video' | 'audio' | 'pdf';
@@ -7,7 +7,7 @@ export interface View {
 }
 
 /** The sender chose the type, so only types that cannot carry script get through: no HTML, SVG or other XML. */
-export function viewOf({ type, mimeType }: Pick<DeliveredItem, 'type' | 'mimeType'>): View | undefined {
+export function viewOf({ type, mimeType }: Pick<ShownItem, 'type' | 'mimeType'>): View | undefined {
   if (/^image\/(jpeg|png|gif|webp|avif|bmp|heic|heif)$/.test(mimeType)) return { kind: 'photo', mimeType };
   if (/^video\/[\w.-]+$/.test(mimeType)) return { kind: 'video', mimeType };
   if (/^audio\/[\w.-]+$/.test(mimeType)) return { kind: 'audio', mimeType };
@@ -17,18 +17,25 @@ export function viewOf({ type, mimeType }: Pick<DeliveredItem, 'type' | 'mimeTyp
   return type === 'video' ? { kind: 'video', mimeType: 'video/mp4' } : undefined;
 }
 
-/** An address for the decrypted item, good until the transfer's signal aborts. A long recording is fetched as it plays. */
+/** An address for a blob, good until `signal` aborts. */
+export function addressWhile(blob: Blob, signal: AbortSignal): string {
+  signal.throwIfAborted();
+  const address = URL.createObjectURL(blob);
+  signal.addEventListener('abort', () => URL.revokeObjectURL(address));
+  return address;
+}
+
+/** An address for the decrypted item, good until the transfer's signal aborts. A long recording is read as it plays. */
 export async function addressOf(
-  item: DeliveredItem,
+  item: ShownItem,
   { kind, mimeType }: View,
   transfer: Transfer,
   onFailure: (error: unknown) => void,
 ): Promise<string> {
   const { signal } = transfer;
-  const playable = kind === 'video' || kind === 'audio';
-  const streaming = playable && (await streamingAddress(item.content, mimeType, { signal, onFailure }));
-  if (streaming) return streaming;
-  const address = URL.createObjectURL(await toBlob(item, mimeType, transfer));
-  signal.addEventListener('abort', () => URL.revokeObjectURL(address));
-  return address;
+  const streaming = kind !== 'pdf' && (await item.stream?.(mimeType, { signal, onFailure }));
+  return streaming || addressWhile(await item.blob(mimeType, transfer), signal);
 }
+
+/** For work whose progress nobody is shown. */
+export const quietly = (signal: AbortSignal): Transfer => ({ signal, onProgress: () => undefined });
