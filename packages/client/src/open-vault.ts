@@ -3,6 +3,7 @@ import type * as z from 'zod';
 import { accountActions } from './accounts/actions';
 import { deliveryActions } from './deliveries/actions';
 import { itemActions } from './items/actions';
+import { thumbnailActions } from './items/thumbnails';
 import { packageActions } from './packages/actions';
 import { peopleActions } from './people/actions';
 import { rollbackActions } from './vault/rollback/actions';
@@ -30,6 +31,7 @@ export function openVault(session: VaultSession) {
 
     account: accountActions(session),
     items: itemActions(session),
+    thumbnails: thumbnailActions(session),
     people: peopleActions(session),
     deputies: deputyActions(session),
     packages: packageActions(session),

@@ -1,10 +1,15 @@
 import * as z from 'zod';
 import { byId, idSchema, instantSchema, ITEM_TYPES, sealedSchema } from './fields';
-import { MAX_BLOB_BYTES, MAX_UPLOAD_CHUNK_BYTES } from './limits';
+import { MAX_BLOB_BYTES, MAX_THUMBNAIL_BYTES, MAX_UPLOAD_CHUNK_BYTES } from './limits';
 import type { Route } from './route';
 import { sealedLengthOf, TEXT_LIMITS } from './text';
 
 const encTitle = sealedSchema(sealedLengthOf(TEXT_LIMITS.title));
+const encFirstLine = sealedSchema(1024);
+/** With its version, nonce and tag, in base64. */
+const thumbnailSchema = z.object({
+  encThumbnail: sealedSchema(Math.ceil(((MAX_THUMBNAIL_BYTES + 29) * 4) / 3)),
+});
 
 /** One stored content of an item. Only a message ever has more than one. */
 const versionSchema = z.object({
@@ -12,6 +17,8 @@ const versionSchema = z.object({
   /** Of the ciphertext. */
   sizeBytes: z.int().min(1).max(MAX_BLOB_BYTES, 'A file can be at most 2 GB.'),
   encMeta: sealedSchema(),
+  /** How a message begins, for lists. */
+  encFirstLine: encFirstLine.optional(),
 });
 
 const editSchema = versionSchema.extend({
@@ -31,6 +38,7 @@ export const itemRowSchema = newItemSchema.extend({
   uploaded: z.boolean(),
   /** True while the server's copy of the content is missing, or is not what was uploaded. */
   damaged: z.boolean().optional(),
+  hasThumbnail: z.boolean().optional(),
   createdAt: instantSchema,
   updatedAt: instantSchema,
 });
@@ -85,6 +93,32 @@ export const itemRoutes = {
     summary: 'The ciphertext of the current version. Takes a Range header.',
     params: byId,
     response: 'bytes',
+  },
+  getThumbnail: {
+    method: 'GET',
+    path: '/items/:id/thumbnail',
+    access: 'signedIn',
+    summary: 'The sealed thumbnail of a photo, video or document.',
+    params: byId,
+    response: thumbnailSchema,
+  },
+  setThumbnail: {
+    method: 'PUT',
+    path: '/items/:id/thumbnail',
+    addsData: true,
+    access: 'owner',
+    summary: 'Store an item’s one thumbnail. The item, its packages and its links stay as they are.',
+    params: byId,
+    body: thumbnailSchema,
+  },
+  setFirstLine: {
+    method: 'PUT',
+    path: '/items/:id/first-line',
+    addsData: true,
+    access: 'owner',
+    summary: 'Store the sealed first line of one version of a message that was uploaded without it.',
+    params: byId,
+    body: z.object({ versionId: idSchema, encFirstLine }),
   },
   renameItem: {
     method: 'PATCH',

@@ -20,6 +20,9 @@ export const MAX_PACKAGE_RECIPIENTS = PLAN_LIMITS.professional.people;
 export const MAX_FILE_BYTES = 2 * GB;
 /** The largest file once sealed, with its header and one tag a chunk. */
 export const MAX_BLOB_BYTES = MAX_FILE_BYTES + MB;
+/** A thumbnail is a JPEG whose longer side has at most this many pixels. */
+export const THUMBNAIL_PIXELS = 384;
+export const MAX_THUMBNAIL_BYTES = 32 * KB;
 export const MAX_UPLOAD_CHUNK_BYTES = 64 * MB;
 export const DEFAULT_BODY_BYTES = 64 * KB;
 /** For a package with its wraps and one envelope a recipient. */

@@ -45,6 +45,7 @@ const linkContentsSchema = z.object({
       sizeBytes: z.number(),
       encTitle: z.string(),
       encMeta: z.string(),
+      hasThumbnail: z.boolean().optional(),
       /** Under the package key. */
       wrappedItemKey: z.string(),
     }),
@@ -160,6 +161,14 @@ export const linkRoutes = {
     summary: 'The ciphertext of a delivered item. Takes a Range header.',
     params: byToken.extend({ itemId: idSchema }),
     response: 'bytes',
+  },
+  getLinkThumbnail: {
+    ...afterCode,
+    method: 'GET',
+    path: '/r/:token/items/:itemId/thumbnail',
+    summary: 'The sealed thumbnail of a delivered item.',
+    params: byToken.extend({ itemId: idSchema }),
+    response: z.object({ encThumbnail: z.string() }),
   },
   renewLink: {
     ...open,

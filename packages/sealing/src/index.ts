@@ -46,7 +46,15 @@ export { MIN_PASSPHRASE_LENGTH, normalisePassphrase } from './passphrase';
 export { matchesHash } from './password-match';
 export { joinPieces, type Pieces } from './pieces';
 export { nobleAes, webCryptoAes, type Aes, type Argon2id, type KdfParams, type Platform } from './platform';
-export { digestOf, openRecord, sealRecord, unwrapKey, wrapKey } from './records';
+export {
+  digestOf,
+  openRecord,
+  openThumbnail,
+  sealRecord,
+  sealThumbnail,
+  unwrapKey,
+  wrapKey,
+} from './records';
 export { parseSlip, sendKey, SLIP_WORD_COUNT, slipOf, slipWords } from './slips';
 export {
   createRecoveryKey,

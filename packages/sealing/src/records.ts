@@ -18,6 +18,7 @@ type WrapPurpose =
 type RecordPurpose =
   | 'item-title' //           item key                  item id
   | 'item-meta' //            item key                  item id
+  | 'item-first-line' //      item key                  version id
   | 'person' //               master key                person id
   | 'package' //              master key                package id
   | 'package-keys' //         master key                package id
@@ -65,6 +66,18 @@ function open(key: Key, purpose: string, rowId: string, text: string): Bytes {
 export const wrapKey: (under: Key, purpose: WrapPurpose, rowId: string, key: Key) => string = seal;
 
 export const unwrapKey: (under: Key, purpose: WrapPurpose, rowId: string, wrapped: string) => Key = open;
+
+const THUMBNAIL_PADDING_BYTES = 1024;
+
+/** A JPEG, padded with zeros so that its length says little about the picture. Decoders stop at its end marker. */
+export function sealThumbnail(itemKey: Key, itemId: string, jpeg: Bytes): string {
+  const padded = new Uint8Array(Math.ceil(jpeg.length / THUMBNAIL_PADDING_BYTES) * THUMBNAIL_PADDING_BYTES);
+  padded.set(jpeg);
+  return seal(itemKey, 'item-thumbnail', itemId, padded);
+}
+
+export const openThumbnail = (itemKey: Key, itemId: string, sealed: string): Bytes =>
+  open(itemKey, 'item-thumbnail', itemId, sealed);
 
 /** JSON, padded with spaces so that the length of the ciphertext doesn't give away a short name. */
 export function paddedJson(value: unknown): Bytes {

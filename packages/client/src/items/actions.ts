@@ -29,6 +29,7 @@ import { nextMeta } from '../vault/rollback/stamps';
 import { withRows } from '../vault/changes';
 import { checked } from '../typed-input';
 import type { VaultSession } from '../vault/session';
+import { sealFirstLine } from './first-lines';
 import type { ItemMeta } from './records';
 import { reserveUpload, type Upload } from './upload';
 
@@ -87,7 +88,10 @@ export function itemActions(session: VaultSession) {
 
   function prepareMessage({ title, text }: Message) {
     const plain = encodeMessage(text);
-    return { upload: prepare({ ...MESSAGE_META, type: 'message', title, plainBytes: plain.length }), plain };
+    const { item } = prepare({ ...MESSAGE_META, type: 'message', title, plainBytes: plain.length });
+    const encFirstLine = sealFirstLine(itemKeyOf(masterKey, item), item.versionId, text);
+    const upload: Upload = { item: { ...item, encFirstLine } };
+    return { upload, plain };
   }
 
   function prepareEdit(message: Item, { title, text }: Message, base: EditBase = message) {
@@ -97,6 +101,7 @@ export function itemActions(session: VaultSession) {
       ...message,
       versionId,
       encMeta: nextMeta(masterKey, versionId, message, session.contents.itemsById.get(message.id)),
+      encFirstLine: sealFirstLine(itemKeyOf(masterKey, message), versionId, text),
       sizeBytes: sealedSize(plain.length),
       encTitle: sealTitle(itemKeyOf(masterKey, message), message.id, title),
     });

@@ -7,6 +7,8 @@ export interface PickedFile extends ItemMeta {
   id: string;
   plainBytes: number;
   read(): Pieces;
+  /** In a browser, the file itself, which a thumbnail is drawn from. */
+  original?: Blob;
 }
 
 /** A picked file with its own key, which is all that sealing it takes. */
@@ -68,5 +70,7 @@ export interface UploadDevice {
   aes: Platform['aes'];
   staging: Staging;
   intake: Intake;
+  /** A JPEG of at most MAX_THUMBNAIL_BYTES, if the file has a picture. A picker's copy is kept until this has settled. */
+  drawThumbnail?(file: PickedFile): Promise<Bytes | undefined>;
   rows(name: 'uploads' | 'cancelled-uploads', accountId: string): StoredRows;
 }

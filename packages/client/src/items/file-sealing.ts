@@ -1,4 +1,4 @@
-import { openFile, sealedSize, sealFile, type Bytes } from '@sealpost/sealing';
+import { openFile, sealedSize, sealFile, sealThumbnail, type Bytes } from '@sealpost/sealing';
 import pLimit from 'p-limit';
 import type { NewFile } from './device';
 import type { IncomingFile, QueueState } from './queue-state';
@@ -16,8 +16,14 @@ async function* unlessStopped(signal: AbortSignal, pieces: AsyncIterable<Bytes>)
 export type FileSealing = ReturnType<typeof fileSealing>;
 
 /** Turns files into ciphertext on the device, two at a time. The vault may be locked. */
-export function fileSealing({ device: { aes, staging, intake }, find, report }: QueueState) {
+export function fileSealing({
+  device: { aes, staging, intake, drawThumbnail },
+  find,
+  report,
+  arrived,
+}: QueueState) {
   const limit = pLimit(2);
+  const drawing = pLimit(2);
 
   const stageFile = (incoming: IncomingFile, onStaged: (bytes: number) => void) =>
     stage(
@@ -48,12 +54,21 @@ export function fileSealing({ device: { aes, staging, intake }, find, report }: 
       });
       return true;
     } finally {
+      await incoming.thumbnail;
       if (!signal.aborted) intake.wipeCopy(id);
     }
   }
 
   return {
     opensWhole,
+
+    /** A file that gives no thumbnail is stored all the same. */
+    thumbnailOf: ({ file, binding, leaving }: IncomingFile) =>
+      drawing(async () => {
+        if (leaving.signal.aborted && !arrived.has(leaving)) return undefined;
+        const jpeg = await drawThumbnail?.(file);
+        return jpeg && sealThumbnail(binding.itemKey, file.id, jpeg);
+      }).catch(() => undefined),
 
     sealOriginal: (incoming: IncomingFile, onStaged: (bytes: number) => void) =>
       limit(stageFile, incoming, onStaged),

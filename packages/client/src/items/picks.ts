@@ -11,7 +11,7 @@ export const problemWith = ({ plainBytes }: PickedFile) =>
     : undefined;
 
 /** Files from the picker, until they are added or left out. */
-export function pickedFiles({ device, store }: QueueState, { sealCopy }: FileSealing) {
+export function pickedFiles({ device, store }: QueueState, { sealCopy, thumbnailOf }: FileSealing) {
   const { intake, staging } = device;
   const change = (next: (picks: HeldFile[]) => HeldFile[]) =>
     store.setState(({ picks }) => ({ picks: next(picks) }));
@@ -25,8 +25,9 @@ export function pickedFiles({ device, store }: QueueState, { sealCopy }: FileSea
   /** A picker's copy is plaintext on disk, so it is sealed at once, before its title is asked for. */
   function receive(file: PickedFile, accountId: string): IncomingFile {
     const binding = { itemId: file.id, versionId: newId(), itemKey: randomKey() };
-    const incoming = { accountId, binding, file, leaving: new AbortController() };
+    const incoming: IncomingFile = { accountId, binding, file, leaving: new AbortController() };
     if (problemWith(file)) intake.wipeCopy(file.id);
+    else incoming.thumbnail = thumbnailOf(incoming);
     if (!intake.hasCopy(file.id)) return incoming;
     // Without its note the file would not outlast a crash, but it can still be added.
     const noted = intake.remember(incoming).catch(() => undefined);
@@ -61,6 +62,7 @@ export function pickedFiles({ device, store }: QueueState, { sealCopy }: FileSea
       for (const found of await intake.interrupted()) {
         const wasAdded = (await device.rows('uploads', found.accountId).read()).has(found.file.id);
         const incoming: IncomingFile = { ...found, leaving: new AbortController() };
+        if (intake.hasCopy(found.file.id)) incoming.thumbnail = thumbnailOf(incoming);
         incoming.sealed = sealCopy(incoming);
         if (!wasAdded) offer([incoming]);
         else {

@@ -10,6 +10,8 @@ export interface IncomingFile extends NewFile {
   leaving: AbortController;
   /** Set if sealing began before the file was added. Resolves to whether all of its ciphertext is on the device. */
   sealed?: Promise<boolean>;
+  /** Its sealed thumbnail, if one can be drawn. It never rejects. */
+  thumbnail?: Promise<string | undefined>;
 }
 
 export interface HeldFile extends IncomingFile {
@@ -26,6 +28,7 @@ export interface QueuedUpload {
   leaving: AbortController;
   /** The latest request for room. The server may carry it out even after a cancellation. */
   reserving?: Promise<unknown>;
+  thumbnail?: Promise<string | undefined>;
 }
 
 export type UploadStatus =
@@ -99,6 +102,8 @@ export function queueState(device: UploadDevice, events: QueueEvents) {
     events,
     store,
     progressOf,
+    /** The `leaving` of each upload that left because the server has all of it. */
+    arrived: new WeakSet<AbortController>(),
 
     find: (id: string) => store.getState().queue.find((queued) => queued.id === id),
 

@@ -1,4 +1,4 @@
-import { instantSchema, type UploadState } from '@sealpost/contract';
+import { instantSchema, routes, type UploadState } from '@sealpost/contract';
 import type { Bytes } from '@sealpost/sealing';
 import * as z from 'zod';
 import type { OpenVault } from '../open-vault';
@@ -8,7 +8,11 @@ import { sending } from './sending';
 import { readStaged, stage } from './staged-parts';
 import { hasArrived, uploadIdOf, uploadSchema, type Upload } from './upload';
 
-const rowSchema = z.object({ upload: uploadSchema, queuedAt: instantSchema });
+const rowSchema = z.object({
+  upload: uploadSchema,
+  queuedAt: instantSchema,
+  encThumbnail: z.string().optional(),
+});
 
 const UNREADABLE = 'The file could not be read, or this device has no room for its encrypted copy.';
 
@@ -54,6 +58,24 @@ export function queuedUploads(state: QueueState, sealing: FileSealing) {
     await staging.remove(queued.id);
   }
 
+  /** If this fails, the item gets its thumbnail when it is first opened. */
+  async function sendThumbnail(queued: QueuedUpload) {
+    const encThumbnail = await queued.thumbnail;
+    const { sender } = store.getState();
+    if (!encThumbnail || sender?.accountId !== queued.accountId) return;
+    const { item } = queued.upload;
+    const vault = vaultOf(queued);
+    if (vault) await vault.thumbnails.store(item, encThumbnail);
+    else await sender.api.call(routes.setThumbnail, { params: { id: item.id }, body: { encThumbnail } });
+  }
+
+  /** Adds the thumbnail to the upload's row, so that it outlasts a restart too. */
+  async function keepThumbnail({ id, accountId, upload, queuedAt, leaving, thumbnail }: QueuedUpload) {
+    const encThumbnail = await thumbnail;
+    if (encThumbnail && !leaving.signal.aborted)
+      await rowsOf(accountId).change([[id, JSON.stringify({ upload, queuedAt, encThumbnail })]]);
+  }
+
   async function send(queued: QueuedUpload) {
     const finished = await keepSending(queued).catch(() =>
       lose(queued, 'Its encrypted copy is no longer on this device.'),
@@ -62,6 +84,8 @@ export function queuedUploads(state: QueueState, sealing: FileSealing) {
     const vault = vaultOf(queued);
     if (vault) vault.items.remember(finished);
     else finishedWhileLocked.push(finished);
+    state.arrived.add(queued.leaving);
+    sendThumbnail(queued).catch(() => undefined);
     await leave(queued);
     // The server takes only so many uploads at once, and now has a place for another.
     state.nudge();
@@ -114,7 +138,7 @@ export function queuedUploads(state: QueueState, sealing: FileSealing) {
     async addFiles(vault: OpenVault, files: { upload: Upload; incoming: IncomingFile }[]) {
       const added = files.map(({ upload, incoming }) => ({
         incoming,
-        queued: newEntry(vault, upload, incoming.leaving),
+        queued: { ...newEntry(vault, upload, incoming.leaving), thumbnail: incoming.thumbnail },
       }));
       await save(
         vault,
@@ -122,6 +146,7 @@ export function queuedUploads(state: QueueState, sealing: FileSealing) {
       );
       for (const { queued, incoming } of added) {
         join(queued);
+        keepThumbnail(queued).catch(() => undefined);
         void sealForSending(queued, incoming);
         void send(queued);
       }
@@ -165,7 +190,14 @@ export function queuedUploads(state: QueueState, sealing: FileSealing) {
           await erase(accountId, id);
           continue;
         }
-        const queued = { ...row, id, accountId, leaving: incoming?.leaving ?? new AbortController() };
+        const { encThumbnail, ...stored } = row;
+        const queued = {
+          ...stored,
+          id,
+          accountId,
+          leaving: incoming?.leaving ?? new AbortController(),
+          thumbnail: encThumbnail ? Promise.resolve(encThumbnail) : incoming?.thumbnail,
+        };
         join(queued);
         void checkAndSend(queued, open(vault, queued), incoming?.sealed);
       }

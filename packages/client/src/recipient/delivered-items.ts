@@ -1,5 +1,5 @@
 import { linkRoutes, type ItemType, type LinkContents } from '@sealpost/contract/links';
-import { joinPieces, plainSize, unwrapKey, type Bytes, type Key } from '@sealpost/sealing';
+import { joinPieces, openThumbnail, plainSize, unwrapKey, type Bytes, type Key } from '@sealpost/sealing';
 import type { Api } from '../http/api';
 import { distinctNames, savedNameOf } from '../items/file-names';
 import { openItemMeta, openItemTitle } from '../items/records';
@@ -18,6 +18,8 @@ export interface DeliveredItem {
   content: RemoteFile;
   bytes(): Promise<Bytes>;
   text(): Promise<string>;
+  /** A small JPEG. Absent unless one of the sender's devices has made it. */
+  thumbnail?: (signal?: AbortSignal) => Promise<Bytes>;
 }
 
 export function openItems(
@@ -35,9 +37,14 @@ export function openItems(
     const title = openItemTitle(itemKey, row);
     const meta = openItemMeta(itemKey, row);
 
-    const url = api.urlOf(linkRoutes.getLinkBlob, { params: { token, itemId: id } });
+    const params = { token, itemId: id };
+    const url = api.urlOf(linkRoutes.getLinkBlob, { params });
     const content = { url, headers: api.headers, binding, sealedBytes };
     const bytes = () => joinPieces(openRemoteFile(content));
+    async function thumbnail(signal?: AbortSignal) {
+      const { encThumbnail } = await api.call(linkRoutes.getLinkThumbnail, { params }, { signal });
+      return openThumbnail(itemKey, id, encThumbnail);
+    }
     return {
       id,
       type,
@@ -47,6 +54,7 @@ export function openItems(
       sizeBytes: plainSize(sealedBytes),
       content,
       bytes,
+      thumbnail: row.hasThumbnail ? thumbnail : undefined,
       text: async () => new TextDecoder().decode(await bytes()),
     };
   });

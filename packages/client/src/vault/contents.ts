@@ -12,6 +12,7 @@ import {
   type Verification,
 } from '@sealpost/contract';
 import { plainSize, SealingError, unwrapKey, type Key } from '@sealpost/sealing';
+import { openFirstLine } from '../items/first-lines';
 import { openItemMeta, openItemTitle, type ItemMeta } from '../items/records';
 import { openPackageRecord, openPersonRecord, type PackageRecord, type PersonRecord } from './owner-records';
 import { remembered } from '../remembered';
@@ -21,6 +22,8 @@ export interface ItemDetails {
   readonly title: string;
   readonly meta: ItemMeta;
   readonly plainBytes: number;
+  /** How a message begins. One that release 0.1.0 stored has none until it is opened. */
+  readonly firstLine?: string;
 }
 
 export type Item = ItemRow & ItemDetails;
@@ -76,10 +79,15 @@ export const titleOf = (
 export function openItem<Row extends NewItem>(masterKey: Key, row: Row): Row & ItemDetails {
   let title: string | undefined;
   let meta: ItemMeta | undefined;
+  let firstLine: string | undefined;
   const details: ItemDetails = {
     plainBytes: plainSize(row.sizeBytes),
     get title() {
       return (title ??= titleOf(masterKey, row, row.encTitle));
+    },
+    get firstLine() {
+      if (!row.encFirstLine) return undefined;
+      return (firstLine ??= orIfDamaged(() => openFirstLine(itemKeyOf(masterKey, row), row), undefined));
     },
     get meta() {
       return (meta ??= orIfDamaged(() => openItemMeta(itemKeyOf(masterKey, row), row), {

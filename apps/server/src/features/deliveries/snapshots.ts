@@ -3,7 +3,7 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import { among } from '../../platform/database/many-rows';
 import type { Database, Transaction } from '../../platform/context';
-import { items, itemVersions } from '../items/tables';
+import { hasThumbnail, items, itemVersions } from '../items/tables';
 import { people } from '../people/tables';
 import { deliveries, deliveryWraps, snapshotItems, snapshots } from './tables';
 
@@ -35,6 +35,7 @@ export const selectSnapshotItems = (db: Database, where: SQL | undefined) =>
       encTitle: snapshotItems.encTitle,
       wrappedItemKey: snapshotItems.wrappedItemKey,
       version: itemVersions,
+      hasThumbnail,
     })
     .from(snapshotItems)
     .innerJoin(itemVersions, eq(itemVersions.id, snapshotItems.versionId))

@@ -14,8 +14,8 @@ export async function blobOf({ db }: Context, ownerId: string, id: string): Prom
 
 export const renameItem = (context: Context, ownerId: string, id: string, encTitle: string) =>
   withOwner(context, ownerId, async (tx) => {
-    const { item, version } = await findItem(tx, ownerId, id);
+    const stored = await findItem(tx, ownerId, id);
     const changes = { encTitle, updatedAt: context.clock.now() };
     await tx.update(items).set(changes).where(eq(items.id, id));
-    return itemRow({ item: { ...item, ...changes }, version });
+    return itemRow({ ...stored, item: { ...stored.item, ...changes } });
   });

@@ -1,17 +1,18 @@
 import { Refusal, type ItemRow } from '@sealpost/contract';
 import { and, eq } from 'drizzle-orm';
 import type { Database } from '../../platform/context';
-import { items, itemVersions, type Item, type ItemVersion } from './tables';
+import { hasThumbnail, items, itemVersions, type Item, type ItemVersion } from './tables';
 
 interface StoredItem {
   item: Item;
   /** The current one. */
   version: ItemVersion;
+  hasThumbnail: boolean;
 }
 
 export function storedItems(db: Database, ownerId: string, id?: string): Promise<StoredItem[]> {
   return db
-    .select({ item: items, version: itemVersions })
+    .select({ item: items, version: itemVersions, hasThumbnail })
     .from(items)
     .innerJoin(itemVersions, eq(itemVersions.id, items.versionId))
     .where(and(eq(items.ownerId, ownerId), id ? eq(items.id, id) : undefined))
@@ -26,7 +27,7 @@ export async function findItem(db: Database, ownerId: string, id: string): Promi
 
 export const isComplete = (version: ItemVersion) => version.receivedBytes === version.sizeBytes;
 
-export const itemRow = ({ item, version }: StoredItem): ItemRow => ({
+export const itemRow = ({ item, version, hasThumbnail }: StoredItem): ItemRow => ({
   id: item.id,
   type: item.type,
   encTitle: item.encTitle,
@@ -34,6 +35,8 @@ export const itemRow = ({ item, version }: StoredItem): ItemRow => ({
   versionId: version.id,
   sizeBytes: version.sizeBytes,
   encMeta: version.encMeta,
+  encFirstLine: version.encFirstLine ?? undefined,
+  hasThumbnail: hasThumbnail || undefined,
   uploaded: isComplete(version),
   damaged: version.damage !== null,
   createdAt: item.createdAt.toISOString(),

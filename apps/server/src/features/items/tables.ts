@@ -28,6 +28,7 @@ export const itemVersions = pgTable(
       .notNull()
       .references(() => items.id, { onDelete: 'cascade' }),
     encMeta: text('enc_meta').notNull(),
+    encFirstLine: text('enc_first_line'),
     /** Made by the server and never used twice, so a late removal cannot hit a newer blob. */
     blobKey: uuid('blob_key').notNull(),
     sizeBytes: byteCount('size_bytes').notNull(),
@@ -60,8 +61,18 @@ export const itemVersions = pgTable(
   ],
 );
 
+/** Apart from the items, so that listing a vault reads none of them. */
+export const thumbnails = pgTable('item_thumbnails', {
+  itemId: uuid('item_id')
+    .primaryKey()
+    .references(() => items.id, { onDelete: 'cascade' }),
+  encThumbnail: text('enc_thumbnail').notNull(),
+});
+
 export type Item = typeof items.$inferSelect;
 export type ItemVersion = typeof itemVersions.$inferSelect;
 
 /** True of a version whose last byte is stored. */
 export const isUploaded = sql<boolean>`${itemVersions.receivedBytes} = ${itemVersions.sizeBytes}`;
+
+export const hasThumbnail = sql<boolean>`exists (select from ${thumbnails} where ${thumbnails.itemId} = ${items.id})`;

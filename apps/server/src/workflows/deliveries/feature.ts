@@ -19,6 +19,7 @@ import {
   enterLinkCode,
   linkBlob,
   linkContents,
+  linkThumbnail,
   markOpened,
   renewLink,
   requestLinkCode,
@@ -53,6 +54,9 @@ export const deliveriesFeature: Feature = {
     serve(routes.markLinkOpened, (context, { params, pass }) => markOpened(context, params.token, pass)),
     serve(routes.getLinkBlob, (context, { params, pass }) =>
       linkBlob(context, params.token, pass, params.itemId),
+    ),
+    serve(routes.getLinkThumbnail, (context, { params, pass }) =>
+      linkThumbnail(context, params.token, pass, params.itemId),
     ),
     serve(routes.renewLink, (context, { params }) => renewLink(context, params.token)),
 

@@ -15,6 +15,7 @@ import { hashToken } from '../../platform/tokens';
 import type { Context, Database, Transaction } from '../../platform/context';
 import type { BlobReply } from '../../platform/http/blob-reply';
 import { items } from '../../features/items/tables';
+import { thumbnailOf } from '../../features/items/thumbnails';
 import { maskedAddress } from '../../platform/mail/masked-address';
 import { heldSince } from '../../platform/operations/hold';
 import { DAY, HOUR, later } from '../../platform/time';
@@ -169,16 +170,23 @@ export async function linkContents(context: Context, token: string, pass: string
   };
 }
 
-export async function linkBlob(
+async function linkItem(context: Context, token: string, pass: string, itemId: string) {
+  const link = await openedLink(context, token, pass);
+  const [item] = await itemsBehind(context.db, link, [itemId]);
+  if (!item) throw new Refusal('not_found');
+  return { ...item, ownerId: link.delivery.ownerId };
+}
+
+export const linkBlob = async (
   context: Context,
   token: string,
   pass: string,
   itemId: string,
-): Promise<BlobReply> {
-  const link = await openedLink(context, token, pass);
-  const [item] = await itemsBehind(context.db, link, [itemId]);
-  if (!item) throw new Refusal('not_found');
-  return item.version;
+): Promise<BlobReply> => (await linkItem(context, token, pass, itemId)).version;
+
+export async function linkThumbnail(context: Context, token: string, pass: string, itemId: string) {
+  const { ownerId } = await linkItem(context, token, pass, itemId);
+  return thumbnailOf(context.db, ownerId, itemId);
 }
 
 /** Asking twice sends once, so whoever holds an old link can flood neither the recipient nor the owner. */

@@ -5,6 +5,7 @@ import { removeBlobs } from '../../features/items/discard';
 import { damageProblem } from '../../features/items/integrity';
 import { blobOf, renameItem } from '../../features/items/items';
 import { scrubBlobs } from '../../features/items/scrub';
+import { setFirstLine, setThumbnail, thumbnailOf } from '../../features/items/thumbnails';
 import { deleteItem } from './delete';
 import { discardUnneededVersions } from './unneeded-versions';
 import { appendChunk, createItem, createVersion } from './uploads';
@@ -19,6 +20,13 @@ export const itemsFeature: Feature = {
       appendChunk(context, { ownerId, id }, { ...query, bytes: body }),
     ),
     serve(routes.getItemBlob, (context, { session, params }) => blobOf(context, session.ownerId, params.id)),
+    serve(routes.getThumbnail, ({ db }, { session, params }) => thumbnailOf(db, session.ownerId, params.id)),
+    serve(routes.setThumbnail, (context, { session, params, body }) =>
+      setThumbnail(context, session.ownerId, params.id, body.encThumbnail),
+    ),
+    serve(routes.setFirstLine, (context, { session, params, body }) =>
+      setFirstLine(context, session.ownerId, params.id, body),
+    ),
     serve(routes.renameItem, (context, { session, params, body }) =>
       renameItem(context, session.ownerId, params.id, body.encTitle),
     ),

@@ -13,7 +13,7 @@ import { discardUnneeded } from './unneeded-versions';
 /** Room for 50,000 of the longest characters. Earlier versions are kept free of charge, so they must stay small. */
 const MAX_MESSAGE_BYTES = 4 * 1024 * 1024;
 
-type NewVersion = Pick<NewItem, 'versionId' | 'sizeBytes' | 'encMeta'>;
+type NewVersion = Pick<NewItem, 'versionId' | 'sizeBytes' | 'encMeta' | 'encFirstLine'>;
 
 interface ItemTarget {
   ownerId: string;
@@ -53,7 +53,7 @@ async function begin(
   { clock }: Context,
   tx: Transaction,
   target: ItemTarget,
-  { versionId, sizeBytes, encMeta }: NewVersion,
+  { versionId, sizeBytes, encMeta, encFirstLine }: NewVersion,
 ) {
   const [begun] = await tx
     .insert(itemVersions)
@@ -62,6 +62,7 @@ async function begin(
       itemId: target.id,
       sizeBytes,
       encMeta,
+      encFirstLine,
       blobKey: randomUUID(),
       touchedAt: clock.now(),
     })
