@@ -6,6 +6,7 @@ import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { globalAgent } from 'node:http';
 import { expect, onTestFinished, test } from 'vitest';
+import { giveAddress } from '../support/deputies';
 import { confirmEventAs, leaveForEvent } from '../support/events';
 import { treeDueAt } from '../support/installation';
 import { addressOf, arrivals, every, lettersAt, on, scheduleFor, sentToAna } from '../support/sending';
@@ -182,6 +183,46 @@ test('a leap of a year is no part of an event’s hold, nor of a silence', async
   await machine.run(2 * HOUR, HOUR);
   expect(await machine.has(maya)).toBe(true);
   expect(await world.linksTo(owner.email, 'here')).toEqual([]);
+});
+
+test('hours of outage, of the server or of its mail, are no part of a silence', async () => {
+  const machine = await startMachine();
+  const { world } = machine;
+  const owner = await world.newOwner();
+  const { ana } = await scheduleFor(owner, allOf(silenceCondition({ months: 3 })));
+  await world.settle();
+  // From 10 January, the three months and the first 10 of the 30 days after them.
+  await machine.run(100 * DAY, 10 * DAY);
+  expect(await world.linksTo(owner.email, 'here')).toHaveLength(4);
+
+  await machine.restart(5 * HOUR);
+  world.mailbox.unreachable = true;
+  await machine.run(3 * HOUR, HOUR);
+  world.mailbox.unreachable = false;
+  await machine.run(20 * DAY - MINUTE, 10 * DAY);
+  expect(await machine.has(ana)).toBe(false);
+  await machine.run(10 * MINUTE);
+  expect(await machine.has(ana)).toBe(true);
+});
+
+test('a leap of a year is no part of the week in which a deputy’s change can be stopped', async () => {
+  const machine = await startMachine();
+  const { world } = machine;
+  const owner = await world.newOwner();
+  const [lily, raj] = [await owner.addPerson('Lily'), await owner.addPerson('Raj')];
+  await owner.vault.deputies.name(lily, raj);
+  await owner.activatePackage({ recipientIds: [lily.id], conditionTree: allOf(on('2027-06-01')) });
+  const moved = { email: 'lily@example.org' };
+  await giveAddress(world, addressOf(raj), 'Lily', moved.email);
+  await world.settle();
+  await machine.run(2 * DAY, DAY);
+
+  await machine.restart(YEAR);
+  await world.context.clock.confirm(world.context);
+  await machine.run(5 * DAY - HOUR, DAY);
+  expect([await machine.has(lily), await machine.has(moved)]).toEqual([true, false]);
+  await machine.run(HOUR);
+  expect(await machine.has(moved)).toBe(true);
 });
 
 test('a long outage in the last day of a wait brings a new reminder and a whole day', async () => {

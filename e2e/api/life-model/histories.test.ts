@@ -2,7 +2,7 @@
 import { monthsAfter } from '@sealpost/conditions';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { DAY, HOUR, START } from '../../support/world';
+import { DAY, HOUR, MINUTE, START } from '../../support/world';
 import { pureVault, realVault, type Terms, type Vault } from './vaults';
 
 const { LIFE_RUNS = '60', LIFE_SERVER_RUNS = '1' } = process.env;
@@ -19,6 +19,7 @@ const MOVES = [
   'days',
   'days',
   'outage',
+  'short-outage',
   'mail-down',
 ] as const;
 const terms = fc.record({
@@ -63,6 +64,9 @@ async function play(vault: Vault, { holdDays, delayDays, months }: Terms, moves:
       expect(asked).toHaveLength(4);
       expect(Math.min(...asked)).toBeGreaterThan(awayUntil);
       expect(upBetween(Math.max(monthsEnd, ...asked), silenceAt)).toBeGreaterThanOrEqual(30 * DAY);
+      expect(upBetween(Date.parse(since), silenceAt)).toBeGreaterThanOrEqual(
+        monthsEnd - Date.parse(since) + 30 * DAY,
+      );
       expect(upBetween(Math.min(...asked), silenceAt)).toBeGreaterThanOrEqual(60 * DAY);
     }
   }
@@ -89,12 +93,12 @@ async function play(vault: Vault, { holdDays, delayDays, months }: Terms, moves:
     if (move === 'away') await vault.away((awayUntil = (heardAt = now) + size * 3 * DAY));
     if (move === 'hours' || move === 'days')
       await vault.runUntil((now += size * (move === 'days' ? DAY : HOUR)));
-    if (move === 'outage') {
-      downtime.push([now, (now += size * DAY + HOUR)]);
+    if (move === 'outage' || move === 'short-outage') {
+      downtime.push([now, (now += move === 'outage' ? size * DAY + HOUR : size * 20 * MINUTE)]);
       await vault.downUntil(now);
     }
     if (move === 'mail-down') {
-      downtime.push([now, (now += (1 + (size % 3)) * DAY)]);
+      downtime.push([now, (now += size * HOUR)]);
       vault.setMail(false);
       await vault.runUntil(now);
       vault.setMail(true);

@@ -3,9 +3,11 @@ import { allOf, eventCondition, silenceCondition } from '@sealpost/conditions';
 import { changePackage, type PackageChange, type Progress } from '@sealpost/contract';
 import type { CheckIn } from '@sealpost/server/features/accounts/check-in-tables';
 import { heard, mailedOut, stepped } from '@sealpost/server/features/check-ins/stages';
+import type { Outage } from '@sealpost/server/features/check-ins/tables';
 import { confirmedEvents, inLineWith, reported } from '@sealpost/server/features/events/holds';
 import type { EventReport } from '@sealpost/server/features/events/tables';
-import { afterWarningTry, waitStepped } from '@sealpost/server/features/verification/stages';
+import { afterWarningTry, waitAfterLeap, waitStepped } from '@sealpost/server/features/verification/stages';
+import { onLeap } from '@sealpost/server/workflows/operations/leap';
 import { confirmEventAs, leaveForEvent } from '../../support/events';
 import { linkIn } from '../../support/mail';
 import { addressOf, scheduleFor } from '../../support/sending';
@@ -37,9 +39,18 @@ export interface Vault {
   close(): Promise<unknown>;
 }
 
+/** How a server finds that it has been down. */
+const leapTo = (moment: number, from: Date) => ({
+  byMs: moment - Number(from),
+  to: new Date(moment),
+  doubtedSince: new Date(moment),
+});
+
 export async function pureVault({ holdDays, delayDays, months }: Terms): Promise<Vault> {
   let now = new Date(START);
   let mailIsUp = true;
+  const outages: Outage[] = [];
+  let mailWentDownAt = now;
   const seen: Seen = { warnings: [], checkIns: [], eventSends: [], silenceSends: [] };
   const event = eventCondition({ confirmerIds: ['ana'], holdDays, delayDays });
   const active = {
@@ -93,11 +104,11 @@ export async function pureVault({ holdDays, delayDays, months }: Terms): Promise
       seen.eventSends,
     );
 
-    if (checkIn.nextStepAt && checkIn.nextStepAt <= now) {
+    if (mailIsUp && checkIn.nextStepAt && checkIn.nextStepAt <= now) {
       const step = stepped(
         checkIn,
         { awaitsDeath: false, silences: onSilence.silentAt ? [] : [months] },
-        mailIsUp,
+        outages,
         now,
       );
       [checkIn, awaitsMail] = [step.after, step.asksOwner === true];
@@ -110,7 +121,7 @@ export async function pureVault({ holdDays, delayDays, months }: Terms): Promise
     const isDelayed = report?.stage === 'confirmed' && onEvent.state === 'active';
     const moments = [
       report?.nextStepAt,
-      checkIn.nextStepAt,
+      mailIsUp && checkIn.nextStepAt,
       isDelayed && Number(report?.waitingUntil) + delayDays * DAY,
     ];
     return Math.min(...moments.filter(Boolean).map(Number));
@@ -143,13 +154,18 @@ export async function pureVault({ holdDays, delayDays, months }: Terms): Promise
       use();
     },
     away: async (until) => use({ awayUntil: new Date(until) }),
-    setMail: (isUp) => void (mailIsUp = isUp),
+    setMail(isUp) {
+      if (isUp) outages.push({ startedAt: mailWentDownAt, endedAt: now });
+      [mailIsUp, mailWentDownAt] = [isUp, now];
+    },
     async runUntil(moment) {
       for (let next = settle(); next < moment; next = settle()) now = new Date(next);
       now = new Date(moment);
       settle();
     },
     async downUntil(moment) {
+      outages.push({ startedAt: now, endedAt: new Date(moment) });
+      if (report?.stage !== 'confirmed') report &&= waitAfterLeap(report, leapTo(moment, now));
       now = new Date(moment);
       settle();
     },
@@ -188,7 +204,11 @@ export async function realVault({ holdDays, delayDays, months }: Terms): Promise
       (await owner.signInAgain()).events.setCheckIns({ awayUntil: new Date(until).toISOString() }),
     setMail: (isUp) => void (world.mailbox.unreachable = !isUp),
     runUntil: (moment) => world.advanceTo(new Date(moment)),
-    downUntil: (moment) => world.outageUntil(new Date(moment)),
+    async downUntil(moment) {
+      const { context } = world;
+      await context.db.transaction((tx) => onLeap(context, tx, leapTo(moment, world.clock.now())));
+      await world.outageUntil(new Date(moment));
+    },
     async seen() {
       await world.settle();
       const [eventSends, silenceSends] = [sends(addressOf(maya)), sends(addressOf(ana))];

@@ -13,12 +13,12 @@ export const checkIns = pgTable(
     awayUntil: instant('away_until'),
     /** The account's `lastActiveAt` as last seen. Any other value means that it has been used since. */
     activeAt: instant('active_at').notNull(),
-    /** When the owner was last heard from, moved later by any leap of the clock. */
+    /** When the owner was last heard from. */
     quietSince: instant('quiet_since').notNull(),
     stage: text('stage', { enum: ['quiet', 'asking', 'looking_in', 'unanswered'] })
       .notNull()
       .default('quiet'),
-    /** Whole days of this stage that have counted. */
+    /** The days of this stage that had counted by its latest mail. */
     days: integer('days').notNull().default(0),
     /** The longest silence condition that the latest look-in is for; 0 if it sends nothing. */
     silentMonths: integer('silent_months').notNull().default(0),
@@ -27,6 +27,9 @@ export const checkIns = pgTable(
     /** The mail that must be out before days count again, and the mailboxes at which it is not. */
     mailId: uuid('mail_id'),
     awaited: text('awaited').array().$type<Mailbox[]>().notNull().default([]),
+    /** When that mail was out. */
+    countedFrom: instant('counted_from'),
+    /** The next step is no sooner. An outage since this was set puts it off. */
     nextStepAt: instant('next_step_at'),
   },
   (table) => [index().on(table.nextStepAt)],

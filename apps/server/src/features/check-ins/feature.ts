@@ -12,6 +12,7 @@ import { users } from '../accounts/tables';
 import type { TrustedPerson } from '../trusted/tables';
 import { trustedWithPass } from '../trusted/visits';
 import { isOwnerGone } from '../verification/reports';
+import { watchForOutages } from './outages';
 import { LOOKS_IN, restartCheckIns, stepCheckIns } from './steps';
 import { choicesOf, standingSilence } from './store';
 
@@ -73,5 +74,5 @@ export const checkInsFeature: Feature = {
       });
     }),
   ],
-  duties: [stepCheckIns],
+  duties: [watchForOutages, stepCheckIns],
 };

@@ -1,32 +1,26 @@
-import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
+import { gt, gte } from 'drizzle-orm';
 import type { Transaction } from '../../platform/context';
 import type { Leap } from '../../platform/operations/vault-clock';
-import { DAY, HOUR, later } from '../../platform/time';
+import { DAY, later } from '../../platform/time';
 import { checkIns } from '../accounts/check-in-tables';
-import { users } from '../accounts/tables';
+import { noteOutage } from './outages';
+import { outages } from './tables';
 
-/** Days are being counted. */
-export const isAsked = and(inArray(checkIns.stage, ['asking', 'looking_in']), isNotNull(checkIns.nextStepAt));
+/** A smaller leap back only makes a silence that much longer, which is not worth touching every owner for. */
+export const rewindsCheckIns = ({ byMs }: Leap) => byMs <= -DAY;
 
 /** Nobody saw the time of a leap pass, so none of it is silence. */
-export async function checkInsAfterLeap(tx: Transaction, { byMs, to }: Leap): Promise<void> {
-  // The small leap of an ordinary restart must not touch every owner, and is no day lost from a count of months.
-  if (Math.abs(byMs) >= DAY) {
-    const by = sql`make_interval(secs => ${byMs / 1000})`;
-    const now = sql`${to.toISOString()}::timestamptz`;
+export async function checkInsAfterLeap(tx: Transaction, leap: Leap): Promise<void> {
+  const { byMs, to } = leap;
+  if (byMs > 0) await noteOutage(tx, { startedAt: later(to, -byMs), endedAt: to });
+  if (!rewindsCheckIns(leap)) return;
+
+  // What was stamped by the later clock would otherwise wait for that time to come again.
+  await tx.delete(outages).where(gte(outages.startedAt, to));
+  await tx.update(outages).set({ endedAt: to }).where(gt(outages.endedAt, to));
+  for (const column of ['quietSince', 'countedFrom', 'nextStepAt'] as const)
     await tx
       .update(checkIns)
-      .set({
-        quietSince: sql`least(greatest(${checkIns.quietSince}, ${users.lastActiveAt}) + ${by}, ${now})`,
-        nextStepAt: sql`${checkIns.nextStepAt} + ${by}`,
-      })
-      .from(users)
-      .where(eq(users.id, checkIns.ownerId));
-  }
-  // The day that a leap interrupts starts again. One of minutes is let pass, or frequent restarts would hold it for ever.
-  if (Math.abs(byMs) >= HOUR)
-    await tx
-      .update(checkIns)
-      .set({ nextStepAt: later(to, DAY) })
-      .where(isAsked);
+      .set({ [column]: to })
+      .where(gt(checkIns[column], to));
 }

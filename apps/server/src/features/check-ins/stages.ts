@@ -1,12 +1,11 @@
 // How a silence moves from an owner's last word to a met condition. Pure: no database and no clock of its own.
 import { CONDITION_LIMITS, monthsAfter } from '@sealpost/conditions';
-import { DAY, later, MINUTE } from '../../platform/time';
+import { DAY, later } from '../../platform/time';
 import type { CheckIn } from '../accounts/check-in-tables';
+import type { Outage } from './tables';
 
 export const ASKING_DAYS = 30;
 export const DAYS_BETWEEN_MAILS = 10;
-/** A look that comes later than this shows that the server was down. */
-const LATE_MS = 10 * MINUTE;
 
 /** What an owner's active packages wait for. */
 export interface Stakes {
@@ -25,19 +24,38 @@ export interface Step {
   metMonths?: number;
 }
 
-function afterMonths({ quietSince, awayUntil }: CheckIn, months: number): Date {
-  const since = (awayUntil && awayUntil > quietSince ? awayUntil : quietSince).toISOString();
-  return new Date(monthsAfter(since.slice(0, 10), months) + since.slice(10));
+/** The end of a wait that would have run from `from` to `until`, once every outage in it has been given back. */
+function extended(from: Date, until: Date, outages: Outage[]): Date {
+  let [passed, end] = [Number(from), Number(until)];
+  for (const { startedAt, endedAt } of outages) {
+    const start = Math.max(passed, Number(startedAt));
+    if (start >= end) break;
+    passed = Math.max(start, Number(endedAt));
+    end += passed - start;
+  }
+  return new Date(end);
+}
+
+function afterMonths(
+  { quietSince, awayUntil }: CheckIn,
+  months: number,
+  outages: Outage[],
+  lessDays = 0,
+): Date {
+  const since = awayUntil && awayUntil > quietSince ? awayUntil : quietSince;
+  const text = since.toISOString();
+  const until = new Date(monthsAfter(text.slice(0, 10), months) + text.slice(10));
+  return extended(since, later(until, -lessDays * DAY), outages);
 }
 
 const earliest = (moments: Date[]) =>
   moments.length > 0 ? new Date(Math.min(...moments.map(Number))) : null;
 
 /** A silence's three mails fall in the last 30 days of its months. */
-const firstMailAt = (checkIn: CheckIn, { awaitsDeath, silences }: Stakes) =>
+const firstMailAt = (checkIn: CheckIn, { awaitsDeath, silences }: Stakes, outages: Outage[]) =>
   earliest([
-    ...(awaitsDeath && checkIn.months !== null ? [afterMonths(checkIn, checkIn.months)] : []),
-    ...silences.map((months) => later(afterMonths(checkIn, months), -ASKING_DAYS * DAY)),
+    ...(awaitsDeath && checkIn.months !== null ? [afterMonths(checkIn, checkIn.months, outages)] : []),
+    ...silences.map((months) => afterMonths(checkIn, months, outages, ASKING_DAYS)),
   ]);
 
 /** Any word from the owner, or of them, starts the count again. */
@@ -50,52 +68,60 @@ export const heard = (checkIn: CheckIn, at: Date, now: Date): CheckIn => ({
   othersAsked: false,
   mailId: null,
   awaited: [],
+  countedFrom: null,
   nextStepAt: now,
 });
 
-const asking = (checkIn: CheckIn): Step => ({ after: { ...checkIn, nextStepAt: null }, asksOwner: true });
+const asking = (checkIn: CheckIn): Step => ({
+  after: { ...checkIn, countedFrom: null, nextStepAt: null },
+  asksOwner: true,
+});
 
 /** The three mails have gone unanswered. Each silence gets 30 days of its own, from when its months have passed. */
-function unanswered(checkIn: CheckIn, { silences }: Stakes, now: Date): Step {
-  const passed = silences.filter((months) => afterMonths(checkIn, months) <= now);
+function unanswered(checkIn: CheckIn, { silences }: Stakes, outages: Outage[], now: Date): Step {
+  const passed = silences.filter((months) => afterMonths(checkIn, months, outages) <= now);
   const told = { ...checkIn, days: 0, othersAsked: true };
   if (passed.length > 0)
     return {
       ...asking({ ...told, stage: 'looking_in', silentMonths: Math.max(...passed) }),
       asksOthers: true,
     };
-  const nextStepAt = earliest(silences.map((months) => afterMonths(checkIn, months)));
+  const nextStepAt = earliest(silences.map((months) => afterMonths(checkIn, months, outages)));
   return { after: { ...told, stage: 'unanswered', nextStepAt }, asksOthers: !checkIn.othersAsked };
 }
+
+/** How long an owner has after a mail. */
+const waitMs = ({ stage }: CheckIn) =>
+  (stage === 'asking' ? DAYS_BETWEEN_MAILS : CONDITION_LIMITS.lookInDays) * DAY;
 
 /** Once the awaited mail is out at every mailbox. */
 export const mailedOut = (checkIn: CheckIn, now: Date): CheckIn => ({
   ...checkIn,
   mailId: null,
   awaited: [],
-  nextStepAt: later(now, DAY),
+  countedFrom: now,
+  nextStepAt: later(now, waitMs(checkIn)),
 });
 
-/** When `nextStepAt` has come. A day counts only if the server is on time at its end, and mail can be sent. */
-export function stepped(checkIn: CheckIn, stakes: Stakes, mailIsUp: boolean, now: Date): Step {
-  const { stage, nextStepAt, silentMonths } = checkIn;
-  if (stage === 'unanswered') return unanswered(checkIn, stakes, now);
-  const asksAt = firstMailAt(checkIn, stakes);
+/** When `nextStepAt` has come. `outages` are those since the owner was last heard from, oldest first. */
+export function stepped(checkIn: CheckIn, stakes: Stakes, outages: Outage[], now: Date): Step {
+  const { stage, countedFrom, silentMonths } = checkIn;
+  if (stage === 'unanswered') return unanswered(checkIn, stakes, outages, now);
+  const asksAt = firstMailAt(checkIn, stakes, outages);
   if (stage === 'quiet') {
     if (asksAt && asksAt <= now) return asking({ ...checkIn, stage: 'asking' });
     return { after: { ...checkIn, nextStepAt: asksAt } };
   }
   // The packages have gone on other conditions, or the death has been confirmed.
   if (!asksAt) return { after: { ...checkIn, stage: 'unanswered', nextStepAt: null } };
+  if (!countedFrom) return asking(checkIn);
 
-  const tomorrow = { ...checkIn, nextStepAt: later(now, DAY) };
-  if (!mailIsUp || now.getTime() - Number(nextStepAt) > LATE_MS) return { after: tomorrow };
-  const counted = { ...tomorrow, days: checkIn.days + 1 };
+  const endsAt = extended(countedFrom, later(countedFrom, waitMs(checkIn)), outages);
+  if (endsAt > now) return { after: { ...checkIn, nextStepAt: endsAt } };
   if (stage === 'asking') {
-    if (counted.days >= ASKING_DAYS) return unanswered(counted, stakes, now);
-    return counted.days % DAYS_BETWEEN_MAILS === 0 ? asking(counted) : { after: counted };
+    const days = checkIn.days + DAYS_BETWEEN_MAILS;
+    return days < ASKING_DAYS ? asking({ ...checkIn, days }) : unanswered(checkIn, stakes, outages, now);
   }
-  if (counted.days < CONDITION_LIMITS.lookInDays) return { after: counted };
   const left = { ...stakes, silences: stakes.silences.filter((months) => months > silentMonths) };
-  return { ...unanswered(counted, left, now), metMonths: silentMonths };
+  return { ...unanswered(checkIn, left, outages, now), metMonths: silentMonths };
 }

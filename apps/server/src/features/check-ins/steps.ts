@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import type { Context, Transaction } from '../../platform/context';
 import { among } from '../../platform/database/many-rows';
 import type { Duty } from '../../platform/feature';
+import { HOUR, later } from '../../platform/time';
 import { findOwner } from '../accounts/account';
 import { type CheckIn, checkInLinks, checkIns } from '../accounts/check-in-tables';
 import { toEachMailbox } from '../accounts/mailboxes';
@@ -14,6 +15,7 @@ import { holdersOf } from '../trusted/roles';
 import { isOwnerGone } from '../verification/reports';
 import { deathTermsOf } from '../verification/watched';
 import { checkInMail, heardFromMail, lookInMail } from './mail';
+import { lookForOutage, outagesSince } from './outages';
 import { heard, type Step, stepped } from './stages';
 import { activePackages, readCheckIn, silenceMonthsOf, stakesOf, storeCheckIn } from './store';
 
@@ -83,16 +85,18 @@ async function carryOut(context: Context, tx: Transaction, step: Step, now: Date
   await reschedule(context, tx, rows);
 }
 
-const stepping = (mailIsUp: boolean) =>
+const stepping = (isUp: boolean) =>
   defineSteps('step-check-ins', checkIns, async (context, tx, ownerId, now) => {
     const { checkIn: stored, usedAt } = (await readCheckIn(tx, ownerId)) ?? {};
     if (!stored?.nextStepAt || stored.nextStepAt > now) return;
     const checkIn = usedAt ? await endSilence(context, tx, stored, usedAt < now ? usedAt : now) : stored;
-    await carryOut(context, tx, stepped(checkIn, await stakesOf(tx, ownerId), mailIsUp, now), now);
+    if (!isUp) return storeCheckIn(tx, { ...checkIn, nextStepAt: later(now, HOUR) });
+    const [stakes, outages] = [await stakesOf(tx, ownerId), await outagesSince(tx, checkIn.quietSince)];
+    await carryOut(context, tx, stepped(checkIn, stakes, outages, now), now);
   });
 
 export const stepCheckIns: Duty = {
   ...stepping(false),
   // The mail server is asked once a run, and before any transaction, since it can be slow to answer.
-  run: async (context) => stepping(await context.mail.isReachable()).run(context),
+  run: async (context) => stepping(await lookForOutage(context)).run(context),
 };

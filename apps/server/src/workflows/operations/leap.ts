@@ -14,7 +14,7 @@ import type { Context, Transaction } from '../../platform/context';
 import { rateCounts } from '../../platform/operations/tables';
 import { DAY } from '../../platform/time';
 import { addressChanges } from '../../features/deputies/tables';
-import { checkInsAfterLeap, isAsked } from '../../features/check-ins/leap';
+import { checkInsAfterLeap, rewindsCheckIns } from '../../features/check-ins/leap';
 import { checkIns } from '../../features/accounts/check-in-tables';
 import { storeEventMoves } from '../../features/events/store';
 import { eventReports } from '../../features/events/tables';
@@ -93,7 +93,7 @@ export async function onLeap(context: Context, tx: Transaction, leap: Leap): Pro
   await lockOwners(tx, [
     ...(await ownersOf(reports, isOpenReport)),
     ...(await ownersOf(eventReports, isHeldEvent)),
-    ...(await ownersOf(checkIns, Math.abs(leap.byMs) >= DAY ? undefined : isAsked)),
+    ...(rewindsCheckIns(leap) ? await ownersOf(checkIns, undefined) : []),
     ...(await ownersOf(deliveries, awaitsRenewal)),
     ...(await tx.select({ ownerId: addressChanges.ownerId }).from(addressChanges).where(isWaitingChange)),
     ...(redates ? await ownersOf(deliveries, mailedInDoubt(leap)) : []),
