@@ -2,11 +2,11 @@
 import { formatDate } from '@sealpost/conditions';
 import { isPlanner } from '@sealpost/contract';
 import { and, eq } from 'drizzle-orm';
-import { defineMailToOwner, ownerAddress, type ToOwner } from '../../features/accounts/mailboxes';
+import { ownerAddress, type ToOwner } from '../../features/accounts/mailboxes';
 import { notifyOwner } from '../../features/accounts/notices';
 import type { Reminder } from '../../features/packages/reminders';
 import { packages, type StoredPackage } from '../../features/packages/tables';
-import { isOwnerGone } from '../../features/verification/reports';
+import { defineMailToLivingOwner } from '../../features/verification/living-owner-mail';
 import type { Context, Transaction } from '../../platform/context';
 import type { Letter } from '../../platform/outbox/outbox';
 
@@ -21,13 +21,13 @@ function definePackageMail(
   name: string,
   write: (occasion: Occasion, row?: StoredPackage) => Pick<Letter, 'subject' | 'blocks'>,
 ) {
-  return defineMailToOwner<AboutPackage>({
+  return defineMailToLivingOwner<AboutPackage>({
     name,
     lane: 'ordinary',
     async write({ db, settings }, about) {
-      const { ownerId, packageId } = about;
+      const { packageId } = about;
       const to = await ownerAddress(db, about);
-      if (!to || (await isOwnerGone(db, ownerId))) return null;
+      if (!to) return null;
       const [row] = packageId
         ? await db
             .select()

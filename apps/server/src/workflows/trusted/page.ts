@@ -1,8 +1,8 @@
 import type { Role, TrustedPage } from '@sealpost/contract/trusted';
 import { withOwner } from '../../features/accounts/owner-lock';
-import { defineOwnerMail } from '../../features/accounts/owner-mail';
 import { holdersOf, recordAcceptance, trustOf } from '../../features/trusted/roles';
 import { trustedWithPass } from '../../features/trusted/visits';
+import { defineLivingOwnerMail } from '../../features/verification/living-owner-mail';
 import { isOwnerGone } from '../../features/verification/reports';
 import type { Context } from '../../platform/context';
 import { countUse } from '../../platform/operations/rate-counts';
@@ -11,9 +11,9 @@ import { arrangementsOf } from '../../features/deputies/rows';
 
 type Visit = { params: { token: string }; pass: string };
 
-const declinedMail = defineOwnerMail('trusted-declined', async ({ db }, ownerId) => {
+const declinedMail = defineLivingOwnerMail('trusted-declined', async ({ db }, ownerId) => {
   const declined = (await holdersOf(db, ownerId)).filter(({ answer }) => answer === 'declined');
-  if (declined.length === 0 || (await isOwnerGone(db, ownerId))) return null;
+  if (declined.length === 0) return null;
   return {
     subject: 'Someone you named would rather not',
     blocks: [
