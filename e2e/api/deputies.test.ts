@@ -3,6 +3,8 @@ import { requestVerifierLinks, visitTrusted } from '@sealpost/client/roles';
 import { allOf } from '@sealpost/conditions';
 import { newCourierKeyFile } from '@sealpost/server/courier/local-courier';
 import { addressChanges, deputies } from '@sealpost/server/features/deputies/tables';
+import { deliveries } from '@sealpost/server/features/deliveries/tables';
+import { eq } from 'drizzle-orm';
 import { expect, test } from '../support/api-test';
 import { giveCourier } from '../support/courier';
 import { admitDeputy, giveAddress, separateCourier } from '../support/deputies';
@@ -111,6 +113,34 @@ test('a change waits seven days that no outage shortens, and then what failed go
   await world.advanceBy(MINUTE);
   expect(await lettersAt(world, await world.linkTo(NEW))).toEqual(['A letter: With all my love.']);
   expect((await world.mailTo(NEW))[0]?.text).toContain('Dear Lily,');
+});
+
+test('a letter that failed before its deputy was named follows them, as does one that the owner sends again', async ({
+  world,
+  owner,
+}) => {
+  const [lily, raj] = [await owner.addPerson('Lily'), await owner.addPerson('Raj')];
+  const sendNow = () => owner.activatePackage({ recipientIds: [lily.id] });
+  await sendNow();
+  await world.settle();
+  world.mailbox.refuse(addressOf(lily));
+  await sendNow();
+  await world.advanceBy(DAY);
+
+  await owner.vault.deputies.name(await latest(owner, lily), raj);
+  await world.advanceBy(DAY);
+  const troubles = async () => (await (await admitDeputy(world, addressOf(raj))).ward('Lily')).troubles;
+  expect(await troubles()).toMatchObject([{ kind: 'failed' }]);
+  const [unopened] = await world.context.db.select().from(deliveries).where(eq(deliveries.status, 'sent'));
+  await owner.vault.deliveries.resend(unopened);
+  await world.advanceBy(DAY);
+  expect(await troubles()).toHaveLength(2);
+
+  await giveAddress(world, addressOf(raj), 'Lily', NEW);
+  await world.advanceBy(8 * DAY);
+  const links = await world.linksTo(NEW);
+  expect(links).toHaveLength(2);
+  for (const link of links) expect(await lettersAt(world, link)).toHaveLength(1);
 });
 
 test('the owner or the other deputy stops a change, and removal ends a deputy’s powers at once', async ({

@@ -75,8 +75,10 @@ export async function resealsFor(
       : { sealing: await sealPackage(session, planned, options) };
     await pieces.add({ reseals: [{ packageId: planned.id, revision: planned.revision, ...sealed }] });
   }
-  if (hasMoved) {
-    const household = new Set<string | null>([seen, ...inCareOf(seen.id, contents)].map(({ id }) => id));
+  // A deputy may be named because a letter has failed, so that letter needs their key too.
+  if (hasMoved || hasOtherDeputies) {
+    const sharing = hasMoved ? inCareOf(seen.id, contents) : [];
+    const household = new Set<string | null>([seen, ...sharing].map(({ id }) => id));
     const where = ({ recipientId }: { recipientId: string | null }) => household.has(recipientId);
     for (const resend of await sealDeliveries(session, { people, where }))
       await pieces.add({ resends: [resend] });

@@ -136,27 +136,29 @@ export const revokeDelivery = (context: Context, ownerId: string, id: string) =>
     revokeDeliveries(tx, eq(deliveries.id, id), { reason: 'revoked', at }),
   );
 
-export const resendDelivery = (
+export async function resendDelivery(
   context: Context,
   ownerId: string,
   id: string,
   { sealing, requestId }: { sealing: DeliverySealing; requestId?: string },
-) =>
-  changeDelivery(context, ownerId, id, async (tx, delivery, at) => {
+) {
+  const courierKeyId = await context.courier.keyId();
+  return changeDelivery(context, ownerId, id, async (tx, delivery, at) => {
     const [whole] = await selectWhole(tx, eq(deliveries.id, id));
     if (!whole) throw nothingToResend();
     const latest = await latestMailing(tx, id);
     const isRepeat = latest && latest.requestId === requestId && at < later(latest.createdAt, HOUR);
     if (isRepeat && delivery.status !== 'revoked') return;
     await resealDeliveries(
-      context,
       tx,
       [delivery],
       new Map([[id, sealing]]),
-      await addressBookOf(tx, ownerId),
+      { book: await addressBookOf(tx, ownerId), courierKeyId },
+      at,
     );
     // To someone who never had a link, this is the delivery itself.
     const hadLink = delivery.sentAt !== null && delivery.address === sealing.address;
     await mailAgain(context, tx, [delivery], hadLink ? 'resend' : 'delivery');
     await beginMailings(tx, [delivery], { cause: 'resend', at, requestId });
   });
+}

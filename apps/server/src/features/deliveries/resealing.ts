@@ -2,7 +2,7 @@
 // package key stay, so it shows what it always did. Only its link secret and envelope are new.
 import { type DeliverySealing, Refusal } from '@sealpost/contract';
 import { and, eq, ne } from 'drizzle-orm';
-import { groupBy } from 'es-toolkit';
+import { groupBy, partition } from 'es-toolkit';
 import { among, updateRows } from '../../platform/database/many-rows';
 import type { Context, Database, Transaction } from '../../platform/context';
 import { type AddressBook, requireCourierKey } from '../packages/checks';
@@ -35,38 +35,44 @@ export async function listSnapshots(db: Database, ownerId: string, deliveryId?: 
   return { snapshots: rows.map((row) => ({ ...row, deliveries: sharing[row.id] ?? [] })) };
 }
 
+/** What a new sealing must agree with. The courier is asked for its key before the owner's lock, as it can be slow. */
+interface SealedFor {
+  book: AddressBook;
+  courierKeyId: string | null;
+}
+
 /** Stores a new sealing for each of these deliveries. It must be made out to its person's present address. */
 export async function resealDeliveries(
-  context: Context,
   tx: Transaction,
   rows: Pick<StoredDelivery, 'id' | 'recipientId'>[],
   sealings: Map<string, DeliverySealing>,
-  book: AddressBook,
+  { book, courierKeyId }: SealedFor,
+  resealedAt: Date,
 ): Promise<void> {
   if (rows.length === 0) return;
-  const courierKeyId = await context.courier.keyId();
   const resealed = rows.map(({ id, recipientId }) => {
     const sealing = sealings.get(id);
     if (!sealing || sealing.address !== book.get(recipientId ?? '')?.email)
       throw new Refusal('stale', { deliveryId: id });
     requireCourierKey(sealing, courierKeyId);
-    return { ...sealing, id };
+    return { ...sealing, id, resealedAt };
   });
   const wraps = ['courierKeyId', 'keyCards', 'wrappedPackageKey', 'encName', 'envelope', 'change'] as const;
   await updateRows(tx, deliveryWraps, wraps, resealed);
-  await updateRows(tx, deliveries, ['address'], resealed);
+  await updateRows(tx, deliveries, ['address', 'resealedAt'], resealed);
 }
 
 /**
  * Ends the links sent to these people's old addresses. What had not arrived there goes to the new ones, unless
- * the person has since been taken out of its package.
+ * the person has since been taken out of its package. What is unsent at an address that stays is tried again if it
+ * was sealed anew, as it is for a new deputy.
  */
 export async function followAddresses(
   context: Context,
   tx: Transaction,
   personIds: string[],
   sealings: Map<string, DeliverySealing>,
-  book: AddressBook,
+  sealedFor: SealedFor,
 ): Promise<void> {
   const { id, packageId, recipientId, address, status } = deliveries;
   const open = await tx
@@ -77,12 +83,20 @@ export async function followAddresses(
       and(eq(packageRecipients.packageId, packageId), eq(packageRecipients.recipientId, recipientId)),
     )
     .where(and(among(recipientId, personIds), isSend, ne(status, 'revoked')));
-  const astray = open.filter((row) => row.address !== book.get(row.recipientId ?? '')?.email);
-  if (astray.length === 0) return;
+  const [staying, astray] = partition(
+    open,
+    (row) => row.address === sealedFor.book.get(row.recipientId ?? '')?.email,
+  );
   const at = context.clock.now();
-  await revokeDeliveries(tx, among(id, astray), { reason: 'address_changed', at });
-  const following = astray.filter((row) => isUnsent(row) && row.stillIn !== null);
-  await resealDeliveries(context, tx, following, sealings, book);
-  await mailAgain(context, tx, following, 'delivery');
-  await beginMailings(tx, following, { cause: 'new_address', at });
+  if (astray.length > 0) await revokeDeliveries(tx, among(id, astray), { reason: 'address_changed', at });
+  for (const [cause, rows] of [
+    ['new_address', astray],
+    ['resend', staying.filter((row) => sealings.has(row.id))],
+  ] as const) {
+    const following = rows.filter((row) => isUnsent(row) && row.stillIn !== null);
+    if (following.length === 0) continue;
+    await resealDeliveries(tx, following, sealings, sealedFor, at);
+    await mailAgain(context, tx, following, 'delivery');
+    await beginMailings(tx, following, { cause, at });
+  }
 }

@@ -1,6 +1,6 @@
 import type { DeliveryStatus, FailReason } from '@sealpost/contract';
 import type { ProvedChange } from '@sealpost/contract/deputies';
-import { inArray, isNotNull, sql } from 'drizzle-orm';
+import { gte, inArray, isNotNull, or, sql } from 'drizzle-orm';
 import {
   boolean,
   index,
@@ -73,6 +73,8 @@ export const deliveries = pgTable(
     /** Failed tries in this round. */
     failures: integer('failures').notNull().default(0),
     createdAt: instant('created_at').notNull(),
+    /** When the owner last gave it a new envelope. */
+    resealedAt: instant('resealed_at'),
     sentAt: instant('sent_at'),
     /** The first time in this round. */
     codeEnteredAt: instant('code_entered_at'),
@@ -102,6 +104,10 @@ export type StoredDelivery = typeof deliveries.$inferSelect;
 
 /** True of a delivery that is not a preview. */
 export const isSend = isNotNull(deliveries.occurrence);
+
+/** True of a delivery whose envelope is no older than this, and so has the key of a deputy who was named then. */
+export const isSealedSince = (moment: Date) =>
+  or(gte(deliveries.createdAt, moment), gte(deliveries.resealedAt, moment));
 
 /** True of a delivery that no mail server has taken. */
 export const awaitsSending = inArray(deliveries.status, ['pending', 'failed']);

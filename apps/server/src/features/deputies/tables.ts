@@ -45,7 +45,7 @@ export const wards = pgTable(
     epoch: serial('epoch'),
     /** The highest that a change for this person has had, from either deputy. */
     counter: serial('counter').default(0),
-    /** The envelopes of earlier deliveries lack this deputy's key, so those stay with the owner. */
+    /** The envelopes of earlier deliveries lack this deputy's key, until the owner seals them again. */
     namedAt: instant('named_at').notNull(),
     /** The due time of the last delivery that the deputy was told to expect. */
     toldUntil: instant('told_until').notNull(),

@@ -65,9 +65,9 @@ export async function requireNoDeputy(tx: Transaction, personId: string, message
   if (theirs.length > 0) throw new Refusal('in_use', { personIds: theirs.map(({ id }) => id) }, message);
 }
 
-async function checkedEnvelope(context: Context, deputy: Person, sealing: DeputyEnvelope | undefined) {
+function checkedEnvelope(deputy: Person, sealing: DeputyEnvelope | undefined, courierKeyId: string | null) {
   if (!sealing || sealing.address !== deputy.email) throw new Refusal('stale');
-  requireCourierKey(sealing, await context.courier.keyId());
+  requireCourierKey(sealing, courierKeyId);
   return sealing;
 }
 
@@ -77,6 +77,7 @@ async function followOwnAddress(
   tx: Transaction,
   person: Person,
   edit: DeputyEdit | undefined,
+  courierKeyId: string | null,
 ) {
   const { id: personId, ownerId, email } = person;
   if (email === null) return requireNoDeputy(tx, personId, 'A deputy needs an email address of their own.');
@@ -88,7 +89,7 @@ async function followOwnAddress(
     const sealing = edit?.ownEnvelopes.find((one) => one.id === id)?.sealing;
     await tx
       .update(deputies)
-      .set(await checkedEnvelope(context, person, sealing))
+      .set(checkedEnvelope(person, sealing, courierKeyId))
       .where(eq(deputies.id, id));
     await endChanges(context, tx, ownerId, eq(addressChanges.subjectId, id));
     await mailDeputies(context, tx, [{ ownerId, address: email }], { kind: 'named' });
@@ -100,6 +101,7 @@ async function nameDeputies(
   tx: Transaction,
   ward: Person,
   { epoch, deputies: named }: DeputyEdit,
+  courierKeyId: string | null,
 ) {
   const { id: personId, ownerId } = ward;
   const all = await arrangementsOf(tx, ownerId);
@@ -121,7 +123,7 @@ async function nameDeputies(
     let deputy = all.deputies.find((one) => one.id === id);
     if (!deputy) {
       const fresh = {
-        ...(await checkedEnvelope(context, person, sealing)),
+        ...checkedEnvelope(person, sealing, courierKeyId),
         id,
         ownerId,
         personId: person.id,
@@ -147,14 +149,15 @@ export async function saveDeputies(
   tx: Transaction,
   { before, after }: { before: Person; after: Person },
   edit: DeputyEdit | undefined,
+  courierKeyId: string | null,
 ): Promise<void> {
   const { id, ownerId } = after;
   const hasMoved = before.email !== after.email || before.careOfId !== after.careOfId;
   const outdated = hasMoved ? undefined : lt(addressChanges.epoch, edit?.epoch ?? 0);
   const ended = await endChanges(context, tx, ownerId, and(eq(addressChanges.subjectId, id), outdated));
   if (!ended.every((change) => edit?.seenChangeIds.includes(change.id))) throw new Refusal('stale');
-  if (before.email !== after.email) await followOwnAddress(context, tx, after, edit);
-  if (edit) await nameDeputies(context, tx, after, edit);
+  if (before.email !== after.email) await followOwnAddress(context, tx, after, edit, courierKeyId);
+  if (edit) await nameDeputies(context, tx, after, edit, courierKeyId);
   await followDeputies(context, tx, ownerId);
 }
 
@@ -178,15 +181,17 @@ export const removeWard = (context: Context, ownerId: string, which: SQL | undef
     await followDeputies(context, tx, ownerId);
   });
 
-export const resealDeputy = (
+export async function resealDeputy(
   context: Context,
   ownerId: string,
   id: string,
   sealing: Pick<DeputyEnvelope, 'courierKeyId' | 'envelope'>,
-) =>
-  withOwner(context, ownerId, async (tx) => {
+) {
+  const courierKeyId = await context.courier.keyId();
+  await withOwner(context, ownerId, async (tx) => {
     const theirs = and(eq(deputies.ownerId, ownerId), eq(deputies.id, id));
     if ((await tx.$count(deputies, theirs)) === 0) throw new Refusal('not_found');
-    requireCourierKey(sealing, await context.courier.keyId());
+    requireCourierKey(sealing, courierKeyId);
     await tx.update(deputies).set(sealing).where(theirs);
   });
+}

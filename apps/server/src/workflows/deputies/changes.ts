@@ -1,7 +1,7 @@
 // A deputy's change of address, from the asking to the day on which deliveries follow it.
 import { Refusal } from '@sealpost/contract';
 import { CHANGE_WAIT_DAYS, type ProvedChange, serialAfter } from '@sealpost/contract/deputies';
-import { and, eq, gte, lte, min, ne } from 'drizzle-orm';
+import { and, eq, lte, min, ne } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { toEachMailbox } from '../../features/accounts/mailboxes';
@@ -10,7 +10,7 @@ import { lockOwner, withOwner } from '../../features/accounts/owner-lock';
 import { beginMailings } from '../../features/deliveries/history';
 import { isUnsent } from '../../features/deliveries/link-mail';
 import { mailAgain } from '../../features/deliveries/reissue';
-import { deliveries, deliveryWraps, isSend } from '../../features/deliveries/tables';
+import { deliveries, deliveryWraps, isSealedSince, isSend } from '../../features/deliveries/tables';
 import { changeMail, handedOverMail } from '../../features/deputies/notices';
 import { type Arrangements, arrangementsOf, provedPart } from '../../features/deputies/rows';
 import { addressChanges, deputies, type StoredChange, wards } from '../../features/deputies/tables';
@@ -114,7 +114,7 @@ async function moveDeliveries(context: Context, tx: Transaction, change: StoredC
         eq(deliveries.recipientId, ward.personId),
         isSend,
         ne(deliveries.status, 'revoked'),
-        gte(deliveries.createdAt, ward.namedAt),
+        isSealedSince(ward.namedAt),
       ),
     )
     .returning();

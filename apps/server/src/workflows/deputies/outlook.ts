@@ -1,9 +1,9 @@
 // What a deputy may know of their wards' deliveries. The page and the mail both go by this.
 import { changePackage, LIVE_STATES } from '@sealpost/contract';
 import type { WardView } from '@sealpost/contract/deputies';
-import { and, eq, gte, inArray, isNull } from 'drizzle-orm';
+import { and, eq, inArray, isNull } from 'drizzle-orm';
 import { minBy } from 'es-toolkit';
-import { deliveries, isSend, type StoredDelivery } from '../../features/deliveries/tables';
+import { deliveries, isSealedSince, isSend, type StoredDelivery } from '../../features/deliveries/tables';
 import type { Arrangements } from '../../features/deputies/rows';
 import type { StoredWard } from '../../features/deputies/tables';
 import { type WholePackage, withContents } from '../../features/packages/contents';
@@ -102,7 +102,7 @@ export async function outlookAt(
           eq(deliveries.recipientId, person.id),
           isSend,
           isNull(deliveries.openedAt),
-          gte(deliveries.createdAt, ward.namedAt),
+          isSealedSince(ward.namedAt),
         ),
       )
       .orderBy(deliveries.createdAt, deliveries.id);

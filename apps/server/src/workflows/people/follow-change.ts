@@ -64,6 +64,7 @@ export async function followPersonChange(
   { ownerId, id: personId }: { ownerId: string; id: string },
   oldBook: AddressBook,
   edit: PersonEdit,
+  courierKeyId: string | null,
 ): Promise<string[]> {
   const now = context.clock.now();
   const book = await addressBookOf(tx, ownerId);
@@ -80,7 +81,6 @@ export async function followPersonChange(
       const readdressed = new Map(
         [...book].map(([id, one]) => [id, { ...one, birthDate: oldDates[id] ?? null }]),
       );
-      const courierKeyId = await context.courier.keyId();
       const circumstances = { tx, book: readdressed, courierKeyId, now };
       await applyReseals(
         circumstances,
@@ -112,7 +112,7 @@ export async function followPersonChange(
     tx,
     household.filter((id) => !moved.has(id)),
     sealings,
-    book,
+    { book, courierKeyId },
   );
 
   const naming = (await storedPackages(tx, ownerId)).filter(

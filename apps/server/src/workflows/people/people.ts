@@ -44,8 +44,9 @@ function requirePastBirth({ birthDate }: PersonFields, now: Date): void {
   }
 }
 
-export const savePerson = (context: Context, ownerId: string, id: string, edit: PersonEdit) =>
-  withOwner(context, ownerId, async (tx, owner) => {
+export async function savePerson(context: Context, ownerId: string, id: string, edit: PersonEdit) {
+  const courierKeyId = await context.courier.keyId();
+  return withOwner(context, ownerId, async (tx, owner) => {
     const { revision, fields } = edit;
     const now = context.clock.now();
     const everyone = await storedPeople(tx, ownerId);
@@ -67,8 +68,8 @@ export const savePerson = (context: Context, ownerId: string, id: string, edit: 
     if (before) {
       const oldBook = await addressBookOf(tx, ownerId);
       await tx.update(people).set(after).where(eq(people.id, id));
-      await saveDeputies(context, tx, { before, after }, edit.deputies);
-      changedIds = await followPersonChange(context, tx, after, oldBook, edit);
+      await saveDeputies(context, tx, { before, after }, edit.deputies, courierKeyId);
+      changedIds = await followPersonChange(context, tx, after, oldBook, edit, courierKeyId);
     } else {
       await requireRoom(tx, owner, { people: 1 });
       const created = await tx
@@ -83,6 +84,7 @@ export const savePerson = (context: Context, ownerId: string, id: string, edit: 
     if (!person) throw new Error('The person was not stored.');
     return { person, packages: changedIds.length > 0 ? await packageRows(tx, ownerId, changedIds) : [] };
   });
+}
 
 export const deletePerson = (context: Context, ownerId: string, id: string) =>
   withOwner(context, ownerId, async (tx) => {
