@@ -4,6 +4,7 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { create } from 'zustand';
 import { radius, size, space } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme';
+import { useCrowded } from '@/hooks/useCrowded';
 import { toast, usePrompts, type ToastMessage } from '@/store/prompts';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -17,13 +18,19 @@ const icons = {
 
 function ToastCard({ kind, text, action }: ToastMessage) {
   const { colours } = useTheme();
+  // Between an icon and a button, large text would be left a column one word wide.
+  const isCrowded = useCrowded();
   return (
     <View
       role={kind === 'error' ? 'alert' : 'status'}
-      style={[styles.card, { backgroundColor: colours.surface, borderColor: colours.outline }]}
+      style={[
+        styles.card,
+        isCrowded && styles.stacked,
+        { backgroundColor: colours.surface, borderColor: colours.outline },
+      ]}
     >
-      <Icon {...icons[kind]} size={22} />
-      <Text variant="label" style={styles.text}>
+      {!isCrowded && <Icon {...icons[kind]} size={22} />}
+      <Text variant="label" style={isCrowded ? [styles.wideText, !action && styles.lastText] : styles.text}>
         {text}
       </Text>
       {action && (
@@ -94,4 +101,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   text: { flex: 1, paddingVertical: space.md },
+  stacked: { flexDirection: 'column', alignItems: 'flex-end', justifyContent: 'center', gap: 0 },
+  wideText: { alignSelf: 'stretch', paddingTop: space.sm },
+  lastText: { paddingBottom: space.sm },
 });
