@@ -1,19 +1,22 @@
-import { outcomeOf, risksOf } from '@sealpost/client';
+import { outcomeOf, risksOf, savePerson } from '@sealpost/client';
 import { visitHoldLink, actAsConfirmer } from '@sealpost/client/roles';
 import { allOf, anyOf, conditionsOfKind, updateCondition } from '@sealpost/conditions';
 import { packageConfirmers } from '@sealpost/server/features/packages/confirmer-tables';
 import { packages } from '@sealpost/server/features/packages/tables';
 import { expect, test } from '../support/api-test';
+import { separateCourier } from '../support/deputies';
 import { admitConfirmer, admitTrusted, confirmEventAs, leaveForEvent } from '../support/events';
 import { addressOf, arrivals, lettersAt, on, refusal } from '../support/sending';
 import { confirmAs } from '../support/verifiers';
 import { DAY } from '../support/world';
 
-test('a confirmer reads the name that the server cannot, and the letter follows the hold and the delay', async ({
+test('through a separate courier, a confirmer reads the name that the server cannot, and the letter follows the hold and the delay', async ({
   world,
   owner,
   family: { ana, maya },
+  onTestFinished,
 }) => {
+  onTestFinished(await separateCourier(world));
   const planned = await leaveForEvent(owner, {
     name: 'Maya’s wedding',
     recipient: maya,
@@ -94,7 +97,7 @@ test('a new name or a new address ends a hold, as the app foresees, and another 
   owner,
   family: { ana, maya },
 }) => {
-  const { packages: actions, people } = owner.vault;
+  const { packages: actions } = owner.vault;
   const planned = await leaveForEvent(owner, { recipient: maya, confirmers: [ana] });
   await confirmEventAs(world, ana);
   const held = await owner.latest(planned);
@@ -116,7 +119,11 @@ test('a new name or a new address ends a hold, as the app foresees, and another 
 
   await owner.vault.refresh();
   const moved = { ...ana, email: 'ana.new@example.com' };
-  await people.update(owner.vault.contents.peopleById.get(ana.id) ?? ana, { email: moved.email });
+  const seen = owner.vault.contents.peopleById.get(ana.id) ?? ana;
+  const asked: string[] = [];
+  const confirm = async ({ message }: { message: string }) => asked.push(message) > 0;
+  await savePerson({ vault: owner.vault, confirm }, seen, { ...seen, email: moved.email }, undefined);
+  expect(asked).toEqual([expect.stringContaining('they would have to say it again')]);
   await expect(admitConfirmer(world, ana)).rejects.toMatchObject(refusal('link_invalid'));
   expect(await (await admitConfirmer(world, moved)).events()).toMatchObject([
     { name: 'A first child', stage: 'awaited' },

@@ -15,7 +15,7 @@ import { eventRoutes } from './events';
 export * from './accounts';
 export * from './death-standing';
 export * from './deliveries';
-export { confirmersOf } from './event-progress';
+export { confirmersOf, keptThroughMove } from './event-progress';
 export * from './fields';
 export * from './items';
 export { planNames } from './plan-names';

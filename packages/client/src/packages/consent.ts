@@ -2,7 +2,7 @@
 import type { Reader } from '@sealpost/conditions';
 import { isLive, isRefusal } from '@sealpost/contract';
 import type { OpenVault } from '../open-vault';
-import type { Package } from '../vault/contents';
+import type { Contents, Package } from '../vault/contents';
 import type { PackageDraft } from './actions';
 import { outcomeOf } from './outlook';
 import { splitByRecipient } from './planning/handover';
@@ -40,8 +40,8 @@ async function withConsent<Moved>(
 }
 
 /** A report of the owner's death stands on this package. */
-export const isReported = ({ contents }: OpenVault, { id }: Package) =>
-  contents.verifications.some(({ packageId, cancellable }) => packageId === id && cancellable);
+export const isReported = ({ verifications }: Pick<Contents, 'verifications'>, { id }: Pick<Package, 'id'>) =>
+  verifications.some(({ packageId, cancellable }) => packageId === id && cancellable);
 
 /** Says what an edit would bring about, and has `save` make it if the owner agrees. */
 async function withAgreement<Saved>(
@@ -59,7 +59,7 @@ async function withAgreement<Saved>(
       return;
   }
   const outcome = outcomeOf(seen, { kind: 'edit', schedule: edited }, peopleById, vault.now());
-  const question = beforeSaving(edited, outcome, isReported(vault, seen), vault.contents);
+  const question = beforeSaving(edited, outcome, isReported(vault.contents, seen), vault.contents);
   if (question && !(await owner.confirm(question))) return;
   const isAgreed = Boolean(outcome.sentItemIds?.length);
   return withConsent(owner, beforeSendingAtOnce('edit', [edited], peopleById), (sendAtOnce) =>
@@ -124,7 +124,7 @@ export async function activatePackages(
 }
 
 export const pausePackage = async (owner: Asking, seen: Package) =>
-  (await owner.confirm(beforePausing(seen, isReported(owner.vault, seen))))
+  (await owner.confirm(beforePausing(seen, isReported(owner.vault.contents, seen))))
     ? owner.vault.packages.pause(seen)
     : undefined;
 

@@ -1,6 +1,6 @@
 // Saving and deleting a person, each with the questions that come first.
 import { formatList, formatZone } from '@sealpost/conditions';
-import { isRefusal, verifiersOf } from '@sealpost/contract';
+import { isRefusal, keptThroughMove, verifiersOf } from '@sealpost/contract';
 import type { OpenVault } from '../open-vault';
 import type { SaveOptions } from '../packages/actions';
 import { isReported, type Asking } from '../packages/consent';
@@ -46,15 +46,20 @@ function agreesToNewAddress(owner: Asking, seen: Person, draft: PersonDraft) {
   const after = mailAddressOf({ ...seen, ...draft }, contents.peopleById);
   const mailed = packagesMailedTo(seen.id, contents);
   const reported = packagesNeeding(seen.id, contents).filter(
-    (one) => isReported(vault, one) && verifiersOf(one).includes(seen.id),
+    (one) => isReported(vault.contents, one) && verifiersOf(one).includes(seen.id),
   );
-  if (before === after || mailed.length + reported.length === 0) return true;
+  const held = packagesNeeding(seen.id, contents).filter(
+    ({ events }) => keptThroughMove(events, [seen.id]).length < events.length,
+  );
+  if (before === after || mailed.length + reported.length + held.length === 0) return true;
   return owner.confirm({
     title: `Send to ${after} from now on?`,
     message: [
       mailed.length > 0 &&
         `This holds for ${quoted(mailed)}. Links already sent to ${before} stop working; you can resend them from Activity.`,
       reported.length > 0 && `It cancels the report of your death for ${quoted(reported)}.`,
+      held.length > 0 &&
+        `${seen.name} has said from the old address that the day has come for ${quoted(held)}. That no longer counts, and they would have to say it again.`,
     ]
       .filter(Boolean)
       .join(' '),
@@ -80,7 +85,7 @@ async function conditionsOnNewClock(owner: Asking, seen: Person, timeZone: strin
   const { vault } = owner;
   const following = packagesFollowing(seen, timeZone, vault.contents, vault.now());
   if (following.length === 0) return undefined;
-  const reported = following.filter((one) => isReported(vault, one.seen)).map((one) => one.seen);
+  const reported = following.filter((one) => isReported(vault.contents, one.seen)).map((one) => one.seen);
   const [before, after] = [formatZone(seen.timeZone), formatZone(timeZone)];
   const agreed = await owner.confirm({
     title: `Send on ${after} too?`,

@@ -1,4 +1,4 @@
-import type { Package } from '@sealpost/client';
+import { isReported, type Package } from '@sealpost/client';
 import { StateChip } from '@/components/kit';
 import { useContents } from '@/hooks/useContents';
 import { STATE_LOOK } from './look';
@@ -9,12 +9,10 @@ import { unsentWords } from './unsent';
  * "Delivered" while some of its mail has not gone.
  */
 export function PackageChip({ planned }: { planned: Package }) {
-  const { id, state } = planned;
-  const isReported = useContents(({ verifications }) =>
-    verifications.some(({ packageId, cancellable }) => packageId === id && cancellable),
-  );
+  const { state } = planned;
+  const hasReport = useContents((contents) => isReported(contents, planned));
   const { label, tone } = (state === 'delivered' && unsentWords(planned)) || STATE_LOOK[state];
-  return isReported && state === 'active' ? (
+  return hasReport && state === 'active' ? (
     <StateChip label="Death reported" tone="error" />
   ) : (
     <StateChip label={label} tone={tone} />

@@ -5,20 +5,20 @@ import { PersonChoices, type PersonChoicesProps } from './PersonChoices';
 import { PersonSheet } from './PersonSheet';
 
 interface PersonPickerProps extends Omit<PersonChoicesProps, 'people'> {
-  /** Offers whoever has an address of their own, those marked as verifiers first. */
-  verifiersOnly?: boolean;
+  /** Offers only those with an address of their own, and for a verifier those marked as one first. */
+  role?: 'verifier' | 'confirmer';
   /** For a package that waits for an age. */
   needsBirthDate?: boolean;
 }
 
 /** Chooses among the owner's people, and adds a new one in place. */
-export function PersonPicker({ verifiersOnly, needsBirthDate, ...choices }: PersonPickerProps) {
+export function PersonPicker({ role, needsBirthDate, ...choices }: PersonPickerProps) {
   const everyone = useContents((contents) => contents.people);
   const adding = useAddingPerson();
-  const people = verifiersOnly
+  const people = role
     ? everyone
-        .filter(({ email }) => email !== null)
-        .sort((a, b) => Number(b.isVerifier) - Number(a.isVerifier))
+        .filter(({ id, email }) => email !== null || choices.selectedIds.includes(id))
+        .sort((a, b) => (role === 'verifier' ? Number(b.isVerifier) - Number(a.isVerifier) : 0))
     : everyone;
 
   return (
@@ -27,13 +27,13 @@ export function PersonPicker({ verifiersOnly, needsBirthDate, ...choices }: Pers
         variant="secondary"
         compact
         icon="person-add-outline"
-        label={verifiersOnly ? 'Add a verifier' : 'Add a person'}
+        label={role === 'verifier' ? 'Add a verifier' : 'Add a person'}
         onPress={adding.open}
       />
       <PersonChoices people={people} {...choices} />
       <PersonSheet
         visible={adding.visible}
-        role={verifiersOnly ? 'verifier' : undefined}
+        role={role}
         needsBirthDate={needsBirthDate}
         onClose={adding.close}
         onSaved={({ id }) => choices.onChange(choices.single ? [id] : [...choices.selectedIds, id])}

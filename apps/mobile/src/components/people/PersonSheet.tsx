@@ -26,13 +26,18 @@ import { movedLine } from '@/services/personWords';
 import { asking } from '@/store/prompts';
 import { MailFields } from './MailFields';
 
-const NEW_TITLES = { person: 'Add a person', verifier: 'Add a verifier', adult: 'Add an adult' };
+const NEW_TITLES = {
+  person: 'Add a person',
+  verifier: 'Add a verifier',
+  confirmer: 'Add a person',
+  adult: 'Add an adult',
+};
 
 interface PersonSheetProps {
   /** Left out, the sheet adds someone new. */
   person?: Person;
-  /** What a new person is wanted as. Both of these need an address of their own. */
-  role?: 'verifier' | 'adult';
+  /** What a new person is wanted as. Each of these needs an address of their own. */
+  role?: 'verifier' | 'confirmer' | 'adult';
   needsBirthDate?: boolean;
   onClose: () => void;
   onSaved?: (person: Person) => void;

@@ -25,7 +25,12 @@ export function DeathEditor({ params, onChange, errorOf }: EditorProps<'death'>)
         hint="These are your verifiers. When you activate, each gets a link to keep. It shows them nothing of what is inside."
         error={errorOf('no-verifiers', 'shared-address', 'unknown-person')}
       >
-        <PersonPicker verifiersOnly label="Who can confirm it" selectedIds={verifierIds} onChange={choose} />
+        <PersonPicker
+          role="verifier"
+          label="Who can confirm it"
+          selectedIds={verifierIds}
+          onChange={choose}
+        />
       </FieldFrame>
       {verifierIds.length > 0 && (
         <Stepper

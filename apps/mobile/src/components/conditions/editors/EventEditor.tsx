@@ -1,14 +1,11 @@
 import { CONDITION_LIMITS } from '@sealpost/conditions';
 import { Field, FieldFrame, Stepper } from '@/components/kit';
-import { PersonChoices } from '@/components/people/PersonChoices';
-import { useContents } from '@/hooks/useContents';
+import { PersonPicker } from '@/components/people/PersonPicker';
 import { DelayFields } from './DelayFields';
 import type { EditorProps } from './editor';
 
 export function EventEditor({ params, onChange, errorOf }: EditorProps<'event'>) {
   const { name = '', confirmerIds, holdDays = CONDITION_LIMITS.holdDays.usual } = params;
-  const everyone = useContents(({ people }) => people);
-  const people = everyone.filter(({ id, email }) => email !== null || confirmerIds.includes(id));
   return (
     <>
       <Field
@@ -22,15 +19,11 @@ export function EventEditor({ params, onChange, errorOf }: EditorProps<'event'>)
       />
       <FieldFrame
         label="Who can say that it has"
-        hint={
-          people.length > 0
-            ? 'Any one of them is enough. When you activate, each gets a link to keep.'
-            : 'They need an address of their own. Add someone under People first.'
-        }
+        hint="Any one of them is enough. When you activate, each gets a link to keep."
         error={errorOf('no-confirmers', 'unknown-person')}
       >
-        <PersonChoices
-          people={people}
+        <PersonPicker
+          role="confirmer"
           label="Who can say that it has"
           selectedIds={confirmerIds}
           onChange={(ids) => onChange({ ...params, confirmerIds: ids.slice(0, CONDITION_LIMITS.confirmers) })}
