@@ -20,6 +20,7 @@ export {
   type VaultSecret,
 } from './accounts/entry';
 export * from './items';
+export * from './moving';
 export { createVault, type UnstoredVault } from './accounts/new-vault';
 export { SameSecret } from './accounts/secrets-apart';
 export type { OpenVault } from './open-vault';

@@ -4,6 +4,7 @@ import { accountActions } from './accounts/actions';
 import { deliveryActions } from './deliveries/actions';
 import { itemActions } from './items/actions';
 import { thumbnailActions } from './items/thumbnails';
+import { movingActions } from './moving/actions';
 import { packageActions } from './packages/actions';
 import { peopleActions } from './people/actions';
 import { rollbackActions } from './vault/rollback/actions';
@@ -32,6 +33,7 @@ export function openVault(session: VaultSession) {
     account: accountActions(session),
     items: itemActions(session),
     thumbnails: thumbnailActions(session),
+    moving: movingActions(session),
     people: peopleActions(session),
     deputies: deputyActions(session),
     packages: packageActions(session),

@@ -7,7 +7,7 @@ interface Staged {
   sizeBytes: number;
 }
 
-async function* intoParts(sealed: AsyncIterable<Bytes>) {
+export async function* intoParts(sealed: AsyncIterable<Bytes>) {
   let part = { chunks: [] as Bytes[], start: 0, end: 0 };
   for await (const chunk of sealed) {
     if (part.end - part.start >= UPLOAD_CHUNK_BYTES) {

@@ -11,7 +11,7 @@ import type * as z from 'zod';
 import type { VaultSession } from '../vault/session';
 
 export const carriedStateSchema = sealedVaultSchema
-  .pick({ people: true, packages: true, verifications: true })
+  .pick({ items: true, people: true, packages: true, verifications: true })
   .extend({ ...historySchema.shape, checkIns: userSchema.shape.checkIns });
 
 export type CarriedState = z.infer<typeof carriedStateSchema>;
@@ -33,6 +33,6 @@ async function newestHistory({ call }: VaultSession): Promise<History> {
 export async function stateToCarry(session: VaultSession): Promise<CarriedState> {
   const history = await newestHistory(session);
   await session.refresh();
-  const { user, people, packages, verifications } = session.sealedVault;
-  return { checkIns: user.checkIns, people, packages, verifications, ...history };
+  const { user, items, people, packages, verifications } = session.sealedVault;
+  return { checkIns: user.checkIns, items, people, packages, verifications, ...history };
 }
