@@ -50,7 +50,7 @@ const serverOrder = {
   platform: [
     ...['time.ts', 'tokens.ts', 'log.ts', 'disk.ts', 'operator-error.ts', 'folder-lock.ts'],
     ...['setting-kinds.ts', 'settings.ts'],
-    ...['database', 'clock', 'blobs', 'mail', 'mailbox', 'context.ts', 'feature.ts'],
+    ...['database', 'clock', 'blobs', 'off-site', 'mail', 'mailbox', 'context.ts', 'feature.ts'],
     ...['operations', 'jobs', 'outbox', 'journal', 'http'],
   ],
   features: [
@@ -77,7 +77,7 @@ const serverOrder = {
       'operations',
       'accounts',
     ],
-    ...['moving', 'features.ts', 'backups'],
+    ...['moving', 'features.ts', 'backups', 'hosting'],
   ],
 };
 const floorsBelow = {

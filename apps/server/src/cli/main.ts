@@ -56,7 +56,7 @@ program
   .command('restore')
   .description('fill an empty vault, embedded or PostgreSQL, from a backup, and hold its deliveries')
   .argument('<folder>')
-  .action(async (folder) => (await import('./on-vault')).restoreVault(await settings(), resolve(folder)));
+  .action(async (folder) => (await import('./restore')).restoreFolder(await settings(), resolve(folder)));
 
 program
   .command('repair')

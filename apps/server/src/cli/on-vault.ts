@@ -2,8 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { latestVersion, migrateToLatest, versionOf } from '../platform/database/migrations';
 import { FolderInUse } from '../platform/folder-lock';
-import { readManifest } from '../workflows/backups/format';
-import { restore } from '../workflows/backups/restore';
+import { type Backup, restore } from '../workflows/backups/restore';
 import type { Context } from '../platform/context';
 import { vaultClock } from '../workflows/operations/clock';
 import { features } from '../workflows/features';
@@ -64,10 +63,10 @@ export async function onVault(settings: Settings, call: TaskCall): Promise<void>
   }
 }
 
-export async function restoreVault(settings: Settings, folder: string): Promise<void> {
-  await readManifest(folder);
+export async function restoreVault(settings: Settings, backup: Backup): Promise<void> {
   await withVault(settings, openDatabase, async (context, { database }) => {
-    const { entries, blobs } = await restore(context, database, folder, console.log);
+    await restore(context, database, backup, console.log);
+    const { entries, blobs } = backup.manifest;
     console.log(
       `Restored ${counted(entries, 'row')} and ${blobs ? counted(blobs.length, 'blob') : 'no blobs, which this backup leaves where they are'}.`,
     );

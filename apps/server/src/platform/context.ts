@@ -70,6 +70,16 @@ export type MailGate = (
   mails: UnaskedMail[],
 ) => Promise<Map<UnaskedMail, Bar>>;
 
+/** Something that fails the health check. */
+export interface Problem {
+  /** Stays the same while the problem lasts, so that the operator is told once. */
+  name: string;
+  /** In words that tell a stranger nothing about any account. */
+  what: string;
+  /** What the operator should do. */
+  advice: string;
+}
+
 /** All that a rule may touch. Tests, `npm start` and production differ only in what stands behind it. */
 export interface Context {
   /** Inside `db.transaction(tx => …)` use only `tx`: the embedded database has one connection and would wait forever. */
@@ -84,4 +94,6 @@ export interface Context {
   log: Log;
   /** The HMAC key for email codes. It is kept outside the database, so a stolen dump cannot be searched for a code. */
   codeKey: Uint8Array;
+  /** All that is wrong just now. Never rejects. */
+  problems(): Promise<Problem[]>;
 }

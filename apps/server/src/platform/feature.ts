@@ -1,5 +1,5 @@
 import type { Route } from '@sealpost/contract';
-import type { Context, Job } from './context';
+import type { Context, Job, Problem } from './context';
 
 export type { Blockable, Job } from './context';
 
@@ -17,12 +17,14 @@ export interface Duty {
 /** Tidying whose exact moment matters to nobody. It runs hourly, and one that throws fails `/health` until it next succeeds. */
 export interface Chore {
   name: string;
+  /** What the operator should do when it fails, if more than to read the log. */
+  advice?: string;
   /** A long one should end early once `stopping` is aborted. */
   run(context: Context, stopping: AbortSignal): Promise<void>;
 }
 
-/** Gives what is wrong, if anything, in words that tell a stranger nothing about any account. It must be quick. */
-export type HealthCheck = (context: Context) => Promise<string | false | null | undefined>;
+/** Gives what is wrong, if anything. It must be quick. */
+export type HealthCheck = (context: Context) => Promise<Problem[]>;
 
 /** Made by `serve`, which gives the call its type. */
 export interface ServedRoute {

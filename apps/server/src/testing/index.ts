@@ -5,7 +5,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { migrateToLatest } from '../platform/database/migrations';
-import { restore } from '../workflows/backups/restore';
+import { backupIn, restore } from '../workflows/backups/restore';
 import type { Context } from '../platform/context';
 import { courierWithKey } from '../courier/key-file';
 import { newCourierKeyFile } from '../courier/local-courier';
@@ -87,8 +87,8 @@ export async function startTestServer(options: TestServerOptions = {}) {
     codeKey: Buffer.from(keys.code, 'hex'),
   };
   if (restoreFrom) {
-    await withContext(parts, features, (context) =>
-      restore(context, database, restoreFrom, () => undefined),
+    await withContext(parts, features, async (context) =>
+      restore(context, database, await backupIn(restoreFrom), () => undefined),
     ).catch((error) => database.close().then(() => Promise.reject(error)));
   }
   await migrateToLatest(database);

@@ -5,7 +5,7 @@ import { forEachBlob } from '../../platform/blobs/for-each-blob';
 import type { Context, Database } from '../../platform/context';
 import { among, updateRows } from '../../platform/database/many-rows';
 import { hasCode } from '../../platform/disk';
-import type { HealthCheck } from '../../platform/feature';
+import { healthCheck } from '../../platform/operations/health';
 import { lockOwners } from '../accounts/owner-lock';
 import { damageMail } from './damage-mail';
 import { isUploaded, items, itemVersions } from './tables';
@@ -100,6 +100,10 @@ export async function unusableVersions(context: Context, versionIds: string[]): 
   return unusable;
 }
 
-export const damageProblem: HealthCheck = async ({ db }) =>
-  (await db.$count(itemVersions, awaitsRepair)) > 0 &&
-  'A blob is missing or damaged. “sealpost check” names it.';
+export const damageProblem = healthCheck(
+  'damage',
+  'It is put back within the hour if the off-site backup has it. If not, run “sealpost repair” with another backup, or “sealpost write-off”. The disk may be failing.',
+  async ({ db }) =>
+    (await db.$count(itemVersions, awaitsRepair)) > 0 &&
+    'A blob is missing or damaged. “sealpost check” names it.',
+);

@@ -5,6 +5,7 @@ import type { Context } from '../../platform/context';
 import type { Chore } from '../../platform/feature';
 import { DAY, later, MINUTE } from '../../platform/time';
 import { awaitsRepair, inspect, recordFindings, selectBlobs, type StoredBlob } from './integrity';
+import { repaired } from './repair';
 import { itemVersions } from './tables';
 
 const READ_EVERY_MS = 30 * DAY;
@@ -62,7 +63,8 @@ export const scrubBlobs: Chore = {
         if (isOver()) break;
         try {
           await pace(SEEK_BYTES);
-          found.push(await inspect(context, blob, (piece) => pace(piece.length)));
+          const read = await inspect(context, blob, (piece) => pace(piece.length));
+          found.push(read.damage ? await repaired(context, read) : read);
         } catch (error) {
           // One blob that cannot be read must not keep the rest from their turn.
           if (!stopping.aborted) failure ??= error;

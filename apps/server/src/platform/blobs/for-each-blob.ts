@@ -4,7 +4,8 @@ import pLimit from 'p-limit';
 export async function forEachBlob<Blob>(
   blobs: Blob[],
   handle: (blob: Blob) => Promise<unknown>,
+  atOnce = 8,
 ): Promise<void> {
-  const limit = pLimit(8);
+  const limit = pLimit(atOnce);
   await Promise.all(blobs.map((blob) => limit(handle, blob))).finally(limit.clearQueue);
 }

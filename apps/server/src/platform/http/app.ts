@@ -4,9 +4,8 @@ import { normalizeIP } from '@fastify/rate-limit';
 import { DEFAULT_BODY_BYTES, Refusal } from '@sealpost/contract';
 import Fastify, { type FastifyInstance } from 'fastify';
 import type { Context } from '../context';
-import type { Feature, HealthCheck } from '../feature';
+import type { Feature } from '../feature';
 import type { Log } from '../log';
-import { healthProblems } from '../operations/health';
 import type { Settings } from '../settings';
 import { limitBodies } from './body-places';
 import { acceptByteBodies } from './byte-body';
@@ -49,8 +48,6 @@ export async function createHttpServer(settings: Settings, log: Log): Promise<Fa
 interface Surroundings extends Admission {
   /** Told of every request that may have made some work due. */
   changed(): void;
-  /** Checks besides the features' own. */
-  health: HealthCheck[];
 }
 
 export async function createApp(context: Context, features: Feature[], server: Surroundings) {
@@ -64,13 +61,8 @@ export async function createApp(context: Context, features: Feature[], server: S
 
   for (const served of features.flatMap((feature) => feature.routes ?? []))
     mount(app, context, server, served);
-  const checks: HealthCheck[] = [
-    ...features.flatMap((feature) => feature.health ?? []),
-    ...server.health,
-    async () => (await server.hasRoom?.()) === false && 'The database’s disk is nearly full.',
-  ];
   app.get('/health', async (_request, reply) => {
-    const problems = await healthProblems(context, checks);
+    const problems = (await context.problems()).map(({ what }) => what);
     return reply.code(problems.length > 0 ? 503 : 200).send({ ok: problems.length === 0, problems });
   });
   app.register(publicPages);

@@ -31,20 +31,20 @@ export class Chores {
     await this.busy;
   }
 
-  async failing(): Promise<string[]> {
+  async failing(): Promise<Chore[]> {
     const facts = await this.#context.db
       .select()
       .from(serverFacts)
       .where(inArray(serverFacts.name, this.#chores.map(factOf)));
-    return this.#chores
-      .filter((chore) => this.#unrecorded.has(chore) || facts.some(({ name }) => name === factOf(chore)))
-      .map(({ name }) => name);
+    return this.#chores.filter(
+      (chore) => this.#unrecorded.has(chore) || facts.some(({ name }) => name === factOf(chore)),
+    );
   }
 
   async #runAll(): Promise<void> {
     const { db, clock } = this.#context;
     const { signal } = this.#stopping;
-    const failing = await this.failing().catch(() => this.#chores.map(({ name }) => name));
+    const failing = await this.failing().catch(() => this.#chores);
     for (const chore of this.#chores) {
       try {
         signal.throwIfAborted();
@@ -52,8 +52,7 @@ export class Chores {
         // One that was cut short has shown nothing either way.
         signal.throwIfAborted();
         this.#unrecorded.delete(chore);
-        if (failing.includes(chore.name))
-          await db.delete(serverFacts).where(eq(serverFacts.name, factOf(chore)));
+        if (failing.includes(chore)) await db.delete(serverFacts).where(eq(serverFacts.name, factOf(chore)));
       } catch (error) {
         if (signal.aborted) return;
         this.#failed(chore.name, error);

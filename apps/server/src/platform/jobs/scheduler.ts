@@ -1,7 +1,7 @@
 import type { PgBoss } from 'pg-boss';
 import type { Context } from '../context';
 import type { Duty, Feature, HealthCheck } from '../feature';
-import { overdueBefore } from '../operations/health';
+import { healthCheck, overdueBefore, SEE_THE_LOG } from '../operations/health';
 import { heldSince, unlessHeld } from '../operations/hold';
 import { HOUR } from '../time';
 import { Chores } from './chores';
@@ -90,23 +90,31 @@ export class Scheduler {
   }
 
   readonly health: HealthCheck[] = [
-    async (context) => {
-      const before = overdueBefore(context.clock);
-      const names = new Set<string>();
-      for (const { job, data, startAfter, retryCount } of await context.jobs.entries()) {
-        const isBlocked = data.blockedSince !== undefined && new Date(data.blockedSince) < before;
-        if (isBlocked || startAfter < before || retryCount >= STUCK_RETRIES) names.add(job.name);
-      }
-      for (const duty of this.#duties) {
-        const dueAt = await duty.nextDueAt(context);
-        if (dueAt && dueAt < before) names.add(duty.name);
-      }
-      return names.size > 0 && `Work is overdue: ${[...names].join(', ')}.`;
-    },
-    async () => {
-      const names = await this.chores.failing();
-      return names.length > 0 && `Upkeep failed at its last run: ${names.join(', ')}. The log says why.`;
-    },
+    healthCheck(
+      'overdue',
+      `Run “sealpost check”, and mend what fails. If all passes, restart Sealpost. ${SEE_THE_LOG}`,
+      async (context) => {
+        const before = overdueBefore(context.clock);
+        const names = new Set<string>();
+        for (const { job, data, startAfter, retryCount } of await context.jobs.entries()) {
+          const isBlocked = data.blockedSince !== undefined && new Date(data.blockedSince) < before;
+          if (isBlocked || startAfter < before || retryCount >= STUCK_RETRIES) names.add(job.name);
+        }
+        for (const duty of this.#duties) {
+          const dueAt = await duty.nextDueAt(context);
+          if (dueAt && dueAt < before) names.add(duty.name);
+        }
+        return names.size > 0 && `Work is overdue: ${[...names].join(', ')}.`;
+      },
+    ),
+    async () =>
+      (await this.chores.failing()).map(({ name, advice }) => ({
+        name: `upkeep:${name}`,
+        what: `Upkeep failed at its last run: ${name}. The log says why.`,
+        advice:
+          advice ??
+          `Run “sealpost check”, and see that the disk has room. It is tried again hourly. ${SEE_THE_LOG}`,
+      })),
   ];
 
   /**

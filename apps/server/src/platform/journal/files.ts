@@ -12,7 +12,7 @@ import type { JournalEntry } from './tables';
 
 export const ERASURE = 'account_erased';
 
-const entrySchema = z.object({
+export const entrySchema = z.object({
   sequence: z.int(),
   ownerId: z.uuid(),
   kind: z.string(),
@@ -26,8 +26,8 @@ const idPath = (settings: Settings) => join(journalFolder(settings), 'id');
 export const readJournalId = async (settings: Settings) =>
   (await unlessMissing(readFile(idPath(settings), 'utf8')))?.trim();
 
-export async function beginJournal(settings: Settings): Promise<void> {
-  if (!(await readJournalId(settings))) await createFileOnce(idPath(settings), `${randomUUID()}\n`);
+export async function beginJournal(settings: Settings, id: string = randomUUID()): Promise<void> {
+  if (!(await readJournalId(settings))) await createFileOnce(idPath(settings), `${id}\n`);
 }
 
 async function readEntries(path: string) {

@@ -10,6 +10,12 @@ type Fact =
   | 'public_url'
   | 'smtp_used'
   | 'journal_replay'
+  | 'off_site_backup'
+  | 'sheet'
+  | 'alerts'
+  | 'monthly_report'
+  | 'bounces_read'
+  | 'closes_on'
   | `code_key:${string}`;
 
 export async function readFact(db: Database, name: Fact): Promise<string | undefined> {

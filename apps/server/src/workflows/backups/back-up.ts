@@ -4,7 +4,7 @@ import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import { versionOf } from '../../platform/database/migrations';
 import { makeFolder, replaceFile, requireRoom, unlessMissing } from '../../platform/disk';
-import type { Context, Transaction } from '../../platform/context';
+import type { Context, Database, Transaction } from '../../platform/context';
 import { itemVersions } from '../../features/items/tables';
 import { readJournalId } from '../../platform/journal/files';
 import { journalPosition } from '../../platform/journal/journal';
@@ -13,7 +13,7 @@ import { OperatorError } from '../../platform/operator-error';
 import { BlobCopies } from './blob-copies';
 import { BACKUP_FORMAT, blobsIn, dumpPath, manifestPath, type Manifest } from './format';
 
-export async function tableNames(tx: Transaction): Promise<string[]> {
+export async function tableNames(tx: Database): Promise<string[]> {
   const { rows } = await tx.execute<{ name: string }>(
     sql`select tablename as name from pg_tables where schemaname = 'public' order by 1`,
   );
@@ -60,7 +60,7 @@ async function dumpDatabase(context: Context, tx: Transaction, folder: string, s
 }
 
 /** The database at one moment, and the blobs that it named then. */
-async function dumpVault(context: Context, folder: string, say: Say) {
+export async function dumpVault(context: Context, folder: string, say: Say) {
   const { db, clock, settings } = context;
   const createdAt = clock.now().toISOString();
   const journal = { id: await readJournalId(settings), position: await journalPosition(db) };

@@ -12,7 +12,7 @@ import { OperatorError } from '../../platform/operator-error';
 
 export const BACKUP_FORMAT = 1;
 
-const manifestSchema = z.object({
+export const manifestSchema = z.object({
   format: z.literal(BACKUP_FORMAT),
   createdAt: z.iso.datetime(),
   tablesVersion: z.int().min(1),

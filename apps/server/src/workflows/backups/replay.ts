@@ -23,7 +23,7 @@ const replayedSchema = z.object({
 /** Stored with the restored rows, so that a restore which is cut short has its replay finished before any release. */
 const stateSchema = z.union([replayedSchema, z.object({ id: z.string().optional(), position: z.int() })]);
 
-export const awaitReplay = (db: Database, { journal = { position: 0 } }: Manifest) =>
+export const awaitReplay = (db: Database, { journal = { position: 0 } }: Pick<Manifest, 'journal'>) =>
   writeFact(db, 'journal_replay', JSON.stringify(journal));
 
 const reviewMail = defineOwnerMail('paused-by-restore', async ({ db }, ownerId) => {
