@@ -5,11 +5,16 @@ import { migrateToLatest } from '../platform/database/migrations';
 /** Long enough to reach the next test. After it, an unused database no longer keeps its process alive. */
 const KEEP_MS = 5000;
 
-const emptyEveryTable = sql`do $$ begin execute (
-  select 'truncate ' || string_agg(format('%I.%I', schemaname, tablename), ', ') || ' restart identity'
-  from pg_tables
-  where schemaname in ('public', 'pgboss') and (schemaname, tablename) <> ('pgboss', 'version')
-); end $$`;
+/** Deleting the few rows is ten times as quick as `truncate`. As a replica, it sets off no trigger or foreign key. */
+const emptyEveryTable = sql`do $$ declare name regclass; begin
+  set local session_replication_role = replica;
+  for name in select oid from pg_class
+    where relnamespace::regnamespace::text in ('public', 'pgboss') and relkind = 'r'
+      and oid is distinct from to_regclass('pgboss.version') and pg_relation_size(oid) > 0
+  loop execute format('delete from %s', name); end loop;
+  perform setval(seqrelid, seqstart, false) from pg_sequence join pg_class on oid = seqrelid
+    where relnamespace = 'public'::regnamespace;
+end $$`;
 
 /** Differs once a table, column, constraint or trigger has been added, dropped or renamed. */
 async function shapeOf(db: Database): Promise<string | undefined> {

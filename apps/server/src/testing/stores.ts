@@ -24,7 +24,7 @@ const services = readSettings(
 const cache = new URL('../../../../node_modules/.cache/sealpost/', import.meta.url);
 
 /** Most of PGlite's start is initdb, so an empty cluster is made once an install and loaded after that. */
-async function emptyCluster(): Promise<Blob> {
+export async function emptyCluster(): Promise<Blob> {
   const path = new URL('empty-cluster.tar', cache);
   const kept = await unlessMissing(readFile(path));
   if (kept) return new Blob([kept]);

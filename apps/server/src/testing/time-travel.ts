@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { setImmediate } from 'node:timers/promises';
 import pLimit from 'p-limit';
 import type { Context } from '../platform/context';
@@ -45,17 +46,26 @@ export function timeTravel(
     throw new Error(`${work} failed`, { cause: err });
   }
 
+  /** When each job that has entries can next run. One statement, where `jobs.entries` takes one a job. */
+  async function waitingJobs(now: number) {
+    const { rows } = await context.db.execute<{ name: string; at: number | null }>(sql`
+      select name, case when bool_or(state = 'active') then null
+        else ceil(extract(epoch from min(start_after)) * 1000)::float8 end as at
+      from pgboss.job where state <= 'active' group by name`);
+    return scheduler.workers.flatMap(({ job }) =>
+      rows
+        .filter(({ name }) => name === job.name)
+        .map(({ at }) => ({ job, at: at === null ? now : at - clock.setBackMs })),
+    );
+  }
+
   /** Does all work that is due, and gives the next moment at which any is. */
   async function settle(): Promise<number> {
     for (;;) {
       const nudges = scheduler.nudges;
       await scheduler.runDuties();
       const now = clock.now().getTime();
-      const entries = (await context.jobs.entries()).map(({ job, state, startAfter }) => ({
-        job,
-        // The moment of a retry has microseconds, which a Date drops.
-        at: state === 'active' ? now : startAfter.getTime() + Number(state === 'retry'),
-      }));
+      const entries = await waitingJobs(now);
       let due = entries.filter(({ at }) => at <= now);
       if (due.length > 0 && (await heldSince(context.db))) due = due.filter(({ job }) => job.runsWhileHeld);
       for (const workers of scheduler.workers)
