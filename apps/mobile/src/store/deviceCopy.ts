@@ -3,8 +3,9 @@ import { AppState } from 'react-native';
 import * as z from 'zod';
 import { receiptStore } from '@/services/billing';
 import { deviceStore } from '@/services/deviceStore';
+import { holdPageOpen } from '@/services/items/holdPageOpen';
 import { vaultCache, vaultMemory } from '@/services/vaultCache';
-import { useDrafts } from './drafts';
+import { useDraftKeeping, useDrafts } from './drafts';
 import { toast } from './prompts';
 import { onForget, onLock, useSession } from './session';
 
@@ -38,6 +39,7 @@ export function keepDeviceCopy(vault: OpenVault, drafts: Record<string, unknown>
   const unsaved = new Set<string>();
   let timer: ReturnType<typeof setTimeout> | undefined;
   let warned = false;
+  let writing = 0;
 
   async function save() {
     clearTimeout(timer);
@@ -45,6 +47,7 @@ export function keepDeviceCopy(vault: OpenVault, drafts: Record<string, unknown>
     const current = useDrafts.getState();
     const changed = [...unsaved].map((name) => [name, current[name]] as const);
     unsaved.clear();
+    writing += changed.length;
     try {
       await Promise.all([
         draftStore(id).change(
@@ -56,11 +59,15 @@ export function keepDeviceCopy(vault: OpenVault, drafts: Record<string, unknown>
         useSession.getState().account && cache.save(vault.sealedVault),
         vault.rollback.saveMemory(),
       ]);
+      useDraftKeeping.setState({ failing: false });
     } catch {
+      useDraftKeeping.setState({ failing: true });
       changed.forEach(([name]) => unsaved.add(name));
       if (!warned)
         toast.error('This device is out of space, so drafts and the offline copy are not being kept.');
       warned = true;
+    } finally {
+      writing -= changed.length;
     }
   }
 
@@ -75,6 +82,11 @@ export function keepDeviceCopy(vault: OpenVault, drafts: Record<string, unknown>
       saveSoon();
     }),
     () => leaving.remove(),
+    // A page that closes may drop a write that it has only begun.
+    holdPageOpen(() => {
+      if (unsaved.size > 0) void save();
+      return writing > 0;
+    }),
     onLock(() => {
       stops.forEach((stop) => stop());
       const saving = save();

@@ -14,7 +14,7 @@ import {
 import { useVault } from '@/hooks/useVault';
 import { uploads } from '@/store/items/uploads';
 import { ItemContent } from './ItemContent';
-import { QueuedText } from './QueuedText';
+import { QueuedLetter } from './letters/QueuedLetter';
 
 const agreesToLose = (title: string, message: string, confirmLabel: string) =>
   confirm({ title, message: `${message} This can’t be undone.`, confirmLabel, danger: true });
@@ -64,7 +64,7 @@ export function EditConflict({ edit, other }: { edit: QueuedUpload; other?: Item
       )}
       <SectionHeading small title="On this device" />
       <Text variant="label">{title}</Text>
-      <QueuedText queued={edit} />
+      <QueuedLetter queued={edit} />
       {other ? (
         <>
           <Button

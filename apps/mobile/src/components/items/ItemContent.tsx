@@ -7,6 +7,7 @@ import { asAddress, asText } from '@/services/items/receivers';
 import { isReadable } from '@/services/items/plainText';
 import { DecryptionStatus } from './DecryptionStatus';
 import { itemLook } from './itemLook';
+import { LetterText } from './letters/LetterText';
 import { PhotoViewer, TextViewer, VideoViewer } from './viewers';
 
 /** Anything larger is downloaded only when the owner asks. */
@@ -25,8 +26,8 @@ function TextContent({ item }: { item: Item }) {
   const decrypting = useDecrypted(item, asText, { atOnce: true });
   const { state } = decrypting;
   if (state.status !== 'done') return <DecryptionStatus decrypting={decrypting} />;
-  if (item.type !== 'message' && !isReadable(state.value))
-    return <NoPreview item={item} title="This text can’t be shown here" />;
+  if (item.type === 'message') return <LetterText text={state.value} />;
+  if (!isReadable(state.value)) return <NoPreview item={item} title="This text can’t be shown here" />;
   return state.value ? <TextViewer text={state.value} /> : <Notice>This file is empty.</Notice>;
 }
 

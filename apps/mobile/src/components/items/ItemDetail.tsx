@@ -9,6 +9,7 @@ import {
   confirm,
   goBack,
   IconButton,
+  Notice,
   Row,
   Screen,
   SectionHeading,
@@ -27,8 +28,8 @@ import { useDrafts } from '@/store/drafts';
 import { DecryptionStatus } from './DecryptionStatus';
 import { ItemContent } from './ItemContent';
 import { describeItem, itemLook } from './itemLook';
-import { draftKeyOf } from './messageDrafts';
-import { QueuedText } from './QueuedText';
+import { draftKeyOf, useHasDraft } from './letters/drafts';
+import { QueuedLetter } from './letters/QueuedLetter';
 import { RenameSheet } from './RenameSheet';
 import { UploadActions } from './UploadActions';
 import { UploadProgress } from './UploadProgress';
@@ -74,17 +75,19 @@ function SaveButton({ item }: { item: Item }) {
   );
 }
 
-/** `edit` is a change to the message that has not reached the server yet. */
-export function ItemDetail({ item, edit }: { item: Item; edit?: QueuedUpload }) {
+/** `queued` is the item, or a change to it, that has not reached the server yet. */
+export function ItemDetail({ item, queued }: { item: Item; queued?: QueuedUpload }) {
   const vault = useVault();
   const { timeZone } = useReader();
   const packages = usePackagesByItem().get(item.id);
   const [renaming, setRenaming] = useState(false);
   const deletion = useAction(() => askAndDelete(vault, item));
+  const hasDraft = useHasDraft(item.id);
+  const isLetter = item.type === 'message';
+  const edit = queued?.upload.edit && queued;
   const settled = item.uploaded && !edit;
   const shown = edit ? vault.items.describe(edit.upload, item.createdAt) : item;
-  const change = () =>
-    item.type === 'message' && !item.damaged ? router.push(`/item/${item.id}/edit`) : setRenaming(true);
+  const change = () => (isLetter && !item.damaged ? router.push(`/item/${item.id}/edit`) : setRenaming(true));
 
   return (
     <Screen
@@ -108,8 +111,17 @@ export function ItemDetail({ item, edit }: { item: Item; edit?: QueuedUpload }) 
       }
       footer={settled && !item.damaged && <SaveButton item={item} />}
     >
+      {settled && hasDraft && !item.damaged && (
+        <Notice
+          kind="warning"
+          title="Your changes are not saved yet"
+          action={{ label: 'Carry on writing', onPress: change }}
+        >
+          {`They are a draft on this device. ${packages ? 'Packages send' : 'Your vault has'} the text below.`}
+        </Notice>
+      )}
       <Column gap="xs">
-        <Text level={2} variant="heading">
+        <Text level={2} variant={isLetter ? 'letterTitle' : 'heading'}>
           {shown.title}
         </Text>
         <Text
@@ -125,7 +137,7 @@ export function ItemDetail({ item, edit }: { item: Item; edit?: QueuedUpload }) 
           {edit && <Text variant="small">Until it is uploaded, packages send the earlier text.</Text>}
         </Card>
       )}
-      {edit && <QueuedText key={edit.id} queued={edit} />}
+      {!settled && isLetter && queued && <QueuedLetter key={queued.id} queued={queued} />}
       {packages && (
         <>
           <SectionHeading small title="In packages" />

@@ -6,10 +6,9 @@ import useLatestCallback from 'use-latest-callback';
 import { Button, Choice, Divider, listWindow, SearchField, Sheet, Text } from '@/components/kit';
 import { useItems } from '@/hooks/useItems';
 import { search } from '@/services/search';
-import { useDrafts } from '@/store/drafts';
 import { describeItem, itemLook } from './itemLook';
-import { hasLetterAt, LetterSheet } from './LetterSheet';
-import { draftKeyOf } from './messageDrafts';
+import { useHasDraft } from './letters/drafts';
+import { NewLetter, useWriting } from './letters/NewLetter';
 import { PickedFilesSheet, useHasPickedFiles } from './PickedFilesSheet';
 import { UploadProgress } from './UploadProgress';
 import { useAddMenu } from './useAddMenu';
@@ -65,13 +64,13 @@ function ItemChoices({
 }: ItemPickerProps) {
   const { items } = useItems();
   const [query, setQuery] = useState('');
-  const [writing, setWriting] = useState(() => hasLetterAt(PLACE));
+  const letter = useWriting(PLACE);
   const shown = useMemo(
     () => search(items, query, (item) => item.title).filter(({ id }) => !hiddenIds?.includes(id)),
     [items, query, hiddenIds],
   );
   const [tickedIds, showTicked] = useOptimistic(selectedIds);
-  const add = useAddMenu(() => setWriting(true));
+  const add = useAddMenu(letter.start);
 
   // A tick shows at once, and the screen under the sheet follows.
   const toggle = useLatestCallback((id: string, checked: boolean) =>
@@ -123,12 +122,8 @@ function ItemChoices({
         />
       </Ticked>
       {add.menu}
-      {writing && (
-        <LetterSheet
-          place={PLACE}
-          onSaved={(itemId) => selectNew([itemId])}
-          onClose={() => setWriting(false)}
-        />
+      {letter.writing && (
+        <NewLetter vacating place={PLACE} onSaved={(itemId) => selectNew([itemId])} onClose={letter.stop} />
       )}
       <PickedFilesSheet onAdded={selectNew} />
     </Sheet>
@@ -138,7 +133,7 @@ function ItemChoices({
 /** Chooses items for a package, and adds new ones in place. It reopens by itself if a lock cut an addition short. */
 export function ItemPicker(props: ItemPickerProps) {
   const hasPickedFiles = useHasPickedFiles();
-  const hasDraft = useDrafts((drafts) => drafts[draftKeyOf(PLACE)] !== undefined);
+  const hasDraft = useHasDraft(PLACE);
   const focused = useIsFocused();
   const [resumed, setResumed] = useState(false);
   if (!props.visible && !resumed && (hasPickedFiles || (hasDraft && focused))) setResumed(true);

@@ -10,5 +10,5 @@ export function ItemScreen({ itemId }: { itemId: string }) {
   const edit = queued?.upload.edit && queued;
   if (edit && (status === 'conflict' || !item))
     return <EditConflict key={edit.id} edit={edit} other={item} />;
-  return item ? <ItemDetail item={item} edit={edit} /> : <MissingItem />;
+  return item ? <ItemDetail item={item} queued={queued} /> : <MissingItem />;
 }

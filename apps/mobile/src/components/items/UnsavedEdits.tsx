@@ -1,12 +1,10 @@
 import type { QueuedUpload } from '@sealpost/client';
 import { router } from 'expo-router';
-import { useShallow } from 'zustand/react/shallow';
 import { Notice } from '@/components/kit';
 import { useContents } from '@/hooks/useContents';
 import { useQueuedUploads, useUploadStatus } from '@/hooks/useItems';
 import { useVault } from '@/hooks/useVault';
-import { useDrafts } from '@/store/drafts';
-import { draftKeyOf, draftSchema, editedItemIds } from './messageDrafts';
+import { isEdit, useDraftName, useDraftSubjects } from './letters/drafts';
 
 function DeletedNotice({ title, onPress }: { title: string; onPress: () => void }) {
   return (
@@ -32,8 +30,7 @@ function QueuedEditNotice({ edit }: { edit: QueuedUpload }) {
 }
 
 function DraftNotice({ itemId }: { itemId: string }) {
-  const draft = useDrafts((drafts) => drafts[draftKeyOf(itemId)]);
-  const title = draftSchema.safeParse(draft).data?.title || 'A message';
+  const title = useDraftName(itemId);
   return <DeletedNotice title={title} onPress={() => router.push(`/item/${itemId}/edit`)} />;
 }
 
@@ -41,9 +38,7 @@ function DraftNotice({ itemId }: { itemId: string }) {
 export function UnsavedEdits() {
   const itemsById = useContents((contents) => contents.itemsById);
   const edits = useQueuedUploads().filter(({ upload }) => upload.edit);
-  const orphanedIds = useDrafts(
-    useShallow((drafts) => editedItemIds(drafts).filter((id) => !itemsById.has(id))),
-  );
+  const orphanedIds = useDraftSubjects().filter((subject) => isEdit(subject) && !itemsById.has(subject));
   return (
     <>
       {edits.map((edit) => (

@@ -7,6 +7,7 @@ import { pageProblem } from '@/services/items/pageProblem';
 import { search } from '@/services/search';
 import { ItemCard } from './ItemCard';
 import { itemLook } from './itemLook';
+import { UnfinishedLetters } from './letters/UnfinishedLetters';
 import { PickedFilesSheet } from './PickedFilesSheet';
 import { UnsavedEdits } from './UnsavedEdits';
 import { UsageCard } from './UsageCard';
@@ -64,6 +65,7 @@ export function VaultTab() {
             )}
             <UnsavedEdits />
             <UsageCard />
+            <UnfinishedLetters />
             {items.length > 0 && (
               <>
                 <FilterChips label="Type of item" options={FILTERS} value={filter} onChange={setFilter} />

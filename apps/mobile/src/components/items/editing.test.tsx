@@ -42,8 +42,7 @@ test('a draft left here does not replace what was written elsewhere since, and b
   await owner.editMessage(letter, 'Theirs');
   await restart();
 
-  await press(/A letter/);
-  await press('Edit');
+  await press(/Changes not saved yet/);
   await screen.findByText('This is a draft that you began earlier');
   await press('Save message');
   await screen.findByText('This message has two versions');
@@ -60,8 +59,7 @@ test('a draft that release 0.1.0 left replaces the text only when the owner says
     owner.vault.sealDraft(name, { title: 'A letter', text: 'Mine' }),
   );
   await openVault(world, owner);
-  await press(/A letter/);
-  await press('Edit');
+  await press(/Changes not saved yet/);
   await screen.findByDisplayValue('Mine');
   await press('Save message');
   await press('Keep only this device’s text');

@@ -1,5 +1,6 @@
 export { describeItem, itemLook } from './itemLook';
 export { ItemPicker } from './ItemPicker';
-export { LetterSheet, useWriting } from './LetterSheet';
+export { isInPackage, placeInPackage, useDraftSubjects, useHasDraft } from './letters/drafts';
+export { NewLetter, useWriting } from './letters/NewLetter';
 export { UploadProgress } from './UploadProgress';
 export { useCanAdd } from './useCanAdd';

@@ -53,7 +53,7 @@ const CoverContext = createContext<((change: 1 | -1) => void) | undefined>(undef
  * In a browser, a dialog under another would still be read out, though it is no longer announced as a dialog.
  * A phone sees to that itself, and there the upper one lies inside the lower.
  */
-function CoverableModal({ children, ...modal }: ModalProps) {
+export function CoverableModal({ children, ...modal }: ModalProps) {
   const [covers, cover] = useReducer((count: number, change: number) => count + change, 0);
   const coverBelow = useContext(CoverContext);
   useEffect(() => {

@@ -13,8 +13,16 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboardViews';
 import { Text } from './Text';
 import { ToastSlot } from './ToastSlot';
 
-/** What the layouts around a screen add to it: a strip under the header, and whether a tab bar covers the home bar. */
-export const ScreenSurroundings = createContext<{ banner?: ReactNode; aboveTabBar?: boolean }>({});
+interface Surroundings {
+  /** A strip under the header. */
+  banner?: ReactNode;
+  /** A tab bar covers the home bar. */
+  aboveTabBar?: boolean;
+  overSheets?: boolean;
+}
+
+/** What the layouts around a screen add to it. */
+export const ScreenSurroundings = createContext<Surroundings>({});
 
 interface FrameProps {
   /** Without a title or `back` there is no header. */
@@ -50,7 +58,8 @@ function useBodyStyle({ narrow, footer }: FrameProps) {
 }
 
 function ScreenToast({ inset }: { inset: number }) {
-  const isUnderSheet = usePrompts(({ layers }) => layers.length > 0);
+  const { overSheets } = useContext(ScreenSurroundings);
+  const isUnderSheet = usePrompts(({ layers }) => layers.length > 0 && !overSheets);
   return isUnderSheet ? null : <ToastSlot inset={inset} />;
 }
 
@@ -66,7 +75,7 @@ function Frame({
   const { colours } = useTheme();
   const { top, left, right } = useSafeAreaInsets();
   const bottom = useBottomInset();
-  const { banner } = useContext(ScreenSurroundings);
+  const { banner, overSheets } = useContext(ScreenSurroundings);
   const focused = useIsFocused();
   useSystemBack(focused && typeof back === 'function' ? back : undefined);
   // The title answers a tap at once, and the rest follows, drawn in slices. A narrow screen is too small to need it.
@@ -75,7 +84,7 @@ function Frame({
   const column = [styles.column, narrow && styles.narrow];
   return (
     <View
-      role="main"
+      role={overSheets ? undefined : 'main'}
       style={[
         styles.fill,
         {

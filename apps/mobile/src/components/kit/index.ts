@@ -12,6 +12,7 @@ export { Chip, ChipGroup, FilterChips, StateChip } from './Chip';
 export { Choice, Toggle } from './Choice';
 export { EmptyState } from './EmptyState';
 export { Field, FieldFrame, FormField, SearchField } from './Field';
+export { FullScreen, type FullScreenProps } from './FullScreen';
 export { Avatar, Icon, IconTile, type IconName } from './Icon';
 export { Column, Divider, Inline } from './Layout';
 export { Menu, MenuSheet, type MenuItem } from './Menu';

@@ -1,1 +1,7 @@
-export { NewMessage as default } from '@/components/items/MessageEditor';
+import { useLocalSearchParams } from 'expo-router';
+import { NewMessage } from '@/components/items/letters/LetterRoutes';
+
+export default function NewMessageRoute() {
+  const { place } = useLocalSearchParams<{ place?: string }>();
+  return <NewMessage key={place} place={place} />;
+}

@@ -3,7 +3,7 @@ import { canMove, isPlanner, repeats } from '@sealpost/contract';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import { describeItem, itemLook } from '@/components/items';
+import { describeItem, itemLook, placeInPackage } from '@/components/items';
 import { Card, Row, StateChip, Text } from '@/components/kit';
 import { useWaitingAdditions } from '@/hooks/useAdditions';
 import { useItems } from '@/hooks/useItems';
@@ -61,7 +61,7 @@ function Items({ planned }: { planned: Package }) {
       )}
       {canMove(planned.state, 'edit') && (
         <WriteLetter
-          place={`${planned.id}.page`}
+          place={placeInPackage(planned.id)}
           onSaved={(itemId) => addToPackage(planned.id, [{ itemId }])}
         />
       )}

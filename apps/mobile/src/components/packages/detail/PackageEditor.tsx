@@ -2,7 +2,7 @@ import { savePackageEdit, packageDraftSchema, keyCardsFor, peopleWith, type Pack
 import { canMove, isLive, isPlanner, repeats } from '@sealpost/contract';
 import { useState } from 'react';
 import * as z from 'zod';
-import { ItemPicker } from '@/components/items';
+import { ItemPicker, placeInPackage } from '@/components/items';
 import {
   Avatar,
   Button,
@@ -163,7 +163,7 @@ export function PackageEditor({ planned }: { planned: Package }) {
       {!isPlanner(fields) && (
         <ItemOrder
           title="Inside"
-          place={`${planned.id}.edit`}
+          place={placeInPackage(planned.id)}
           turns={turns}
           itemIds={fields.itemIds}
           onChange={(itemIds) => set({ itemIds })}

@@ -1,4 +1,4 @@
-import { LetterSheet, useWriting } from '@/components/items';
+import { NewLetter, useWriting } from '@/components/items';
 import { Row } from '@/components/kit';
 
 interface WriteLetterProps {
@@ -10,11 +10,21 @@ interface WriteLetterProps {
 
 /** The row of a list of items that writes a new one straight into it. */
 export function WriteLetter({ place, label = 'Write a letter', onSaved }: WriteLetterProps) {
-  const { writing, start, stop } = useWriting(place);
+  const { writing, hasDraft, start, stop } = useWriting(place);
   return (
     <>
-      <Row icon="create-outline" title={label} onPress={start} />
-      {writing && <LetterSheet place={place} onSaved={onSaved} onClose={stop} />}
+      {hasDraft ? (
+        <Row
+          icon="create-outline"
+          tone="warning"
+          title="Finish your letter"
+          subtitle="It is a draft, and not inside yet"
+          onPress={start}
+        />
+      ) : (
+        <Row icon="create-outline" title={label} onPress={start} />
+      )}
+      {writing && <NewLetter place={place} onSaved={onSaved} onClose={stop} />}
     </>
   );
 }

@@ -14,6 +14,8 @@ interface OccasionRowProps {
   isNext?: boolean;
   /** Something in it has not reached the package on the server. */
   isWaiting?: boolean;
+  /** A letter for it was begun and not saved. */
+  hasDraft?: boolean;
   onPress: () => void;
 }
 
@@ -22,7 +24,7 @@ function outcomeOf({ standing, isOpen }: PlannerRow) {
   return standing === 'missed' ? 'Not sent' : undefined;
 }
 
-export function OccasionRow({ row, isNext, isWaiting, onPress }: OccasionRowProps) {
+export function OccasionRow({ row, isNext, isWaiting, hasDraft, onPress }: OccasionRowProps) {
   const { itemsById } = useItems();
   const now = useNow();
   const crowded = useCrowded();
@@ -35,7 +37,7 @@ export function OccasionRow({ row, isNext, isWaiting, onPress }: OccasionRowProp
   const outcome = outcomeOf(row);
   const day = formatDate(date) + (isNext ? ` · ${formatCountdown(row.at, now)}` : '');
   const named = age === undefined ? day : `${occasionName(row)}, ${day}`;
-  const state = outcome ?? (isWaiting ? 'Not in the plan yet' : undefined);
+  const state = outcome ?? (hasDraft ? 'Your letter is still a draft' : isWaiting && 'Not in the plan yet');
 
   const body = (
     <>

@@ -1,11 +1,11 @@
 import { occasionName, promptFor, suggestedTitleFor, type Item, type PlannerRow } from '@sealpost/client';
 import { formatDate } from '@sealpost/conditions';
 import * as z from 'zod';
-import { ItemPicker, LetterSheet, useCanAdd } from '@/components/items';
-import { Button, Column, Notice, Row, Sheet, Text } from '@/components/kit';
+import { ItemPicker, NewLetter, useCanAdd, useHasDraft } from '@/components/items';
+import { Button, Notice, Row, Sheet, Text } from '@/components/kit';
 import { OccasionChoice } from './OccasionChoice';
 import { PlannedItems } from './PlannedItems';
-import type { PlannerEditing } from './editing';
+import { placeOnDay, type PlannerEditing } from './editing';
 
 /** What is open over a planner. It outlasts a lock, so that a letter or a picked file keeps its day. */
 export const taskSchema = z.discriminatedUnion('view', [
@@ -26,6 +26,7 @@ interface OccasionSheetProps extends PlannerEditing {
 export function OccasionSheet({ task, rows, name, onTask, ...editing }: OccasionSheetProps) {
   const { packageId, schedule, saved, onAdd, onRemove } = editing;
   const canAdd = useCanAdd();
+  const hasDraft = useHasDraft(placeOnDay(packageId, 'key' in task ? task.key : ''));
   const close = () => onTask(undefined);
 
   if (task.view === 'move') {
@@ -67,9 +68,10 @@ export function OccasionSheet({ task, rows, name, onTask, ...editing }: Occasion
 
   if (task.view === 'letter') {
     return (
-      <LetterSheet
-        place={`${packageId}.${key}`}
-        title={title}
+      <NewLetter
+        place={placeOnDay(packageId, key)}
+        heading={title}
+        prompt={promptFor(row)}
         suggestedTitle={row.itemIds.length === 0 ? suggestedTitleFor(row) : undefined}
         otherAction={
           <Button
@@ -83,11 +85,8 @@ export function OccasionSheet({ task, rows, name, onTask, ...editing }: Occasion
         onSaved={(itemId) => onAdd([{ itemId, key }])}
         onClose={close}
       >
-        <Column gap="sm">
-          {day}
-          <Notice icon="bulb">{promptFor(row)}</Notice>
-        </Column>
-      </LetterSheet>
+        {day}
+      </NewLetter>
     );
   }
 
@@ -110,7 +109,7 @@ export function OccasionSheet({ task, rows, name, onTask, ...editing }: Occasion
         {row.isOpen && (
           <Row
             icon="create-outline"
-            title="Write a letter"
+            title={hasDraft ? 'Finish your letter' : 'Write a letter'}
             onPress={() => canAdd() && onTask({ view: 'letter', key })}
           />
         )}

@@ -2,10 +2,10 @@ import { occasionName, ROWS_AHEAD, type PlannerRow } from '@sealpost/client';
 import { NEEDS_PLANNED_REPEAT, plannedRepeat } from '@sealpost/contract';
 import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useCanAdd } from '@/components/items';
+import { useCanAdd, useDraftSubjects } from '@/components/items';
 import { Button, Card, Column, Notice, SectionHeading, Text, useDraft } from '@/components/kit';
 import { useContents } from '@/hooks/useContents';
-import type { PlannerEditing } from './editing';
+import { placeOnDay, type PlannerEditing } from './editing';
 import { OccasionRow } from './OccasionRow';
 import { OccasionSheet, taskSchema, type Task } from './OccasionSheet';
 import { PlannedItems } from './PlannedItems';
@@ -31,6 +31,7 @@ export function Planner({ waitingIds = [], children, ...editing }: PlannerProps)
   const { packageId, schedule, saved, onRemove } = editing;
   const people = useContents(({ peopleById }) => peopleById);
   const canAdd = useCanAdd();
+  const drafts = useDraftSubjects();
   const focused = useIsFocused();
   const [rowsAhead, setRowsAhead] = useState(ROWS_AHEAD);
   const planner = usePlanner(schedule, saved, rowsAhead);
@@ -99,6 +100,7 @@ export function Planner({ waitingIds = [], children, ...editing }: PlannerProps)
               row={row}
               isNext={row === next}
               isWaiting={row.itemIds.some((id) => waitingIds.includes(id))}
+              hasDraft={row.isOpen && drafts.includes(placeOnDay(packageId, row.key))}
               onPress={() => open(row)}
             />
           ))}

@@ -10,3 +10,6 @@ export interface PlannerEditing {
   onAdd: (additions: Addition[]) => void;
   onRemove: (itemId: string) => void;
 }
+
+/** Where the draft of a letter for one day is kept. */
+export const placeOnDay = (packageId: string, key: string) => `${packageId}.${key}`;

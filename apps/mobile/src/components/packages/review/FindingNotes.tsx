@@ -2,10 +2,11 @@ import type { PackageDraft } from '@sealpost/client';
 import type { ConditionTree } from '@sealpost/conditions';
 import { useState } from 'react';
 import { BirthDateSheet } from '@/components/conditions/editors/BirthDateSheet';
+import { isInPackage, useDraftSubjects } from '@/components/items';
 import { Notice } from '@/components/kit';
 import { useConditionContextFor } from '@/hooks/useConditionContext';
 import { useContents } from '@/hooks/useContents';
-import { findingsOf, type Finding, type Topic } from './findings';
+import { findingsOf, UNFINISHED_LETTER, type Finding, type Topic } from './findings';
 
 export interface Remedies<Draft> {
   onEdit: (draft: Draft, topic: Topic) => void;
@@ -16,11 +17,15 @@ export interface Remedies<Draft> {
 export function useInspection() {
   const contents = useContents((all) => all);
   const contextFor = useConditionContextFor();
-  return (draft: PackageDraft) => findingsOf(draft, contents, contextFor(draft.recipientIds));
+  const letters = useDraftSubjects();
+  return (draft: PackageDraft & { id: string }) => [
+    ...findingsOf(draft, contents, contextFor(draft.recipientIds)),
+    ...(letters.some((subject) => isInPackage(subject, draft.id)) ? [UNFINISHED_LETTER] : []),
+  ];
 }
 
 /** What is wrong with a package, each with a button that mends it. */
-export function FindingNotes<Draft extends PackageDraft>({
+export function FindingNotes<Draft extends PackageDraft & { id: string }>({
   draft,
   remedies,
 }: {

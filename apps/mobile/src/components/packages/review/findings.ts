@@ -20,6 +20,12 @@ export interface Finding {
 
 const go = (label: string, topic: Topic) => ({ label, action: 'go', topic }) as const;
 
+export const UNFINISHED_LETTER: Finding = {
+  kind: 'warning',
+  message: 'A letter that you began is still a draft, and will not be sent.',
+  fix: go('Finish it', 'what'),
+};
+
 function withoutADay(draft: PackageDraft, { peopleById }: Contents, now: Date): Finding[] {
   if (!isPlanner(draft)) return [];
   const { rows, unplacedIds } = plannerOf(draft, undefined, peopleById, now);

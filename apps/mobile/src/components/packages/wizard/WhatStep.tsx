@@ -1,7 +1,7 @@
 import { withItems, withPart, type PackagePlan } from '@sealpost/client';
 import { isPlanner, lacksPlannedRepeat, repeats } from '@sealpost/contract';
 import { useState } from 'react';
-import { ItemPicker } from '@/components/items';
+import { ItemPicker, placeInPackage } from '@/components/items';
 import { SectionHeading } from '@/components/kit';
 import { useContents } from '@/hooks/useContents';
 import { ItemOrder } from '../fields/ItemOrder';
@@ -33,7 +33,7 @@ function ItemLists({ plan, packages, change }: StepProps) {
     title: only ? 'Inside' : 'For all of them',
     addLabel: only ? 'Add items' : 'Add items for everyone',
     writeLabel: only ? 'Write a letter' : 'Write a letter to everyone',
-    place: `${packages[0]?.id}.all`,
+    place: only ? placeInPackage(only.id) : `${packages[0]?.id}.all`,
     itemIds: (only ?? plan).itemIds,
     onChange: (itemIds) => change((before) => withItems(before, itemIds)),
   };
@@ -42,7 +42,7 @@ function ItemLists({ plan, packages, change }: StepProps) {
     title: `Only for ${nameOf(part)}`,
     addLabel: `Add items for ${nameOf(part)}`,
     writeLabel: `Write a letter to ${nameOf(part)}`,
-    place: `${id}.own`,
+    place: placeInPackage(id),
     itemIds: plan.parts[part]?.itemIds ?? [],
     onChange: (itemIds) => change((before) => withItems(before, itemIds, part)),
   }));

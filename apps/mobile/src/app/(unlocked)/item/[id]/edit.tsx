@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { EditMessage } from '@/components/items/MessageEditor';
+import { EditMessage } from '@/components/items/letters/LetterRoutes';
 
 export default function EditMessageRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -3,10 +3,10 @@ import { useEffect, useState } from 'react';
 import { Loading, Notice } from '@/components/kit';
 import { useVault } from '@/hooks/useVault';
 import { uploads } from '@/store/items/uploads';
-import { TextViewer } from './viewers';
+import { LetterText } from './LetterText';
 
-/** The text of an edit that is only on this device. Give it the upload's id as its `key`. */
-export function QueuedText({ queued }: { queued: QueuedUpload }) {
+/** A letter or an edit that is only on this device. Give it the upload's id as its `key`. */
+export function QueuedLetter({ queued }: { queued: QueuedUpload }) {
   const vault = useVault();
   const [text, setText] = useState<string | null>();
   useEffect(() => {
@@ -16,7 +16,6 @@ export function QueuedText({ queued }: { queued: QueuedUpload }) {
     );
   }, [vault, queued]);
   if (text === undefined) return <Loading label="Decrypting" />;
-  if (text === null)
-    return <Notice kind="error">Your changes can no longer be read from this device.</Notice>;
-  return <TextViewer text={text} />;
+  if (text === null) return <Notice kind="error">This text can no longer be read from this device.</Notice>;
+  return <LetterText text={text} />;
 }
