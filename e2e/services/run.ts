@@ -22,6 +22,7 @@ const WHOLE_FILES = [
   'e2e/api/leaks.',
   'e2e/api/links.',
   'e2e/api/mail.',
+  'e2e/api/moving.',
   'e2e/api/operations.',
   'e2e/api/outages.',
   'e2e/api/outbox.',

@@ -20,7 +20,13 @@ import { reports } from '../features/verification/tables';
 import { vaultClock } from '../workflows/operations/clock';
 import { CapturedMailbox } from './captured-mailbox';
 import { FakeClock } from './fake-clock';
-import { openMigratedDatabase, openTestBlobs, openTestDatabase, openTestRelay } from './stores';
+import {
+  openMigratedDatabase,
+  openMigratedEmbedded,
+  openTestBlobs,
+  openTestDatabase,
+  openTestRelay,
+} from './stores';
 import { timeTravel, withRunsLimited } from './time-travel';
 import { eventReports } from '../features/events/tables';
 
@@ -38,6 +44,8 @@ export interface TestServerOptions {
   /** The folder of a backup to start from. The vault is then held, as after any restore. */
   restoreFrom?: string;
   extraFeatures?: Feature[];
+  /** Keeps to the embedded database also where `npm run test:services` offers PostgreSQL. */
+  embedded?: boolean;
 }
 
 /** The next send, or the next step of a death report's wait or an event's hold. */
@@ -72,7 +80,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const relay = openTestRelay(settings);
   const mailbox = new CapturedMailbox(clock, relay);
   const [database, blobs, courier] = await Promise.all([
-    restoreFrom ? openTestDatabase(log) : openMigratedDatabase(),
+    restoreFrom ? openTestDatabase(log) : options.embedded ? openMigratedEmbedded() : openMigratedDatabase(),
     openTestBlobs(),
     courierWithKey(keys.courier, mailbox, settings),
   ]);

@@ -59,9 +59,11 @@ export async function createDatabase(serverUrl: string) {
   };
 }
 
+const openEmptyEmbedded = async () => openEmbedded({ loadDataDir: await emptyCluster() });
+
 /** A new database with no tables, as a restore or a migration needs it. */
 export async function openTestDatabase(log: Log): Promise<OpenDatabase> {
-  if (!services.databaseUrl) return openEmbedded({ loadDataDir: await emptyCluster() });
+  if (!services.databaseUrl) return openEmptyEmbedded();
   const { url, drop } = await createDatabase(services.databaseUrl);
   const database = await openPostgres(url, log);
   return { ...database, close: () => database.close().then(drop) };
@@ -69,6 +71,9 @@ export async function openTestDatabase(log: Log): Promise<OpenDatabase> {
 
 /** A database with the latest tables and no rows. */
 export const openMigratedDatabase = reusing(() => openTestDatabase(createLog('error')));
+
+/** The same, but never on PostgreSQL. */
+export const openMigratedEmbedded = services.databaseUrl ? reusing(openEmptyEmbedded) : openMigratedDatabase;
 
 export const openTestBlobs = async () =>
   services.s3 ? (await import('../platform/blobs/s3')).s3Blobs(services.s3) : memoryBlobs();

@@ -1,11 +1,22 @@
 // Each item is opened, which proves it whole, and sealed again under its new id.
 import { isRefusal, routes, type UploadState } from '@sealpost/contract';
-import { type Bytes, movedSalt, newId, openFile, randomKey, sealFile, SealingError } from '@sealpost/sealing';
+import {
+  type Bytes,
+  movedSalt,
+  newId,
+  openFile,
+  openThumbnail,
+  randomKey,
+  sealFile,
+  SealingError,
+} from '@sealpost/sealing';
 import pLimit from 'p-limit';
 import { CopyError } from '../copies/errors';
 import { itemActions } from '../items/actions';
 import type { Staging } from '../items/device';
+import { sealFirstLine } from '../items/first-lines';
 import { intoParts } from '../items/staged-parts';
+import { thumbnailActions } from '../items/thumbnails';
 import { type Item, itemKeyOf } from '../vault/contents';
 import type { VaultSession } from '../vault/session';
 import type { OldVault } from './old-vault';
@@ -56,18 +67,36 @@ async function bringItem(
   const items = itemActions(session);
   const [itemId, versionId] = [old.newItemId(item.id), old.newId(`${item.versionId}/version`)];
   const details = { ...item.meta, type: item.type, title: item.title, plainBytes: item.plainBytes };
-  let state = await items.reserve(items.prepare(details, { itemId, versionId, itemKey: randomKey() }));
+  const newKey = randomKey();
+  const { item: row } = items.prepare(details, { itemId, versionId, itemKey: newKey });
+  const encFirstLine = item.firstLine ? sealFirstLine(newKey, versionId, item.firstLine) : undefined;
+  let state = await items.reserve({ item: { ...row, encFirstLine } });
+  if (state.item.uploaded) return onBytes(item.sizeBytes);
   // An earlier try, or another device, may have begun it under another key.
   const itemKey = itemKeyOf(session.masterKey, state.item);
   const oldBinding = { itemKey: itemKeyOf(old.masterKey, item), itemId: item.id, versionId: item.versionId };
   const plain = openFile(aes, oldBinding, old.copy.fileOf(item).read(0, item.sizeBytes));
   const sealed = sealFile(aes, { itemId, versionId, itemKey }, plain, movedSalt(itemKey, versionId));
-  if (state.item.uploaded) return onBytes(item.sizeBytes);
   for await (const { chunks } of intoParts(after(state.receivedBytes, sealed))) {
     state = await postPart(session, transfer, state, chunks);
     onBytes(state.receivedBytes);
   }
   items.remember(state);
+}
+
+/** The app can make one again, so a damaged one is no reason to stop. */
+async function bringThumbnail(session: VaultSession, old: OldVault, item: Item): Promise<void> {
+  const brought = session.contents.itemsById.get(old.newItemId(item.id));
+  const sealed = brought && !brought.hasThumbnail && (await old.copy.thumbnailOf(item));
+  if (!brought || !sealed) return;
+  try {
+    await thumbnailActions(session).add(
+      brought,
+      openThumbnail(itemKeyOf(old.masterKey, item), item.id, sealed),
+    );
+  } catch (failure) {
+    if (!(failure instanceof SealingError)) throw failure;
+  }
 }
 
 /** Brings whatever the server lacks of these items, and gives those that the copy cannot give whole. */
@@ -97,6 +126,7 @@ export async function bringItems(
       if (transfer.signal.aborted) throw new Error('The move was stopped.');
       if (session.contents.itemsById.get(old.newItemId(item.id))?.uploaded) onBytes(item.sizeBytes);
       else await bringItem(session, old, item, transfer, onBytes);
+      await bringThumbnail(session, old, item);
     } catch (failure) {
       if (failure instanceof SealingError || failure instanceof CopyError) unreadable.push(item);
       else failures.push(failure);
