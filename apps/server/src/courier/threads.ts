@@ -1,5 +1,6 @@
 import Tinypool from 'tinypool';
 import { locations } from '../locations';
+import { THREAD_LIMITS } from '../platform/thread-limits';
 import type openEnvelope from './open-envelope';
 
 export const OPENING_THREADS = 2;
@@ -11,6 +12,7 @@ export const OPENING_THREADS = 2;
 export function openingInThreads(): typeof openEnvelope {
   const pool = new Tinypool({
     filename: locations.envelopeThread,
+    resourceLimits: THREAD_LIMITS,
     minThreads: OPENING_THREADS,
     maxThreads: OPENING_THREADS,
     // Otherwise a thread sits idle after each envelope, until the busy main thread hands it the next.

@@ -3,6 +3,7 @@ import { Worker } from 'node:worker_threads';
 import { locations } from '../../locations';
 import type { Log } from '../log';
 import { OperatorError } from '../operator-error';
+import { THREAD_LIMITS } from '../thread-limits';
 import type { OpenDatabase } from './database';
 import { databaseOver, type EmbeddedClient, type Statements } from './embedded';
 import { diskReserve } from './reserve';
@@ -80,7 +81,7 @@ function clientOf(thread: Worker, callThread: Caller): EmbeddedClient {
 }
 
 function startThread(folder: string, log: Log): Promise<EmbeddedClient> {
-  const thread = new Worker(locations.databaseThread, { workerData: folder });
+  const thread = new Worker(locations.databaseThread, { workerData: folder, resourceLimits: THREAD_LIMITS });
   return new Promise((resolve, reject) => {
     let hasOpened = false;
     const call = callerOf(thread, (reason) => {

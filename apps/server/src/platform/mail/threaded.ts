@@ -1,5 +1,6 @@
 import Tinypool from 'tinypool';
 import { locations } from '../../locations';
+import { THREAD_LIMITS } from '../thread-limits';
 import type { Mailer } from './mailer';
 import type { smtpMailer } from './smtp';
 
@@ -8,6 +9,7 @@ export function smtpInThread(...settings: Parameters<typeof smtpMailer>): Mailer
   const pool = new Tinypool({
     filename: locations.smtpThread,
     workerData: settings,
+    resourceLimits: THREAD_LIMITS,
     maxThreads: 1,
     minThreads: 1,
     concurrentTasksPerWorker: 1000,
