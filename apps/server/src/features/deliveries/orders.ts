@@ -1,7 +1,6 @@
 import { isTimeZone } from '@sealpost/conditions';
-import { eq } from 'drizzle-orm';
-import { uniq } from 'es-toolkit';
-import type { Context } from '../../platform/context';
+import { and, inArray } from 'drizzle-orm';
+import type { Context, Transaction } from '../../platform/context';
 import { among, insertRows } from '../../platform/database/many-rows';
 import type { Order } from '../../platform/mail/courier';
 import { stopTokenFor } from '../../platform/outbox/stop-token';
@@ -57,13 +56,20 @@ function draftOf({ courier }: Context, mail: LinkMail, { recipient }: WholeDeliv
 
 /** The snapshots of these deliveries that hold an item which could not be opened now. */
 async function damagedSnapshots(context: Context, deliveryIds: string[]): Promise<Set<string>> {
-  const held = await context.db
-    .selectDistinct({ snapshotId: snapshotItems.snapshotId, versionId: snapshotItems.versionId })
+  const { db } = context;
+  const { snapshotId, versionId } = snapshotItems;
+  const theirs = db
+    .select({ id: deliveryWraps.snapshotId })
     .from(deliveryWraps)
-    .innerJoin(snapshotItems, eq(snapshotItems.snapshotId, deliveryWraps.snapshotId))
     .where(among(deliveryWraps.id, deliveryIds));
-  const unusable = await unusableVersions(context, uniq(held.map(({ versionId }) => versionId)));
-  return new Set(held.filter(({ versionId }) => unusable.has(versionId)).map(({ snapshotId }) => snapshotId));
+  const held = db.select({ versionId }).from(snapshotItems).where(inArray(snapshotId, theirs));
+  const unusable = await unusableVersions(context, held);
+  if (unusable.length === 0) return new Set();
+  const damaged = await db
+    .selectDistinct({ snapshotId })
+    .from(snapshotItems)
+    .where(and(inArray(snapshotId, theirs), among(versionId, unusable)));
+  return new Set(damaged.map((row) => row.snapshotId));
 }
 
 const heldFor = (reason: string): Draft => ({ send: async () => ({ outcome: 'held', reason }) });
@@ -72,11 +78,11 @@ const heldFor = (reason: string): Draft => ({ send: async () => ({ outcome: 'hel
  * Turns queued mail into orders for the courier. Each order's link is stored before its mail leaves, so that it
  * works even if this process dies the moment after.
  */
-export async function prepareOrders(context: Context, batch: LinkMail[]): Promise<Map<LinkMail, Draft>> {
+export async function prepareOrders(context: Context, batch: LinkMail[]) {
   const courierKeyId = await context.courier.keyId();
   const ids = batch.map(({ deliveryId }) => deliveryId);
   const damaged = await damagedSnapshots(context, ids);
-  return context.db.transaction(async (tx) => {
+  return async (tx: Transaction) => {
     await lockOwners(tx, batch);
     const now = context.clock.now();
     const found = await selectWhole(tx, among(deliveries.id, ids));
@@ -105,5 +111,5 @@ export async function prepareOrders(context: Context, batch: LinkMail[]): Promis
     }
     await insertRows(tx, links, made);
     return drafts;
-  });
+  };
 }

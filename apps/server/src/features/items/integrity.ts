@@ -1,5 +1,5 @@
 // Whether the store still holds what was uploaded. Call these outside a transaction: they read blobs.
-import { and, eq, isNotNull, not, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, not, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { checksumOf, type OnPiece } from '../../platform/blobs/checksum';
 import { forEachBlob } from '../../platform/blobs/for-each-blob';
 import type { Context, Database } from '../../platform/context';
@@ -75,10 +75,9 @@ export async function recordFindings(context: Context, found: StoredBlob[]): Pro
   });
 }
 
-/** Those of these versions that a recipient could not open right now, and that are worth waiting for. */
-export async function unusableVersions(context: Context, versionIds: string[]): Promise<Set<string>> {
-  if (versionIds.length === 0) return new Set();
-  const wanted = and(among(itemVersions.id, versionIds), not(itemVersions.writtenOff));
+/** Those of the versions that a query selects which a recipient could not open right now, and that are worth waiting for. */
+export async function unusableVersions(context: Context, versionIds: SQLWrapper): Promise<string[]> {
+  const wanted = and(inArray(itemVersions.id, versionIds), not(itemVersions.writtenOff));
   const blobs = await selectBlobs(context.db, wanted).orderBy(itemVersions.sizeBytes);
   const unusable = new Set<string>();
   const news: StoredBlob[] = [];
@@ -97,7 +96,7 @@ export async function unusableVersions(context: Context, versionIds: string[]): 
     }
   });
   await recordFindings(context, news);
-  return unusable;
+  return [...unusable];
 }
 
 export const damageProblem = healthCheck(

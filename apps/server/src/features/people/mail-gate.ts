@@ -7,6 +7,7 @@ import { stoppedAmong } from './mail-stops';
 /** Applies readers' stops and then owners' daily caps, so that a stopped mail uses up nothing. */
 export const mailGate: MailGate = async (context, tx, mails) => {
   const bars = new Map<UnaskedMail, Bar>();
+  if (mails.length === 0) return bars;
   const bar = (why: Bar, these: UnaskedMail[]) => these.forEach((mail) => bars.set(mail, why));
   const unbarred = () => mails.filter((mail) => !bars.has(mail));
 

@@ -21,6 +21,8 @@ export interface Draft {
   send(): Promise<CourierResult>;
 }
 
+export type Drafts<Mail> = Map<Mail, Draft>;
+
 export interface MailTry {
   outcome: Outcome;
   reason?: string;
@@ -33,8 +35,14 @@ export interface MailTry {
 }
 
 export interface Lane<Mail extends Queued> extends Pick<Job, 'name' | 'batchSize' | 'runsWhileHeld'> {
-  /** Called at each try. A mail that is no longer needed gets no draft. */
-  prepare(context: Context, batch: Mail[]): Promise<Map<Mail, Draft>>;
+  /**
+   * Called at each try. A mail that is no longer needed gets no draft. A lane that writes as it drafts gives that
+   * part as a function, which shares one transaction with the gate.
+   */
+  prepare(
+    context: Context,
+    batch: Mail[],
+  ): Promise<Drafts<Mail> | ((tx: Transaction) => Promise<Drafts<Mail>>)>;
   /** Commits together with the retries. If it throws, the batch is sent again. */
   record(context: Context, tx: Transaction, tries: (MailTry & { mail: Mail })[]): Promise<void>;
   /** How many batches may be prepared side by side. One, unless given. */
@@ -79,11 +87,12 @@ async function settle<Mail extends Queued>(
 
 /** The drafts that may leave. Those that may not are settled under the gate's lock, so allowing mail again finds them. */
 async function cleared<Mail extends Queued>(context: Context, lane: Lane<Mail> & Job<Mail>, batch: Mail[]) {
-  const drafts = await lane.prepare(context, batch);
-  const unasked = [...drafts.values()].flatMap((draft) => draft.unasked ?? []);
-  if (unasked.length === 0) return [...drafts];
+  const unaskedIn = (drafts: Drafts<Mail>) => [...drafts.values()].flatMap((draft) => draft.unasked ?? []);
+  const prepared = await lane.prepare(context, batch);
+  if (prepared instanceof Map && unaskedIn(prepared).length === 0) return [...prepared];
   return context.db.transaction(async (tx) => {
-    const bars = await context.mailGate(context, tx, unasked);
+    const drafts = prepared instanceof Map ? prepared : await prepared(tx);
+    const bars = await context.mailGate(context, tx, unaskedIn(drafts));
     const barred: Ended<Mail>[] = [];
     for (const [mail, draft] of drafts) {
       const outcome = draft.unasked && bars.get(draft.unasked);
