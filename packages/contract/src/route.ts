@@ -20,6 +20,8 @@ export interface Route {
   body?: z.ZodType | 'bytes';
   /** Absent for 204 No Content. */
   response?: z.ZodType | 'bytes';
+  /** A list in the response that can run to many megabytes. */
+  longList?: string;
   /** Absent for DEFAULT_BODY_BYTES. */
   maxBodyBytes?: number;
   /** Refused while the server's disk is nearly full, which leaves the room to deliveries and to whatever stops one. */

@@ -52,9 +52,10 @@ export const vaultRoutes = {
     path: '/sync',
     access: 'signedIn',
     summary:
-      'The whole encrypted vault. Reading it changes nothing. If `tag` equals `known`, the items, people and packages are as they were, and are left empty.',
-    query: z.object({ known: z.string().max(64).optional() }),
-    response: sealedVaultSchema.extend({ tag: z.string() }),
+      'The whole encrypted vault. Reading it changes nothing. If `tag` equals `known`, the items, people and packages are as they were, and are left empty. With `partial`, a reply that has `gone` holds only those that changed since `known`, and `gone` names those that were removed.',
+    query: z.object({ known: z.string().max(8000).optional(), partial: z.literal('true').optional() }),
+    response: sealedVaultSchema.extend({ tag: z.string(), gone: z.array(idSchema).optional() }),
+    longList: 'packages',
   },
   addDeletionProof: {
     method: 'POST',

@@ -12,7 +12,7 @@ import { contentsReader, type Contents } from './contents';
 import type { OwnerRecords } from './owner-records';
 import { DeviceMemory, type MemoryStore } from './rollback/device-memory';
 import { NeedsReview, RollbackWatch } from './rollback/watch';
-import { reusing, type Change } from './changes';
+import { caughtUp, reusing, type Change } from './changes';
 
 export interface Connection {
   api: Api;
@@ -120,10 +120,12 @@ export class VaultSession {
     const changes: Change[] = (this.changesDuringRefresh = []);
     try {
       const known = this.lastFetched;
-      const answer = await this.api.call(routes.sync, { query: { known: known?.tag } });
+      const { gone, ...answer } = await this.api.call(routes.sync, {
+        query: { known: known?.tag, partial: 'true' },
+      });
       this.clockOffsetMs = answer.server.clockInDoubt ? 0 : Date.parse(answer.server.now) - Date.now();
-      const { items, people, packages } = answer.tag === known?.tag ? known : answer;
-      const fresh = reusing(this.sealedVault, { ...answer, items, people, packages });
+      // The whole of it is judged, so a server gains nothing by what it leaves out.
+      const fresh = reusing(this.sealedVault, known && gone ? caughtUp(known, answer, gone) : answer);
       const verdict = await this.watch.judge(this.api, fresh, knownBefore);
       this.lastFetched = { ...fresh, tag: answer.tag };
       this.changesDuringRefresh = null;

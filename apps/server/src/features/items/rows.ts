@@ -1,6 +1,7 @@
 import { Refusal, type ItemRow } from '@sealpost/contract';
 import { and, eq } from 'drizzle-orm';
 import type { Database } from '../../platform/context';
+import { among } from '../../platform/database/many-rows';
 import { hasThumbnail, items, itemVersions, type Item, type ItemVersion } from './tables';
 
 interface StoredItem {
@@ -10,17 +11,17 @@ interface StoredItem {
   hasThumbnail: boolean;
 }
 
-export function storedItems(db: Database, ownerId: string, id?: string): Promise<StoredItem[]> {
+export function storedItems(db: Database, ownerId: string, ids: string[]): Promise<StoredItem[]> {
   return db
     .select({ item: items, version: itemVersions, hasThumbnail })
     .from(items)
     .innerJoin(itemVersions, eq(itemVersions.id, items.versionId))
-    .where(and(eq(items.ownerId, ownerId), id ? eq(items.id, id) : undefined))
+    .where(and(eq(items.ownerId, ownerId), among(items.id, ids)))
     .orderBy(items.createdAt, items.id);
 }
 
 export async function findItem(db: Database, ownerId: string, id: string): Promise<StoredItem> {
-  const [stored] = await storedItems(db, ownerId, id);
+  const [stored] = await storedItems(db, ownerId, [id]);
   if (!stored) throw new Refusal('not_found');
   return stored;
 }
@@ -43,5 +44,5 @@ export const itemRow = ({ item, version, hasThumbnail }: StoredItem): ItemRow =>
   updatedAt: item.updatedAt.toISOString(),
 });
 
-export const itemRows = async (db: Database, ownerId: string) =>
-  (await storedItems(db, ownerId)).map(itemRow);
+export const itemRows = async (db: Database, ownerId: string, ids: string[]) =>
+  (await storedItems(db, ownerId, ids)).map(itemRow);

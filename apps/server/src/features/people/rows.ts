@@ -1,10 +1,21 @@
 import { addressOf } from '@sealpost/contract';
-import { eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../../platform/context';
+import { among } from '../../platform/database/many-rows';
 import { people, type Person } from './tables';
 
 export const storedPeople = (db: Database, ownerId: string): Promise<Person[]> =>
   db.select().from(people).where(eq(people.ownerId, ownerId)).orderBy(people.createdAt, people.id);
+
+/** These of an owner's people, and their carers. */
+export function storedWithCarers(db: Database, ownerId: string, ids: string[]): Promise<Person[]> {
+  const carers = db.select({ id: people.careOfId }).from(people).where(among(people.id, ids));
+  const wanted = sql`${people.id} = any(${sql.param(ids)}::uuid[] || array(${carers}))`;
+  return db
+    .select()
+    .from(people)
+    .where(and(eq(people.ownerId, ownerId), wanted));
+}
 
 /** Where each person's mail goes, by their id. */
 export function addressesOf(everyone: Person[]): Map<string, string | null> {

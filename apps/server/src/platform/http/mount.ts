@@ -4,6 +4,7 @@ import type * as z from 'zod';
 import type { Context } from '../context';
 import type { ServedRoute } from '../feature';
 import { sendBlob, type BlobReply } from './blob-reply';
+import { sendChecked } from './long-reply';
 import { limitRate } from './rate-limit';
 import type { Session } from './session';
 
@@ -76,7 +77,9 @@ export function mount(
         ...request.caller,
       });
       if (route.response === 'bytes') return sendBlob(context, result as BlobReply, request, reply);
-      return route.response ? reply.send(route.response.parse(result)) : reply.code(204).send();
+      return route.response
+        ? sendChecked(reply, route.response, result, route.longList)
+        : reply.code(204).send();
     },
   });
 }

@@ -8,6 +8,7 @@ import { tellOfChange } from '../../features/accounts/security-mail';
 import { endAllSessions } from '../../features/accounts/sessions';
 import { signInSubject } from '../../features/accounts/sign-in';
 import { users } from '../../features/accounts/tables';
+import { forgetChangesOf } from './changes';
 
 /**
  * Removes every row of an account, and with them its links. Its blobs are queued for removal in the same commit.
@@ -21,4 +22,5 @@ export const eraseAccount = (context: Context, ownerId: string, by?: 'owner' | '
     await endAllSessions(context, tx, ownerId);
     if (by) await tellOfChange(context, tx, `erased-by-${by}`, owner);
     await tx.delete(users).where(eq(users.id, ownerId));
+    await forgetChangesOf(tx, ownerId);
   });

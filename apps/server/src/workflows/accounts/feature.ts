@@ -18,6 +18,7 @@ import { requestSignInCode, signInByCode, signInByPassword } from '../../feature
 import type { Feature } from '../../platform/feature';
 import { serve } from '../../platform/http/serve';
 import { changeAddress, removeSecondAddress } from './change-address';
+import { forgetOldChanges } from './changes';
 import { eraseAccount } from './erase';
 import { sealedVaultSince } from './sync';
 import { userRecord, withUserRecord } from './user-record';
@@ -77,12 +78,16 @@ export const accountsFeature: Feature = {
       userRecord(context.db, await choosePlan(context, session.ownerId, body.plan)),
     ),
     serve(routes.deleteAccount, (context, { session }) => eraseAccount(context, session.ownerId, 'owner')),
-    serve(routes.sync, (context, { session, query }) =>
-      sealedVaultSince(context, session.ownerId, query.known),
-    ),
+    serve(routes.sync, (context, { session, query }) => sealedVaultSince(context, session.ownerId, query)),
     serve(routes.listNotices, async ({ db }, { session, query }) => ({
       notices: await noticesAfter(db, session.ownerId, query.after),
     })),
   ],
-  chores: [forgetUnusedSessions, forgetExpiredCodes, forgetOldNotices, forgetOldInvitations],
+  chores: [
+    forgetOldChanges,
+    forgetUnusedSessions,
+    forgetExpiredCodes,
+    forgetOldNotices,
+    forgetOldInvitations,
+  ],
 };

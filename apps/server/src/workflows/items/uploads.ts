@@ -80,7 +80,7 @@ export const createItem = (context: Context, ownerId: string, item: NewItem) =>
   withOwner(context, ownerId, async (tx, owner) => {
     const { id, type, encTitle, wrappedItemKey, versionId, sizeBytes } = item;
     const target = { ownerId, id };
-    const [known] = await storedItems(tx, ownerId, id);
+    const [known] = await storedItems(tx, ownerId, [id]);
     if (known) return resume(tx, target, await findVersion(tx, target, versionId), item);
 
     if (type === 'message') requireMessageSize(item);

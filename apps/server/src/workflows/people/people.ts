@@ -80,7 +80,7 @@ export async function savePerson(context: Context, ownerId: string, id: string, 
       if (created.length === 0) throw new Refusal('already_exists');
     }
 
-    const person = (await personRows(tx, ownerId, now)).find((row) => row.id === id);
+    const [person] = await personRows(tx, ownerId, now, [id]);
     if (!person) throw new Error('The person was not stored.');
     return { person, packages: changedIds.length > 0 ? await packageRows(tx, ownerId, changedIds) : [] };
   });

@@ -56,17 +56,33 @@ const ofItem = remembered(({ id, versionId, encTitle, encMeta, wrappedItemKey, u
   version({ kind: 'item', id, versionId, encTitle, encMeta, wrappedItemKey }, Date.parse(updatedAt)),
 );
 
+function versionsOf<Row extends { id: string }>(versionOf: (row: Row) => Version, counts = (_: Row) => true) {
+  return remembered((rows: Row[]) => {
+    // One of the two would be checked and the other used.
+    if (new Set(rows.map(({ id }) => id)).size < rows.length)
+      throw new Error('The server sent two versions of one record.');
+    return rows.filter(counts).map(versionOf);
+  });
+}
+
+const ofPeople = versionsOf(ofPerson);
+const ofPackages = versionsOf(ofPackage, ({ deleted }) => !deleted);
+const ofItems = versionsOf(ofItem, ({ uploaded }) => uploaded);
+
+/** Each refresh makes a new vault object, mostly of the same parts, so it is the parts that are remembered. */
+const ofParts = remembered((user: User) =>
+  remembered((people: PersonRow[]) =>
+    remembered((packages: PackageRow[]) =>
+      remembered((items: ItemRow[]): ReadonlyMap<string, Version> => {
+        const byKey = new Map<string, Version>();
+        for (const some of [[ofAccount(user)], ofPeople(people), ofPackages(packages), ofItems(items)])
+          for (const one of some) byKey.set(one.key, one);
+        return byKey;
+      }),
+    ),
+  ),
+);
+
 /** By key. A deleted package does not count, nor does an unfinished upload, which the server may discard. */
-export const versionsIn = remembered(({ user, people, packages, items }: SealedVault) => {
-  // One of the two would be checked and the other used.
-  if ([people, packages, items].some((rows) => new Set(rows.map(({ id }) => id)).size < rows.length)) {
-    throw new Error('The server sent two versions of one record.');
-  }
-  const versions = [
-    ofAccount(user),
-    ...people.map(ofPerson),
-    ...packages.filter(({ deleted }) => !deleted).map(ofPackage),
-    ...items.filter(({ uploaded }) => uploaded).map(ofItem),
-  ];
-  return new Map(versions.map((one) => [one.key, one])) as ReadonlyMap<string, Version>;
-});
+export const versionsIn = ({ user, people, packages, items }: SealedVault) =>
+  ofParts(user)(people)(packages)(items);
