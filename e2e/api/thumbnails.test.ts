@@ -36,7 +36,7 @@ describe('the thumbnail of a new file', () => {
     const device = await drawingDevice(owner);
     device.goOffline();
     const id = await device.addFile(randomBytes(1000));
-    await device.untilStatus(id, 'offline');
+    await expect.poll(() => device.progressOf(id).stagedBytes, { timeout: 60_000 }).toBeGreaterThan(1000);
     const rows = device.storage.rows('uploads', owner.vault.contents.account.id);
     await expect.poll(async () => (await rows.read()).get(id), { timeout: 60_000 }).toContain('encThumbnail');
     await device.restart();

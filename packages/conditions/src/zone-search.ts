@@ -3,6 +3,7 @@ import { rawTimeZones } from '@vvo/tzdb';
 import cities from 'city-timezones/data/cityMap.json';
 import { isTimeZone } from './time/zones';
 import { zoneCity } from './wording/dates';
+import { asciiDigits } from './digits';
 
 export interface Place {
   timeZone: string;
@@ -119,7 +120,7 @@ const matchers = (query: string): Array<(entry: Entry) => boolean> => [
 /** The minutes in "UTC+5:30" or "GMT -8". */
 function offsetIn(typed: string): number | undefined {
   const [, sign, hours, minutes = 0] =
-    /^(?:utc|gmt)? *([-+−]) *(\d\d?)(?::?([0-5]\d))?$/i.exec(typed.trim()) ?? [];
+    /^(?:utc|gmt)? *([-+−]) *(\d\d?)(?::?([0-5]\d))?$/i.exec(asciiDigits(typed).trim()) ?? [];
   return sign ? (sign === '+' ? 1 : -1) * (Number(hours) * 60 + Number(minutes)) : undefined;
 }
 

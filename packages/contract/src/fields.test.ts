@@ -1,5 +1,7 @@
+import fc from 'fast-check';
+import { domainToASCII } from 'node:url';
 import { expect, test } from 'vitest';
-import { codeSchema, emailSchema } from './fields';
+import { codeSchema, emailSchema, readableAddress } from './fields';
 import { isDeathConfirmation } from './links';
 import { messageSchema, nameSchema, titleSchema } from './text';
 
@@ -33,9 +35,55 @@ test('an address that mail servers may not carry is refused by its cause', () =>
   expect(emailSchema.safeParse('zoë@example.com').error.issues[0].message).toMatch(/accents/);
 });
 
-test.each(['012 345', ' 012-345\n', '０１２３４５'])('the code %j keeps its leading zero', (typed) => {
-  expect(codeSchema.parse(typed)).toBe('012345');
+test.each([
+  'oma@müller.example',
+  'Oma@MÜLLER.example',
+  'oma@mu\u0308ller.example',
+  'oma@mül\u00ADler。example',
+  'Oma Müller <oma@xn--mller-kva.example>',
+])('%j has one spelling, and reads as it is written', (typed) => {
+  expect(emailSchema.parse(typed)).toBe('oma@xn--mller-kva.example');
+  expect(readableAddress(emailSchema.parse(typed))).toBe('oma@müller.example');
 });
+
+test('a domain in any script is the one that a browser would look up', () => {
+  const scripts = [
+    'aÉñßøİıŁ',
+    'ΟΔΣςάω',
+    'пРимерЁї',
+    '例え漢ｶﾞ',
+    '한국어',
+    'مثالپک',
+    'שלום',
+    'उदाहरण',
+    'ตัวอย่าง',
+  ];
+  const label = fc
+    .constantFrom(...scripts)
+    .chain((letters) => fc.string({ unit: fc.constantFrom(...letters), minLength: 2 }));
+  fc.assert(
+    fc.property(label, label, (name, top) => {
+      const expected = domainToASCII(`${name}.${top}`);
+      fc.pre(expected !== '');
+      const stored = emailSchema.parse(`oma@${name}.${top}`);
+      expect(stored).toBe(`oma@${expected}`);
+      expect(emailSchema.parse(readableAddress(stored))).toBe(stored);
+    }),
+    { seed: 18, numRuns: 500 },
+  );
+});
+
+test.each(['oma@mül ler.example', 'oma@müller.example>x', 'oma@☃.example', 'oma@müller'])(
+  '%j is not made into an address',
+  (typed) => expect(emailSchema.safeParse(typed).error.issues[0].message).toMatch(/one email address/),
+);
+
+test.each(['012 345', ' 012-345\n', '０１２３４５', '٠١٢٣٤٥', '\u061C۰۱۲ ۳۴۵', '०१२३४५'])(
+  'the code %j keeps its leading zero',
+  (typed) => {
+    expect(codeSchema.parse(typed)).toBe('012345');
+  },
+);
 
 test('a title is counted as a reader counts it', () => {
   expect(titleSchema.safeParse('👨‍👩‍👧‍👦'.repeat(120)).success).toBe(true);

@@ -68,6 +68,10 @@ test.each([
 const numbered = words.map((word, at) => `${at + 1}. ${word}`);
 
 test.each([
+  [
+    'a list numbered in Arabic',
+    words.map((word, at) => `${(at + 1).toLocaleString('ar-EG')}. ${word}`).join('\n'),
+  ],
   ['a numbered list', numbered.join('\n')],
   ['commas and a trailing space', `${words.join(', ')} `],
   ['capitals', words.join(' ').toUpperCase()],

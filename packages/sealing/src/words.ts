@@ -1,5 +1,6 @@
 import { entropyToMnemonic, mnemonicToEntropy, validateMnemonic } from '@scure/bip39';
 import { wordlist } from '@scure/bip39/wordlists/english.js';
+import { asciiDigits } from '@sealpost/conditions/digits';
 import { SealingError } from './errors';
 import type { Bytes } from './keys';
 
@@ -7,7 +8,7 @@ export const toWords = (secret: Bytes) => entropyToMnemonic(secret, wordlist).sp
 
 /** Numbered words are taken by their numbers, so a two-column card and its heading can be pasted whole. */
 function pickWords(typed: string, count: number): string[] {
-  const text = typed.normalize('NFKC').toLowerCase();
+  const text = asciiDigits(typed.normalize('NFKC')).toLowerCase();
   const numbered = new Map(
     Array.from(text.matchAll(/(\d+)[^a-z\d]*([a-z]+)/g), ([, number, word]) => [Number(number), word]),
   );

@@ -1,3 +1,4 @@
+import { readableAddress } from '@sealpost/contract';
 import { personDraftSchema, type Person, type PersonDraft } from '@sealpost/client';
 import { FIRST_DATE, hasBirthYear, isBirthDate, isBornAfter, isCalendarDate } from '@sealpost/conditions';
 import * as z from 'zod';
@@ -19,7 +20,7 @@ export type PersonFormErrors = Partial<Record<keyof PersonForm, string>>;
 export const formOf = (person: Partial<Person> & Pick<Person, 'timeZone'>): PersonForm => ({
   name: person.name ?? '',
   mail: person.careOfId ? 'careOf' : 'own',
-  email: person.email ?? '',
+  email: readableAddress(person.email ?? ''),
   careOfId: person.careOfId ?? null,
   birthDate: person.birthDate ?? '',
   timeZone: person.timeZone,

@@ -1,3 +1,4 @@
+import { readableAddress } from '@sealpost/contract';
 import type { Contents, MovedDelivery, Person } from '@sealpost/client';
 import { ageIfKnown, clockAt, formatDay, formatTime, type Reader, zoneCity } from '@sealpost/conditions';
 import { search } from './search';
@@ -5,10 +6,10 @@ import { search } from './search';
 const ADULT_AGE = 18;
 
 export const searchPeople = (people: Person[], query: string) =>
-  search(people, query, ({ name, email }) => `${name} ${email ?? ''}`);
+  search(people, query, ({ name, email }) => `${name} ${readableAddress(email ?? '')}`);
 
 export function mailLine({ email, careOfId }: Person, people: Contents['peopleById']): string {
-  return email ?? `Care of ${people.get(careOfId ?? '')?.name ?? 'nobody yet'}`;
+  return email ? readableAddress(email) : `Care of ${people.get(careOfId ?? '')?.name ?? 'nobody yet'}`;
 }
 
 export const timeLine = ({ timeZone }: Person, now: Date, reader: Reader) =>

@@ -1,6 +1,10 @@
+import { asciiDigits } from '@sealpost/conditions/digits';
 import deburr from 'lodash/deburr';
 
-const fold = (text: string) => deburr(text.normalize('NFKD')).replaceAll('’', "'").toLowerCase();
+const fold = (text: string) =>
+  deburr(asciiDigits(text.normalize('NFKD')))
+    .replaceAll('’', "'")
+    .toLowerCase();
 
 /** Keeps the entries whose text holds every word of the query, whatever its case and accents. */
 export function search<Entry>(entries: Entry[], query: string, textOf: (entry: Entry) => string): Entry[] {

@@ -1,3 +1,4 @@
+import { asciiDigits } from '@sealpost/conditions/digits';
 import { Platform } from 'react-native';
 import * as z from 'zod';
 
@@ -30,6 +31,7 @@ function parse(address: string): URL | undefined {
 export const serverAddressSchema = z
   .string()
   .trim()
+  .overwrite(asciiDigits)
   .transform((typed, context) => {
     const hasScheme = typed.includes('://');
     const url = parse(hasScheme ? typed : `http://${typed}`);

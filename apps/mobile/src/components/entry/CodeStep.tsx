@@ -1,5 +1,5 @@
 import { requestSignInCode, resetPassword, SameSecret, signInWithCode } from '@sealpost/client';
-import { CODE_MINUTES, isRefusal, routes, type Mailbox } from '@sealpost/contract';
+import { CODE_MINUTES, isRefusal, routes, readableAddress, type Mailbox } from '@sealpost/contract';
 import { useState } from 'react';
 import { Button, Notice, useAction } from '@/components/kit';
 import { useKeyProgress } from '@/hooks/useKeyProgress';
@@ -19,9 +19,10 @@ export interface Claim {
   openToAll: boolean;
 }
 
-function whereSent({ email, openToAll }: Claim, mailbox: Mailbox) {
+function whereSent(claim: Claim, mailbox: Mailbox) {
+  const email = readableAddress(claim.email);
   if (mailbox === 'second') return `If ${email} has an account with a second address, we sent a code there.`;
-  return openToAll
+  return claim.openToAll
     ? `We sent a code to ${email}.`
     : `If ${email} has an account or an invitation, we sent it a code.`;
 }
@@ -79,7 +80,7 @@ export function CodeStep({ claim, onBack }: { claim: Claim; onBack: () => void }
       <EntryStep
         icon="help-circle-outline"
         title="No account has that address"
-        lead={`The code was right, but this server has no account for ${email}.`}
+        lead={`The code was right, but this server has no account for ${readableAddress(email)}.`}
         onBack={onBack}
         footer={
           <>

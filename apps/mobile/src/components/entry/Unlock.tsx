@@ -1,3 +1,4 @@
+import { readableAddress } from '@sealpost/contract';
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { AppState, StyleSheet } from 'react-native';
@@ -45,7 +46,7 @@ export function Unlock() {
     <EntryStep
       icon="lock-closed-outline"
       title="Unlock your vault"
-      lead={`Signed in as ${account?.user.email ?? ''}`}
+      lead={`Signed in as ${readableAddress(account?.user.email ?? '')}`}
       footer={
         <>
           <KeyProgress busy={busy} progress={progress} />

@@ -1,3 +1,4 @@
+import { asciiDigits } from '@sealpost/conditions/digits';
 import { startTransition, useId, useOptimistic, useState, type ReactNode, type Ref } from 'react';
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
@@ -42,7 +43,16 @@ interface InputProps extends TextInputProps {
 }
 
 /** The bare outlined input. Give it an `aria-label`. */
-export function Input({ invalid, leading, trailing, style, onFocus, onBlur, ...props }: InputProps) {
+export function Input({
+  invalid,
+  leading,
+  trailing,
+  style,
+  onFocus,
+  onBlur,
+  onChangeText,
+  ...props
+}: InputProps) {
   const { colours, scheme } = useTheme();
   const [focused, setFocused] = useState(false);
   const edge = invalid ? colours.error : focused ? colours.primary : colours.outline;
@@ -60,6 +70,7 @@ export function Input({ invalid, leading, trailing, style, onFocus, onBlur, ...p
         placeholderTextColor={colours.muted}
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={maxFontScale}
+        onChangeText={(text) => onChangeText?.(props.inputMode === 'numeric' ? asciiDigits(text) : text)}
         onFocus={(event) => {
           setFocused(true);
           onFocus?.(event);

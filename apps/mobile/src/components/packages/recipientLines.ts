@@ -1,11 +1,12 @@
 import type { Contents, Person } from '@sealpost/client';
-import { repeats } from '@sealpost/contract';
+import { readableAddress, repeats } from '@sealpost/contract';
 import { conditionsIn, type ConditionTree, type Reader } from '@sealpost/conditions';
 import { twoClocks } from './outlook';
 
 export function addressLine({ email, careOfId }: Person, people: Contents['peopleById']): string {
   const adult = careOfId === null ? undefined : people.get(careOfId);
-  return adult ? `Care of ${adult.name}, ${adult.email}` : (email ?? '');
+  const address = readableAddress((adult ? adult.email : email) ?? '');
+  return adult ? `Care of ${adult.name}, ${address}` : address;
 }
 
 /** The next send on this person's clock and the owner's, unless the summary has already said just that. */

@@ -1,4 +1,4 @@
-import { CODE_MINUTES, emailSchema, isRefusal, type Mailbox } from '@sealpost/contract';
+import { CODE_MINUTES, emailSchema, isRefusal, readableAddress, type Mailbox } from '@sealpost/contract';
 import { useState } from 'react';
 import { blameCode, CodeField, codeFormSchema } from '@/components/entry/CodeField';
 import { emailInput } from '@/components/entry/fieldKinds';
@@ -17,12 +17,12 @@ const wording = {
   main: {
     title: 'Change email address',
     lead: 'You’ll sign in with the new address, and warnings will go there. You don’t need the old mailbox for this.',
-    done: (email: string) => `You now sign in as ${email}.`,
+    done: (email: string) => `You now sign in as ${readableAddress(email)}.`,
   },
   second: {
     title: 'Second address',
     lead: 'It gets every warning, including a report of your death, and can cancel one. It can also get a code to sign in, so choose a mailbox that only you read.',
-    done: (email: string) => `Warnings now go to ${email} too.`,
+    done: (email: string) => `Warnings now go to ${readableAddress(email)} too.`,
   },
 };
 

@@ -1,4 +1,4 @@
-import { planNames } from '@sealpost/contract';
+import { planNames, readableAddress } from '@sealpost/contract';
 import { useState } from 'react';
 import {
   Avatar,
@@ -98,7 +98,7 @@ export function Settings() {
           }
         >
           <Text variant="small" colour="muted">
-            {email}
+            {readableAddress(email)}
           </Text>
         </Row>
       </Card>
@@ -118,7 +118,11 @@ export function Settings() {
         <Row
           icon="notifications-outline"
           title={secondEmail ? 'Second address' : 'Add a second address'}
-          subtitle={secondEmail ?? 'So that warnings still reach you if you lose a mailbox.'}
+          subtitle={
+            secondEmail
+              ? readableAddress(secondEmail)
+              : 'So that warnings still reach you if you lose a mailbox.'
+          }
           onPress={() => setOpen('secondAddress')}
           action={
             secondEmail && (

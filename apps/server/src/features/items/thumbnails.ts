@@ -20,6 +20,8 @@ export async function thumbnailOf(db: Database, ownerId: string, id: string) {
 export const setThumbnail = (context: Context, ownerId: string, itemId: string, encThumbnail: string) =>
   withOwner(context, ownerId, async (tx) => {
     await findItem(tx, ownerId, itemId);
+    // Changes nothing, but has the item's row sent to the owner's other devices again.
+    await tx.update(items).set({ ownerId }).where(eq(items.id, itemId));
     await tx
       .insert(thumbnails)
       .values({ itemId, encThumbnail })
