@@ -44,9 +44,17 @@ test('a wedding letter is made, confirmed by name, and stopped from the warning'
   await expect(other.getByRole('heading', { name: 'It is stopped' })).toBeVisible();
 });
 
-test('a check-in is answered by its button, and not by running its page', async ({ page, world, owner }) => {
-  await (await addFamily(owner)).leave();
-  await world.advanceTo('2027-07-11');
+test('a verifier is asked first to look in, and a check-in is answered by its button and not by its page', async ({
+  page,
+  world,
+  owner,
+}) => {
+  const { raj, leave } = await addFamily(owner);
+  await leave();
+  await world.advanceTo('2027-08-11');
+  await openLink(page, world, { address: addressOf(raj), link: await world.linkTo(addressOf(raj), 'v') });
+  await expect(page.getByRole('button').first()).toHaveText('They are alive');
+
   await page.goto(await world.linkTo(owner.email, 'here'));
   await button(page, 'I’m still here').waitFor();
   await page.reload();

@@ -1,4 +1,5 @@
 import { type TrustedVisit, visitTrusted } from '@sealpost/client/roles';
+import { checkInRoutes, type LookIn } from '@sealpost/contract/check-ins';
 import type { VerifierStatus } from '@sealpost/contract/links';
 import type { TrustedPage as Page } from '@sealpost/contract/trusted';
 import { useState } from 'preact/hooks';
@@ -24,7 +25,6 @@ const lostLink = () => (
 /** One section for each role but the verifier's, whose question takes the head of the page when it is put. */
 const Sections = (props: SectionProps) => (
   <>
-    <LookInSection {...props} />
     {props.page.roles.includes('confirmer') && <ConfirmerSection {...props} />}
     {props.page.roles.includes('deputy') && <DeputySection {...props} />}
   </>
@@ -33,18 +33,21 @@ const Sections = (props: SectionProps) => (
 interface RolesProps extends SectionProps {
   /** Null for someone who is no verifier. */
   status: VerifierStatus | null;
+  lookIn: LookIn;
 }
 
-function Roles({ status, ...props }: RolesProps) {
+function Roles({ status, lookIn, ...props }: RolesProps) {
   const { visit, pass, page } = props;
   const isReported = status?.stage === 'gathering' || status?.stage === 'waiting';
-  const [isAnswering, setAnswering] = useState(isReported || page.roles.length === 1);
+  // Someone who was asked only to look in must not be met with “Has she died?”.
+  const [isAnswering, setAnswering] = useState(isReported || (page.roles.length === 1 && !lookIn.isAsked));
   const sender = <bdi>{visit.senderName}</bdi>;
 
   if (status && isAnswering) {
     return (
       <div class="screen">
         <Answering verifier={visit} pass={pass} initial={status} />
+        <LookInSection {...props} lookIn={lookIn} />
         {!isReported && !page.isOwnerGone && <Acceptance {...props} />}
         <Sections {...props} />
       </div>
@@ -53,6 +56,7 @@ function Roles({ status, ...props }: RolesProps) {
   return (
     <Screen icon="person" title={<>What {sender} has asked of you</>}>
       {page.isOwnerGone && <p>Thank you for seeing to this for {sender}. Take your time.</p>}
+      <LookInSection {...props} lookIn={lookIn} />
       <Acceptance {...props} />
       <Sections {...props} />
       {status && (!page.isOwnerGone || status.canConfirm) && status.stage !== 'confirmed' && (
@@ -73,7 +77,8 @@ function Roles({ status, ...props }: RolesProps) {
 
 async function load(visit: TrustedVisit, pass: string) {
   const page: Page = await visit.page(pass);
-  return { page, status: page.roles.includes('verifier') ? await visit.status(pass) : null };
+  const lookIn = await visit.call(checkInRoutes.getLookIn, pass, {});
+  return { page, lookIn, status: page.roles.includes('verifier') ? await visit.status(pass) : null };
 }
 
 export const TrustedPage = () => (
