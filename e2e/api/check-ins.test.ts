@@ -52,6 +52,9 @@ test('a silence is met after its months and 30 days, from the last tap or the en
   await world.advanceTo('2027-09-05');
   expect(askedOn(world, owner.email)).toEqual(['05-02', '07-06', '07-16', '07-26', '08-05']);
   expect(await arrivals(world, ana)).toEqual(['2027-09-04T12:00']);
+  // Whoever gets it may well be bereaved, and is not hurried.
+  await world.advanceTo('2027-10-01');
+  expect((await subjectsFor(world, ana)).at(-1)).toMatch(/^Still here for you/);
 });
 
 test('an owner who comes back undoes a silence that was met but has not sent', async ({ world, owner }) => {
