@@ -3,6 +3,7 @@ import { PassThrough } from 'node:stream';
 import { exitOf, launch } from './run.js';
 
 export const cores = availableParallelism();
+const LAST_LINES = 60;
 
 // Compilers make much short-lived garbage, and spend less on collecting it when they are given more room.
 const env = { NODE_OPTIONS: process.env.NODE_OPTIONS ?? '--max-semi-space-size=64' };
@@ -24,16 +25,29 @@ async function runStep(step) {
  * failed. Their output is shown whole and in the same order: one as it comes, while the later ones are kept.
  */
 export async function runSideBySide(commands, atOnce = commands.length) {
-  const steps = commands.map((command) => ({ command, output: new PassThrough({ highWaterMark: 2 ** 30 }) }));
+  const steps = commands.map((command) => ({
+    command,
+    chunks: [],
+    output: new PassThrough({ highWaterMark: 2 ** 30 }),
+  }));
   const waiting = [...steps];
   const lanes = Array.from({ length: atOnce }, async () => {
     while (waiting.length > 0) await runStep(waiting.shift());
   });
-  for (const { command, output } of steps) {
-    console.log(`\n━━ ${command}`);
-    for await (const chunk of output) process.stdout.write(chunk);
+  for (const step of steps) {
+    console.log(`\n━━ ${step.command}`);
+    for await (const chunk of step.output) {
+      process.stdout.write(chunk);
+      step.chunks.push(chunk);
+    }
   }
   await Promise.all(lanes);
+
+  // A log that is cut short keeps its end, so that is where a failure must be.
+  for (const { command, chunks } of steps.filter(({ passed }) => !passed)) {
+    const lines = Buffer.concat(chunks).toString().trimEnd().split('\n');
+    console.log(`\n━━ How it ended: ${command}\n${lines.slice(-LAST_LINES).join('\n')}`);
+  }
 
   console.log();
   for (const { command, passed, seconds } of steps) {
