@@ -1,24 +1,11 @@
-import type { Bytes } from '@sealpost/sealing';
 import CRC32 from 'crc-32';
 import { centralDirectory, localHeader, type PlacedEntry } from './headers';
-
-/** A version of an item, whose ciphertext is still on the server. */
-export interface StoredBlob {
-  versionId: string;
-  sizeBytes: number;
-  crc32: number;
-}
-
-export type Part = Bytes | StoredBlob;
+import { isBlob, sizeOf, type Part } from './parts';
 
 export interface ZipFile {
   name: string;
   content: Part;
 }
-
-export const isBlob = (part: Part): part is StoredBlob => 'versionId' in part;
-
-export const sizeOf = (part: Part) => (isBlob(part) ? part.sizeBytes : part.length);
 
 /** An uncompressed ZIP of these files, as the parts to write one after another. */
 export function zipParts(files: ZipFile[], madeAt: Date): Part[] {

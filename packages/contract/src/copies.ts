@@ -1,0 +1,37 @@
+// What it takes to copy many items at once, which a request for each would make slow.
+import * as z from 'zod';
+import { idSchema } from './fields';
+import type { Route } from './route';
+
+/** As many ids as fit in an address that any proxy takes. */
+export const MAX_JOINED_ITEMS = 100;
+export const MAX_JOINED_BYTES = 4 * 1024 * 1024;
+
+const idListSchema = z
+  .string()
+  .max(37 * MAX_JOINED_ITEMS)
+  .transform((list) => list.split(','))
+  .pipe(z.array(idSchema));
+
+/** The files that every copy holds beside its contents, which the server offers among its pages. */
+export const COPY_KIT = { folder: '/pages/copy/', names: ['README.txt', 'Open.html', 'read-copy.mjs'] };
+
+export const copyRoutes = {
+  listBlobs: {
+    method: 'GET',
+    path: '/blobs',
+    access: 'signedIn',
+    summary: 'The CRC-32 of each item’s ciphertext, without those that are damaged or still uploading.',
+    response: z.object({ blobs: z.array(z.object({ versionId: z.string(), crc32: z.number() })) }),
+  },
+  getBlobs: {
+    method: 'GET',
+    path: '/blobs/joined',
+    access: 'signedIn',
+    summary:
+      'The ciphertext of one version, or of up to 100 that come to at most 4 MiB, one after another. ' +
+      '`versionIds` are parted by commas. Takes a Range header.',
+    query: z.object({ versionIds: idListSchema }),
+    response: 'bytes',
+  },
+} as const satisfies Record<string, Route>;
