@@ -3,6 +3,7 @@ import { build, type BuildOptions } from 'esbuild';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 import { gzipSync } from 'node:zlib';
+import { buildCopyKit } from './build-copy-kit';
 import { theme } from './theme';
 
 const root = import.meta.dirname;
@@ -62,3 +63,4 @@ for (const { path, contents } of [...page.outputFiles, ...relay.outputFiles, ind
   if (/\.(js|css)$/.test(path)) await writeFile(`${path}.gz`, gzipSync(contents, { level: 9 }));
 }
 await installLibraries(join(dist, 'libraries'), shared);
+await buildCopyKit(join(dist, 'copy'), shared);

@@ -1,11 +1,8 @@
 // What it takes to copy many items at once, which a request for each would make slow.
 import * as z from 'zod';
 import { idSchema } from './fields';
+import { MAX_JOINED_ITEMS } from './limits';
 import type { Route } from './route';
-
-/** As many ids as fit in an address that any proxy takes. */
-export const MAX_JOINED_ITEMS = 100;
-export const MAX_JOINED_BYTES = 4 * 1024 * 1024;
 
 const idListSchema = z
   .string()
@@ -33,5 +30,13 @@ export const copyRoutes = {
       '`versionIds` are parted by commas. Takes a Range header.',
     query: z.object({ versionIds: idListSchema }),
     response: 'bytes',
+  },
+  listThumbnails: {
+    method: 'GET',
+    path: '/thumbnails',
+    access: 'signedIn',
+    summary: 'The thumbnails of up to 100 items, where they have one. `itemIds` are parted by commas.',
+    query: z.object({ itemIds: idListSchema }),
+    response: z.object({ thumbnails: z.array(z.object({ itemId: z.string(), encThumbnail: z.string() })) }),
   },
 } as const satisfies Record<string, Route>;

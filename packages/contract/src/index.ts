@@ -1,4 +1,5 @@
 import { accountRoutes } from './accounts';
+import { copyRoutes } from './copies';
 import { deliveryRoutes } from './deliveries';
 import { itemRoutes } from './items';
 import { linkRoutes } from './links';
@@ -13,6 +14,7 @@ import { checkInRoutes } from './check-ins';
 import { eventRoutes } from './events';
 
 export * from './accounts';
+export * from './copies';
 export * from './death-standing';
 export * from './deliveries';
 export { confirmersOf, keptThroughMove } from './event-progress';
@@ -37,6 +39,7 @@ export const routes = {
   ...vaultRoutes,
   ...accountRoutes,
   ...itemRoutes,
+  ...copyRoutes,
   ...peopleRoutes,
   ...packageRoutes,
   ...deliveryRoutes,

@@ -1,9 +1,13 @@
+import { openRemoteCopy, type RemoteCopy } from '@sealpost/client/remote-copy';
 import { openRemoteFile, type RemoteFile } from '@sealpost/client/remote-file';
 import type { Bytes } from '@sealpost/sealing';
 import { makeZip, predictLength } from 'client-zip';
 
-/** How to make a file's bytes. It is plain data, so that a page can pass it to the relay. */
-export type Content = RemoteFile | Bytes | Outgoing[];
+/** Bytes that only this page can make, such as from a file on its disk. The relay cannot take these. */
+type LocalContent = () => AsyncIterable<Bytes>;
+
+/** How to make a file's bytes. Any but a local one is plain data, so that a page can pass it to the relay. */
+export type Content = RemoteFile | RemoteCopy | Bytes | Outgoing[] | LocalContent;
 
 /** Something to hand to the browser: one item, or a ZIP of several. */
 export interface Outgoing {
@@ -29,6 +33,8 @@ function* zipEntries(files: Outgoing[], signal: AbortSignal) {
 /** The bytes are whole only if this ends without throwing. */
 export async function* readContent(content: Content, signal: AbortSignal): AsyncGenerator<Bytes> {
   if (content instanceof Uint8Array) yield content;
+  else if (typeof content === 'function') yield* content();
+  else if ('parts' in content) yield* openRemoteCopy(content, signal);
   else if (Array.isArray(content)) {
     const reader = (makeZip(zipEntries(content, signal)) as ReadableStream<Bytes>).getReader();
     for (let piece = await reader.read(); !piece.done; piece = await reader.read()) yield piece.value;

@@ -8,7 +8,7 @@ const PICK_UP_MS = 8000;
 /** Safari asks before it saves, and reads the file only after the answer. */
 const LINGER_MS = 10 * 60_000;
 
-async function saveFromMemory(file: Outgoing, transfer: Transfer) {
+export async function saveFromMemory(file: Outgoing, transfer: Transfer) {
   const href = URL.createObjectURL(await toBlob(file, OPAQUE, transfer));
   Object.assign(document.createElement('a'), { href, download: file.fileName }).click();
   const revoke = () => URL.revokeObjectURL(href);

@@ -43,6 +43,7 @@ const KEYBOARDS = {
   code: { class: 'digits', inputMode: 'numeric', autocomplete: 'one-time-code' },
   email: { inputMode: 'email', autocomplete: 'email' },
   text: { autocomplete: 'off' },
+  secret: { type: 'password', autocomplete: 'off' },
 } as const;
 
 interface FieldProps {

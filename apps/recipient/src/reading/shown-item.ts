@@ -5,8 +5,8 @@ export interface Savable {
   fileName: string;
   /** Once decrypted. */
   sizeBytes: number;
-  /** Hands the file to the browser, and resolves once all of it has been authenticated. */
-  save(transfer: Transfer): Promise<void>;
+  /** Resolves once all of the file has been authenticated and saved, with where to find it if that is not the downloads. */
+  save(transfer: Transfer): Promise<string | void>;
 }
 
 /** An item to show. Nothing in this folder makes a request: every byte comes through these functions. */

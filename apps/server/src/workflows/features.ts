@@ -3,6 +3,7 @@ import { deliveriesFeature } from './deliveries/feature';
 import type { Feature } from '../platform/feature';
 import { deletionProofsFeature } from '../features/accounts/deletion-proofs';
 import { journalFeature } from '../platform/journal/journal';
+import { copyingFeature } from '../features/items/copying';
 import { itemsFeature } from './items/feature';
 import { movingFeature } from './moving/feature';
 import { operationsFeature } from './operations/feature';
@@ -20,6 +21,7 @@ export const features: Feature[] = [
   accountsFeature,
   deletionProofsFeature,
   itemsFeature,
+  copyingFeature,
   peopleFeature,
   packagesFeature,
   deliveriesFeature,

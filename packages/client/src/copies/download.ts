@@ -1,5 +1,5 @@
 // Turns a ZIP's parts into its bytes. It is the same work on a phone, in a page and in the relay.
-import { MAX_JOINED_BYTES, MAX_JOINED_ITEMS } from '@sealpost/contract/copies';
+import { MAX_JOINED_BYTES, MAX_JOINED_ITEMS } from '@sealpost/contract/limits';
 import { isRefusal } from '@sealpost/contract/links';
 import { joinPieces, type Bytes } from '@sealpost/sealing';
 import { failureOf, Unreachable } from '../http/api';

@@ -1,6 +1,7 @@
 // Lays out a copy's ZIP. The items' ciphertext stays on the server until the copy is downloaded.
-import { COPY_KIT, Refusal, routes } from '@sealpost/contract';
+import { COPY_KIT, MAX_JOINED_ITEMS, Refusal, routes } from '@sealpost/contract';
 import type { Bytes } from '@sealpost/sealing';
+import type { Api } from '../http/api';
 import { savedNameOf } from '../items/file-names';
 import type { Item } from '../vault/contents';
 import type { VaultSession } from '../vault/session';
@@ -11,12 +12,13 @@ import {
   MANIFEST_NAME,
   manifestText,
   SPARE_MANIFEST_NAME,
+  thumbnailNameOf,
   type CopiedItem,
   type Manifest,
   type VaultContents,
 } from './format';
 import { zipParts, type ZipFile } from './zip/layout';
-import { sizeOf } from './zip/parts';
+import { sizeOf, type Part } from './zip/parts';
 
 export interface PreparedCopy {
   id: string;
@@ -78,6 +80,32 @@ function contentFile({ versionId, sizeBytes }: Item, { checksums }: Stock): ZipF
   return { name: `${FILES_FOLDER}/${contentNameOf({ versionId })}`, content: { versionId, sizeBytes, crc32 } };
 }
 
+async function thumbnailFiles({ call }: VaultSession, items: Item[]): Promise<ZipFile[]> {
+  const waiting = items.filter(({ hasThumbnail }) => hasThumbnail);
+  const files: ZipFile[] = [];
+  while (waiting.length > 0) {
+    const asked = waiting.splice(0, MAX_JOINED_ITEMS);
+    const query = { itemIds: asked.map(({ id }) => id).join() };
+    for (const { itemId, encThumbnail } of (await call(routes.listThumbnails, { query })).thumbnails) {
+      const item = asked.find(({ id }) => id === itemId);
+      if (item) files.push({ name: `${FILES_FOLDER}/${thumbnailNameOf(item)}`, content: encode(encThumbnail) });
+    }
+  }
+  return files;
+}
+
+/** It holds no key, so a long download can go on after the vault has locked. */
+const downloadOf = (api: Api, parts: Part[]): Pick<PreparedCopy, 'remote' | 'pieces'> => ({
+  remote: { url: api.urlOf(routes.getBlobs, { query: { versionIds: '' } }), headers: api.headers, parts },
+  pieces: (signal) =>
+    copyPieces(
+      parts,
+      ({ versionIds, range }, signal) =>
+        api.call(routes.getBlobs, { query: { versionIds: versionIds.join() } }, { range, signal }),
+      signal,
+    ),
+});
+
 interface Packing {
   title: string;
   manifest: Manifest;
@@ -100,11 +128,11 @@ export async function pack(
       ...stock.kit,
       ...extras.map(({ name, text }) => ({ name, content: encode(text) })),
       ...copied.map((item) => contentFile(item, stock)),
+      ...(await thumbnailFiles(session, copied)),
       { name: SPARE_MANIFEST_NAME, content: manifestBytes },
     ],
     new Date(madeAt),
   );
-  const { api } = session;
   return {
     id,
     madeAt,
@@ -112,13 +140,6 @@ export async function pack(
     sizeBytes: parts.reduce((sum, part) => sum + sizeOf(part), 0),
     itemCount: copied.length,
     leftOut: leftOutOf(items),
-    remote: { url: api.urlOf(routes.getBlobs, { query: { versionIds: '' } }), headers: api.headers, parts },
-    pieces: (signal) =>
-      copyPieces(
-        parts,
-        ({ versionIds, range }, signal) =>
-          session.call(routes.getBlobs, { query: { versionIds: versionIds.join() } }, { range, signal }),
-        signal,
-      ),
+    ...downloadOf(session.api, parts),
   };
 }

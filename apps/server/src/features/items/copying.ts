@@ -8,7 +8,7 @@ import type { Feature } from '../../platform/feature';
 import type { BlobReply } from '../../platform/http/blob-reply';
 import { serve } from '../../platform/http/serve';
 import { inspect, recordFindings, selectBlobs, type StoredBlob } from './integrity';
-import { items, itemVersions } from './tables';
+import { items, itemVersions, thumbnails } from './tables';
 
 async function listBlobs(context: Context, ownerId: string) {
   const sound = and(eq(items.ownerId, ownerId), eq(items.versionId, itemVersions.id), isNull(itemVersions.damage));
@@ -70,11 +70,20 @@ async function joinedBlobs(context: Context, ownerId: string, versionIds: string
   return { bytes, sizeBytes };
 }
 
+const listThumbnails = async ({ db }: Context, ownerId: string, itemIds: string[]) => ({
+  thumbnails: await db
+    .select({ itemId: thumbnails.itemId, encThumbnail: thumbnails.encThumbnail })
+    .from(thumbnails)
+    .innerJoin(items, eq(items.id, thumbnails.itemId))
+    .where(and(eq(items.ownerId, ownerId), among(items.id, itemIds))),
+});
+
 export const copyingFeature: Feature = {
   routes: [
     serve(routes.listBlobs, (context, { session }) => listBlobs(context, session.ownerId)),
     serve(routes.getBlobs, (context, { session, query }) =>
       joinedBlobs(context, session.ownerId, query.versionIds),
     ),
+    serve(routes.listThumbnails, (context, { session, query }) => listThumbnails(context, session.ownerId, query.itemIds)),
   ],
 };

@@ -1,15 +1,12 @@
 import { Refusal, requestedRange } from '@sealpost/contract';
 import { free } from '@sealpost/sealing/buffers';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { finished, Writable, type Readable } from 'node:stream';
+import { finished, Readable, Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import type { Context } from '../context';
 
 /** What the handler of a `bytes` route answers. The Range header and the streaming are dealt with here. */
-export interface BlobReply {
-  blobKey: string;
-  sizeBytes: number;
-}
+export type BlobReply = { sizeBytes: number } & ({ blobKey: string } | { bytes: Buffer });
 
 export async function sendBlob(
   context: Context,
@@ -23,7 +20,7 @@ export async function sendBlob(
     const refusal = new Refusal('invalid_request', {}, 'That range is outside the file.');
     return reply.code(416).header('content-range', `bytes */${blob.sizeBytes}`).send(refusal.toJSON());
   }
-  const stream = await context.blobs.read(blob.blobKey, start, end);
+  const stream = 'bytes' in blob ? Readable.from(blob.bytes.subarray(start, end)) : await context.blobs.read(blob.blobKey, start, end);
   if (range) reply.code(206).header('content-range', `bytes ${start}-${end - 1}/${blob.sizeBytes}`);
   reply.type('application/octet-stream').headers({ 'accept-ranges': 'bytes', 'content-length': end - start });
   await sendFreeing(stream, reply).catch((err) => context.log.error({ err }, 'blob could not be read'));
