@@ -1,6 +1,7 @@
 import { keyToText, openRecord, sealRecord } from '@sealpost/sealing';
 import type * as z from 'zod';
 import { accountActions } from './accounts/actions';
+import { copyActions } from './copies/actions';
 import { deliveryActions } from './deliveries/actions';
 import { itemActions } from './items/actions';
 import { thumbnailActions } from './items/thumbnails';
@@ -39,6 +40,7 @@ export function openVault(session: VaultSession) {
     packages: packageActions(session),
     deliveries: deliveryActions(session),
     events: eventActions(session),
+    copies: copyActions(session),
     rollback: rollbackActions(session),
 
     /** The master key, for the device's biometric store and nowhere else. */

@@ -5,7 +5,8 @@ import { Failure, Screen, Waiting } from '../parts/layout';
 import { useTask } from '../parts/use-task';
 import { Gate } from './Gate';
 
-const inFolder = (files: File[]) => readCopyFolder(files.map((file) => ({ path: file.name, source: blobSource(file) })));
+const inFolder = (files: File[]) =>
+  readCopyFolder(files.map((file) => ({ path: file.name, source: blobSource(file) })));
 
 export function CopyPage() {
   const reading = useTask<Copy>();
@@ -24,8 +25,8 @@ export function CopyPage() {
   return (
     <Screen icon="letter" title="Open a sealed copy">
       <p>
-        This page came with letters and files that somebody wanted kept. Show it where they are: the ZIP file, or the
-        folder that this page is in.
+        This page came with letters and files that somebody wanted kept. Show it where they are: the ZIP file,
+        or the folder that this page is in.
       </p>
       <Failure error={reading.error} />
       {reading.busy ? (
@@ -40,7 +41,14 @@ export function CopyPage() {
           </Button>
         </>
       )}
-      <input ref={folderInput} id="folder" type="file" {...{ webkitdirectory: true }} hidden onChange={onPicked(inFolder)} />
+      <input
+        ref={folderInput}
+        id="folder"
+        type="file"
+        {...{ webkitdirectory: true }}
+        hidden
+        onChange={onPicked(inFolder)}
+      />
       <input
         ref={zipInput}
         id="zip"
@@ -50,8 +58,8 @@ export function CopyPage() {
         onChange={onPicked(([zip]) => readCopy(blobSource(zip)))}
       />
       <p class="muted">
-        Your browser may speak of uploading. Nothing leaves this device: this page needs no internet, and cannot reach
-        it.
+        Your browser may speak of uploading. Nothing leaves this device: this page needs no internet, and
+        cannot reach it.
       </p>
     </Screen>
   );

@@ -80,8 +80,16 @@ export function Gate({ copy, onLeave }: { copy: Copy; onLeave: () => void }) {
   const { kind, madeAt } = copy.manifest;
   if (opening.result) return <OpenedCopy copy={copy} opened={opening.result} onLock={() => opening.stop()} />;
   return (
-    <Screen icon="key" lead={`A copy made on ${day(madeAt)}`} title={kind === 'vault' ? 'Unlock this vault' : 'Now a slip'}>
-      {kind === 'vault' ? <VaultForm copy={copy} opening={opening} /> : <SlipForm copy={copy} opening={opening} />}
+    <Screen
+      icon="key"
+      lead={`A copy made on ${day(madeAt)}`}
+      title={kind === 'vault' ? 'Unlock this vault' : 'Now a slip'}
+    >
+      {kind === 'vault' ? (
+        <VaultForm copy={copy} opening={opening} />
+      ) : (
+        <SlipForm copy={copy} opening={opening} />
+      )}
       <Button look="quiet" onPress={onLeave}>
         Choose another copy
       </Button>

@@ -29,7 +29,9 @@ function Gaps({ copy, opened: { items, leftOut } }: { copy: Copy; opened: Opened
     <div class="copy-notices stack">
       {lost.length > 0 && (
         <Notice tone="error">
-          {isCut ? 'This copy is cut short, so it lacks' : 'This copy has damaged or missing files, so it lacks'}{' '}
+          {isCut
+            ? 'This copy is cut short, so it lacks'
+            : 'This copy has damaged or missing files, so it lacks'}{' '}
           {named(lost.map(({ title }) => title))}. Look for another copy.
           {lost.length < items.length && ' The rest is below.'}
         </Notice>
@@ -40,7 +42,9 @@ function Gaps({ copy, opened: { items, leftOut } }: { copy: Copy; opened: Opened
         </Notice>
       )}
       {long && canWriteToDisk() && (
-        <Notice tone="info">Anything very large is saved before it opens, so you will be asked where to keep it.</Notice>
+        <Notice tone="info">
+          Anything very large is saved before it opens, so you will be asked where to keep it.
+        </Notice>
       )}
     </div>
   );
@@ -64,13 +68,17 @@ function SaveEverything({ title, items, words }: Opened) {
     return [...whole, text];
   }, [items]);
   const sizeBytes = files.reduce((sum, file) => sum + file.sizeBytes, 0);
-  const { run, status, result } = useTransfer<Saved>({ fileName: title, sizeBytes }, 'Not everything was saved.');
+  const { run, status, result } = useTransfer<Saved>(
+    { fileName: title, sizeBytes },
+    'Not everything was saved.',
+  );
   if (files.length === 0) return null;
 
   return (
     <section class="card stack keeping">
       <p>
-        Save it all as ordinary files, which need no key: {counted(files.length, 'file')}, {formatSize(sizeBytes)}.
+        Save it all as ordinary files, which need no key: {counted(files.length, 'file')},{' '}
+        {formatSize(sizeBytes)}.
       </p>
       <Button icon="save" onPress={() => run((transfer) => saveAll(title, files, transfer))}>
         Save everything
@@ -84,8 +92,8 @@ function SaveEverything({ title, items, words }: Opened) {
       ))}
       {!canWriteToDisk() && sizeBytes > HELD_BYTES && (
         <p class="muted">
-          This browser puts it all together before it saves. If it runs out of room, save items one at a time, or open
-          this page in Chrome or Edge on a computer.
+          This browser puts it all together before it saves. If it runs out of room, save items one at a time,
+          or open this page in Chrome or Edge on a computer.
         </p>
       )}
     </section>

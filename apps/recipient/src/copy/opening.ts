@@ -30,7 +30,9 @@ export async function openWithSecret(copy: Copy, secret: CopySecret): Promise<Op
     title: 'Everything in the vault',
     from: contents.ownerName || 'its owner',
     note: '',
-    items: contents.items.map((item) => open(item, () => unwrapKey(masterKey, 'item-key', item.id, item.wrappedItemKey))),
+    items: contents.items.map((item) =>
+      open(item, () => unwrapKey(masterKey, 'item-key', item.id, item.wrappedItemKey)),
+    ),
     words: { title: 'People and packages', text: contents.overview },
     leftOut: contents.leftOut,
   };

@@ -14,7 +14,11 @@ async function convert(photo: Blob): Promise<Blob> {
   return decodeHeic((decoder ??= libheif()), photo);
 }
 
-export const outgoingOf = ({ fileName, sizeBytes, read }: OpenedItem): Outgoing => ({ fileName, sizeBytes, content: read });
+export const outgoingOf = ({ fileName, sizeBytes, read }: OpenedItem): Outgoing => ({
+  fileName,
+  sizeBytes,
+  content: read,
+});
 
 export const shownOf = (item: OpenedItem): ShownItem => ({
   ...item,

@@ -10,7 +10,9 @@ export const HELD_BYTES = 100 * 1024 * 1024;
 export const canWriteToDisk = () => 'showSaveFilePicker' in window;
 
 function explainCancelling(error: unknown): never {
-  throw error instanceof DOMException && error.name === 'AbortError' ? new Error('No place was chosen for it.') : error;
+  throw error instanceof DOMException && error.name === 'AbortError'
+    ? new Error('No place was chosen for it.')
+    : error;
 }
 
 /** The file on the disk, or undefined if it is small or the browser offers no such place. */
@@ -50,14 +52,21 @@ async function newFolder(parent: FileSystemDirectoryHandle, wanted: string) {
   }
 }
 
-async function saveIntoFolder(folder: FileSystemDirectoryHandle, files: Outgoing[], transfer: Transfer): Promise<Saved> {
+async function saveIntoFolder(
+  folder: FileSystemDirectoryHandle,
+  files: Outgoing[],
+  transfer: Transfer,
+): Promise<Saved> {
   const failures: Saved['failures'] = [];
   let doneBytes = 0;
   for (const file of files) {
     const { fileName } = file;
     const onProgress = (bytes: number) => transfer.onProgress(doneBytes + bytes);
     try {
-      await writeWhole(await folder.getFileHandle(fileName, { create: true }), file, { ...transfer, onProgress });
+      await writeWhole(await folder.getFileHandle(fileName, { create: true }), file, {
+        ...transfer,
+        onProgress,
+      });
     } catch (error) {
       await folder.removeEntry(fileName).catch(() => undefined);
       // Chromium will not make files of some kinds, such as shortcuts.
@@ -71,7 +80,12 @@ async function saveIntoFolder(folder: FileSystemDirectoryHandle, files: Outgoing
 }
 
 /** A ZIP cannot take back a file that it has begun, so it is made again without one that proves damaged. */
-async function saveAsZip(name: string, files: Outgoing[], transfer: Transfer, failures: Saved['failures'] = []): Promise<Saved> {
+async function saveAsZip(
+  name: string,
+  files: Outgoing[],
+  transfer: Transfer,
+  failures: Saved['failures'] = [],
+): Promise<Saved> {
   const zip = zipOf(`${name}.zip`, files);
   try {
     await saveFromMemory(zip, transfer);
@@ -88,5 +102,7 @@ async function saveAsZip(name: string, files: Outgoing[], transfer: Transfer, fa
 export async function saveAll(title: string, files: Outgoing[], transfer: Transfer): Promise<Saved> {
   const name = savedNameOf({ type: 'file', title, fileName: '' });
   const parent = await window.showDirectoryPicker?.({ mode: 'readwrite' }).catch(explainCancelling);
-  return parent ? saveIntoFolder(await newFolder(parent, name), files, transfer) : saveAsZip(name, files, transfer);
+  return parent
+    ? saveIntoFolder(await newFolder(parent, name), files, transfer)
+    : saveAsZip(name, files, transfer);
 }

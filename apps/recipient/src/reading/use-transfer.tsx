@@ -9,7 +9,7 @@ import { messageOf } from '../parts/wording';
 import type { Savable } from './shown-item';
 
 /** A task that reads a file, with the `status` to draw while it runs or after it fails. */
-export function useTransfer<Result>(file: Savable, failed: string) {
+export function useTransfer<Result>(file: Omit<Savable, 'save'>, failed: string) {
   const task = useTask<Result>();
   const [percent, setPercent] = useState(0);
 

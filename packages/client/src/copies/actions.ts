@@ -68,7 +68,10 @@ export function copyActions(session: VaultSession) {
       keys: { kdfSalt, kdfParams, wrappedMasterKey, recoveryWrappedMasterKey },
       encContents: sealRecord(masterKey, 'vault-copy', stamp.id, contents),
     };
-    return { ...(await pack(session, { title: 'Sealpost vault', manifest, items: vault.items, stock })), state };
+    return {
+      ...(await pack(session, { title: 'Sealpost vault', manifest, items: vault.items, stock })),
+      state,
+    };
   }
 
   async function prepareSealedCopy(personId: string, extras?: PlainFile[]) {
@@ -87,7 +90,12 @@ export function copyActions(session: VaultSession) {
         note: send.planned.note,
         items: itemsWith(send.itemIds)
           .filter(isCopyable)
-          .map((item) => ({ id: item.id, key: keyToText(itemKeyOf(masterKey, item)) })),
+          .map((item) => ({
+            id: item.id,
+            key: keyToText(itemKeyOf(masterKey, item)),
+            createdAt: item.createdAt,
+          })),
+        leftOut: leftOutOf(itemsWith(send.itemIds)),
       };
       return sealRecord(sendKey(slipFor(person, send), stamp.id), 'send', stamp.id, record);
     });

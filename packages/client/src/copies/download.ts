@@ -74,11 +74,17 @@ async function answerTo(batch: Batch, fetchBatch: FetchBatch, signal: AbortSigna
 async function laidOut({ layout }: Batch, answer: Bytes): Promise<Bytes> {
   if (layout.length === 1 && answer.length > 0) return answer;
   let at = 0;
-  return joinPieces(layout.map((next) => (typeof next === 'number' ? answer.subarray(at, (at += next)) : next)));
+  return joinPieces(
+    layout.map((next) => (typeof next === 'number' ? answer.subarray(at, (at += next)) : next)),
+  );
 }
 
 /** Holds a few requests' worth at a time. The ZIP is whole only if this ends without throwing. */
-export async function* copyPieces(parts: Part[], fetchBatch: FetchBatch, signal?: AbortSignal): AsyncGenerator<Bytes> {
+export async function* copyPieces(
+  parts: Part[],
+  fetchBatch: FetchBatch,
+  signal?: AbortSignal,
+): AsyncGenerator<Bytes> {
   const over = new AbortController();
   const abort = () => over.abort();
   signal?.addEventListener('abort', abort);

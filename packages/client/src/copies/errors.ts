@@ -24,9 +24,12 @@ export type CopyFault = keyof typeof MESSAGES;
 export class CopyError extends Error {
   override readonly name = 'CopyError';
   readonly fault: CopyFault;
+  /** The name that the item at fault would be saved under. */
+  readonly fileName?: string;
 
-  constructor(fault: CopyFault, cause?: unknown) {
+  constructor(fault: CopyFault, cause?: unknown, fileName?: string) {
     super(MESSAGES[fault], { cause });
     this.fault = fault;
+    this.fileName = fileName;
   }
 }

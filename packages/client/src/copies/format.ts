@@ -52,11 +52,17 @@ const sealedManifestSchema = z.object({
 
 export const manifestSchema = z.discriminatedUnion('kind', [vaultManifestSchema, sealedManifestSchema]);
 
+/** Items whose content the server did not have when the copy was made. */
+const leftOutSchema = z.array(
+  z.object({ id: z.string(), title: z.string(), why: z.enum(['uploading', 'damaged']) }),
+);
+
 export const vaultContentsSchema = z.object({
   ownerName: z.string(),
-  items: z.array(copiedItemSchema.extend({ wrappedItemKey: z.string() })),
-  /** Items whose content the server did not have when the copy was made. */
-  leftOut: z.array(z.object({ id: z.string(), title: z.string(), why: z.enum(['uploading', 'damaged']) })),
+  items: z.array(
+    copiedItemSchema.extend({ wrappedItemKey: z.string(), createdAt: z.string(), updatedAt: z.string() }),
+  ),
+  leftOut: leftOutSchema,
   /** The people and packages, in words for a person to read. */
   overview: z.string(),
   /** The rows, progress and history that a server needs to take the vault in. */
@@ -70,7 +76,8 @@ export const sendSchema = z.object({
   packageName: z.string(),
   note: z.string(),
   /** In the order to show them, each with its item key in text form. */
-  items: z.array(z.object({ id: z.string(), key: z.string() })),
+  items: z.array(z.object({ id: z.string(), key: z.string(), createdAt: z.string() })),
+  leftOut: leftOutSchema,
 });
 
 export type CopiedItem = z.infer<typeof copiedItemSchema>;

@@ -77,7 +77,10 @@ export const copiedItem = ({ id, type, versionId, sizeBytes, encTitle, encMeta }
 function contentFile({ versionId, sizeBytes }: Item, { checksums }: Stock): ZipFile {
   const crc32 = checksums.get(versionId);
   if (crc32 === undefined) throw new Refusal('stale', {}, 'Your vault has just changed. Please try again.');
-  return { name: `${FILES_FOLDER}/${contentNameOf({ versionId })}`, content: { versionId, sizeBytes, crc32 } };
+  return {
+    name: `${FILES_FOLDER}/${contentNameOf({ versionId })}`,
+    content: { versionId, sizeBytes, crc32 },
+  };
 }
 
 async function thumbnailFiles({ call }: VaultSession, items: Item[]): Promise<ZipFile[]> {
@@ -88,7 +91,8 @@ async function thumbnailFiles({ call }: VaultSession, items: Item[]): Promise<Zi
     const query = { itemIds: asked.map(({ id }) => id).join() };
     for (const { itemId, encThumbnail } of (await call(routes.listThumbnails, { query })).thumbnails) {
       const item = asked.find(({ id }) => id === itemId);
-      if (item) files.push({ name: `${FILES_FOLDER}/${thumbnailNameOf(item)}`, content: encode(encThumbnail) });
+      if (item)
+        files.push({ name: `${FILES_FOLDER}/${thumbnailNameOf(item)}`, content: encode(encThumbnail) });
     }
   }
   return files;

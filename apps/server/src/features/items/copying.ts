@@ -11,7 +11,11 @@ import { inspect, recordFindings, selectBlobs, type StoredBlob } from './integri
 import { items, itemVersions, thumbnails } from './tables';
 
 async function listBlobs(context: Context, ownerId: string) {
-  const sound = and(eq(items.ownerId, ownerId), eq(items.versionId, itemVersions.id), isNull(itemVersions.damage));
+  const sound = and(
+    eq(items.ownerId, ownerId),
+    eq(items.versionId, itemVersions.id),
+    isNull(itemVersions.damage),
+  );
   // Release 0.1.0 kept no checksums. Each is stored as it is found, so a caller who gives up has lost no work.
   for (const blob of await selectBlobs(context.db, and(sound, isNull(itemVersions.checksum)))) {
     await recordFindings(context, [await inspect(context, blob)]);
@@ -23,7 +27,11 @@ async function listBlobs(context: Context, ownerId: string) {
 }
 
 const changed = () =>
-  new Refusal('not_found', {}, 'An item was changed or deleted while the copy was being made. Please make it again.');
+  new Refusal(
+    'not_found',
+    {},
+    'An item was changed or deleted while the copy was being made. Please make it again.',
+  );
 
 /** Once the damage is on record, the next copy leaves this blob out. */
 async function refuseIfDamaged(context: Context, blob: StoredBlob): Promise<void> {
@@ -38,7 +46,10 @@ async function refuseIfDamaged(context: Context, blob: StoredBlob): Promise<void
 }
 
 async function joinedBlobs(context: Context, ownerId: string, versionIds: string[]): Promise<BlobReply> {
-  const found = await selectBlobs(context.db, and(eq(items.ownerId, ownerId), among(itemVersions.id, versionIds)));
+  const found = await selectBlobs(
+    context.db,
+    and(eq(items.ownerId, ownerId), among(itemVersions.id, versionIds)),
+  );
   const byId = new Map(found.map((blob) => [blob.id, blob]));
   let sizeBytes = 0;
   const placed = versionIds.map((id) => {
@@ -84,6 +95,8 @@ export const copyingFeature: Feature = {
     serve(routes.getBlobs, (context, { session, query }) =>
       joinedBlobs(context, session.ownerId, query.versionIds),
     ),
-    serve(routes.listThumbnails, (context, { session, query }) => listThumbnails(context, session.ownerId, query.itemIds)),
+    serve(routes.listThumbnails, (context, { session, query }) =>
+      listThumbnails(context, session.ownerId, query.itemIds),
+    ),
   ],
 };

@@ -20,7 +20,10 @@ export async function sendBlob(
     const refusal = new Refusal('invalid_request', {}, 'That range is outside the file.');
     return reply.code(416).header('content-range', `bytes */${blob.sizeBytes}`).send(refusal.toJSON());
   }
-  const stream = 'bytes' in blob ? Readable.from(blob.bytes.subarray(start, end)) : await context.blobs.read(blob.blobKey, start, end);
+  const stream =
+    'bytes' in blob
+      ? Readable.from(blob.bytes.subarray(start, end))
+      : await context.blobs.read(blob.blobKey, start, end);
   if (range) reply.code(206).header('content-range', `bytes ${start}-${end - 1}/${blob.sizeBytes}`);
   reply.type('application/octet-stream').headers({ 'accept-ranges': 'bytes', 'content-length': end - start });
   await sendFreeing(stream, reply).catch((err) => context.log.error({ err }, 'blob could not be read'));

@@ -1,7 +1,15 @@
-import { ITEM_TYPES, type ItemType } from '@sealpost/contract/links';
-import { openFile, openThumbnail, plainSize, SealingError, type Aes, type Bytes, type Key } from '@sealpost/sealing';
+import { ITEM_TYPES, type ItemType } from '@sealpost/contract';
+import {
+  openFile,
+  openThumbnail,
+  plainSize,
+  SealingError,
+  type Aes,
+  type Bytes,
+  type Key,
+} from '@sealpost/sealing';
 import { distinctNames, savedNameOf } from '../../items/file-names';
-import { openItemMeta, openItemTitle } from '../../items/records';
+import { openItemMeta, openItemTitle, type ItemMeta } from '../../items/records';
 import { CopyError, type CopyFault } from '../errors';
 import type { CopiedItem } from '../format';
 import type { Copy } from './copy';
@@ -24,7 +32,7 @@ export interface OpenedItem {
   thumbnail(): Promise<Bytes | undefined>;
 }
 
-function detailsOf(item: CopiedItem, keyOf: () => Key) {
+function detailsOf(item: CopiedItem, keyOf: () => Key): ItemMeta & { title: string; itemKey?: Key } {
   try {
     const itemKey = keyOf();
     return { itemKey, title: openItemTitle(itemKey, item), ...openItemMeta(itemKey, item) };

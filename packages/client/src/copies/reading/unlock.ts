@@ -9,18 +9,15 @@ import {
   type Key,
   type Platform,
 } from '@sealpost/sealing';
-import type { VaultSecret } from '../../accounts/entry';
 import { CopyError } from '../errors';
 import { sendSchema, vaultContentsSchema, type CopiedItem, type SendRecord } from '../format';
 import type { Copy } from './copy';
 
-export type KeyedItem = CopiedItem & { itemKey: Key };
+export type CopySecret = { passphrase: string } | { recoveryWords: string };
 
-export async function openVaultCopy(
-  platform: Platform,
-  { manifest }: Copy,
-  secret: Extract<VaultSecret, { passphrase: string } | { recoveryWords: string }>,
-) {
+type KeyedItem = CopiedItem & { itemKey: Key; createdAt: string };
+
+export async function openVaultCopy(platform: Platform, { manifest }: Copy, secret: CopySecret) {
   if (manifest.kind !== 'vault') throw new CopyError('wrong-kind');
   const { id, accountId, keys, encContents } = manifest;
   const masterKey =
@@ -49,10 +46,10 @@ export function openSend(
   const [send] = manifest.encSends.flatMap((encSend) => trySend(key, manifest.id, encSend));
   if (!send) throw new CopyError('wrong-slip');
   const rows = new Map(manifest.items.map((row) => [row.id, row]));
-  const items = send.items.map(({ id, key }) => {
+  const items = send.items.map(({ id, key, createdAt }) => {
     const row = rows.get(id);
     if (!row) throw new CopyError('damaged');
-    return { ...row, itemKey: keyFromText(key) };
+    return { ...row, createdAt, itemKey: keyFromText(key) };
   });
   return { ...send, items };
 }
