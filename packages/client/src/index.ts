@@ -44,7 +44,7 @@ export type { MemoryStore } from './vault/rollback/device-memory';
 export { NeedsReview } from './vault/rollback/watch';
 export { describeDifferences, type DifferenceWords } from './vault/rollback/wording';
 export type { Connection } from './vault/session';
-export { savedNameOf } from './items/file-names';
+export { distinctNames, savedNameOf } from './items/file-names';
 export { mapYielding } from './yielding';
 export * from './packages/consent';
 export * from './people/consent';
