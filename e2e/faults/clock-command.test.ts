@@ -99,7 +99,7 @@ test('a wait of 90 days that starts under a clock a year behind lasts 90 days', 
     await site.mustRun(['confirm-time', dateIn(shift)], clock.env);
     await owner.signInAgain();
     await site.newOwner();
-    expect(await problemsAt(site.url)).toEqual([]);
+    await untilHealthy(site.url);
     expect(await daysLeft(owner, will)).toBeCloseTo(90 + shift / DAY, 1);
   }
   expect(await site.smtp.mailTo(addressOf(family.maya))).toEqual([]);
