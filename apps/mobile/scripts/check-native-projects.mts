@@ -10,6 +10,8 @@ const EXPECTED: Record<string, Record<string, RegExp>> = {
       /<key>UIApplicationSceneManifest<\/key>[^]*<key>UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</,
     'the reason for Save Image in the share sheet':
       /<key>NSPhotoLibraryAddUsageDescription<\/key>\s*<string>\w/,
+    'the reason for the camera': /<key>NSCameraUsageDescription<\/key>\s*<string>Sealpost/,
+    'the reason for the microphone': /<key>NSMicrophoneUsageDescription<\/key>\s*<string>Sealpost/,
     'leave to use http on the local network': /<key>NSAllowsLocalNetworking<\/key>\s*<true\/>/,
   },
   'ios/Sealpost/AppDelegate.swift': {
@@ -20,6 +22,7 @@ const EXPECTED: Record<string, Record<string, RegExp>> = {
     'room in AsyncStorage for a full vault': /^AsyncStorage_db_size_in_MB=\d{4}$/m,
   },
   'android/app/src/main/AndroidManifest.xml': {
+    'the permission to record': /android\.permission\.RECORD_AUDIO"\s*\/>/,
     'the ban on backups': /android:allowBackup="false"/,
     'the removal of the permission to read storage': removed('READ_EXTERNAL_STORAGE'),
     'the removal of the permission to write storage': removed('WRITE_EXTERNAL_STORAGE'),

@@ -4,6 +4,7 @@ import { resetClocks } from './device/clocks';
 import { cipher } from './device/crypto';
 import { resetDisk } from './device/disk';
 import { resetKeychain } from './device/keychain';
+import { resetMicrophone } from './device/microphone';
 import { resetNetwork } from './device/network';
 import { resetPickers } from './device/pickers';
 import { resetPrinter } from './device/printer';
@@ -12,6 +13,7 @@ import { resetScreenCapture } from './device/screen-capture';
 // Every test gets a new phone.
 beforeEach(async () => {
   resetKeychain();
+  resetMicrophone();
   resetNetwork();
   resetPickers();
   resetPrinter();

@@ -5,6 +5,7 @@ import './device/clocks';
 import { disk } from './device/disk';
 import { ExpoCrypto, ExpoCryptoAES } from './device/crypto';
 import { ExpoLocalAuthentication, ExpoSecureStore } from './device/keychain';
+import { ExpoAudio } from './device/microphone';
 import { ExpoNetwork, FileSystemUploadTask } from './device/network';
 import { ExpoDocumentPicker, ExponentImagePicker, ExpoSharing } from './device/pickers';
 import { ExpoPrint } from './device/printer';
@@ -15,6 +16,7 @@ import './device/app-state';
 const FileSystem = { ...disk, FileSystemUploadTask };
 
 const standIns = {
+  ExpoAudio,
   ExpoDocumentPicker,
   ExponentImagePicker,
   ExpoSharing,

@@ -1,4 +1,4 @@
-import type { Item, Package, QueuedUpload } from '@sealpost/client';
+import type { Item, OpenVault, Package, QueuedUpload } from '@sealpost/client';
 import { useMemo } from 'react';
 import { useUploads } from '@/store/items/uploads';
 import { useContents } from './useContents';
@@ -20,6 +20,17 @@ export const useUploadOf = (itemId: string) =>
 export const useUploadStatus = (queued?: QueuedUpload) =>
   useUploads(({ progress }) => queued && progress[queued.id]?.status);
 
+/** By vault, so that nothing decrypted outlasts a lock. */
+const described = new WeakMap<OpenVault, WeakMap<QueuedUpload, Item>>();
+
+/** The same item each time. With 200 files queued, each one's arrival would otherwise open and draw the rest again. */
+function itemOf(vault: OpenVault, queued: QueuedUpload): Item {
+  const known = described.get(vault) ?? new WeakMap<QueuedUpload, Item>();
+  const item = known.get(queued) ?? vault.items.describe(queued.upload, queued.queuedAt);
+  described.set(vault, known.set(queued, item));
+  return item;
+}
+
 /** The vault's items, newest first, with those that are only queued and without those whose upload was cancelled. */
 export function useItems(): { items: Item[]; itemsById: ReadonlyMap<string, Item> } {
   const vault = useVault();
@@ -30,7 +41,7 @@ export function useItems(): { items: Item[]; itemsById: ReadonlyMap<string, Item
   return useMemo(() => {
     const onlyQueued = queue
       .filter(({ upload }) => !upload.edit && !itemsById.has(upload.item.id))
-      .map(({ upload, queuedAt }) => vault.items.describe(upload, queuedAt));
+      .map((queued) => itemOf(vault, queued));
     if (onlyQueued.length + cancelledIds.length === 0) return { items, itemsById };
     const all = [...onlyQueued.reverse(), ...items].filter(
       ({ id, uploaded }) => uploaded || !cancelledIds.includes(id),

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { APP_FOLDER, disk, writeFile } from './disk';
 
-// The native halves of the photo picker, the document picker and the share sheet.
+// The native halves of the photo picker and its camera, the document picker and the share sheet.
 
 interface ChosenFile {
   name: string;
@@ -14,6 +14,8 @@ interface ChosenFile {
 export const pickers = {
   /** How often the person was asked for access to their photos. */
   permissionRequests: 0,
+  cameraRequests: 0,
+  cameraAllowed: true,
   /** Android's document picker copies on the UI thread, which freezes the app. */
   bytesCopiedOnUiThread: 0,
   /** What the person chooses next; a promise keeps the picker open. */
@@ -26,6 +28,8 @@ export const pickers = {
 export const resetPickers = () =>
   Object.assign(pickers, {
     permissionRequests: 0,
+    cameraRequests: 0,
+    cameraAllowed: true,
     bytesCopiedOnUiThread: 0,
     choice: [],
     pending: [],
@@ -64,6 +68,18 @@ export const ExponentImagePicker = {
     return { granted: false };
   },
   launchImageLibraryAsync: async () => copyInto(ios ? '' : 'ImagePicker/', await pickers.choice),
+  async requestCameraPermissionsAsync() {
+    pickers.cameraRequests++;
+    return { granted: pickers.cameraAllowed };
+  },
+  async launchCameraAsync({ mediaTypes }) {
+    if (!pickers.cameraAllowed) throw new Error('Missing camera or camera roll permission');
+    const files = await pickers.choice;
+    // iOS films into tmp, and the picker copies from there.
+    for (const { bytes } of ios && mediaTypes.includes('videos') ? files : [])
+      writeFile(`${APP_FOLDER}tmp/80123456789__${randomUUID().toUpperCase()}.MOV`, bytes);
+    return copyInto('ImagePicker/', files);
+  },
   getPendingResultAsync: ios
     ? undefined
     : async () => (pickers.pending.length > 0 ? copyInto('ImagePicker/', pickers.pending.splice(0)) : null),

@@ -7,6 +7,8 @@ export interface PickedFile extends ItemMeta {
   id: string;
   plainBytes: number;
   read(): Pieces;
+  /** It was made in the app, so it has no original anywhere else. */
+  recorded?: boolean;
   /** In a browser, the file itself, which a thumbnail is drawn from. */
   original?: Blob;
 }

@@ -70,6 +70,13 @@ export function fileSealing({
         return jpeg && sealThumbnail(binding.itemKey, file.id, jpeg);
       }).catch(() => undefined),
 
+    /** A picked file's bytes, from its ciphertext once its copy has gone. */
+    async *read(incoming: IncomingFile) {
+      if (!incoming.sealed) return yield* incoming.file.read();
+      await incoming.sealed;
+      yield* openFile(aes, incoming.binding, readStaged(staging, stagedAs(incoming)));
+    },
+
     sealOriginal: (incoming: IncomingFile, onStaged: (bytes: number) => void) =>
       limit(stageFile, incoming, onStaged),
 

@@ -122,13 +122,22 @@ export function createUploadQueue(device: UploadDevice, events: QueueEvents = {}
 
     lackOfRoomFor,
     holdPicked: picks.hold,
+    readPick: sealing.read,
     retitlePick: picks.retitle,
     discardPicks: picks.discard,
 
-    /** Queues all of the picked files that are small enough, or none if the plan has no room. Gives their item ids. */
-    async addPicked(vault: OpenVault): Promise<string[]> {
+    /**
+     * Queues all of the picked files that are small enough, or none if the plan has no room. Gives their item ids.
+     * With `titles`, by item id, only those files are queued, in that order.
+     */
+    async addPicked(vault: OpenVault, titles?: ReadonlyMap<string, string>): Promise<string[]> {
       picks.discard(store.getState().picks.filter(({ file }) => problemWith(file)));
-      const usable = store.getState().picks;
+      const held = store.getState().picks;
+      const usable = titles
+        ? [...titles].flatMap(([id, title]) =>
+            held.filter(({ file }) => file.id === id).map((pick) => ({ ...pick, title })),
+          )
+        : held;
       requireRoom(
         vault,
         usable.map(({ file }) => file.plainBytes),

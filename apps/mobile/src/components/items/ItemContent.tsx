@@ -1,4 +1,4 @@
-import { isPlainText, savedNameOf, type Item } from '@sealpost/client';
+import { isPlainText, isSound, savedNameOf, type Item } from '@sealpost/client';
 import { formatSize } from '@sealpost/contract';
 import { useState } from 'react';
 import { EmptyState, Notice } from '@/components/kit';
@@ -8,6 +8,7 @@ import { isReadable } from '@/services/items/plainText';
 import { DecryptionStatus } from './DecryptionStatus';
 import { itemLook } from './itemLook';
 import { LetterText } from './letters/LetterText';
+import { SoundPlayer } from './recording/SoundPlayer';
 import { PhotoViewer, TextViewer, VideoViewer } from './viewers';
 
 /** Anything larger is downloaded only when the owner asks. */
@@ -48,7 +49,7 @@ function MediaContent({ item }: { item: Item }) {
   const uri = state.value;
   if (unplayable === uri)
     return <NoPreview item={item} title={`This ${item.type} can’t be shown on this device`} />;
-  const Viewer = item.type === 'video' ? VideoViewer : PhotoViewer;
+  const Viewer = isSound(item.meta) ? SoundPlayer : item.type === 'video' ? VideoViewer : PhotoViewer;
   return <Viewer uri={uri} title={item.title} onUnplayable={() => setUnplayable(uri)} />;
 }
 
@@ -61,7 +62,8 @@ const DamageNotice = () => (
 
 export function ItemContent({ item }: { item: Item }) {
   if (item.damaged) return <DamageNotice />;
-  if (item.type === 'photo' || item.type === 'video') return <MediaContent item={item} />;
+  if (item.type === 'photo' || item.type === 'video' || isSound(item.meta))
+    return <MediaContent item={item} />;
   if (item.type === 'message' || (isPlainText(item.meta) && item.plainBytes <= LONGEST_TEXT_BYTES))
     return <TextContent item={item} />;
   return (

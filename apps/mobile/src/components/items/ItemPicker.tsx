@@ -1,15 +1,24 @@
-import type { Item } from '@sealpost/client';
+import { inNaturalOrder, type Item } from '@sealpost/client';
 import { useIsFocused } from 'expo-router';
 import { createContext, memo, startTransition, useContext, useMemo, useOptimistic, useState } from 'react';
 import { FlatList } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import { Button, Choice, Divider, listWindow, SearchField, Sheet, Text } from '@/components/kit';
+import {
+  Button,
+  Choice,
+  Divider,
+  listWindow,
+  SearchField,
+  SectionHeading,
+  Sheet,
+  Text,
+} from '@/components/kit';
 import { useItems } from '@/hooks/useItems';
 import { search } from '@/services/search';
 import { describeItem, itemLook } from './itemLook';
 import { useHasDraft } from './letters/drafts';
 import { NewLetter, useWriting } from './letters/NewLetter';
-import { PickedFilesSheet, useHasPickedFiles } from './PickedFilesSheet';
+import { PickedFilesSheet, useHasPickedFiles } from './adding/PickedFilesSheet';
 import { UploadProgress } from './UploadProgress';
 import { useAddMenu } from './useAddMenu';
 
@@ -81,6 +90,21 @@ function ItemChoices({
     }),
   );
 
+  const unticked = useMemo(() => {
+    const ticked = new Set(tickedIds);
+    return shown.filter(({ id }) => !ticked.has(id));
+  }, [shown, tickedIds]);
+
+  /** Acts on what the search has found, and leaves every other tick as it is. */
+  function toggleAll() {
+    const shownIds = new Set(shown.map(({ id }) => id));
+    onChange(
+      unticked.length > 0
+        ? [...tickedIds, ...inNaturalOrder(unticked, (item) => item.title).map(({ id }) => id)]
+        : tickedIds.filter((id) => !shownIds.has(id)),
+    );
+  }
+
   function selectNew(itemIds: string[]) {
     setQuery('');
     onChange([...tickedIds, ...itemIds]);
@@ -102,6 +126,13 @@ function ItemChoices({
       <Button variant="secondary" compact icon="add" label="New message or file" onPress={add.open} />
       {add.progress}
       {items.length > 0 && <SearchField label="Search titles" value={query} onChangeText={setQuery} />}
+      {shown.length > 1 && (
+        <SectionHeading
+          small
+          title={query ? `${shown.length} found` : `${shown.length} items`}
+          action={{ label: unticked.length > 0 ? 'Select all' : 'Select none', onPress: toggleAll }}
+        />
+      )}
       <Ticked value={tickedIds}>
         <FlatList
           data={shown}

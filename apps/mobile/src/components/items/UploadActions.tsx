@@ -8,7 +8,7 @@ function lossOf({ type, title, uploaded }: Item) {
   if (uploaded) return `Your changes to “${title}” will be lost.`;
   return type === 'message'
     ? `The message “${title}” will be lost.`
-    : `“${title}” won’t be in your vault. Your original stays where it is.`;
+    : `“${title}” won’t be in your vault. A file that you picked stays where it is, but one that you recorded in Sealpost is lost.`;
 }
 
 /** Retry and cancel, for an item or an edit that is not uploaded yet. */

@@ -8,7 +8,7 @@ import { search } from '@/services/search';
 import { ItemCard } from './ItemCard';
 import { itemLook } from './itemLook';
 import { UnfinishedLetters } from './letters/UnfinishedLetters';
-import { PickedFilesSheet } from './PickedFilesSheet';
+import { PickedFilesSheet } from './adding/PickedFilesSheet';
 import { UnsavedEdits } from './UnsavedEdits';
 import { UsageCard } from './UsageCard';
 import { useAddMenu } from './useAddMenu';

@@ -5,7 +5,7 @@ import { Image, StyleSheet } from 'react-native';
 import { Card, radius, Text, useTheme } from '@/components/kit';
 import { textBlocks } from '@/services/items/plainText';
 
-interface MediaViewerProps {
+export interface MediaViewerProps {
   uri: string;
   title: string;
   /** The device has no decoder for it. */

@@ -12,6 +12,7 @@ const noteSchema = z.object({
   fileName: z.string(),
   mimeType: z.string(),
   plainBytes: z.number(),
+  recorded: z.boolean().optional(),
 });
 
 const notes = deviceStore('picks', 'device');
@@ -35,11 +36,18 @@ interface Chosen {
   name?: string | null;
   mimeType?: string;
   size?: number | null;
+  recorded?: boolean;
 }
 
-async function adopt({ uri, name, mimeType, size }: Chosen, id: string): Promise<PickedFile> {
+async function adopt({ uri, name, mimeType, size, recorded }: Chosen, id: string): Promise<PickedFile> {
   const source = new File(uri);
-  const file = { id, fileName: name ?? source.name, mimeType: mimeType ?? '', read: () => piecesOf(id) };
+  const file = {
+    id,
+    fileName: name ?? source.name,
+    mimeType: mimeType ?? '',
+    recorded,
+    read: () => piecesOf(id),
+  };
   // It will only be named as too large, and its copy could fill the phone.
   if (size && size > MAX_FILE_BYTES) return { ...file, plainBytes: size };
   allCopies().create({ idempotent: true });

@@ -11,13 +11,15 @@ import {
 import { Platform } from 'react-native';
 import { adoptAll } from './intake';
 
-const mediaFiles = (assets: ImagePickerAsset[] | null) =>
-  adoptAll((assets ?? []).map(({ uri, fileName, mimeType }) => ({ uri, name: fileName, mimeType })));
+const mediaFiles = (assets: ImagePickerAsset[] | null, recorded?: boolean) =>
+  adoptAll(
+    (assets ?? []).map(({ uri, fileName, mimeType }) => ({ uri, name: fileName, mimeType, recorded })),
+  );
 
 let openPickers = 0;
 
 /** A picker leaves other copies than those it hands over, above all when it fails halfway. */
-async function tidyingAfter(pick: () => Promise<PickedFile[]>) {
+export async function tidyingAfter(pick: () => Promise<PickedFile[]>) {
   openPickers++;
   try {
     return await pick();
@@ -41,10 +43,11 @@ const ORIGINALS: ImagePickerOptions = {
 export const pickMedia = () =>
   tidyingAfter(async () => mediaFiles((await launchImageLibraryAsync(ORIGINALS)).assets));
 
-/** Android may close the app while its photo picker is in front. The choice then waits for the next start. */
+/** Android may close the app while its photo picker or its camera is in front. The result then waits for the next start. */
 export async function mediaPickedWhileClosed(): Promise<PickedFile[]> {
   const result = await getPendingResultAsync();
-  return result && 'assets' in result ? mediaFiles(result.assets) : [];
+  // It does not say which of the two it came from.
+  return result && 'assets' in result ? mediaFiles(result.assets, true) : [];
 }
 
 export const pickDocuments = () =>
@@ -60,13 +63,14 @@ function wipeWithin(folder: Directory, names: RegExp) {
   for (const entry of folder.list()) if (names.test(entry.name)) entry.delete();
 }
 
-/** iOS makes a copy of each chosen document in tmp, before the picker makes its own in the cache. */
+/** iOS puts each chosen document and each film in tmp, before the picker makes its own copy in the cache. */
 function wipeInbox() {
   if (Paths.cache.name !== 'Caches') return;
   const tmp = new Directory(Paths.cache.parentDirectory.parentDirectory, 'tmp');
   for (const entry of tmp.exists ? tmp.list() : []) {
     if (entry instanceof Directory && entry.name.endsWith('-Inbox')) wipeWithin(entry, /./);
   }
+  wipeWithin(tmp, /^capture|\.mov$/i);
 }
 
 /** Deletes the copies that nothing has taken charge of. On iOS the photo picker can put its own in the cache itself, named by a UUID. */

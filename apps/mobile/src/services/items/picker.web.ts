@@ -13,13 +13,16 @@ async function* piecesOf(file: File) {
     yield* feed(file.slice(start, start + SLICE_BYTES).stream());
 }
 
+export function pickedFileOf(file: File): PickedFile {
+  const { name: fileName, type: mimeType, size: plainBytes } = file;
+  return { id: newId(), fileName, mimeType, plainBytes, original: file, read: () => piecesOf(file) };
+}
+
 async function pick(type: string[]): Promise<PickedFile[]> {
   const { assets } = await getDocumentAsync({ type, multiple: true, base64: false });
   return (assets ?? []).flatMap(({ uri, file }) => {
     URL.revokeObjectURL(uri);
-    if (!file) return [];
-    const { name: fileName, type: mimeType, size: plainBytes } = file;
-    return { id: newId(), fileName, mimeType, plainBytes, read: () => piecesOf(file) };
+    return file ? pickedFileOf(file) : [];
   });
 }
 

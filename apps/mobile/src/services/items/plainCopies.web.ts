@@ -4,7 +4,7 @@ export const HAND_OVER = { label: 'Download', icon: 'download-outline' } as cons
 
 /** A copy's address is in our origin, so it never gets a type that can run script, such as HTML or SVG. */
 export const inertType = (mimeType: string) =>
-  /^(image|video)\/[\w-]+$/.test(mimeType) ? mimeType : 'application/octet-stream';
+  /^(image|video|audio)\/[\w-]+$/.test(mimeType) ? mimeType : 'application/octet-stream';
 
 const uris = new Set<string>();
 

@@ -1,0 +1,2 @@
+/** A page shows the camera itself. */
+export const systemCamera = undefined;
