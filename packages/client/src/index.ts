@@ -1,4 +1,5 @@
 export { likelyMeant } from './people/address-typos';
+export { birthDateOf, type Contact } from './people/contacts';
 export { createApi, Unreachable, type Api, type Post } from './http/api';
 export {
   mailAddressOf,
