@@ -26,13 +26,13 @@ import {
   noise,
   readZip,
   runReader,
-  scratchFolder,
   sendFilesIn,
   vaultFilesIn,
   vaultItemsIn,
   zipOfCopy,
 } from '../support/copies';
 import { birthdaysOf, planFor } from '../support/planners';
+import { scratchFolder } from '../support/programs';
 import { rememberingPlatform } from '../support/remembered-keys';
 
 const LOVE = digest('With all my love.');

@@ -8,14 +8,25 @@ import {
   type OpenedItem,
 } from '@sealpost/client/copies';
 import { allOf, deathCondition } from '@sealpost/conditions';
+import { COPY_KIT } from '@sealpost/contract';
 import { CHUNK_BYTES, joinPieces, unwrapKey } from '@sealpost/sealing';
+import { Unzip, unzipSync } from 'fflate';
 import { execFile } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import {
+  appendFileSync,
+  createReadStream,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  writeFileSync,
+} from 'node:fs';
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
 import type { Owner } from './owner';
 import { birthdaysOf, planFor } from './planners';
+import { scratchFolder } from './programs';
 import { rememberingPlatform } from './remembered-keys';
 
 export const digest = (bytes: Uint8Array | string) => createHash('sha256').update(bytes).digest('hex');
@@ -92,10 +103,27 @@ export function sendFilesIn(copy: Copy, words: string) {
   return outcomes(openSend(copy, words).items.map((item) => open(item, () => item.itemKey)));
 }
 
-export function scratchFolder() {
-  const path = mkdtempSync(join(tmpdir(), 'sealpost-copy-'));
-  return { path, remove: () => rmSync(path, { recursive: true, force: true }) };
+/** Writes the copy into a folder as `copy.zip`, and unpacks the files that a person would take out of it. */
+export async function saveCopy(prepared: PreparedCopy, folder: string) {
+  const zip = join(folder, 'copy.zip');
+  await writeFile(zip, prepared.pieces());
+  // The files of the kit come early, so even a huge copy need not be read through.
+  const unzip = new Unzip((file) => {
+    if (!COPY_KIT.names.includes(file.name)) return;
+    file.ondata = (_, bytes) => appendFileSync(join(folder, file.name), bytes);
+    file.start();
+  });
+  for await (const piece of createReadStream(zip, { end: 16 * 1024 * 1024 })) unzip.push(piece);
+  return { zip, page: pathToFileURL(join(folder, 'Open.html')).href, reader: join(folder, 'read-copy.mjs') };
 }
+
+export function unpackInto(folder: string, zip: Uint8Array) {
+  mkdirSync(join(folder, 'files'), { recursive: true });
+  for (const [name, bytes] of Object.entries(unzipSync(zip))) writeFileSync(join(folder, name), bytes);
+}
+
+export const digestsInZip = (zip: Uint8Array): Record<string, string> =>
+  Object.fromEntries(Object.entries(unzipSync(zip)).map(([name, bytes]) => [name, digest(bytes)]));
 
 export const digestsIn = (folder: string): Record<string, string> =>
   Object.fromEntries(readdirSync(folder).map((name) => [name, digest(readFileSync(join(folder, name)))]));
