@@ -88,6 +88,7 @@ export async function listDeliveries(
     )
     .orderBy(desc(deliveries.createdAt), desc(deliveries.id))
     .limit(most + 1);
+  if (rows.length === 0) return { deliveries: [], nextCursor: null };
   const page = rows.slice(0, most).map(await showing(db, rows));
   const last = rows.length > most ? page.at(-1) : undefined;
   return { deliveries: page, nextCursor: last ? `${last.createdAt}_${last.id}` : null };

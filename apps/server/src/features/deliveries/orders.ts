@@ -1,7 +1,7 @@
 import { isTimeZone } from '@sealpost/conditions';
-import { and, inArray } from 'drizzle-orm';
+import { and } from 'drizzle-orm';
 import type { Context, Transaction } from '../../platform/context';
-import { among, insertRows } from '../../platform/database/many-rows';
+import { among, amongSelected, insertRows } from '../../platform/database/many-rows';
 import type { Order } from '../../platform/mail/courier';
 import { stopTokenFor } from '../../platform/outbox/stop-token';
 import type { Draft } from '../../platform/outbox/lane';
@@ -62,13 +62,13 @@ async function damagedSnapshots(context: Context, deliveryIds: string[]): Promis
     .select({ id: deliveryWraps.snapshotId })
     .from(deliveryWraps)
     .where(among(deliveryWraps.id, deliveryIds));
-  const held = db.select({ versionId }).from(snapshotItems).where(inArray(snapshotId, theirs));
+  const held = db.selectDistinct({ versionId }).from(snapshotItems).where(amongSelected(snapshotId, theirs));
   const unusable = await unusableVersions(context, held);
   if (unusable.length === 0) return new Set();
   const damaged = await db
     .selectDistinct({ snapshotId })
     .from(snapshotItems)
-    .where(and(inArray(snapshotId, theirs), among(versionId, unusable)));
+    .where(and(amongSelected(snapshotId, theirs), among(versionId, unusable)));
   return new Set(damaged.map((row) => row.snapshotId));
 }
 

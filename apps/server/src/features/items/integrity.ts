@@ -1,9 +1,9 @@
 // Whether the store still holds what was uploaded. Call these outside a transaction: they read blobs.
-import { and, eq, inArray, isNotNull, not, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, isNotNull, not, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { checksumOf, type OnPiece } from '../../platform/blobs/checksum';
 import { forEachBlob } from '../../platform/blobs/for-each-blob';
 import type { Context, Database } from '../../platform/context';
-import { among, updateRows } from '../../platform/database/many-rows';
+import { among, amongSelected, updateRows } from '../../platform/database/many-rows';
 import { hasCode } from '../../platform/disk';
 import { healthCheck } from '../../platform/operations/health';
 import { lockOwners } from '../accounts/owner-lock';
@@ -77,7 +77,7 @@ export async function recordFindings(context: Context, found: StoredBlob[]): Pro
 
 /** Those of the versions that a query selects which a recipient could not open right now, and that are worth waiting for. */
 export async function unusableVersions(context: Context, versionIds: SQLWrapper): Promise<string[]> {
-  const wanted = and(inArray(itemVersions.id, versionIds), not(itemVersions.writtenOff));
+  const wanted = and(amongSelected(itemVersions.id, versionIds), not(itemVersions.writtenOff));
   const blobs = await selectBlobs(context.db, wanted).orderBy(itemVersions.sizeBytes);
   const unusable = new Set<string>();
   const news: StoredBlob[] = [];

@@ -52,6 +52,8 @@ const startParams = [
     'min_wal_size=32MB',
     // The usual 128 MB would all be resident from the start. The system's own cache holds the rest.
     'shared_buffers=16MB',
+    // At the usual 4, which is for spinning disks, the planner reads thousands of rows to find a hundred.
+    'random_page_cost=1.1',
     'default_statistics_target=10',
     'log_line_prefix=',
   ].flatMap((setting) => ['-c', setting]),

@@ -1,16 +1,19 @@
 // A statement takes only so many parameters, so these send any number of rows or ids as one.
-import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Database } from './database';
-
-export const idArray = (ids: string[]): SQL => sql`${`{${ids.join(',')}}`}::text::uuid[]`;
 
 /** True where a UUID column holds one of these ids, or the id of one of these rows. */
 export function among(column: PgColumn, wanted: (string | { id: string })[]): SQL {
   const ids = wanted.map((one) => (typeof one === 'string' ? one : one.id));
-  // A cast from text would be worked out again for every row.
-  return sql`${column} = any(${sql.param(ids)}::uuid[])`;
+  // As an array's text, for which the embedded database need not first be asked the parameter's type. A cast from
+  // the type `text` would be worked out again for every row.
+  return sql`${column} = any(${`{${ids.join(',')}}`}::uuid[])`;
 }
+
+/** Like `among`, for the ids that a query selects. Given `in`, the planner may read the whole table to find a hundred. */
+export const amongSelected = (column: PgColumn, query: SQLWrapper): SQL =>
+  sql`${column} = any(array(${query}))`;
 
 /** The rows as a table called `given`, typed like `table`, and the SQL names of the chosen columns. */
 function givenAs(table: PgTable, keys: string[], rows: Record<string, unknown>[]) {
@@ -54,4 +57,19 @@ export async function updateRows<
     sql`update ${table} set ${sql.join(changes, sql`, `)} from ${given}
         where ${among(table.id, rows)} and ${table.id} = given.id`,
   );
+}
+
+/** Splits rows, in their order, into groups whose sizes add up to `most` at most. A larger row is a group of its own. */
+export function inPortions<Row extends { size: number }>(rows: Row[], most: number): Row[][] {
+  const portions: Row[][] = [];
+  let room = -Infinity;
+  for (const row of rows) {
+    if (row.size > room) {
+      portions.push([]);
+      room = most;
+    }
+    portions.at(-1)?.push(row);
+    room -= row.size;
+  }
+  return portions;
 }
