@@ -3,7 +3,7 @@ import { allOf, anyOf, manualCondition } from '@sealpost/conditions';
 import { routes } from '@sealpost/contract';
 import { parseFragment, unwrapPackageKey } from '@sealpost/sealing';
 import { deliveryWraps, snapshots } from '@sealpost/server/features/deliveries/tables';
-import { packageItems, packageRecipients, packages } from '@sealpost/server/features/packages/tables';
+import { packageItemKeys, packageRecipients, packages } from '@sealpost/server/features/packages/tables';
 import { people } from '@sealpost/server/features/people/tables';
 import { stagedReseals } from '@sealpost/server/workflows/people/tables';
 import { eq } from 'drizzle-orm';
@@ -19,11 +19,11 @@ const NOT_AS_SEALED = { message: expect.stringContaining('is not as you last sea
 /** Every wrap and envelope that the server holds for a package itself. */
 async function keysHeldFor({ context: { db } }, { id }) {
   const [row] = await db.select().from(packages).where(eq(packages.id, id));
-  const items = await db.select().from(packageItems).where(eq(packageItems.packageId, id));
+  const items = await db.select().from(packageItemKeys).where(eq(packageItemKeys.packageId, id));
   const recipients = await db.select().from(packageRecipients).where(eq(packageRecipients.packageId, id));
   return [
     row.encNote,
-    ...items.map((item) => item.wrappedItemKey),
+    ...items.flatMap(({ byItemId }) => Object.values(byItemId)),
     ...recipients.flatMap((one) => [one.envelope, one.wrappedPackageKey]),
   ].filter(Boolean);
 }

@@ -97,6 +97,7 @@ export const peopleRoutes = {
     }),
     maxBodyBytes: PACKAGE_BODY_BYTES,
     response: z.object({ person: personRowSchema, packages: z.array(packageRowSchema) }),
+    longList: 'packages',
   },
   stageReseals: {
     method: 'POST',

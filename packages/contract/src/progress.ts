@@ -25,7 +25,7 @@ export type BirthDates = Facts['birthDates'];
 
 export const repeats = ({ conditionTree }: Pick<Schedule, 'conditionTree'>) => hasRepeat(conditionTree);
 
-type Timing = Omit<Progress, 'itemIds'>;
+type Timing = Omit<Progress, 'itemIds' | 'sentItemIds'>;
 
 /** A draft is taken as activated now. A death counts only once its wait has been seen out. */
 export const factsAt = (planned: Timing, birthDates: BirthDates, now: Date): Facts => ({

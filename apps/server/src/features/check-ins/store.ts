@@ -5,6 +5,7 @@ import type { Database, Transaction } from '../../platform/context';
 import { among } from '../../platform/database/many-rows';
 import { type CheckIn, checkIns } from '../accounts/check-in-tables';
 import { users } from '../accounts/tables';
+import { packageOutlines } from '../packages/rows';
 import { packages, type StoredPackage } from '../packages/tables';
 import { isOwnerGone } from '../verification/reports';
 import { deathTermsOf } from '../verification/watched';
@@ -40,10 +41,7 @@ export async function storeCheckIn(tx: Database, checkIn: CheckIn): Promise<void
 }
 
 export const activePackages = (db: Database, ownerId: string) =>
-  db
-    .select()
-    .from(packages)
-    .where(and(eq(packages.ownerId, ownerId), eq(packages.state, 'active')));
+  packageOutlines(db, ownerId, eq(packages.state, 'active'));
 
 export async function stakesOf(db: Database, ownerId: string): Promise<Stakes> {
   const active = await activePackages(db, ownerId);

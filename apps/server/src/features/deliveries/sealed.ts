@@ -3,6 +3,7 @@ import { groupBy } from 'es-toolkit';
 import { among } from '../../platform/database/many-rows';
 import type { Database } from '../../platform/context';
 import { items } from '../items/tables';
+import { itemKeysOf } from '../packages/item-keys';
 import { packageItems, packageRecipients, type StoredPackage } from '../packages/tables';
 
 /** Rows of a draft have no wraps, and nothing may be delivered from them. */
@@ -13,9 +14,9 @@ function sealed<Value>(value: Value | null): Value {
 
 /** The present sealing of some activated packages, as a look-up. */
 export async function presentSealingOf(db: Database, rows: StoredPackage[]) {
-  const { packageId, itemId, wrappedItemKey } = packageItems;
+  const { packageId, itemId } = packageItems;
   const itemRows = await db
-    .select({ packageId, itemId, wrappedItemKey, versionId: items.versionId, encTitle: items.encTitle })
+    .select({ packageId, itemId, versionId: items.versionId, encTitle: items.encTitle })
     .from(packageItems)
     .innerJoin(items, eq(items.id, itemId))
     .where(among(packageId, rows));
@@ -23,6 +24,7 @@ export async function presentSealingOf(db: Database, rows: StoredPackage[]) {
     .select()
     .from(packageRecipients)
     .where(among(packageRecipients.packageId, rows));
+  const keys = await itemKeysOf(db, rows);
   const itemsOf = groupBy(itemRows, (row) => row.packageId);
   const recipientsOf = groupBy(recipientRows, (row) => row.packageId);
 
@@ -37,7 +39,10 @@ export async function presentSealingOf(db: Database, rows: StoredPackage[]) {
       preparedAt: sealed(row.activatedAt),
     },
     items: new Map(
-      itemsOf[row.id]?.map((item) => [item.itemId, { ...item, wrappedItemKey: sealed(item.wrappedItemKey) }]),
+      itemsOf[row.id]?.map((item) => [
+        item.itemId,
+        { ...item, wrappedItemKey: sealed(keys.get(row.id)?.[item.itemId] ?? null) },
+      ]),
     ),
     recipients: (recipientsOf[row.id] ?? []).map((recipient) => ({
       recipientId: recipient.recipientId,

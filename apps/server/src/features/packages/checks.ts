@@ -14,7 +14,7 @@ import type { Database } from '../../platform/context';
 import { isUploaded, items, itemVersions } from '../items/tables';
 import { people } from '../people/tables';
 import type { ItemsAndRecipients, WholePackage } from './contents';
-import type { StoredPackage } from './tables';
+import type { PackageOutline } from './rows';
 
 type Problems = NonNullable<RefusalDetails['problems']>;
 
@@ -58,7 +58,7 @@ export async function checkContents(
 
 /** The errors in a package's tree. `savedTree` is the one before this change, if the package had been activated. */
 export function treeErrors(
-  row: StoredPackage,
+  row: PackageOutline,
   savedTree: ConditionTree | undefined,
   book: AddressBook,
   now: Date,
@@ -86,7 +86,7 @@ export function requireCourierKey(
   if (courierKeyId !== presentKeyId) throw new Refusal('courier_changed');
 }
 
-function sameIds(listed: string[], expected: string[]): boolean {
+export function sameIds(listed: string[], expected: string[]): boolean {
   const distinct = new Set(listed);
   return listed.length === expected.length && expected.every((id) => distinct.has(id));
 }
@@ -112,7 +112,11 @@ export function requireWholeSealing(
 }
 
 /** An event whose confirmer has no envelope could never be confirmed. */
-export function requireConfirmers({ confirmers = [] }: Sealing, row: StoredPackage, book: AddressBook): void {
+export function requireConfirmers(
+  { confirmers = [] }: Sealing,
+  row: PackageOutline,
+  book: AddressBook,
+): void {
   const whole =
     sameIds(
       confirmers.map(({ personId }) => personId),

@@ -1,45 +1,52 @@
 import type { PackageFields, Sealing } from '@sealpost/contract';
-import { inArray } from 'drizzle-orm';
-import { groupBy } from 'es-toolkit';
+import { sql } from 'drizzle-orm';
+import { isEqual } from 'es-toolkit';
 import { among, insertRows, updateRows } from '../../platform/database/many-rows';
 import type { Database, Transaction } from '../../platform/context';
 import { packageItems, packageRecipients, packages, type StoredPackage } from './tables';
 import { packageConfirmers } from './confirmer-tables';
+import { dropItemKeys, storeItemKeys } from './item-keys';
 
-export type ItemsAndRecipients = Pick<PackageFields, 'itemIds' | 'ties' | 'recipientIds'>;
+type Items = Pick<PackageFields, 'itemIds' | 'ties'>;
+export type ItemsAndRecipients = Items & Pick<PackageFields, 'recipientIds'>;
+type Packages = (string | { id: string })[];
 
-/** Reads the items and recipients of many packages, and gives a look-up by package id. */
-async function contentsOf(
-  db: Database,
-  of: StoredPackage[],
-): Promise<(packageId: string) => ItemsAndRecipients> {
-  const items = await db
-    .select({ packageId: packageItems.packageId, id: packageItems.itemId, occasion: packageItems.occasion })
-    .from(packageItems)
-    .where(among(packageItems.packageId, of))
-    .orderBy(packageItems.position);
-  const recipients = await db
-    .select({ packageId: packageRecipients.packageId, id: packageRecipients.recipientId })
+/** The recipients of many packages, by package id. */
+export async function recipientsOf(db: Database, of: Packages): Promise<Map<string, string[]>> {
+  const { packageId, recipientId, position } = packageRecipients;
+  const rows = await db
+    .select({ packageId, ids: sql<string>`string_agg(${recipientId}::text, ',' order by ${position})` })
     .from(packageRecipients)
-    .where(among(packageRecipients.packageId, of))
-    .orderBy(packageRecipients.position);
-  const itemsOf = groupBy(items, (row) => row.packageId);
-  const recipientsOf = groupBy(recipients, (row) => row.packageId);
-  return (packageId) => ({
-    itemIds: itemsOf[packageId]?.map(({ id }) => id) ?? [],
-    ties: Object.fromEntries(
-      itemsOf[packageId]?.flatMap(({ id, occasion }) => (occasion ? [[id, occasion]] : [])) ?? [],
-    ),
-    recipientIds: recipientsOf[packageId]?.map(({ id }) => id) ?? [],
-  });
+    .where(among(packageId, of))
+    .groupBy(packageId);
+  return new Map(rows.map((row) => [row.packageId, row.ids.split(',')]));
+}
+
+/** The items of many packages, as a look-up. A row for each would cost several times as much as one text a package. */
+export async function itemsOf(db: Database, of: Packages): Promise<(packageId: string) => Items> {
+  const { packageId, itemId, position, occasion } = packageItems;
+  const rows = await db
+    .select({
+      packageId,
+      ids: sql<string>`string_agg(${itemId}::text, ',' order by ${position})`,
+      ties: sql<
+        Items['ties'] | null
+      >`json_object_agg(${itemId}, ${occasion}) filter (where ${occasion} <> '')`,
+    })
+    .from(packageItems)
+    .where(among(packageId, of))
+    .groupBy(packageId);
+  const byId = new Map(rows.map((row) => [row.packageId, row]));
+  return (id) => ({ itemIds: byId.get(id)?.ids.split(',') ?? [], ties: byId.get(id)?.ties ?? {} });
 }
 
 /** A package with what it holds. */
 export type WholePackage = StoredPackage & ItemsAndRecipients;
 
 export async function withContents(db: Database, rows: StoredPackage[]): Promise<WholePackage[]> {
-  const contents = await contentsOf(db, rows);
-  return rows.map((row) => ({ ...row, ...contents(row.id) }));
+  if (rows.length === 0) return [];
+  const [itemsIn, recipients] = [await itemsOf(db, rows), await recipientsOf(db, rows)];
+  return rows.map((row) => ({ ...row, ...itemsIn(row.id), recipientIds: recipients.get(row.id) ?? [] }));
 }
 
 interface NewContents extends ItemsAndRecipients {
@@ -48,28 +55,37 @@ interface NewContents extends ItemsAndRecipients {
   sealing?: Sealing;
 }
 
-/** Replaces what these packages hold, with all of their wraps and envelopes. */
-export async function storeContents(tx: Transaction, all: NewContents[]): Promise<void> {
-  const ids = all.map(({ packageId }) => packageId);
-  await tx.delete(packageItems).where(inArray(packageItems.packageId, ids));
-  await tx.delete(packageRecipients).where(inArray(packageRecipients.packageId, ids));
-  await tx.delete(packageConfirmers).where(inArray(packageConfirmers.packageId, ids));
+async function storeItems(tx: Transaction, all: NewContents[]): Promise<void> {
+  const stored = await itemsOf(
+    tx,
+    all.map(({ packageId }) => packageId),
+  );
+  // Most edits leave the items alone, and there can be a thousand.
+  const changed = all.filter(
+    ({ packageId, itemIds, ties = {} }) => !isEqual(stored(packageId), { itemIds, ties }),
+  );
+  if (changed.length === 0) return;
+  await tx.delete(packageItems).where(
+    among(
+      packageItems.packageId,
+      changed.map(({ packageId }) => packageId),
+    ),
+  );
+  const rows = changed.flatMap(({ packageId, itemIds, ties }) =>
+    itemIds.map((itemId, position) => ({ packageId, itemId, position, occasion: ties?.[itemId] })),
+  );
+  await insertRows(tx, packageItems, rows);
+}
 
-  const items = all.flatMap(({ packageId, itemIds, ties, sealing }) => {
-    const wraps = new Map(sealing?.items.map((wrap) => [wrap.itemId, wrap]));
-    return itemIds.map((itemId, position) => ({
-      ...wraps.get(itemId),
-      packageId,
-      itemId,
-      position,
-      occasion: ties?.[itemId],
-    }));
-  });
+/** Replaces these packages' recipients, and all of their sealings but the item keys. */
+export async function storeRecipients(tx: Transaction, all: Omit<NewContents, keyof Items>[]): Promise<void> {
+  const ids = all.map(({ packageId }) => packageId);
+  await tx.delete(packageRecipients).where(among(packageRecipients.packageId, ids));
+  await tx.delete(packageConfirmers).where(among(packageConfirmers.packageId, ids));
   const recipients = all.flatMap(({ packageId, recipientIds, sealing }) => {
     const wraps = new Map(sealing?.recipients.map((wrap) => [wrap.recipientId, wrap]));
     return recipientIds.map((id, position) => ({ ...wraps.get(id), packageId, recipientId: id, position }));
   });
-  await insertRows(tx, packageItems, items);
   await insertRows(tx, packageRecipients, recipients);
   const confirmers = all.flatMap(
     ({ packageId, sealing }) => sealing?.confirmers?.map((one) => ({ ...one, packageId })) ?? [],
@@ -83,11 +99,19 @@ export async function storeContents(tx: Transaction, all: NewContents[]): Promis
   );
 }
 
+/** Replaces what these packages hold, with all of their wraps and envelopes. */
+export async function storeContents(tx: Transaction, all: NewContents[]): Promise<void> {
+  if (all.length === 0) return;
+  await storeItems(tx, all);
+  await storeItemKeys(tx, all);
+  await storeRecipients(tx, all);
+}
+
 /** Deletes the wraps and envelopes of packages that can no longer go by themselves. Deliveries keep their own. */
 export async function dropSealings(tx: Transaction, rows: StoredPackage[]): Promise<void> {
   if (rows.length === 0) return;
   await tx.delete(packageConfirmers).where(among(packageConfirmers.packageId, rows));
-  await tx.update(packageItems).set({ wrappedItemKey: null }).where(among(packageItems.packageId, rows));
+  await dropItemKeys(tx, rows);
   await tx
     .update(packageRecipients)
     .set({ address: null, wrappedPackageKey: null, encName: null, envelope: null })

@@ -1,5 +1,5 @@
 import { Refusal } from '@sealpost/contract';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
 import type { Database } from '../../platform/context';
 import { type WholePackage, withContents } from './contents';
 import { packages, type StoredPackage } from './tables';
@@ -12,6 +12,17 @@ export function storedPackages(db: Database, ownerId: string, ids?: string[]): P
     .where(and(eq(packages.ownerId, ownerId), ids && inArray(packages.id, ids)))
     .orderBy(packages.createdAt, packages.id);
 }
+
+const { encRecord: _record, encNote: _note, sentItemIds: _sent, ...outline } = getTableColumns(packages);
+
+/** A package without the columns that grow with its contents, for rules that look at all of an owner's. */
+export type PackageOutline = Pick<StoredPackage, keyof typeof outline>;
+
+export const packageOutlines = (db: Database, ownerId: string, where?: SQL): Promise<PackageOutline[]> =>
+  db
+    .select(outline)
+    .from(packages)
+    .where(and(eq(packages.ownerId, ownerId), where));
 
 export interface PackageTarget {
   ownerId: string;

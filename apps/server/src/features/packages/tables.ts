@@ -1,7 +1,7 @@
 import type { ConditionTree } from '@sealpost/conditions';
 import type { PackageState, RepeatContents } from '@sealpost/contract';
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, json, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { ownerColumn } from '../accounts/tables';
 import { instant } from '../../platform/database/columns';
 import { items } from '../items/tables';
@@ -92,12 +92,33 @@ export const packageItems = pgTable(
     position: integer('position').notNull(),
     /** In a planner, the key of the occasion that it is tied to. */
     occasion: text('occasion'),
-    /** Under the package key; null while the package holds no sealing. */
-    wrappedItemKey: text('wrapped_item_key'),
   },
   (table) => [
     primaryKey({ columns: [table.packageId, table.itemId] }),
     index('package_items_item').on(table.itemId),
+  ],
+);
+
+/**
+ * The item keys of one sealing, under its package key. They are one value, so that a thousand packages can take new ones
+ * together without a million rows being written. A deleted item's key stays until the next sealing, and opens nothing.
+ */
+export const packageItemKeys = pgTable(
+  'package_item_keys',
+  {
+    id: uuid('id').primaryKey().defaultRandom(),
+    packageId: packageColumn(),
+    /** False for those that were sent ahead of a change, and for those that a change has just replaced. */
+    isCurrent: boolean('is_current').notNull(),
+    /** The change that they were sent ahead of. */
+    stagedFor: uuid('staged_for'),
+    byItemId: json('by_item_id').$type<Record<string, string>>().notNull(),
+  },
+  (table) => [
+    index('package_item_keys_package').on(table.packageId),
+    index('package_item_keys_aside')
+      .on(table.id)
+      .where(sql`not is_current`),
   ],
 );
 

@@ -19,7 +19,7 @@ import type { Feature } from '../../platform/feature';
 import { serve } from '../../platform/http/serve';
 import { changeAddress, removeSecondAddress } from './change-address';
 import { forgetOldChanges } from './changes';
-import { eraseAccount } from './erase';
+import { eraseAccount, finishErasing } from './erase';
 import { sealedVaultSince } from './sync';
 import { userRecord, withUserRecord } from './user-record';
 
@@ -83,6 +83,7 @@ export const accountsFeature: Feature = {
       notices: await noticesAfter(db, session.ownerId, query.after),
     })),
   ],
+  jobs: [finishErasing],
   chores: [
     forgetOldChanges,
     forgetUnusedSessions,

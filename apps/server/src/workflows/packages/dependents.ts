@@ -1,10 +1,10 @@
 // What deleting a person or an item does to the packages that depend on it. The caller holds the owner's lock.
 import { peopleIn } from '@sealpost/conditions';
 import { isLive, LIVE_STATES, Refusal } from '@sealpost/contract';
-import { and, count, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, isNull, ne, sql } from 'drizzle-orm';
 import { endDeliveries, holdsOnly } from '../../features/deliveries/ending';
 import { deliveries } from '../../features/deliveries/tables';
-import { storedPackages } from '../../features/packages/rows';
+import { packageOutlines } from '../../features/packages/rows';
 import { packageItems, packageRecipients, packages } from '../../features/packages/tables';
 import type { Transaction } from '../../platform/context';
 
@@ -24,7 +24,7 @@ export async function detachPerson(
     .from(packageRecipients)
     .where(eq(packageRecipients.recipientId, personId));
   const receives = new Set(receiving.map(({ id }) => id));
-  const live = (await storedPackages(tx, ownerId)).filter(({ state }) => isLive(state));
+  const live = (await packageOutlines(tx, ownerId)).filter(({ state }) => isLive(state));
   requireUnused(live.filter((row) => receives.has(row.id) || peopleIn(row.conditionTree).includes(personId)));
   await endDeliveries(tx, and(eq(deliveries.ownerId, ownerId), eq(deliveries.recipientId, personId)), {
     reason: 'person_deleted',
@@ -38,20 +38,23 @@ export async function detachItem(tx: Transaction, ownerId: string, itemId: strin
     .select({ id: packageItems.packageId })
     .from(packageItems)
     .where(eq(packageItems.itemId, itemId));
+  const another = tx
+    .select({ id: packageItems.itemId })
+    .from(packageItems)
+    .where(and(eq(packageItems.packageId, packages.id), ne(packageItems.itemId, itemId)));
   requireUnused(
     await tx
       .select({ id: packages.id })
       .from(packages)
-      .innerJoin(packageItems, eq(packageItems.packageId, packages.id))
       .where(
         and(
           eq(packages.ownerId, ownerId),
           inArray(packages.state, LIVE_STATES),
           inArray(packages.id, holding),
+          // Not `not exists`, for which the planner reads every item of every package.
+          isNull(sql`${another.limit(1)}`),
         ),
-      )
-      .groupBy(packages.id)
-      .having(eq(count(), 1)),
+      ),
   );
   await endDeliveries(tx, and(eq(deliveries.ownerId, ownerId), holdsOnly(tx, itemId)), {
     reason: 'items_deleted',

@@ -1,7 +1,7 @@
 import { changePackage } from '@sealpost/contract';
 import { and, eq, lte, min, sql } from 'drizzle-orm';
 import { lockOwners } from '../../features/accounts/owner-lock';
-import { among } from '../../platform/database/many-rows';
+import { among, inPortions } from '../../platform/database/many-rows';
 import type { Context } from '../../platform/context';
 import type { Duty } from '../../platform/feature';
 import { later, MINUTE } from '../../platform/time';
@@ -15,6 +15,14 @@ import { withoutBrokenSilences } from '../../features/check-ins/store';
 type Due = { id: string; ownerId: string };
 
 const SET_ASIDE_MINUTES = 5;
+
+/** About what a batch of small packages writes. Large ones go a few at a time, so that others are served in between. */
+const ROWS_AT_A_TIME = 2000;
+
+/** About how many rows a send writes: two for an item, whose key is 120 bytes, and five for a recipient. */
+const rowsOfSend = sql<number>`(
+  coalesce((select max(pg_column_size(by_item_id)) / 60 from package_item_keys where package_id = packages.id), 0) +
+  (select 5 * count(*) from package_recipients where package_id = packages.id))`.mapWith(Number);
 
 const send = (context: Context, due: Due[]) =>
   context.db.transaction(async (tx) => {
@@ -53,13 +61,14 @@ export const sendDuePackages: Duty = {
     return row?.at ?? null;
   },
   async run(context) {
-    const due = await context.db
-      .select({ id: packages.id, ownerId: packages.ownerId })
+    const next = await context.db
+      .select({ id: packages.id, ownerId: packages.ownerId, size: rowsOfSend })
       .from(packages)
       .where(lte(packages.nextDueAt, context.clock.now()))
       .orderBy(packages.nextDueAt)
       .limit(BATCH);
-    if (due.length === 0) return;
+    const [due] = inPortions(next, ROWS_AT_A_TIME);
+    if (!due) return;
     await send(context, due).catch(async () => {
       for (const one of due) await sendOrSetAside(context, one);
     });

@@ -7,8 +7,9 @@ import {
   requireCourierKey,
   requireWholeSealing,
 } from '../../features/packages/checks';
-import { storeContents, withContents } from '../../features/packages/contents';
-import { packageFor, storedPackages } from '../../features/packages/rows';
+import { itemsOf, recipientsOf, storeRecipients } from '../../features/packages/contents';
+import { adoptItemKeys, storeItemKeys } from '../../features/packages/item-keys';
+import { packageFor, packageOutlines } from '../../features/packages/rows';
 import { packageRow } from './rows';
 import { packages } from '../../features/packages/tables';
 import type { Context } from '../../platform/context';
@@ -17,17 +18,25 @@ import type { Circumstances } from './change';
 
 type Reseal = Reseals['reseals'][number];
 
-/** Replaces the wraps and envelopes of packages, and nothing else. One that no longer holds any is left without. */
+/**
+ * Replaces the wraps and envelopes of packages, and nothing else. One that no longer holds any is left without.
+ * With `stagedFor`, their item keys came ahead of that change, and were then found whole for the same revision.
+ */
 export async function applyReseals(
   { tx, book, courierKeyId, now }: Circumstances,
   ownerId: string,
   reseals: Reseal[],
+  stagedFor?: string,
 ): Promise<void> {
   if (reseals.length === 0) return;
   const ids = reseals.map(({ packageId }) => packageId);
   if (new Set(ids).size < ids.length) throw new Refusal('invalid_request', {}, 'A package is listed twice.');
-  const rows = await withContents(tx, await storedPackages(tx, ownerId, ids));
-  const byId = new Map(rows.map((row) => [row.id, row]));
+  const rows = await packageOutlines(tx, ownerId, among(packages.id, ids));
+  const itemsIn = await itemsOf(tx, stagedFor ? [] : rows);
+  const recipients = await recipientsOf(tx, rows);
+  const byId = new Map(
+    rows.map((row) => [row.id, { ...row, ...itemsIn(row.id), recipientIds: recipients.get(row.id) ?? [] }]),
+  );
   const sealed = reseals.flatMap(({ packageId, revision, sealing }) => {
     const row = byId.get(packageId);
     if (row?.revision !== revision) throw new Refusal('stale', { packageIds: [packageId] });
@@ -38,7 +47,8 @@ export async function applyReseals(
     requireConfirmers(sealing, row, book);
     return { ...row, packageId, sealing };
   });
-  await storeContents(tx, sealed);
+  await (stagedFor ? adoptItemKeys(tx, stagedFor, sealed) : storeItemKeys(tx, sealed));
+  await storeRecipients(tx, sealed);
   await tx
     .update(packages)
     .set({ revision: sql`${packages.revision} + 1`, updatedAt: now })

@@ -2,6 +2,7 @@
 import { peopleIn } from '@sealpost/conditions';
 import {
   changePackage,
+  confirmersOf,
   type DeliverySealing,
   isLive,
   Refusal,
@@ -9,6 +10,7 @@ import {
   type routes,
 } from '@sealpost/contract';
 import { and, isNotNull } from 'drizzle-orm';
+import { partition } from 'es-toolkit';
 import { followAddresses } from '../../features/deliveries/resealing';
 import {
   type AddressBook,
@@ -19,10 +21,11 @@ import {
   treeErrors,
 } from '../../features/packages/checks';
 import { withContents } from '../../features/packages/contents';
-import { storedPackages } from '../../features/packages/rows';
+import { packageOutlines, storedPackages } from '../../features/packages/rows';
 import { packageRecipients } from '../../features/packages/tables';
 import { settleMovedRepeats } from '../../features/packages/zone-rules';
 import { followNames } from '../../features/verification/review';
+import { deathTermsOf } from '../../features/verification/watched';
 import type { Context, Transaction } from '../../platform/context';
 import { among } from '../../platform/database/many-rows';
 import type { Call } from '../../platform/http/serve';
@@ -30,6 +33,7 @@ import { storeChange } from '../packages/change';
 import { storeOutcomes } from '../packages/outcomes';
 import { applyReseals } from '../packages/reseal';
 import { takeStaged } from './staging';
+import type { StagedReseal } from './tables';
 import { changesInForce } from '../../features/deputies/rows';
 import { packageConfirmers } from '../../features/packages/confirmer-tables';
 
@@ -75,17 +79,19 @@ export async function followPersonChange(
   const [oldDates, birthDates] = [birthDatesIn(oldBook), birthDatesIn(book)];
   const resealedIds: string[] = [];
   const sealings = new Map<string, DeliverySealing>();
-  async function take({ reseals, resends }: Reseals) {
+  async function take({ reseals, resends }: Pick<Reseals, 'resends'> & { reseals: StagedReseal[] }) {
     if (reseals.length > 0) {
       // A new birth date counts only below, once every edit is in.
       const readdressed = new Map(
         [...book].map(([id, one]) => [id, { ...one, birthDate: oldDates[id] ?? null }]),
       );
       const circumstances = { tx, book: readdressed, courierKeyId, now };
+      const [staged, others] = partition(reseals, ({ keysStaged = false }) => keysStaged);
+      await applyReseals(circumstances, ownerId, staged, edit.staged?.id);
       await applyReseals(
         circumstances,
         ownerId,
-        reseals.filter(({ fields }) => !fields),
+        others.filter(({ fields }) => !fields),
       );
       for (const { packageId: id, revision, fields, sealing } of reseals) {
         if (!fields) continue;
@@ -115,14 +121,23 @@ export async function followPersonChange(
     { book, courierKeyId },
   );
 
-  const naming = (await storedPackages(tx, ownerId)).filter(
+  const naming = (await packageOutlines(tx, ownerId)).filter(
     (row) => isLive(row.state) && peopleIn(row.conditionTree).some((id) => household.includes(id)),
   );
   for (const row of naming) requireReady(row.id, treeErrors(row, row.conditionTree, book, now));
   const movedIds = household.filter((id) => book.get(id)?.email !== oldBook.get(id)?.email);
   if (movedIds.length === 0 && oldDates[personId] === birthDates[personId]) return resealedIds;
 
-  const outcomes = (await withContents(tx, naming))
+  // A new address matters only to a condition that somebody vouches for, and ends a silence as any change does.
+  const concerned = naming.flatMap((row) =>
+    oldDates[personId] !== birthDates[personId] ||
+    deathTermsOf(row.conditionTree) ||
+    confirmersOf(row).length > 0 ||
+    row.silentAt
+      ? row.id
+      : [],
+  );
+  const outcomes = (await withContents(tx, await storedPackages(tx, ownerId, concerned)))
     .map((row) => settleMovedRepeats(row, oldDates, now))
     .map((before) => ({
       before,
@@ -131,5 +146,5 @@ export async function followPersonChange(
   requireConsent(outcomes, edit.sendAtOnce);
   await storeOutcomes(context, tx, outcomes, birthDates, now);
   if (movedIds.length > 0) await followNames(context, tx, ownerId);
-  return [...resealedIds, ...naming.map(({ id }) => id)];
+  return [...resealedIds, ...concerned];
 }

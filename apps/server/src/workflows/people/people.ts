@@ -6,6 +6,7 @@ import { requireRoom } from '../usage';
 import type { Context } from '../../platform/context';
 import { followPersonChange, type PersonEdit } from './follow-change';
 import { personRows } from './rows';
+import { dropUnusedItemKeys } from './staging';
 import { addressBookOf } from '../../features/packages/checks';
 import { detachPerson } from '../packages/dependents';
 import { packageRows } from '../packages/rows';
@@ -44,7 +45,7 @@ function requirePastBirth({ birthDate }: PersonFields, now: Date): void {
   }
 }
 
-export async function savePerson(context: Context, ownerId: string, id: string, edit: PersonEdit) {
+async function storePerson(context: Context, ownerId: string, id: string, edit: PersonEdit) {
   const courierKeyId = await context.courier.keyId();
   return withOwner(context, ownerId, async (tx, owner) => {
     const { revision, fields } = edit;
@@ -82,8 +83,15 @@ export async function savePerson(context: Context, ownerId: string, id: string, 
 
     const [person] = await personRows(tx, ownerId, now, [id]);
     if (!person) throw new Error('The person was not stored.');
-    return { person, packages: changedIds.length > 0 ? await packageRows(tx, ownerId, changedIds) : [] };
+    return { person, changedIds };
   });
+}
+
+/** A thousand packages may have changed, so whatever can wait until after the transaction does. */
+export async function savePerson(context: Context, ownerId: string, id: string, edit: PersonEdit) {
+  const { person, changedIds } = await storePerson(context, ownerId, id, edit);
+  if (edit.staged) await dropUnusedItemKeys(context.db);
+  return { person, packages: await packageRows(context.db, ownerId, changedIds) };
 }
 
 export const deletePerson = (context: Context, ownerId: string, id: string) =>

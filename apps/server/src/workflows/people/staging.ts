@@ -1,17 +1,56 @@
 // A changed address can mean sealing a thousand packages again. They come in pieces, and take effect together.
 import { Refusal, type Reseals } from '@sealpost/contract';
-import { and, eq, inArray, lt } from 'drizzle-orm';
+import { and, eq, lt, not, notExists, sql } from 'drizzle-orm';
+import { chunk } from 'es-toolkit';
 import { withOwner } from '../../features/accounts/owner-lock';
 import { deliveries } from '../../features/deliveries/tables';
-import { packages } from '../../features/packages/tables';
-import type { Context, Transaction } from '../../platform/context';
-import { among, insertRows } from '../../platform/database/many-rows';
+import { sameIds } from '../../features/packages/checks';
+import { itemsOf } from '../../features/packages/contents';
+import { stageItemKeys } from '../../features/packages/item-keys';
+import { packageOutlines } from '../../features/packages/rows';
+import { packageItemKeys, packages } from '../../features/packages/tables';
+import type { Context, Database, Transaction } from '../../platform/context';
+import { among, inPortions, insertRows } from '../../platform/database/many-rows';
 import type { Chore } from '../../platform/feature';
 import { DAY, later } from '../../platform/time';
-import { stagedReseals } from './tables';
+import { type StagedReseal, stagedReseals } from './tables';
 
-/** How many sealings are in memory at once. One can be a few megabytes. */
-const PAGE = 10;
+/** How much is taken into memory at once, unless one sealing is more. */
+const PAGE_BYTES = 2 * 1024 * 1024;
+/** The item keys of this many packages are about a megabyte. */
+const KEYS_AT_A_TIME = 10;
+
+/**
+ * Stores the item keys now, which are nearly all of a large sealing, so that the change itself has little to write.
+ * Until the package's revision rises, it can lose items but gain none. Keys that do not fit stay, to be refused with the change.
+ */
+async function withKeysStaged(
+  tx: Transaction,
+  ownerId: string,
+  changeId: string,
+  reseals: Reseals['reseals'],
+) {
+  const ids = reseals.map(({ packageId }) => packageId);
+  const revisions = new Map(
+    (await packageOutlines(tx, ownerId, among(packages.id, ids))).map((row) => [row.id, row.revision]),
+  );
+  const itemsIn = await itemsOf(tx, ids);
+  const isWhole = ({ packageId, revision, fields, sealing }: StagedReseal) =>
+    !fields &&
+    sealing !== undefined &&
+    revision === revisions.get(packageId) &&
+    sameIds(
+      sealing.items.map(({ itemId }) => itemId),
+      itemsIn(packageId).itemIds,
+    );
+  const whole = new Set(reseals.filter(isWhole));
+  await stageItemKeys(tx, changeId, [...whole]);
+  return reseals.map((one): StagedReseal =>
+    one.sealing && whole.has(one)
+      ? { ...one, sealing: { ...one.sealing, items: [] }, keysStaged: true }
+      : one,
+  );
+}
 
 export const stageReseals = (
   context: Context,
@@ -35,7 +74,7 @@ export const stageReseals = (
     await insertRows(
       tx,
       stagedReseals,
-      [...reseals, ...resends].map((entry) => {
+      [...(await withKeysStaged(tx, ownerId, changeId, reseals)), ...resends].map((entry) => {
         const targetId = 'packageId' in entry ? entry.packageId : entry.deliveryId;
         return { ownerId, targetId, changeId, entry, createdAt };
       }),
@@ -47,15 +86,18 @@ export async function* takeStaged(
   tx: Transaction,
   ownerId: string,
   { id, count }: { id: string; count: number },
-): AsyncGenerator<Reseals> {
+): AsyncGenerator<Reseals & { reseals: StagedReseal[] }> {
   const { targetId, entry } = stagedReseals;
   const ofChange = and(eq(stagedReseals.ownerId, ownerId), eq(stagedReseals.changeId, id));
-  if ((await tx.$count(stagedReseals, ofChange)) !== count) throw new Refusal('stale');
-  for (let taken = 0; taken < count; taken += PAGE) {
-    const page = tx.select({ targetId }).from(stagedReseals).where(ofChange).limit(PAGE);
+  const sizes = await tx
+    .select({ id: targetId, size: sql<number>`pg_column_size(${entry})` })
+    .from(stagedReseals)
+    .where(ofChange);
+  if (sizes.length !== count) throw new Refusal('stale');
+  for (const page of inPortions(sizes, PAGE_BYTES)) {
     const rows = await tx
       .delete(stagedReseals)
-      .where(and(ofChange, inArray(targetId, page)))
+      .where(and(ofChange, among(targetId, page)))
       .returning({ entry });
     yield {
       reseals: rows.flatMap((row) => ('packageId' in row.entry ? row.entry : [])),
@@ -64,9 +106,25 @@ export async function* takeStaged(
   }
 }
 
+/** Deletes, a few at a time, the item keys that are not in force and that no change is waiting with. */
+export async function dropUnusedItemKeys(db: Database): Promise<void> {
+  const { id, packageId, isCurrent, stagedFor } = packageItemKeys;
+  const waiting = db
+    .select()
+    .from(stagedReseals)
+    .where(and(eq(stagedReseals.targetId, packageId), eq(stagedReseals.changeId, stagedFor)));
+  const unused = await db
+    .select({ id })
+    .from(packageItemKeys)
+    .where(and(not(isCurrent), notExists(waiting)));
+  for (const some of chunk(unused, KEYS_AT_A_TIME))
+    await db.delete(packageItemKeys).where(and(among(id, some), not(isCurrent)));
+}
+
 export const forgetStagedReseals: Chore = {
   name: 'forget-staged-reseals',
   async run({ db, clock }) {
     await db.delete(stagedReseals).where(lt(stagedReseals.createdAt, later(clock.now(), -DAY)));
+    await dropUnusedItemKeys(db);
   },
 };
