@@ -163,7 +163,7 @@ describe('a changed address', () => {
     await owner.vault.people.update(ana, { email: NEW });
     await world.advanceTo('2027-01-13T00:00:00Z');
     expect(await world.mailTo(NEW)).toMatchObject([
-      { subject: 'Elena Rossi has sent something for Leo', text: expect.stringContaining('Dear Ana,') },
+      { subject: 'For Leo, from Elena Rossi', text: expect.stringContaining('Dear Ana,') },
     ]);
     await owner.vault.refresh();
     const grown = await owner.vault.people.update(leo, { email: 'leo@example.org', careOfId: null });

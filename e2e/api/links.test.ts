@@ -60,9 +60,9 @@ describe('reminders and expiry', () => {
     expect(
       world.mailbox.to(addressOf(ana)).map(({ subject, sentAt }) => [subject, sentAt.toISOString()]),
     ).toEqual([
-      ['Elena Rossi has sent you something', '2027-01-10T12:00:00.000Z'],
-      ['Reminder: Elena Rossi has sent you something', '2027-01-17T12:00:00.000Z'],
-      ['Last reminder: Elena Rossi has sent you something', '2027-02-02T12:00:00.000Z'],
+      ['For you, from Elena Rossi', '2027-01-10T12:00:00.000Z'],
+      ['Reminder: For you, from Elena Rossi', '2027-01-17T12:00:00.000Z'],
+      ['Last reminder: For you, from Elena Rossi', '2027-02-02T12:00:00.000Z'],
     ]);
     const links = await world.linksTo(addressOf(ana));
     for (const link of links) expect((await visitDelivery(link)).expiresAt).toBe('2027-02-09T12:00:00.000Z');

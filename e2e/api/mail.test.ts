@@ -51,7 +51,7 @@ describe('the delivery mail', () => {
     for (const part of [mail.text, mail.html]) {
       expect(part).toContain('The link works until 9 February 2045, 22:00 Auckland time.');
       expect(part).toMatch(
-        /Dear Ana,[^]*On 11 January 2027, Elena Rossi[^]*Thinking of you[^]*6-digit code[^]*never asks for a password/,
+        /Thinking of you[^]*Dear Ana,[^]*On 11 January 2027, Elena Rossi[^]*6-digit code[^]*Sealpost keeps letters[^]*never asks for a password/,
       );
       expect(part).not.toMatch(/Deeds|A letter|my love|<img|src=|url\(/);
     }
@@ -68,7 +68,7 @@ describe('the delivery mail', () => {
     const [mail] = await world.mailTo(addressOf(ana));
     expect(mail.html).not.toMatch(/<(b|i|script)>/);
     expect(mail.text).toContain('> <script>alert(1)</script>\n> "Hi" & bye');
-    expect(mail.subject).toBe('<b>Al</b> Bcc: eve@example.com has sent you something');
+    expect(mail.subject).toBe('For you, from <b>Al</b> Bcc: eve@example.com');
   });
 });
 

@@ -115,7 +115,7 @@ describe('a preview', () => {
     });
     await owner.vault.packages.preview(draft, ana.id);
     const link = await world.linkTo(owner.email);
-    expect((await world.mailTo(owner.email)).at(-1)?.text).toMatch(/Dear Ana,[^]*Happy birthday!/);
+    expect((await world.mailTo(owner.email)).at(-1)?.text).toMatch(/Happy birthday![^]*Dear Ana,/);
     expect(await visitDelivery(link)).toMatchObject({ isPreview: true, packageName: 'For you' });
     const keyCard = owner.vault.packages.previewWords(draft).join(' ');
     expect((await openDelivery(world, link, { keyCard })).items).toMatchObject([

@@ -18,6 +18,7 @@ const PAGES: Record<string, FunctionComponent> = {
   alive: fetched(async () => (await import('./verifier/AlivePage')).AlivePage),
   hold: fetched(async () => (await import('./events/OwnerPages')).HoldPage),
   here: fetched(async () => (await import('./events/OwnerPages')).CheckInPage),
+  about: fetched(async () => (await import('./AboutPage')).AboutPage),
   stop: fetched(async () => (await import('./StopPage')).StopPage),
 };
 

@@ -11,6 +11,7 @@ export {
 } from './problems/problem';
 export type { Facts } from './schedule/facts';
 export { nextBirthdayYear, type Occasion, occasionsOf, occasionWithKey } from './schedule/repeats';
+export { dayOfSend, intendedDay, type SendDay, specialCondition } from './schedule/send-day';
 export { canSendAgain, dueSend, repeatOpensAt, sendsAtOnce, upcomingDeliveries } from './schedule/sends';
 export { sendNowEffect, standingOf, stillMatters } from './schedule/standing';
 export {

@@ -31,6 +31,7 @@ export * from './people';
 export * from './planner';
 export * from './progress';
 export * from './send-contents';
+export * from './subject';
 export * from './text';
 export * from './vault';
 export * from './verification';

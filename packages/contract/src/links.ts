@@ -18,6 +18,17 @@ export const DEATH_CONFIRMATION = 'I confirm';
 export const isDeathConfirmation = (typed: string) =>
   typed.replace(/[^\p{L}]/gu, '').toLowerCase() === DEATH_CONFIRMATION.replace(' ', '').toLowerCase();
 
+export const operatorSchema = z.object({ name: z.string(), email: z.string() });
+
+/** The part of `getServerInfo` that the public pages read. */
+export const operatorRoute = {
+  method: 'GET',
+  path: '/server',
+  access: 'public',
+  summary: 'Who runs this server.',
+  response: z.object({ operator: operatorSchema.optional() }),
+} as const satisfies Route;
+
 const byToken = z.object({ token: z.string().max(100) });
 const senderSchema = z.object({ senderName: z.string() });
 
@@ -45,6 +56,8 @@ const linkContentsSchema = z.object({
       sizeBytes: z.number(),
       encTitle: z.string(),
       encMeta: z.string(),
+      /** When this version was stored, which dates a letter that does not carry its day. Absent in a vault that has moved. */
+      storedAt: instantSchema.optional(),
       hasThumbnail: z.boolean().optional(),
       /** Under the package key. */
       wrappedItemKey: z.string(),

@@ -52,8 +52,8 @@ const recipientSealingSchema = z.object({
   /** Where the envelope sends the link. If the server has another address for the person, the edit is stale. */
   address: emailSchema,
   wrappedPackageKey: sealedSchema(),
-  encName: sealedSchema(sealedLengthOf(TEXT_LIMITS.title)),
-  envelope: sealedSchema(sealedLengthOf(TEXT_LIMITS.greeting + 2 * TEXT_LIMITS.name)),
+  encName: sealedSchema(sealedLengthOf(TEXT_LIMITS.title + TEXT_LIMITS.name)),
+  envelope: sealedSchema(sealedLengthOf(TEXT_LIMITS.greeting + 3 * TEXT_LIMITS.name)),
 });
 
 const confirmerSealingSchema = recipientSealingSchema.pick({ address: true, envelope: true }).extend({

@@ -17,7 +17,7 @@ import { trustSchema } from './trusted';
 
 const personFieldsSchema = z.object({
   /** The name, and the address that envelopes are made from. */
-  encRecord: sealedSchema(sealedLengthOf(TEXT_LIMITS.name)),
+  encRecord: sealedSchema(sealedLengthOf(2 * TEXT_LIMITS.name)),
   /** A person has either an address or someone, with an address, whom their mail goes care of. */
   email: emailSchema.nullable(),
   careOfId: idSchema.nullable(),

@@ -16,16 +16,13 @@ const atMost = (schema: z.ZodString, max: number) =>
     `Use at most ${max.toLocaleString('en')} characters.`,
   );
 
-const oneLine = (max: number, missing: string) =>
-  atMost(
-    z
-      .string()
-      .overwrite((text) => text.replace(/[\s\p{Cc}]+/gu, ' ').trim())
-      .min(1, missing),
-    max,
-  );
+const spaced = z.string().overwrite((text) => text.replace(/[\s\p{Cc}]+/gu, ' ').trim());
+
+const oneLine = (max: number, missing: string) => atMost(spaced.min(1, missing), max);
 
 export const nameSchema = oneLine(TEXT_LIMITS.name, 'Enter a name.');
+/** What a person calls the owner. Empty where the owner's own name is to be used. */
+export const knownAsSchema = atMost(spaced, TEXT_LIMITS.name);
 export const titleSchema = oneLine(TEXT_LIMITS.title, 'Enter a title.');
 export const packageNameSchema = oneLine(TEXT_LIMITS.title, 'Give the package a name.');
 export const greetingSchema = atMost(z.string().trim(), TEXT_LIMITS.greeting);

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { userSchema } from './accounts';
 import { idSchema, instantSchema, sealedSchema } from './fields';
 import { itemRowSchema } from './items';
+import { operatorSchema } from './links';
 import { packageRowSchema } from './packages';
 import { personRowSchema } from './people';
 import type { Route } from './route';
@@ -17,8 +18,10 @@ const serverInfoSchema = z.object({
   mailboxUrl: z.string().nullable(),
   /** Whether an owner may grant themselves a paid plan. */
   selfServePlans: z.boolean(),
+  /** Where the links in its mail lead. */
+  publicUrl: z.string().optional(),
   /** Who runs this server, and where to write to them, if they have said. */
-  operator: z.object({ name: z.string(), email: z.string() }).optional(),
+  operator: operatorSchema.optional(),
 });
 
 /** Everything that the server holds for one owner, apart from blobs and deliveries. */

@@ -14,6 +14,10 @@ const contentSchema = z.object({
   secret: z.string(),
   name: z.string(),
   greeting: z.string(),
+  /** What the recipient calls the sender, such as "Mum". */
+  knownAs: z.string().optional(),
+  /** The key of the occasion that the owner chose for the subject. */
+  specialDay: z.string().optional(),
   /** The adult who has this address, when the recipient is a child in their care. */
   careOfName: z.string().optional(),
   /** When the owner last settled this address. A change of address from an earlier epoch is void. */

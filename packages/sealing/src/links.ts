@@ -1,6 +1,7 @@
 import { extract } from '@noble/hashes/hkdf.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { base32nopad } from '@scure/base';
+import * as z from 'zod';
 import { blaming } from './errors';
 import { FORMAT_VERSION } from './format';
 import { deriveKey, type Bytes, type Key } from './keys';
@@ -29,9 +30,20 @@ export function unwrapPackageKey(secret: Key, packageId: string, wrapped: string
   return card ? blaming('wrong-key-card', 'These are not the words for this package.', unwrap) : unwrap();
 }
 
-/** The name needs only the link, so that the page can show it before the code and without a key card. */
-export const sealLinkName = (secret: Key, packageId: string, name: string): string =>
-  sealRecord(secret, 'link-name', packageId, name);
+/** A package's name, and what this recipient calls its sender. */
+export interface LinkName {
+  name: string;
+  knownAs?: string;
+}
 
-export const openLinkName = (secret: Key, packageId: string, sealed: string): string =>
-  openRecord(secret, 'link-name', packageId, sealed, { parse: String });
+const linkNameSchema = z.union([
+  z.string().transform((name) => ({ name })),
+  z.object({ name: z.string(), knownAs: z.string() }),
+]);
+
+/** The name needs only the link, so that the page can show it before the code and without a key card. */
+export const sealLinkName = (secret: Key, packageId: string, { name, knownAs }: LinkName): string =>
+  sealRecord(secret, 'link-name', packageId, knownAs ? { name, knownAs } : name);
+
+export const openLinkName = (secret: Key, packageId: string, sealed: string): LinkName =>
+  openRecord(secret, 'link-name', packageId, sealed, linkNameSchema);

@@ -35,7 +35,7 @@ test('a version 1 link and key card open their package', () => {
   const card = sealing.parseKeyCard(v1.keyCardWords);
   expect(sealing.toFragment(secret)).toBe(v1.fragment);
   expect(sealing.keyCardWords(masterKey, v1.recipientId).join(' ')).toBe(v1.keyCardWords);
-  expect(sealing.openLinkName(secret, v1.packageId, v1.sealedLinkName)).toBe(v1.packageName);
+  expect(sealing.openLinkName(secret, v1.packageId, v1.sealedLinkName)).toEqual({ name: v1.packageName });
   expect(text(sealing.unwrapPackageKey(secret, v1.packageId, v1.linkOnlyWrap))).toBe(v1.packageKey);
   expect(text(sealing.unwrapPackageKey(secret, v1.packageId, v1.keyCardWrap, card))).toBe(v1.packageKey);
 });

@@ -3,8 +3,9 @@ import { isRefusal } from '@sealpost/contract/links';
 /** The page is in English, so dates are too, in the reader's own order where we know it. */
 const locales = [...navigator.languages.filter((tag) => /^en(-[A-Z]{2})?$/.test(tag)), 'en-GB'];
 
-export const day = (instant: string, timeZone?: string) =>
-  new Date(instant).toLocaleDateString(locales, { dateStyle: 'long', timeZone });
+/** A bare date is that day wherever it is read. */
+export const day = (when: string, timeZone = when.includes('T') ? undefined : 'UTC') =>
+  new Date(when).toLocaleDateString(locales, { dateStyle: 'long', timeZone });
 
 export const listed = (names: string[]) => new Intl.ListFormat('en-GB').format(names);
 

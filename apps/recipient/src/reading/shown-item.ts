@@ -16,7 +16,7 @@ export interface ShownItem extends Savable {
   title: string;
   /** As the sender's device gave it, so not to be trusted. */
   mimeType: string;
-  /** The day that it was written, as an instant. */
+  /** The day that it was written, as a date or an instant. */
   writtenAt?: string;
   /** All of it, decrypted, as a blob of the given type. */
   blob(type: string, transfer: Transfer): Promise<Blob>;

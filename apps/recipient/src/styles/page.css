@@ -158,3 +158,17 @@ h1:focus-visible {
     padding: 24px;
   }
 }
+
+a {
+  color: var(--primaryInk);
+}
+
+.points {
+  display: grid;
+  gap: 8px;
+  padding-left: 24px;
+}
+
+.screen > h2 {
+  margin-top: 8px;
+}

@@ -1,3 +1,4 @@
+import { clockAt } from '@sealpost/conditions';
 import {
   MAX_FILE_BYTES,
   messageSchema,
@@ -66,7 +67,7 @@ export function itemActions(session: VaultSession) {
 
   /** Makes the keys and records of a new item, offline too. Content that is already sealed brings its own binding. */
   function prepare(
-    { type, title, fileName, mimeType, plainBytes }: NewItemDetails,
+    { type, title, fileName, mimeType, writtenOn, plainBytes }: NewItemDetails,
     { itemId: id, versionId, itemKey }: FileBinding = {
       itemId: newId(),
       versionId: newId(),
@@ -80,15 +81,23 @@ export function itemActions(session: VaultSession) {
       versionId,
       sizeBytes: sealedSize(plainBytes),
       encTitle: sealTitle(itemKey, id, title),
-      encMeta: sealRecord(itemKey, 'item-meta', id, { fileName, mimeType } satisfies ItemMeta),
+      encMeta: sealRecord(itemKey, 'item-meta', id, { fileName, mimeType, writtenOn } satisfies ItemMeta),
       wrappedItemKey: wrapKey(masterKey, 'item-key', id, itemKey),
     };
     return { item };
   }
 
+  const today = () => clockAt(session.now(), session.contents.account.timeZone ?? 'UTC').date;
+
   function prepareMessage({ title, text }: Message) {
     const plain = encodeMessage(text);
-    const { item } = prepare({ ...MESSAGE_META, type: 'message', title, plainBytes: plain.length });
+    const { item } = prepare({
+      ...MESSAGE_META,
+      type: 'message',
+      title,
+      writtenOn: today(),
+      plainBytes: plain.length,
+    });
     const encFirstLine = sealFirstLine(itemKeyOf(masterKey, item), item.versionId, text);
     const upload: Upload = { item: { ...item, encFirstLine } };
     return { upload, plain };
@@ -100,7 +109,12 @@ export function itemActions(session: VaultSession) {
     const item = newItemSchema.parse({
       ...message,
       versionId,
-      encMeta: nextMeta(masterKey, versionId, message, session.contents.itemsById.get(message.id)),
+      encMeta: nextMeta(
+        masterKey,
+        { versionId, writtenOn: today() },
+        message,
+        session.contents.itemsById.get(message.id),
+      ),
       encFirstLine: sealFirstLine(itemKeyOf(masterKey, message), versionId, text),
       sizeBytes: sealedSize(plain.length),
       encTitle: sealTitle(itemKeyOf(masterKey, message), message.id, title),

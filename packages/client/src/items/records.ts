@@ -5,6 +5,8 @@ const itemMetaSchema = z.object({
   /** As the owner's device named it. Empty for a message. */
   fileName: z.string(),
   mimeType: z.string(),
+  /** The day on which this version of a message was written, where its writer was. */
+  writtenOn: z.string().optional(),
 });
 
 export type ItemMeta = z.infer<typeof itemMetaSchema>;

@@ -2,6 +2,7 @@ import { conditionTreeSchema } from '@sealpost/conditions';
 import {
   goesByItself,
   greetingSchema,
+  specialDaySchema,
   noteSchema,
   packageNameSchema,
   REPEAT_CONTENTS,
@@ -35,6 +36,8 @@ export const packageDraftSchema = z.object({
   note: noteSchema,
   /** Goes in the email, so it is not private. */
   greeting: greetingSchema,
+  /** The occasion for the email's subject. */
+  specialDay: specialDaySchema.optional(),
   conditionTree: conditionTreeSchema,
   itemIds: z.array(z.string()),
   recipientIds: z.array(z.string()),

@@ -22,6 +22,7 @@ export function fieldsOf(
     name,
     note,
     greeting,
+    specialDay: draft.specialDay,
     itemIds,
     ties,
     recipientIds,

@@ -54,7 +54,7 @@ interface Link extends Pick<SealingOptions, 'previewTo'> {
 /** One recipient's way to a package key: its wrap under their secret, and the envelope that brings them that. */
 export async function sealLink(
   masterKey: Key,
-  { id: packageId, name, greeting, keyCards }: PackageRecord & Pick<Package, 'id'>,
+  { id: packageId, name, greeting, specialDay, keyCards }: PackageRecord & Pick<Package, 'id'>,
   { recipientId, secret, packageKey, courierKey, people, previewTo }: Link,
 ) {
   const person = found(people.get(recipientId));
@@ -65,6 +65,8 @@ export async function sealLink(
     secret: toFragment(secret),
     name: person.name,
     greeting,
+    knownAs: person.knownAs,
+    specialDay,
     careOfName: person.careOfId === null ? undefined : people.get(person.careOfId)?.name,
     ...(previewTo ? { isPreview: true } : deputyPartOf(masterKey, person)),
   };
@@ -72,7 +74,7 @@ export async function sealLink(
     recipientId,
     address: content.address,
     wrappedPackageKey: wrapPackageKey(secret, packageId, packageKey, card),
-    encName: sealLinkName(secret, packageId, name),
+    encName: sealLinkName(secret, packageId, { name, knownAs: person.knownAs }),
     envelope: await (await envelopes()).sealEnvelope(courierKey, { packageId, recipientId }, content),
   };
 }

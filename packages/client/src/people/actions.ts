@@ -1,5 +1,13 @@
 import { birthDateSchema, timeZoneSchema } from '@sealpost/conditions';
-import { emailSchema, isRefusal, limitPassed, nameSchema, Refusal, routes } from '@sealpost/contract';
+import {
+  emailSchema,
+  isRefusal,
+  knownAsSchema,
+  limitPassed,
+  nameSchema,
+  Refusal,
+  routes,
+} from '@sealpost/contract';
 import { newId, toWords } from '@sealpost/sealing';
 import * as z from 'zod';
 import type { Person } from '../vault/contents';
@@ -15,6 +23,7 @@ import { type DeputyOptions, deputyRecordOf, sealDeputies } from '../deputies/se
 export const personDraftSchema = z
   .object({
     name: nameSchema,
+    knownAs: knownAsSchema.optional(),
     email: emailSchema.nullable(),
     careOfId: z.string().nullable(),
     birthDate: birthDateSchema.nullable(),
@@ -39,9 +48,10 @@ const ROOM_FOR_ONE =
 
 export function peopleActions(session: VaultSession) {
   async function save(id: string, seen: Person | null, typed: PersonDraft, options: PersonOptions = {}) {
-    const { name, ...open } = checked(personDraftSchema, typed);
+    const { name, knownAs, ...open } = checked(personDraftSchema, typed);
     const record: PersonRecord = {
       name,
+      knownAs: knownAs || undefined,
       email: open.email,
       careOfId: open.careOfId,
       printed: seen ? seen.printed : options.printed,

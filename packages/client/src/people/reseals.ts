@@ -56,7 +56,11 @@ export async function resealsFor(
     mailAddressOf(seen, contents.peopleById) !== mailAddressOf(changed, people);
   const hasOtherDeputies = JSON.stringify(seen.appointments) !== JSON.stringify(changed.appointments);
   const changesEnvelopes =
-    hasMoved || hasOtherDeputies || seen.name !== changed.name || seen.careOfId !== changed.careOfId;
+    hasMoved ||
+    hasOtherDeputies ||
+    seen.name !== changed.name ||
+    seen.knownAs !== changed.knownAs ||
+    seen.careOfId !== changed.careOfId;
   const outdated = new Set(changesEnvelopes ? packagesSealedFor(seen.id, contents) : []);
 
   const work = contents.packages.flatMap((planned) => {

@@ -13,6 +13,8 @@ export interface DeliveredItem {
   /** Safe to save under, and distinct within the delivery. */
   fileName: string;
   mimeType: string;
+  /** Of a letter: a date by its writer's calendar or, for an older one, the instant at which it was stored. */
+  writtenAt?: string;
   /** Once decrypted. */
   sizeBytes: number;
   content: RemoteFile;
@@ -51,6 +53,7 @@ export function openItems(
       title,
       fileName: distinct(savedNameOf({ type, title, fileName: meta.fileName })),
       mimeType: meta.mimeType,
+      writtenAt: type === 'message' ? (meta.writtenOn ?? row.storedAt) : undefined,
       sizeBytes: plainSize(sealedBytes),
       content,
       bytes,

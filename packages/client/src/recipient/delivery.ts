@@ -35,7 +35,7 @@ function locate(link: string) {
   return { ...found, baseUrl: new URL(link).origin };
 }
 
-function packageNameOf(secret: Key, { packageId, encName }: { packageId: string; encName: string }) {
+function namesOf(secret: Key, { packageId, encName }: { packageId: string; encName: string }) {
   try {
     return openLinkName(secret, packageId, encName);
   } catch (error) {
@@ -50,10 +50,13 @@ export async function visitDelivery(link: string) {
   const params = { token };
   const summary = await api.call(linkRoutes.getLink, { params });
   if (!secret) throw new IncompleteLink();
+  const { name, knownAs } = namesOf(secret, summary);
 
   return {
     ...summary,
-    packageName: packageNameOf(secret, summary),
+    packageName: name,
+    /** The sender, as this recipient knows them. */
+    from: knownAs ?? summary.senderName,
     requestCode: () => api.call(linkRoutes.requestLinkCode, { params }),
 
     /** Gives the pass that `open` takes. */

@@ -2,6 +2,7 @@
 export { actAsConfirmer, type NamedEvent } from './confirmer';
 export { actAsDeputy, type Appointment, type Deputation, type DeputyView, type LookedAfter } from './deputy';
 export {
+  operatorOf,
   requestVerifierLinks,
   visitAliveLink,
   visitCheckInLink,

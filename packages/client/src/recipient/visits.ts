@@ -3,6 +3,7 @@ import {
   codeSchema,
   emailSchema,
   linkRoutes,
+  operatorRoute,
   Refusal,
   type RequestOf,
   type Route,
@@ -63,6 +64,10 @@ export async function requestVerifierLinks(baseUrl: string, typedAddress: string
   const body = { email: checked(emailSchema, typedAddress) };
   await createApi({ baseUrl }).call(linkRoutes.requestVerifierLinks, { body });
 }
+
+/** Who runs a server, or null if they have not said. */
+export const operatorOf = async (baseUrl: string) =>
+  (await createApi({ baseUrl }).call(operatorRoute, {})).operator ?? null;
 
 export async function visitAliveLink(link: string) {
   const { api, params } = locate(link);

@@ -4,6 +4,8 @@ import * as z from 'zod';
 
 const personRecordSchema = z.object({
   name: z.string(),
+  /** What they call the owner. Their mail and their page are signed with it. */
+  knownAs: z.string().optional(),
   email: z.string().nullable(),
   careOfId: z.string().nullable(),
   /** When the owner last settled their address. It voids what deputies had changed before. */
@@ -18,6 +20,7 @@ const packageRecordSchema = z.object({
   name: z.string(),
   note: z.string(),
   greeting: z.string(),
+  specialDay: z.string().optional(),
   itemIds: z.array(z.string()),
   /** Only in a planner: by item id, the occasion that it is for. */
   ties: z.record(z.string(), z.string()).optional(),

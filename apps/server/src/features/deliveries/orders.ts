@@ -9,6 +9,7 @@ import { hashToken, newToken } from '../../platform/tokens';
 import { lockOwners } from '../accounts/owner-lock';
 import { unusableVersions } from '../items/integrity';
 import { expiryOfLinkSent, isStillWanted, type LinkMail } from './link-mail';
+import { sendDaysOf } from './send-days';
 import { selectWhole, type WholeDelivery } from './snapshots';
 import { deliveries, deliveryWraps, links, snapshotItems } from './tables';
 import { mournedAmong } from '../packages/mourned';
@@ -17,7 +18,7 @@ function orderFor(
   context: Context,
   mail: LinkMail,
   whole: WholeDelivery,
-  afterDeath: boolean,
+  { afterDeath, day }: Pick<Order, 'afterDeath' | 'day'>,
   now: Date,
 ): Order {
   const { delivery, wraps, snapshot, recipient } = whole;
@@ -31,6 +32,7 @@ function orderFor(
     address: delivery.address,
     change: wraps.change ?? undefined,
     afterDeath,
+    day,
     token: newToken(),
     stopToken: stopTokenFor(context, delivery),
     messageId: `${delivery.id}.${mail.round}.${mail.occasion.replace('_', '-')}`,
@@ -91,6 +93,7 @@ export async function prepareOrders(context: Context, batch: LinkMail[]) {
       batch.map(({ ownerId }) => ownerId),
     );
 
+    const dayOf = await sendDaysOf(tx, found, now);
     const drafts = new Map<LinkMail, Draft>();
     const made: (typeof links.$inferInsert)[] = [];
     for (const whole of found) {
@@ -104,7 +107,8 @@ export async function prepareOrders(context: Context, batch: LinkMail[]) {
       } else if (damaged.has(wraps.snapshotId)) {
         drafts.set(mail, heldFor('item_damaged'));
       } else {
-        const order = orderFor(context, mail, whole, mourned.has(delivery.ownerId), now);
+        const setting = { afterDeath: mourned.has(delivery.ownerId), day: dayOf(whole) };
+        const order = orderFor(context, mail, whole, setting, now);
         drafts.set(mail, draftOf(context, mail, whole, order));
         made.push({ ...mail, tokenHash: hashToken(order.token), createdAt: now });
       }

@@ -14,6 +14,7 @@ const PUBLIC_PAGES = [
   '/here/:token',
   '/stop/:token',
   '/report',
+  '/about',
 ];
 
 const sharedPolicy = [

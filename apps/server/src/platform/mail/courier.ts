@@ -1,5 +1,5 @@
 import { timeZoneSchema } from '@sealpost/conditions';
-import { idSchema, instantSchema } from '@sealpost/contract';
+import { idSchema, instantSchema, sendDaySchema } from '@sealpost/contract';
 import { provedChangeSchema, TROUBLES } from '@sealpost/contract/deputies';
 import * as z from 'zod';
 
@@ -31,6 +31,8 @@ export const orderSchema = addressedSchema.extend({
   change: provedChangeSchema.optional(),
   /** A report of the sender's death has been confirmed, so the reader may be grieving. */
   afterDeath: z.boolean().optional(),
+  /** For the subject. */
+  day: sendDaySchema.optional(),
   keyCard: z.boolean(),
   preparedAt: instantSchema,
   expiresAt: instantSchema,

@@ -8,6 +8,7 @@ export async function serverInfo({ clock, courier, settings }: Context): Promise
     clockInDoubt: clock.doubt() !== undefined,
     mailboxUrl: settings.mailboxUrl ?? null,
     selfServePlans: settings.selfServePlans,
+    publicUrl: settings.publicUrl,
     operator: settings.operator,
   };
 }

@@ -57,6 +57,7 @@ export const packagePlanSchema = z.object({
   ties: tiesSchema.optional(),
   note: z.string(),
   greeting: z.string(),
+  specialDay: z.string().optional(),
   repeatContents: z.enum(REPEAT_CONTENTS),
   keyCards: z.boolean(),
   openingChosen: z.boolean().optional(),
@@ -145,7 +146,14 @@ export const withAnswers = (
 export function withTemplate(plan: PackagePlan, template: TemplateId): PackagePlan {
   if (template === plan.template) return plan;
   const { repeatContents = 'everything', age = plan.age } = TEMPLATES[template];
-  const changed = { ...withoutOwnConditions(plan), template, repeatContents, age, source: undefined };
+  const changed = {
+    ...withoutOwnConditions(plan),
+    template,
+    repeatContents,
+    age,
+    source: undefined,
+    specialDay: undefined,
+  };
   const lone = loneRecipientOf(plan);
   if (!lone || makesOneEach(changed)) return changed;
   // It is still their one package. With siblings, a child's own items are kept out of a package for all.
@@ -172,7 +180,7 @@ export const newPlan = (recipientIds: string[] = [], itemIds: string[] = []): Pa
 /** The same package for someone else, who is still to be chosen. */
 export function planOfCopy(original: Package, people: Contents['peopleById']): PackagePlan {
   const { name, conditionTree, itemIds, note, greeting, repeatContents, recipientIds } = original;
-  const { ties, keyCards, openingChosen } = original;
+  const { ties, specialDay, keyCards, openingChosen } = original;
   const source = {
     name,
     madeFor: namesOf(peopleWith(recipientIds, people)),
@@ -187,6 +195,7 @@ export function planOfCopy(original: Package, people: Contents['peopleById']): P
     ties,
     note,
     greeting,
+    specialDay,
     repeatContents,
     keyCards,
     openingChosen,
@@ -255,6 +264,7 @@ export function packagesOf(
       ties: tiesOf({ itemIds, repeatContents, ties: { ...plan.ties, ...part.ties } }),
       note,
       greeting,
+      specialDay: plan.specialDay,
       repeatContents,
       keyCards,
       openingChosen,

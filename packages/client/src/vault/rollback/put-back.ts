@@ -120,7 +120,7 @@ export async function putBack(reviewed: VaultSession, differences: Difference[])
       appointments: known.appointments ?? [],
       settles: known.epoch !== now.epoch && !needsNoSealing,
     };
-    await people.update(needsNoSealing ? wanted : now, known, deputies);
+    await people.update(needsNoSealing ? wanted : now, { knownAs: undefined, ...known }, deputies);
   }
 
   // From here on one refusal, such as for a date that has passed, does not hold up the rest.
@@ -133,6 +133,7 @@ export async function putBack(reviewed: VaultSession, differences: Difference[])
     if (!known) continue;
     const { itemsById, peopleById } = session.contents;
     const draft = {
+      specialDay: undefined,
       ...checked(packageDraftSchema, known),
       itemIds: known.itemIds.filter((itemId) => itemsById.has(itemId)),
       recipientIds: known.recipientIds.filter((personId) => peopleById.has(personId)),

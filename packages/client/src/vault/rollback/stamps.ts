@@ -41,9 +41,18 @@ export function stampOf(masterKey: Key, row: KeptRow | undefined): Stamp | undef
 }
 
 /** The `encMeta` of a message's next version, stamped as later than `replacing` and than what the vault now holds. */
-export function nextMeta(masterKey: Key, versionId: string, replacing: Item, current = replacing): string {
+export function nextMeta(
+  masterKey: Key,
+  { versionId, writtenOn }: { versionId: string; writtenOn: string },
+  replacing: Item,
+  current = replacing,
+): string {
   const editionOf = ({ id, versionId, encTitle, encMeta, wrappedItemKey }: Item) =>
     stampOf(masterKey, { kind: 'item', id, versionId, encTitle, encMeta, wrappedItemKey })?.edition ?? 0;
   const stamp = { edition: Math.max(editionOf(replacing), editionOf(current)) + 1, versionId };
-  return sealRecord(itemKeyOf(masterKey, replacing), 'item-meta', replacing.id, { ...replacing.meta, stamp });
+  return sealRecord(itemKeyOf(masterKey, replacing), 'item-meta', replacing.id, {
+    ...replacing.meta,
+    writtenOn,
+    stamp,
+  });
 }

@@ -7,7 +7,7 @@ import {
   type Reader,
   summarize,
 } from '@sealpost/conditions';
-import type { PackageState, RepeatContents } from '@sealpost/contract';
+import { type PackageState, type RepeatContents, specialDays } from '@sealpost/contract';
 import type { Contents } from '../contents';
 import { conditionContext } from '../../packages/outlook';
 import type { Difference } from './compare';
@@ -109,6 +109,7 @@ export function describeDifferences(
       case 'person':
         return {
           Name: state.name,
+          'Knows you as': state.knownAs ?? 'Your own name',
           Address: state.email ?? `Care of ${nameOf(state.careOfId ?? '') ?? 'someone else'}`,
           'Birth date': state.birthDate ? formatBirthDate(state.birthDate) : 'None',
           'Time zone': formatZone(state.timeZone),
@@ -131,6 +132,7 @@ export function describeDifferences(
           Name: state.name,
           Note: state.note || 'None',
           Greeting: state.greeting || 'None',
+          Occasion: specialDays().find(({ key }) => key === state.specialDay)?.words ?? 'None',
         };
       case 'item':
         return { Title: state.title };
