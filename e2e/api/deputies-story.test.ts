@@ -117,9 +117,7 @@ test('for 25 years after the owner’s death every letter arrives and opens, wit
   expect(await world.mailTo(owner.email)).toHaveLength(mailedToOwner);
   // Maya never opened hers, and was not hurried.
   expect(await subjectsFor(world, family.maya)).toEqual(
-    ['', 'When you are ready: ', 'Still here for you: '].map(
-      (lead) => `${lead}Elena Rossi has sent you something`,
-    ),
+    ['', 'When you are ready: ', 'Still here for you: '].map((lead) => `${lead}For you, from Elena Rossi`),
   );
   expect(
     (await world.mailTo(ninas)).findLast(({ subject }) => subject.startsWith('Can you still'))?.text,

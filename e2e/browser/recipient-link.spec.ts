@@ -18,7 +18,7 @@ test('acceptance 5: five wrong codes lock, and a new code opens files that match
   const file = await owner.addFile('deeds.bin', original);
   const { link, address } = await deliver(world, owner, { name: 'The house', itemIds: [file.id] });
   await page.goto(link);
-  await expect(page.getByText('Elena Rossi has sent you')).toBeVisible();
+  await expect(page.getByText('From Elena Rossi')).toBeVisible();
   await expect(heading(page)).toHaveText('The house');
   await expectAccessible(page);
 
@@ -233,7 +233,10 @@ test('the first screen needs under 100 KB of script, and no request leaves or ho
   const complaints = [];
   page.on('request', (request) => requests.push(request));
   page.on('console', (message) => complaints.push(message.text()));
-  await openLink(page, world, { link, address });
+  await page.goto(link);
+  const code = await askForCode(page, world, address);
+  const firstScreen = [...requests];
+  await typeCode(page, code);
   await expect(page.getByText(LETTER)).toBeVisible();
 
   let scriptBytes = 0;
@@ -241,7 +244,7 @@ test('the first screen needs under 100 KB of script, and no request leaves or ho
     expect(new URL(request.url()).origin).toBe(world.url);
     const sent = [request.url().split('#')[0], request.postData(), await request.allHeaders()];
     expect(JSON.stringify(sent)).not.toContain(link.split('#')[1]);
-    if (request.resourceType() === 'script')
+    if (firstScreen.includes(request) && request.resourceType() === 'script')
       scriptBytes += gzipSync(await (await request.response()).body()).length;
   }
   expect(scriptBytes).toBeGreaterThan(0);

@@ -20,10 +20,10 @@ test('a first request that hangs can be tried again, and a link that expires whi
   await expect.poll(() => hung).toBe(1);
   await page.clock.runFor(11_000);
   await button(page, 'Try again').click();
-  await expect(page.getByText('This link works until')).toHaveText(/\d\s[ap]m\.$/);
+  await expect(button(page, 'Email me a code')).toBeVisible();
 
   await openLink(page, world, delivery);
-  await button(page, 'Save A letter').waitFor();
+  await expect(page.getByText('This link works until')).toHaveText(/\d\s[ap]m\.$/);
   await world.advanceBy(31 * DAY);
   await button(page, 'Save A letter').click();
   await button(page, /a new link$/).click();

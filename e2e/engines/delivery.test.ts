@@ -15,5 +15,7 @@ test.for(ENGINES)('%s opens and saves a delivery', async (engine, { world, owner
   await browser.press('Continue');
   await expect.poll(browser.text).toContain('Dear Ana');
   await browser.press('Save everything');
-  expect(Object.keys(unzipSync(await browser.saved('For Ana.zip')))).toContain('Read me.txt');
+  expect(Object.keys(unzipSync(await browser.saved('For Ana.zip')))).toContain(
+    'For Ana/Originals/Read me.txt',
+  );
 });

@@ -1,45 +1,50 @@
 import { IncompleteLink, visitDelivery, type Delivery } from '@sealpost/client/recipient';
+import type { ComponentChildren } from 'preact';
 import { CodeGate } from '../parts/CodeGate';
-import { Loaded, Notice, Screen } from '../parts/layout';
-import { day, dayAndTime } from '../parts/wording';
-import { OpenedPackage } from './OpenedPackage';
+import { Loaded, Notice, useStartHere } from '../parts/layout';
+import { Heading } from '../reading/Heading';
 import { KeyCardGate } from './KeyCardGate';
 import { CutLink, InvalidLink } from './link-trouble';
+import { openedPage } from './opening';
+import { originOf } from './origin';
 
-function Arrival({ delivery }: { delivery: Delivery }) {
-  const sender = <bdi>{delivery.senderName}</bdi>;
+/** What can be seen before the code. */
+function Envelope({ delivery, children }: { delivery: Delivery; children: ComponentChildren }) {
+  const { packageName, from, isPreview, keyCard } = delivery;
   return (
-    <CodeGate
-      visit={delivery}
-      before={(steps) => (
-        <Screen icon="letter" lead={<>{sender} has sent you</>} title={<bdi>{delivery.packageName}</bdi>}>
-          <p class="muted">Prepared on {day(delivery.preparedAt)}</p>
-          {delivery.isPreview && (
-            <Notice tone="info">This is a preview. Nothing has gone to your recipient.</Notice>
-          )}
-          {steps}
-          {delivery.keyCard && !delivery.isPreview && (
-            <p>You will also need the key card that {sender} gave you.</p>
-          )}
-          <p class="muted">
-            You need no account or app. We never ask for a password or payment. This link works until{' '}
-            {dayAndTime(delivery.expiresAt)}.
-          </p>
-        </Screen>
+    <div class="screen">
+      <div class="envelope">
+        <Heading title={packageName} from={from} note="" heading={useStartHere()} />
+        <p class="muted">{originOf(delivery)}</p>
+      </div>
+      {isPreview && <Notice tone="info">This is a preview. Nothing has gone to your recipient.</Notice>}
+      {children}
+      {keyCard && !isPreview && (
+        <p>
+          You will also need the key card that <bdi>{from}</bdi> gave you.
+        </p>
       )}
-    >
-      {(pass) =>
-        delivery.keyCard ? (
-          <KeyCardGate delivery={delivery} pass={pass} />
-        ) : (
-          <Loaded load={() => delivery.open(pass)}>
-            {(opened) => <OpenedPackage delivery={delivery} {...opened} />}
-          </Loaded>
-        )
-      }
-    </CodeGate>
+      <p class="muted">
+        You need no account or app. We never ask for a password or payment.{' '}
+        <a href="/about" target="_blank">
+          About Sealpost, and who runs this server
+        </a>
+      </p>
+    </div>
   );
 }
+
+const Arrival = ({ delivery }: { delivery: Delivery }) => (
+  <CodeGate visit={delivery} before={(steps) => <Envelope delivery={delivery}>{steps}</Envelope>}>
+    {(pass) =>
+      delivery.keyCard ? (
+        <KeyCardGate delivery={delivery} pass={pass} />
+      ) : (
+        <Loaded load={() => openedPage(delivery, pass)}>{(page) => page}</Loaded>
+      )
+    }
+  </CodeGate>
+);
 
 export const DeliveryPage = () => (
   <Loaded

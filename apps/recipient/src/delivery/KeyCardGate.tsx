@@ -1,12 +1,12 @@
-import type { Delivery, OpenDelivery } from '@sealpost/client/recipient';
+import type { Delivery } from '@sealpost/client/recipient';
 import { KEY_CARD_WORD_COUNT } from '@sealpost/sealing';
-import type { ComponentChildren } from 'preact';
+import type { ComponentChildren, VNode } from 'preact';
 import { useEffect, useRef } from 'preact/hooks';
 import { Button, Field, Form } from '../parts/controls';
 import { Screen } from '../parts/layout';
 import { useRemembered } from '../parts/use-remembered';
 import { useTask } from '../parts/use-task';
-import { OpenedPackage } from './OpenedPackage';
+import { openedPage } from './opening';
 
 async function wordsInPhoto(photo: File): Promise<string> {
   const { readQr } = await import('./read-qr');
@@ -17,9 +17,9 @@ async function wordsInPhoto(photo: File): Promise<string> {
 
 export function KeyCardGate({ delivery, pass }: { delivery: Delivery; pass: string }) {
   const [words, setWords] = useRemembered('key-card');
-  const opening = useTask<OpenDelivery>();
+  const opening = useTask<VNode>();
   const camera = useRef<HTMLInputElement>(null);
-  const open = () => opening.run(() => delivery.open(pass, words));
+  const open = () => opening.run(() => openedPage(delivery, pass, words));
 
   // After a reload, with the words already typed.
   useEffect(() => {
@@ -33,11 +33,11 @@ export function KeyCardGate({ delivery, pass }: { delivery: Delivery; pass: stri
     void opening.run(async () => {
       const read = await wordsInPhoto(photo);
       setWords(read);
-      return delivery.open(pass, read);
+      return openedPage(delivery, pass, read);
     });
   }
 
-  if (opening.result) return <OpenedPackage delivery={delivery} {...opening.result} />;
+  if (opening.result) return opening.result;
   const form = (other?: ComponentChildren) => (
     <Form onSubmit={open}>
       <Field
@@ -65,8 +65,8 @@ export function KeyCardGate({ delivery, pass }: { delivery: Delivery; pass: stri
   return (
     <Screen icon="key" title="Now your key card">
       <p>
-        <bdi>{delivery.senderName}</bdi> gave you a card with {KEY_CARD_WORD_COUNT} words and a square code.
-        What is on it stays on this device.
+        <bdi>{delivery.from}</bdi> gave you a card with {KEY_CARD_WORD_COUNT} words and a square code. What is
+        on it stays on this device.
       </p>
       {form(
         <>

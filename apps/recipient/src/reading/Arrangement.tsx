@@ -1,18 +1,14 @@
 // How a delivery is laid out. There is no state here, so a keepsake's page is written from the same parts.
-import type { ComponentChildren, Ref } from 'preact';
+import type { ComponentChildren } from 'preact';
 import { day } from '../parts/wording';
+import { Heading, type HeadingProps } from './Heading';
 import type { ShownItem } from './shown-item';
 import { viewOf } from './viewing';
 
 type Arranged = Pick<ShownItem, 'type' | 'mimeType'>;
 
 /** A delivery's own words. */
-export interface Cover {
-  title: string;
-  /** The sender, as the reader knows them. */
-  from: string;
-  note: string;
-}
+export type Cover = Omit<HeadingProps, 'heading'>;
 
 function placeOf(item: Arranged) {
   if (item.type === 'message') return 'letter';
@@ -34,8 +30,8 @@ export function arrange<Item extends Arranged>(items: Item[]) {
 /** A camera's name for a photo, such as IMG_4032, is no caption. */
 export const captionOf = (title: string) => (/^\S*[a-z_-]\d{4}\S*$/i.test(title) ? '' : title);
 
-interface ArrangementProps extends Cover, Record<keyof ReturnType<typeof arrange>, ComponentChildren[]> {
-  heading?: Ref<HTMLHeadingElement>;
+interface ArrangementProps
+  extends HeadingProps, Record<keyof ReturnType<typeof arrange>, ComponentChildren[]> {
   children?: ComponentChildren;
 }
 
@@ -48,23 +44,11 @@ const Part = ({ name, look, children }: { name: string; look: string; children: 
   );
 
 export function Arrangement(props: ArrangementProps) {
-  const { title, from, note, letters, photos, voices, videos, files, heading, children } = props;
+  const { letters, photos, voices, videos, files, children, ...cover } = props;
   const recordings = [voices.length > 0 && 'listen to', videos.length > 0 && 'watch'].filter(Boolean);
   return (
     <div class="reading">
-      <header class="cover">
-        <h1 ref={heading} tabIndex={-1}>
-          <bdi>{title}</bdi>
-        </h1>
-        <p class="from">
-          From <bdi>{from}</bdi>
-        </p>
-        {note && (
-          <p class="note" dir="auto">
-            {note}
-          </p>
-        )}
-      </header>
+      <Heading {...cover} />
       {letters}
       <Part name={photos.length === 1 ? 'A photo' : 'Photos'} look="gallery" children={photos} />
       <Part name={`To ${recordings.join(' and ')}`} look="stack" children={[...voices, ...videos]} />

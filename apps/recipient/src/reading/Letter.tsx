@@ -11,7 +11,7 @@ import { quietly } from './viewing';
 /** Every letter loads, for printing, but they leave the browser connections for photos and downloads. */
 const limit = pLimit(3);
 
-export const textOf = (letter: Pick<ShownItem, 'blob'>, signal: AbortSignal) =>
+const textOf = (letter: Pick<ShownItem, 'blob'>, signal: AbortSignal) =>
   limit(async () => (await letter.blob('text/plain', quietly(signal))).text());
 
 function printAlone(letter: Element | null | undefined) {

@@ -2,7 +2,7 @@ import type { Transfer } from '@sealpost/saving';
 import type { ShownItem } from './shown-item';
 import { viewOf } from './viewing';
 
-export async function canDraw(photo: Blob): Promise<boolean> {
+async function canDraw(photo: Blob): Promise<boolean> {
   const src = URL.createObjectURL(photo);
   // Not `decode()`, which Chromium also refuses when many large pictures are decoded at once.
   return new Promise<boolean>((resolve) =>

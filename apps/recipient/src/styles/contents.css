@@ -1,6 +1,9 @@
 /* An opened delivery. A keepsake's page carries this file too. */
-.reading {
+:root {
   --serif: Charter, 'Iowan Old Style', Georgia, 'Noto Serif', serif;
+}
+
+.reading {
   display: flex;
   flex-direction: column;
   gap: 40px;
@@ -12,6 +15,28 @@
   gap: 8px;
   padding-top: 8px;
   font-family: var(--serif);
+  text-align: center;
+}
+
+.envelope {
+  display: grid;
+  gap: 16px;
+  padding-block: 24px;
+  text-align: center;
+}
+
+.envelope::before {
+  justify-self: center;
+  width: 4.5rem;
+  height: 3.25rem;
+  background: var(--primaryInk);
+  content: '';
+  mask: url('data:image/svg+xml,<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 72 52" fill="none" stroke="black" stroke-width="1.6" stroke-linejoin="round"><rect x="1" y="1" width="70" height="50" rx="4"/><path d="M2 3l28 22M70 3L42 25"/><circle cx="36" cy="29" r="6.5" fill="black"/></svg>');
+}
+
+.colophon {
+  display: grid;
+  gap: 8px;
   text-align: center;
 }
 
@@ -47,6 +72,7 @@
 
 .letter > :is(h2, p),
 .part > h2,
+.keeping h2,
 figcaption,
 .recording h3,
 .lightbox header {
@@ -223,6 +249,11 @@ figcaption {
   font-weight: 400;
 }
 
+.recording h3 a {
+  color: inherit;
+  text-decoration-color: var(--outline);
+}
+
 .reading :is(video, audio, iframe) {
   display: block;
   width: 100%;
@@ -366,6 +397,7 @@ html:has(.lightbox[open]) {
   .masthead,
   .button,
   .keeping,
+  .on-screen,
   .progress,
   .notice,
   .poster,

@@ -1,0 +1,5 @@
+/** As imported `with { type: 'text' }`. */
+declare module '*.css' {
+  const text: string;
+  export default text;
+}
