@@ -8,6 +8,8 @@ import { neededByBackups } from '../platform/blobs/needed-by-backups';
 import type { Context } from '../platform/context';
 import { items, itemVersions } from '../features/items/tables';
 import { writeJournal } from '../platform/journal/journal';
+import { placeName } from '../platform/off-site/place';
+import { DAYS_KEPT } from '../workflows/backups/off-site/prune';
 import { counted, progress, type Say } from '../platform/operations/report';
 import { OperatorError } from '../platform/operator-error';
 import { packages } from '../features/packages/tables';
@@ -63,6 +65,7 @@ export async function eraseByEmail(
     return context.blobs.remove(key);
   });
   say(`Erased ${loss}.`);
+  if (placeName(context.settings)) say(`It leaves the off-site backups after ${DAYS_KEPT} more daily ones.`);
   if (spared.length > 0) {
     say(
       `The daily backups still hold the account and name ${counted(spared.length, 'blob')} of it. A running server removes both within about a week.`,

@@ -6,6 +6,7 @@ import { checkMail } from '../platform/mail/check';
 import type { Context } from '../platform/context';
 import { sealedToOtherKey } from '../courier/key-check';
 import { awaitsSending, deliveries, deliveryWraps } from '../features/deliveries/tables';
+import { openPlace, placeName, testPlace } from '../platform/off-site/place';
 import { readFact } from '../platform/operations/facts';
 import { heldSince } from '../platform/operations/hold';
 import { counted, listed, type Say } from '../platform/operations/report';
@@ -38,6 +39,22 @@ const clock: Check = async (context) => {
 };
 
 const mail: Check = ({ settings }) => checkMail(settings);
+
+const bounces: Check = async ({ courier }) => {
+  const report = await courier.bounces();
+  if (report.status === 'unreachable') throw new Error(`the mailbox cannot be read: ${report.reason}`);
+  return {
+    read: 'the mailbox was read',
+    unset: 'not read, since IMAP_URL is not set',
+    no_courier: 'not read, since the courier is away or of an earlier release',
+  }[report.status];
+};
+
+const backups: Check = async ({ settings }) => {
+  if (!placeName(settings)) return 'none go off site, since no place is set';
+  await testPlace(await openPlace(settings));
+  return `a test file was written to ${placeName(settings)}, read and removed`;
+};
 
 const storage: Check = async ({ blobs }) => {
   const [key, written] = [randomUUID(), randomBytes(64)];
@@ -100,7 +117,9 @@ const checks = {
   Database: database,
   Clock: clock,
   Mail: mail,
+  Bounces: bounces,
   Storage: storage,
+  Backups: backups,
   Keys: keys,
   Envelopes: envelopes,
   Blobs: checkBlobs,

@@ -4,10 +4,13 @@ import { Argument, Command } from 'commander';
 import { resolve } from 'node:path';
 import { version } from '../../../../package.json';
 import { plainMessage } from '../platform/operator-error';
+import type { Settings } from '../platform/settings';
 import type { TaskCall } from './tasks';
 
 // A command loads only what it needs, so help and mistakes are answered at once.
-const settings = async () => (await import('../platform/settings')).readSettings(process.env);
+let loading: Promise<Settings> | undefined;
+const settings = (how?: { isServer: boolean }) =>
+  (loading ??= import('./settings-file').then(({ loadSettings }) => loadSettings(how)));
 
 const onVault = async (call: TaskCall) => (await import('./on-vault')).onVault(await settings(), call);
 
@@ -18,7 +21,8 @@ const program = new Command('sealpost')
   .addHelpText(
     'afterAll',
     `
-Settings are environment variables. None is needed to try it out. The main ones:
+“sealpost setup” writes the settings of a real server. Each can also be given as an
+environment variable, and none is needed to try it out. The main ones:
   PORT, HOST     where to listen (8080, 127.0.0.1)
   PUBLIC_URL     the address in mailed links
   DATA_DIR       the embedded database and the blobs (.sealpost/data)
@@ -30,15 +34,28 @@ All of them are in docs/operating.md, which comes with the package.`,
   );
 
 program
+  .command('setup')
+  .description('ask for the settings, prove them, and write the files that keep a server running')
+  .option('--folder <folder>', 'keep everything in this folder, and not in /etc and /var/lib')
+  .action(async ({ folder }) => (await import('./setup/setup')).setUp(folder && resolve(folder)));
+
+program
+  .command('status')
+  .description('list the accounts, what is due, what has failed, the last backup and any problem')
+  .action(() => onVault({ task: 'status' }));
+
+program
   .command('serve')
   .description('run the API, the web app, the recipient pages and the scheduler')
-  .action(async () => (await import('./serve')).serveVault(await settings()));
+  .action(async () => (await import('./serve')).serveVault(await settings({ isServer: true })));
 
 program
   .command('courier')
   .description('run the courier alone, with no access to the database or blobs')
   .option('--new-key', 'make the courier’s key if there is none')
-  .action(async (options) => (await import('./serve-courier')).serveCourier(await settings(), options));
+  .action(async (options) =>
+    (await import('./serve-courier')).serveCourier(await settings({ isServer: true }), options),
+  );
 
 program
   .command('check')
@@ -47,16 +64,37 @@ program
 
 program
   .command('backup')
-  .description('write the database and blobs to a new folder; the server may keep running')
-  .argument('<folder>')
-  .option('--no-blobs', 'write the database only')
-  .action((folder, { blobs }) => onVault({ task: 'backup', folder: resolve(folder), withBlobs: blobs }));
+  .description('back up off site now, or in the clear to a new folder; the server may keep running')
+  .argument('[folder]')
+  .option('--no-blobs', 'write only the database to the folder')
+  .action((folder, { blobs }) =>
+    onVault(
+      folder ? { task: 'backup', folder: resolve(folder), withBlobs: blobs } : { task: 'off-site-backup' },
+    ),
+  );
 
 program
   .command('restore')
-  .description('fill an empty vault, embedded or PostgreSQL, from a backup, and hold its deliveries')
-  .argument('<folder>')
-  .action(async (folder) => (await import('./restore')).restoreFolder(await settings(), resolve(folder)));
+  .description('fill an empty vault from the off-site backup or a folder, and hold its deliveries')
+  .argument('[folder]')
+  .option('--day <day>', 'take the off-site backup of this day, as YYYY-MM-DD, and not the newest')
+  .action(async (folder, { day }) =>
+    (await import('./restore')).restoreFrom(await settings(), folder && resolve(folder), day),
+  );
+
+program
+  .command('sheet')
+  .description('show the page to print for a successor; it holds the key to the backups')
+  .action(() => onVault({ task: 'sheet' }));
+
+program
+  .command('recover')
+  .description('set a new machine up from the successor’s sheet and the off-site backup')
+  .option('--folder <folder>', 'keep everything in this folder, and not in /etc and /var/lib')
+  .option('--day <day>', 'take the backup of this day, as YYYY-MM-DD, and not the newest')
+  .action(async ({ folder, day }) =>
+    (await import('./setup/recover')).recover(folder && resolve(folder), day),
+  );
 
 program
   .command('repair')
@@ -106,6 +144,24 @@ program
   .argument('<email>')
   .option('--yes', 'erase it; without this, only say what would be lost')
   .action((email, { yes = false }) => onVault({ task: 'erase', email, confirmed: yes }));
+
+program
+  .command('move')
+  .description('after a change of PUBLIC_URL, mail everyone who keeps a link to the old address')
+  .option('--yes', 'mail them; without this, only say how many they are')
+  .action(async ({ yes = false }) =>
+    onVault({ task: 'move', to: (await settings()).publicUrl, confirmed: yes }),
+  );
+
+program
+  .command('closing')
+  .description('give owners and deputies notice that this server closes, and tell them how to take copies')
+  .argument('[day]', 'the day of closing, as YYYY-MM-DD')
+  .option('--withdraw', 'tell them that it stays open after all')
+  .option('--yes', 'mail them; without this, only say how many they are')
+  .action((date, { withdraw = false, yes = false }) =>
+    onVault({ task: 'closing', date, withdraw, confirmed: yes }),
+  );
 
 try {
   await program.parseAsync();

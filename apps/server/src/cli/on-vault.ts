@@ -5,7 +5,6 @@ import { FolderInUse } from '../platform/folder-lock';
 import { type Backup, restore } from '../workflows/backups/restore';
 import type { Context } from '../platform/context';
 import { vaultClock } from '../workflows/operations/clock';
-import { features } from '../workflows/features';
 import { createLog } from '../platform/log';
 import { counted } from '../platform/operations/report';
 import { OperatorError } from '../platform/operator-error';
@@ -14,9 +13,10 @@ import type { Settings } from '../platform/settings';
 import { askServer } from './control';
 import { openOwnDatabase } from './own-vault';
 import { embeddedFolder, openBlobs, openCourier, openDatabase, openMail, readCodeKey } from './parts';
+import { featuresFor } from './prepare-vault';
 import { runTask, type TaskCall } from './tasks';
 
-async function withVault(
+export async function withVault(
   settings: Settings,
   open: typeof openDatabase,
   work: (context: Context, parts: Parts) => Promise<void>,
@@ -32,7 +32,7 @@ async function withVault(
     // No command makes or checks a code, so none is stopped by a lost key.
     const codeKey = (await readCodeKey(settings)) ?? randomBytes(32);
     const parts = { database, clock: vaultClock(), blobs, mail, courier, settings, log, codeKey };
-    await withContext(parts, features, (context) => work(context, parts));
+    await withContext(parts, featuresFor(settings), (context) => work(context, parts));
   } finally {
     await database.close();
   }
@@ -57,6 +57,8 @@ export async function onVault(settings: Settings, call: TaskCall): Promise<void>
         );
       }
       await runTask(context, call, console.log);
+      if (call.task === 'status' && !settings.databaseUrl)
+        throw new OperatorError('But no server is running, so nothing is being sent.');
     });
   } catch (error) {
     if (!(error instanceof FolderInUse && (await askServer(settings, call, console.log)))) throw error;

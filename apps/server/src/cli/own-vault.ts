@@ -8,6 +8,7 @@ import type { OpenDatabase } from '../platform/database/database';
 import { versionOf } from '../platform/database/migrations';
 import { journalFolder } from '../platform/journal/files';
 import type { Log } from '../platform/log';
+import { backupKeyPath } from '../platform/off-site/key';
 import { OperatorError } from '../platform/operator-error';
 import type { Settings } from '../platform/settings';
 import { fingerprint, knownCodeKeys } from './keys';
@@ -18,6 +19,7 @@ const tracesOfVault = (settings: Settings) =>
   [
     codeKeyPath(settings),
     ...(settings.courierUrl ? [] : [courierKeyPath(settings)]),
+    backupKeyPath(settings),
     dailyBackupsFolder(settings),
     journalFolder(settings),
   ].filter((path) => existsSync(path));

@@ -1,30 +1,18 @@
-import { migrateToLatest } from '../platform/database/migrations';
-import { followGrowth, vacuum } from '../platform/operations/upkeep';
-import { dailyBackup } from '../workflows/backups/daily';
 import { vaultClock } from '../workflows/operations/clock';
-import { features } from '../workflows/features';
 import { createLog } from '../platform/log';
 import { startMailboxSite } from '../platform/mailbox/site';
 import { heldSince } from '../platform/operations/hold';
 import { startServer } from './server';
 import type { Settings } from '../platform/settings';
 import { acceptTasks } from './control';
-import { rememberMailSettings, requireMailSettingsKept } from './kept-settings';
-import { prepareCodeKey, prepareCourierKey } from './keys';
 import { explainListenFailure, GRACE_MS, stopOnSignal } from './lifetime';
-import { openOwnDatabase, requireOwnKeys } from './own-vault';
 import { openBlobs, openCourier, openMail } from './parts';
+import { featuresFor, prepareVault } from './prepare-vault';
 import { runTask } from './tasks';
 
 export async function serveVault(settings: Settings): Promise<void> {
   const log = createLog(settings.logLevel);
-  const database = await openOwnDatabase(settings, log);
-  await migrateToLatest(database);
-  await requireOwnKeys(database.db, settings);
-  await requireMailSettingsKept(database.db, settings);
-  await rememberMailSettings(database.db, settings);
-  const { codeKey, notes } = await prepareCodeKey(database.db, settings);
-  notes.push(...(await prepareCourierKey(database.db, settings)));
+  const { database, codeKey, notes } = await prepareVault(settings, log);
   for (const note of notes) console.error(note);
 
   const mail = openMail(settings);
@@ -40,8 +28,7 @@ export async function serveVault(settings: Settings): Promise<void> {
     openCourier(settings, mail, log, { sends: true }),
   ]);
   const parts = { database, clock: vaultClock(), blobs, mail, courier, settings, log, codeKey };
-  const upkeep = settings.databaseUrl ? [] : [{ duties: [followGrowth()], chores: [dailyBackup, vacuum] }];
-  const server = await startServer(parts, [...features, ...upkeep]).catch(
+  const server = await startServer(parts, featuresFor(settings)).catch(
     explainListenFailure('PORT', settings.port),
   );
   stopOnSignal(async () => {

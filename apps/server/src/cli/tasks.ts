@@ -1,20 +1,22 @@
-import { formatSize, type Plan } from '@sealpost/contract';
-import { sumBy } from 'es-toolkit';
-import { backUp } from '../workflows/backups/back-up';
+import type { Plan } from '@sealpost/contract';
 import type { Context } from '../platform/context';
-import { counted, type Say } from '../platform/operations/report';
-import { OperatorError } from '../platform/operator-error';
+import type { Say } from '../platform/operations/report';
+import { successorsSheet } from '../workflows/hosting/sheet';
 import { eraseByEmail, showOrSetPlan } from './accounts';
+import { backUpNow, backUpToFolder } from './back-up';
 import { repairFromBackup, writeOff } from './blobs';
 import { checkVault } from './check';
 import { confirmTime, sayIfInDoubt } from './confirm-time';
 import { listHeld, releaseHeld } from './held';
 import { inviteByEmail } from './invite';
-import { backUpKeysAdvice } from './keys';
+import { announceClosing, moveAddress } from './notices';
+import { showStatus } from './status';
 
 /** A command that works on an existing vault. It is plain data, so that it can be handed to a running server. */
 export type TaskCall =
-  | { task: 'check' | 'held' | 'release' }
+  | { task: 'check' | 'held' | 'release' | 'status' | 'sheet' | 'off-site-backup' }
+  | { task: 'move'; to: string; confirmed: boolean }
+  | { task: 'closing'; date?: string; withdraw: boolean; confirmed: boolean }
   | { task: 'confirm-time'; today: string }
   | { task: 'backup'; folder: string; withBlobs: boolean }
   | { task: 'repair'; folder: string }
@@ -22,20 +24,6 @@ export type TaskCall =
   | { task: 'invite'; email: string; withdraw: boolean }
   | { task: 'plan'; email: string; plan?: Plan }
   | { task: 'erase'; email: string; confirmed: boolean };
-
-async function backUpAndReport(context: Context, folder: string, withBlobs: boolean, say: Say) {
-  const { manifest, lost } = await backUp(context, folder, { withBlobs }, say);
-  const { blobs, entries } = manifest;
-  const bytes = sumBy(blobs ?? [], ({ size }) => size);
-  const blobsSaid = blobs ? `${counted(blobs.length, 'blob')} (${formatSize(bytes)})` : 'no blobs';
-  say(`Wrote ${counted(entries, 'row')} and ${blobsSaid} to ${folder}.`);
-  say(`The keys are not in it. ${backUpKeysAdvice(context.settings)}`);
-  if (lost.length > 0) {
-    throw new OperatorError(
-      `The vault has ${counted(lost.length, 'missing or damaged blob')}, which this backup lacks. Keep your earlier backups, and run “sealpost repair” with one.`,
-    );
-  }
-}
 
 export function runTask(context: Context, call: TaskCall, say: Say): Promise<void> {
   switch (call.task) {
@@ -48,7 +36,17 @@ export function runTask(context: Context, call: TaskCall, say: Say): Promise<voi
     case 'confirm-time':
       return confirmTime(context, call.today, say);
     case 'backup':
-      return backUpAndReport(context, call.folder, call.withBlobs, say);
+      return backUpToFolder(context, call.folder, call.withBlobs, say);
+    case 'off-site-backup':
+      return backUpNow(context, say);
+    case 'status':
+      return showStatus(context, say);
+    case 'sheet':
+      return successorsSheet(context).then(say);
+    case 'move':
+      return moveAddress(context, call, say);
+    case 'closing':
+      return announceClosing(context, call, say);
     case 'repair':
       return repairFromBackup(context, call.folder, say);
     case 'write-off':

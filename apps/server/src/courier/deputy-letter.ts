@@ -62,9 +62,7 @@ function wordingOf(news: DeputyNews, sender: string, { wardNames }: Deputation):
     case 'link':
       return {
         subject: `Your link for what ${sender} prepared`,
-        before: [
-          `Here is the link that you asked for. It leads to the page where you look after ${everyone}.`,
-        ],
+        before: [`Here is your link. It leads to the page where you look after ${everyone}.`],
         after: [
           { small: 'If you didn’t ask for this, you can ignore it. Nothing has been changed by asking.' },
         ],

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createFileOnce, unlessMissing } from '../platform/disk';
+import { readBounces } from '../platform/mail/bounces';
 import type { Mailer } from '../platform/mail/mailer';
 import { OperatorError } from '../platform/operator-error';
 import type { Settings } from '../platform/settings';
@@ -22,6 +23,7 @@ export const courierWithKey = (
   localCourier({
     keyFile,
     mail,
+    bounces: (after) => readBounces(settings, after),
     ...extras,
     // A server on a free port learns its address only once it is listening.
     get publicUrl() {

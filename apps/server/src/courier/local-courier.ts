@@ -18,6 +18,7 @@ export interface CourierParts {
   mail: Mailer;
   /** Where links lead. It is the courier's own setting, never taken from an order. */
   publicUrl: string;
+  bounces: Courier['bounces'];
   /** Where envelopes are opened, if not on this thread. */
   open?: typeof openEnvelope;
   /** Only a courier that runs apart has one: inside the vault's process it would guard against nobody. */
@@ -88,6 +89,7 @@ export async function localCourier(parts: CourierParts): Promise<Courier> {
   return {
     publicKey: async () => key?.publicKey ?? null,
     keyId: async () => key?.keyId ?? null,
+    bounces: parts.bounces,
     post: (order) => post(toRecipient(order)),
     postToDeputy: (order) => post(toDeputy(order)),
     postToConfirmer: (order) => post(toConfirmer(order)),

@@ -5,6 +5,7 @@ import * as z from 'zod';
 import { createHttpServer } from '../platform/http/app';
 import { carriesToken } from '../platform/http/bearer';
 import type { Log } from '../platform/log';
+import { bounceCursorSchema, bounceReportSchema } from '../platform/mail/bounces';
 import type { Settings } from '../platform/settings';
 import {
   confirmerOrderSchema,
@@ -16,6 +17,7 @@ import {
 
 const keySchema = z.object({ publicKey: z.string().nullable() });
 const KEY_TIMEOUT_MS = 3000;
+const BOUNCES_TIMEOUT_MS = 4 * 60_000;
 const KEY_FRESH_MS = 2000;
 /** Longer than the courier waits for a mail server, so that its answer is heard. */
 const POST_TIMEOUT_MS = 25 * 60_000;
@@ -47,6 +49,9 @@ export async function courierSite(courier: Courier, token: string, settings: Set
   takeOrders('/orders', orderSchema, (order) => courier.post(order));
   takeOrders('/deputy-orders', deputyOrderSchema, (order) => courier.postToDeputy(order));
   takeOrders('/confirmer-orders', confirmerOrderSchema, (order) => courier.postToConfirmer(order));
+  takeOrders('/bounces', z.object({ after: bounceCursorSchema.optional() }), ({ after }) =>
+    courier.bounces(after),
+  );
   return site;
 }
 
@@ -92,5 +97,9 @@ export function remoteCourier(url: string, token: string, log: Log): Courier {
     post: (order) => post('/orders', order),
     postToDeputy: (order) => post('/deputy-orders', order),
     postToConfirmer: (order) => post('/confirmer-orders', order),
+    bounces: async (after) =>
+      (await call('/bounces', bounceReportSchema, BOUNCES_TIMEOUT_MS, { after })) ?? {
+        status: 'no_courier',
+      },
   };
 }

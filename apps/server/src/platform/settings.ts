@@ -1,5 +1,4 @@
 import { PLANS } from '@sealpost/contract/limits';
-import { pickBy } from 'es-toolkit';
 import { BlockList, isIP } from 'node:net';
 import { relative, resolve } from 'node:path';
 import { z } from 'zod';
@@ -147,15 +146,25 @@ function refuse(problems: string[]): never {
   throw new OperatorError(['The settings need a change:', ...problems].join('\n  '));
 }
 
+/** The settings among some environment variables. An empty one counts as unset. */
+export const variablesIn = (variables: Record<string, string | undefined>): Variables =>
+  Object.fromEntries(
+    Object.keys(environment.shape).flatMap((name) => {
+      const value = variables[name]?.trim();
+      return value ? [[name, value]] : [];
+    }),
+  );
+
+/** Checks each by itself, and not how they go together. */
+export function readSome(variables: Variables): Environment {
+  const { data, error } = environment.safeParse(variables);
+  return error ? refuse(error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}.`)) : data;
+}
+
 /** Checks the environment. Messages name the variable and never quote its value, which may hold a password. */
 export function readSettings(variables: Record<string, string | undefined>) {
-  const given = Object.fromEntries(
-    Object.keys(environment.shape).map((name) => [name, variables[name]?.trim() || undefined]),
-  );
-  const parsed = environment.safeParse(given);
-  if (!parsed.success)
-    refuse(parsed.error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}.`));
-  const env = parsed.data;
+  const given = variablesIn(variables);
+  const env = readSome(given);
   const problems = conflicts(env);
   if (problems.length > 0) refuse(problems);
 
@@ -163,7 +172,7 @@ export function readSettings(variables: Record<string, string | undefined>) {
   const name = operatorName(env);
   return {
     /** The settings that were given, as they were written. */
-    variables: pickBy(given, Boolean) as Variables,
+    variables: given,
     port: env.PORT,
     host: env.HOST,
     /** The origin that mailed links start with. It has no trailing slash. */

@@ -1,9 +1,14 @@
 import { eq, inArray } from 'drizzle-orm';
-import type { Context } from '../context';
+import type { Context, Database } from '../context';
 import type { Chore } from '../feature';
 import { serverFacts } from '../operations/tables';
 
-const factOf = ({ name }: Chore) => `failing:${name}`;
+const factOf = ({ name }: Pick<Chore, 'name'>) => `failing:${name}`;
+
+/** For when a chore's work has succeeded, at its own hour or by a command. */
+export async function forgetFailure(db: Database, chore: Pick<Chore, 'name'>): Promise<void> {
+  await db.delete(serverFacts).where(eq(serverFacts.name, factOf(chore)));
+}
 
 /** Runs the chores in turn, and knows which of them failed at their last run, in this process or any other. */
 export class Chores {
@@ -52,7 +57,7 @@ export class Chores {
         // One that was cut short has shown nothing either way.
         signal.throwIfAborted();
         this.#unrecorded.delete(chore);
-        if (failing.includes(chore)) await db.delete(serverFacts).where(eq(serverFacts.name, factOf(chore)));
+        if (failing.includes(chore)) await forgetFailure(db, chore);
       } catch (error) {
         if (signal.aborted) return;
         this.#failed(chore.name, error);

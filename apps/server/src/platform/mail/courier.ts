@@ -2,6 +2,7 @@ import { timeZoneSchema } from '@sealpost/conditions';
 import { idSchema, instantSchema, sendDaySchema } from '@sealpost/contract';
 import { provedChangeSchema, TROUBLES } from '@sealpost/contract/deputies';
 import * as z from 'zod';
+import type { BounceCursor, BounceReport } from './bounces';
 
 /** Why a link is being mailed. */
 export const OCCASIONS = ['delivery', 'resend', 'renewal', 'reminder', 'last_reminder', 'preview'] as const;
@@ -106,4 +107,6 @@ export interface Courier {
   postToDeputy(order: DeputyOrder): Promise<CourierResult>;
   /** The same for a confirmer's link, which goes to the envelope's address alone. */
   postToConfirmer(order: ConfirmerOrder): Promise<CourierResult>;
+  /** Which of its mails have come back since `after`. */
+  bounces(after?: BounceCursor): Promise<BounceReport>;
 }

@@ -16,8 +16,8 @@ export function progress(say: Say): Say {
   };
 }
 
-export const counted = (count: number, one: string) =>
-  `${count.toLocaleString('en')} ${count === 1 ? one : `${one}s`}`;
+export const counted = (count: number, one: string, many = `${one}s`) =>
+  `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
 
 /** Gives a function to call with each further count of bytes done. */
 export function byteProgress(say: Say, doing: string, blobs: { size: number }[]) {

@@ -56,3 +56,9 @@ export function nextTry(
     }
   }
 }
+
+/** The same for a mail that was taken and then came back. Its mail server has made the quick retries itself. */
+export function afterBounce(outcome: 'refused' | 'deferred', failures: number, now: Date) {
+  const isFirst = !isPastQuickRetries(failures);
+  return { ...nextTry(outcome, Math.max(failures, QUICK_RETRIES.length), now), isFirst };
+}

@@ -4,10 +4,9 @@ import * as z from 'zod';
 import type { Context } from '../../../platform/context';
 import { makeFolder, unlessMissing } from '../../../platform/disk';
 import { beginJournal } from '../../../platform/journal/files';
-import { newBackupKey, storeBackupKey } from '../../../platform/off-site/key';
-import { openOffSite } from '../../../platform/off-site/open';
+import { newBackupKey, readBackupKey, storeBackupKey } from '../../../platform/off-site/key';
 import { openPlace, placeName } from '../../../platform/off-site/place';
-import { piecesOf, type SealedPlace } from '../../../platform/off-site/sealed-place';
+import { piecesOf, sealedPlace, type SealedPlace } from '../../../platform/off-site/sealed-place';
 import { readFact, writeFact } from '../../../platform/operations/facts';
 import { takeLease } from '../../../platform/operations/lease';
 import type { Say } from '../../../platform/operations/report';
@@ -41,14 +40,15 @@ export async function lastBackup({ db, settings }: Context) {
 }
 
 /** The first use of a place makes the key. A place that holds another key's backups is never written to. */
-export async function openOwnPlace(settings: Settings): Promise<{ place: SealedPlace; last?: Snapshot }> {
+export async function openOwnPlace(settings: Settings) {
   const bare = await openPlace(settings);
   const isUsed = (await snapshotNumbers(bare)).length > 0;
   if (!isUsed) await storeBackupKey(settings, newBackupKey());
-  const place = await openOffSite(settings);
-  const last = place && (await newestSnapshot(place));
+  const key = await readBackupKey(settings);
+  const place = key && (await sealedPlace(bare, key));
+  const last = place ? await newestSnapshot(place) : undefined;
   if (!place || (isUsed && !last)) throw foreignBackups(bare, settings);
-  return { place, last };
+  return { place, key, last };
 }
 
 /** A key that has gone missing here must not go missing from the backups too. */
