@@ -15,6 +15,8 @@ import { itemVersions } from '@sealpost/server/features/items/tables';
 import { type DeputyNews, OCCASIONS } from '@sealpost/server/platform/mail/courier';
 import { lanes, mailKindNames } from '@sealpost/server/platform/outbox/outbox';
 import { eraseAccount } from '@sealpost/server/workflows/accounts/erase';
+import { giveNotice } from '@sealpost/server/workflows/hosting/closing';
+import { moveFrom } from '@sealpost/server/workflows/hosting/moving';
 import { randomUUID } from 'node:crypto';
 import PostalMime from 'postal-mime';
 import { expect, onTestFinished, test, vi } from 'vitest';
@@ -22,7 +24,7 @@ import { startLinkGateway } from '../support/link-gateway';
 import { birthdaysOf, planFor } from '../support/planners';
 import { rememberingPlatform } from '../support/remembered-keys';
 import { openAs } from '../support/recipient';
-import { addressOf, every, newestDelivery, on } from '../support/sending';
+import { addressOf, every, lettersAt, newestDelivery, on, sentToAna } from '../support/sending';
 import { startSmtpSink } from '../support/smtp-sink';
 import { addFamily, answerAs, confirmAs } from '../support/verifiers';
 import { DAY, HOUR, startWorld } from '../support/world';
@@ -141,6 +143,16 @@ const DEPUTIES: Step[] = [
     await successor.takeOver((await successor.read()).offers[0].changeId);
   },
   ({ world }) => world.outageUntil('2028-02-10T00:00:00Z'),
+];
+
+const HOSTING: Step[] = [
+  async ({ world, owner, family }) => {
+    await owner.vault.deputies.name(family.maya, family.raj);
+    await family.leave();
+    await lettersAt(world, (await sentToAna(world, owner)).link);
+  },
+  ({ world }) => moveFrom(world.context, 'https://old.example.org'),
+  ({ world }) => giveNotice(world.context, '2027-12-31'),
 ];
 
 const LIFE: Step[] = [
@@ -272,7 +284,7 @@ async function startScene() {
 
 test('every kind of mail gets through a mail server, and its links through a gateway', async () => {
   const arrived = new Set<string>();
-  for (const story of [DELIVERIES, PLANNER, DEATH, LIFE, DEPUTIES, ACCOUNT]) {
+  for (const story of [DELIVERIES, PLANNER, DEATH, LIFE, DEPUTIES, HOSTING, ACCOUNT]) {
     const scene = await startScene();
     for (const step of story) {
       await step(scene);

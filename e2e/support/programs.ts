@@ -28,8 +28,13 @@ export function scratchFolder() {
 export type Program = ReturnType<typeof startProgram>;
 
 /** A child process whose output is kept, and which does not outlive this one. */
-export function startProgram(command: string, args: string[], options: SpawnOptions = {}) {
-  const child = spawn(command, args, { ...options, stdio: ['ignore', 'pipe', 'pipe'] });
+export function startProgram(
+  command: string,
+  args: string[],
+  { waitsForInput, ...options }: SpawnOptions & { waitsForInput?: boolean } = {},
+) {
+  const child = spawn(command, args, { ...options, stdio: 'pipe' });
+  if (!waitsForInput) child.stdin.end();
   const chunks: string[] = [];
   for (const stream of [child.stdout, child.stderr])
     stream.setEncoding('utf8').on('data', (text) => chunks.push(text));
@@ -46,6 +51,7 @@ export function startProgram(command: string, args: string[], options: SpawnOpti
     pid: child.pid,
     output,
     exited,
+    input: child.stdin,
     hasExited,
     /** Waits for `isReady`, and fails with the program's own words if it ends first. */
     async ready(isReady: () => unknown): Promise<void> {
