@@ -15,7 +15,7 @@ import { DAY, HOUR, MINUTE, START, startWorld } from '../support/world';
 
 const RUNS = Number(process.env.CLOCK_RUNS ?? 8);
 const YEAR = 365 * DAY;
-/** The most that docs/operating.md allows a clock to gain unnoticed. */
+/** The most that docs/clock.md allows a clock to gain unnoticed. */
 const UNNOTICED_MS = 30_000;
 
 async function startMachine(host = new SimulatedHost(START)) {

@@ -30,7 +30,8 @@ environment variable, and none is needed to try it out. The main ones:
   DATABASE_URL   PostgreSQL, in place of the embedded database
   SMTP_URL       a mail server, in place of the local mailbox page
   MAIL_FROM      the address that mail comes from
-All of them are in docs/operating.md, which comes with the package.`,
+All of them are in docs/settings.md, and the manual is docs/operating.md. Both come
+with the package.`,
   );
 
 program

@@ -24,7 +24,7 @@ export function writtenVariables(variables: Variables): string {
     if (!quote) throw new OperatorError(`${name} cannot hold all three kinds of quote.`);
     return `${name}=${quote}${value}${quote}\n`;
   });
-  return `# Sealpost's settings, which docs/operating.md describes. Restart the server after a change.\n${lines.join('')}`;
+  return `# Sealpost's settings, which docs/settings.md describes. Restart the server after a change.\n${lines.join('')}`;
 }
 
 /** Files that root made in the data folder would be closed to the server. */

@@ -85,7 +85,7 @@ function startThread(folder: string, log: Log): Promise<EmbeddedClient> {
   return new Promise((resolve, reject) => {
     let hasOpened = false;
     const call = callerOf(thread, (reason) => {
-      const advice = `${reason}. Check that its disk has room and that this user owns it. If it is damaged, move it away and restore a daily backup, as docs/operating.md describes.`;
+      const advice = `${reason}. Check that its disk has room and that this user owns it. If it is damaged, move it away and restore a daily backup, as docs/backups.md describes.`;
       if (!hasOpened)
         return reject(new OperatorError(`The database in ${folder} cannot be opened: ${advice}`));
       // As after any crash, the next start recovers all that was committed and repeats what was under way.
