@@ -4,6 +4,7 @@ import { pathToFileURL } from 'node:url';
 import { expect, test } from 'vitest';
 import { LETTER_AND_PHOTO, newInstallation, root, sendLetterAndPhoto } from '../support/installation';
 import { mustRun, scratchFolder } from '../support/programs';
+import { hostingStory } from './hosting-story';
 
 // As in a user's own shell, with none of what `npm run` tells its scripts about this checkout.
 const env = Object.fromEntries(
@@ -30,20 +31,37 @@ async function expectPageWithItsScripts(url) {
     expect((await fetch(file, { method: 'HEAD' })).status, file.href).toBe(200);
 }
 
-test.concurrent.for([
-  ['the tarball', tarball],
-  ['the last commit, by git', () => `git+${pathToFileURL(root)}`],
-])('installed from %s, `sealpost serve` does the main job', async ([, source], { onTestFinished }) => {
+/** Gives the installed command. */
+async function install(source, onTestFinished) {
   const folder = scratchFolder();
   onTestFinished(folder.remove);
   writeFileSync(join(folder.path, 'package.json'), '{}');
   await mustRun('npm', ['install', '--no-audit', await source(folder.path)], { cwd: folder.path, env });
+  return join(folder.path, 'node_modules/.bin/sealpost');
+}
 
-  const site = await newInstallation({}, [join(folder.path, 'node_modules/.bin/sealpost')]);
-  onTestFinished(site.close);
-  await site.serve();
-  const address = await sendLetterAndPhoto(await site.newOwner());
-  expect(await site.receive(address)).toMatchObject(LETTER_AND_PHOTO);
-  await expectPageWithItsScripts(site.url);
-  await expectPageWithItsScripts(await site.smtp.linkTo(address));
-});
+async function expectBothPages(url, link) {
+  await expectPageWithItsScripts(url);
+  await expectPageWithItsScripts(link);
+}
+
+test.concurrent(
+  'from the tarball, a relative sets it up, and a successor gets it back from the sheet',
+  async ({ onTestFinished }) => {
+    await hostingStory(await install(tarball, onTestFinished), onTestFinished, expectBothPages);
+  },
+);
+
+test.concurrent(
+  'installed from the last commit by git, `sealpost serve` does the main job',
+  async ({ onTestFinished }) => {
+    const site = await newInstallation({}, [
+      await install(() => `git+${pathToFileURL(root)}`, onTestFinished),
+    ]);
+    onTestFinished(site.close);
+    await site.serve();
+    const address = await sendLetterAndPhoto(await site.newOwner());
+    expect(await site.receive(address)).toMatchObject(LETTER_AND_PHOTO);
+    await expectBothPages(site.url, await site.smtp.linkTo(address));
+  },
+);

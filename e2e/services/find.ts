@@ -6,6 +6,9 @@ import { mustRun } from '../support/programs';
 const DEBIAN_POSTGRES = '/usr/lib/postgresql';
 const fromConda = join(root, 'node_modules/.cache/sealpost/services');
 
+/** Root runs PostgreSQL as another user, who may have no way into the checkout. conda-forge lacks the other two. */
+const FROM_DEBIAN = ['postgresql', 'pgbouncer', 'dovecot-imapd'];
+
 export const isRoot = process.getuid?.() === 0;
 
 export function find(name: string): string | undefined {
@@ -13,6 +16,7 @@ export function find(name: string): string | undefined {
   const folders = [
     ...versions.map((version) => join(DEBIAN_POSTGRES, version, 'bin')),
     ...(process.env.PATH ?? '').split(delimiter),
+    '/usr/sbin',
     ...(existsSync(fromConda) ? readdirSync(fromConda).map((each) => join(fromConda, each, 'bin')) : []),
   ];
   return folders.map((folder) => join(folder, name)).find((path) => existsSync(path));
@@ -29,8 +33,7 @@ export async function aptInstall(packages: string[]): Promise<void> {
 /** The path of a server's program. One that is missing is installed from Debian or conda-forge. */
 export async function programPath(name: string, packageName: string): Promise<string> {
   const micromamba = find('micromamba');
-  // Root runs PostgreSQL as another user, who may have no way into the checkout.
-  if (!find(name) && packageName === 'postgresql') await aptInstall([packageName]);
+  if (!find(name) && FROM_DEBIAN.includes(packageName)) await aptInstall([packageName]);
   if (!find(name) && micromamba) {
     console.log(`Installing ${packageName}…`);
     await mustRun(micromamba, [

@@ -6,3 +6,6 @@ await programPath('initdb', 'postgresql');
 await programPath('minio', 'minio-server');
 await programPath('mailpit', 'mailpit');
 await enginePrograms();
+await programPath('caddy', 'caddy');
+await programPath('pgbouncer', 'pgbouncer');
+await programPath('dovecot', 'dovecot-imapd');

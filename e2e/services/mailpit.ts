@@ -1,8 +1,27 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { freePort } from '../support/free-port';
+import { inbox } from '../support/mail';
 import { mustRun, scratchFolder, startProgram } from '../support/programs';
 import { programPath } from './find';
+
+/** The mail that a Mailpit has taken from one sender. */
+export function mailpitInbox(apiUrl: string, from: string) {
+  const ask = async <Answer>(path: string) =>
+    (await (await fetch(`${apiUrl}/api/v1/${path}`)).json()) as Answer;
+  return inbox(async () => {
+    const { messages } = await ask<{
+      messages: { ID: string; To: [{ Address: string }]; Subject: string }[];
+    }>(`search?query=from:${from}`);
+    return Promise.all(
+      messages.reverse().map(async ({ ID, To, Subject }) => ({
+        to: To[0].Address,
+        subject: Subject,
+        text: (await ask<{ Text: string }>(`message/${ID}`)).Text,
+      })),
+    );
+  });
+}
 
 /** A Mailpit of its own on loopback that, like a real provider, takes mail only under TLS and with a password. */
 export async function startMailpit() {

@@ -1,10 +1,10 @@
-import { CreateBucketCommand, S3Client } from '@aws-sdk/client-s3';
+import { CreateBucketCommand, PutBucketVersioningCommand, S3Client } from '@aws-sdk/client-s3';
 import { randomUUID } from 'node:crypto';
 import { freePort } from '../support/free-port';
 import { scratchFolder, startProgram } from '../support/programs';
 import { programPath } from './find';
 
-/** A MinIO of its own on loopback, with one bucket. Gives the settings that point a server at it. */
+/** A MinIO of its own on loopback, with one bucket, which keeps versions as Backblaze's do. Gives the settings that point a server at it. */
 export async function startMinio() {
   const folder = scratchFolder();
   const address = `127.0.0.1:${await freePort()}`;
@@ -35,6 +35,9 @@ export async function startMinio() {
     defaultsMode: 'standard',
   });
   await server.ready(() => client.send(new CreateBucketCommand({ Bucket: 'sealpost' })));
+  await client.send(
+    new PutBucketVersioningCommand({ Bucket: 'sealpost', VersioningConfiguration: { Status: 'Enabled' } }),
+  );
   client.destroy();
   return {
     settings: {

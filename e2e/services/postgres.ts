@@ -5,7 +5,7 @@ import { freePort } from '../support/free-port';
 import { mustRun, scratchFolder, startProgram, type Program } from '../support/programs';
 import { isRoot, programPath } from './find';
 
-const NOBODY = 65534;
+export const NOBODY = 65534;
 
 export async function query<Row extends object>(url: string, text: string): Promise<Row[]> {
   const client = new pg.Client(url).on('error', () => undefined);

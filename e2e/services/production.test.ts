@@ -3,9 +3,9 @@ import { vi } from 'vitest';
 import { expect, test } from '../support/api-test';
 import { freePort } from '../support/free-port';
 import { LETTER_AND_PHOTO, sendLetterAndPhoto } from '../support/installation';
-import { inbox } from '../support/mail';
 import { signUp } from '../support/owner';
 import { openAs } from '../support/recipient';
+import { mailpitInbox } from './mailpit';
 
 vi.setConfig({ testTimeout: 600_000 });
 
@@ -16,16 +16,7 @@ const services = Object.fromEntries(
   ),
 );
 
-const fromMailpit = async (path) => (await fetch(`${TEST_MAILPIT_URL}/api/v1/${path}`)).json();
-const mailpit = inbox(async () => {
-  const { messages } = await fromMailpit('search?query=from:production@example.org');
-  const read = async ({ ID, To, Subject }) => ({
-    to: To[0].Address,
-    subject: Subject,
-    text: (await fromMailpit(`message/${ID}`)).Text,
-  });
-  return Promise.all(messages.reverse().map(read));
-});
+const mailpit = mailpitInbox(TEST_MAILPIT_URL, 'production@example.org');
 
 test('two processes that start together share PostgreSQL, S3, SMTP under TLS, and their rate limits', async ({
   site,
