@@ -25,6 +25,7 @@ const EXPECTED: Record<string, Record<string, RegExp>> = {
     'the permission to record': /android\.permission\.RECORD_AUDIO"\s*\/>/,
     'the ban on backups': /android:allowBackup="false"/,
     'the removal of the permission to read storage': removed('READ_EXTERNAL_STORAGE'),
+    'the removal of the permission to change contacts': removed('WRITE_CONTACTS'),
     'the removal of the permission to write storage': removed('WRITE_EXTERNAL_STORAGE'),
   },
 };

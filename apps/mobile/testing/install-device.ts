@@ -3,11 +3,13 @@ import 'react-native-gesture-handler/jestSetup';
 import { clockDialogModules } from './device/clock-dialogs';
 import './device/clocks';
 import { disk } from './device/disk';
+import { ExpoContacts } from './device/contacts';
 import { ExpoCrypto, ExpoCryptoAES } from './device/crypto';
 import { ExpoLocalAuthentication, ExpoSecureStore } from './device/keychain';
 import { ExpoAudio } from './device/microphone';
 import { ExpoNetwork, FileSystemUploadTask } from './device/network';
 import { ExpoDocumentPicker, ExponentImagePicker, ExpoSharing } from './device/pickers';
+import { ExpoImageManipulator } from './device/pictures';
 import { ExpoPrint } from './device/printer';
 import { ExpoScreenCapture } from './device/screen-capture';
 import './device/app-state';
@@ -21,8 +23,10 @@ const standIns = {
   ExponentImagePicker,
   ExpoSharing,
   FileSystem,
+  ExpoContacts,
   ExpoCrypto,
   ExpoCryptoAES,
+  ExpoImageManipulator,
   ExpoLocalAuthentication,
   ExpoNetwork,
   ExpoPrint,
@@ -49,6 +53,7 @@ jest.mock('zustand', () => require('./device/stores').trackedZustand);
 jest.mock('expo-video', () => ({
   useVideoPlayer: (source) =>
     require('react').useState(() => Object.assign(new globalThis.expo.EventEmitter(), { source }))[0],
+  createVideoPlayer: require('./device/pictures').createVideoPlayer,
   VideoView: require('react-native').View,
 }));
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));

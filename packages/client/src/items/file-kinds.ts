@@ -6,6 +6,7 @@ const PHOTO = { type: /^image\/(?!svg)/, name: /\.(jpe?g|png|gif|webp|avif|hei[c
 const VIDEO = { type: /^video\//, name: /\.(mp4|m4v|mov|webm|mkv|avi|3gp)$/i };
 const SOUND = { type: /^audio\//, name: /\.(m4a|mp3|wav|aac|oga|ogg|opus|flac)$/i };
 const TEXT = { type: /^text\/(plain|markdown|csv)/, name: /\.(txt|md|csv|log)$/i };
+const PDF = { type: /^application\/pdf$/, name: /\.pdf$/i };
 const DOCUMENT = {
   type: /pdf|msword|officedocument|opendocument|rtf/,
   name: /\.(pdf|docx?|xlsx?|pptx?|od[tsp]|rtf|pages|numbers)$/i,
@@ -15,6 +16,8 @@ const is = (kind: typeof PHOTO, { mimeType, fileName }: ItemMeta) =>
   kind.type.test(mimeType) || kind.name.test(fileName);
 
 export const isPlainText = (file: ItemMeta) => is(TEXT, file);
+
+export const isPdf = (file: ItemMeta) => is(PDF, file);
 
 /** A voice recording or any other sound. Its item's type is `file`, so the server cannot tell it from one. */
 export const isSound = (file: ItemMeta) => is(SOUND, file);

@@ -23,7 +23,8 @@ export function fileSealing({
   arrived,
 }: QueueState) {
   const limit = pLimit(2);
-  const drawing = pLimit(2);
+  // A photo is decoded whole, which can take 200 MB.
+  const drawing = pLimit(1);
 
   const stageFile = (incoming: IncomingFile, onStaged: (bytes: number) => void) =>
     stage(

@@ -1,7 +1,7 @@
 export { textOf, type EditBase, type Message } from './actions';
 export { deletionOutlook } from './deletion';
 export * from './device';
-export { isPlainText, isSound, itemTypeOf, suggestedTitle } from './file-kinds';
+export { isPdf, isPlainText, isSound, itemTypeOf, suggestedTitle } from './file-kinds';
 export { inNaturalOrder } from './natural-order';
 export { problemWith } from './picks';
 export { createUploadQueue, type UploadQueue } from './queue';

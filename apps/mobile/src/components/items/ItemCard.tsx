@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, Inline, Row, space, StateChip } from '@/components/kit';
-import { describeItem, itemLook } from './itemLook';
+import { ItemLines, ItemTile, LARGE_TILE } from './ItemTile';
 import { UploadActions } from './UploadActions';
 import { UploadProgress } from './UploadProgress';
 
@@ -16,18 +16,16 @@ export const ItemCard = memo(function ItemCard({
   item: Item;
   packages?: Package[];
 }) {
-  const { icon, tone } = itemLook(item.type);
   return (
     <Card rows>
       <Row
-        icon={icon}
-        tone={tone}
+        leading={<ItemTile item={item} size={LARGE_TILE} />}
         title={item.title}
         titleLines={2}
-        subtitle={describeItem(item)}
         onPress={() => router.push(`/item/${item.id}`)}
         action={!item.uploaded && <UploadActions item={item} />}
       >
+        <ItemLines item={item} />
         <UploadProgress itemId={item.id} />
         {packages.length > 0 && (
           <Inline gap="xs" style={styles.badges}>

@@ -15,7 +15,7 @@ import {
 } from '@/components/kit';
 import { useItems } from '@/hooks/useItems';
 import { search } from '@/services/search';
-import { describeItem, itemLook } from './itemLook';
+import { ItemLines, ItemTile, LARGE_TILE } from './ItemTile';
 import { useHasDraft } from './letters/drafts';
 import { NewLetter, useWriting } from './letters/NewLetter';
 import { PickedFilesSheet, useHasPickedFiles } from './adding/PickedFilesSheet';
@@ -33,7 +33,7 @@ interface ItemPickerProps {
   title?: string;
   /** Items that are not offered. */
   hiddenIds?: string[];
-  /** What to say of an item in place of its kind and size. */
+  /** What to say of an item in place of its kind. */
   noteOn?: (item: Item) => string | undefined;
 }
 
@@ -48,16 +48,14 @@ interface ItemChoiceProps {
 
 const ItemChoice = memo(function ItemChoice({ item, note, onToggle }: ItemChoiceProps) {
   const checked = useContext(Ticked).includes(item.id);
-  const { icon, tone } = itemLook(item.type);
   return (
     <Choice
-      icon={icon}
-      tone={tone}
+      leading={<ItemTile item={item} size={LARGE_TILE} />}
       label={item.title}
-      hint={note ?? describeItem(item)}
       checked={checked}
       onChange={(ticked) => onToggle(item.id, ticked)}
     >
+      <ItemLines item={item} note={note} />
       <UploadProgress itemId={item.id} />
     </Choice>
   );

@@ -24,6 +24,7 @@ import { useVault } from '@/hooks/useVault';
 import { checkPersonForm, formOf, personFormSchema, type PersonForm } from '@/services/personForm';
 import { movedLine } from '@/services/personWords';
 import { asking } from '@/store/prompts';
+import { FromContacts } from './FromContacts';
 import { MailFields } from './MailFields';
 
 const NEW_TITLES = {
@@ -109,6 +110,7 @@ function OpenPersonSheet({ person, role, needsBirthDate, onClose, onSaved }: Per
       onClose={() => void close()}
       footer={footer}
     >
+      {!seen && <FromContacts onFill={change} />}
       <Field
         label="Name"
         hint="As you would greet them. Their emails begin with it."

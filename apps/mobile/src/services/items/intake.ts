@@ -19,7 +19,7 @@ const notes = deviceStore('picks', 'device');
 const keyName = (itemId: string) => `sealpost.pick.${itemId}`;
 // In the cache, which no backup holds.
 const allCopies = () => new Directory(Paths.cache, 'picked');
-const copyOf = (itemId: string) => new File(allCopies(), itemId);
+export const copyOf = (itemId: string) => new File(allCopies(), itemId);
 
 function* piecesOf(itemId: string) {
   // `File.slice` would read the whole file.

@@ -12,14 +12,30 @@ function wipe(folder: Directory) {
   if (folder.exists) folder.delete();
 }
 
-export const wipePlainCopies = () => wipe(allCopies());
+export function wipePlainCopies() {
+  wipe(allCopies());
+  // A thumbnail is there for a moment while it is drawn.
+  wipe(new Directory(Paths.cache, 'ImageManipulator'));
+}
+
+function newPlace(fileName: string) {
+  const folder = new Directory(allCopies(), newId());
+  folder.create({ intermediates: true });
+  // The library's own escaping leaves brackets in an address, which Android refuses.
+  return { folder, file: new File(`${folder.uri}/${encodeURIComponent(fileName)}`) };
+}
+
+/** The same file under another name. On iOS the two share their blocks, so this takes no time or room. */
+export async function clonePlainFile(original: File, fileName: string): Promise<Omit<PlainCopy, 'handOver'>> {
+  const { folder, file } = newPlace(fileName);
+  await original.copy(file);
+  return { uri: file.uri, wipe: () => wipe(folder) };
+}
 
 /** `fileName` must be safe to save under. If `pieces` fails, nothing is left behind. */
 export async function makePlainCopy({ fileName, mimeType }: ItemMeta, pieces: Pieces): Promise<PlainCopy> {
-  const folder = new Directory(allCopies(), newId());
-  // The library's own escaping leaves brackets in an address, which Android refuses.
-  const file = new File(`${folder.uri}/${encodeURIComponent(fileName)}`);
-  file.create({ intermediates: true });
+  const { folder, file } = newPlace(fileName);
+  file.create();
   const handle = file.open(FileMode.WriteOnly);
   try {
     for await (const piece of pieces) handle.writeBytes(piece);

@@ -4,10 +4,11 @@ import { platform } from '@/security/platform';
 import { intake } from '@/services/items/intake';
 import { staging } from '@/services/items/staging';
 import { deviceStore } from '@/services/deviceStore';
+import { drawPicked } from '@/services/thumbnails/drawing';
 import { promptUpgrade, toast } from '../prompts';
 
 export const uploads = createUploadQueue(
-  { aes: platform.aes, staging, intake, rows: deviceStore },
+  { aes: platform.aes, staging, intake, drawThumbnail: drawPicked, rows: deviceStore },
   {
     onNoRoom: (reason) => void promptUpgrade(reason),
     onCancelledTooLate: ({ title }) =>

@@ -1,8 +1,10 @@
 import { problemWith, type HeldFile } from '@sealpost/client';
 import { formatSize, titleSchema } from '@sealpost/contract';
 import { memo } from 'react';
-import { Field, Notice } from '@/components/kit';
+import { StyleSheet, View } from 'react-native';
+import { Field, Notice, space } from '@/components/kit';
 import { uploads } from '@/store/items/uploads';
+import { PickTile } from '../ItemTile';
 import { Playback } from '../recording/Playback';
 import { LeaveOut } from './LeaveOut';
 
@@ -37,8 +39,15 @@ export const TitleField = memo(function TitleField({ pick, checked, onSubmit }: 
         value={title}
         onChangeText={(text) => uploads.retitlePick(file.id, text)}
         onSubmitEditing={onSubmit}
+        leading={
+          <View style={styles.tile}>
+            <PickTile pick={pick} size={36} />
+          </View>
+        }
         trailing={<LeaveOut pick={pick} />}
       />
     </>
   );
 });
+
+const styles = StyleSheet.create({ tile: { marginLeft: space.sm } });

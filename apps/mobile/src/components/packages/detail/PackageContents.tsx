@@ -3,7 +3,7 @@ import { canMove, isPlanner, repeats } from '@sealpost/contract';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import { describeItem, itemLook, placeInPackage } from '@/components/items';
+import { ItemLines, ItemTile, placeInPackage } from '@/components/items';
 import { Card, Row, StateChip, Text } from '@/components/kit';
 import { useWaitingAdditions } from '@/hooks/useAdditions';
 import { useItems } from '@/hooks/useItems';
@@ -42,14 +42,14 @@ function Items({ planned }: { planned: Package }) {
       renderRow={(item) => (
         <Row
           key={item.id}
-          icon={itemLook(item.type).icon}
-          tone={itemLook(item.type).tone}
+          leading={<ItemTile item={item} />}
           title={item.title}
           titleLines={2}
-          subtitle={turns.get(item.id) ?? describeItem(item)}
           trailing={chipOf(item.id)}
           onPress={() => router.push(`/item/${item.id}`)}
-        />
+        >
+          <ItemLines item={item} note={turns.get(item.id)} />
+        </Row>
       )}
     >
       {items.length === 0 && (

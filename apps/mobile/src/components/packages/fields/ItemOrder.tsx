@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describeItem, itemLook, UploadProgress } from '@/components/items';
+import { ItemLines, ItemTile, UploadProgress } from '@/components/items';
 import { Column, IconButton, Row, SectionHeading, space } from '@/components/kit';
 import { useItems } from '@/hooks/useItems';
 import { LongCard } from '../LongCard';
@@ -50,11 +50,9 @@ export function ItemOrder(props: ItemOrderProps) {
         renderRow={(item, index) => (
           <Row
             key={item.id}
-            icon={itemLook(item.type).icon}
-            tone={itemLook(item.type).tone}
+            leading={<ItemTile item={item} />}
             title={item.title}
             titleLines={2}
-            subtitle={turns?.get(item.id) ?? describeItem(item)}
             action={
               <View style={styles.controls}>
                 {ordering && canOrder ? (
@@ -85,6 +83,7 @@ export function ItemOrder(props: ItemOrderProps) {
               </View>
             }
           >
+            <ItemLines item={item} note={turns?.get(item.id)} />
             <UploadProgress itemId={item.id} />
           </Row>
         )}

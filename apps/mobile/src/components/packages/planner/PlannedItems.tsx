@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describeItem, itemLook, UploadProgress } from '@/components/items';
+import { ItemLines, ItemTile, UploadProgress } from '@/components/items';
 import { Card, IconButton, Row, space, StateChip } from '@/components/kit';
 import { useCrowded } from '@/hooks/useCrowded';
 import { useItems } from '@/hooks/useItems';
@@ -29,11 +29,9 @@ export function PlannedItems({ itemIds, sentItemIds, changes, onLeave, children 
           return (
             <Row
               key={item.id}
-              icon={itemLook(item.type).icon}
-              tone={itemLook(item.type).tone}
+              leading={<ItemTile item={item} />}
               title={item.title}
               titleLines={3}
-              subtitle={describeItem(item)}
               trailing={isSent ? <StateChip label="Sent" tone="success" /> : undefined}
               onPress={() => {
                 onLeave?.();
@@ -59,6 +57,7 @@ export function PlannedItems({ itemIds, sentItemIds, changes, onLeave, children 
                 )
               }
             >
+              <ItemLines item={item} />
               <UploadProgress itemId={item.id} />
             </Row>
           );

@@ -4,7 +4,7 @@ import { isPlanner, plannedSends, repeats } from '@sealpost/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ConditionSummary } from '@/components/conditions';
-import { itemLook } from '@/components/items';
+import { ItemTile } from '@/components/items';
 import { Avatar, Button, Card, Icon, space, Text } from '@/components/kit';
 import { useConditionContext } from '@/hooks/useConditionContext';
 import { useContents } from '@/hooks/useContents';
@@ -68,7 +68,7 @@ function Items({ draft }: { draft: PackageDraft }) {
         .flatMap((id) => itemsById.get(id) ?? [])
         .map((item) => (
           <View key={item.id} style={styles.line}>
-            <Icon name={itemLook(item.type).icon} colour="muted" />
+            <ItemTile item={item} />
             <View style={styles.words}>
               <Text numberOfLines={2}>{item.title}</Text>
               {turns.has(item.id) && <Aside>{turns.get(item.id)}</Aside>}
