@@ -36,7 +36,12 @@ test(
     await server.stop();
 
     const unmounted = { DATA_DIR: join(site.folder, 'unmounted') };
-    expect(await site.run(['serve'], unmounted)).toEqual(failure('but one has been served from here'));
+    const watched = { ...unmounted, OPERATOR_EMAIL: 'Pat <pat@example.com>', TMPDIR: site.folder };
+    expect(await site.run(['serve'], watched)).toEqual(failure('but one has been served from here'));
+    await site.run(['serve'], watched);
+    expect(await site.smtp.mailTo('pat@example.com')).toMatchObject([
+      { subject: expect.stringContaining('cannot start'), text: expect.stringContaining('disk is mounted') },
+    ]);
     expect(await site.run(['check'], unmounted)).toEqual(failure('Check that its disk is mounted'));
     expect(existsSync(unmounted.DATA_DIR)).toBe(false);
 

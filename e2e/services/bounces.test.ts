@@ -12,10 +12,14 @@ import { subjectsFor } from '../support/verifiers';
 import { DAY, startWorld } from '../support/world';
 import { startDovecot } from './dovecot';
 
-const GONE = { status: '5.1.1', words: '550 5.1.1 Recipient address rejected: User unknown' };
+// As Exim passes on Gmail's answer.
+const GONE = {
+  status: '5.0.0',
+  words: '550-5.1.1 The email account that you tried to reach does not exist.',
+};
 const FULL = { status: '5.2.2', words: '552 5.2.2 Mailbox full' };
 
-/** As Postfix words it, with the whole mail quoted. */
+/** Laid out as Postfix does it. */
 const bounceOf = (
   mail,
   { status, words, action = 'failed', domain = 'example.org' },
@@ -42,7 +46,7 @@ Status: ${status}
 Diagnostic-Code: smtp; ${words}
 
 --B/mail.example.org
-Content-Type: message/rfc822
+Content-Type: ${status === FULL.status ? 'text/rfc822-headers' : 'message/rfc822'}
 
 Message-ID:
  <${mail.messageId}@${domain}>

@@ -4,6 +4,8 @@ import { OperatorError } from '../platform/operator-error';
 import type { Settings } from '../platform/settings';
 import { isTrialCopy, leadsHereOnly } from '../workflows/hosting/trial-copy';
 
+export class AddressChanged extends OperatorError {}
+
 /** The address in the links that have been mailed, if PUBLIC_URL is now another. */
 export async function addressLeft(db: Database, settings: Settings): Promise<string | undefined> {
   const lastUrl = await readFact(db, 'public_url');
@@ -21,7 +23,7 @@ export async function requireMailSettingsKept(db: Database, settings: Settings):
     );
   }
   if (await addressLeft(db, settings)) {
-    throw new OperatorError(
+    throw new AddressChanged(
       `People keep links to ${lastUrl}, and PUBLIC_URL is now ${settings.publicUrl}. Set it back, or run “sealpost move” to mail them new ones.`,
     );
   }

@@ -1,16 +1,18 @@
 import { vaultClock } from '../workflows/operations/clock';
+import { FolderInUse } from '../platform/folder-lock';
 import { createLog } from '../platform/log';
 import { startMailboxSite } from '../platform/mailbox/site';
 import { heldSince } from '../platform/operations/hold';
 import { startServer } from './server';
 import type { Settings } from '../platform/settings';
 import { acceptTasks } from './control';
+import { forgetFailedStart, tellOfFailedStart } from './failed-start';
 import { explainListenFailure, GRACE_MS, stopOnSignal } from './lifetime';
 import { openBlobs, openCourier, openMail } from './parts';
 import { featuresFor, prepareVault } from './prepare-vault';
 import { runTask } from './tasks';
 
-export async function serveVault(settings: Settings): Promise<void> {
+async function start(settings: Settings): Promise<void> {
   const log = createLog(settings.logLevel);
   const { database, codeKey, notes } = await prepareVault(settings, log);
   for (const note of notes) console.error(note);
@@ -43,4 +45,15 @@ export async function serveVault(settings: Settings): Promise<void> {
   console.log(`\n  Sealpost  ${settings.publicUrl}`);
   if (!settings.openSignUp) console.log('  Accounts  by invitation: sealpost invite EMAIL');
   console.log(mailbox ? `  Mailbox   ${mailbox.url}  (no real mail is sent; set SMTP_URL for that)\n` : '');
+}
+
+export async function serveVault(settings: Settings): Promise<void> {
+  try {
+    await start(settings);
+  } catch (error) {
+    // A server that has the folder is running, so nothing is amiss.
+    if (!(error instanceof FolderInUse)) await tellOfFailedStart(settings, error);
+    throw error;
+  }
+  await forgetFailedStart(settings);
 }

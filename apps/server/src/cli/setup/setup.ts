@@ -11,6 +11,7 @@ import { readSettings, type Settings, type Variables, variablesIn } from '../../
 import { foreignBackups, newestSnapshot, snapshotNumbers } from '../../workflows/backups/off-site/snapshots';
 import { successorsSheet } from '../../workflows/hosting/sheet';
 import { backUpNow } from '../back-up';
+import { AddressChanged } from '../kept-settings';
 import { withVault } from '../on-vault';
 import { openOwnDatabase } from '../own-vault';
 import { prepareVault } from '../prepare-vault';
@@ -90,11 +91,10 @@ export async function setUp(folder: string | undefined): Promise<void> {
     await database.close();
     await withVault(settings, openOwnDatabase, (context) => finish(context, layout));
   } catch (error) {
-    if (!(error instanceof FolderInUse)) throw error;
-    const hasMoved = stored.PUBLIC_URL !== given.PUBLIC_URL;
-    console.log(
-      `\nThe server is still running with its old settings.${hasMoved ? ' Its address has changed, so stop it and run “sealpost move” first.' : ''}`,
-    );
+    if (!(error instanceof FolderInUse || error instanceof AddressChanged)) throw error;
+    if (error instanceof FolderInUse) console.log('\nThe server is still running with its old settings.');
+    if (error instanceof AddressChanged || (stored.PUBLIC_URL ?? given.PUBLIC_URL) !== given.PUBLIC_URL)
+      console.log('\nThe address has changed, so first run “sealpost move”, with the server stopped.');
     console.log(`${startingSteps(layout)}\nThen run “sealpost backup”, and print “sealpost sheet” anew.`);
   }
 }

@@ -51,7 +51,10 @@ async function bounceIn(source: Buffer, domain: string): Promise<Bounce | undefi
     const [, messageId, from] =
       /^<(.*)@(.*)>$/.exec((await PostalMime.parse(textOf(quoted))).messageId ?? '') ?? [];
     if (from?.toLowerCase() !== domain) return undefined;
-    const response = `550 ${field('status')} ${field('diagnostic-code')}`;
+    // Exim gives every failure the status 5.0.0, so the code in the other server's own answer comes first.
+    const answer = field('diagnostic-code');
+    const [, status = field('status')] = /\b\d{3}[ -]#?(\d\.\d+\.\d+)/.exec(answer) ?? [];
+    const response = `550 ${status} ${answer}`;
     const isGone = outcomeOf({ command: 'RCPT TO', responseCode: 550, response }) === 'refused';
     return bounceSchema.safeParse({ messageId, outcome: isGone ? 'refused' : 'deferred' }).data;
   }

@@ -7,7 +7,7 @@ export const problemBlocks = (problems: Problem[]): Block[] =>
 
 /** It goes straight to the mail server, since the queue or its database may be what has failed. */
 export async function mailOperator(
-  { mail, settings }: Context,
+  { mail, settings }: Pick<Context, 'mail' | 'settings'>,
   heading: string,
   blocks: Block[],
 ): Promise<void> {
