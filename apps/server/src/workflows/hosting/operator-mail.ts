@@ -3,7 +3,7 @@ import { type Block, layOut } from '../../platform/mail/layout';
 import { OperatorError } from '../../platform/operator-error';
 
 export const problemBlocks = (problems: Problem[]): Block[] =>
-  problems.flatMap(({ what, advice }) => [{ quote: what }, `What to do: ${advice}`]);
+  problems.flatMap(({ what, advice }) => [what, `What to do: ${advice}`]);
 
 /** It goes straight to the mail server, since the queue or its database may be what has failed. */
 export async function mailOperator(
