@@ -40,7 +40,7 @@ const storedPieces = (page: Page) =>
         opening.onsuccess = () => {
           const reading = opening.result.transaction('pieces').objectStore('pieces').getAll();
           reading.onsuccess = () =>
-            resolve(reading.result.map((piece) => String.fromCharCode(...piece.subarray(0, 7))));
+            resolve(reading.result.map(({ content }) => String.fromCharCode(...content.subarray(0, 7))));
           opening.result.close();
         };
       }),
@@ -63,6 +63,10 @@ async function keepAs(page: Page, title: string) {
 }
 
 async function expectToPlay(player: Locator) {
+  // Without a length a player cannot seek.
+  await expect
+    .poll(() => player.evaluate((media: HTMLMediaElement) => media.duration))
+    .toBeLessThan(Infinity);
   await player.evaluate(
     (media: HTMLMediaElement) =>
       void Object.assign(media, { muted: true })

@@ -100,13 +100,14 @@ function movingCapture(stream: MediaStream, formats: string[], options: Recorder
   const recorder = new MediaRecorder(stream, settings);
   let running: { tape: Tape; meter: ReturnType<typeof listenTo>; letPageGo(): void } | undefined;
   let earlierMs = 0;
-  let since = 0;
+  /** When it last started, unless it is paused. */
+  let since: number | undefined;
 
-  const millis = () => earlierMs + (recorder.state === 'recording' ? performance.now() - since : 0);
+  const millis = () => earlierMs + (since === undefined ? 0 : performance.now() - since);
   const stopped = new Promise((resolve) => recorder.addEventListener('stop', resolve));
   void stopped.then(onInterrupted);
   recorder.addEventListener('dataavailable', ({ data }) => {
-    if (running && running.tape.add(data) > MOST_BYTES) onInterrupted();
+    if (running && running.tape.add(data, millis()) > MOST_BYTES) onInterrupted();
   });
 
   return {
@@ -123,6 +124,7 @@ function movingCapture(stream: MediaStream, formats: string[], options: Recorder
 
     pause() {
       earlierMs = millis();
+      since = undefined;
       recorder.pause();
     },
 

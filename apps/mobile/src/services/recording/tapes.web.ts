@@ -19,6 +19,7 @@ import type { Recording } from '@/types/recording';
 import { deviceStore } from '../deviceStore';
 import { pickedFileOf } from '../items/picker.web';
 import type * as onPhone from './tapes';
+import { withLength } from './webmLength';
 
 const labelSchema = z.object({ key: z.string(), fileName: z.string(), mimeType: z.string() });
 
@@ -48,16 +49,25 @@ async function erase(accountId: string, tapeId: string) {
   await labelsOf(accountId).change([[tapeId, undefined]]);
 }
 
+/** `millis` is the recording's length up to the end of the piece. */
+interface Piece<Content = Blob> {
+  content: Content;
+  millis: number;
+}
+
 interface Reel extends ItemMeta {
   accountId: string;
   tapeId: string;
-  pieces: Blob[];
+  pieces: Piece[];
   release?: () => void;
 }
 
 async function recordingOf({ accountId, tapeId, pieces, fileName, mimeType, release = () => {} }: Reel) {
   const spare = { release, erase: () => erase(accountId, tapeId).finally(release) };
-  const whole = new File(pieces, fileName, { type: mimeType });
+  const joined = new Blob(pieces.map(({ content }) => content));
+  const whole = new File([await withLength(joined, pieces.at(-1)?.millis ?? 0)], fileName, {
+    type: mimeType,
+  });
   if (whole.size === 0) return void (await spare.erase());
   return { file: { ...pickedFileOf(whole), recorded: true }, spare } satisfies Recording;
 }
@@ -69,25 +79,26 @@ export function startTape(vault: OpenVault, meta: ItemMeta) {
   const tapeId = newId();
   const key = randomKey();
   const label = vault.sealDraft(draftName(tapeId), { ...meta, key: keyToText(key) });
-  const pieces: Blob[] = [];
+  const pieces: Piece[] = [];
   let bytes = 0;
   const claimed = claim(tapeId);
   // After a failure no later piece is stored, so the spare has no gap. The recording itself goes on.
   let stored = claimed.then(() => labelsOf(accountId).change([[tapeId, label]]));
 
-  async function store(piece: Blob, index: number) {
-    const plain = new Uint8Array(await piece.arrayBuffer());
+  async function store({ content, millis }: Piece, index: number) {
+    const plain = new Uint8Array(await content.arrayBuffer());
     const sealed = await joinPieces(sealFile(platform.aes, bindingOf(key, tapeId, index), [plain]));
-    await set([tapeId, index], sealed, pieceStore);
+    await set([tapeId, index], { content: sealed, millis }, pieceStore);
   }
 
   return {
     /** Gives the size so far. */
-    add(piece: Blob) {
+    add(content: Blob, millis = 0) {
+      const piece = { content, millis };
       const index = pieces.push(piece) - 1;
       stored = stored.then(() => store(piece, index));
       stored.catch(() => undefined);
-      return (bytes += piece.size);
+      return (bytes += content.size);
     },
 
     async end(): Promise<Recording | undefined> {
@@ -98,10 +109,12 @@ export function startTape(vault: OpenVault, meta: ItemMeta) {
 }
 
 async function piecesOn(tapeId: string, key: Key) {
-  const pieces: Blob[] = [];
-  for (let sealed; (sealed = await get<Bytes>([tapeId, pieces.length], pieceStore));) {
-    const plain = await joinPieces(openFile(platform.aes, bindingOf(key, tapeId, pieces.length), [sealed]));
-    pieces.push(new Blob([plain]));
+  const pieces: Piece[] = [];
+  for (let sealed; (sealed = await get<Piece<Bytes>>([tapeId, pieces.length], pieceStore));) {
+    const plain = await joinPieces(
+      openFile(platform.aes, bindingOf(key, tapeId, pieces.length), [sealed.content]),
+    );
+    pieces.push({ content: new Blob([plain]), millis: sealed.millis });
   }
   return pieces;
 }

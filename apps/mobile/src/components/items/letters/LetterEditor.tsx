@@ -121,7 +121,12 @@ export function LetterEditor<Saved>(props: LetterEditorProps<Saved>) {
       actions={
         <>
           {typed && (
-            <IconButton icon="trash-outline" label="Discard draft" colour="muted" onPress={askAndDiscard} />
+            <IconButton
+              icon="trash-outline"
+              label="Discard draft"
+              colour="muted"
+              onPress={() => void askAndDiscard()}
+            />
           )}
           <Button
             compact

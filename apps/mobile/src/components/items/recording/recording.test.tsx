@@ -1,5 +1,5 @@
 import { joinPieces } from '@sealpost/sealing';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { launchApp, openVault, press, stayAway, unlock } from '../../../../testing/app';
 import { setAppState } from '../../../../testing/device/app-state';
@@ -70,7 +70,7 @@ test('a voice is recorded as AAC after the microphone is allowed, played back, a
   expect(microphone.recorders).toMatchObject([
     { released: true, options: { extension: '.m4a', outputFormat: ios ? 'aac ' : 'mpeg4' } },
   ]);
-  await press('Close');
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
   await press('Keep it');
 
   expect(await addAndOpen()).toEqual({
