@@ -12,6 +12,8 @@ export const size = {
   column: 720,
   crowdedWindow: 240,
   wideWindow: 840,
+  splitWindow: 1100,
+  list: 400,
 } as const;
 
 export const entrance = { distance: 48, duration: 180 } as const;

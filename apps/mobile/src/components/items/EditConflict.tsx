@@ -1,5 +1,4 @@
 import type { Item, QueuedUpload } from '@sealpost/client';
-import { router } from 'expo-router';
 import {
   Button,
   confirm,
@@ -13,6 +12,7 @@ import {
 } from '@/components/kit';
 import { useVault } from '@/hooks/useVault';
 import { uploads } from '@/store/items/uploads';
+import { replaceDetail } from '@/store/panes';
 import { ItemContent } from './ItemContent';
 import { QueuedLetter } from './letters/QueuedLetter';
 
@@ -28,7 +28,7 @@ export function EditConflict({ edit, other }: { edit: QueuedUpload; other?: Item
     const itemId = await uploads.keepAsNew(vault, edit.id);
     if (!itemId) return;
     toast.success('Kept as a new message. It is in no package yet.');
-    router.replace(`/item/${itemId}`);
+    replaceDetail('item', itemId);
   });
   const replace = useAction(async (shown: Item) => {
     const message = 'The text in your vault is deleted, and packages send this device’s text instead.';

@@ -1,8 +1,8 @@
 import type { Item, Package } from '@sealpost/client';
-import { router } from 'expo-router';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, Inline, Row, space, StateChip } from '@/components/kit';
+import { openDetail } from '@/store/panes';
 import { ItemLines, ItemTile, LARGE_TILE } from './ItemTile';
 import { UploadActions } from './UploadActions';
 import { UploadProgress } from './UploadProgress';
@@ -22,7 +22,7 @@ export const ItemCard = memo(function ItemCard({
         leading={<ItemTile item={item} size={LARGE_TILE} />}
         title={item.title}
         titleLines={2}
-        onPress={() => router.push(`/item/${item.id}`)}
+        onPress={() => openDetail('item', item.id)}
         action={!item.uploaded && <UploadActions item={item} />}
       >
         <ItemLines item={item} />

@@ -27,7 +27,7 @@ import { asSavedFile } from '@/services/items/receivers';
 import { useDrafts } from '@/store/drafts';
 import { DecryptionStatus } from './DecryptionStatus';
 import { ItemContent } from './ItemContent';
-import { describeItem, itemLook } from './itemLook';
+import { describeItem, lookOf } from './itemLook';
 import { draftKeyOf, useHasDraft } from './letters/drafts';
 import { QueuedLetter } from './letters/QueuedLetter';
 import { RenameSheet } from './RenameSheet';
@@ -92,7 +92,7 @@ export function ItemDetail({ item, queued }: { item: Item; queued?: QueuedUpload
   return (
     <Screen
       back
-      title={itemLook(item.type).label}
+      title={lookOf(item).label}
       actions={
         settled ? (
           <>
@@ -127,7 +127,7 @@ export function ItemDetail({ item, queued }: { item: Item; queued?: QueuedUpload
         <Text
           variant="small"
           colour="muted"
-        >{`${describeItem(shown)} · Added ${formatDay(item.createdAt, timeZone)}`}</Text>
+        >{`${isLetter ? 'Written' : `${describeItem(shown)} · Added`} ${formatDay(item.createdAt, timeZone)}`}</Text>
       </Column>
       {settled ? (
         <ItemContent key={item.versionId} item={item} />

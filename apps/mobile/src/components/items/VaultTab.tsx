@@ -2,6 +2,7 @@ import type { ItemType } from '@sealpost/contract';
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { EmptyState, FilterChips, ListScreen, Notice, SearchField, SectionHeading } from '@/components/kit';
+import { Chosen } from '@/components/navigation/ListAndDetail';
 import { useItems, usePackagesByItem } from '@/hooks/useItems';
 import { pageProblem } from '@/services/items/pageProblem';
 import { search } from '@/services/search';
@@ -55,7 +56,11 @@ export function VaultTab() {
         data={shown}
         extraData={packagesByItem}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <ItemCard item={item} packages={packagesByItem.get(item.id)} />}
+        renderItem={({ item }) => (
+          <Chosen kind="item" id={item.id}>
+            <ItemCard item={item} packages={packagesByItem.get(item.id)} />
+          </Chosen>
+        )}
         header={
           <>
             {pageProblem && (

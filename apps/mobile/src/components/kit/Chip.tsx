@@ -2,6 +2,7 @@ import type { Tone } from '@sealpost/contract/colours';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { radius, space } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme';
+import { useWideWindow } from '@/hooks/useWideWindow';
 import { Icon, type IconName } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
@@ -74,6 +75,8 @@ export function ChipGroup<Value extends string | number>({
 
 /** A list's filter: one line of chips, which scrolls sideways where it does not fit. */
 export function FilterChips<Value extends string>(props: Omit<ChipGroupProps<Value>, 'fill'>) {
+  // A mouse cannot scroll sideways.
+  if (useWideWindow()) return <ChipGroup {...props} />;
   return (
     <ScrollView
       horizontal

@@ -7,6 +7,7 @@ import { size, space } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme';
 import { useSystemBack } from '@/hooks/useSystemBack';
 import { useWideWindow } from '@/hooks/useWideWindow';
+import { closePane } from '@/store/panes';
 import { usePrompts } from '@/store/prompts';
 import { IconButton } from './Button';
 import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboardViews';
@@ -19,6 +20,8 @@ interface Surroundings {
   /** A tab bar covers the home bar. */
   aboveTabBar?: boolean;
   overSheets?: boolean;
+  /** It shows what is chosen in the list next to it, so there is nothing to go back to. */
+  besideList?: boolean;
 }
 
 /** What the layouts around a screen add to it. */
@@ -40,7 +43,11 @@ interface FrameProps {
   narrow?: boolean;
 }
 
-export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
+export function goBack() {
+  if (closePane()) return;
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
 
 function useBottomInset() {
   const { bottom } = useSafeAreaInsets();
@@ -75,7 +82,7 @@ function Frame({
   const { colours } = useTheme();
   const { top, left, right } = useSafeAreaInsets();
   const bottom = useBottomInset();
-  const { banner, overSheets } = useContext(ScreenSurroundings);
+  const { banner, overSheets, besideList } = useContext(ScreenSurroundings);
   const focused = useIsFocused();
   useSystemBack(focused && typeof back === 'function' ? back : undefined);
   // The title answers a tap at once, and the rest follows, drawn in slices. A narrow screen is too small to need it.
@@ -84,7 +91,7 @@ function Frame({
   const column = [styles.column, narrow && styles.narrow];
   return (
     <View
-      role={overSheets ? undefined : 'main'}
+      role={overSheets || besideList ? undefined : 'main'}
       style={[
         styles.fill,
         {
@@ -98,7 +105,7 @@ function Frame({
       {(title !== undefined || Boolean(back)) && (
         <View style={!narrow && [styles.ruleBelow, { borderColor: colours.border }]}>
           <View style={[column, styles.header]}>
-            {back ? (
+            {back && !besideList ? (
               <IconButton
                 icon="arrow-back"
                 label="Back"
@@ -108,7 +115,7 @@ function Frame({
             ) : null}
             <View style={styles.fill}>
               {title ? (
-                <Text level={1} variant="header" numberOfLines={2} style={styles.title}>
+                <Text level={besideList ? 2 : 1} variant="header" numberOfLines={2} style={styles.title}>
                   {title}
                 </Text>
               ) : null}

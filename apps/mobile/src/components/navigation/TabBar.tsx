@@ -1,8 +1,8 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, radius, size, space, Tappable, Text, useTheme } from '@/components/kit';
-import { useWideWindow } from '@/hooks/useWideWindow';
 import { Brand } from './Brand';
 
 export const tabs = [
@@ -13,20 +13,26 @@ export const tabs = [
   { name: 'settings', label: 'Settings', icon: 'settings' },
 ] as const;
 
-/** Along the foot of a phone, and a rail at the side of a wide window. */
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+export type TabName = (typeof tabs)[number]['name'];
+
+interface TabListProps {
+  /** Down the side, and not along the foot. */
+  rail?: boolean;
+  current?: string;
+  onOpen: (name: TabName) => void;
+}
+
+export function TabList({ rail = false, current, onOpen }: TabListProps) {
   const { colours } = useTheme();
-  const wide = useWideWindow();
+  const insets = useSafeAreaInsets();
   const [tapped, setTapped] = useState<string>();
-  const current = tapped ?? state.routes[state.index]?.name;
 
   /** The mark moves at once. Changing the screen takes longer, so it waits until that is drawn. */
-  function open(name: string) {
+  function open(name: TabName) {
     setTapped(name);
     requestAnimationFrame(() =>
       setTimeout(() => {
-        // A second tap may have opened a screen over the tabs meanwhile.
-        if (navigation.isFocused()) navigation.navigate(name);
+        onOpen(name);
         setTapped(undefined);
       }),
     );
@@ -38,24 +44,24 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       style={[
         {
           borderColor: colours.border,
-          backgroundColor: wide ? colours.surface : colours.background,
+          backgroundColor: rail ? colours.surface : colours.background,
           paddingBottom: insets.bottom,
         },
-        wide ? [styles.rail, { paddingTop: insets.top, marginLeft: insets.left }] : styles.bar,
+        rail ? [styles.rail, { paddingTop: insets.top, marginLeft: insets.left }] : styles.bar,
       ]}
     >
-      {wide && (
+      {rail && (
         <View style={styles.brand}>
           <Brand />
         </View>
       )}
       <View
         role="tablist"
-        aria-orientation={wide ? 'vertical' : 'horizontal'}
-        style={wide ? styles.railTabs : styles.barTabs}
+        aria-orientation={rail ? 'vertical' : 'horizontal'}
+        style={rail ? styles.railTabs : styles.barTabs}
       >
         {tabs.map(({ name, label, icon }) => {
-          const selected = name === current;
+          const selected = name === (tapped ?? current);
           const ink = selected ? colours.tones.primary.ink : colours.muted;
           const highlight = selected && { backgroundColor: colours.tones.primary.soft };
           return (
@@ -65,15 +71,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               aria-label={label}
               aria-selected={selected}
               onPress={() => open(name)}
-              style={wide ? [styles.railTab, highlight] : styles.barTab}
+              style={rail ? [styles.railTab, highlight] : styles.barTab}
             >
-              <View style={!wide && [styles.pill, highlight]}>
+              <View style={!rail && [styles.pill, highlight]}>
                 <Icon name={selected ? icon : `${icon}-outline`} size={21} tint={ink} />
               </View>
               <Text
-                variant={wide ? 'strong' : 'badge'}
+                variant={rail ? 'strong' : 'badge'}
                 numberOfLines={1}
-                maxFontSizeMultiplier={wide ? 1.6 : 1.2}
+                maxFontSizeMultiplier={rail ? 1.6 : 1.2}
                 style={{ color: ink }}
               >
                 {label}
@@ -83,6 +89,16 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         })}
       </View>
     </View>
+  );
+}
+
+export function TabBar({ state, navigation }: BottomTabBarProps) {
+  return (
+    <TabList
+      current={state.routes[state.index]?.name}
+      // A second tap may have opened a screen over the tabs meanwhile.
+      onOpen={(name) => navigation.isFocused() && navigation.navigate(name)}
+    />
   );
 }
 

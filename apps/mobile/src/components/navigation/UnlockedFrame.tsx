@@ -9,6 +9,7 @@ import { Now, useTickingClock } from '@/hooks/useNow';
 import { usePush } from '@/hooks/usePush';
 import { OwnersClock, useDeviceClock } from '@/hooks/useReader';
 import { useSharedTimeZone } from '@/hooks/useSharedTimeZone';
+import { WithRail } from './Rail';
 import { ScreenStack } from './ScreenStack';
 import { StatusStrip } from './StatusStrip';
 
@@ -30,7 +31,9 @@ export function UnlockedFrame() {
       <Now value={now}>
         <OwnersClock value={reader}>
           <DeathNotice>
-            <ScreenStack />
+            <WithRail>
+              <ScreenStack />
+            </WithRail>
           </DeathNotice>
         </OwnersClock>
       </Now>

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { EmptyState, Screen } from '@/components/kit';
+import { closePane } from '@/store/panes';
 
 export function Missing() {
   return (
@@ -9,7 +10,7 @@ export function Missing() {
         tone="neutral"
         title="This package is gone"
         message="It was deleted. Its items are still in your vault."
-        action={{ label: 'See your packages', onPress: () => router.dismissTo('/packages') }}
+        action={{ label: 'See your packages', onPress: () => closePane() || router.dismissTo('/packages') }}
       />
     </Screen>
   );

@@ -1,7 +1,6 @@
 import { namesOf, nextSendOf, peopleWith, type Package } from '@sealpost/client';
 import { formatCountdown, formatDay } from '@sealpost/conditions';
 import { isPlanner } from '@sealpost/contract';
-import { router } from 'expo-router';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Divider, IconTile, Inline, space, Text } from '@/components/kit';
@@ -9,6 +8,7 @@ import { useContents } from '@/hooks/useContents';
 import { useCrowded } from '@/hooks/useCrowded';
 import { useNow } from '@/hooks/useNow';
 import { useReader } from '@/hooks/useReader';
+import { openDetail } from '@/store/panes';
 import { lookOf } from './look';
 import { countsOf, mayGoSooner, withoutDate } from './outlook';
 import { PackageChip } from './PackageChip';
@@ -27,7 +27,7 @@ export const PackageCard = memo(function PackageCard({ planned }: { planned: Pac
   const lines = crowded ? 4 : 2;
 
   return (
-    <Card onPress={() => router.push(`/package/${planned.id}`)}>
+    <Card onPress={() => openDetail('package', planned.id)}>
       <View style={styles.top}>
         {!crowded && <IconTile name={icon} tone={tone} />}
         <View style={styles.words}>

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { EmptyState, ListScreen, SearchField, SectionHeading } from '@/components/kit';
+import { Chosen } from '@/components/navigation/ListAndDetail';
 import { useAddingPerson } from '@/hooks/useAddingPerson';
 import { useContents } from '@/hooks/useContents';
 import { searchPeople } from '@/services/personWords';
@@ -41,7 +42,11 @@ export function PeopleList() {
         empty={empty}
         data={found}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <PersonCard person={item} />}
+        renderItem={({ item }) => (
+          <Chosen kind="person" id={item.id}>
+            <PersonCard person={item} />
+          </Chosen>
+        )}
       />
       <PersonSheet visible={adding.visible} onClose={adding.close} />
     </>

@@ -1,5 +1,4 @@
 import type { Person } from '@sealpost/client';
-import { router } from 'expo-router';
 import { memo } from 'react';
 import { openChangesOf } from '@/components/deputies/ChangeNotices';
 import { Avatar, Card, Inline, Row, StateChip, Text } from '@/components/kit';
@@ -7,6 +6,7 @@ import { useContents } from '@/hooks/useContents';
 import { useNow } from '@/hooks/useNow';
 import { useReader } from '@/hooks/useReader';
 import { ageLine, mailLine, servesAsVerifier, timeLine } from '@/services/personWords';
+import { openDetail } from '@/store/panes';
 
 export const PersonCard = memo(function PersonCard({ person }: { person: Person }) {
   const mail = useContents(({ peopleById }) => mailLine(person, peopleById));
@@ -18,7 +18,7 @@ export const PersonCard = memo(function PersonCard({ person }: { person: Person 
         leading={<Avatar name={person.name} />}
         title={person.name}
         subtitle={mail}
-        onPress={() => router.push(`/person/${person.id}`)}
+        onPress={() => openDetail('person', person.id)}
       >
         <Inline>
           <Text variant="small" colour="muted">

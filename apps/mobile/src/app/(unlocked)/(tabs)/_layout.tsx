@@ -12,10 +12,7 @@ export default function TabsLayout() {
   const wide = useWideWindow();
   return (
     <ScreenSurroundings value={{ banner: <StatusStrip withMailbox />, aboveTabBar: !wide }}>
-      <Tabs
-        tabBar={(props) => <TabBar {...props} />}
-        screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
-      >
+      <Tabs tabBar={(props) => !wide && <TabBar {...props} />} screenOptions={{ headerShown: false }}>
         {tabs.map(({ name }) => (
           <Tabs.Screen key={name} name={name} />
         ))}

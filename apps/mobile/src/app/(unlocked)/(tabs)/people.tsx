@@ -1,1 +1,13 @@
-export { PeopleList as default } from '@/components/people/PeopleList';
+import { ListAndDetail } from '@/components/navigation/ListAndDetail';
+import { PeopleList } from '@/components/people/PeopleList';
+import { PersonScreen } from '@/components/people/PersonScreen';
+import { useContents } from '@/hooks/useContents';
+
+export default function PeopleRoute() {
+  const empty = useContents(({ people }) => people.length === 0);
+  return (
+    <ListAndDetail kind="person" empty={empty} detailOf={(id) => <PersonScreen personId={id} />}>
+      <PeopleList />
+    </ListAndDetail>
+  );
+}

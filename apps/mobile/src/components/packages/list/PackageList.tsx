@@ -3,6 +3,7 @@ import { countOf } from '@sealpost/conditions';
 import { PACKAGE_STATES, type PackageState } from '@sealpost/contract';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { EmptyState, FilterChips, ListScreen, SearchField, SectionHeading } from '@/components/kit';
+import { Chosen } from '@/components/navigation/ListAndDetail';
 import { useContents } from '@/hooks/useContents';
 import { openPlan } from '@/hooks/usePackagePlan';
 import { search } from '@/services/search';
@@ -14,7 +15,11 @@ import { HeldEvents } from '@/components/events/PackageEvents';
 import { ArrivalLine } from '../WillItArrive';
 
 const create = { label: 'Create package', icon: 'add', onPress: () => openPlan() } as const;
-const renderPackage = ({ item }: { item: Package }) => <PackageCard planned={item} />;
+const renderPackage = ({ item }: { item: Package }) => (
+  <Chosen kind="package" id={item.id}>
+    <PackageCard planned={item} />
+  </Chosen>
+);
 
 export function PackageList() {
   const packages = useContents((contents) => contents.packages);

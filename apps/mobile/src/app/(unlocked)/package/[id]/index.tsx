@@ -1,8 +1,7 @@
-import { PackageDetail } from '@/components/packages/detail/PackageDetail';
-import { Missing } from '@/components/packages/Missing';
-import { useRoutePackage } from '@/hooks/useRoutePackage';
+import { useLocalSearchParams } from 'expo-router';
+import { PackageScreen } from '@/components/packages/detail/PackageScreen';
 
 export default function PackageRoute() {
-  const planned = useRoutePackage();
-  return planned ? <PackageDetail key={planned.id} planned={planned} /> : <Missing />;
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <PackageScreen packageId={id} />;
 }
