@@ -151,7 +151,12 @@ export default defineConfig(
   forbid('packages/contract/src', workspaces(...apps, 'saving', 'client', 'sealing'), node, react),
   forbid('packages/client/src', workspaces(...apps, 'saving'), node, react),
   forbid('packages/saving', workspaces(...apps), node, react),
-  forbid('packages/viewing/src', workspaces(...apps, 'saving', 'client'), node, react),
+  forbid(
+    'packages/viewing/src',
+    workspaces(...apps, 'saving', 'client', 'contract', 'sealing', 'conditions'),
+    node,
+    react,
+  ),
   forbid('apps/recipient/src', workspaces(...apps), node, react),
   forbid('apps/server/src', workspaces(...apps), sealing, react),
   forbid('apps/server/src/courier', workspaces(...apps, 'saving', 'client'), react),
