@@ -58,7 +58,7 @@ test('new files get thumbnails, older ones when opened, and HEIC and PDF show in
     mimeType: '',
     buffer: pdfOf('My last will', 'Two', 'Three', 'Signed, Elena'),
   });
-  await expectThumbnail(page, 'Will', '272x384');
+  await expectThumbnail(page, 'Will', '384x384');
   await expectAccessible(page);
   await expect.poll(stored).toHaveLength(4);
   await itemRow(page, 'Will').click();

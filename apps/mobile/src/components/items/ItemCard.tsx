@@ -25,7 +25,7 @@ export const ItemCard = memo(function ItemCard({
         onPress={() => openDetail('item', item.id)}
         action={!item.uploaded && <UploadActions item={item} />}
       >
-        <ItemLines item={item} />
+        <ItemLines item={item} lines={2} />
         <UploadProgress itemId={item.id} />
         {packages.length > 0 && (
           <Inline gap="xs" style={styles.badges}>

@@ -60,11 +60,11 @@ export function PickTile({ pick, size = 40 }: { pick: HeldFile; size?: number })
 }
 
 /** What a row says under an item's title: how a letter begins, or else `note` or the item's kind. */
-export function ItemLines({ item, note }: { item: Item; note?: string }) {
+export function ItemLines({ item, note, lines = 1 }: { item: Item; note?: string; lines?: number }) {
   return (
     <>
       {item.firstLine ? (
-        <Text colour="muted" numberOfLines={1} style={styles.firstLine}>
+        <Text colour="muted" numberOfLines={lines} style={styles.firstLine}>
           {item.firstLine}
         </Text>
       ) : null}

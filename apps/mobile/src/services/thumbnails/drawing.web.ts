@@ -6,6 +6,7 @@ import { bestThatFits, frameTimeOf, orGiveUp, pictureKindOf, thumbnailSize } fro
 /** A photo or a PDF is read whole to be drawn. */
 const LARGEST_BYTES = 100 * 1024 * 1024;
 
+/** `size` is how much of the picture to take, from its top left. */
 function shrunk(picture: CanvasImageSource, size: { width: number; height: number }) {
   const canvas = Object.assign(document.createElement('canvas'), thumbnailSize(size));
   const context = canvas.getContext('2d', { willReadFrequently: true });
@@ -16,7 +17,7 @@ function shrunk(picture: CanvasImageSource, size: { width: number; height: numbe
   // A browser that resists fingerprinting reads a canvas back as noise, which would be stored for good.
   if (context.getImageData(0, 0, canvas.width, 1).data.some((value) => value < 250)) return undefined;
   context.imageSmoothingQuality = 'high';
-  context.drawImage(picture, 0, 0, canvas.width, canvas.height);
+  context.drawImage(picture, 0, 0, size.width, size.height, 0, 0, canvas.width, canvas.height);
   return bestThatFits(async (quality) => {
     const jpeg = await new Promise<Blob | null>((resolve) => canvas.toBlob(resolve, 'image/jpeg', quality));
     if (!jpeg) throw new Error('The picture has no size.');
@@ -64,7 +65,8 @@ async function fromPdf(uri: string) {
   try {
     const first = await (await openPdf(uri, closing.signal)).page(1);
     const canvas = await first.draw(2 * THUMBNAIL_PIXELS);
-    return await shrunk(canvas, canvas);
+    // A page is known by its head, which a square tile would otherwise cut off.
+    return await shrunk(canvas, { width: canvas.width, height: Math.min(canvas.width, canvas.height) });
   } finally {
     closing.abort();
   }
