@@ -108,3 +108,8 @@
   height: 24px;
   accent-color: var(--primary);
 }
+
+/* A browser's own blue is too dark on a notice in dark mode. */
+.notice a {
+  color: inherit;
+}

@@ -25,11 +25,16 @@ export const hasStandingApproval = ({ state, conditionTree, manualAt, onceSent }
 /** A repeat that sends each item once, and has sent them all. */
 export const hasRunOut = (planned: Package) => planned.state === 'active' && sendsLeft(planned) === 0;
 
-/** A death or a tap could bring the first send ahead of its date. */
+/** A death, an event, a silence or a tap could bring the first send ahead of its date. */
 export function mayGoSooner(planned: Package): boolean {
-  const awaitsDeath =
-    planned.quorumAt === null && conditionsOfKind(planned.conditionTree, 'death').length > 0;
-  return planned.occurrence === 0 && !isPlanner(planned) && (awaitsDeath || waitsForTap(planned));
+  const { conditionTree, quorumAt, silentAt, events } = planned;
+  const awaitsWord = conditionsIn(conditionTree).some(
+    ({ kind, id }) =>
+      (kind === 'death' && quorumAt === null) ||
+      (kind === 'silence' && silentAt === null) ||
+      (kind === 'event' && !events.some(({ nodeId, isMet }) => nodeId === id && isMet)),
+  );
+  return planned.occurrence === 0 && !isPlanner(planned) && (awaitsWord || waitsForTap(planned));
 }
 
 /** What stands above the date of the next send. */
@@ -66,6 +71,10 @@ export function withoutDate(planned: Package): string {
   const onDeath = conditionsOfKind(conditionTree, 'death').length > 0;
   if (isPlanner(planned) && conditionsIn(conditionTree).length === 1)
     return 'Nothing planned for a day to come';
+  if (!onDeath && !waitsForTap(planned)) {
+    if (needs(conditionTree, 'event') && planned.events.length === 0) return 'Kept until the day comes';
+    if (needs(conditionTree, 'silence') && planned.silentAt === null) return 'Kept unless you stop answering';
+  }
   if (!waitsForTap(planned)) return onDeath ? 'Kept until after your death' : 'Waits for its conditions';
   if (!onDeath) return 'Waits for you to send it';
   const isEither = !needs(conditionTree, 'death') && !needs(conditionTree, 'manual');

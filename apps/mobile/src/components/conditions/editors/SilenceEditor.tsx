@@ -8,7 +8,6 @@ export function SilenceEditor({ params, onChange, errorOf }: EditorProps<'silenc
       <Stepper
         label="With no word from you for"
         unit="months"
-        hint={`We email you three times first. Then any verifiers and deputies have ${CONDITION_LIMITS.lookInDays} more days to say that you are alive.`}
         value={params.months}
         min={CONDITION_LIMITS.silentMonths.min}
         max={CONDITION_LIMITS.silentMonths.max}

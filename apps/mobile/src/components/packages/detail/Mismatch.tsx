@@ -17,9 +17,10 @@ export function Mismatch({ planned }: { planned: Package }) {
       title="This is not as you last sealed it"
       action={{ label: 'It is right: seal it again', disabled: seal.busy, onPress: () => void seal.run() }}
     >
-      The server may have put back something older. Check when it goes, who gets it and at which address. It
-      opens with {planned.keyCards ? 'a link and a key card' : 'the link alone'}. If any of that is wrong,
-      delete it and make it again.
+      The server may have put back something older, or another device was out of date. Check when it goes, who
+      gets it and at which address. It opens with{' '}
+      {planned.keyCards ? 'a link and a key card' : 'the link alone'}. If any of that is wrong, delete it and
+      make it again.
     </Notice>
   );
 }
