@@ -21,8 +21,9 @@ A jump of years ends your session in the app, so sign in again afterwards.
 
 To play the rest of the story, follow these mails' links. Each page's code arrives in the mailbox.
 
-  A death     As Jo and as Raj, confirm it. Then jump through Elena's 14 days to cancel.
-  A deputy    Jo looks after deliveries to Leo. Give him an address of his own, and jump to his next birthday.
-  A wedding   Raj is asked to "tell us when a day comes". Say that it has, and Maya gets her letter.
+  Check-ins   On the way to that birthday Elena is asked "Still there?", and then Jo and Raj to look in on her.
+  A death     As Jo and as Raj, confirm it. Then jump two weeks, in which Elena could cancel.
+  A deputy    As Jo, from a mail about Leo, give him an address of his own. Jump two weeks, then on to his birthday.
+  A wedding   As Raj, say that Maya's day has come. If the page offers to email you the link for that, take it.
 
 Press Ctrl+C to stop.`);

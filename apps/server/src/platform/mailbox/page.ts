@@ -26,7 +26,7 @@ const STYLE = `
   form { background: var(--soft) } form p { margin-top: 0 }
   pre { font: inherit; white-space: pre-wrap; margin-bottom: 0 }
   summary, button { cursor: pointer; min-height: 44px; align-content: center; font: inherit; font-weight: 600 }
-  button { padding: 0 1rem; border: 0; border-radius: 8px; background: var(--fill); color: ${colours.light.onFill} }
+  button { margin-top: 0.25rem; padding: 0 1rem; border: 0; border-radius: 8px; background: var(--fill); color: ${colours.light.onFill} }
   button:disabled { opacity: 0.5; cursor: default }
   iframe { width: 100%; height: 36rem; border: 1px solid var(--border); border-radius: 8px; box-sizing: border-box }`;
 
@@ -51,8 +51,9 @@ export interface ClockView {
 const clockForm = ({ now, nextDeliveryAt }: ClockView) => `
   <form method="post" action="/next-delivery">
     <p>This server’s clock stands at <b>${moment(now)}</b>.
-      ${nextDeliveryAt ? `The next delivery is due on <b>${moment(nextDeliveryAt)}</b>.` : 'No delivery is scheduled.'}</p>
+      ${nextDeliveryAt ? `The next delivery, or step towards one, is on <b>${moment(nextDeliveryAt)}</b>.` : 'No delivery is scheduled.'}</p>
     <button ${nextDeliveryAt ? '' : 'disabled'}>Jump to the next delivery</button>
+    <button formaction="/two-weeks">Jump two weeks</button>
   </form>`;
 
 export const mailboxPage = (mails: KeptMail[], clock?: ClockView) => `<!doctype html>

@@ -1,6 +1,7 @@
 import Fastify from 'fastify';
 import type { AddressInfo } from 'node:net';
 import { isLoopback } from '../settings';
+import { DAY, later } from '../time';
 import type { Mailbox } from './mailbox';
 import { mailboxPage, type ClockView } from './page';
 
@@ -37,6 +38,11 @@ export async function startMailboxSite(mailbox: Mailbox, port: number, clock?: C
     site.post('/next-delivery', async (_request, reply) => {
       const { nextDeliveryAt } = await clock.view();
       if (nextDeliveryAt) await clock.advanceTo(nextDeliveryAt);
+      return reply.redirect('/', 303);
+    });
+    // Long enough for a usual death wait, a hold or a deputy's change, whose steps would each take a press.
+    site.post('/two-weeks', async (_request, reply) => {
+      await clock.advanceTo(later((await clock.view()).now, 14 * DAY));
       return reply.redirect('/', 303);
     });
   }
