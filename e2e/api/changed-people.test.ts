@@ -217,6 +217,7 @@ test('once a year an owner is asked to check the addresses, for as long as somet
     .filter(({ subject }) => subject === 'Are these addresses still right?');
   expect(asked.map(({ sentAt }) => sentAt.getUTCFullYear())).toEqual([2028, 2029]);
   expect(asked[0].text).toContain(ana.email);
+  expect(asked[0].text).toMatch(/Please make a new copy.*never downloaded/s);
 });
 
 test('the yearly check names the addresses of far-off sends, and not those in frequent use', async ({

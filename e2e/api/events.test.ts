@@ -157,16 +157,17 @@ test('“Will it arrive?” names what could stop a long wait, and nothing for a
   });
   expect(await causes(soon)).toEqual([]);
 
+  const copies = ['sealed-copy', 'vault-copy'];
   const will = await family.leave({ verifiers: [ana, raj] });
   await owner.vault.events.setCheckIns({ months: null });
-  expect(await causes(will)).toEqual(['deputy', 'quorum', 'check-ins', 'answer', 'answer']);
+  expect(await causes(will)).toEqual(['deputy', 'quorum', 'check-ins', 'answer', 'answer', ...copies]);
   const { visit, pass } = await admitTrusted(world, addressOf(ana), await world.linkTo(addressOf(ana), 'v'));
   await visit.accept(pass, { answer: 'accepted', roles: ['verifier'] });
   await owner.vault.events.setCheckIns({ months: 6 });
-  expect(await causes(will)).toEqual(['deputy', 'quorum', 'answer']);
+  expect(await causes(will)).toEqual(['deputy', 'quorum', 'answer', ...copies]);
 
   const wedding = await leaveForEvent(owner, { recipient: raj, confirmers: [raj] });
-  expect(await causes(wedding, new Date('2031-01-01'))).toEqual(['fallback', 'answer', 'address']);
+  expect(await causes(wedding, new Date('2031-01-01'))).toEqual(['fallback', 'answer', 'address', ...copies]);
   await world.advanceBy(DAY);
   const checked = await owner.vault.people.update(owner.vault.contents.peopleById.get(raj.id) ?? raj, {});
   expect(checked.checkedAt).toBe('2027-01-11T12:00:00.000Z');

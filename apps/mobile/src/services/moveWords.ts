@@ -40,7 +40,7 @@ export function resumeLines(reviewed: ReviewedPackage, recipients: string, reade
   if (missed && goesNow) doubts.unshift(`${missed} If the old server sent it, it would go twice.`);
   else if (mayRepeat)
     doubts.unshift(
-      `${missed} If the old server sent it, first take what went out of this package, or it goes twice.`,
+      `${missed} If the old server sent it, take that item out before you resume, or it goes twice.`,
     );
   else if (missed) doubts.unshift(`${missed} It is skipped here.`);
 

@@ -80,9 +80,13 @@ export function reviewOf(record: MoveRecord, contents: Contents, now: Date): Mov
   const wereAllPaused = contents.packages
     .filter(({ state, originId }) => originId && (state === 'paused' || state === 'active'))
     .every((one) => notesOf(one).includes('was-paused'));
+  const hadStopped = new Set(record.personNotes.flatMap(([id, note]) => (note === 'mail-stopped' ? id : [])));
   return {
     madeAt: record.madeAt,
-    packages: waiting.map((planned) => reviewed(planned, notesOf(planned), wereAllPaused, contents, now)),
+    packages: waiting.map((planned) => {
+      const one = reviewed(planned, notesOf(planned), wereAllPaused, contents, now);
+      return planned.recipientIds.some((id) => hadStopped.has(id)) ? { ...one, isSuggested: false } : one;
+    }),
     otherNotes: record.packageNotes.flatMap(([id, note]) => {
       const planned = packagesById.get(id);
       return planned && !planned.deleted && !planned.movedIn && note === 'unsent' ? { planned, note } : [];

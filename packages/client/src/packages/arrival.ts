@@ -2,6 +2,7 @@
 import { ageIfKnown, clockAt, conditionsOfKind, DAY, needs } from '@sealpost/conditions';
 import { confirmersOf, verifiersOf } from '@sealpost/contract';
 import { deputiesOf } from '../deputies/changes';
+import { copyRisks } from '../moving/risks';
 import type { Contents, Package, Person } from '../vault/contents';
 import { nextSends } from './outlook';
 import { peopleWith } from './planning/names';
@@ -13,7 +14,9 @@ const ADULT_AGE = 18;
 const SENDS_LOOKED_AT = 55;
 
 export type RiskFix =
-  { kind: 'person' | 'confirm-address'; personId: string } | { kind: 'conditions' } | { kind: 'check-ins' };
+  | { kind: 'person' | 'confirm-address' | 'sealed-copy'; personId: string }
+  | { kind: 'conditions' }
+  | { kind: 'check-ins' | 'vault-copy' };
 
 export interface Risk {
   /** The same for one cause in several packages, so that it is counted once. */
@@ -99,7 +102,7 @@ function inConditions({ id, conditionTree, events, deathConfirmed }: Package, { 
   return risks;
 }
 
-export function risksOf(planned: Package, known: Known, now: Date): Risk[] {
+export function risksOf(planned: Package, known: Contents, now: Date): Risk[] {
   if (!waitsLong(planned, known, now)) return [];
   const people = (ids: string[]) => peopleWith([...new Set(ids)], known.peopleById);
   const recipients = people(planned.recipientIds);
@@ -111,14 +114,16 @@ export function risksOf(planned: Package, known: Known, now: Date): Risk[] {
     ...inConditions(planned, known),
     ...trusted.flatMap(unaccepted),
     ...mailed.flatMap((person) => uncheckedAddress(person, now)),
+    ...copyRisks(planned, known),
   ];
 }
 
 /** Over all active packages, each cause once, with the first package that it touches. */
-export function arrivalOutlook(contents: Known & Pick<Contents, 'packages'>, now: Date) {
+export function arrivalOutlook(contents: Contents, now: Date) {
   const waiting = contents.packages.filter(({ state }) => state === 'active');
   const found = waiting.flatMap((planned) =>
     risksOf(planned, contents, now).map((risk) => ({ planned, risk })),
   );
-  return found.filter(({ risk }, index) => found.findIndex((one) => one.risk.key === risk.key) === index);
+  const seen = new Set<string>();
+  return found.filter(({ risk: { key } }) => !seen.has(key) && seen.add(key));
 }

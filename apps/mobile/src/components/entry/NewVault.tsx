@@ -2,7 +2,7 @@ import { createVault, type UnstoredVault } from '@sealpost/client';
 import { nameSchema } from '@sealpost/contract';
 import type { Platform } from '@sealpost/sealing';
 import { useEffect, useState } from 'react';
-import { Button, FormField, Notice } from '@/components/kit';
+import { Button, FormField, Notice, Text } from '@/components/kit';
 import { useKeyProgress } from '@/hooks/useKeyProgress';
 import { useSubmit } from '@/hooks/useSubmit';
 import { interruptedSetUp } from '@/services/interruptedSetUp';
@@ -102,6 +102,9 @@ export function NewVault() {
       <Notice kind="warning" title="Nobody can reset it for you">
         Lose it and your recovery words, and your vault can never be opened.
       </Notice>
+      <Text variant="small" colour="muted">
+        Moving from another server? Set this up first, then choose “Bring a vault in” under Settings.
+      </Text>
       <Button variant="text" compact label="Sign out" onPress={() => void signOut()} />
     </EntryStep>
   );

@@ -50,6 +50,22 @@ function RollbackStrip() {
   );
 }
 
+function MoveStrip({ hasArrived }: { hasArrived: boolean }) {
+  if (usePathname() === '/bring-in') return null;
+  return (
+    <Strip
+      tone="warning"
+      icon="pause-outline"
+      text={
+        hasArrived
+          ? 'Your vault has moved here. Its packages wait for you to resume them.'
+          : 'Only part of your vault has been brought in.'
+      }
+      action={{ label: hasArrived ? 'Review' : 'Carry on', onPress: () => router.navigate('/bring-in') }}
+    />
+  );
+}
+
 /** The mailbox listens only on the server's own computer, so a phone cannot open it. */
 export const openMailboxAction = (url: string) =>
   serverChoice.open ? undefined : { label: 'Open mailbox', onPress: () => void Linking.openURL(url) };
@@ -61,6 +77,7 @@ export function StatusStrip({ withMailbox }: { withMailbox?: boolean }) {
   const mailboxUrl = useContents(({ server }) => server.mailboxUrl);
   const packages = useContents((contents) => contents.packages);
   const courierKey = useContents(({ server }) => server.courierKey);
+  const move = useContents(({ account }) => account.move?.stage);
   const hasGoneBack = useDifferences().length > 0;
   if (hasGoneBack && online) return <RollbackStrip />;
   if (!online) {
@@ -83,6 +100,7 @@ export function StatusStrip({ withMailbox }: { withMailbox?: boolean }) {
       />
     );
   }
+  if (move === 'arriving' || move === 'review') return <MoveStrip hasArrived={move === 'review'} />;
   if (!withMailbox || !mailboxUrl) return null;
   return (
     <Strip

@@ -7,6 +7,7 @@ import { DeputiesCard } from '@/components/deputies/DeputiesCard';
 import { Button, Column, goBack, Notice, Screen, SectionHeading, Text, useAction } from '@/components/kit';
 import { KeyCards } from '@/components/packages/cards/KeyCards';
 import { PackageCard } from '@/components/packages/PackageCard';
+import { SealedCopyRow } from '@/components/sealed-copy/SealedCopyRow';
 import { useContents } from '@/hooks/useContents';
 import { openPlan } from '@/hooks/usePackagePlan';
 import { useVault } from '@/hooks/useVault';
@@ -65,6 +66,7 @@ export function PersonDetail({ person }: { person: Person }) {
         ))}
       </Column>
       <DeputiesCard person={person} />
+      <SealedCopyRow person={person} />
       <DeliveryHistory recipientId={person.id} />
       <Column gap="sm">
         <SectionHeading title="Key card" />

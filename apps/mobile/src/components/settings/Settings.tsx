@@ -15,6 +15,7 @@ import {
   Text,
   useAction,
 } from '@/components/kit';
+import { BringInRow } from '@/components/moving/BringInRow';
 import { UsageBars } from '@/components/plans/UsageBars';
 import { useContents } from '@/hooks/useContents';
 import { useVault } from '@/hooks/useVault';
@@ -168,6 +169,7 @@ export function Settings() {
           disabled={exportList.busy}
           onPress={exportList.run}
         />
+        <BringInRow />
         <Row icon="log-out-outline" tone="neutral" title="Sign out" trailing={null} onPress={leave.run} />
         <Row icon="trash-outline" danger title="Delete account" onPress={() => setOpen('delete')} />
       </Card>

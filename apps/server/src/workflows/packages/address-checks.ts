@@ -1,6 +1,9 @@
+import { formatDay } from '@sealpost/conditions';
 import { LIVE_STATES } from '@sealpost/contract';
 import { and, eq, inArray, isNull, lte, min, notInArray, or, sql } from 'drizzle-orm';
+import { findOwner } from '../../features/accounts/account';
 import { lockOwners } from '../../features/accounts/owner-lock';
+import type { Owner } from '../../features/accounts/tables';
 import { among } from '../../platform/database/many-rows';
 import type { Transaction } from '../../platform/context';
 import type { Duty } from '../../platform/feature';
@@ -18,6 +21,13 @@ const isFarOff = or(
 );
 const aYearAfter = (now: Date) => later(now, 365 * DAY);
 
+function askForCopy({ vaultCopy, timeZone }: Owner): string {
+  const last = vaultCopy
+    ? `You last downloaded your vault on ${formatDay(vaultCopy.madeAt, timeZone ?? 'UTC')}.`
+    : 'You have never downloaded your vault.';
+  return `Please make a new copy as well, since no server lasts for ever. ${last} Choose “Download everything” under Settings, and “Make a sealed copy” on the page of each person who has far to wait.`;
+}
+
 const addressCheckMail = defineLivingOwnerMail('address-check', async ({ db }, ownerId) => {
   const found = await db
     .selectDistinct({ id: packageRecipients.recipientId })
@@ -31,7 +41,8 @@ const addressCheckMail = defineLivingOwnerMail('address-check', async ({ db }, o
     blocks: [
       'You have packages waiting to be sent, and addresses change over the years. They will go to:',
       { list: [...new Set(found.flatMap(({ id }) => book.get(id)?.email ?? []))].sort() },
-      'If one is out of date, change it under People, and check your verifiers’ addresses there too. If all are right, there is nothing to do.',
+      'If one is out of date, change it under People, and check your verifiers’ addresses there too.',
+      askForCopy(await findOwner(db, ownerId)),
     ],
   };
 });

@@ -1,0 +1,1 @@
+export { BringIn as default } from '@/components/moving/BringIn';
