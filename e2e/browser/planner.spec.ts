@@ -50,6 +50,20 @@ test('ages 5 to 21 and 10 to 21 are planned in at most 20 taps beyond the letter
   ]);
 });
 
+test('Select all on one day leaves the letters of other days where they are', async ({ page, owner }) => {
+  const lily = await owner.addPerson('Lily', { birthDate: '2022-09-06' });
+  const { planner } = await planFor(owner, lily, [5], [birthdaysOf(lily, 5, 21)]);
+  for (const title of ['Scan 1', 'Scan 2']) await owner.addMessage(title);
+  await signIn(page, owner, `/package/${planner.id}/planner`);
+  await button(page, /^Age 6,/).click();
+  await button(page, 'Add a photo, video or file').click();
+  await button(page, 'Select all').click();
+  await button(page, 'Done').click();
+  await expect
+    .poll(async () => Object.values((await owner.latest(planner)).ties ?? {}).sort())
+    .toEqual(['age-5', 'age-6', 'age-6']);
+});
+
 test('a letter written offline in an active planner joins it once it has uploaded', async ({
   page,
   owner,

@@ -88,10 +88,10 @@ function ItemChoices({
     }),
   );
 
-  const unticked = useMemo(() => {
-    const ticked = new Set(tickedIds);
-    return shown.filter(({ id }) => !ticked.has(id));
-  }, [shown, tickedIds]);
+  // An item with a note, such as that it would move from another day, is ticked only on purpose.
+  const plain = shown.filter((item) => !item.damaged && !noteOn?.(item));
+  const ticked = new Set(tickedIds);
+  const unticked = plain.filter(({ id }) => !ticked.has(id));
 
   /** Acts on what the search has found, and leaves every other tick as it is. */
   function toggleAll() {
@@ -124,7 +124,7 @@ function ItemChoices({
       <Button variant="secondary" compact icon="add" label="New message or file" onPress={add.open} />
       {add.progress}
       {items.length > 0 && <SearchField label="Search titles" value={query} onChangeText={setQuery} />}
-      {shown.length > 1 && (
+      {plain.length > 1 && (
         <SectionHeading
           small
           title={query ? `${shown.length} found` : `${shown.length} items`}

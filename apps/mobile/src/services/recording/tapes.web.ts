@@ -113,7 +113,9 @@ async function piecesOn(tapeId: string, key: Key) {
   for (let sealed; (sealed = await get<Piece<Bytes>>([tapeId, pieces.length], pieceStore));) {
     const plain = await joinPieces(
       openFile(platform.aes, bindingOf(key, tapeId, pieces.length), [sealed.content]),
-    );
+    ).catch(() => undefined);
+    // What came before a damaged piece still plays.
+    if (!plain) break;
     pieces.push({ content: new Blob([plain]), millis: sealed.millis });
   }
   return pieces;
