@@ -1,16 +1,16 @@
 import { addressOf } from '@sealpost/contract';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, or } from 'drizzle-orm';
 import type { Database } from '../../platform/context';
-import { among } from '../../platform/database/many-rows';
+import { among, amongSelected } from '../../platform/database/many-rows';
 import { people, type Person } from './tables';
 
 export const storedPeople = (db: Database, ownerId: string): Promise<Person[]> =>
   db.select().from(people).where(eq(people.ownerId, ownerId)).orderBy(people.createdAt, people.id);
 
-/** These of an owner's people, and their carers. */
-export function storedWithCarers(db: Database, ownerId: string, ids: string[]): Promise<Person[]> {
+/** These of an owner's people, with their carers and those in their care. */
+export function storedHouseholds(db: Database, ownerId: string, ids: string[]): Promise<Person[]> {
   const carers = db.select({ id: people.careOfId }).from(people).where(among(people.id, ids));
-  const wanted = sql`${people.id} = any(${sql.param(ids)}::uuid[] || array(${carers}))`;
+  const wanted = or(among(people.id, ids), amongSelected(people.id, carers), among(people.careOfId, ids));
   return db
     .select()
     .from(people)

@@ -3,7 +3,7 @@ import { LIVE_STATES, type PackageState } from '@sealpost/contract';
 import { and, eq, inArray, isNull, notInArray, or } from 'drizzle-orm';
 import type { Database } from '../../platform/context';
 import { packages } from '../packages/tables';
-import { addressesOf, storedPeople } from '../people/rows';
+import { addressesOf, storedHouseholds } from '../people/rows';
 import { reports, type Report } from './tables';
 
 /** A package with a death condition that is live, or that was delivered after a confirmed death. */
@@ -44,7 +44,8 @@ export async function watchedPackages(db: Database, ownerId: string): Promise<Wa
         or(inArray(state, LIVE_STATES), deathConfirmed),
       ),
     );
-  const addresses = addressesOf(await storedPeople(db, ownerId));
+  const verifierIds = rows.flatMap(({ conditionTree }) => deathTermsOf(conditionTree)?.verifierIds ?? []);
+  const addresses = addressesOf(await storedHouseholds(db, ownerId, verifierIds));
   const standing = new Map((await standingReports(db, ownerId)).map((report) => [report.packageId, report]));
 
   return rows.flatMap((row) => {

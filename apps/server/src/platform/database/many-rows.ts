@@ -1,7 +1,9 @@
 // A statement takes only so many parameters, so these send any number of rows or ids as one.
 import { getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
-import type { Database } from './database';
+import { chunk } from 'es-toolkit';
+import { thenRest } from '../rest';
+import type { Database, Transaction } from './database';
 
 /** True where a UUID column holds one of these ids, or the id of one of these rows. */
 export function among(column: PgColumn, wanted: (string | { id: string })[]): SQL {
@@ -72,4 +74,20 @@ export function inPortions<Row extends { size: number }>(rows: Row[], most: numb
     room -= row.size;
   }
   return portions;
+}
+
+/** Reads by ids, `most` at a time, each part in a transaction of its own. */
+export async function readInParts<Row>(
+  db: Database,
+  ids: string[],
+  most: number,
+  read: (tx: Transaction, ids: string[]) => Promise<Row[]>,
+): Promise<Row[]> {
+  const rows: Row[] = [];
+  const parts = chunk([...new Set(ids)], most);
+  for (const some of parts) {
+    const readSome = () => db.transaction((tx) => read(tx, some));
+    rows.push(...(await (parts.length > 1 ? thenRest(readSome) : readSome())));
+  }
+  return rows;
 }

@@ -1,10 +1,10 @@
 import { Readable } from 'node:stream';
-import { setImmediate } from 'node:timers/promises';
 import { chunk } from 'es-toolkit';
 import type { FastifyReply } from 'fastify';
 import * as z from 'zod';
+import { thenRest } from '../rest';
 
-const ROWS_AT_A_TIME = 20;
+const ROWS_AT_A_TIME = 10;
 
 /**
  * Sends a result through its schema. Checking and writing out a thousand large rows takes a second, so the field
@@ -18,8 +18,7 @@ export async function sendChecked(reply: FastifyReply, schema: z.ZodType, result
   const { [longList]: _, ...rest } = schema.parse({ ...(result as object), [longList]: [] });
   const pieces = [Buffer.from(JSON.stringify({ ...rest, [longList]: [] }).slice(0, -']}'.length))];
   for (const some of chunk(rows, ROWS_AT_A_TIME)) {
-    await setImmediate();
-    const text = JSON.stringify(schema.shape[longList].parse(some)).slice(1, -1);
+    const text = await thenRest(() => JSON.stringify(schema.shape[longList].parse(some)).slice(1, -1));
     pieces.push(Buffer.from(pieces.length > 1 ? `,${text}` : text));
   }
   return reply.type('application/json; charset=utf-8').send(Readable.from([...pieces, Buffer.from(']}')]));

@@ -10,10 +10,11 @@ import { packageItems, packages } from '../../features/packages/tables';
 import { people } from '../../features/people/tables';
 import type { Context, Database, Transaction } from '../../platform/context';
 import { among } from '../../platform/database/many-rows';
+import { thenRest } from '../../platform/rest';
 
 type Piece = [table: PgTable, theirs: SQL, rows: number];
 
-const ITEMS_AT_A_TIME = 100;
+const ITEMS_AT_A_TIME = 10;
 
 /** An owner's rows in each large table, and how many are deleted in about 50 ms. Links go first. */
 function piecesOf(db: Database, ownerId: string) {
@@ -31,7 +32,7 @@ function piecesOf(db: Database, ownerId: string) {
     // Children before their carers.
     people: [people, sql`${eq(people.ownerId, ownerId)} order by ${people.careOfId} nulls last`, 100],
     packageItems: [packageItems, inArray(packageItems.packageId, theirPackages), 1000],
-    items: [items, eq(items.ownerId, ownerId), ITEMS_AT_A_TIME],
+    items: [items, eq(items.ownerId, ownerId), 100],
   } satisfies Record<string, Piece>;
 }
 
@@ -49,7 +50,7 @@ export async function isBulky(db: Database, ownerId: string): Promise<boolean> {
 
 export async function eraseBulk(context: Context, ownerId: string): Promise<void> {
   async function untilGone(deleteSome: (tx: Transaction) => Promise<unknown[]>) {
-    while ((await withOwner(context, ownerId, deleteSome)).length > 0);
+    while ((await thenRest(() => withOwner(context, ownerId, deleteSome))).length > 0);
   }
   const all = piecesOf(context.db, ownerId);
   for (const [table, theirs, rows] of [

@@ -6,7 +6,8 @@ import { items } from '../../features/items/tables';
 import { packages } from '../../features/packages/tables';
 import { people } from '../../features/people/tables';
 import { verificationRows } from '../../features/verification/rows';
-import type { Context, Database } from '../../platform/context';
+import type { Context, Database, Transaction } from '../../platform/context';
+import { readInParts } from '../../platform/database/many-rows';
 import type { Call } from '../../platform/http/serve';
 import { serverInfo } from '../operations/server-info';
 import { packageRows, PACKAGES_AT_A_READ } from '../packages/rows';
@@ -14,9 +15,9 @@ import { personRows } from '../people/rows';
 import { changesSince, type RowIds } from './changes';
 import { userRecord } from './user-record';
 
-/** The most items and people that are read inside the transaction, during which an embedded database serves nobody else. */
-const FEW_ROWS = 500;
-/** A vault that keeps changing by much is read inside it after all. */
+/** The most items and people that are read in one transaction, during which an embedded database serves nobody else. */
+const FEW_ROWS = 250;
+/** A vault that keeps changing by much is read in one after all. */
 const MOST_ROUNDS = 4;
 
 const NOTHING: RowIds = { items: [], people: [], packages: [] };
@@ -55,7 +56,7 @@ const gathering = () => ({
 
 /**
  * The vault as of one moment, so that no package names an item or person that the reply lacks. Many rows are read
- * between transactions, and then those that changed meanwhile, until few enough are left for the last transaction.
+ * in parts, and then those that changed meanwhile, until few enough are left for the last transaction.
  */
 export async function sealedVaultSince(
   context: Context,
@@ -65,10 +66,24 @@ export async function sealedVaultSince(
   const server = await serverInfo(context);
   let found = gathering();
   let isWhole = false;
-  async function read(db: Database, wanted: RowIds) {
-    await found.items.read(wanted.items, (ids) => itemRows(db, ownerId, ids));
-    await found.people.read(wanted.people, (ids) => personRows(db, ownerId, context.clock.now(), ids));
-    await found.packages.read(wanted.packages, (ids) => packageRows(db, ownerId, ids));
+  /** In the given transaction, or else in parts. */
+  async function read(wanted: RowIds, tx?: Transaction) {
+    const by =
+      <Row>(most: number, rowsOf: (tx: Transaction, ids: string[]) => Promise<Row[]>) =>
+      (ids: string[]) =>
+        tx ? rowsOf(tx, ids) : readInParts(context.db, ids, most, rowsOf);
+    await found.items.read(
+      wanted.items,
+      by(FEW_ROWS, (db, ids) => itemRows(db, ownerId, ids)),
+    );
+    await found.people.read(
+      wanted.people,
+      by(FEW_ROWS, (db, ids) => personRows(db, ownerId, context.clock.now(), ids)),
+    );
+    await found.packages.read(
+      wanted.packages,
+      by(PACKAGES_AT_A_READ, (db, ids) => packageRows(db, ownerId, ids)),
+    );
   }
 
   for (let round = 1, since = known; ; round++) {
@@ -79,7 +94,7 @@ export async function sealedVaultSince(
         if (!mayFollow) [found, isWhole] = [gathering(), true];
         const wanted = mayFollow ? changed : await everyId(tx, ownerId);
         if (!isFew(wanted) && round < MOST_ROUNDS) return { tag, unread: wanted };
-        await read(tx, wanted);
+        await read(wanted, tx);
         const user = await userRecord(tx, await findOwner(tx, ownerId));
         const verifications = await verificationRows(tx, ownerId, context.clock.now());
         return { tag, unread: NOTHING, account: { user, verifications } };
@@ -97,7 +112,7 @@ export async function sealedVaultSince(
         gone: isWhole || !partial ? undefined : Object.values(found).flatMap((table) => table.gone()),
       };
     }
-    await read(context.db, unread);
+    await read(unread);
     since = tag;
   }
 }

@@ -1,4 +1,5 @@
 import { sql, type SQL } from 'drizzle-orm';
+import { clamp, meanBy } from 'es-toolkit';
 import { readdir } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
@@ -33,9 +34,11 @@ async function* entries({ jobs }: Context, tx: Transaction): AsyncGenerator<stri
     await tx.execute(
       sql`declare dump no scroll cursor for select to_jsonb(e.*)::text as line from (${source}) e`,
     );
-    for (;;) {
-      const { rows } = await tx.execute<{ line: string }>(sql`fetch 200 from dump`);
+    for (let count = 10; ;) {
+      const { rows } = await tx.execute<{ line: string }>(sql.raw(`fetch ${count} from dump`));
       if (rows.length === 0) break;
+      // About a megabyte at a time. A row can be 100 KB, and the embedded database never gives memory back.
+      count = clamp(Math.floor(2 ** 20 / meanBy(rows, ({ line }) => line.length)), 1, 200);
       yield rows.map(({ line }) => line);
     }
     await tx.execute(sql`close dump`);

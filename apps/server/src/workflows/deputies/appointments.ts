@@ -6,7 +6,7 @@ import { withOwner } from '../../features/accounts/owner-lock';
 import { arrangementsOf } from '../../features/deputies/rows';
 import { addressChanges, deputies, wards } from '../../features/deputies/tables';
 import { requireCourierKey } from '../../features/packages/checks';
-import { storedPeople } from '../../features/people/rows';
+import { storedHouseholds } from '../../features/people/rows';
 import { people, type Person } from '../../features/people/tables';
 import { setRole } from '../../features/trusted/roles';
 import type { Context, Transaction } from '../../platform/context';
@@ -18,7 +18,8 @@ const invalid = (message: string) => new Refusal('invalid_request', {}, message)
 /** Ends what has lost its ground: a deputy with no ward, a change with no deputy, and the links of both. */
 export async function followDeputies(context: Context, tx: Transaction, ownerId: string): Promise<void> {
   const all = await arrangementsOf(tx, ownerId);
-  const personIds = new Set((await storedPeople(tx, ownerId)).map(({ id }) => id));
+  const subjectIds = all.changes.map(({ subjectId }) => subjectId);
+  const personIds = new Set((await storedHouseholds(tx, ownerId, subjectIds)).map(({ id }) => id));
   const serving = all.deputies.filter(({ id }) => all.wardsOf(id).length > 0);
   const standing = all.changes.filter(({ subjectId, deputyId, stage }) => {
     if (subjectId === deputyId) return serving.some(({ id }) => id === deputyId);
@@ -105,7 +106,11 @@ async function nameDeputies(
 ) {
   const { id: personId, ownerId } = ward;
   const all = await arrangementsOf(tx, ownerId);
-  const everyone = await storedPeople(tx, ownerId);
+  const candidates = await storedHouseholds(
+    tx,
+    ownerId,
+    named.map((one) => one.personId),
+  );
   const now = context.clock.now();
   const ids = named.map(({ id }) => id);
   if (new Set(ids).size < ids.length) throw invalid('A deputy is listed twice.');
@@ -116,7 +121,7 @@ async function nameDeputies(
     ...all.wards.filter((one) => one.personId === personId).map((one) => one.counter),
   );
   for (const { id, personId: deputyPersonId, encWard, sealing } of named) {
-    const person = everyone.find((one) => one.id === deputyPersonId);
+    const person = candidates.find((one) => one.id === deputyPersonId);
     if (!person) throw new Refusal('not_found');
     if (person.id === personId) throw invalid('Nobody can be their own deputy.');
     if (person.email === null) throw invalid('A deputy needs an email address of their own.');

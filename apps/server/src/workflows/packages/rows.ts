@@ -1,22 +1,14 @@
 import { type PackageRow, Refusal, tiesOf } from '@sealpost/contract';
-import { chunk } from 'es-toolkit';
 import { unsentOf } from '../../features/deliveries/unsent';
 import { withContents } from '../../features/packages/contents';
 import { type PackageTarget, storedPackages } from '../../features/packages/rows';
 import type { Database } from '../../platform/context';
 
-/** A package can list a thousand items, so this many are a few megabytes. */
-export const PACKAGES_AT_A_READ = 20;
+/** A package can list a thousand items, so this many are about a megabyte. */
+export const PACKAGES_AT_A_READ = 10;
 
 /** Those of `ids` that are this owner's packages, as their app sees them. */
 export async function packageRows(db: Database, ownerId: string, ids: string[]): Promise<PackageRow[]> {
-  const rows: PackageRow[] = [];
-  for (const some of chunk([...new Set(ids)], PACKAGES_AT_A_READ))
-    rows.push(...(await readRows(db, ownerId, some)));
-  return rows;
-}
-
-async function readRows(db: Database, ownerId: string, ids: string[]): Promise<PackageRow[]> {
   const stored = await withContents(db, await storedPackages(db, ownerId, ids));
   const unsent = await unsentOf(db, ownerId, ids);
   return stored.map((row) => ({

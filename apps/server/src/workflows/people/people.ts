@@ -4,36 +4,41 @@ import { eq } from 'drizzle-orm';
 import { withOwner } from '../../features/accounts/owner-lock';
 import { requireRoom } from '../usage';
 import type { Context } from '../../platform/context';
+import { readInParts } from '../../platform/database/many-rows';
 import { followPersonChange, type PersonEdit } from './follow-change';
 import { personRows } from './rows';
 import { dropUnusedItemKeys } from './staging';
 import { addressBookOf } from '../../features/packages/checks';
 import { detachPerson } from '../packages/dependents';
-import { packageRows } from '../packages/rows';
+import { packageRows, PACKAGES_AT_A_READ } from '../packages/rows';
 import { followNames } from '../../features/verification/review';
-import { storedPeople } from '../../features/people/rows';
+import { storedHouseholds } from '../../features/people/rows';
 import { people, type Person } from '../../features/people/tables';
 import { followDeputies, requireNoDeputy, saveDeputies } from '../deputies/appointments';
 
 const invalid = (message: string) => new Refusal('invalid_request', {}, message);
 
-function requireNobodyInCare(id: string, everyone: Person[]): void {
-  const personIds = everyone.filter(({ careOfId }) => careOfId === id).map((person) => person.id);
+function requireNobodyInCare(id: string, household: Person[]): void {
+  const personIds = household.filter(({ careOfId }) => careOfId === id).map((person) => person.id);
   if (personIds.length > 0)
     throw new Refusal('in_use', { personIds }, 'Someone else’s mail goes care of this person.');
 }
 
 /** Care is one step deep, so everyone's mail always has an address to go to. */
-function requireAddress(id: string, { email, careOfId, isVerifier }: PersonFields, everyone: Person[]): void {
+function requireAddress(
+  id: string,
+  { email, careOfId, isVerifier }: PersonFields,
+  household: Person[],
+): void {
   if ((email === null) === (careOfId === null)) {
     throw invalid('Give either an email address or someone whose care the mail goes to.');
   }
   if (email !== null) return;
   if (isVerifier) throw invalid('A verifier needs an email address of their own.');
-  if (careOfId === id || !everyone.find((person) => person.id === careOfId)?.email) {
+  if (careOfId === id || !household.find((person) => person.id === careOfId)?.email) {
     throw invalid('Mail can only go care of another person who has an email address.');
   }
-  requireNobodyInCare(id, everyone);
+  requireNobodyInCare(id, household);
 }
 
 /** The first zone to reach each day, so that a child born today anywhere is accepted. */
@@ -50,10 +55,10 @@ async function storePerson(context: Context, ownerId: string, id: string, edit: 
   return withOwner(context, ownerId, async (tx, owner) => {
     const { revision, fields } = edit;
     const now = context.clock.now();
-    const everyone = await storedPeople(tx, ownerId);
-    const before = everyone.find((person) => person.id === id);
+    const household = await storedHouseholds(tx, ownerId, [id, fields.careOfId ?? id]);
+    const before = household.find((person) => person.id === id);
     if (revision !== (before?.revision ?? 0)) throw new Refusal(before ? 'stale' : 'not_found');
-    requireAddress(id, fields, everyone);
+    requireAddress(id, fields, household);
     requirePastBirth(fields, now);
 
     const after = {
@@ -91,14 +96,17 @@ async function storePerson(context: Context, ownerId: string, id: string, edit: 
 export async function savePerson(context: Context, ownerId: string, id: string, edit: PersonEdit) {
   const { person, changedIds } = await storePerson(context, ownerId, id, edit);
   if (edit.staged) await dropUnusedItemKeys(context.db);
-  return { person, packages: await packageRows(context.db, ownerId, changedIds) };
+  const packages = await readInParts(context.db, changedIds, PACKAGES_AT_A_READ, (tx, ids) =>
+    packageRows(tx, ownerId, ids),
+  );
+  return { person, packages };
 }
 
 export const deletePerson = (context: Context, ownerId: string, id: string) =>
   withOwner(context, ownerId, async (tx) => {
-    const everyone = await storedPeople(tx, ownerId);
-    if (!everyone.some((person) => person.id === id)) throw new Refusal('not_found');
-    requireNobodyInCare(id, everyone);
+    const household = await storedHouseholds(tx, ownerId, [id]);
+    if (!household.some((person) => person.id === id)) throw new Refusal('not_found');
+    requireNobodyInCare(id, household);
     await requireNoDeputy(tx, id, 'This person is a deputy for someone.');
     await detachPerson(tx, ownerId, id, context.clock.now());
     await tx.delete(people).where(eq(people.id, id));

@@ -1,6 +1,6 @@
 import type { PersonRow } from '@sealpost/contract';
 import { eq } from 'drizzle-orm';
-import { addressesOf, storedWithCarers } from '../../features/people/rows';
+import { addressesOf, storedHouseholds } from '../../features/people/rows';
 import { verifiers } from '../../features/verification/tables';
 import type { Database } from '../../platform/context';
 import { covers, stopsOf } from '../../features/people/mail-stops';
@@ -14,15 +14,15 @@ export async function personRows(
   now: Date,
   ids: string[],
 ): Promise<PersonRow[]> {
-  const withCarers = await storedWithCarers(db, ownerId, ids);
-  const addresses = addressesOf(withCarers);
+  const households = await storedHouseholds(db, ownerId, ids);
+  const addresses = addressesOf(households);
   const wanted = new Set(ids);
   const stops = await stopsOf(db, ownerId);
   const named = await db.select().from(verifiers).where(eq(verifiers.ownerId, ownerId));
   const invitations = new Map(named.map(({ address, invitation }) => [address, invitation]));
   const trusted = await holdersOf(db, ownerId);
   const all = await arrangementsOf(db, ownerId);
-  return withCarers
+  return households
     .filter(({ id }) => wanted.has(id))
     .map((person) => {
       const holder = trusted.find((one) => one.address === person.email);

@@ -12,6 +12,7 @@ import { packageItemKeys, packages } from '../../features/packages/tables';
 import type { Context, Database, Transaction } from '../../platform/context';
 import { among, inPortions, insertRows } from '../../platform/database/many-rows';
 import type { Chore } from '../../platform/feature';
+import { thenRest } from '../../platform/rest';
 import { DAY, later } from '../../platform/time';
 import { type StagedReseal, stagedReseals } from './tables';
 
@@ -118,7 +119,7 @@ export async function dropUnusedItemKeys(db: Database): Promise<void> {
     .from(packageItemKeys)
     .where(and(not(isCurrent), notExists(waiting)));
   for (const some of chunk(unused, KEYS_AT_A_TIME))
-    await db.delete(packageItemKeys).where(and(among(id, some), not(isCurrent)));
+    await thenRest(() => db.delete(packageItemKeys).where(and(among(id, some), not(isCurrent))));
 }
 
 export const forgetStagedReseals: Chore = {
