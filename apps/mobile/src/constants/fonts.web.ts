@@ -22,5 +22,6 @@ for (const [family, weight] of weights) {
 
 export const fontAssets = {
   ...Object.fromEntries(weights.map(([family, weight]) => [family, fileOf('latin', weight)])),
-  ...Ionicons.font,
+  // Written by scripts/subset-icons.mjs, as part of the build.
+  [Ionicons.getFontFamily()]: require('../../assets/dist/icons.woff2'),
 };

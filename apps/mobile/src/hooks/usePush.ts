@@ -1,11 +1,8 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
-import { localPush, pushProgress, type PushMessage } from '@/services/push';
+import { localPush, type PushMessage } from '@/services/push';
 import { toast } from '@/store/prompts';
-import { onForget } from '@/store/session';
 import { useVault } from './useVault';
-
-onForget((accountId) => pushProgress(accountId).clear());
 
 /** A death report needs no words here: the refresh brings up its full-screen notice. */
 const NEWS: Partial<Record<PushMessage['kind'], string>> = {

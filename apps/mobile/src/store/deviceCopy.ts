@@ -4,6 +4,7 @@ import * as z from 'zod';
 import { receiptStore } from '@/services/billing';
 import { deviceStore } from '@/services/deviceStore';
 import { holdPageOpen } from '@/services/items/holdPageOpen';
+import { pushProgress } from '@/services/push';
 import { vaultCache, vaultMemory } from '@/services/vaultCache';
 import { useDraftKeeping, useDrafts } from './drafts';
 import { toast } from './prompts';
@@ -13,7 +14,9 @@ const SAVE_EVERY_MS = 250;
 
 const draftStore = (accountId: string) => deviceStore('drafts', accountId);
 
-onForget((accountId) => Promise.all([draftStore(accountId).clear(), receiptStore(accountId).clear()]));
+onForget((accountId) =>
+  Promise.all([draftStore, receiptStore, pushProgress].map((store) => store(accountId).clear())),
+);
 // Only for a deletion made here, or a server could wipe the memory by claiming one.
 onForget(
   (accountId) => useSession.getState().signedOutBecause === 'deleted' && vaultMemory(accountId).clear(),

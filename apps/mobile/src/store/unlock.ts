@@ -4,6 +4,7 @@ import { SealingError, type Platform } from '@sealpost/sealing';
 import { biometrics } from '@/security/biometrics';
 import { interruptedSetUp } from '@/services/interruptedSetUp';
 import { storedAccount, type Account } from '@/services/storedAccount';
+import { fetchUnlockedCode } from '@/services/unlockedCode';
 import { vaultCache, vaultMemory } from '@/services/vaultCache';
 import { keepDeviceCopy, openDrafts } from './deviceCopy';
 import { apiOf, currentAccount, onForget, signOut, updateAccount, useSession } from './session';
@@ -38,6 +39,7 @@ export async function checkSession() {
 }
 
 export async function enterVault(vault: OpenVault, account: Account) {
+  await fetchUnlockedCode();
   const drafts = await openDrafts(vault);
   await storedAccount.setFailedUnlocks(0);
   // The session may have ended, or biometrics may have won, while the key was being worked out.

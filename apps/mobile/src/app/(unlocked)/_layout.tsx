@@ -1,16 +1,14 @@
-import { QueryClientProvider } from '@tanstack/react-query';
 import { Redirect, useUnstableGlobalHref } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { UnlockedFrame } from '@/components/navigation/UnlockedFrame';
+import { unlockedRoute } from '@/components/navigation/unlockedRoute';
 import { useOfflineStart } from '@/hooks/useOfflineStart';
-import { queries } from '@/services/queries';
-import { onLock, stageOf, useSession } from '@/store/session';
+import { stageOf, useSession } from '@/store/session';
 
 export { ErrorScreen as ErrorBoundary } from '@/components/navigation/ErrorScreen';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
-onLock(() => queries.clear());
+const Unlocked = unlockedRoute('Unlocked');
 
 const entrances = { 'signed-out': '/welcome', new: '/new-vault', locked: '/unlock' } as const;
 
@@ -29,9 +27,5 @@ export default function UnlockedLayout() {
   useOfflineStart();
   const [isArrival] = useState(stage === 'signed-out');
   if (stage !== 'unlocked') return <SendToEntrance stage={stage} isArrival={isArrival} />;
-  return (
-    <QueryClientProvider client={queries}>
-      <UnlockedFrame />
-    </QueryClientProvider>
-  );
+  return <Unlocked />;
 }

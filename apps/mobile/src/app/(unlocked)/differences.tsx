@@ -1,1 +1,3 @@
-export { RollbackReview as default } from '@/components/rollback/RollbackReview';
+import { unlockedRoute } from '@/components/navigation/unlockedRoute';
+
+export default unlockedRoute('RollbackReview');

@@ -9,6 +9,7 @@ import { Prompts } from '@/components/kit/Prompts';
 import { fontAssets } from '@/constants/fonts';
 import { useTheme } from '@/contexts/theme';
 import { applySystemTheme } from '@/services/systemTheme';
+import { fetchUnlockedCode } from '@/services/unlockedCode';
 import { useAppearance } from '@/store/appearance';
 
 void SplashScreen.preventAutoHideAsync();
@@ -23,7 +24,10 @@ export function AppFrame({ ready, children }: { ready: boolean; children: ReactN
   useEffect(() => applySystemTheme(choice), [choice]);
   useEffect(() => void setBackgroundColorAsync(colours.background), [colours]);
   useEffect(() => {
-    if (shown) SplashScreen.hide();
+    if (!shown) return;
+    SplashScreen.hide();
+    // While the owner types. Unlocking asks again, and reports a failure.
+    fetchUnlockedCode().catch(() => undefined);
   }, [shown]);
 
   return (

@@ -1,1 +1,3 @@
-export { ActivityList as default } from '@/components/deliveries/ActivityList';
+import { unlockedRoute } from '@/components/navigation/unlockedRoute';
+
+export default unlockedRoute('ActivityList');

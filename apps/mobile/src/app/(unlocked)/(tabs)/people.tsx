@@ -1,13 +1,3 @@
-import { ListAndDetail } from '@/components/navigation/ListAndDetail';
-import { PeopleList } from '@/components/people/PeopleList';
-import { PersonScreen } from '@/components/people/PersonScreen';
-import { useContents } from '@/hooks/useContents';
+import { unlockedRoute } from '@/components/navigation/unlockedRoute';
 
-export default function PeopleRoute() {
-  const empty = useContents(({ people }) => people.length === 0);
-  return (
-    <ListAndDetail kind="person" empty={empty} detailOf={(id) => <PersonScreen personId={id} />}>
-      <PeopleList />
-    </ListAndDetail>
-  );
-}
+export default unlockedRoute('PeopleRoute');

@@ -1,1 +1,3 @@
-export { Settings as default } from '@/components/settings/Settings';
+import { unlockedRoute } from '@/components/navigation/unlockedRoute';
+
+export default unlockedRoute('Settings');

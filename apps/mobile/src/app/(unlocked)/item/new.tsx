@@ -1,7 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
-import { NewMessage } from '@/components/items/letters/LetterRoutes';
+import { unlockedRoute } from '@/components/navigation/unlockedRoute';
 
-export default function NewMessageRoute() {
-  const { place } = useLocalSearchParams<{ place?: string }>();
-  return <NewMessage key={place} place={place} />;
-}
+export default unlockedRoute('NewMessageRoute');

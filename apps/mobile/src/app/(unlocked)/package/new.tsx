@@ -1,1 +1,3 @@
-export { Wizard as default } from '@/components/packages/wizard/Wizard';
+import { unlockedRoute } from '@/components/navigation/unlockedRoute';
+
+export default unlockedRoute('Wizard');

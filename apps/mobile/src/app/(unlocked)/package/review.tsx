@@ -1,7 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
-import { SavedReview } from '@/components/packages/review/SavedReview';
+import { unlockedRoute } from '@/components/navigation/unlockedRoute';
 
-export default function ReviewRoute() {
-  const { ids = '' } = useLocalSearchParams<{ ids?: string }>();
-  return <SavedReview ids={ids.split(',')} />;
-}
+export default unlockedRoute('ReviewRoute');

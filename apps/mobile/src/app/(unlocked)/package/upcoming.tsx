@@ -1,1 +1,3 @@
-export { Upcoming as default } from '@/components/packages/list/Upcoming';
+import { unlockedRoute } from '@/components/navigation/unlockedRoute';
+
+export default unlockedRoute('Upcoming');

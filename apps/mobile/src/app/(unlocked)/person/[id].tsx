@@ -1,7 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
-import { PersonScreen } from '@/components/people/PersonScreen';
+import { unlockedRoute } from '@/components/navigation/unlockedRoute';
 
-export default function PersonRoute() {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return <PersonScreen personId={id} />;
-}
+export default unlockedRoute('PersonRoute');

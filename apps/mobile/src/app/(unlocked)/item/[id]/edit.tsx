@@ -1,7 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
-import { EditMessage } from '@/components/items/letters/LetterRoutes';
+import { unlockedRoute } from '@/components/navigation/unlockedRoute';
 
-export default function EditMessageRoute() {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return <EditMessage key={id} itemId={id} />;
-}
+export default unlockedRoute('EditMessageRoute');

@@ -1,7 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
-import { ItemScreen } from '@/components/items/ItemScreen';
+import { unlockedRoute } from '@/components/navigation/unlockedRoute';
 
-export default function ItemRoute() {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return <ItemScreen key={id} itemId={id} />;
-}
+export default unlockedRoute('ItemRoute');

@@ -1,7 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
-import { ConditionsScreen } from '@/components/conditions/ConditionsScreen';
+import { unlockedRoute } from '@/components/navigation/unlockedRoute';
 
-export default function PackageConditions() {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return <ConditionsScreen key={id} packageId={id} />;
-}
+export default unlockedRoute('ConditionsRoute');

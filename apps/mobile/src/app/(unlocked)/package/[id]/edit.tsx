@@ -1,8 +1,3 @@
-import { PackageEditor } from '@/components/packages/detail/PackageEditor';
-import { Missing } from '@/components/packages/Missing';
-import { useRoutePackage } from '@/hooks/useRoutePackage';
+import { unlockedRoute } from '@/components/navigation/unlockedRoute';
 
-export default function EditPackageRoute() {
-  const planned = useRoutePackage();
-  return planned ? <PackageEditor key={planned.id} planned={planned} /> : <Missing />;
-}
+export default unlockedRoute('EditPackageRoute');

@@ -1,7 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
-import { PackageScreen } from '@/components/packages/detail/PackageScreen';
+import { unlockedRoute } from '@/components/navigation/unlockedRoute';
 
-export default function PackageRoute() {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return <PackageScreen packageId={id} />;
-}
+export default unlockedRoute('PackageRoute');
