@@ -14,6 +14,8 @@ export default defineConfig({
     // A worker loads the server and starts its database once, for all its files.
     isolate: false,
     restoreMocks: true,
+    // A server may log while its worker ends, and an intercepted line would then fail the run.
+    disableConsoleIntercept: true,
     // These only end a hang. Other suites share the machine, and can make a test ten times slower.
     testTimeout: 600_000,
     hookTimeout: 600_000,

@@ -1,1 +1,3 @@
-export { BringIn as default } from '@/components/moving/BringIn';
+import { unlockedRoute } from '@/components/navigation/unlockedRoute';
+
+export default unlockedRoute('BringIn');

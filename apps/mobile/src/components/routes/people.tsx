@@ -1,7 +1,8 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { ListAndDetail } from '@/components/navigation/ListAndDetail';
 import { PeopleList } from '@/components/people/PeopleList';
 import { PersonScreen } from '@/components/people/PersonScreen';
+import { SealedCopy } from '@/components/sealed-copy/SealedCopy';
 import { useContents } from '@/hooks/useContents';
 
 export function PeopleRoute() {
@@ -16,4 +17,10 @@ export function PeopleRoute() {
 export function PersonRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
   return <PersonScreen personId={id} />;
+}
+
+export function SealedCopyRoute() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const person = useContents(({ peopleById }) => peopleById.get(id));
+  return person ? <SealedCopy person={person} /> : <Redirect href={`/person/${id}`} />;
 }

@@ -1,9 +1,3 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
-import { SealedCopy } from '@/components/sealed-copy/SealedCopy';
-import { useContents } from '@/hooks/useContents';
+import { unlockedRoute } from '@/components/navigation/unlockedRoute';
 
-export default function SealedCopyRoute() {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const person = useContents(({ peopleById }) => peopleById.get(id));
-  return person ? <SealedCopy person={person} /> : <Redirect href={`/person/${id}`} />;
-}
+export default unlockedRoute('SealedCopyRoute');
