@@ -14,6 +14,8 @@ export default defineConfig({
     // A worker loads the server and starts its database once, for all its files.
     isolate: false,
     restoreMocks: true,
+    // Only against real services. The report marks a test that needed its second try.
+    retry: process.env.CI && process.env.TEST_DATABASE_URL ? 1 : 0,
     // A server may log while its worker ends, and an intercepted line would then fail the run.
     disableConsoleIntercept: true,
     // These only end a hang. Other suites share the machine, and can make a test ten times slower.

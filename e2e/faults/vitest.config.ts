@@ -11,6 +11,8 @@ export default defineConfig({
     expect: { poll: { timeout: 60_000 } },
     // Some mostly wait, on a mail server that hangs or a process that is starting.
     maxWorkers: 3,
+    // Real programs on the real clock. The report marks a test that needed its second try.
+    retry: process.env.CI ? 1 : 0,
     isolate: false,
     disableConsoleIntercept: true,
   },

@@ -38,12 +38,6 @@ export async function emptyCluster(): Promise<Blob> {
   return cluster;
 }
 
-/** Leaves in `folder` what a server's first start would spend seconds making: a database with no tables. */
-export async function writeEmptyCluster(folder: string): Promise<void> {
-  await mkdir(folder, { recursive: true, mode: 0o700 });
-  await (await PGlite.create(folder, { loadDataDir: await emptyCluster() })).close();
-}
-
 /** A new, empty database on the PostgreSQL server at `serverUrl`. */
 export async function createDatabase(serverUrl: string) {
   const name = `sealpost_${randomUUID().replaceAll('-', '')}`;
