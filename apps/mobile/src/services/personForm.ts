@@ -6,6 +6,7 @@ import * as z from 'zod';
 /** The form as typed so far, valid or not. */
 export const personFormSchema = z.object({
   name: z.string(),
+  knownAs: z.string().default(''),
   mail: z.enum(['own', 'careOf']),
   email: z.string(),
   careOfId: z.string().nullable(),
@@ -19,6 +20,7 @@ export type PersonFormErrors = Partial<Record<keyof PersonForm, string>>;
 
 export const formOf = (person: Partial<Person> & Pick<Person, 'timeZone'>): PersonForm => ({
   name: person.name ?? '',
+  knownAs: person.knownAs ?? '',
   mail: person.careOfId ? 'careOf' : 'own',
   email: readableAddress(person.email ?? ''),
   careOfId: person.careOfId ?? null,

@@ -2,6 +2,15 @@ import { useState } from 'preact/hooks';
 import { Notice } from '../parts/layout';
 import type { View } from './viewing';
 
+/** It takes the focus from the Play button, whose place it has taken. */
+const focus = (player: HTMLElement | null) => player?.focus({ preventScroll: true });
+
+function pauseOthers({ currentTarget }: Event) {
+  for (const player of document.querySelectorAll<HTMLMediaElement>('audio, video')) {
+    if (player !== currentTarget) player.pause();
+  }
+}
+
 interface ViewerProps {
   kind: Exclude<View['kind'], 'photo'>;
   src: string;
@@ -19,7 +28,7 @@ export function Viewer({ kind, src, title }: ViewerProps) {
     );
   }
 
-  const player = { src, controls: true, autoplay: true, 'aria-label': title, onError };
+  const player = { src, controls: true, autoplay: true, 'aria-label': title, ref: focus, onError, onPlay: pauseOthers };
   switch (kind) {
     case 'video':
       // A browser without HEVC reports no error: it plays the sound over a picture of no width.

@@ -37,6 +37,7 @@
 .colophon {
   display: grid;
   gap: 8px;
+  font-size: 1rem;
   text-align: center;
 }
 
@@ -150,6 +151,7 @@ figcaption,
 /* The first photo is shown whole where that fills the rows. */
 .gallery > :first-child:nth-last-child(odd):nth-last-child(-n + 7) {
   --shape: auto;
+  --fit: contain;
   grid-column: 1 / -1;
 }
 
@@ -182,7 +184,7 @@ figcaption,
   width: 100%;
   max-height: 80vh;
   aspect-ratio: var(--shape, 1);
-  object-fit: cover;
+  object-fit: var(--fit, cover);
 }
 
 figcaption {

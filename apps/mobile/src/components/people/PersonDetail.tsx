@@ -5,6 +5,7 @@ import { DeliveryHistory } from '@/components/deliveries/DeliveryHistory';
 import { ChangeNotices } from '@/components/deputies/ChangeNotices';
 import { DeputiesCard } from '@/components/deputies/DeputiesCard';
 import { Button, Column, goBack, Notice, Screen, SectionHeading, Text, useAction } from '@/components/kit';
+import { ExpectCards } from '@/components/packages/cards/ExpectCards';
 import { KeyCards } from '@/components/packages/cards/KeyCards';
 import { PackageCard } from '@/components/packages/PackageCard';
 import { SealedCopyRow } from '@/components/sealed-copy/SealedCopyRow';
@@ -69,8 +70,9 @@ export function PersonDetail({ person }: { person: Person }) {
       <SealedCopyRow person={person} />
       <DeliveryHistory recipientId={person.id} />
       <Column gap="sm">
-        <SectionHeading title="Key card" />
+        <SectionHeading title="Cards to print" />
         <KeyCards recipientIds={[person.id]} />
+        <ExpectCards recipientIds={[person.id]} />
       </Column>
       {triedToDelete && kept ? (
         <Notice kind="error" title={`${person.name} can’t be deleted yet`}>

@@ -84,7 +84,7 @@ function written(block: Block, isPersonal: boolean): { text: string; html: strin
     return {
       text: [...lines, `— ${oneLine(block.by)}`].map((line) => `> ${line}`).join('\n'),
       html:
-        `<blockquote dir="auto" style="margin:0 0 28px;font-size:22px;font-style:italic;line-height:1.4;text-align:center">` +
+        `<blockquote dir="auto" style="margin:0 0 28px;font-size:22px;font-style:italic;line-height:1.4;text-align:center;text-wrap:balance">` +
         `“${lines.map(escaped).join('<br>')}”</blockquote>`,
     };
   }
@@ -99,9 +99,9 @@ function written(block: Block, isPersonal: boolean): { text: string; html: strin
 }
 
 const personalHeading = (heading: string, from: string) =>
-  `<h1 style="margin:16px 0 4px;font-size:30px;font-weight:400;line-height:1.2;text-align:center">${inline(heading)}</h1>` +
+  `<h1 style="margin:16px 0 4px;font-size:30px;font-weight:400;line-height:1.2;text-align:center;text-wrap:balance">${inline(heading)}</h1>` +
   `<p class="muted" style="margin:0;font-style:italic;text-align:center;color:${light.muted}">from ${inline(from)}</p>` +
-  `<hr class="card" style="width:48px;margin:24px auto;border:0;border-top:1px solid ${light.outline}">`;
+  `<hr style="width:48px;margin:24px auto;border:0;border-top:1px solid ${light.outline}">`;
 
 /** Lays a letter out as text and as HTML. The HTML loads nothing from anywhere. */
 export function layOut(letter: LetterContent): Mail {

@@ -25,10 +25,11 @@ import { useContents } from '@/hooks/useContents';
 import { useItems } from '@/hooks/useItems';
 import { useVault } from '@/hooks/useVault';
 import { asking } from '@/store/prompts';
+import { EmailFields } from '../fields/EmailFields';
 import { ItemOrder } from '../fields/ItemOrder';
 import { OpeningChoice } from '../fields/OpeningChoice';
 import { RepeatChoice } from '../fields/RepeatChoice';
-import { firstErrorIn, NameField, NoteFields } from '../fields/WordFields';
+import { firstErrorIn, NameField, NoteField } from '../fields/WordFields';
 import { LongCard } from '../LongCard';
 import { addressLine } from '../recipientLines';
 import { findingsOf } from '../review/findings';
@@ -38,7 +39,7 @@ import { useTurns } from '../useTurns';
 // The texts are plain strings here, because a draft must keep one that is not yet valid.
 const fieldsSchema = packageDraftSchema
   .omit({ conditionTree: true })
-  .extend({ name: z.string(), note: z.string(), greeting: z.string() });
+  .extend({ name: z.string(), note: z.string(), greeting: z.string(), specialDay: z.string().optional() });
 const editSchema = z.object({ base: fieldsSchema, changes: fieldsSchema.partial() });
 type Fields = z.infer<typeof fieldsSchema>;
 
@@ -49,7 +50,7 @@ export function PackageEditor({ planned }: { planned: Package }) {
   const vault = useVault();
   const contents = useContents((all) => all);
   const { itemsById } = useItems();
-  const current = fieldsSchema.parse(planned);
+  const current = fieldsSchema.parse({ specialDay: '', ...planned });
   const { draft, setDraft, discard } = useDraft(`package-edit:${planned.id}`, editSchema, {
     base: current,
     changes: {},
@@ -173,7 +174,8 @@ export function PackageEditor({ planned }: { planned: Package }) {
       {(repeats(planned) || isPlanner(planned)) && (
         <RepeatChoice value={fields.repeatContents} onChange={(repeatContents) => set({ repeatContents })} />
       )}
-      <NoteFields note={fields.note} greeting={fields.greeting} onChange={set} />
+      <NoteField note={fields.note} onChange={(note) => set({ note })} />
+      <EmailFields packages={[{ ...planned, ...fields }]} greeting={fields.greeting} specialDay={fields.specialDay} onChange={set} />
       <OpeningChoice
         packages={[{ ...planned, ...fields }]}
         keyCards={live ? fields.keyCards : keyCardsFor([fields], contents)}

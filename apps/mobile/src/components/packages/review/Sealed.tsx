@@ -3,6 +3,7 @@ import { goesByItself } from '@sealpost/contract';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { Button, Column, IconTile, Screen, space, Text } from '@/components/kit';
+import { ExpectCards } from '../cards/ExpectCards';
 import { KeyCards } from '../cards/KeyCards';
 import { PackageCard } from '../PackageCard';
 
@@ -29,6 +30,7 @@ function wordsFor(packages: Package[]) {
 export function Sealed({ packages }: { packages: Package[] }) {
   const { title, message } = wordsFor(packages);
   const cardHolders = packages.filter(({ keyCards }) => keyCards).flatMap(({ recipientIds }) => recipientIds);
+  const expecting = packages.filter(({ state }) => state !== 'delivered').flatMap(({ recipientIds }) => recipientIds);
   return (
     <Screen footer={<Button label="Done" onPress={() => router.dismissTo('/packages')} />}>
       <View style={styles.seal}>
@@ -46,6 +48,7 @@ export function Sealed({ packages }: { packages: Package[] }) {
         ))}
       </Column>
       <KeyCards recipientIds={[...new Set(cardHolders)]} />
+      <ExpectCards recipientIds={[...new Set(expecting)]} />
     </Screen>
   );
 }

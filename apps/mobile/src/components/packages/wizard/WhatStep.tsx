@@ -4,9 +4,10 @@ import { useState } from 'react';
 import { ItemPicker, placeInPackage } from '@/components/items';
 import { SectionHeading } from '@/components/kit';
 import { useContents } from '@/hooks/useContents';
+import { EmailFields } from '../fields/EmailFields';
 import { ItemOrder } from '../fields/ItemOrder';
 import { RepeatChoice } from '../fields/RepeatChoice';
-import { NameField, NoteFields } from '../fields/WordFields';
+import { NameField, NoteField } from '../fields/WordFields';
 import { useTurns } from '../useTurns';
 import { PlannerStep } from './PlannerStep';
 import type { StepProps } from './step';
@@ -96,7 +97,8 @@ export function WhatStep(props: StepProps) {
           onChange={(typed) => change((before) => withPart(before, part, { name: typed }))}
         />
       ))}
-      <NoteFields note={plan.note} greeting={plan.greeting} onChange={set} />
+      <NoteField note={plan.note} onChange={(note) => set({ note })} />
+      <EmailFields packages={packages} greeting={plan.greeting} specialDay={plan.specialDay} onChange={set} />
     </>
   );
 }
