@@ -37,7 +37,9 @@ test('a delivery opens on its letter, and its keepsake shows the same with no se
     await expect(page.getByText(/Sealed by .Elena Rossi. on 10 January 2027/)).toBeVisible();
     await page.getByRole('heading', { name: 'Photos' }).scrollIntoViewIfNeeded();
     for (const title of ['a "lake" & more?.jpg', 'IMG_4032.jpg']) {
-      await expect.poll(() => page.getByAltText(title).evaluate((img) => img.naturalWidth)).toBeGreaterThan(0);
+      await expect
+        .poll(() => page.getByAltText(title).evaluate((img) => img.naturalWidth))
+        .toBeGreaterThan(0);
     }
     await expect(page.locator('main :is(b, script, [src=x])')).toHaveCount(0);
     await expectAccessible(page);
@@ -83,6 +85,9 @@ test('the page that the email links to says who runs the server', async ({ page,
   world.context.settings.operator = { name: '<i>Jo</i>', email: 'jo@example.org' };
   await page.reload();
   await expect(page.getByText('is run by <i>Jo</i>')).toBeVisible();
-  await expect(page.getByRole('link', { name: 'jo@example.org' })).toHaveAttribute('href', 'mailto:jo@example.org');
+  await expect(page.getByRole('link', { name: 'jo@example.org' })).toHaveAttribute(
+    'href',
+    'mailto:jo@example.org',
+  );
   await expectAccessible(page);
 });

@@ -24,6 +24,7 @@ test('a first request that hangs can be tried again, and a link that expires whi
 
   await openLink(page, world, delivery);
   await expect(page.getByText('This link works until')).toHaveText(/\d\s[ap]m\.$/);
+  await button(page, 'Save A letter').waitFor();
   await world.advanceBy(31 * DAY);
   await button(page, 'Save A letter').click();
   await button(page, /a new link$/).click();

@@ -64,8 +64,12 @@ export async function addSampleFamily(world: World) {
     isVerifier: true,
     timeZone: 'Asia/Kolkata',
   });
-  const maya = await owner.addPerson('Maya', { email: 'maya@example.com', birthDate: born(7, 126) });
-  const leo = await owner.addPerson('Leo', { careOfId: jo.id, birthDate: born(0, 40) });
+  const maya = await owner.addPerson('Maya', {
+    email: 'maya@example.com',
+    knownAs: 'Mum',
+    birthDate: born(7, 126),
+  });
+  const leo = await owner.addPerson('Leo', { careOfId: jo.id, knownAs: 'Mum', birthDate: born(0, 40) });
 
   await owner.vault.deputies.name(leo, jo);
 
@@ -96,8 +100,7 @@ export async function addSampleFamily(world: World) {
 
   await owner.activatePackage({
     name: 'For Maya at 18',
-    greeting: 'Happy birthday, my love.',
-    note: 'Read the letter first.',
+    greeting: 'Happy birthday, my little otter. Socks on, please.',
     itemIds: [letter.id, photo.id],
     recipientIds: [maya.id],
     conditionTree: allOf(turns(maya, 18)),
@@ -126,6 +129,7 @@ export async function addSampleFamily(world: World) {
   );
   await owner.activatePackage({
     name: 'For Maya’s wedding',
+    specialDay: 'wedding',
     itemIds: [forWedding.id],
     recipientIds: [maya.id],
     conditionTree: anyOf(

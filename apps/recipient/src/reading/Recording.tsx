@@ -23,7 +23,7 @@ export function Recording({ item }: { item: ShownItem }) {
           <span class="play">
             <Icon name="play" />
           </span>
-          {!isVideo && 'Listen'}
+          {!isVideo && 'Play'}
         </button>
       )}
       {viewer}

@@ -28,7 +28,15 @@ export function Viewer({ kind, src, title }: ViewerProps) {
     );
   }
 
-  const player = { src, controls: true, autoplay: true, 'aria-label': title, ref: focus, onError, onPlay: pauseOthers };
+  const player = {
+    src,
+    controls: true,
+    autoplay: true,
+    'aria-label': title,
+    ref: focus,
+    onError,
+    onPlay: pauseOthers,
+  };
   switch (kind) {
     case 'video':
       // A browser without HEVC reports no error: it plays the sound over a picture of no width.

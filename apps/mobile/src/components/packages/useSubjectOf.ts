@@ -9,7 +9,10 @@ export function useSubjectOf() {
   const senderName = useContents(({ account }) => account.displayName);
   const people = useContents(({ peopleById }) => peopleById);
   const now = useNow();
-  return (draft: PackageDraft & Partial<Pick<Package, 'sentItemIds'>>, { id, name, knownAs, careOfId }: Person) => {
+  return (
+    draft: PackageDraft & Partial<Pick<Package, 'sentItemIds'>>,
+    { id, name, knownAs, careOfId }: Person,
+  ) => {
     const birthDates = Object.fromEntries(
       birthdayPeopleIn(draft.conditionTree).map((each) => [each, people.get(each)?.birthDate]),
     );

@@ -121,6 +121,15 @@ function OpenPersonSheet({ person, role, needsBirthDate, onClose, onSaved }: Per
         autoComplete="off"
         onChangeText={(name) => change({ name })}
       />
+      <Field
+        label="What they call you (optional)"
+        hint="Such as Mum or Grandad. What you send is signed with it, and it is in the email’s subject, so it is not private."
+        value={form.knownAs}
+        error={shownErrors.knownAs}
+        autoCapitalize="words"
+        autoComplete="off"
+        onChangeText={(knownAs) => change({ knownAs })}
+      />
       <MailFields
         personId={seen?.id}
         form={form}

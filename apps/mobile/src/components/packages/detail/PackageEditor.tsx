@@ -175,7 +175,12 @@ export function PackageEditor({ planned }: { planned: Package }) {
         <RepeatChoice value={fields.repeatContents} onChange={(repeatContents) => set({ repeatContents })} />
       )}
       <NoteField note={fields.note} onChange={(note) => set({ note })} />
-      <EmailFields packages={[{ ...planned, ...fields }]} greeting={fields.greeting} specialDay={fields.specialDay} onChange={set} />
+      <EmailFields
+        packages={[{ ...planned, ...fields }]}
+        greeting={fields.greeting}
+        specialDay={fields.specialDay}
+        onChange={set}
+      />
       <OpeningChoice
         packages={[{ ...planned, ...fields }]}
         keyCards={live ? fields.keyCards : keyCardsFor([fields], contents)}

@@ -35,7 +35,9 @@ export function EmailFields({ packages, greeting, specialDay = '', onChange }: E
   const people = useContents(({ peopleById }) => peopleById);
   const subjectOf = useSubjectOf();
   const [editing, setEditing] = useState<Person>();
-  const mails = packages.flatMap((draft) => peopleWith(draft.recipientIds, people).map((person) => ({ draft, person })));
+  const mails = packages.flatMap((draft) =>
+    peopleWith(draft.recipientIds, people).map((person) => ({ draft, person })),
+  );
 
   return (
     <>
@@ -65,7 +67,10 @@ export function EmailFields({ packages, greeting, specialDay = '', onChange }: E
         )}
       </Column>
       {packages.some(({ conditionTree }) => specialCondition(conditionTree)) && (
-        <FieldFrame label="Occasion in the subject" hint="It is left out if the package goes on some other day.">
+        <FieldFrame
+          label="Occasion in the subject"
+          hint="It is left out if the package goes on some other day."
+        >
           <ChipGroup
             label="Occasion in the subject"
             options={OCCASIONS}

@@ -12,6 +12,7 @@ import { useItems } from '@/hooks/useItems';
 import { REPEAT_WORDS } from '../fields/RepeatChoice';
 import { PlannerDigest } from '../planner/PlannerLines';
 import { addressLine, arrivalLine } from '../recipientLines';
+import { useSubjectOf } from '../useSubjectOf';
 import { useTurns } from '../useTurns';
 import type { Topic } from './findings';
 
@@ -91,6 +92,11 @@ export function PackageReview({ draft, onEdit }: { draft: PackageDraft; onEdit: 
     ? plannedSends({ ...draft, sentItemIds: [] }, factsOf(context))[0]?.at
     : upcomingDeliveries(conditionTree, factsOf(context), 1)[0];
 
+  const subjectOf = useSubjectOf();
+  const subjects = new Set(
+    peopleWith(recipientIds.slice(0, MOST_LINES), people).map((person) => subjectOf(draft, person)),
+  );
+
   return (
     <Card rows>
       <Part label="To" changeLabel={`Change who gets ${name}`} onChange={() => onEdit('who')}>
@@ -120,7 +126,22 @@ export function PackageReview({ draft, onEdit }: { draft: PackageDraft; onEdit: 
             Your note to them: “{note.trim()}”
           </Text>
         ) : null}
-        {greeting.trim() ? <Aside>In the email, not private: “{greeting.trim()}”</Aside> : null}
+      </Part>
+      <Part
+        label="The email, not private"
+        changeLabel={`Change the email for ${name}`}
+        onChange={() => onEdit('what')}
+      >
+        {[...subjects].map((subject) => (
+          <Text key={subject} variant="strong">
+            {subject}
+          </Text>
+        ))}
+        <Aside>
+          {greeting.trim()
+            ? `“${greeting.trim()}”`
+            : 'No greeting yet. A line that only you could have written tells them that it is real.'}
+        </Aside>
       </Part>
     </Card>
   );

@@ -30,7 +30,9 @@ function wordsFor(packages: Package[]) {
 export function Sealed({ packages }: { packages: Package[] }) {
   const { title, message } = wordsFor(packages);
   const cardHolders = packages.filter(({ keyCards }) => keyCards).flatMap(({ recipientIds }) => recipientIds);
-  const expecting = packages.filter(({ state }) => state !== 'delivered').flatMap(({ recipientIds }) => recipientIds);
+  const expecting = packages
+    .filter(({ state }) => state !== 'delivered')
+    .flatMap(({ recipientIds }) => recipientIds);
   return (
     <Screen footer={<Button label="Done" onPress={() => router.dismissTo('/packages')} />}>
       <View style={styles.seal}>
