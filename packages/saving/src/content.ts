@@ -7,7 +7,7 @@ import { makeZip, predictLength } from 'client-zip';
 type LocalContent = () => AsyncIterable<Bytes>;
 
 /** How to make a file's bytes. Any but a local one is plain data, so that a page can pass it to the relay. */
-export type Content = RemoteFile | RemoteCopy | Bytes | Outgoing[] | LocalContent;
+export type Content = RemoteFile | RemoteCopy | Bytes | Blob | Outgoing[] | LocalContent;
 
 /** Something to hand to the browser: one item, or a ZIP of several. */
 export interface Outgoing {
@@ -33,6 +33,7 @@ function* zipEntries(files: Outgoing[], signal: AbortSignal) {
 /** The bytes are whole only if this ends without throwing. */
 export async function* readContent(content: Content, signal: AbortSignal): AsyncGenerator<Bytes> {
   if (content instanceof Uint8Array) yield content;
+  else if (content instanceof Blob) yield new Uint8Array(await content.arrayBuffer());
   else if (typeof content === 'function') yield* content();
   else if ('parts' in content) yield* openRemoteCopy(content, signal);
   else if (Array.isArray(content)) {

@@ -19,11 +19,8 @@ export function folderNameOf({ title }: Pick<KeepsakeCover, 'title'>): string {
   return savedNameOf({ type: 'file', title: short || 'Keepsake', fileName: '' });
 }
 
-const held = async (fileName: string, blob: Blob): Promise<Outgoing> => ({
-  fileName,
-  sizeBytes: blob.size,
-  content: new Uint8Array(await blob.arrayBuffer()),
-});
+/** As a blob, which a browser can keep out of memory until the ZIP comes to it. */
+const held = (fileName: string, content: Blob): Outgoing => ({ fileName, sizeBytes: content.size, content });
 
 interface Preparing {
   signal: AbortSignal;
@@ -48,7 +45,7 @@ export async function keepsakeOf(
     const copy = photos.has(item) && (await jpegCopyOf(item, signal));
     if (!copy) return item;
     const shownAs = `${COPIES}/${item.fileName}.jpg`;
-    copies.push(await held(shownAs, copy));
+    copies.push(held(shownAs, copy));
     return { ...item, shownAs };
   }
 
@@ -57,7 +54,7 @@ export async function keepsakeOf(
     items.map((item) => limit(keep, item).finally(() => onProgress(++done / items.length))),
   );
   const files = [
-    await held(PAGE_NAME, new Blob([keepsakePage(cover, kept)])),
+    held(PAGE_NAME, new Blob([keepsakePage(cover, kept)])),
     ...items.map((item) => ({ ...item, fileName: `${ORIGINALS}/${item.fileName}` })),
     ...copies,
   ];
