@@ -88,8 +88,12 @@ export async function startBrowser(engine: Engine, prefs: Record<string, unknown
     async press(name: string) {
       const named = `[@aria-label="${name}" or normalize-space()="${name}"]`;
       const control = await find(By.xpath(`//button${named} | //a${named}`));
-      await driver.executeScript('arguments[0].scrollIntoView({ block: "center" })', control);
-      await control.click();
+      // A click is refused while something covers the control, as the shield against double taps does for a moment.
+      await until(`${name} to take a click`, async () => {
+        await driver.executeScript('arguments[0].scrollIntoView({ block: "center" })', control);
+        await control.click();
+        return true;
+      });
     },
     text: () => driver.executeScript<string>('return document.body.textContent'),
     /** Waits for a download to be whole, and gives its bytes. */
