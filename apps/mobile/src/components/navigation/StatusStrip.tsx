@@ -115,14 +115,17 @@ export function StatusStrip({ withMailbox }: { withMailbox?: boolean }) {
 const styles = StyleSheet.create({
   strip: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.sm,
+    alignContent: 'center',
+    columnGap: space.sm,
     width: '100%',
     maxWidth: size.column,
     minHeight: size.target,
     alignSelf: 'center',
     paddingHorizontal: space.lg,
   },
-  text: { flex: 1, paddingVertical: space.xs },
-  action: { justifyContent: 'center', alignItems: 'flex-end' },
+  // In a zoomed browser the action takes a line of its own, or the text would be one word wide.
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 120, paddingVertical: space.xs },
+  action: { justifyContent: 'center', alignItems: 'flex-end', marginLeft: 'auto' },
 });
