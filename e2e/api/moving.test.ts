@@ -3,6 +3,8 @@ import { allOf, anyOf, manualCondition, nowCondition } from '@sealpost/condition
 import { routes } from '@sealpost/contract';
 import { joinPieces } from '@sealpost/sealing';
 import { randomBytes, randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import known from '../stored-vault/copies/1/known.json';
 import { expect, test } from '../support/api-test';
 import { admitDeputy, giveAddress } from '../support/deputies';
 import { admitConfirmer, confirmEventAs, leaveForEvent } from '../support/events';
@@ -409,4 +411,14 @@ test('every device knows when each copy was made and whether it is out of date, 
   await bringIn(moved, await copyOfVault(owner));
   await resumeSuggested(moved);
   expect(await standings(moved.vault)).toEqual(['missing', 'current']);
+});
+
+test('the frozen copy of version 1 still comes in, and gives the slips that were printed then', async ({
+  owner,
+}) => {
+  const zip = await readFile(new URL('../stored-vault/copies/1/vault.zip', import.meta.url));
+  await bringIn(owner, await opened(new Uint8Array(zip), { recoveryWords: known.recoveryWords.split(' ') }));
+  await resumeSuggested(owner);
+  const slips = owner.vault.copies.slipsFor(named(owner.vault.contents.people, 'Lily').id);
+  expect(Object.fromEntries(slips.map(({ label, qr }) => [label, qr]))).toEqual(known.slips);
 });

@@ -12,9 +12,8 @@ import { itemKeyOf, titleOf } from '../vault/contents';
 import type { VaultSession } from '../vault/session';
 import type { OldVault } from './old-vault';
 
-/** With the longest histories, this many stay under the server's limit on values in a body. */
-const DELIVERIES_AT_ONCE = 40;
-const ITEMS_AT_ONCE = 1000;
+/** A line is a send, an item, a delivery, a mailing or an event. This many stay under the limit on values in a body. */
+const LINES_AT_ONCE = 1000;
 
 const pastDelivery = ({ newId }: OldVault, delivery: Delivery): Past['deliveries'][number] => ({
   id: newId(delivery.id),
@@ -40,10 +39,10 @@ function pastItem(session: VaultSession, old: OldVault, { id, encTitle }: SentIt
 
 /** The newest of the history, up to what a server takes, in requests of one package each. */
 export async function bringHistory(session: VaultSession, old: OldVault, onEach: () => void): Promise<void> {
-  const waiting = new Map<string, Past & { itemCount: number }>();
+  const waiting = new Map<string, Past & { lines: number }>();
 
   function batchFor(packageId: string) {
-    const batch = waiting.get(packageId) ?? { sends: [], deliveries: [], itemCount: 0 };
+    const batch = waiting.get(packageId) ?? { sends: [], deliveries: [], lines: 0 };
     waiting.set(packageId, batch);
     return batch;
   }
@@ -58,17 +57,24 @@ export async function bringHistory(session: VaultSession, old: OldVault, onEach:
     onEach();
   }
 
+  async function withRoomFor(lines: number, packageId: string) {
+    const held = batchFor(packageId).lines;
+    if (held > 0 && held + lines > LINES_AT_ONCE) await send(packageId);
+    const batch = batchFor(packageId);
+    batch.lines += lines;
+    return batch;
+  }
+
   let itemsLeft = MAX_PAST_ITEMS;
   for (const { packageId, occurrence, items } of old.state.sends) {
     if ((itemsLeft -= items.length) < 0) break;
-    if (batchFor(packageId).itemCount + items.length >= ITEMS_AT_ONCE) await send(packageId);
-    const batch = batchFor(packageId);
+    const batch = await withRoomFor(1 + items.length, packageId);
     batch.sends.push({ occurrence, items: items.flatMap((item) => pastItem(session, old, item)) });
-    batch.itemCount += items.length || 1;
   }
   for (const delivery of old.state.deliveries.slice(0, MAX_PAST_DELIVERIES)) {
-    const count = batchFor(delivery.packageId).deliveries.push(pastDelivery(old, delivery));
-    if (count === DELIVERIES_AT_ONCE) await send(delivery.packageId);
+    const past = pastDelivery(old, delivery);
+    const lines = past.history.reduce((sum, { events }) => sum + 1 + events.length, 1);
+    (await withRoomFor(lines, delivery.packageId)).deliveries.push(past);
   }
   for (const packageId of [...waiting.keys()]) await send(packageId);
 }

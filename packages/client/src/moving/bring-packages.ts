@@ -34,11 +34,7 @@ function withNewPeople(node: ConditionNode, newId: OldVault['newId']): Condition
 }
 
 /** A report of death, a silence and an event that its owner could still stop all stay behind. */
-const pastProgressOf = (
-  old: OldVault,
-  planned: Package,
-  isHere: (itemId: string) => boolean,
-): PastProgress => ({
+const pastProgressOf = (old: OldVault, planned: Package): PastProgress => ({
   state: planned.state === 'active' ? 'paused' : planned.state,
   deleted: planned.deleted,
   createdAt: planned.createdAt,
@@ -50,7 +46,7 @@ const pastProgressOf = (
     isMet && holdEndsAt ? { ...event, isMet, holdEndsAt, confirmedBy: old.newId(confirmedBy) } : [],
   ),
   occurrence: planned.occurrence,
-  sentItemIds: planned.sentItemIds.map(old.newItemId).filter(isHere),
+  sentItemIds: planned.sentItemIds.map(old.newItemId),
 });
 
 /** With the deleted ones that Activity still names, oldest first. */
@@ -74,7 +70,7 @@ export async function bringPackage(session: VaultSession, old: OldVault, planned
   };
   const body = {
     fields: fieldsOf(session, id, draft, planned.originId ?? planned.id),
-    progress: pastProgressOf(old, planned, isHere),
+    progress: pastProgressOf(old, planned),
   };
   session.apply(withRows('packages', [await session.call(routes.bringPackage, { params: { id }, body })]));
 }

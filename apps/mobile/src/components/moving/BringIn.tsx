@@ -8,9 +8,8 @@ import { MoveDone } from './MoveDone';
 import { MoveReview } from './MoveReview';
 import { UnlockCopy } from './UnlockCopy';
 
-/** Choose a copy, open it, bring it in, then review and resume. The last two stages are the account's, so any device shows them. */
-export function BringIn() {
-  const stage = useContents(({ account }) => account.move?.stage);
+/** Holds the copy and its key, which both go with it. */
+function FromCopy({ wasBegun }: { wasBegun: boolean }) {
   const [chosen, setChosen] = useState<ChosenCopy>();
   const [incoming, setIncoming] = useState<IncomingVault>();
   useEffect(() => forgetPickedCopy, []);
@@ -21,9 +20,15 @@ export function BringIn() {
     forgetPickedCopy();
   }
 
-  if (stage === 'done') return <MoveDone />;
-  if (stage === 'review') return <MoveReview />;
   if (incoming) return <Arrival incoming={incoming} onBack={chooseAnother} />;
   if (chosen) return <UnlockCopy chosen={chosen} onOpened={setIncoming} onBack={chooseAnother} />;
-  return <ChooseCopy wasBegun={stage === 'arriving'} onChosen={setChosen} />;
+  return <ChooseCopy wasBegun={wasBegun} onChosen={setChosen} />;
+}
+
+/** The stage is the account's, so any device carries on where another left off. */
+export function BringIn() {
+  const stage = useContents(({ account }) => account.move?.stage);
+  if (stage === 'done') return <MoveDone />;
+  if (stage === 'review') return <MoveReview />;
+  return <FromCopy wasBegun={stage === 'arriving'} />;
 }

@@ -9,7 +9,7 @@ export function MoveDone() {
     <Screen
       back
       title="Bring a vault in"
-      footer={<Button label="See your packages" onPress={() => router.navigate('/packages')} />}
+      footer={<Button label="See your packages" onPress={() => router.dismissTo('/packages')} />}
     >
       <EmptyState
         icon="checkmark-circle-outline"
@@ -37,7 +37,7 @@ export function MoveDone() {
           icon="download-outline"
           title="Download a new copy"
           subtitle="It is under Settings."
-          onPress={() => router.navigate('/settings')}
+          onPress={() => router.dismissTo('/settings')}
         />
       </Card>
     </Screen>

@@ -45,9 +45,9 @@ test('a phone brings a vault in from a ZIP, resumes it, and prints its slips one
   await owner.vault.refresh();
   expect(owner.vault.contents.packages).toMatchObject([{ state: 'active', itemIds: { length: 4 } }]);
   expect(await owner.vault.items.readMessage(owner.vault.contents.items[0])).toBe('With all my love.');
-  // Android is given no copy to make, and iOS's own is gone with the screen.
+  // Android is given no copy to make, and iOS's own is gone once the vault has arrived.
   expect(pickers.bytesCopiedOnUiThread).toBe(0);
-  await waitFor(() => expect(filesOnDisk()).toEqual([]));
+  await waitFor(() => expect(filesOnDisk().map(({ uri }) => uri)).toEqual([]));
 
   await press('People', 'tab');
   await press(/^Lily/);
