@@ -2,7 +2,7 @@ const escapeRegExp = require('lodash/escapeRegExp');
 const { readdirSync, readFileSync } = require('node:fs');
 const path = require('node:path');
 
-const ES_MODULE_PACKAGES = '@noble|@scure|@panva|hpke|@formatjs|@gorhom|nanoid/index|qr/';
+const ES_MODULE_PACKAGES = '@noble|@scure|@panva|hpke|@formatjs|@gorhom|nanoid/|qr/';
 const PLAIN_LIBRARIES = [
   '@noble|@scure|@panva|hpke|qr|@gorhom|@expo/vector-icons|expo/virtual',
   'expo-router/build(?!/testing-library)|react-native/Libraries/Renderer/implementations',
