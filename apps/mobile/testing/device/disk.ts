@@ -20,11 +20,31 @@ class FileSystemFile extends memoryDisk.FileSystemFile {
   }
 }
 
-export const disk = { ...memoryDisk, ...folders, FileSystemFile };
+class FileSystemDirectory extends memoryDisk.FileSystemDirectory {
+  /** Both systems give back an address in which the name is escaped. */
+  createFile(name: string, mimeType: string | null) {
+    return super.createFile(encodeURIComponent(name), mimeType);
+  }
+}
+
+export const CHOSEN_FOLDER = 'file:///usb-stick/';
+
+/** What the person does with the folder picker. */
+export const folderPicker = { cancels: false };
+
+async function pickDirectoryAsync() {
+  const code = process.env.EXPO_OS === 'ios' ? 'ERR_FILE_PICKING_CANCELLED' : 'ERR_PICKER_CANCELLED';
+  if (folderPicker.cancels) throw Object.assign(new Error('The picker was cancelled'), { code });
+  return { uri: CHOSEN_FOLDER };
+}
+
+export const disk = { ...memoryDisk, ...folders, FileSystemFile, FileSystemDirectory, pickDirectoryAsync };
 
 export function resetDisk() {
   disk.__resetMockFileSystem();
-  for (const uri of Object.values(folders)) new disk.FileSystemDirectory(uri).create({ intermediates: true });
+  folderPicker.cancels = false;
+  for (const uri of [...Object.values(folders), CHOSEN_FOLDER])
+    new disk.FileSystemDirectory(uri).create({ intermediates: true });
 }
 
 export function writeFile(uri: string, bytes: Uint8Array | string) {

@@ -23,7 +23,7 @@ export function CopyPage() {
 
   if (reading.result) return <Gate copy={reading.result} onLeave={() => reading.stop()} />;
   return (
-    <Screen icon="letter" title="Open a sealed copy">
+    <Screen icon="letter" title="Open this copy">
       <p>
         This page came with letters and files that somebody wanted kept. Show it where they are: the ZIP file,
         or the folder that this page is in.

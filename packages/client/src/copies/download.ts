@@ -6,7 +6,9 @@ import { failureOf, Unreachable } from '../http/api';
 import { isBlob, type Part } from './zip/parts';
 
 const REQUESTS_AHEAD = 4;
-const RETRY_AFTER_MS = [200, 1000, 4000];
+/** An hour's download must outlast a change of network, so a request is tried for about three minutes. */
+const MOST_TRIES = 60;
+const LONGEST_PAUSE_MS = 3000;
 
 /** One request: several whole blobs, or a range of one. */
 export interface Batch {
@@ -56,16 +58,15 @@ function* batchesOf(parts: Part[]): Generator<Batch> {
 
 async function answerTo(batch: Batch, fetchBatch: FetchBatch, signal: AbortSignal): Promise<Bytes> {
   if (batch.versionIds.length === 0) return new Uint8Array(0);
-  for (let failures = 0; ; failures++) {
+  for (let tries = 1; ; tries++) {
     try {
       const answer = await fetchBatch(batch, signal);
       if (answer.length !== batch.range.end - batch.range.start) throw new Unreachable();
       return answer;
     } catch (error) {
-      if (signal.aborted || (isRefusal(error) && error.status < 500)) throw error;
-      const delay = RETRY_AFTER_MS[failures];
-      if (delay === undefined) throw isRefusal(error) ? error : new Unreachable(error);
-      await new Promise((resume) => setTimeout(resume, delay));
+      if (signal.aborted || (isRefusal(error) && (error.status < 500 || tries === MOST_TRIES))) throw error;
+      if (tries === MOST_TRIES) throw new Unreachable(error);
+      await new Promise((resume) => setTimeout(resume, Math.min(200 * tries, LONGEST_PAUSE_MS)));
     }
   }
 }

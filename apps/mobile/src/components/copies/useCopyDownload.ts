@@ -23,6 +23,8 @@ export function useCopyDownload<Copy extends PreparedCopy>(
 
   useEffect(() => {
     let isWanted = true;
+    // The vault may have changed since an earlier copy was saved.
+    if (useCopyDownloads.getState()[subject]?.is === 'saved') forgetCopyDownload(subject);
     latestPrepare().then(
       (copy) => isWanted && setPrepared({ copy }),
       (failure: unknown) => isWanted && setPrepared({ failure }),

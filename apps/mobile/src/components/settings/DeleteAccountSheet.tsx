@@ -1,6 +1,7 @@
 import { namesOf, peopleWith, type Person } from '@sealpost/client';
 import { isLive } from '@sealpost/contract';
 import { useEffect, useState } from 'react';
+import { DownloadRow } from '@/components/copies/DownloadRow';
 import {
   Button,
   Card,
@@ -15,6 +16,7 @@ import {
 import { useContents } from '@/hooks/useContents';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useVault } from '@/hooks/useVault';
+import { useCopyDownloads } from '@/store/copyDownloads';
 import { signOut } from '@/store/session';
 import {
   blameCurrentPassphrase,
@@ -54,6 +56,7 @@ function Losses({ linkHolders }: { linkHolders: Person[] }) {
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
   const vault = useVault();
+  const isDownloading = useCopyDownloads((all) => Object.values(all).some((one) => one?.is === 'running'));
   const [attempt, setAttempt] = useState(0);
   const [found, setFound] = useState<Person[] | string>();
   useEffect(() => {
@@ -68,6 +71,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
     currentPassphraseSchema,
     { current: '' },
     async ({ current }) => {
+      if (isDownloading) throw new Error('A copy is still downloading. Let it finish, or stop it, first.');
       await vault.account.checkPassphrase(current);
       await vault.account.remove();
       await signOut('deleted');
@@ -90,6 +94,9 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
       }
     >
       <Text>Every item, person and package will be erased from the server. This cannot be undone.</Text>
+      <Card rows>
+        <DownloadRow title="Download everything first" />
+      </Card>
       {found === undefined ? (
         <Loading label="Checking what would be lost" />
       ) : typeof found === 'string' ? (

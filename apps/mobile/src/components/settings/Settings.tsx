@@ -16,6 +16,7 @@ import {
   useAction,
 } from '@/components/kit';
 import { BringInRow } from '@/components/moving/BringInRow';
+import { DownloadRow } from '@/components/copies/DownloadRow';
 import { UsageBars } from '@/components/plans/UsageBars';
 import { useContents } from '@/hooks/useContents';
 import { useVault } from '@/hooks/useVault';
@@ -160,6 +161,7 @@ export function Settings() {
 
       <SectionHeading small title="Account" />
       <Card rows>
+        <DownloadRow />
         <Row
           icon="download-outline"
           tone="neutral"

@@ -8,6 +8,7 @@ import {
   type Bytes,
   type Key,
 } from '@sealpost/sealing';
+import { freeBehind } from '@sealpost/sealing/buffers';
 import { distinctNames, savedNameOf } from '../../items/file-names';
 import { openItemMeta, openItemTitle, type ItemMeta } from '../../items/records';
 import { CopyError, type CopyFault } from '../errors';
@@ -32,6 +33,17 @@ export interface OpenedItem {
   thumbnail(): Promise<Bytes | undefined>;
 }
 
+/** Far more than the cipher holds of its input. */
+const SPENT_AFTER_BYTES = 4 * 1024 * 1024;
+
+async function* freeing(pieces: AsyncIterable<Bytes>) {
+  const spent = freeBehind(SPENT_AFTER_BYTES);
+  for await (const piece of pieces) {
+    yield piece;
+    spent(piece);
+  }
+}
+
 function detailsOf(item: CopiedItem, keyOf: () => Key): ItemMeta & { title: string; itemKey?: Key } {
   try {
     const itemKey = keyOf();
@@ -43,7 +55,7 @@ function detailsOf(item: CopiedItem, keyOf: () => Key): ItemMeta & { title: stri
   }
 }
 
-/** Gives a function that opens the items of a copy, one call for each. */
+/** Gives a function that opens the items of a copy, one call for each. Not for the phone, which cannot free buffers. */
 export function itemOpener(aes: Aes, copy: Copy) {
   const distinct = distinctNames();
 
@@ -56,7 +68,11 @@ export function itemOpener(aes: Aes, copy: Copy) {
     async function* read() {
       try {
         if (!itemKey) throw new CopyError('item-damaged');
-        yield* openFile(aes, { itemKey, itemId: id, versionId }, copy.fileOf(item).read(0, sizeBytes));
+        yield* openFile(
+          aes,
+          { itemKey, itemId: id, versionId },
+          freeing(copy.fileOf(item).read(0, sizeBytes)),
+        );
       } catch (error) {
         throw new CopyError(error instanceof CopyError ? error.fault : 'item-damaged', error, fileName);
       }
