@@ -13,8 +13,8 @@ declare const self: ServiceWorkerGlobalScope;
 
 const PAGE_REPLY_MS = 5000;
 const REPORT_EVERY_MS = 200;
-/** Enough that the browser never waits for the cipher, and few enough that memory stays flat. */
-const PIECES_AHEAD = 8;
+/** Enough that the browser never waits for the cipher, and little enough that memory stays flat. */
+const BYTES_AHEAD = 8 * CHUNK_BYTES;
 
 function bodyOf({ body }: Order, port: MessagePort) {
   const over = new AbortController();
@@ -23,8 +23,9 @@ function bodyOf({ body }: Order, port: MessagePort) {
     'file' in body
       ? openRemoteFile(body.file, { signal, range: body.range })
       : readContent(body.content, signal);
-  // The stream holds at most PIECES_AHEAD, so the browser has long since read any this far back.
-  const spent = freeBehind(4 * PIECES_AHEAD * CHUNK_BYTES);
+  // The stream holds BYTES_AHEAD and one piece more, of any size, so the browser has read any this far behind that one.
+  const spent = freeBehind(4 * BYTES_AHEAD);
+  let newest: Bytes | undefined;
   const tell = (report: Report) => port.postMessage(report);
   let doneBytes = 0;
   const reporting = setInterval(() => tell(doneBytes), REPORT_EVERY_MS);
@@ -54,7 +55,8 @@ function bodyOf({ body }: Order, port: MessagePort) {
           }
           doneBytes += value.length;
           controller.enqueue(value);
-          spent(value);
+          if (newest) spent(newest);
+          newest = value;
         } catch (error) {
           end({ failure: packFailure(error) });
           throw error;
@@ -62,7 +64,7 @@ function bodyOf({ body }: Order, port: MessagePort) {
       },
       cancel: () => end('unwanted'),
     },
-    { highWaterMark: PIECES_AHEAD },
+    new ByteLengthQueuingStrategy({ highWaterMark: BYTES_AHEAD }),
   );
 }
 
