@@ -1,3 +1,5 @@
+import { printedPage } from './printedPage';
+
 const STYLE = `
   @page { margin: 18mm; }
   body { margin: 0; color: #000; background: #fff; font: 11pt/1.45 -apple-system, Roboto, Helvetica, Arial, sans-serif; }
@@ -17,6 +19,4 @@ const STYLE = `
   .aside { color: #444; font-size: 10pt; }`;
 
 /** A document of cards to cut out. `cards` is HTML. */
-export const cardsPage = (title: string, cards: string): string =>
-  `<!doctype html><html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width">` +
-  `<title>${title}</title><style>${STYLE}</style></head><body>${cards}</body></html>`;
+export const cardsPage = (title: string, cards: string): string => printedPage(title, STYLE, cards);
