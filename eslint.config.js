@@ -49,6 +49,7 @@ const SERVER = 'apps/server/src';
 const serverOrder = {
   platform: [
     ...['time.ts', 'tokens.ts', 'log.ts', 'disk.ts', 'operator-error.ts', 'folder-lock.ts'],
+    ...['rest.ts', 'thread-limits.ts'],
     ...['setting-kinds.ts', 'settings.ts'],
     ...['database', 'clock', 'blobs', 'off-site', 'mail', 'mailbox', 'context.ts', 'feature.ts'],
     ...['operations', 'jobs', 'outbox', 'journal', 'http'],
