@@ -11,7 +11,7 @@ async function startMessage(page: Page) {
   await button(page, /^Write a message/).click();
 }
 
-/** Playwright's `fill` enters one line at a time, and the browser lays all of the text out after each. */
+/** With a text this long, Playwright's `fill` costs the browser seconds of layout. */
 const paste = (page: Page, text: string) =>
   field(page, 'Message').evaluate((area, pasted) => {
     Reflect.set(HTMLTextAreaElement.prototype, 'value', pasted, area);
@@ -27,7 +27,7 @@ for (const [language, sentence, direction] of [
     owner,
   }) => {
     const title = '👨‍👩‍👧'.repeat(120);
-    // In paragraphs, since a browser's time to lay one out grows with the square of its length.
+    // In paragraphs, since a browser shapes all of the current one again at each key.
     const paragraph = sentence.repeat(50).replace(/ $/, '\n');
     const text = paragraph.repeat(50_000 / [...new Intl.Segmenter().segment(paragraph)].length);
     await signIn(page, owner);
