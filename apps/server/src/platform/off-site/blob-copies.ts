@@ -1,6 +1,6 @@
-import { buffer } from 'node:stream/consumers';
 import { crc32 } from 'node:zlib';
 import type { BlobStore } from '../blobs/blob-store';
+import { bytesOf } from './place';
 import { blobPrefix, piecesOf, type SealedPlace, unlessBad } from './sealed-place';
 
 export interface SizedBlob {
@@ -18,7 +18,7 @@ export async function copyOut(from: BlobStore, to: SealedPlace, blob: CheckedBlo
   let checksum = 0;
   for (const { name, start, end } of piecesOf(blobPrefix(blob), blob.size)) {
     stopping?.throwIfAborted();
-    const bytes = await from.read(blob.key, start, end).then(buffer, async (error) => {
+    const bytes = await from.read(blob.key, start, end).then(bytesOf, async (error) => {
       if ((await from.size(blob.key)) >= blob.size) throw error;
     });
     if (!bytes) return false;

@@ -1,5 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { buffer } from 'node:stream/consumers';
+import type { Readable } from 'node:stream';
 import type { ObjectStore } from '../blobs/bucket';
 import { OperatorError } from '../operator-error';
 import type { Settings } from '../settings';
@@ -14,6 +14,9 @@ export const placeName = ({ backupDir, backupS3 }: Settings) =>
 
 /** A failure of the place itself, which says nothing about any object in it. */
 export class PlaceUnusable extends OperatorError {}
+
+/** Node's own `buffer` goes through a Blob, which copies each piece twice more. */
+export const bytesOf = async (stream: Readable) => Buffer.concat(await stream.toArray());
 
 export interface Place extends Omit<ObjectStore, 'get'> {
   name: string;
@@ -42,7 +45,7 @@ export async function openPlace(settings: Settings): Promise<Place> {
     get: (object) =>
       store
         .get(root + object)
-        .then(buffer)
+        .then(bytesOf)
         .catch(explain),
     list: async (prefix) =>
       (await store.list(root + prefix).catch(explain)).map((one) => ({

@@ -12,7 +12,7 @@ import { DAYS_KEPT } from './prune';
 import type { Snapshot } from './snapshots';
 
 /** Few, since each holds pieces in memory on a machine that has little. */
-const AT_ONCE = 3;
+const AT_ONCE = 2;
 
 /**
  * Gives a function that sees to it that the place has a sound copy of each of some blobs. A copy is read back when it is
