@@ -1,5 +1,5 @@
 // Playwright drives only its own builds of Firefox and WebKit. These are the ones that people install, over WebDriver.
-import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { Builder, By, type WebDriver } from 'selenium-webdriver';
 import { freePort } from '../support/free-port';
@@ -37,7 +37,14 @@ export async function startBrowser(engine: Engine, prefs: Record<string, unknown
   mkdirSync(downloads);
   mkdirSync(join(home.path, '.config'));
   writeFileSync(join(home.path, '.config/user-dirs.dirs'), `XDG_DOWNLOAD_DIR="${downloads}"\n`);
-  const env = { PATH: process.env.PATH, HOME: home.path, TMPDIR: home.path, LANG: 'C.UTF-8' };
+  const speaker = join(home.path, 'speaker');
+  const env = {
+    PULSE_SERVER: `unix:${speaker}`,
+    PATH: process.env.PATH,
+    HOME: home.path,
+    TMPDIR: home.path,
+    LANG: 'C.UTF-8',
+  };
   const port = await freePort();
   const started: Program[] = [];
   function start(...program: Parameters<typeof startProgram>) {
@@ -68,6 +75,14 @@ export async function startBrowser(engine: Engine, prefs: Record<string, unknown
     });
     return { server, capabilities: { browserName: 'MiniBrowser' } };
   }
+
+  // With no sound device, a browser refuses to play a voice. This one plays into nothing.
+  const modules = ['module-null-sink', `module-native-protocol-unix auth-anonymous=1 socket=${speaker}`];
+  const soundArgs = '-n --daemonize=no --exit-idle-time=-1 --use-pid-file=no --disable-shm'.split(' ');
+  const sound = start(programs.pulseaudio, [...soundArgs, ...modules.map((name) => `--load=${name}`)], {
+    env,
+  });
+  await sound.ready(() => existsSync(speaker));
 
   const { server, capabilities } = await { firefox, webkit }[engine]();
   const url = `http://127.0.0.1:${port}`;

@@ -6,6 +6,7 @@ const DEBIAN = {
   'firefox-esr': '/usr/bin/firefox-esr',
   'webkit2gtk-driver': '/usr/bin/WebKitWebDriver',
   xvfb: '/usr/bin/Xvfb',
+  pulseaudio: '/usr/bin/pulseaudio',
   'gstreamer1.0-plugins-good': '/usr/share/doc/gstreamer1.0-plugins-good',
   'gstreamer1.0-libav': '/usr/share/doc/gstreamer1.0-libav',
 };
@@ -23,6 +24,7 @@ export async function enginePrograms() {
     firefox: find('firefox-esr') ?? (await programPath('firefox', 'firefox')),
     geckodriver: await programPath('geckodriver', 'geckodriver'),
     webkitDriver: required('WebKitWebDriver', 'webkit2gtk-driver'),
+    pulseaudio: required('pulseaudio', 'pulseaudio'),
     xvfb: required('Xvfb', 'xvfb'),
   };
 }

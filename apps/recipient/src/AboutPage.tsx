@@ -39,8 +39,8 @@ export const AboutPage = () => (
     <ul class="points">
       <li>It names someone you know, and often begins with a line in their own words.</li>
       <li>
-        Its link leads to <strong>{location.host}</strong>. If they gave you or your family a Sealpost card,
-        the same address is printed on it.
+        Its link leads to <strong>{location.host}</strong>. If they gave you or your family an “expect this”
+        card, the same address is printed on it.
       </li>
       <li>
         It never asks for money, a password or a download. If one does, it is not from Sealpost, whatever name

@@ -1,9 +1,6 @@
-import { useState } from 'preact/hooks';
+import { useLayoutEffect, useRef, useState } from 'preact/hooks';
 import { Notice } from '../parts/layout';
 import type { View } from './viewing';
-
-/** It takes the focus from the Play button, whose place it has taken. */
-const focus = (player: HTMLElement | null) => player?.focus({ preventScroll: true });
 
 function pauseOthers({ currentTarget }: Event) {
   for (const player of document.querySelectorAll<HTMLMediaElement>('audio, video')) {
@@ -13,12 +10,23 @@ function pauseOthers({ currentTarget }: Event) {
 
 interface ViewerProps {
   kind: Exclude<View['kind'], 'photo'>;
-  src: string;
+  /** Undefined while a recording is being decrypted. */
+  src: string | undefined;
   title: string;
 }
 
 export function Viewer({ kind, src, title }: ViewerProps) {
   const [unsupported, setUnsupported] = useState(false);
+  const media = useRef<HTMLVideoElement>(null);
+  // Safari lets a player start by itself only if it was loaded during a tap, and decrypting outlasts the tap.
+  useLayoutEffect(() => media.current?.load(), []);
+  useLayoutEffect(() => {
+    if (!src) return;
+    // It takes the focus from the Play button, whose place it has taken.
+    media.current?.focus({ preventScroll: true });
+    // Not `autoplay`, which waits for a `canplaythrough` that WebKit may never send. After a refusal the controls still work.
+    media.current?.play().catch(() => undefined);
+  }, [src]);
   const onError = () => setUnsupported(true);
   if (unsupported) {
     return (
@@ -31,9 +39,10 @@ export function Viewer({ kind, src, title }: ViewerProps) {
   const player = {
     src,
     controls: true,
-    autoplay: true,
+
     'aria-label': title,
-    ref: focus,
+    ref: media,
+    hidden: !src,
     onError,
     onPlay: pauseOthers,
   };

@@ -8,7 +8,13 @@ export function useViewing(item: ShownItem) {
   const view = viewOf(item);
   const { result, busy, status, run, stop } = useTransfer<string>(item, 'This could not be opened.');
   if (!view || view.kind === 'photo') return {};
-  if (result) return { viewer: <Viewer kind={view.kind} src={result} title={item.title} /> };
   const show = () => run((transfer) => addressOf(item, view, transfer, stop));
-  return { viewer: status, show: busy ? undefined : show };
+  const isShown = result !== undefined || (busy && view.kind !== 'pdf');
+  const viewer = (
+    <>
+      {status}
+      {isShown && <Viewer kind={view.kind} src={result} title={item.title} />}
+    </>
+  );
+  return { viewer, show: busy || result ? undefined : show };
 }

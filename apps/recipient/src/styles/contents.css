@@ -264,6 +264,10 @@ figcaption {
   border-radius: 8px;
 }
 
+.reading :is(video, audio)[hidden] {
+  display: none;
+}
+
 .reading iframe {
   height: 70vh;
 }
