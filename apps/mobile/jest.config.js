@@ -44,8 +44,12 @@ function project(platform) {
       ],
     },
     transformIgnorePatterns: [untransformed.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`), ...plugins],
-    // There is no native networking here, so requests go through Node's.
-    moduleNameMapper: { '^axios$': require.resolve('axios') },
+    moduleNameMapper: {
+      // There is no native networking here, so requests go through Node's.
+      '^axios$': require.resolve('axios'),
+      // Metro takes the source, whose types describe the native view. Jest would take the build, which has none.
+      '^react-native-pdf-renderer$': require.resolve('react-native-pdf-renderer/src/index.ts'),
+    },
   };
 }
 

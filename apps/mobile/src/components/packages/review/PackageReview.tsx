@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ConditionSummary } from '@/components/conditions';
 import { ItemTile } from '@/components/items';
-import { Avatar, Button, Card, Icon, space, Text } from '@/components/kit';
+import { Avatar, Button, Card, space, Text } from '@/components/kit';
 import { useConditionContext } from '@/hooks/useConditionContext';
 import { useContents } from '@/hooks/useContents';
 import { useItems } from '@/hooks/useItems';
