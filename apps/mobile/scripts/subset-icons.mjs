@@ -13,7 +13,9 @@ const source = readdirSync('src', { recursive: true })
   .map((name) => readFileSync(join('src', name), 'utf8'));
 const words = new Set(source.join().match(/(?<=['"`])[a-z-]+(?=['"`])/g));
 // A name may have "-outline" added as the app runs.
-const used = Object.keys(glyphs).filter((name) => words.has(name) || words.has(name.replace(/-outline$/, '')));
+const used = Object.keys(glyphs).filter(
+  (name) => words.has(name) || words.has(name.replace(/-outline$/, '')),
+);
 
 const font = readFileSync(require.resolve(`${library}/Fonts/Ionicons.ttf`));
 const text = String.fromCodePoint(...used.map((name) => glyphs[name]));

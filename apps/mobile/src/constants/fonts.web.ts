@@ -9,6 +9,8 @@ const files = require.context(
   false,
   /-[468]00-normal\.woff2$/,
 );
+// scripts/subset-icons.mjs writes the icons there, as part of the build.
+const built = require.context('../../assets/dist');
 const weights = Object.entries({ [font.regular]: 400, [font.semibold]: 600, [font.heavy]: 800 });
 const fileOf = (script: string, weight: number) => files<string>(`./inter-${script}-${weight}-normal.woff2`);
 
@@ -22,6 +24,5 @@ for (const [family, weight] of weights) {
 
 export const fontAssets = {
   ...Object.fromEntries(weights.map(([family, weight]) => [family, fileOf('latin', weight)])),
-  // Written by scripts/subset-icons.mjs, as part of the build.
-  [Ionicons.getFontFamily()]: require('../../assets/dist/icons.woff2'),
+  [Ionicons.getFontFamily()]: built<string>('./icons.woff2'),
 };

@@ -42,6 +42,13 @@ export function stageOf({ account, vault }: SessionState) {
 const lockListeners = new Set<() => unknown>();
 const forgetListeners = new Set<(accountId: string) => unknown>();
 
+const preparations: (() => Promise<void>)[] = [];
+
+/** Must succeed before a vault is entered. It is first tried when the app is shown, so it may run again. */
+export const beforeEntering = (prepare: () => Promise<void>) => void preparations.push(prepare);
+
+export const prepareToEnter = () => Promise.all(preparations.map((prepare) => prepare()));
+
 /** Runs at every lock and sign-out, to wipe whatever was decrypted. */
 export function onLock(listener: () => unknown) {
   lockListeners.add(listener);

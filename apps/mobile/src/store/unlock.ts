@@ -4,10 +4,17 @@ import { SealingError, type Platform } from '@sealpost/sealing';
 import { biometrics } from '@/security/biometrics';
 import { interruptedSetUp } from '@/services/interruptedSetUp';
 import { storedAccount, type Account } from '@/services/storedAccount';
-import { fetchUnlockedCode } from '@/services/unlockedCode';
 import { vaultCache, vaultMemory } from '@/services/vaultCache';
 import { keepDeviceCopy, openDrafts } from './deviceCopy';
-import { apiOf, currentAccount, onForget, signOut, updateAccount, useSession } from './session';
+import {
+  apiOf,
+  currentAccount,
+  onForget,
+  prepareToEnter,
+  signOut,
+  updateAccount,
+  useSession,
+} from './session';
 
 export const UNLOCK_TRIES = 5;
 
@@ -39,7 +46,7 @@ export async function checkSession() {
 }
 
 export async function enterVault(vault: OpenVault, account: Account) {
-  await fetchUnlockedCode();
+  await prepareToEnter();
   const drafts = await openDrafts(vault);
   await storedAccount.setFailedUnlocks(0);
   // The session may have ended, or biometrics may have won, while the key was being worked out.

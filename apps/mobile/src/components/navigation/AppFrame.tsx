@@ -9,8 +9,8 @@ import { Prompts } from '@/components/kit/Prompts';
 import { fontAssets } from '@/constants/fonts';
 import { useTheme } from '@/contexts/theme';
 import { applySystemTheme } from '@/services/systemTheme';
-import { fetchUnlockedCode } from '@/services/unlockedCode';
 import { useAppearance } from '@/store/appearance';
+import { prepareToEnter } from '@/store/session';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -27,7 +27,7 @@ export function AppFrame({ ready, children }: { ready: boolean; children: ReactN
     if (!shown) return;
     SplashScreen.hide();
     // While the owner types. Unlocking asks again, and reports a failure.
-    fetchUnlockedCode().catch(() => undefined);
+    prepareToEnter().catch(() => undefined);
   }, [shown]);
 
   return (

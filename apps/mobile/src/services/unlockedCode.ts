@@ -1,2 +1,0 @@
-/** A phone has every screen installed. */
-export const fetchUnlockedCode = async (): Promise<void> => undefined;
