@@ -13,7 +13,7 @@ const test = base.extend({
   owner: async ({ world }, provide) => provide(await addSampleFamily(world)),
 });
 
-test('one jump in the demo’s mailbox brings Maya her letter at 18', async ({ page, world, owner }) => {
+test('one jump in the demo’s mailbox brings Maya her letter at 18', async ({ page, world, owner: _ }) => {
   await page.goto(world.context.settings.mailboxUrl);
   await button(page, 'Jump to the next delivery').click();
   const newest = page.getByRole('article').first();

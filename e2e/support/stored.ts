@@ -11,9 +11,9 @@ export async function databaseDump({ context: { db } }: World): Promise<Record<s
     .where(sql`schemaname not in ('pg_catalog', 'information_schema')`);
   const dump: Record<string, string> = {};
   for (const { name } of tables) {
-    const rows = await db.select({ json: sql<string>`row_to_json(t)::text` }).from(sql.raw(`${name} t`));
+    const rows = await db.select({ json: sql<string>`to_jsonb(t)::text` }).from(sql.raw(`${name} t`));
     dump[name] = rows
-      .map(({ json }) => json)
+      .map(({ json }) => JSON.stringify(JSON.parse(json)))
       .sort()
       .join('\n');
   }
