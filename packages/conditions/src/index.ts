@@ -9,7 +9,7 @@ export {
   type ProblemCode,
   type ProblemContext,
 } from './problems/problem';
-export type { Facts } from './schedule/facts';
+export { type Facts, trueFrom, withAllGranted } from './schedule/facts';
 export { nextBirthdayYear, type Occasion, occasionsOf, occasionWithKey } from './schedule/repeats';
 export { dayOfSend, intendedDay, type SendDay, specialCondition } from './schedule/send-day';
 export { canSendAgain, dueSend, repeatOpensAt, sendsAtOnce, upcomingDeliveries } from './schedule/sends';
@@ -99,6 +99,7 @@ export {
   needs,
   peopleIn,
   repeatsIn,
+  requiredWith,
   sameConditions,
 } from './tree/walk';
 export {

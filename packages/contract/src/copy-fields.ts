@@ -4,8 +4,11 @@ import { idSchema, instantSchema, sealedSchema } from './fields';
 
 export const madeCopySchema = z.object({
   madeAt: instantSchema,
-  /** A digest of the rows that it was made from. If they give another now, the copy is out of date. */
-  mark: sealedSchema(64),
+  /** Digests of the rows that it was made from, joined by dots. The app tells from them whether the copy is out of date. */
+  mark: z
+    .string()
+    .max(16_384)
+    .regex(/^[\w.-]+$/),
 });
 
 /** `review`: all has arrived, and waits for the owner to resume it. */

@@ -56,7 +56,7 @@ const linkContentsSchema = z.object({
       sizeBytes: z.number(),
       encTitle: z.string(),
       encMeta: z.string(),
-      /** When this version was stored, which dates a letter that does not carry its day. Absent in a vault that has moved. */
+      /** When this version was stored, which dates a letter that does not carry its day. */
       storedAt: instantSchema.optional(),
       hasThumbnail: z.boolean().optional(),
       /** Under the package key. */

@@ -3,22 +3,24 @@ import {
   clockOf,
   describeNode,
   formatDay,
+  repeatOpensAt,
   repeatsIn,
-  whatIfQuestions,
-  type Facts,
+  upcomingDeliveries,
+  type Repeat,
 } from '@sealpost/conditions';
 import {
   canRunOut,
-  factsAt,
   filledOccasions,
   isPlanner,
   needsTap,
+  plannedRepeat,
   unsentItems,
   waitingOccasions,
 } from '@sealpost/contract';
-import { birthDatesOf, conditionContext, nextSends, progressOf } from '../packages/outlook';
+import { birthDatesOf, conditionContext, progressOf } from '../packages/outlook';
 import type { Contents, Package, Person } from '../vault/contents';
-import { awaitedWords, zoneAt, type Holding } from './when';
+import { prospectsOf, turnDates } from './prospects';
+import { gateOf, stillAwaited, zoneAt, type Holding } from './when';
 
 export interface PlannedSend {
   /** Tells it from the person's other sends. */
@@ -27,10 +29,12 @@ export interface PlannedSend {
   /** Names the send within its package. A slip is derived from it, so these names are part of the stored format. */
   occasion: string;
   itemIds: string[];
-  /** Null if no date is known. It may have to wait beyond this for something else, which `when` then says. */
+  /** The day on which it is due, if it has not gone before. Null if no date is known. */
   at: Date | null;
+  /** What must have happened by then for it to go at all: "after Ann’s death". */
+  proviso?: string;
   timeZone: string;
-  /** "on 6 September 2040", "after Ann’s death". Empty for a send that has gone. */
+  /** "on 6 September 2040", "after Ann’s death". Empty for a send that has gone, or has missed its day. */
   when: string;
   /** It needs no new slip, but stays in the copy for the one that was printed. */
   hasGone: boolean;
@@ -39,14 +43,49 @@ export interface PlannedSend {
 /** A package that would not go by itself gets no slip either. */
 export type HeldBack = 'draft' | 'paused' | 'needs-tap';
 
-type Send = Pick<PlannedSend, 'occasion' | 'itemIds'> & Partial<Pick<PlannedSend, 'at' | 'when'>>;
+type Send = Pick<PlannedSend, 'occasion' | 'itemIds'> & Partial<Pick<PlannedSend, 'at' | 'when' | 'proviso'>>;
 
 interface Setting extends Holding {
   people: Contents['peopleById'];
   now: Date;
-  facts: Facts;
-  /** "on 6 September 2040". */
-  on(at: Date): string;
+  /** "6 September 2040". */
+  dayOf(at: Date): string;
+}
+
+const ORDINAL_ENDINGS = ['th', 'st', 'nd', 'rd'];
+const ordinal = (count: number) =>
+  count + ((Math.floor(count / 10) % 10 !== 1 && ORDINAL_ENDINGS[count % 10]) || 'th');
+
+const butOnly = (days: string, proviso?: string) => (proviso ? `${days}, but only ${proviso}` : days);
+
+function daysOf(repeat: Repeat, { people, now }: Setting): string {
+  const reader = { timeZone: clockOf(repeat).timeZone, hour12: false };
+  return describeNode(repeat, { ...conditionContext(people, [], now), reader });
+}
+
+/** How the holder can count to a send whose day depends on what happens. */
+function undatedWords({ conditionTree: tree, onceSent }: Package, setting: Setting, turn: number): string {
+  const once = onceSent ? undefined : stillAwaited(tree, setting, setting.now);
+  const repeats = repeatsIn(tree).map((repeat) => ({
+    days: daysOf(repeat, setting),
+    awaited: stillAwaited(gateOf(tree, repeat), setting, setting.now),
+  }));
+  const [repeat, another] = repeats;
+  if (!repeat) return once ?? 'from now';
+  const nth = `on the ${ordinal(turn + 1)} of these days`;
+  if (repeat.awaited && !another && !once) return `${repeat.awaited}, ${nth} to follow: ${repeat.days}`;
+  const ways = repeats.map(({ days, awaited }) => butOnly(days, awaited));
+  if (once) ways.push(`once ${once}`);
+  return `${nth}, counting from ${setting.dayOf(setting.now)}: ${ways.join('; ')}`;
+}
+
+/** A bare date only for a send that nothing can bring forward. */
+function timingOf(planned: Package, setting: Setting, turn: number, soonest?: Date, latest?: Date) {
+  const isCertain = latest && latest.getTime() === soonest?.getTime();
+  return {
+    at: latest,
+    when: isCertain ? `on ${setting.dayOf(latest)}` : undatedWords(planned, setting, turn),
+  };
 }
 
 /** Every send of such a package holds the same, so one slip serves them all. */
@@ -54,60 +93,53 @@ function wholeSend(planned: Package, setting: Setting): Send {
   const { conditionTree, itemIds } = planned;
   const send = { occasion: 'all', itemIds };
   if (planned.state === 'delivered') return send;
-  const [at = null] = nextSends(planned, setting.people, setting.now, 1);
-  const hasRepeat = repeatsIn(conditionTree).length > 0;
-  const isCertain = hasRepeat || whatIfQuestions(conditionTree, setting.facts).length === 0;
-  if (at && isCertain) return { ...send, at, when: setting.on(at) };
-  return { ...send, at, when: undatedWords(planned, setting, 0) };
+  const [soonest] = upcomingDeliveries(conditionTree, setting.soonest, 1);
+  const [latest] = upcomingDeliveries(conditionTree, setting.latest, 1);
+  return { ...send, ...timingOf(planned, setting, 0, soonest, latest) };
 }
 
-const ORDINAL_ENDINGS = ['th', 'st', 'nd', 'rd'];
-const ordinal = (count: number) =>
-  count + ((Math.floor(count / 10) % 10 !== 1 && ORDINAL_ENDINGS[count % 10]) || 'th');
-
-function undatedWords({ conditionTree }: Package, setting: Setting, turn: number): string {
-  const awaited = awaitedWords(conditionTree, setting) ?? 'from now';
-  const [repeat] = repeatsIn(conditionTree);
-  if (!repeat) return awaited;
-  const reader = { timeZone: clockOf(repeat).timeZone, hour12: false };
-  const days = describeNode(repeat, { ...conditionContext(setting.people, [], setting.now), reader });
-  return `${awaited}, on the ${ordinal(turn + 1)} of these days to follow: ${days}`;
-}
-
+/** A day that has passed stays, sent or not, since its slip may have been printed. */
 function occasionSends(planned: Package, setting: Setting): Send[] {
-  const { birthDates, people, now } = setting;
-  const [next] = nextSends(planned, people, now, 1);
-  const proviso = next ? undefined : awaitedWords(planned.conditionTree, setting);
+  const { conditionTree } = planned;
+  const { birthDates, now } = setting;
+  const repeat = plannedRepeat(conditionTree);
+  if (!repeat) return [];
+  const gate = gateOf(conditionTree, repeat);
+  const opensAt = repeatOpensAt(conditionTree, repeat.id, setting.soonest);
   const waiting = waitingOccasions(progressOf(planned), birthDates, now)
-    .filter(({ at }) => !next || at >= next)
+    .filter(({ at }) => at.getTime() >= opensAt)
     .map(({ key, at, itemIds }) => {
-      const when = proviso ? `${setting.on(at)}, but only ${proviso}` : setting.on(at);
-      return { occasion: key, itemIds, at, when };
+      const proviso = stillAwaited(gate, setting, at, at);
+      return { occasion: key, itemIds, at, proviso, when: butOnly(`on ${setting.dayOf(at)}`, proviso) };
     });
-  const sentItemIds = planned.itemIds.filter((id) => planned.sentItemIds.includes(id));
-  const gone = filledOccasions({ ...planned, itemIds: sentItemIds }, birthDates)
+  const gone = filledOccasions(planned, birthDates)
     .filter(({ key }) => !waiting.some(({ occasion }) => occasion === key))
     .map(({ key, itemIds }) => ({ occasion: key, itemIds }));
   return [...gone, ...waiting];
 }
 
+/** What each past turn held. That is known only if there has been one, or each accounts for one item. */
+function pastTurns({ sentItemIds, occurrence }: Package): string[][] {
+  if (occurrence === 1) return [sentItemIds];
+  return sentItemIds.length === occurrence ? sentItemIds.map((id) => [id]) : [];
+}
+
 /** A slip belongs to a turn and not to an item, so putting the queue in another order opens nothing early. */
 function turnSends(planned: Package, setting: Setting): Send[] {
-  const { sentItemIds, occurrence, repeatContents, state } = planned;
+  const { occurrence, repeatContents, state } = planned;
   const turn = (index: number) => `turn-${index + 1}`;
-  // Which turn an item went on is known only while each turn accounts for one.
-  const gone = (sentItemIds.length === occurrence ? sentItemIds : []).flatMap((id, index) =>
-    planned.itemIds.includes(id) ? { occasion: turn(index), itemIds: [id] } : [],
-  );
+  const gone = pastTurns(planned).map((sent, index) => ({
+    occasion: turn(index),
+    itemIds: sent.filter((id) => planned.itemIds.includes(id)),
+  }));
   if (state === 'delivered') return gone;
   const unsent = unsentItems(planned);
-  const queue = repeatContents === 'next' ? unsent.map((id) => [id]) : [unsent];
-  const dates = nextSends(planned, setting.people, setting.now, queue.length);
-  const coming = queue.slice(0, dates.length || undefined).map((itemIds, index) => {
-    const at = dates[index];
-    const when = at ? setting.on(at) : undatedWords(planned, setting, index);
-    return { occasion: turn(occurrence + index), itemIds, at, when };
-  });
+  const latest = turnDates(planned, setting.latest);
+  const coming = turnDates(planned, setting.soonest).map((soonest, index) => ({
+    occasion: turn(occurrence + index),
+    itemIds: repeatContents === 'next' ? unsent.slice(index, index + 1) : unsent,
+    ...timingOf(planned, setting, index, soonest, latest[index]),
+  }));
   return [...gone, ...coming];
 }
 
@@ -122,8 +154,8 @@ function sendsOf(planned: Package, person: Person, contents: Contents, now: Date
     birthDates,
     people: contents.peopleById,
     now,
-    facts: factsAt(progressOf(planned), birthDates, now),
-    on: (at) => `on ${formatDay(at, zoneOf(at))}`,
+    ...prospectsOf(planned, birthDates, now),
+    dayOf: (at) => formatDay(at, zoneOf(at)),
   };
   const sends = isPlanner(planned)
     ? occasionSends(planned, setting)
@@ -132,12 +164,13 @@ function sendsOf(planned: Package, person: Person, contents: Contents, now: Date
       : [wholeSend(planned, setting)];
   return sends
     .filter(({ itemIds }) => itemIds.length > 0)
-    .map(({ occasion, itemIds, at = null, when = '' }) => ({
+    .map(({ occasion, itemIds, at = null, proviso, when = '' }) => ({
       key: `${planned.id} ${occasion}`,
       planned,
       occasion,
       itemIds,
       at,
+      proviso,
       timeZone: zoneOf(at),
       when,
       hasGone: when === '',

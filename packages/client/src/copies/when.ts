@@ -1,20 +1,26 @@
 // When a slip is to be opened, in words for whoever holds it. They keep the time, with no server to ask.
 import {
+  allOf,
   clockOf,
   conditionsIn,
   type ConditionNode,
+  type ConditionTree,
   countOf,
   type Facts,
   formatDay,
   formatDelay,
   isGroup,
   isTimed,
+  type Repeat,
+  requiredWith,
+  trueFrom,
   upcomingDeliveries,
 } from '@sealpost/conditions';
+import type { Prospects } from './prospects';
 
 type BirthDates = Facts['birthDates'];
 
-export interface Holding {
+export interface Holding extends Prospects {
   senderName: string;
   birthDates: BirthDates;
 }
@@ -37,7 +43,7 @@ const after = (delayDays: number | undefined, what: string) =>
   `${delayDays ? `${formatDelay(delayDays)} ` : ''}after ${what}`;
 
 /** What a node waits for, apart from its repeats. Undefined if that is nothing. */
-export function awaitedWords(node: ConditionNode, holding: Holding, isInside = false): string | undefined {
+function awaitedWords(node: ConditionNode, holding: Holding, isInside = false): string | undefined {
   const { senderName, birthDates } = holding;
   if (isGroup(node)) {
     const isOneOfMany = isInside || node.children.length > 1;
@@ -72,3 +78,24 @@ export function awaitedWords(node: ConditionNode, holding: Holding, isInside = f
       return undefined;
   }
 }
+
+/** A node without what is sure to be true by `from`, and without the ways that cannot be open by `until`. */
+function inDoubt(node: ConditionNode, prospects: Prospects, from: number, until: number): ConditionNode {
+  if (!isGroup(node)) return node;
+  const children = node.children.filter((child) =>
+    node.kind === 'and'
+      ? trueFrom(child, prospects.latest) > from
+      : trueFrom(child, prospects.soonest) <= until,
+  );
+  return { ...node, children: children.map((child) => inDoubt(child, prospects, from, until)) };
+}
+
+/** What a node still waits for. Undefined if it is true already, or never can be. */
+export function stillAwaited(node: ConditionNode, holding: Holding, from: Date, until?: Date) {
+  const [start, end] = [from.getTime(), until?.getTime() ?? Number.MAX_SAFE_INTEGER];
+  const isOpen = trueFrom(node, holding.latest) > start && trueFrom(node, holding.soonest) <= end;
+  return isOpen ? awaitedWords(inDoubt(node, holding, start, end), holding) : undefined;
+}
+
+/** All that must be true for a repeat's days to count. */
+export const gateOf = (tree: ConditionTree, { id }: Repeat) => allOf(...requiredWith(tree, id));

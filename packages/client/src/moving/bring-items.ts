@@ -1,4 +1,5 @@
 // Each item is opened, which proves it whole, and sealed again under its new id.
+import { clockAt } from '@sealpost/conditions';
 import { isRefusal, routes, type UploadState } from '@sealpost/contract';
 import {
   type Bytes,
@@ -56,6 +57,12 @@ async function postPart(
   }
 }
 
+/** A letter that carries no day would otherwise be dated by its arrival here. */
+const writtenOnOf = ({ contents }: VaultSession, { type, meta, createdAt }: Item) =>
+  type === 'message'
+    ? (meta.writtenOn ?? clockAt(new Date(createdAt), contents.account.timeZone ?? 'UTC').date)
+    : undefined;
+
 async function bringItem(
   session: VaultSession,
   old: OldVault,
@@ -66,7 +73,13 @@ async function bringItem(
   const { aes } = session.platform;
   const items = itemActions(session);
   const [itemId, versionId] = [old.newItemId(item.id), old.newId(`${item.versionId}/version`)];
-  const details = { ...item.meta, type: item.type, title: item.title, plainBytes: item.plainBytes };
+  const details = {
+    ...item.meta,
+    type: item.type,
+    title: item.title,
+    plainBytes: item.plainBytes,
+    writtenOn: writtenOnOf(session, item),
+  };
   const newKey = randomKey();
   const { item: row } = items.prepare(details, { itemId, versionId, itemKey: newKey });
   const encFirstLine = item.firstLine ? sealFirstLine(newKey, versionId, item.firstLine) : undefined;

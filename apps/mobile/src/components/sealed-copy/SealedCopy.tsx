@@ -41,7 +41,7 @@ export function SealedCopy({ person }: { person: Person }) {
               title={copyStandingLine(standing, reader)}
             >
               {standing.is === 'outdated' &&
-                'Save it again. Slips that you have printed still work, so replace them only if there are new sends or new dates.'}
+                'Save it again, and check the printed slips against the list below. Replace them if a send is new or its day has changed. Keep the older file too: if a slip opens nothing in the new one, try it there.'}
             </Notice>
           )}
           <HandOverSteps person={person} slipCount={coming.length} />

@@ -32,3 +32,10 @@ test('a name stays text', () => {
   expect(valuesOf(lines, 'ATTENDEE')).toEqual([]);
   expect(valuesOf(lines, 'SUMMARY')[0]).toBe('Give Al\\, Jr\\;\\nATTENDEE:x 🎂 a sealed slip from Ann');
 });
+
+test('a slip that may not be due on its day says so in the title and the alarm', () => {
+  const lines = linesOf('Lily', [{ ...slip('age-7', '2029-09-06T09:00Z'), proviso: 'after Ann’s death' }]);
+  const title = 'Only after Ann’s death: give Lily a sealed slip from Ann';
+  expect(valuesOf(lines, 'SUMMARY')[0]).toBe(title);
+  expect(valuesOf(lines, 'DESCRIPTION')).toContain(`${title} in a week`);
+});

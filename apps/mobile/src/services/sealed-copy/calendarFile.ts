@@ -24,16 +24,19 @@ const uidOf = (...parts: string[]) => `${digestOf(parts.join(' '))}@sealpost`;
 
 /** The holder's dates. It has no slip's words, and nothing of what the slips open. */
 export function calendarFile({ recipient, sender, slips, now }: Holding): string {
-  const dated = slips.flatMap(({ at, timeZone, label, planned, occasion }): EventAttributes[] => {
+  const dated = slips.flatMap(({ at, proviso, timeZone, label, planned, occasion }): EventAttributes[] => {
     if (!at) return [];
-    const title = `Give ${recipient} a sealed slip from ${sender}`;
+    // The condition comes first, since a calendar cuts a long title short.
+    const title = `${proviso ? `Only ${proviso}: give` : 'Give'} ${recipient} a sealed slip from ${sender}`;
     return [
       {
         ...wholeDay(clockAt(at, timeZone).date),
         uid: uidOf(planned.originId ?? planned.id, occasion, recipient),
         title,
         description: `It is labelled “${label}”. Give it with a copy of the ZIP file. The cover sheet says how to open it.`,
-        alarms: [{ action: 'display', description: title, trigger: { days: 7, before: true } }],
+        alarms: [
+          { action: 'display', description: `${title} in a week`, trigger: { days: 7, before: true } },
+        ],
       },
     ];
   });

@@ -36,7 +36,7 @@ Each folded paper slip holds the key to one part. You need no account, payment o
 
 <h2>What you should have</h2>
 <ul>
-  <li><b>The file,</b> on a USB stick or another disk. Its name begins “Sealed copy for” and ends “.zip”. If there are several, use the newest.</li>
+  <li><b>The file,</b> on a USB stick or another disk. Its name begins “Sealed copy for” and ends “.zip”. If there are several, keep them all and use the newest. If a slip opens nothing in it, try an older one.</li>
   <li><b>${countOf(slips.length, 'slip')},</b> folded shut. The outside of each says when it is to be opened. They are listed on the next page.</li>
 </ul>
 <p class="blank">The file is kept</p>

@@ -16,7 +16,6 @@ import type { Context, Database, Transaction } from '../../platform/context';
 import type { BlobReply } from '../../platform/http/blob-reply';
 import { items } from '../../features/items/tables';
 import { thumbnailOf } from '../../features/items/thumbnails';
-import { packages } from '../../features/packages/tables';
 import { maskedAddress } from '../../platform/mail/masked-address';
 import { heldSince } from '../../platform/operations/hold';
 import { DAY, HOUR, later } from '../../platform/time';
@@ -159,11 +158,6 @@ export async function markOpened(context: Context, token: string, pass: string):
 
 export async function linkContents(context: Context, token: string, pass: string): Promise<LinkContents> {
   const link = await openedLink(context, token, pass);
-  // Items that came from another server were stored here long after they were written.
-  const hasMoved = await context.db.$count(
-    packages,
-    and(eq(packages.ownerId, link.delivery.ownerId), eq(packages.movedIn, true)),
-  );
   return {
     wrappedPackageKey: link.wraps.wrappedPackageKey,
     encNote: link.snapshot.encNote,
@@ -172,7 +166,7 @@ export async function linkContents(context: Context, token: string, pass: string
       versionId: version.id,
       sizeBytes: version.sizeBytes,
       encMeta: version.encMeta,
-      storedAt: hasMoved ? undefined : version.touchedAt.toISOString(),
+      storedAt: version.touchedAt.toISOString(),
     })),
   };
 }

@@ -22,7 +22,8 @@ export interface OpenedItem {
   /** Safe to save under, and distinct among the items of one opener. */
   fileName: string;
   mimeType: string;
-  writtenAt: string;
+  /** Of a letter: a date by its writer's calendar or, for an older one, the instant at which it was begun. */
+  writtenAt?: string;
   /** Once decrypted. */
   sizeBytes: number;
   /** Set if it is already plain that the copy cannot give this item. */
@@ -61,7 +62,7 @@ export function itemOpener(aes: Aes, copy: Copy) {
 
   return (item: CopiedItem & { createdAt: string }, keyOf: () => Key): OpenedItem => {
     const { id, versionId, sizeBytes } = item;
-    const { itemKey, title, mimeType, fileName: ownName } = detailsOf(item, keyOf);
+    const { itemKey, title, mimeType, writtenOn, fileName: ownName } = detailsOf(item, keyOf);
     const type = ITEM_TYPES.find((known) => known === item.type) ?? 'file';
     const fileName = distinct(savedNameOf({ type, title, fileName: ownName }));
 
@@ -89,7 +90,7 @@ export function itemOpener(aes: Aes, copy: Copy) {
       title,
       fileName,
       mimeType,
-      writtenAt: item.createdAt,
+      writtenAt: type === 'message' ? (writtenOn ?? item.createdAt) : undefined,
       sizeBytes: plainSize(sizeBytes),
       fault: itemKey ? copy.faultOf(item)?.fault : 'item-damaged',
       read,
