@@ -21,6 +21,8 @@ async function restored(world, now = world.clock.now()) {
 
 test('a restored vault has every row and byte of the original', async ({ world, owner }) => {
   await sampleRequests(world, owner);
+  // The upkeep that a server does at its start then finds nothing to change in the restored vault.
+  await world.advanceBy(0);
   const again = await restored(world);
   const rows = async (of) =>
     Object.fromEntries(
