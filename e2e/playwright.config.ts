@@ -11,8 +11,9 @@ export default defineConfig({
   // A test keeps about one core busy, between its page and its server.
   workers: '100%',
   forbidOnly: Boolean(process.env.CI),
-  timeout: 180_000,
-  expect: { timeout: 20_000 },
+  // These only end a hang. Other suites share the machine, and can make a test ten times slower.
+  timeout: 400_000,
+  expect: { timeout: 60_000 },
   retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   projects: [
@@ -24,7 +25,7 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'America/Toronto',
     reducedMotion: 'reduce',
-    actionTimeout: 30_000,
+    actionTimeout: 60_000,
     screenshot: 'only-on-failure',
   },
 });

@@ -2,6 +2,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
+config.transformer.babelTransformerPath = require.resolve('./metro.transformer');
 config.resolver.assetExts.push('woff2');
 // Metro keeps whatever is exported, and zod exports its messages in fifty languages. It loads English by itself.
 config.resolver.resolveRequest = (context, name, platform) =>
