@@ -1,6 +1,5 @@
 import { sendsFor } from '@sealpost/client';
 import { openSend, openVaultCopy } from '@sealpost/client/copies';
-import { openRemoteCopy } from '@sealpost/client/remote-copy';
 import {
   ageCondition,
   allOf,
@@ -11,7 +10,7 @@ import {
   manualCondition,
   recurringCondition,
 } from '@sealpost/conditions';
-import { MAX_JOINED_BYTES, routes } from '@sealpost/contract';
+import { routes } from '@sealpost/contract';
 import { joinPieces, openFile, parseSlip, sendKey, webCryptoAes } from '@sealpost/sealing';
 import { itemVersions } from '@sealpost/server/features/items/tables';
 import { Uint8ArrayReader, Uint8ArrayWriter, ZipReader } from '@zip.js/zip.js/index-native.cjs';
@@ -42,7 +41,7 @@ test('a whole-vault copy gives back every byte, by either secret and with the re
   onTestFinished,
 }) => {
   const { files, papers } = await fillForCopy(owner);
-  const large = noise('large', 2 * MAX_JOINED_BYTES + 5);
+  const large = noise('large', 8 * 1024 * 1024 + 5);
   await owner.addFile('Film.bin', large);
   files['Film.bin'] = digest(large);
   await owner.vault.thumbnails.add(papers[3], Uint8Array.of(1, 2, 3));
@@ -54,8 +53,8 @@ test('a whole-vault copy gives back every byte, by either secret and with the re
     sizeBytes: zip.length,
     leftOut: [],
   });
-  // A page or the relay makes the very same bytes.
-  expect(digest(await joinPieces(openRemoteCopy(prepared.remote)))).toBe(digest(zip));
+  // A phone, which asks for ranges, gets the very same bytes.
+  expect(digest(await joinPieces(prepared.pieces()))).toBe(digest(zip));
 
   const strict = { strictness: 'strict', checkSignature: true, useWebWorkers: false } as const;
   for (const entry of await new ZipReader(new Uint8ArrayReader(zip), strict).getEntries()) {
@@ -231,9 +230,9 @@ test('an item that the server has lost is named and left out, and one that chang
   });
 
   const stranger = await world.newOwner({ name: 'Tom Weller' });
-  const query = { versionIds: kept.versionId };
-  expect(await api.call(routes.getBlobs, { query })).toHaveLength(kept.sizeBytes);
-  await expect(stranger.vault.api.call(routes.getBlobs, { query })).rejects.toMatchObject({
+  const body = { versionIds: [kept.versionId], manifest: { sizeBytes: 1, crc32: 0 } };
+  expect(await api.call(routes.orderCopy, { body })).toHaveProperty('ticket');
+  await expect(stranger.vault.api.call(routes.orderCopy, { body })).rejects.toMatchObject({
     code: 'not_found',
   });
 

@@ -170,11 +170,10 @@ test('Open.html opens a send by a photo of its slip, and gives what a cut copy s
   expect(attempts).toEqual([]);
 });
 
-test('everything is offered before the account is deleted, and a large copy streams through the relay', async ({
+test('everything is offered before the account is deleted, and the browser downloads it by itself', async ({
   page,
   owner,
 }) => {
-  await page.addInitScript(() => delete window.showSaveFilePicker);
   const film = noise('film', LARGE);
   await owner.addFile('Film.bin', film);
   await signIn(page, owner);
@@ -183,7 +182,9 @@ test('everything is offered before the account is deleted, and a large copy stre
   await button(page, /Download everything first/).click();
   await expect(page.getByText('1 item in one ZIP file')).toBeVisible();
 
-  const copy = await readZip(await downloaded(page, 'Download'));
+  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Download').click()]);
+  expect(download.suggestedFilename()).toBe('Sealpost vault 2027-01-10.zip');
+  const copy = await readZip(readFileSync(await download.path()));
   expect(await vaultFilesIn(copy, { passphrase: owner.passphrase })).toEqual({ 'Film.bin': digest(film) });
   await button(page, 'Done').click();
   await expect(button(page, /Download everything first/)).toContainText('and up to date');

@@ -1,9 +1,9 @@
-import { COPY_KIT } from '@sealpost/contract';
+import { KIT_NAMES } from '@sealpost/contract/copy-files';
+import { zipParts } from '@sealpost/server/features/items/copies/zip-parts';
 import { unzipSync } from 'fflate';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { COPY_VERSION } from '../../packages/client/src/copies/format';
-import { zipParts } from '../../packages/client/src/copies/zip/layout';
 import { fillForCopy, zipOfCopy } from '../support/copies';
 import { startWorld } from '../support/world';
 
@@ -20,9 +20,9 @@ const sealed = await owner.vault.copies.prepareSealedCopy(lily.id);
 for (const [kind, prepared] of Object.entries({ vault, sealed })) {
   // The readers are built from this source, and would be nine tenths of the sample.
   const kept = Object.entries(unzipSync(await zipOfCopy(prepared)))
-    .filter(([name]) => !COPY_KIT.names.includes(name))
+    .filter(([name]) => !KIT_NAMES.includes(name))
     .map(([name, content]) => ({ name, content: new Uint8Array(content) }));
-  const parts = zipParts(kept, new Date(prepared.madeAt)).filter((part) => part instanceof Uint8Array);
+  const parts = zipParts(kept, new Date(prepared.madeAt));
   writeFileSync(join(folder, `${kind}.zip`), Buffer.concat(parts));
 }
 const known = {

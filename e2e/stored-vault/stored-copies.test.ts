@@ -1,12 +1,11 @@
 // Both readers on the frozen copies: as they were made, as other programs pack them again, and after accidents.
 import { hashRawSync } from '@node-rs/argon2';
 import { blobSource, openSend, openVaultCopy, readCopy, readCopyFolder } from '@sealpost/client/copies';
+import { sizeOf, zipParts } from '@sealpost/server/features/items/copies/zip-parts';
 import { unzipSync, Zip, ZipDeflate, zipSync } from 'fflate';
 import { closeSync, openSync, readFileSync, readSync, statSync, writeFileSync, writeSync } from 'node:fs';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { zipParts } from '../../packages/client/src/copies/zip/layout';
-import { sizeOf } from '../../packages/client/src/copies/zip/parts';
 import { carriedStateSchema } from '../../packages/client/src/moving/state';
 import { digest, readZip, runReader, sendFilesIn, unpackInto, vaultFilesIn } from '../support/copies';
 import { root } from '../support/installation';
@@ -205,7 +204,7 @@ test('files that lie beyond 4 GiB are found by both readers', async () => {
   // The padding is a hole in the file, and takes no room on the disk.
   const padding = ['a', 'b'].map((name) => ({
     name,
-    content: { versionId: name, sizeBytes: 2 ** 31 + 9, crc32: 0 },
+    content: { sizeBytes: 2 ** 31 + 9, crc32: 0 },
   }));
   const own = Object.entries(entries).map(([name, content]) => ({ name, content }));
   const file = openSync(onDisk, 'w+');

@@ -8,7 +8,7 @@ import {
   type OpenedItem,
 } from '@sealpost/client/copies';
 import { allOf, deathCondition } from '@sealpost/conditions';
-import { COPY_KIT } from '@sealpost/contract';
+import { KIT_NAMES } from '@sealpost/contract/copy-files';
 import { CHUNK_BYTES, joinPieces, unwrapKey } from '@sealpost/sealing';
 import { Unzip, unzipSync } from 'fflate';
 import { execFile } from 'node:child_process';
@@ -74,7 +74,13 @@ export async function fillForCopy(owner: Owner) {
   return { files, lily, leo, planner, letters, lastWords, farewell, papers, forLeo };
 }
 
-export const zipOfCopy = (prepared: PreparedCopy) => joinPieces(prepared.pieces());
+/** As the web app does it: one plain download, and the server's word on how it ended. */
+export async function zipOfCopy({ url, untilSent }: PreparedCopy) {
+  const zip = fetch(url).then((response) => response.arrayBuffer());
+  await zip.catch(() => undefined);
+  await untilSent();
+  return new Uint8Array(await zip);
+}
 
 export const readZip = (zip: Uint8Array) =>
   readCopy({ size: zip.length, read: async (start, end) => new Uint8Array(zip.subarray(start, end)) });
@@ -109,7 +115,7 @@ export async function saveCopy(prepared: PreparedCopy, folder: string) {
   await writeFile(zip, prepared.pieces());
   // The files of the kit come early, so even a huge copy need not be read through.
   const unzip = new Unzip((file) => {
-    if (!COPY_KIT.names.includes(file.name)) return;
+    if (!KIT_NAMES.includes(file.name)) return;
     file.ondata = (_, bytes) => appendFileSync(join(folder, file.name), bytes);
     file.start();
   });

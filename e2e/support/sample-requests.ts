@@ -1,5 +1,5 @@
 import { anyOf, deathCondition, manualCondition, nowCondition } from '@sealpost/conditions';
-import { pathOf, type Route, type routes } from '@sealpost/contract';
+import { pathOf, routes, type Route } from '@sealpost/contract';
 import { randomUUID } from 'node:crypto';
 import type { Owner } from './owner';
 import type { World } from './world';
@@ -55,6 +55,8 @@ export async function sampleRequests(
     body: { revision: of.revision, sendAtOnce: true, ...body },
   });
   const madeCopy = { madeAt: draft.createdAt, mark: 'AAAA' };
+  const copyOrder = { versionIds: [item.versionId], manifest: { sizeBytes: 16, crc32: 0 } };
+  const copy = await owner.vault.api.call(routes.orderCopy, { body: copyOrder });
   const wrongCode = { body: { code: '000000' } };
 
   return {
@@ -87,9 +89,11 @@ export async function sampleRequests(
       body: new Uint8Array(16),
     },
     getItemBlob: row(item),
-    listBlobs: {},
-    getBlobs: { query: { versionIds: item.versionId } },
-    listThumbnails: { query: { itemIds: item.id } },
+    orderCopy: { body: copyOrder },
+    putCopyManifest: { ...row(copy), query: { piece: '0' }, body: new Uint8Array(16) },
+    downloadCopy: { params: { ticket: randomUUID() } },
+    getCopyProgress: row(copy),
+    endCopy: row(copy),
     getThumbnail: row(item),
     setThumbnail: { ...row(item), body: { encThumbnail: item.encMeta } },
     setFirstLine: { ...row(item), body: { versionId: item.versionId, encFirstLine: item.encMeta } },

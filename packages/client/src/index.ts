@@ -10,7 +10,7 @@ export {
   type Person,
 } from './vault/contents';
 export type { Slip } from './copies/actions';
-export type { PlainFile, PreparedCopy } from './copies/packing';
+export type { PreparedCopy } from './copies/packing';
 export { sendsFor, type HeldBack, type PlannedSend } from './copies/sends';
 export { awaitsNewCourier } from './packages/courier-trust';
 export {

@@ -24,9 +24,8 @@ export const MAX_BLOB_BYTES = MAX_FILE_BYTES + MB;
 export const THUMBNAIL_PIXELS = 384;
 export const MAX_THUMBNAIL_BYTES = 32 * KB;
 export const MAX_UPLOAD_CHUNK_BYTES = 64 * MB;
-/** For one request of a copy: as many ids as fit in an address that any proxy takes, and what their blobs may come to. */
-export const MAX_JOINED_ITEMS = 100;
-export const MAX_JOINED_BYTES = 4 * MB;
+/** A copy's manifest is sent and kept in pieces of this size. */
+export const MANIFEST_PIECE_BYTES = MB;
 export const DEFAULT_BODY_BYTES = 64 * KB;
 /** For a package with its wraps and one envelope a recipient. */
 export const PACKAGE_BODY_BYTES = 8 * MB;

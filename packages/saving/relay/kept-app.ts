@@ -4,7 +4,7 @@ import { APP_CACHE, APP_DOCUMENT } from '../src/messages';
 
 export const APP_FOLDERS = ['/_expo/', '/assets/'];
 /** Documents of the server's that are not the app. */
-const NOT_THE_APP = /^\/(r|v|alive|stop|report|about|pages|health)(\/|$)/;
+const NOT_THE_APP = /^\/(r|v|alive|stop|report|about|pages|copies|health)(\/|$)/;
 /** A line that is up but carries nothing is no connection either. */
 const SERVER_REPLY_MS = 5000;
 

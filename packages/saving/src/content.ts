@@ -1,4 +1,3 @@
-import { openRemoteCopy, type RemoteCopy } from '@sealpost/client/remote-copy';
 import { openRemoteFile, type RemoteFile } from '@sealpost/client/remote-file';
 import type { Bytes } from '@sealpost/sealing';
 import { makeZip, predictLength } from 'client-zip';
@@ -7,7 +6,7 @@ import { makeZip, predictLength } from 'client-zip';
 type LocalContent = () => AsyncIterable<Bytes>;
 
 /** How to make a file's bytes. Any but a local one is plain data, so that a page can pass it to the relay. */
-export type Content = RemoteFile | RemoteCopy | Bytes | Blob | Outgoing[] | LocalContent;
+export type Content = RemoteFile | Bytes | Blob | Outgoing[] | LocalContent;
 
 /** Something to hand to the browser: one item, or a ZIP of several. */
 export interface Outgoing {
@@ -35,7 +34,6 @@ export async function* readContent(content: Content, signal: AbortSignal): Async
   if (content instanceof Uint8Array) yield content;
   else if (content instanceof Blob) yield new Uint8Array(await content.arrayBuffer());
   else if (typeof content === 'function') yield* content();
-  else if ('parts' in content) yield* openRemoteCopy(content, signal);
   else if (Array.isArray(content)) {
     const reader = (makeZip(zipEntries(content, signal)) as ReadableStream<Bytes>).getReader();
     for (let piece = await reader.read(); !piece.done; piece = await reader.read()) yield piece.value;

@@ -2,8 +2,6 @@ import { distinctNames, type PreparedCopy } from '@sealpost/client';
 import { Directory, FileMode, type File } from 'expo-file-system';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
-export type CopyFile = Pick<PreparedCopy, 'fileName' | 'sizeBytes' | 'remote' | 'pieces'>;
-
 /** Writes the copy there, and says where to find it. If it fails, no file is left that could pass for whole. */
 export type CopyPlace = (transfer: {
   signal: AbortSignal;
@@ -11,6 +9,7 @@ export type CopyPlace = (transfer: {
 }) => Promise<string>;
 
 export const KEEP_OPEN = 'Keep Sealpost open until it has finished.';
+export const FINISHED = 'The copy is saved';
 
 const CANCELLED = ['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'];
 const AWAKE_TAG = 'copy';
@@ -37,9 +36,9 @@ function freeNameIn(folder: Directory, wanted: string): string {
 
 /**
  * Asks for a folder, which can be on a USB stick. The share sheet would need room for the copy twice over.
- * Undefined if none is chosen.
+ * The system's own download cannot write to such a folder on Android. Undefined if none is chosen.
  */
-export async function chooseCopyPlace({ fileName, pieces }: CopyFile): Promise<CopyPlace | undefined> {
+export async function chooseCopyPlace({ fileName, pieces }: PreparedCopy): Promise<CopyPlace | undefined> {
   const folder = await Directory.pickDirectoryAsync().catch((error: { code?: string }) =>
     CANCELLED.includes(error.code ?? '') ? undefined : Promise.reject(error),
   );

@@ -1,21 +1,16 @@
-import { IN_MEMORY_BYTES, save, writeWhole } from '@sealpost/saving';
 import type * as onPhone from './copyPlace';
 import { holdPageOpen } from './items/holdPageOpen';
 
-export const KEEP_OPEN = 'Keep this tab open until it has finished.';
+export const KEEP_OPEN =
+  'Keep this tab open until it has finished. Your browser’s downloads can pause and resume it.';
+/** A page is not told what the browser did with a download. */
+export const FINISHED = 'The copy has gone to your browser';
 
-export const chooseCopyPlace: typeof onPhone.chooseCopyPlace = async ({ fileName, sizeBytes, remote }) => {
-  const file = { fileName, sizeBytes, content: remote };
-  if (sizeBytes <= IN_MEMORY_BYTES || !window.showSaveFilePicker) {
-    return (transfer) => save(file, transfer).then(() => `Look for “${fileName}” in your downloads.`);
-  }
-  const picked = await window
-    .showSaveFilePicker({ suggestedName: fileName })
-    .catch((error: Error) => (error.name === 'AbortError' ? undefined : Promise.reject(error)));
-  if (!picked) return undefined;
-  return async (transfer) => {
-    const letPageClose = holdPageOpen(() => true);
-    await writeWhole(picked, file, transfer).finally(letPageClose);
-    return `“${picked.name}” is where you chose to save it.`;
+/** The browser downloads it, which is several times faster than passing it through the page. */
+export const chooseCopyPlace: typeof onPhone.chooseCopyPlace =
+  async ({ fileName, url, untilSent }) =>
+  async (transfer) => {
+    Object.assign(document.createElement('a'), { href: url, download: fileName }).click();
+    await untilSent(transfer).finally(holdPageOpen(() => true));
+    return `Check that “${fileName}” has finished in your downloads.`;
   };
-};

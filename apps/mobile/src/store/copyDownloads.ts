@@ -1,5 +1,5 @@
 // A copy can take hours to download. It is all ciphertext, so it goes on when its screen closes or the vault locks.
-import type { OpenVault } from '@sealpost/client';
+import type { OpenVault, PreparedCopy } from '@sealpost/client';
 import { create } from 'zustand';
 import type { CopyPlace } from '@/services/copyPlace';
 import { toast } from './prompts';
@@ -30,13 +30,16 @@ const nextUnlockedVault = () =>
 
 interface Order {
   subject: string;
-  sizeBytes: number;
+  copy: PreparedCopy;
   writeTo: CopyPlace;
   /** Runs once the copy is saved whole and the vault is unlocked. */
   onSaved(vault: OpenVault): Promise<unknown>;
+  /** A copy that was stopped cannot be downloaded again. */
+  onStopped(): void;
 }
 
-export async function downloadCopy({ subject, sizeBytes, writeTo, onSaved }: Order): Promise<void> {
+export async function downloadCopy({ subject, copy, writeTo, onSaved, onStopped }: Order): Promise<void> {
+  const { sizeBytes } = copy;
   if (useCopyDownloads.getState()[subject]?.is === 'running') return;
   const stopping = new AbortController();
   const stop = () => stopping.abort();
@@ -52,13 +55,16 @@ export async function downloadCopy({ subject, sizeBytes, writeTo, onSaved }: Ord
   try {
     show({ is: 'saved', where: await writeTo({ signal: stopping.signal, onProgress }) });
   } catch (failure) {
-    return show(stopping.signal.aborted ? undefined : { is: 'failed', failure });
+    if (!stopping.signal.aborted) return show({ is: 'failed', failure });
+    // A browser would go on by itself. If the server can't be told, it is not sending either.
+    void copy.end().catch(() => undefined);
+    show(undefined);
+    return onStopped();
   } finally {
     unwatch();
   }
   const vault = await nextUnlockedVault();
-  if (vault)
-    await onSaved(vault).catch(() => toast.error('The copy is saved, but its date could not be noted.'));
+  if (vault) await onSaved(vault).catch(() => toast.error('The date of this copy could not be noted.'));
 }
 
 // How a download ended is not for whoever signs in next.

@@ -3,7 +3,7 @@ import { deliveriesFeature } from './deliveries/feature';
 import type { Feature } from '../platform/feature';
 import { deletionProofsFeature } from '../features/accounts/deletion-proofs';
 import { journalFeature } from '../platform/journal/journal';
-import { copyingFeature } from '../features/items/copying';
+import { copiesFeature } from '../features/items/copies/feature';
 import { itemsFeature } from './items/feature';
 import { movingFeature } from './moving/feature';
 import { operationsFeature } from './operations/feature';
@@ -21,7 +21,7 @@ export const features: Feature[] = [
   accountsFeature,
   deletionProofsFeature,
   itemsFeature,
-  copyingFeature,
+  copiesFeature,
   peopleFeature,
   packagesFeature,
   deliveriesFeature,

@@ -6,7 +6,7 @@ import { itemKeyOf, type Item, type Person } from '../vault/contents';
 import { storedKeysOf, type VaultSession } from '../vault/session';
 import type { SendRecord, VaultContents } from './format';
 import { overviewOf } from './overview';
-import { copiedItem, fetchStock, isCopyable, leftOutOf, pack, type PlainFile } from './packing';
+import { copiedItem, isCopyable, leftOutOf, pack } from './packing';
 import { sendsFor, type PlannedSend } from './sends';
 
 export interface Slip extends PlannedSend {
@@ -46,7 +46,6 @@ export function copyActions(session: VaultSession) {
   }
 
   async function prepareVaultCopy() {
-    const stock = await fetchStock(session);
     const state = await stateToCarry(session);
     const { contents: vault, sealedVault } = session;
     const { kdfSalt, kdfParams, wrappedMasterKey, recoveryWrappedMasterKey } = storedKeysOf(sealedVault);
@@ -69,13 +68,12 @@ export function copyActions(session: VaultSession) {
       encContents: sealRecord(masterKey, 'vault-copy', stamp.id, contents),
     };
     return {
-      ...(await pack(session, { title: 'Sealpost vault', manifest, items: vault.items, stock })),
+      ...(await pack(session, { title: 'Sealpost vault', manifest, items: vault.items })),
       state,
     };
   }
 
-  async function prepareSealedCopy(personId: string, extras?: PlainFile[]) {
-    const stock = await fetchStock(session);
+  async function prepareSealedCopy(personId: string) {
     await session.refresh();
     const { person, sends } = plannedFor(personId);
     const slips = slipsFor(personId);
@@ -108,7 +106,7 @@ export function copyActions(session: VaultSession) {
       encSends: encSends.sort(),
     };
     const title = `Sealed copy for ${person.name}`;
-    return { ...(await pack(session, { title, manifest, items, stock, extras })), sends, slips };
+    return { ...(await pack(session, { title, manifest, items })), sends, slips };
   }
 
   return { prepareVaultCopy, prepareSealedCopy, slipsFor };

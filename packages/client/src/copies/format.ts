@@ -5,14 +5,6 @@ import * as z from 'zod';
 export const COPY_FORMAT = 'sealpost-copy';
 export const COPY_VERSION = 1;
 
-/** Without the manifest nothing opens, so a copy begins with it and ends with a spare. */
-export const MANIFEST_NAME = 'contents.json';
-export const SPARE_MANIFEST_NAME = 'spare-contents.json';
-export const FILES_FOLDER = 'files';
-export const contentNameOf = ({ versionId }: { versionId: string }) => `${versionId}.sealed`;
-export const thumbnailNameOf = ({ versionId }: { versionId: string }) => `${versionId}.thumbnail`;
-
-export const MAX_MANIFEST_BYTES = 128 * 1024 * 1024;
 /** Room for two files an item, and for what macOS adds beside each. */
 export const MAX_COPY_FILES = 20_000;
 

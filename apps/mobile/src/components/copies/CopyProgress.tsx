@@ -2,7 +2,7 @@ import type { PreparedCopy } from '@sealpost/client';
 import { countOf, formatList } from '@sealpost/conditions';
 import { formatSize } from '@sealpost/contract';
 import { Button, Column, describeFailure, Loading, Notice, ProgressBar, Text } from '@/components/kit';
-import { KEEP_OPEN } from '@/services/copyPlace';
+import { FINISHED, KEEP_OPEN } from '@/services/copyPlace';
 import type { CopyMaking } from './useCopyDownload';
 
 const MOST_NAMED = 3;
@@ -28,7 +28,7 @@ export function CopyProgress({ making: { copy, download, failure, retry } }: { m
   }
   if (download?.is === 'saved') {
     return (
-      <Notice kind="success" title="The copy is saved">
+      <Notice kind="success" title={FINISHED}>
         {`${download.where} To try it, unpack it and open Open.html.`}
       </Notice>
     );

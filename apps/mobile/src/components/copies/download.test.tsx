@@ -1,4 +1,3 @@
-import { MAX_JOINED_BYTES } from '@sealpost/contract';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { unzipSync } from 'fflate';
 import { lock } from '@/store/session';
@@ -14,7 +13,8 @@ test('everything is written to a chosen folder, whole or not at all, and goes on
   const owner = await world.newOwner();
   const letter = await owner.addMessage();
   const doomed = await owner.addMessage('Second thoughts');
-  const film = await owner.addFile('Film.bin', new Uint8Array(MAX_JOINED_BYTES));
+  // More than one range.
+  const film = await owner.addFile('Film.bin', new Uint8Array(6 * 1024 * 1024));
   writeFile(`${CHOSEN_FOLDER}Sealpost vault 2027-01-10.zip`.replaceAll(' ', '%20'), 'An earlier copy');
   await openVault(world, owner);
   await press(/Settings/, 'tab');

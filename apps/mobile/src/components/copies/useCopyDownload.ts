@@ -8,7 +8,7 @@ import { downloadCopy, forgetCopyDownload, useCopyDownloads } from '@/store/copy
 export type CopyMaking<Copy extends PreparedCopy = PreparedCopy> = ReturnType<typeof useCopyDownload<Copy>>;
 
 /**
- * Prepares a copy at once, since a browser offers a place to save only straight after a tap.
+ * Prepares a copy at once, since a browser lets a download begin only straight after a tap.
  * `subject` is "vault", or a person's id.
  */
 export function useCopyDownload<Copy extends PreparedCopy>(
@@ -36,15 +36,16 @@ export function useCopyDownload<Copy extends PreparedCopy>(
     };
   }, [subject, attempt, latestPrepare]);
 
+  /** Prepares it afresh, as the vault may have changed. */
+  function retry() {
+    setPrepared({});
+    setAttempt((before) => before + 1);
+  }
+
   const start = useAction(async () => {
     const writeTo = copy && (await chooseCopyPlace(copy));
     if (!writeTo) return;
-    void downloadCopy({
-      subject,
-      sizeBytes: copy.sizeBytes,
-      writeTo,
-      onSaved: (vault) => onSaved(vault, copy),
-    });
+    void downloadCopy({ subject, copy, writeTo, onSaved: (vault) => onSaved(vault, copy), onStopped: retry });
   });
 
   return {
@@ -53,10 +54,6 @@ export function useCopyDownload<Copy extends PreparedCopy>(
     download,
     failure: download?.is === 'failed' ? download.failure : failure,
     start: start.run,
-    /** Prepares it afresh, as the vault may have changed. */
-    retry() {
-      setPrepared({});
-      setAttempt(attempt + 1);
-    },
+    retry,
   };
 }

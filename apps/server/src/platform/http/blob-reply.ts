@@ -1,12 +1,16 @@
 import { Refusal, requestedRange } from '@sealpost/contract';
 import { free } from '@sealpost/sealing/buffers';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { finished, Readable, Writable } from 'node:stream';
+import { finished, Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import type { Context } from '../context';
 
 /** What the handler of a `bytes` route answers. The Range header and the streaming are dealt with here. */
-export type BlobReply = { sizeBytes: number } & ({ blobKey: string } | { bytes: Buffer });
+export type BlobReply = { sizeBytes: number } & (
+  | { blobKey: string }
+  /** A file for a browser to save. The tag stays the same for as long as the bytes do, which lets it resume. */
+  | { attachmentTag: string; read(start: number, end: number): AsyncIterable<Uint8Array> }
+);
 
 export async function sendBlob(
   context: Context,
@@ -20,17 +24,15 @@ export async function sendBlob(
     const refusal = new Refusal('invalid_request', {}, 'That range is outside the file.');
     return reply.code(416).header('content-range', `bytes */${blob.sizeBytes}`).send(refusal.toJSON());
   }
-  const stream =
-    'bytes' in blob
-      ? Readable.from(blob.bytes.subarray(start, end))
-      : await context.blobs.read(blob.blobKey, start, end);
+  const stream = 'read' in blob ? blob.read(start, end) : await context.blobs.read(blob.blobKey, start, end);
+  if ('read' in blob) reply.headers({ 'content-disposition': 'attachment', etag: `"${blob.attachmentTag}"` });
   if (range) reply.code(206).header('content-range', `bytes ${start}-${end - 1}/${blob.sizeBytes}`);
   reply.type('application/octet-stream').headers({ 'accept-ranges': 'bytes', 'content-length': end - start });
   await sendFreeing(stream, reply).catch((err) => context.log.error({ err }, 'blob could not be read'));
 }
 
 /** As `reply.send`, but frees each piece once the socket has taken it. Collecting them would cost more than sending. */
-async function sendFreeing(stream: Readable, reply: FastifyReply) {
+async function sendFreeing(stream: AsyncIterable<Uint8Array>, reply: FastifyReply) {
   const { raw } = reply.hijack();
   for (const [name, value] of Object.entries(reply.getHeaders())) raw.setHeader(name, value ?? '');
   const write = (piece: Buffer<ArrayBuffer>, _: unknown, next: () => void) =>
@@ -46,6 +48,6 @@ async function sendFreeing(stream: Readable, reply: FastifyReply) {
     raw.end();
   } catch (error) {
     raw.destroy();
-    if (!left.signal.aborted) throw error;
+    if (!left.signal.aborted && !(error instanceof Refusal)) throw error;
   }
 }

@@ -1,4 +1,4 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { getTableName, sql, type SQL } from 'drizzle-orm';
 import { clamp, meanBy } from 'es-toolkit';
 import { readdir } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
@@ -6,6 +6,7 @@ import { createGzip } from 'node:zlib';
 import { versionOf } from '../../platform/database/migrations';
 import { makeFolder, replaceFile, requireRoom, unlessMissing } from '../../platform/disk';
 import type { Context, Database, Transaction } from '../../platform/context';
+import { copyOrders, manifestPieces } from '../../features/items/copies/tables';
 import { itemVersions } from '../../features/items/tables';
 import { readJournalId } from '../../platform/journal/files';
 import { journalPosition } from '../../platform/journal/journal';
@@ -13,6 +14,9 @@ import { counted, progress, type Say } from '../../platform/operations/report';
 import { OperatorError } from '../../platform/operator-error';
 import { BlobCopies } from './blob-copies';
 import { BACKUP_FORMAT, blobsIn, dumpPath, manifestPath, type Manifest } from './format';
+
+/** No download outlasts a restore. */
+const LEFT_OUT: string[] = [copyOrders, manifestPieces].map(getTableName);
 
 export async function tableNames(tx: Database): Promise<string[]> {
   const { rows } = await tx.execute<{ name: string }>(
@@ -24,9 +28,11 @@ export async function tableNames(tx: Database): Promise<string[]> {
 /** The database writes the JSON, so that no value depends on how a driver reads its type. */
 async function* entries({ jobs }: Context, tx: Transaction): AsyncGenerator<string[]> {
   const sources: SQL[] = [
-    ...(await tableNames(tx)).map(
-      (name) => sql`select ${name}::text as "table", to_jsonb(t.*) as "row" from ${sql.identifier(name)} t`,
-    ),
+    ...(await tableNames(tx))
+      .filter((name) => !LEFT_OUT.includes(name))
+      .map(
+        (name) => sql`select ${name}::text as "table", to_jsonb(t.*) as "row" from ${sql.identifier(name)} t`,
+      ),
     sql`select sequencename as "sequence", last_value as "value" from pg_sequences
         where schemaname = 'public' and last_value is not null`,
   ];

@@ -1,17 +1,19 @@
+import {
+  contentNameOf,
+  MANIFEST_NAME,
+  MAX_MANIFEST_BYTES,
+  SPARE_MANIFEST_NAME,
+  thumbnailNameOf,
+} from '@sealpost/contract/copy-files';
 import { joinPieces, type Bytes } from '@sealpost/sealing';
 import * as z from 'zod';
 import { CopyError } from '../errors';
 import {
   checksumOf,
-  contentNameOf,
   COPY_FORMAT,
   COPY_VERSION,
-  MANIFEST_NAME,
   manifestSchema,
   MAX_COPY_FILES,
-  MAX_MANIFEST_BYTES,
-  SPARE_MANIFEST_NAME,
-  thumbnailNameOf,
   type CopiedItem,
   type Manifest,
 } from '../format';

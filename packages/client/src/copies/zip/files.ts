@@ -1,8 +1,8 @@
+import { STORED } from '@sealpost/contract/zip-headers';
 import type { Bytes } from '@sealpost/sealing';
 import { Reader, ZipReader, type FileEntry } from '@zip.js/zip.js/index-native.cjs';
 import { CopyError } from '../errors';
 import { MAX_COPY_FILES } from '../format';
-import { STORED } from './headers';
 import { readLocalHeader, withNewDirectory } from './salvage';
 import { between, piecesOf, type ArchivedFile, type ByteSource } from './source';
 

@@ -1,8 +1,13 @@
 // A ZIP lists its files at its end, so a library can read nothing of one that is cut short. This finds the files by
 // their own headers instead, and gives the ZIP a new list.
+import {
+  centralDirectory,
+  LOCAL_HEADER,
+  LOCAL_HEADER_BYTES,
+  type PlacedEntry,
+} from '@sealpost/contract/zip-headers';
 import { joinPieces, type Bytes } from '@sealpost/sealing';
 import { MAX_COPY_FILES } from '../format';
-import { centralDirectory, LOCAL_HEADER, LOCAL_HEADER_BYTES, type PlacedEntry } from './headers';
 import { PIECE_BYTES, type ByteSource } from './source';
 
 const SIZES_FOLLOW = 0x0008;

@@ -1,7 +1,8 @@
 // The records of a ZIP file (PKWARE's APPNOTE 6.3.10, section 4.3). The server knows each blob's size and CRC-32, so
-// these are written ahead of the bytes, which then pass untouched. ZIP libraries work out the CRC-32 in JavaScript,
-// which is slower than a download, and on a phone many times so.
-import type { Bytes } from '@sealpost/sealing';
+// these are written ahead of the bytes, which then pass untouched. So any range of a ZIP can be made
+// by itself, which no ZIP library offers.
+
+type Bytes = Uint8Array<ArrayBuffer>;
 
 export const LOCAL_HEADER = 0x04034b50;
 export const LOCAL_HEADER_BYTES = 30;
@@ -39,9 +40,10 @@ const u32 = littleEndian(4);
 const u64 = littleEndian(8);
 const encoder = new TextEncoder();
 
+/** In UTC, so that every process writes the same bytes. */
 const dosTime = (at: Date) => [
-  ...u16((at.getHours() << 11) | (at.getMinutes() << 5) | (at.getSeconds() >> 1)),
-  ...u16(((at.getFullYear() - 1980) << 9) | ((at.getMonth() + 1) << 5) | at.getDate()),
+  ...u16((at.getUTCHours() << 11) | (at.getUTCMinutes() << 5) | (at.getUTCSeconds() >> 1)),
+  ...u16(((at.getUTCFullYear() - 1980) << 9) | ((at.getUTCMonth() + 1) << 5) | at.getUTCDate()),
 ];
 
 /** The fields that both headers of a file have, from the flags to the length of the name. */
