@@ -2,6 +2,7 @@ import { MANIFEST_PIECE_BYTES, routes } from '@sealpost/contract';
 import { copyOrders, manifestPieces } from '@sealpost/server/features/items/copies/tables';
 import { itemVersions } from '@sealpost/server/features/items/tables';
 import { unzipSync } from 'fflate';
+import { setTimeout } from 'node:timers/promises';
 import { crc32 } from 'node:zlib';
 import { expect, test } from '../support/api-test';
 import { digest, noise, zipOfCopy } from '../support/copies';
@@ -92,4 +93,15 @@ test('a ticket ends when it is stopped, unused, one too many or signed out, and 
   await prepare();
   await owner.vault.account.remove();
   expect(await rows()).toBe(0);
+});
+
+test('stopping breaks off a download that is under way', async ({ owner }) => {
+  // More than a connection holds, so that the server has to wait for its reader.
+  await owner.addFile('Film.bin', new Uint8Array(24 * 1024 * 1024));
+  const copy = await owner.vault.copies.prepareVaultCopy();
+  const response = await fetch(copy.url);
+  await copy.end();
+  // The server looks at its order twice a second.
+  await setTimeout(600);
+  await expect(response.arrayBuffer()).rejects.toThrow();
 });
