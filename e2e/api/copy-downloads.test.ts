@@ -2,6 +2,7 @@ import { MANIFEST_PIECE_BYTES, routes } from '@sealpost/contract';
 import { copyOrders, manifestPieces } from '@sealpost/server/features/items/copies/tables';
 import { itemVersions } from '@sealpost/server/features/items/tables';
 import { unzipSync } from 'fflate';
+import { buffer } from 'node:stream/consumers';
 import { setTimeout } from 'node:timers/promises';
 import { crc32 } from 'node:zlib';
 import { expect, test } from '../support/api-test';
@@ -56,8 +57,11 @@ test.for(['whole', 'in ranges'])('a changed blob fails a download, %s', async (h
   const { db, blobs } = world.context;
   await owner.addFile('Film.bin', noise('film', 1_500_000));
   const copy = await owner.vault.copies.prepareVaultCopy();
-  const [{ blobKey }] = await db.select().from(itemVersions);
-  await blobs.append(blobKey, 100, noise('rot', 16));
+  const [{ blobKey, sizeBytes }] = await db.select().from(itemVersions);
+  const rotten = await buffer(await blobs.read(blobKey, 0, sizeBytes));
+  rotten[100] ^= 1;
+  await blobs.remove(blobKey);
+  await blobs.append(blobKey, 0, rotten);
 
   const middle = how === 'whole' ? 0 : copy.sizeBytes - 700_000;
   if (middle) await rangeOf(copy.url, 0, middle);

@@ -15,6 +15,7 @@ const WHOLE_FILES = [
   'e2e/api/accounts.',
   'e2e/api/backups.',
   'e2e/api/bad-requests.',
+  'e2e/api/copy-downloads.',
   'e2e/api/damage.',
   'e2e/api/history.',
   'e2e/api/isolation.',
