@@ -8,7 +8,10 @@ export async function databaseDump({ context: { db } }: World): Promise<Record<s
   const tables = await db
     .select({ name: sql<string>`format('%I.%I', schemaname, tablename)` })
     .from(sql`pg_tables`)
-    .where(sql`schemaname not in ('pg_catalog', 'information_schema')`);
+    // pg-boss counts each queue's jobs into that table on a timer of its own.
+    .where(
+      sql`schemaname not in ('pg_catalog', 'information_schema') and (schemaname, tablename) <> ('pgboss', 'queue')`,
+    );
   const dump: Record<string, string> = {};
   for (const { name } of tables) {
     const rows = await db.select({ json: sql<string>`to_jsonb(t)::text` }).from(sql.raw(`${name} t`));
